@@ -1,0 +1,85 @@
+import { defineConfig, globalIgnores } from 'eslint/config';
+import expo from 'eslint-config-expo/flat.js';
+import typescript from 'typescript-eslint';
+
+const TESTS = ['**/*.test.{ts,tsx}', 'e2e/**', 'apps/mobile/__tests__/**'];
+const WORKSPACES = ['core', 'contract', 'client', 'sim', 'server', 'mobile'];
+
+const NO_NODE = { group: ['node:*'], message: 'This code also runs on phones.' };
+const NO_REACT = { group: ['react', 'react-*', 'expo', 'expo-*'], message: 'This code has no screen.' };
+const NO_DEVICE = {
+  regex:
+    '^(expo-(audio|camera|document-picker|file-system|haptics|iap|image-manipulator|image-picker|keep-awake|location|notifications|secure-store|sharing|speech|task-manager)|react-native-(audio-api|compressor)|maplibre-gl|@maplibre/|@iternio/|@react-native-(async-storage|community)/)',
+  message: 'Only src/platform touches the device.',
+};
+
+/** Lets `files` import the `allowed` workspaces alone, and those only by their package name. */
+function boundary(files, allowed, ...banned) {
+  const others = WORKSPACES.filter((name) => !allowed.includes(name)).map((name) => `@convoy/${name}`);
+  const patterns = [
+    { group: others, message: 'Imports run one way: see docs/architecture.md.' },
+    {
+      regex: `^(\\.\\./)+((apps|packages)/|(${WORKSPACES.join('|')})/src)`,
+      message: 'Import another workspace by its package name.',
+    },
+    ...banned,
+  ];
+  return { files: [files], ignores: TESTS, rules: { 'no-restricted-imports': ['error', { patterns }] } };
+}
+
+export default defineConfig(
+  globalIgnores([
+    '**/{dist,.cache,.expo}/',
+    '{data,demo-data,test-results,playwright-report}/',
+    'apps/mobile/{ios,android,public/maplibre}/',
+  ]),
+  {
+    files: ['apps/mobile/**'],
+    extends: [expo],
+    // tsc already resolves every import, platform twins included.
+    rules: Object.fromEntries(
+      [
+        'no-unresolved',
+        'namespace',
+        'default',
+        'export',
+        'no-named-as-default',
+        'no-named-as-default-member',
+      ].map((rule) => [`import/${rule}`, 'off']),
+    ),
+  },
+  { files: ['**/*.{ts,tsx,js}'], extends: [typescript.configs.recommended] },
+  {
+    files: ['{apps,packages,scripts,bench}/**/*.{ts,tsx}'],
+    ignores: TESTS,
+    languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname } },
+    rules: {
+      eqeqeq: ['error', 'smart'],
+      '@typescript-eslint/await-thenable': 'error',
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-floating-promises': 'error',
+      '@typescript-eslint/no-non-null-assertion': 'error',
+      '@typescript-eslint/no-redeclare': 'off',
+    },
+  },
+  { files: ['apps/mobile/**/*.js', ...TESTS], rules: { '@typescript-eslint/no-require-imports': 'off' } },
+  boundary('packages/core/**', [], NO_NODE, NO_REACT),
+  boundary('packages/contract/**', ['core'], NO_NODE, NO_REACT),
+  boundary('packages/client/**', ['core', 'contract'], NO_NODE, NO_REACT),
+  boundary('packages/sim/**', ['core', 'contract', 'client'], NO_REACT),
+  boundary('apps/server/src/**', ['core', 'contract']),
+  boundary('apps/server/src/demo/**', ['core', 'contract', 'sim']),
+  boundary('apps/mobile/{app,src}/**', ['core', 'contract', 'client'], NO_NODE, NO_DEVICE),
+  boundary('apps/mobile/src/platform/**', ['core', 'contract', 'client'], NO_NODE),
+  {
+    files: ['packages/core/**'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        { object: 'Date', property: 'now', message: 'Pass the time in.' },
+        { object: 'Math', property: 'random', message: 'Pass randomness in.' },
+      ],
+    },
+  },
+);

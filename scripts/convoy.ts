@@ -1,0 +1,2 @@
+await import('../apps/server/src/cli/main');
+export {};
