@@ -1,0 +1,54 @@
+import { API_PREFIX, type Contract, contract, ErrorBody } from '@convoy/contract';
+import { createORPCClient, ORPCError } from '@orpc/client';
+import type { ContractRouterClient } from '@orpc/contract';
+import { OpenAPILink } from '@orpc/openapi-client/fetch';
+import { type ApiError, UnreachableError } from './errors';
+import type { Ports } from './ports';
+
+/** A connection in a dead zone hangs rather than fails, so every call has a deadline. */
+const DEFAULT_TIMEOUT_MS = 20_000;
+
+export interface CallContext {
+  timeoutMs?: number;
+}
+
+export type Api = ContractRouterClient<Contract, CallContext>;
+
+export interface ApiOptions {
+  fetch: Ports['fetch'];
+  serverUrl: () => string;
+  token: () => string | null;
+  onTokenRefused?: (token: string) => void;
+}
+
+export function toApiError(status: number, body: unknown): ApiError {
+  const { code, message, fields } = ErrorBody.safeParse(body).data ?? {
+    code: 'SERVER_ERROR',
+    message: 'The server is not answering properly. Try again in a moment.',
+  };
+  return new ORPCError(code, { status, message, data: fields });
+}
+
+export function createApi({ fetch, serverUrl, token, onTokenRefused }: ApiOptions): Api {
+  const link = new OpenAPILink<CallContext>(contract, {
+    url: () => serverUrl() + API_PREFIX,
+    headers: () => (token() === null ? {} : { authorization: `Bearer ${token()}` }),
+    customErrorResponseBodyDecoder: (body, response) => toApiError(response.status, body),
+    async fetch(request, _init, { context, signal }) {
+      const abort = new AbortController();
+      const deadline = setTimeout(() => abort.abort(), context.timeoutMs ?? DEFAULT_TIMEOUT_MS);
+      signal?.addEventListener('abort', () => abort.abort(), { once: true });
+      const sentToken = request.headers.get('authorization')?.replace('Bearer ', '');
+      try {
+        const response = await fetch(new Request(request, { signal: abort.signal }));
+        if (response.status === 401 && sentToken) onTokenRefused?.(sentToken);
+        return response;
+      } catch (error) {
+        throw signal?.aborted ? error : new UnreachableError(error);
+      } finally {
+        clearTimeout(deadline);
+      }
+    },
+  });
+  return createORPCClient(link);
+}

@@ -1,0 +1,6 @@
+export * from './api';
+export * from './driver';
+export * from './errors';
+export * from './ports';
+export * from './session';
+export * from './stored-value';

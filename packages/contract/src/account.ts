@@ -1,0 +1,122 @@
+import { UNITS } from '@convoy/core';
+import { z } from 'zod';
+import { Done, endpoint, Id, Point, publicEndpoint, requiredText, Timestamp, TimeZone } from './common';
+import { CountryCode, PostalCode } from './postal';
+
+export const Email = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(254, 'That email address is too long')
+  .pipe(z.email({ pattern: z.regexes.html5Email, error: 'Enter an email address, like name@example.com' }));
+
+export const NewPassword = z
+  .string()
+  .min(8, 'Use at least 8 characters for the password')
+  .max(256, 'A password can be at most 256 characters');
+
+export const Handle = z
+  .string()
+  .trim()
+  .overwrite((handle) => handle.replace(/^@/, ''))
+  .regex(/^\w{3,20}$/, 'A handle is 3 to 20 letters, digits or underscores');
+
+export const OneTimeCode = z
+  .string()
+  .overwrite((code) => code.replace(/[\s-]/g, ''))
+  .regex(/^\d{6}$/, 'Enter the 6 digits from the email');
+
+export const VISIBILITIES = ['members', 'members_club'] as const;
+export const Visibility = z.enum(VISIBILITIES);
+export type Visibility = z.output<typeof Visibility>;
+
+/** What anyone signed in may know of a driver; embedded wherever a name is shown. */
+export const Person = z.object({
+  id: Id,
+  handle: z.string(),
+  avatarUrl: z.string().nullable(),
+  level: z.int(),
+  isSimulated: z.boolean(),
+});
+export type Person = z.output<typeof Person>;
+
+/** An account as its owner sees it. */
+export const User = Person.extend({
+  email: z.string(),
+  isEmailVerified: z.boolean(),
+  /** False until the owner replaces the handle that sign-up made up. */
+  hasChosenHandle: z.boolean(),
+  /** True after a code sign-in voided a password that a stranger may have set. */
+  needsPassword: z.boolean(),
+  homeCountry: z.string().nullable(),
+  homePostal: z.string().nullable(),
+  homePlace: z.string().nullable(),
+  homeLat: z.number().nullable(),
+  homeLon: z.number().nullable(),
+  timeZone: z.string(),
+  xp: z.int(),
+  totalDistanceM: z.int(),
+  units: z.enum(UNITS),
+  defaultVisibility: Visibility,
+  isPremium: z.boolean(),
+  isModerator: z.boolean(),
+  createdAt: Timestamp,
+});
+export type User = z.output<typeof User>;
+
+export const AccountChanges = z
+  .object({
+    handle: Handle,
+    homeCountry: CountryCode.nullable(),
+    /** Null or empty clears the home area. */
+    homePostal: PostalCode.nullable(),
+    /** The home area where a country has no postal table. */
+    homeTown: Point.extend({ name: requiredText('Town', 120) }),
+    timeZone: TimeZone,
+    units: z.enum(UNITS),
+    defaultVisibility: Visibility,
+  })
+  .partial();
+export type AccountChanges = z.output<typeof AccountChanges>;
+
+export const SignUp = z.object({ email: Email, password: NewPassword });
+export const SignIn = z.object({ email: Email, password: z.string().min(1, 'Enter your password').max(256) });
+export const CodeRequest = z.object({ email: Email });
+export const CodeSignIn = z.object({ email: Email, code: OneTimeCode });
+export const PasswordReset = CodeSignIn.extend({ password: NewPassword });
+export const EmailVerification = z.object({ code: OneTimeCode });
+export const PasswordChange = z.object({
+  password: NewPassword,
+  currentPassword: z.string().max(256).optional(),
+});
+
+const Token = z.object({ token: z.string() });
+
+export const authContract = {
+  signUp: publicEndpoint.route({ method: 'POST', path: '/auth/sign-up' }).input(SignUp).output(Token),
+  signIn: publicEndpoint.route({ method: 'POST', path: '/auth/sign-in' }).input(SignIn).output(Token),
+  requestCode: publicEndpoint.route({ method: 'POST', path: '/auth/code' }).input(CodeRequest).output(Done),
+  signInWithCode: publicEndpoint
+    .route({ method: 'POST', path: '/auth/code/sign-in' })
+    .input(CodeSignIn)
+    .output(Token),
+  resetPassword: publicEndpoint
+    .route({ method: 'POST', path: '/auth/reset-password' })
+    .input(PasswordReset)
+    .output(Token),
+  verifyEmail: endpoint
+    .route({ method: 'POST', path: '/auth/verify-email' })
+    .input(EmailVerification)
+    .output(Done),
+  changePassword: endpoint
+    .route({ method: 'POST', path: '/auth/password' })
+    .input(PasswordChange)
+    .output(Done),
+  signOut: endpoint.route({ method: 'POST', path: '/auth/sign-out' }).output(Done),
+};
+
+export const accountContract = {
+  get: endpoint.route({ method: 'GET', path: '/me' }).output(User),
+  update: endpoint.route({ method: 'PATCH', path: '/me' }).input(AccountChanges).output(User),
+  delete: endpoint.route({ method: 'DELETE', path: '/me' }).output(Done),
+};

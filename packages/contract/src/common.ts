@@ -1,0 +1,85 @@
+import { oc } from '@orpc/contract';
+import { countGraphemes } from 'unicode-segmenter/grapheme';
+import { z } from 'zod';
+
+export interface EndpointMeta {
+  /** Endpoints refuse signed-out callers unless they set this. */
+  isPublic?: boolean;
+}
+
+export const endpoint = oc.$meta<EndpointMeta>({});
+export const publicEndpoint = oc.$meta<EndpointMeta>({ isPublic: true });
+
+export const Id = z.uuid().toLowerCase();
+export const ById = z.object({ id: Id });
+/** A `Date` on the server, ISO 8601 on the wire and in the client. */
+export const Timestamp = z
+  .date()
+  .transform((date) => date.toISOString())
+  .pipe(z.iso.datetime());
+export const Lat = z.number().min(-90).max(90);
+export const Lon = z.number().min(-180).max(180);
+export const Point = z.object({ lat: Lat, lon: Lon });
+/** The reply of an action that has nothing to report: the handler returns nothing, and `{}` is sent. */
+export const Done = z
+  .void()
+  .transform(() => ({}))
+  .pipe(z.object({}));
+
+export const TimeZone = z.string().max(64).refine(isTimeZone, 'That is not a known time zone');
+
+function isTimeZone(timeZone: string): boolean {
+  try {
+    new Intl.DateTimeFormat('en', { timeZone });
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+/** The longest emoji sequences are 15 code units; past that a "character" is padding. */
+const MAX_CODE_UNITS_PER_CHARACTER = 16;
+
+export const countCharacters: (text: string) => number = countGraphemes;
+
+/** Trimmed text whose length counts what a reader sees as one character. */
+export function optionalText(label: string, maxCharacters: number): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .refine((text) => !text.includes('\0'), `${label} holds a character that cannot be stored`)
+    .refine(
+      (text) =>
+        text.length <= maxCharacters * MAX_CODE_UNITS_PER_CHARACTER && countCharacters(text) <= maxCharacters,
+      `${label} can be at most ${maxCharacters.toLocaleString('en')} characters`,
+    );
+}
+
+export function requiredText(label: string, maxCharacters: number): z.ZodString {
+  return optionalText(label, maxCharacters).min(1, `${label} is required`);
+}
+
+export const PageQuery = z.object({
+  limit: z.int().min(1).max(100).default(20),
+  cursor: z.string().max(200).optional(),
+});
+export type PageQuery = z.output<typeof PageQuery>;
+
+export interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+export function pageOf<Item extends z.ZodType>(
+  item: Item,
+): z.ZodObject<{ items: z.ZodArray<Item>; nextCursor: z.ZodNullable<z.ZodString> }> {
+  return z.object({ items: z.array(item), nextCursor: z.string().nullable() });
+}
+
+/** The body of every refusal. `fields` maps an input's name to what is wrong with it. */
+export const ErrorBody = z.object({
+  code: z.string(),
+  message: z.string(),
+  fields: z.record(z.string(), z.string()).optional(),
+});
+export type ErrorBody = z.output<typeof ErrorBody>;

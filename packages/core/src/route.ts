@@ -1,0 +1,55 @@
+/** OSRM's words for a manoeuvre. */
+export const STEP_TYPES = [
+  'depart',
+  'arrive',
+  'turn',
+  'continue',
+  'new name',
+  'merge',
+  'on ramp',
+  'off ramp',
+  'fork',
+  'end of road',
+  'roundabout',
+  'rotary',
+  'roundabout turn',
+  'exit roundabout',
+  'exit rotary',
+  'notification',
+] as const;
+
+export const STEP_MODIFIERS = [
+  'uturn',
+  'sharp right',
+  'right',
+  'slight right',
+  'straight',
+  'slight left',
+  'left',
+  'sharp left',
+] as const;
+
+/** A manoeuvre, and the stretch from it to the next one. */
+export interface RouteStep {
+  type: (typeof STEP_TYPES)[number];
+  modifier: (typeof STEP_MODIFIERS)[number] | null;
+  instruction: string;
+  /** The road that the manoeuvre leads onto; empty when it has no name. */
+  name: string;
+  roundaboutExit: number | null;
+  /** Where the manoeuvre is, as an index into the route's decoded polyline. */
+  pointIndex: number;
+  distanceM: number;
+  durationS: number;
+}
+
+export interface Route {
+  /** A direct route ignores roads, so its steps are never spoken as turns. */
+  kind: 'road' | 'direct';
+  distanceM: number;
+  durationS: number;
+  polyline: string;
+  steps: RouteStep[];
+  /** Where each stop is, in order, as an index into the decoded polyline. The destination is not a stop. */
+  stopPointIndices: number[];
+}
