@@ -1,0 +1,37 @@
+import { mkdir } from 'node:fs/promises';
+import { answerOperatorCommands } from './operator/channel';
+import { lockFolder } from './runtime/folder-lock';
+import { type Clock, type Infrastructure, openInfrastructure, systemClock } from './runtime/infrastructure';
+import type { Settings } from './runtime/settings';
+import { createServices, type Services } from './services';
+
+/** The product without its port: what both the server and the operator's commands run on. */
+export interface Application {
+  infrastructure: Infrastructure;
+  services: Services;
+  close(): Promise<void>;
+}
+
+export async function openApplication(settings: Settings, clock: Clock = systemClock): Promise<Application> {
+  const closeSteps: (() => unknown)[] = [];
+  const onClose = (step: () => unknown): void => void closeSteps.unshift(step);
+  const close = async (): Promise<void> => {
+    for (const step of closeSteps.splice(0)) await step();
+  };
+  try {
+    await mkdir(settings.DATA_DIR, { recursive: true, mode: 0o700 });
+    // Two processes on one embedded database lose rows silently.
+    const lock = settings.DATABASE_URL ? null : await lockFolder(settings.DATA_DIR);
+    onClose(() => lock?.release());
+    const infrastructure = await openInfrastructure(settings, clock, onClose);
+    const services = createServices(infrastructure);
+    await infrastructure.jobs.open();
+    onClose(() => infrastructure.jobs.stop());
+    const application = { infrastructure, services, close };
+    lock?.onConnection((socket) => void answerOperatorCommands(socket, application));
+    return application;
+  } catch (error) {
+    await close();
+    throw error;
+  }
+}

@@ -1,0 +1,118 @@
+import { AsyncLocalStorage } from 'node:async_hooks';
+import { join } from 'node:path';
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import pg from 'pg';
+import { OperatorError } from '../runtime/errors';
+import type { Log } from '../runtime/log';
+import { MIGRATIONS_DIR } from '../runtime/paths';
+import type { Settings } from '../runtime/settings';
+import { type EmbeddedPostgres, startEmbeddedPostgres } from './embedded';
+
+const MIGRATION_LOCK_ID = 0xc0_4707;
+
+interface Transaction {
+  client: pg.PoolClient;
+  afterCommit: (() => unknown)[];
+  isOpen: boolean;
+}
+
+/**
+ * Postgres, embedded or not. Inside `transaction`, every query joins it without being handed anything:
+ * the embedded database has one connection, so a query that stayed outside would wait for ever.
+ */
+export class Database {
+  readonly db: Omit<NodePgDatabase, 'transaction'>;
+  readonly pool: { query: (query: string | pg.QueryConfig, values?: unknown[]) => Promise<pg.QueryResult> };
+  private readonly transactions = new AsyncLocalStorage<Transaction>();
+
+  private constructor(
+    private readonly connections: pg.Pool,
+    private readonly embedded: EmbeddedPostgres | null,
+    private readonly log: Log,
+  ) {
+    this.pool = { query: (query, values) => (this.current()?.client ?? connections).query(query, values) };
+    this.db = drizzle({ client: this.pool as pg.Pool, casing: 'snake_case' });
+  }
+
+  static async open({ DATABASE_URL, DATA_DIR }: Settings, log: Log): Promise<Database> {
+    const embedded = DATABASE_URL ? null : await startEmbeddedPostgres(join(DATA_DIR, 'database'));
+    const connections = new pg.Pool(
+      embedded?.connection ?? { connectionString: DATABASE_URL, connectionTimeoutMillis: 10_000 },
+    );
+    // A broken connection is also reported to whichever query meets it; unheard, it would end the process.
+    connections.on('error', () => {});
+    connections.on('connect', (client) =>
+      client.on('error', (err) => log.warn({ err }, 'database connection lost')),
+    );
+    const database = new Database(connections, embedded, log);
+    try {
+      await database.migrate();
+    } catch (error) {
+      await database.close();
+      throw error;
+    }
+    return database;
+  }
+
+  /** A nested call joins the outer one. Do nothing slow inside: on the embedded database everyone else waits. */
+  async transaction<Result>(work: () => Promise<Result>): Promise<Result> {
+    if (this.current()) return work();
+    const client = await this.connections.connect();
+    const transaction: Transaction = { client, afterCommit: [], isOpen: true };
+    let result: Result;
+    try {
+      await client.query('begin');
+      // Drizzle's queries start when awaited, which has to happen inside the context.
+      result = await this.transactions.run(transaction, async () => await work());
+      await client.query('commit');
+    } catch (error) {
+      await client.query('rollback').catch(() => {});
+      throw error;
+    } finally {
+      transaction.isOpen = false;
+      client.release();
+    }
+    for (const effect of transaction.afterCommit) await this.runEffect(effect);
+    return result;
+  }
+
+  /** Runs an effect once the surrounding transaction has committed, or now if there is none. */
+  afterCommit(effect: () => unknown): void {
+    const transaction = this.current();
+    if (transaction) transaction.afterCommit.push(effect);
+    else void this.runEffect(effect);
+  }
+
+  async close(): Promise<void> {
+    await this.connections.end();
+    await this.embedded?.stop();
+  }
+
+  private current(): Transaction | undefined {
+    const transaction = this.transactions.getStore();
+    return transaction?.isOpen ? transaction : undefined;
+  }
+
+  private async runEffect(effect: () => unknown): Promise<void> {
+    try {
+      await effect();
+    } catch (err) {
+      this.log.error({ err }, 'effect failed after commit');
+    }
+  }
+
+  private async migrate(): Promise<void> {
+    const client = await this.connections.connect().catch((error: NodeJS.ErrnoException) => {
+      throw new OperatorError(`Cannot connect to the database: ${error.message || error.code}`);
+    });
+    try {
+      await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK_ID]);
+      await client.query('create extension if not exists pg_trgm; create extension if not exists unaccent');
+      await migrate(drizzle({ client }), { migrationsFolder: MIGRATIONS_DIR });
+    } finally {
+      await client.query('select pg_advisory_unlock($1)', [MIGRATION_LOCK_ID]);
+      client.release();
+    }
+  }
+}

@@ -1,0 +1,55 @@
+import { API_PREFIX, contract } from '@convoy/contract';
+import { OpenAPIGenerator } from '@orpc/openapi';
+import { OpenAPIHandler } from '@orpc/openapi/fastify';
+import {
+  experimental_ZodSmartCoercionPlugin as SmartCoercionPlugin,
+  ZodToJsonSchemaConverter,
+} from '@orpc/zod/zod4';
+import type { FastifyInstance, RouteHandlerMethod } from 'fastify';
+import type { Application } from '../application';
+import { bearerTokenOf } from './endpoints';
+import { toErrorBody, toRefusal } from './refusals';
+import { router } from './router';
+
+function describeApi(): Promise<object> {
+  return new OpenAPIGenerator({ schemaConverters: [new ZodToJsonSchemaConverter()] }).generate(contract, {
+    info: { title: 'Car Convoy Social', version: '1' },
+    servers: [{ url: API_PREFIX }],
+    security: [{ session: [] }],
+    components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
+  });
+}
+
+export async function serveApi(
+  http: FastifyInstance,
+  { services, infrastructure }: Application,
+): Promise<void> {
+  const handler = new OpenAPIHandler(router, {
+    plugins: [new SmartCoercionPlugin()],
+    customErrorResponseBodyEncoder: toErrorBody,
+    clientInterceptors: [
+      ({ next }) =>
+        next().catch((error: unknown) => {
+          throw toRefusal(error, infrastructure.log);
+        }),
+    ],
+  });
+
+  const handle: RouteHandlerMethod = async (request, reply) => {
+    const context = { services, bearerToken: bearerTokenOf(request), address: request.ip };
+    void reply.header('cache-control', 'no-store');
+    const { matched } = await handler.handle(request, reply, { prefix: API_PREFIX, context });
+    if (!matched) reply.callNotFound();
+    return reply;
+  };
+
+  // Many clients label every POST as JSON, including those that have no body.
+  const parseJson = http.getDefaultJsonParser('error', 'error');
+  http.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
+    body === '' ? done(null, {}) : parseJson(request, body, done),
+  );
+
+  let description: Promise<object> | undefined;
+  http.get(`${API_PREFIX}/openapi.json`, () => (description ??= describeApi()));
+  http.all(`${API_PREFIX}/*`, handle);
+}

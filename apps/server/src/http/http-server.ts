@@ -1,0 +1,62 @@
+import { API_PREFIX } from '@convoy/contract';
+import helmet from '@fastify/helmet';
+import Fastify, { type FastifyInstance } from 'fastify';
+import type { Application } from '../application';
+import { notFound } from '../runtime/errors';
+import { serveApi } from './api';
+import { toErrorBody, toRefusal } from './refusals';
+import { isAppPage, serveWebApp } from './web-app';
+
+export const MAX_JSON_BYTES = 1024 * 1024;
+
+export interface HttpOptions {
+  tls?: { key: string; cert: string };
+  /** Adds routes that only the demo or a test has. */
+  extend?: (http: FastifyInstance, application: Application) => void;
+}
+
+export async function createHttpServer(
+  application: Application,
+  options: HttpOptions,
+): Promise<FastifyInstance> {
+  const { settings, log } = application.infrastructure;
+  const http = Fastify({
+    https: options.tls ?? null,
+    bodyLimit: MAX_JSON_BYTES,
+    trustProxy: (_address, hop) => hop < settings.TRUST_PROXY,
+    forceCloseConnections: true,
+  }) as unknown as FastifyInstance;
+
+  await http.register(helmet, {
+    contentSecurityPolicy: {
+      directives: {
+        'img-src': ["'self'", 'data:', 'blob:'],
+        'media-src': ["'self'", 'blob:'],
+        'worker-src': ["'self'", 'blob:'],
+        'connect-src': ["'self'", 'data:', 'blob:'],
+        // The default address is plain HTTP on localhost.
+        'upgrade-insecure-requests': null,
+      },
+    },
+    strictTransportSecurity: settings.PUBLIC_URL?.startsWith('https:') ?? false,
+  });
+
+  http.setErrorHandler((error, _request, reply) => {
+    const refusal = toRefusal(error, log);
+    return reply.status(refusal.status).send(toErrorBody(refusal));
+  });
+  http.setNotFoundHandler((request, reply) => {
+    if (request.url.startsWith(API_PREFIX) || !isAppPage(request))
+      throw notFound('There is nothing at this address');
+    return reply.sendFile('index.html');
+  });
+
+  http.get('/healthz', async () => {
+    await application.infrastructure.database.pool.query('select 1');
+    return { status: 'ok' };
+  });
+  await serveApi(http, application);
+  await serveWebApp(http);
+  options.extend?.(http, application);
+  return http;
+}

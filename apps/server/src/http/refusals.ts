@@ -1,0 +1,45 @@
+import type { ErrorBody } from '@convoy/contract';
+import { ORPCError, ValidationError } from '@orpc/server';
+import { postgresErrorOf } from '../database/queries';
+import { conflict, invalid, type Refusal, tooLarge, unavailable } from '../runtime/errors';
+import type { Log } from '../runtime/log';
+
+const FOREIGN_KEY_VIOLATION = '23503';
+const DISK_FULL = '53100';
+const DATA_EXCEPTION_CLASS = '22';
+const MAX_FIELDS_REPORTED = 20;
+
+function describeInvalidInput({ issues }: ValidationError): Refusal {
+  const fields: Record<string, string> = {};
+  for (const { path = [], message } of issues.slice(0, MAX_FIELDS_REPORTED)) {
+    const field = path.map((part) => String(typeof part === 'object' ? part.key : part)).join('.');
+    // Zod's stock messages do not say which input they are about; ours do.
+    fields[field] ??= field && /^(Invalid|Too (big|small))/.test(message) ? `${field}: ${message}` : message;
+  }
+  return new ORPCError('BAD_REQUEST', { message: Object.values(fields).join('. '), data: fields });
+}
+
+/** Turns anything thrown into an answer that is safe to send, logging what was not expected. */
+export function toRefusal(error: unknown, log: Log): Refusal {
+  if (error instanceof ORPCError && error.code !== 'INTERNAL_SERVER_ERROR') {
+    return error.cause instanceof ValidationError ? describeInvalidInput(error.cause) : error;
+  }
+  const { statusCode = 500, code } = (error ?? {}) as { statusCode?: number; code?: string };
+  if (statusCode === 413) return tooLarge('That request is too large');
+  if (statusCode < 500)
+    return new ORPCError('BAD_REQUEST', { status: statusCode, message: (error as Error).message });
+
+  const sqlState = postgresErrorOf(error)?.code;
+  if (sqlState?.startsWith(DATA_EXCEPTION_CLASS)) return invalid('That holds a value that cannot be stored');
+  if (sqlState === FOREIGN_KEY_VIOLATION) return conflict('Something that this refers to no longer exists');
+  log.error({ err: error }, 'request failed');
+  if (code === 'ENOSPC' || sqlState === DISK_FULL)
+    return unavailable('The server’s disk is full. Try again later.');
+  return new ORPCError('INTERNAL_SERVER_ERROR', {
+    message: 'Something went wrong on the server. Try again.',
+  });
+}
+
+export function toErrorBody({ code, message, data }: Refusal): ErrorBody {
+  return { code, message, fields: data };
+}

@@ -1,0 +1,52 @@
+import { Database } from '../database/database';
+import { type Bus, MemoryBus } from '../live/bus';
+import { Throttle } from '../throttle/throttle';
+import { Jobs } from './jobs';
+import { createLog, type Log } from './log';
+import { createMailer, type Mailer } from './mailer';
+import type { Settings } from './settings';
+
+export interface Clock {
+  now(): Date;
+}
+
+/** What features stand on. Each takes only the parts that it uses. */
+export interface Infrastructure {
+  settings: Settings;
+  clock: Clock;
+  log: Log;
+  database: Database;
+  jobs: Jobs;
+  bus: Bus;
+  mailer: Mailer;
+  throttle: Throttle;
+  /** Takes clean-up for shutdown, which runs in reverse order. */
+  onClose: (step: () => unknown) => void;
+}
+
+export const systemClock: Clock = { now: () => new Date() };
+
+export async function openInfrastructure(
+  settings: Settings,
+  clock: Clock,
+  onClose: Infrastructure['onClose'],
+): Promise<Infrastructure> {
+  const log = createLog(settings);
+  const database = await Database.open(settings, log);
+  onClose(() => database.close());
+  const jobs = new Jobs(database, log);
+  // The embedded database has no autovacuum.
+  if (!settings.DATABASE_URL)
+    jobs.every('vacuum', '17 * * * *', () => database.pool.query('vacuum (analyze)'));
+  return {
+    settings,
+    clock,
+    log,
+    database,
+    jobs,
+    bus: new MemoryBus(),
+    mailer: createMailer(settings, log),
+    throttle: new Throttle(database, clock, jobs),
+    onClose,
+  };
+}

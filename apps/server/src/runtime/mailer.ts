@@ -1,0 +1,44 @@
+import { createTransport } from 'nodemailer';
+import { unavailable } from './errors';
+import type { Log } from './log';
+import type { Settings } from './settings';
+
+const SMTP_TIMEOUT_MS = 8000;
+
+export interface Mail {
+  to: string;
+  subject: string;
+  text: string;
+}
+
+export interface Mailer {
+  send(mail: Mail): Promise<void>;
+}
+
+const terminalMailer: Mailer = {
+  async send({ to, subject, text }) {
+    console.log(`\nMail to ${to} (set SMTP_URL to send it)\n${subject}\n${text}\n`);
+  },
+};
+
+export function createMailer({ SMTP_URL, MAIL_FROM, PUBLIC_URL }: Settings, log: Log): Mailer {
+  if (!SMTP_URL) return terminalMailer;
+  const transport = createTransport({
+    url: SMTP_URL,
+    connectionTimeout: SMTP_TIMEOUT_MS,
+    greetingTimeout: SMTP_TIMEOUT_MS,
+    socketTimeout: SMTP_TIMEOUT_MS,
+  });
+  const from =
+    MAIL_FROM ?? `Car Convoy Social <no-reply@${PUBLIC_URL ? new URL(PUBLIC_URL).hostname : 'localhost'}>`;
+  return {
+    async send(mail) {
+      try {
+        await transport.sendMail({ ...mail, from });
+      } catch (err) {
+        log.error({ err }, 'mail could not be sent');
+        throw unavailable('The email could not be sent. Try again in a few minutes.');
+      }
+    },
+  };
+}

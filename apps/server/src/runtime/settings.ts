@@ -1,0 +1,43 @@
+import { resolve } from 'node:path';
+import { z } from 'zod';
+import { OperatorError } from './errors';
+
+function urlOf(protocol: RegExp, example: string): z.ZodOptional<z.ZodURL> {
+  return z.url({ protocol, error: `must be an address like ${example}` }).optional();
+}
+
+const PORT_RULE = 'must be a whole number from 0 to 65535';
+
+const Settings = z.object({
+  PORT: z.coerce.number(PORT_RULE).int(PORT_RULE).min(0, PORT_RULE).max(65_535, PORT_RULE).default(3000),
+  HOST: z.string().default('127.0.0.1'),
+  DATA_DIR: z
+    .string()
+    .default('data')
+    .transform((folder) => resolve(folder)),
+  PUBLIC_URL: urlOf(/^https?$/, 'https://convoy.example.org').transform((url) => url && new URL(url).origin),
+  DATABASE_URL: urlOf(/^postgres(ql)?$/, 'postgres://user:password@host/database'),
+  SMTP_URL: urlOf(/^smtps?$/, 'smtps://user:password@mail.example.org'),
+  MAIL_FROM: z.string().optional(),
+  /** How many proxies stand in front; `true` means one, since trusting all lets callers choose their address. */
+  TRUST_PROXY: z
+    .union(
+      [z.stringbool().transform(Number), z.coerce.number().int().min(0)],
+      'must be true, false or a count',
+    )
+    .default(0),
+  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('warn'),
+});
+
+export type Settings = z.output<typeof Settings>;
+
+export function readSettings(environment: Record<string, string | undefined>): Settings {
+  const given = Object.entries(environment).flatMap(([name, value]) =>
+    value?.trim() ? [[name, value.trim()]] : [],
+  );
+  const result = Settings.safeParse(Object.fromEntries(given));
+  if (result.success) return result.data;
+  throw new OperatorError(
+    result.error.issues.map(({ path, message }) => `${path.join('.')}: ${message}`).join('\n'),
+  );
+}
