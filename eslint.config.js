@@ -31,7 +31,7 @@ export default defineConfig(
   globalIgnores([
     '**/{dist,.cache,.expo}/',
     '{data,demo-data,test-results,playwright-report}/',
-    'apps/mobile/{ios,android,public/maplibre}/',
+    'apps/mobile/{ios,android}/',
   ]),
   {
     files: ['apps/mobile/**'],

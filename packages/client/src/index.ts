@@ -4,3 +4,4 @@ export * from './errors';
 export * from './ports';
 export * from './session';
 export * from './stored-value';
+export * from './server-address';

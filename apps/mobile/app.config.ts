@@ -1,0 +1,33 @@
+import type { ExpoConfig } from 'expo/config';
+
+const APP_ID = process.env.APP_ID ?? 'app.carconvoy.social';
+const BACKGROUND = '#0B0E11';
+
+const config: ExpoConfig = {
+  name: 'Car Convoy Social',
+  slug: 'car-convoy-social',
+  version: '0.1.0',
+  scheme: 'convoy',
+  orientation: 'default',
+  userInterfaceStyle: 'automatic',
+  backgroundColor: BACKGROUND,
+  icon: './assets/icon.png',
+  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: BACKGROUND },
+    // Backups would copy recorded drives and the queue off the phone.
+    allowBackup: false,
+  },
+  web: { output: 'single', favicon: './public/icon-192.png' },
+  plugins: [
+    'expo-router',
+    'expo-font',
+    'expo-localization',
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: BACKGROUND }],
+    ['expo-camera', { cameraPermission: 'The camera scans invite codes and takes photos of your cars.' }],
+  ],
+};
+
+export default config;

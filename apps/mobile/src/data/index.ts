@@ -1,0 +1,4 @@
+export * from './paging';
+export * from './queries';
+export * from './session';
+export * from './urls';

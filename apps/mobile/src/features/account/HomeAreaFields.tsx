@@ -1,0 +1,57 @@
+import { useQuery } from '@tanstack/react-query';
+import { type ReactNode, useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+import { queries } from '@/data';
+import { Field, layout, Row, Section } from '@/ui';
+import { CountrySheet } from './CountrySheet';
+import type { IdentityForm } from './identity-form';
+
+const SHORTEST_POSTAL_CODE = 3;
+
+export function HomeAreaFields({ form: { control, setValue } }: { form: IdentityForm }): ReactNode {
+  const [code, postal] = useWatch({ control, name: ['homeCountry', 'homePostal'] });
+  const [isChoosing, setChoosing] = useState(false);
+  const countries = useQuery(queries.postal.countries.queryOptions());
+  const country = countries.data?.items.find((each) => each.code === code);
+  const found = useQuery(
+    queries.postal.lookUp.queryOptions({
+      input: { country: code, postal },
+      enabled: postal.trim().length >= SHORTEST_POSTAL_CODE,
+      meta: { isSaved: false },
+    }),
+  ).data?.places[0];
+
+  const choose = (next: string): void => {
+    setValue('homeCountry', next, { shouldDirty: true });
+    setValue('homePostal', '');
+    setValue('homeTown', null);
+    setChoosing(false);
+  };
+  return (
+    <View style={layout.stack}>
+      <Section>
+        <Row
+          icon="earth"
+          title={country?.name ?? code}
+          subtitle="Country"
+          onPress={() => setChoosing(true)}
+        />
+      </Section>
+      <Field
+        control={control}
+        name="homePostal"
+        label="Postal code"
+        autoComplete="postal-code"
+        autoCapitalize="characters"
+        hint={found && [found['place name'], found.state].filter(Boolean).join(', ')}
+      />
+      <CountrySheet
+        countries={countries}
+        isOpen={isChoosing}
+        onChoose={choose}
+        onClose={() => setChoosing(false)}
+      />
+    </View>
+  );
+}

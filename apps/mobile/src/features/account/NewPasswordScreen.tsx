@@ -1,0 +1,29 @@
+import { PasswordChange } from '@convoy/contract';
+import type { ReactNode } from 'react';
+import { driver } from '@/driver';
+import { Button, FormFailure, Screen, Text, useSchemaForm } from '@/ui';
+import { PasswordField } from './fields';
+
+export function NewPasswordScreen(): ReactNode {
+  const form = useSchemaForm(PasswordChange, { password: '' }, async (values) => {
+    await driver.api.auth.changePassword(values);
+    await driver.session.refreshUser();
+  });
+  return (
+    <Screen title="Choose a new password" onBack={() => void driver.session.signOut()}>
+      <Text muted>
+        This is the first time that this email address has been confirmed. In case someone else signed up with
+        it, the old password no longer works and other devices are signed out.
+      </Text>
+      <PasswordField
+        control={form.control}
+        name="password"
+        label="New password"
+        isNew
+        onSubmitEditing={form.submit}
+      />
+      <FormFailure form={form} />
+      <Button label="Set password" isBusy={form.formState.isSubmitting} onPress={form.submit} />
+    </Screen>
+  );
+}

@@ -1,0 +1,44 @@
+import { SignIn, SignUp } from '@convoy/contract';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { driver } from '@/driver';
+import { Button, FormFailure, layout, useSchemaForm } from '@/ui';
+import { EmailField, PasswordField, TermsLine } from './fields';
+
+interface Props {
+  mode: 'signUp' | 'signIn';
+  onUseCode: (purpose: 'signIn' | 'reset', email: string) => void;
+}
+
+export function PasswordForm({ mode, onUseCode }: Props): ReactNode {
+  const isNew = mode === 'signUp';
+  const form = useSchemaForm(isNew ? SignUp : SignIn, { email: '', password: '' }, async (values) => {
+    const { token } = await driver.api.auth[mode](values);
+    await driver.session.begin(token);
+  });
+  return (
+    <View style={layout.stack}>
+      <EmailField control={form.control} name="email" onSubmitEditing={() => form.setFocus('password')} />
+      <PasswordField control={form.control} name="password" isNew={isNew} onSubmitEditing={form.submit} />
+      <FormFailure form={form} />
+      <Button
+        label={isNew ? 'Create account' : 'Sign in'}
+        isBusy={form.formState.isSubmitting}
+        onPress={form.submit}
+      />
+      {isNew && <TermsLine />}
+      <Button
+        kind="secondary"
+        label="Email me a code instead"
+        onPress={() => onUseCode('signIn', form.getValues('email'))}
+      />
+      {!isNew && (
+        <Button
+          kind="quiet"
+          label="Forgot password"
+          onPress={() => onUseCode('reset', form.getValues('email'))}
+        />
+      )}
+    </View>
+  );
+}

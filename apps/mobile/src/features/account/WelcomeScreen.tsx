@@ -1,0 +1,37 @@
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { useStore } from 'zustand';
+import { driver } from '@/driver';
+import { CAN_CHOOSE_SERVER } from '@/platform/server';
+import { Button, Screen, TabStrip } from '@/ui';
+import { CodeSteps } from './CodeSteps';
+import { PasswordForm } from './PasswordForm';
+import { ServerScreen } from './ServerScreen';
+import { WelcomeHero } from './WelcomeHero';
+
+const TABS = { signUp: 'New here', signIn: 'I have an account' };
+
+export function WelcomeScreen(): ReactNode {
+  const serverUrl = useStore(driver.session.state, (state) => state.serverUrl);
+  const [tab, setTab] = useState<keyof typeof TABS>('signUp');
+  const [codeFlow, setCodeFlow] = useState<{ purpose: 'signIn' | 'reset'; email: string } | null>(null);
+
+  if (!serverUrl) return <ServerScreen isFirstRun />;
+  if (codeFlow) return <CodeSteps {...codeFlow} onCancel={() => setCodeFlow(null)} />;
+  return (
+    <Screen>
+      <WelcomeHero />
+      <TabStrip label="Account" options={TABS} value={tab} onChange={setTab} />
+      <PasswordForm mode={tab} onUseCode={(purpose, email) => setCodeFlow({ purpose, email })} />
+      {CAN_CHOOSE_SERVER && (
+        <Button
+          kind="quiet"
+          icon="server"
+          label={new URL(serverUrl).host}
+          accessibleName="Change server"
+          onPress={() => router.push('/server')}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,2 @@
+/** A phone app is already on the phone. */
+export function keepAppForOffline(): void {}

@@ -1,0 +1,5 @@
+/** Installs the service worker that lets the web app open with no network. */
+export function keepAppForOffline(): void {
+  // Browsers refuse one on plain HTTP and on a self-signed certificate; the app then just needs a network to open.
+  navigator.serviceWorker?.register('/service-worker.js').catch(() => {});
+}

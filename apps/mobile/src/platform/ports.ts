@@ -1,0 +1,20 @@
+import { type Ports, systemClock } from '@convoy/client';
+import { randomUUID } from 'expo-crypto';
+import { network } from './network';
+import { secureStorage } from './secure-storage';
+import { storage } from './storage';
+
+export const devicePorts: Ports = {
+  clock: systemClock,
+  storage,
+  secureStorage,
+  network,
+  location: {
+    access: async () => 'denied',
+    requestAccess: async () => 'denied',
+    start: async () => {},
+    stop: async () => {},
+  },
+  fetch: (request) => fetch(request),
+  randomUuid: randomUUID,
+};

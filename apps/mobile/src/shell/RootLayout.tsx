@@ -1,0 +1,60 @@
+import { describeError } from '@convoy/client';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useFonts } from 'expo-font';
+import { Stack, ThemeProvider } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactNode, useEffect, useState } from 'react';
+import { PaperProvider } from 'react-native-paper';
+import { useStore } from 'zustand';
+import { queryClient, UserContext } from '@/data';
+import { driver } from '@/driver';
+import { keepAppForOffline } from '@/platform/offline-app';
+import { ConfirmHost, EmptyState, ToastHost } from '@/ui';
+import { FONT_FILES } from '@/ui/fonts';
+import { toNavigationTheme, usePreferredTheme } from '@/ui/theme';
+
+void SplashScreen.preventAutoHideAsync();
+
+export function RootLayout(): ReactNode {
+  const theme = usePreferredTheme();
+  const [hasFonts, fontError] = useFonts(FONT_FILES);
+  const { isRestored, signedIn } = useStore(driver.session.state);
+  const [startError, setStartError] = useState<unknown>(null);
+  const start = (): void => void driver.start().then(() => setStartError(null), setStartError);
+  useEffect(start, []);
+
+  const isReady = (hasFonts || fontError !== null) && (isRestored || startError !== null);
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
+  const isSignedIn = signedIn !== null;
+  useEffect(() => {
+    if (isSignedIn) keepAppForOffline();
+  }, [isSignedIn]);
+  if (!isReady) return null;
+
+  return (
+    <QueryClientProvider client={queryClient}>
+      <UserContext value={signedIn?.user ?? null}>
+        <ThemeProvider value={toNavigationTheme(theme)}>
+          <PaperProvider theme={theme}>
+            <StatusBar style={theme.dark ? 'light' : 'dark'} />
+            {startError ? (
+              <EmptyState
+                icon="alert-circle-outline"
+                title="Can’t read this phone’s storage"
+                message={describeError(startError)}
+                actions={[{ label: 'Retry', onPress: start }]}
+              />
+            ) : (
+              <Stack screenOptions={{ headerShown: false }} />
+            )}
+            <ConfirmHost />
+            <ToastHost />
+          </PaperProvider>
+        </ThemeProvider>
+      </UserContext>
+    </QueryClientProvider>
+  );
+}

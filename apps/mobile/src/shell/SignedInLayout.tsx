@@ -1,0 +1,21 @@
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { Stack } from 'expo-router';
+import { type ReactNode, use } from 'react';
+import { queryClient, UserContext } from '@/data';
+import { savedQueriesOf } from '@/data/saved-queries';
+import { NewPasswordScreen } from '@/features/account/NewPasswordScreen';
+import { OnboardingScreen } from '@/features/account/OnboardingScreen';
+import { WelcomeScreen } from '@/features/account/WelcomeScreen';
+
+/** Sign-in stands in for the screen that was asked for and leaves its address alone, so a link survives sign-up. */
+export function SignedInLayout(): ReactNode {
+  const user = use(UserContext);
+  if (!user) return <WelcomeScreen />;
+  if (user.needsPassword) return <NewPasswordScreen />;
+  if (!user.hasChosenHandle) return <OnboardingScreen />;
+  return (
+    <PersistQueryClientProvider key={user.id} client={queryClient} persistOptions={savedQueriesOf(user.id)}>
+      <Stack screenOptions={{ headerShown: false }} />
+    </PersistQueryClientProvider>
+  );
+}

@@ -1,0 +1,43 @@
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FONT, Icon, type IconName, useColors } from '@/ui';
+
+const TAB_BAR_HEIGHT = 60;
+
+const TABS: { name: string; title: string; icon: IconName }[] = [
+  { name: 'index', title: 'Feed', icon: 'image-multiple-outline' },
+  { name: 'events', title: 'Events', icon: 'map-marker-radius-outline' },
+  { name: 'drive', title: 'Drive', icon: 'steering' },
+  { name: 'clubs', title: 'Clubs', icon: 'flag-checkered' },
+  { name: 'me', title: 'Profile', icon: 'account-circle-outline' },
+];
+
+export function TabsLayout(): ReactNode {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  return (
+    <Tabs
+      screenOptions={{
+        headerShown: false,
+        tabBarActiveTintColor: colors.primary,
+        tabBarInactiveTintColor: colors.onSurfaceVariant,
+        tabBarLabelStyle: { fontFamily: FONT.semiBold, fontSize: 13, lineHeight: 16 },
+        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
+        tabBarHideOnKeyboard: true,
+      }}
+    >
+      {TABS.map(({ name, title, icon }) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          options={{
+            title,
+            tabBarAccessibilityLabel: title,
+            tabBarIcon: ({ color }) => <Icon name={icon} color={color} size={26} />,
+          }}
+        />
+      ))}
+    </Tabs>
+  );
+}

@@ -1,0 +1,20 @@
+import { isApiError, isTemporary } from '@convoy/client';
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { ErrorState, Loading } from './EmptyState';
+
+interface Props<Data> {
+  query: Pick<UseQueryResult<Data, unknown>, 'data' | 'error'> & { refetch: () => unknown };
+  children: (data: Data) => ReactNode;
+}
+
+/** Saved data outlasts a lost signal, but not the server's word that it is gone or forbidden. */
+export function isRefused(error: unknown): boolean {
+  return isApiError(error) && !isTemporary(error);
+}
+
+/** Shows a query's data, or that it is loading, or its error with Retry. */
+export function QueryView<Data>({ query, children }: Props<Data>): ReactNode {
+  if (query.data !== undefined && !isRefused(query.error)) return children(query.data);
+  return query.error ? <ErrorState error={query.error} onRetry={query.refetch} /> : <Loading />;
+}

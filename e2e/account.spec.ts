@@ -1,0 +1,68 @@
+import { signUp } from '../apps/server/test/accounts';
+import { button, expect, mailedCodes, serverUrl, test } from './support/fixtures';
+
+const unique = (name) => `${name}_${Date.now().toString(36)}`;
+const feedTab = (page) => page.getByRole('tab', { name: 'Feed' });
+
+test('account: sign up, pick a handle and a home area, and stay signed in', async ({ page }) => {
+  const handle = unique('ann');
+  const taken = await signUp(serverUrl(), 'Turbo');
+  await page.goto('/');
+  await page.getByLabel('Email').first().fill(` ${handle}@Example.com `);
+  await page.getByLabel('Password').fill('short');
+  await button(page, 'Create account').click();
+  await expect(page.getByText('Use at least 8 characters')).toBeVisible();
+  await page.getByLabel('Password').fill('long enough');
+  await button(page, 'Create account').click();
+
+  await button(page, /United Kingdom/).click();
+  await page.getByLabel('Search countries').fill('united st');
+  await button(page, 'United States').click();
+  await page.getByLabel('Handle').fill(handle);
+  await page.getByLabel('Postal code').fill('00000');
+  await button(page, 'Finish').click();
+  await expect(page.getByText('That postal code was not found in United States')).toBeVisible();
+  await page.getByLabel('Handle').fill(taken.handle.toLowerCase());
+  await page.getByLabel('Postal code').fill('02210');
+  await expect(page.getByText('Boston, Massachusetts')).toBeVisible();
+  await button(page, 'Finish').click();
+  await expect(page.getByText('That handle is taken')).toBeVisible();
+  await page.getByLabel('Handle').fill(handle);
+  await button(page, 'Finish').click();
+
+  await expect(feedTab(page)).toBeVisible();
+  await page.reload();
+  await expect(feedTab(page)).toBeVisible();
+});
+
+test('account: a forgotten password is reset by code, and the link that was opened survives it', async ({
+  page,
+}) => {
+  const { email } = await signUp(serverUrl());
+  await expect.poll(() => mailedCodes(email)).toHaveLength(1);
+  await page.goto('/drive');
+  await page.getByRole('tab', { name: 'I have an account' }).click();
+  await page.getByLabel('Email').first().fill(email);
+  await button(page, 'Forgot password').click();
+  await button(page, 'Send code').click();
+  await expect.poll(() => mailedCodes(email)).toHaveLength(2);
+  await page.getByLabel('6-digit code').fill(mailedCodes(email)[1]);
+  await page.getByLabel('New password').fill('a new password');
+  await button(page, 'Set password').click();
+  await expect(page.getByRole('tab', { name: 'Drive' })).toHaveAttribute('aria-selected', 'true');
+});
+
+test('account: an unreachable server shows an error with Retry', async ({ page, context }) => {
+  await page.goto('/');
+  await page
+    .getByLabel('Email')
+    .first()
+    .fill(`${unique('retry')}@example.com`);
+  await page.getByLabel('Password').fill('long enough');
+  await context.setOffline(true);
+  await button(page, 'Create account').click();
+  await expect(page.getByText('Can’t reach the server')).toBeVisible();
+  await context.setOffline(false);
+  await button(page, 'Retry').click();
+  await expect(page.getByLabel('Handle')).toBeVisible();
+});

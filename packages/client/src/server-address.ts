@@ -1,0 +1,21 @@
+import { z } from 'zod';
+import { createApi } from './api';
+import { isTemporary } from './errors';
+import type { Ports } from './ports';
+
+/** What someone types, pastes or scans for a server, reduced to its origin. HTTPS is assumed. */
+export const ServerAddress = z
+  .string()
+  .trim()
+  .transform((text) => (text.includes('://') ? text : `https://${text}`))
+  .pipe(z.url({ protocol: /^https?$/, error: 'Enter an address like convoy.example.org' }))
+  .transform((url) => new URL(url).origin);
+
+/** Rejects unless one of our servers answers at the address. */
+export async function checkServer(serverUrl: string, fetch: Ports['fetch']): Promise<void> {
+  const api = createApi({ fetch, serverUrl: () => serverUrl, token: () => null });
+  const reply = await api.postal.countries().catch((error: unknown) => {
+    if (isTemporary(error)) throw error;
+  });
+  if (!reply?.items) throw new Error('That address is not a Car Convoy Social server.');
+}

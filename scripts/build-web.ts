@@ -1,0 +1,3 @@
+import { ensureWebApp } from './web-build/ensure-web-app';
+
+await ensureWebApp();

@@ -1,0 +1,80 @@
+import { copyFile, mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { join, relative, resolve } from 'node:path';
+import { promisify } from 'node:util';
+import { brotliCompress, constants, gzip } from 'node:zlib';
+import { build } from 'esbuild';
+import { MOBILE_DIR, runExpo } from '../expo';
+import { filesUnder, hashFiles } from './files';
+
+const DIST_DIR = join(MOBILE_DIR, 'dist');
+const BUILD_ID_FILE = 'build-id.txt';
+const MAPLIBRE_FILES = ['maplibre-gl.mjs', 'maplibre-gl-worker.mjs', 'maplibre-gl.css'];
+const RELOADER = `setInterval(async () => (await (await fetch('/${BUILD_ID_FILE}')).text()) !== 'BUILD_ID' && location.reload(), 1000);`;
+
+export const WEB_SOURCES = [
+  ...['app', 'src', 'web', 'public', 'index.ts', 'app.config.ts'].map((name) => join(MOBILE_DIR, name)),
+  ...['core', 'contract', 'client'].map((name) => `packages/${name}/src`),
+  'scripts/web-build',
+  'package-lock.json',
+];
+
+/** MapLibre's worker does not survive Metro, and served apart the library loads only when a map is shown. */
+async function addMapLibre(outDir: string): Promise<void> {
+  await mkdir(join(outDir, 'maplibre'), { recursive: true });
+  for (const name of MAPLIBRE_FILES)
+    await copyFile(join('node_modules/maplibre-gl/dist', name), join(outDir, 'maplibre', name));
+}
+
+async function addServiceWorker(outDir: string): Promise<void> {
+  const appFiles = filesUnder(outDir).map((file) => ({
+    url: `/${relative(outDir, file)}`,
+    revision: hashFiles([file]),
+  }));
+  await build({
+    entryPoints: [join(MOBILE_DIR, 'web/service-worker.ts')],
+    outdir: outDir,
+    bundle: true,
+    minify: true,
+    define: { APP_FILES: JSON.stringify(appFiles) },
+  });
+}
+
+async function addReloader(outDir: string, buildId: string): Promise<void> {
+  const page = join(outDir, 'index.html');
+  await writeFile(join(outDir, 'reloader.js'), RELOADER.replace('BUILD_ID', buildId));
+  await writeFile(
+    page,
+    (await readFile(page, 'utf8')).replace('</body>', '<script src="/reloader.js"></script></body>'),
+  );
+}
+
+async function precompress(file: string): Promise<void> {
+  const bytes = await readFile(file);
+  const params = { [constants.BROTLI_PARAM_QUALITY]: 9, [constants.BROTLI_PARAM_LGWIN]: 24 };
+  await writeFile(`${file}.br`, await promisify(brotliCompress)(bytes, { params }));
+  await writeFile(`${file}.gz`, await promisify(gzip)(bytes));
+}
+
+/** Builds the web app unless the last build was made from these very sources. */
+export async function ensureWebApp({ reloadsOnChange = false } = {}): Promise<void> {
+  const sources = WEB_SOURCES.flatMap(filesUnder).filter((file) => !file.includes('.test.'));
+  const buildId = hashFiles(sources) + (reloadsOnChange ? '-dev' : '');
+  if ((await readFile(join(DIST_DIR, BUILD_ID_FILE), 'utf8').catch(() => null)) === buildId) return;
+
+  console.error('Building the web app…');
+  // Built aside, so that a running server keeps serving the old one and a failed build leaves it whole.
+  const outDir = resolve(MOBILE_DIR, '.cache/web');
+  await runExpo(['export', '--platform', 'web', '--output-dir', outDir]);
+  await rm(join(outDir, 'metadata.json'));
+  await addMapLibre(outDir);
+  if (reloadsOnChange) await addReloader(outDir, buildId);
+  await addServiceWorker(outDir);
+  await Promise.all(
+    filesUnder(outDir)
+      .filter((file) => /\.(m?js|css|html|json|ttf)$/.test(file))
+      .map(precompress),
+  );
+  await writeFile(join(outDir, BUILD_ID_FILE), buildId);
+  await rm(DIST_DIR, { recursive: true, force: true });
+  await rename(outDir, DIST_DIR);
+}
