@@ -1,0 +1,76 @@
+import type { ClubRole } from '@convoy/contract';
+import { and, eq, lte, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { alias, QueryBuilder } from 'drizzle-orm/pg-core';
+import type { Database } from '../database/database';
+import { clubMembers, clubs } from '../features/clubs/tables';
+import { events } from '../features/events/tables';
+import { notAllowed } from '../runtime/errors';
+
+/** An id, or a column of the surrounding query that holds one. */
+type IdOrColumn = string | SQLWrapper;
+
+// Aliased, so that the conditions also work in queries that join these tables themselves.
+const membership = alias(clubMembers, 'access_membership');
+const club = alias(clubs, 'access_club');
+const subquery = new QueryBuilder({ casing: 'snake_case' });
+
+function activeMembership(userId: IdOrColumn, clubId: IdOrColumn): SQL | undefined {
+  return and(eq(membership.clubId, clubId), eq(membership.userId, userId), eq(membership.status, 'active'));
+}
+
+/** With `since`, only someone who has been a member from that moment or earlier. */
+export function isClubMember(
+  userId: IdOrColumn,
+  clubId: IdOrColumn,
+  since?: Date | SQLWrapper,
+): SQL<boolean> {
+  const isMatch = and(activeMembership(userId, clubId), since && lte(membership.activeSince, since));
+  return sql`exists ${subquery
+    .select({ found: sql`1` })
+    .from(membership)
+    .where(isMatch)}`;
+}
+
+/** True for content of no club, of a public club, or of a club that the viewer is in. Blocks are a separate test. */
+export function maySeeClubContent(viewerId: IdOrColumn, clubId: IdOrColumn): SQL<boolean> {
+  const publicClub = subquery
+    .select({ found: sql`1` })
+    .from(club)
+    .where(and(eq(club.id, clubId), eq(club.isPrivate, false)));
+  return sql`(${clubId}::uuid is null or exists ${publicClub} or ${isClubMember(viewerId, clubId)})`;
+}
+
+/** For a query on `events`. A private club's events stay inside it, whatever their own visibility. */
+export function maySeeEvent(viewerId: IdOrColumn): SQL<boolean> {
+  return sql`((${eq(events.visibility, 'public')} and ${maySeeClubContent(viewerId, events.clubId)})
+    or ${isClubMember(viewerId, events.clubId)})`;
+}
+
+/** Null for anyone who is not an active member, which includes the pending and the banned. */
+export async function clubRoleOf({ db }: Database, userId: string, clubId: string): Promise<ClubRole | null> {
+  const [row] = await db
+    .select({ role: membership.role })
+    .from(membership)
+    .where(activeMembership(userId, clubId));
+  return row?.role ?? null;
+}
+
+export async function requireClubMember(
+  database: Database,
+  userId: string,
+  clubId: string,
+): Promise<ClubRole> {
+  const role = await clubRoleOf(database, userId, clubId);
+  if (!role) throw notAllowed('you are not a member of this club');
+  return role;
+}
+
+export async function requireClubAdmin(
+  database: Database,
+  userId: string,
+  clubId: string,
+): Promise<ClubRole> {
+  const role = await requireClubMember(database, userId, clubId);
+  if (role === 'member') throw notAllowed("only the club's owner and admins can do that");
+  return role;
+}
