@@ -11,6 +11,7 @@ export default defineConfig({
           name: 'server',
           include: ['apps/server/**/*.test.ts'],
           globalSetup: 'apps/server/test/global-setup.ts',
+          setupFiles: 'apps/server/test/file-setup.ts',
           testTimeout,
           hookTimeout: 120_000,
           expect: { poll: { timeout: 10_000 } },

@@ -1,4 +1,5 @@
 import { accountContract, authContract } from './account';
+import { notificationsContract } from './notifications';
 import { postalContract } from './postal';
 
 export const API_PREFIX = '/api/v1';
@@ -7,6 +8,7 @@ export const API_PREFIX = '/api/v1';
 export const contract = {
   account: accountContract,
   auth: authContract,
+  notifications: notificationsContract,
   postal: postalContract,
 };
 

@@ -4,4 +4,6 @@ export * from './clubs';
 export * from './common';
 export * from './events';
 export * from './geo';
+export * from './links';
+export * from './notifications';
 export * from './postal';

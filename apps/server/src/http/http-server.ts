@@ -4,6 +4,7 @@ import Fastify, { type FastifyInstance } from 'fastify';
 import type { Application } from '../application';
 import { notFound } from '../runtime/errors';
 import { serveApi } from './api';
+import { serveLinkAssociations } from './link-associations';
 import { toErrorBody, toRefusal } from './refusals';
 import { isAppPage, serveWebApp } from './web-app';
 
@@ -56,6 +57,7 @@ export async function createHttpServer(
     return { status: 'ok' };
   });
   await serveApi(http, application);
+  serveLinkAssociations(http, settings);
   await serveWebApp(http);
   options.extend?.(http, application);
   return http;

@@ -8,6 +8,13 @@ function urlOf(protocol: RegExp, example: string): z.ZodOptional<z.ZodURL> {
 
 const PORT_RULE = 'must be a whole number from 0 to 65535';
 
+/** Tools print it with or without colons; Android wants them, in capitals. */
+const Fingerprint = z
+  .string()
+  .overwrite((text) => text.toUpperCase().replaceAll(':', ''))
+  .regex(/^[0-9A-F]{64}$/, 'must be a SHA-256 fingerprint of 32 hexadecimal pairs')
+  .transform((digits) => digits.replace(/..(?!$)/g, '$&:'));
+
 const Settings = z.object({
   PORT: z.coerce.number(PORT_RULE).int(PORT_RULE).min(0, PORT_RULE).max(65_535, PORT_RULE).default(3000),
   HOST: z.string().default('127.0.0.1'),
@@ -19,6 +26,21 @@ const Settings = z.object({
   DATABASE_URL: urlOf(/^postgres(ql)?$/, 'postgres://user:password@host/database'),
   SMTP_URL: urlOf(/^smtps?$/, 'smtps://user:password@mail.example.org'),
   MAIL_FROM: z.string().optional(),
+  EXPO_ACCESS_TOKEN: z.string().optional(),
+  APP_ID: z
+    .string()
+    .regex(/^[\w-]+(\.[\w-]+)+$/, 'must be an id like org.example.convoy')
+    .default('app.carconvoy.social'),
+  APPLE_TEAM_ID: z
+    .string()
+    .toUpperCase()
+    .regex(/^[0-9A-Z]{10}$/, 'must be 10 letters and digits')
+    .optional(),
+  ANDROID_CERT_SHA256: z
+    .string()
+    .transform((list) => list.split(/[\s,]+/).filter(Boolean))
+    .pipe(z.array(Fingerprint))
+    .optional(),
   /** How many proxies stand in front; `true` means one, since trusting all lets callers choose their address. */
   TRUST_PROXY: z
     .union(

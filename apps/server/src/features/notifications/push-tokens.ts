@@ -1,0 +1,29 @@
+import { and, eq, ne } from 'drizzle-orm';
+import type { Infrastructure } from '../../runtime/infrastructure';
+import { pushTokens } from './tables';
+
+export class PushTokens {
+  constructor(private readonly deps: Pick<Infrastructure, 'database'>) {}
+
+  /** A phone has one owner: the token leaves any session that signed out there without reaching the server. */
+  register(sessionId: string, token: string): Promise<void> {
+    const { database } = this.deps;
+    return database.transaction(async () => {
+      await database.db
+        .delete(pushTokens)
+        .where(and(eq(pushTokens.sessionId, sessionId), ne(pushTokens.token, token)));
+      await database.db
+        .insert(pushTokens)
+        .values({ sessionId, token })
+        .onConflictDoUpdate({ target: pushTokens.token, set: { sessionId } });
+    });
+  }
+
+  async forgetOf(sessionId: string): Promise<void> {
+    await this.deps.database.db.delete(pushTokens).where(eq(pushTokens.sessionId, sessionId));
+  }
+
+  async reject(tokenId: string): Promise<void> {
+    await this.deps.database.db.delete(pushTokens).where(eq(pushTokens.id, tokenId));
+  }
+}

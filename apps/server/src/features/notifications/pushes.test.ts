@@ -1,0 +1,189 @@
+import { randomUUID } from 'node:crypto';
+import { HOUR_MS, MINUTE_MS } from '@convoy/core';
+import { eq } from 'drizzle-orm';
+import { afterEach, expect, test } from 'vitest';
+import { apiAs, TEST_PASSWORD, type TestUser } from '../../../test/accounts';
+import { newPushToken, pushService } from '../../../test/push-service';
+import { useTestServer } from '../../../test/test-server';
+import type { Notice } from './notifications';
+import { pushTokens } from './tables';
+
+const server = useTestServer({ EXPO_ACCESS_TOKEN: 'test-access-token', LOG_LEVEL: 'silent' });
+
+afterEach(() => {
+  pushService.isDown = false;
+  pushService.areReceiptsReady = true;
+});
+
+async function userWithPhone() {
+  const [user, phone] = [await server.signUp(), newPushToken()];
+  await user.api.notifications.registerPushToken({ token: phone });
+  return { ...user, phone };
+}
+
+async function jobsDone() {
+  const unfinished = `select from pgboss.job where name like '%push%'
+    and (state = 'active' or state in ('created', 'retry') and start_after <= now())`;
+  await expect
+    .poll(async () => (await server.infrastructure.database.pool.query(unfinished)).rowCount, {
+      timeout: 40_000,
+    })
+    .toBe(0);
+}
+
+async function notify(users: Pick<TestUser, 'id'>[], notice: Partial<Notice> = {}) {
+  await server.services.notifications.send(
+    users.map(({ id }) => id),
+    { topic: 'messages', title: 'Sunday run', body: 'Hello', path: `/threads/${randomUUID()}`, ...notice },
+  );
+  await jobsDone();
+}
+
+async function wait(ms: number) {
+  await server.advanceClock(ms);
+  await jobsDone();
+}
+
+const isKept = async (token: string) =>
+  (await server.infrastructure.database.db.$count(pushTokens, eq(pushTokens.token, token))) === 1;
+
+test('each signed-in phone gets the listed words and the screen to open, and nothing more', async () => {
+  const user = await userWithPhone();
+  const tablet = newPushToken();
+  const { token } = await server.signedOut.auth.signIn({ email: user.email, password: TEST_PASSWORD });
+  await apiAs(server.url, token).notifications.registerPushToken({ token: tablet });
+  await notify([user], { topic: 'convoyInvites', path: '/convoys/a' });
+  const [listed] = (await user.api.notifications.list({})).items;
+  for (const to of [user.phone, tablet]) {
+    expect(pushService.sentTo(to)).toMatchObject([
+      { title: 'Sunday run', body: 'Hello', channelId: 'convoyInvites' },
+    ]);
+    expect(pushService.sentTo(to)[0]?.data).toEqual({ notificationId: listed?.id, path: '/convoys/a' });
+  }
+  expect(pushService.requests.at(-1)?.authorization).toBe('Bearer test-access-token');
+});
+
+test('the service is not contacted without a registered phone, or for a silenced topic', async () => {
+  const [webUser, silenced, forgotten] = [
+    await server.signUp(),
+    await userWithPhone(),
+    await userWithPhone(),
+  ];
+  await silenced.api.notifications.setToggle({ topic: 'messages', isOn: false });
+  await forgotten.api.notifications.forgetPushToken();
+  const before = pushService.requests.length;
+  await notify([webUser, silenced, forgotten]);
+  expect(pushService.requests).toHaveLength(before);
+});
+
+test.each([true, false])(
+  "A signs out (heard by the server: %s) and B signs in on that phone: nothing of A's arrives",
+  async (isHeard) => {
+    const [a, b] = [await userWithPhone(), await server.signUp()];
+    pushService.isDown = true;
+    await notify([a], { body: 'Waiting for A' });
+    if (isHeard) await a.api.auth.signOut();
+    expect(await isKept(a.phone)).toBe(!isHeard);
+    await b.api.notifications.registerPushToken({ token: a.phone });
+    pushService.isDown = false;
+    await notify([a], { body: 'For A' });
+    await notify([b], { body: 'For B' });
+    await wait(5 * MINUTE_MS);
+    expect(pushService.sentTo(a.phone)).toMatchObject([{ body: 'For B' }]);
+  },
+);
+
+test('a push outlasts an outage and a restart and goes once, unless it was read or silenced meanwhile', async () => {
+  const [waiting, reader, silenced] = [await userWithPhone(), await userWithPhone(), await userWithPhone()];
+  pushService.isDown = true;
+  await notify([waiting, reader, silenced]);
+  await reader.api.notifications.markAllRead();
+  await silenced.api.notifications.setToggle({ topic: 'messages', isOn: false });
+  await server.restart();
+  pushService.isDown = false;
+  await wait(5 * MINUTE_MS);
+  await wait(HOUR_MS);
+  expect([waiting, reader, silenced].map(({ phone }) => pushService.sentTo(phone).length)).toEqual([1, 0, 0]);
+});
+
+test('a reminder that could not be sent within its hour is dropped', async () => {
+  const user = await userWithPhone();
+  pushService.isDown = true;
+  await notify([user], { topic: 'eventReminders' });
+  await notify([user], { topic: 'messages' });
+  await server.advanceClock(61 * MINUTE_MS);
+  pushService.isDown = false;
+  await wait(5 * MINUTE_MS);
+  expect(pushService.sentTo(user.phone)).toMatchObject([{ channelId: 'messages' }]);
+});
+
+test('a club of 230 takes three requests, and everyone is told once', async () => {
+  const { accounts, sessions, pushTokens: tokens } = server.services;
+  const members = [];
+  for (let index = 0; index < 230; index++) {
+    const { id } = await accounts.create(`member${index}@example.com`, null);
+    const caller = await sessions.identify((await sessions.begin(id)).token);
+    const phone = newPushToken();
+    await tokens.register(caller!.sessionId, phone);
+    members.push({ id, phone });
+  }
+  const before = pushService.requests.length;
+  await notify(members);
+  const sizes = pushService.requests.slice(before).map(({ messages }) => messages.length);
+  expect(sizes.sort((a, b) => a - b)).toEqual([30, 100, 100]);
+  expect(members.filter(({ phone }) => pushService.sentTo(phone).length !== 1)).toEqual([]);
+});
+
+test('a token is deleted when its ticket or its late receipt rejects it', async () => {
+  const [byTicket, byReceipt, healthy] = [
+    await userWithPhone(),
+    await userWithPhone(),
+    await userWithPhone(),
+  ];
+  const kept = () => Promise.all([byTicket, byReceipt, healthy].map(({ phone }) => isKept(phone)));
+  pushService.ticketFailures.set(byTicket.phone, 'DeviceNotRegistered');
+  pushService.receiptFailures.set(byReceipt.phone, 'DeviceNotRegistered');
+  pushService.areReceiptsReady = false;
+  await notify([byTicket, byReceipt, healthy]);
+  await wait(16 * MINUTE_MS);
+  expect(await kept()).toEqual([false, true, true]);
+  pushService.areReceiptsReady = true;
+  await wait(20 * MINUTE_MS);
+  expect(await kept()).toEqual([false, false, true]);
+});
+
+test('a phone that is sent too much gets the push later, and the others do not get it twice', async () => {
+  const [busy, other] = [await userWithPhone(), await userWithPhone()];
+  pushService.ticketFailures.set(busy.phone, 'MessageRateExceeded');
+  await notify([busy, other]);
+  expect(pushService.sentTo(busy.phone)).toEqual([]);
+  pushService.ticketFailures.delete(busy.phone);
+  await wait(2 * MINUTE_MS);
+  expect([busy, other].map(({ phone }) => pushService.sentTo(phone).length)).toEqual([1, 1]);
+});
+
+test("one phone with another project's build does not hold up the rest", async () => {
+  const users = [await userWithPhone(), await userWithPhone()];
+  pushService.projects.set(users[0]!.phone, '@example/other');
+  await notify(users);
+  expect(users.map(({ phone }) => pushService.sentTo(phone).length)).toEqual([1, 1]);
+});
+
+test.each([
+  ['joined emoji', '👨‍👩‍👧‍👦'],
+  ['characters that JSON escapes', '\u0001'],
+])('a long message of %s is cut between characters to fit a push', async (_name, character) => {
+  const user = await userWithPhone();
+  await notify([user], { title: character.repeat(2000), body: character.repeat(2000) });
+  expect(pushService.sentTo(user.phone)[0]?.body).toMatch(new RegExp(`^(${character})+…$`, 'u'));
+});
+
+test('a malformed token is refused and the good one stays, until the account goes', async () => {
+  const user = await userWithPhone();
+  await expect(user.api.notifications.registerPushToken({ token: 'hello' })).rejects.toMatchObject({
+    status: 400,
+  });
+  expect(await isKept(user.phone)).toBe(true);
+  await user.api.account.delete();
+  expect(await isKept(user.phone)).toBe(false);
+});

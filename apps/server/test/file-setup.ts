@@ -1,0 +1,4 @@
+import { pushService } from './push-service';
+
+// Expo's SDK reads this once, when it is imported. Set before every test file, it keeps them all off the real service.
+process.env.EXPO_BASE_URL = await pushService.open();

@@ -1,0 +1,60 @@
+import { z } from 'zod';
+import { ById, Done, endpoint, Id, pageOf, PageQuery, Timestamp } from './common';
+
+/** What a driver can switch on and off. Each is also an Android notification channel. */
+export const NOTIFICATION_TOPICS = [
+  'convoyInvites',
+  'convoyStatus',
+  'messages',
+  'clubRequests',
+  'eventChanges',
+  'eventReminders',
+] as const;
+export const NotificationTopic = z.enum(NOTIFICATION_TOPICS);
+export type NotificationTopic = z.output<typeof NotificationTopic>;
+
+export const NotificationToggles = z.record(NotificationTopic, z.boolean());
+export type NotificationToggles = z.output<typeof NotificationToggles>;
+
+export const Notification = z.object({
+  id: Id,
+  topic: NotificationTopic,
+  title: z.string(),
+  body: z.string(),
+  /** The screen that a tap opens, such as `/events/{id}`. */
+  path: z.string(),
+  isRead: z.boolean(),
+  createdAt: Timestamp,
+});
+export type Notification = z.output<typeof Notification>;
+
+/** All that a push carries besides its words. */
+export const PushData = z.object({ notificationId: Id, path: z.string().regex(/^\/\w/) });
+export type PushData = z.output<typeof PushData>;
+
+export const PushToken = z
+  .string()
+  .trim()
+  .regex(/^Expo(nent)?PushToken\[[\w-]{1,200}\]$/, 'That is not an Expo push token');
+
+export const notificationsContract = {
+  list: endpoint
+    .route({ method: 'GET', path: '/notifications' })
+    .input(PageQuery)
+    .output(pageOf(Notification)),
+  countUnread: endpoint
+    .route({ method: 'GET', path: '/notifications/unread' })
+    .output(z.object({ count: z.int() })),
+  markRead: endpoint.route({ method: 'POST', path: '/notifications/{id}/read' }).input(ById).output(Done),
+  markAllRead: endpoint.route({ method: 'POST', path: '/notifications/read' }).output(Done),
+  toggles: endpoint.route({ method: 'GET', path: '/me/notification-toggles' }).output(NotificationToggles),
+  setToggle: endpoint
+    .route({ method: 'PUT', path: '/me/notification-toggles/{topic}' })
+    .input(z.object({ topic: NotificationTopic, isOn: z.boolean() }))
+    .output(NotificationToggles),
+  registerPushToken: endpoint
+    .route({ method: 'PUT', path: '/me/push-token' })
+    .input(z.object({ token: PushToken }))
+    .output(Done),
+  forgetPushToken: endpoint.route({ method: 'DELETE', path: '/me/push-token' }).output(Done),
+};
