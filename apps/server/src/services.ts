@@ -1,7 +1,12 @@
+import { MediaAccess } from './access/media';
 import { Accounts } from './features/account/accounts';
 import { Auth } from './features/account/auth';
+import { DataExport } from './features/account/data-export';
 import { OneTimeCodes } from './features/account/one-time-codes';
 import { Sessions } from './features/account/sessions';
+import { MediaFiles } from './features/media/media-files';
+import { MediaLibrary } from './features/media/media-library';
+import { Uploads } from './features/media/uploads';
 import { Notifications } from './features/notifications/notifications';
 import { PushTokens } from './features/notifications/push-tokens';
 import { Pushes } from './features/notifications/pushes';
@@ -17,6 +22,11 @@ export function createServices(infrastructure: Infrastructure) {
   const sessions = new Sessions(infrastructure);
   const accounts = new Accounts({ ...infrastructure, postal, sessions });
   const auth = new Auth({ ...infrastructure, accounts, sessions, codes: new OneTimeCodes(infrastructure) });
+  const dataExport = new DataExport({ accounts });
+  const mediaFiles = new MediaFiles(infrastructure.settings.DATA_DIR);
+  const mediaAccess = new MediaAccess(infrastructure);
+  const media = new MediaLibrary({ ...infrastructure, accounts, dataExport, files: mediaFiles });
+  const uploads = new Uploads({ ...infrastructure, files: mediaFiles });
   const pushTokens = new PushTokens(infrastructure);
   const pushes = new Pushes({ ...infrastructure, pushTokens });
   const notifications = new Notifications({ ...infrastructure, pushes });
@@ -24,9 +34,14 @@ export function createServices(infrastructure: Infrastructure) {
   return {
     accounts,
     auth,
+    dataExport,
+    media,
+    mediaAccess,
+    mediaFiles,
     notifications,
     postal,
     pushTokens,
     sessions,
+    uploads,
   };
 }

@@ -5,3 +5,4 @@ export * from './ports';
 export * from './session';
 export * from './stored-value';
 export * from './server-address';
+export * from './upload';

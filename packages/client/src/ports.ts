@@ -40,11 +40,27 @@ export interface LocationSource {
   stop(): Promise<void>;
 }
 
+export interface FileUpload {
+  url: string;
+  headers: Record<string, string>;
+  signal: AbortSignal;
+  onProgress: (fraction: number) => void;
+}
+
+/** Picked photos and clips, kept by name where they survive a restart. */
+export interface Files {
+  exists(name: string): Promise<boolean>;
+  remove(name: string): Promise<void>;
+  /** Posts the file as the multipart field `file`. Rejects only when no answer came. */
+  upload(name: string, request: FileUpload): Promise<{ status: number; body: string }>;
+}
+
 /** Everything that a driver needs from the device that it runs on. */
 export interface Ports {
   clock: Clock;
   storage: KeyValueStorage;
   secureStorage: KeyValueStorage;
+  files: Files;
   network: Network;
   location: LocationSource;
   fetch: (request: Request) => Promise<Response>;

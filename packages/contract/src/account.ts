@@ -118,5 +118,6 @@ export const authContract = {
 export const accountContract = {
   get: endpoint.route({ method: 'GET', path: '/me' }).output(User),
   update: endpoint.route({ method: 'PATCH', path: '/me' }).input(AccountChanges).output(User),
+  export: endpoint.route({ method: 'GET', path: '/me/export' }).output(z.record(z.string(), z.unknown())),
   delete: endpoint.route({ method: 'DELETE', path: '/me' }).output(Done),
 };

@@ -11,6 +11,7 @@ import {
   type Unsubscribe,
 } from '@convoy/client';
 import type { Fix } from '@convoy/core';
+import { SimulatedFiles } from './simulated-files';
 
 /** What Android's AsyncStorage accepts in one entry. */
 const MAX_VALUE_LENGTH = 2_000_000;
@@ -82,6 +83,7 @@ export class SimulatedLocation implements LocationSource {
 export class SimulatedPhone implements Ports {
   readonly storage = new MemoryStorage();
   readonly secureStorage = new MemoryStorage();
+  readonly files = new SimulatedFiles((request) => this.fetch(request));
   readonly network = new SimulatedNetwork();
   readonly location = new SimulatedLocation();
   readonly randomUuid = randomUUID;

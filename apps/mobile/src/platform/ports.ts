@@ -1,5 +1,6 @@
 import { type Ports, systemClock } from '@convoy/client';
 import { randomUUID } from 'expo-crypto';
+import { files } from './media/files';
 import { network } from './network';
 import { secureStorage } from './secure-storage';
 import { storage } from './storage';
@@ -8,6 +9,7 @@ export const devicePorts: Ports = {
   clock: systemClock,
   storage,
   secureStorage,
+  files,
   network,
   location: {
     access: async () => 'denied',

@@ -2,6 +2,7 @@ import { API_PREFIX } from '@convoy/contract';
 import helmet from '@fastify/helmet';
 import Fastify, { type FastifyInstance } from 'fastify';
 import type { Application } from '../application';
+import { serveMedia } from '../features/media/http';
 import { notFound } from '../runtime/errors';
 import { serveApi } from './api';
 import { serveLinkAssociations } from './link-associations';
@@ -56,6 +57,7 @@ export async function createHttpServer(
     await application.infrastructure.database.pool.query('select 1');
     return { status: 'ok' };
   });
+  await serveMedia(http, application);
   await serveApi(http, application);
   serveLinkAssociations(http, settings);
   await serveWebApp(http);

@@ -15,6 +15,8 @@ export async function serveWebApp(http: FastifyInstance): Promise<void> {
     cacheControl: false,
     suppressWarning: true,
     setHeaders(reply, path) {
+      // Other features send files through this plugin too, and say themselves how to cache them.
+      if (reply.hasHeader('cache-control')) return;
       const hasHashInName = [`${sep}_expo${sep}`, `${sep}assets${sep}`].some((folder) =>
         path.includes(folder),
       );

@@ -1,0 +1,64 @@
+import { join } from 'node:path';
+import { MAX_CLIP_S } from '@convoy/contract';
+import {
+  Conversion,
+  FilePathSource,
+  FilePathTarget,
+  Input,
+  MATROSKA,
+  MP4,
+  Mp4OutputFormat,
+  Output,
+  QTFF,
+  WEBM,
+} from 'mediabunny';
+import { blameFile, type Converted, type Job, UnusableFile } from './job';
+
+/** A camera told to stop at the limit runs a few frames over. */
+const OVERRUN_S = 0.5;
+
+async function durationOf(path: string): Promise<number> {
+  const input = new Input({ source: new FilePathSource(path), formats: [MP4] });
+  try {
+    return await input.computeDuration();
+  } finally {
+    input.dispose();
+  }
+}
+
+/** Copies one picture track and one sound track into a new MP4. Tags and data tracks, which hold location, stay behind. */
+export async function convertClip({ source, folder }: Job): Promise<Converted> {
+  const input = new Input({ source: new FilePathSource(source), formats: [MP4, QTFF, WEBM, MATROSKA] });
+  try {
+    const video = await input.getPrimaryVideoTrack();
+    if (!video) throw new UnusableFile('That clip has no picture, or is cut off');
+    const statedS = await video.getDurationFromMetadata();
+    const durationS = await input.computeDuration();
+    if (durationS > MAX_CLIP_S + OVERRUN_S)
+      throw new UnusableFile(
+        `A clip can be at most ${MAX_CLIP_S} seconds; that one is ${Math.ceil(durationS)}`,
+      );
+
+    const target = join(folder, 'clip.mp4');
+    const format = new Mp4OutputFormat({ fastStart: 'in-memory' });
+    const output = new Output({ format, target: new FilePathTarget(target) });
+    const conversion = await Conversion.init({
+      input,
+      output,
+      tracks: 'primary',
+      tags: {},
+      showWarnings: false,
+    });
+    if (!conversion.utilizedTracks.includes(video))
+      throw new UnusableFile('That clip’s video format is not supported. Use H.264 or HEVC.');
+    await conversion.execute();
+    // Reading stops without complaint where a cut-off file ends.
+    if ((await durationOf(target)) < (statedS ?? 0) - OVERRUN_S)
+      throw new UnusableFile('That clip is cut off');
+    return { kind: 'clip', width: await video.getDisplayWidth(), height: await video.getDisplayHeight() };
+  } catch (error) {
+    throw blameFile(error, 'clip');
+  } finally {
+    input.dispose();
+  }
+}

@@ -1,0 +1,62 @@
+import { randomUUID } from 'node:crypto';
+import { createWriteStream } from 'node:fs';
+import { rm } from 'node:fs/promises';
+import { join } from 'node:path';
+import { pipeline } from 'node:stream/promises';
+import { MAX_CLIP_BYTES, type Media } from '@convoy/contract';
+import { HOUR_MS } from '@convoy/core';
+import pLimit from 'p-limit';
+import { onlyRow } from '../../database/queries';
+import { tooLarge } from '../../runtime/errors';
+import type { Infrastructure } from '../../runtime/infrastructure';
+import { convert } from './convert/convert';
+import type { MediaFiles } from './media-files';
+import { toMedia } from './media-library';
+import { media } from './tables';
+
+const UPLOADS_PER_ACCOUNT = { name: 'uploads', max: 300, windowMs: HOUR_MS };
+/** sharp borrows from Node's pool of four threads, which file reads need too. */
+const CONVERSIONS_AT_ONCE = 2;
+
+interface Dependencies extends Pick<Infrastructure, 'database' | 'clock' | 'throttle'> {
+  files: MediaFiles;
+}
+
+export class Uploads {
+  private readonly inTurn = pLimit(CONVERSIONS_AT_ONCE);
+
+  constructor(private readonly deps: Dependencies) {}
+
+  /** Checks and converts a file, and keeps the result for something to claim. The original is never kept. */
+  async add(uploaderId: string, content: AsyncIterable<Uint8Array> | Iterable<Uint8Array>): Promise<Media> {
+    const { database, clock, throttle, files } = this.deps;
+    await throttle.spend([UPLOADS_PER_ACCOUNT, uploaderId]);
+    const id = randomUUID();
+    try {
+      const folder = await files.prepare(id);
+      const source = join(folder, 'original');
+      await pipeline(withinSizeLimit(content), createWriteStream(source));
+      const converted = await this.inTurn(() => convert({ source, folder }));
+      await rm(source);
+      // The row comes first: after a crash the sweep finds a row without files, but not files without a row.
+      const values = { id, uploaderId, ...converted, createdAt: clock.now() };
+      const row = onlyRow(await database.db.insert(media).values(values).returning());
+      await files.publish(id);
+      return toMedia(row);
+    } catch (error) {
+      await files.remove(id);
+      throw error;
+    }
+  }
+}
+
+async function* withinSizeLimit(
+  content: AsyncIterable<Uint8Array> | Iterable<Uint8Array>,
+): AsyncIterable<Uint8Array> {
+  let bytes = 0;
+  for await (const chunk of content) {
+    bytes += chunk.length;
+    if (bytes > MAX_CLIP_BYTES) throw tooLarge(`A file can be at most ${MAX_CLIP_BYTES / 1e6} MB`);
+    yield chunk;
+  }
+}

@@ -1,0 +1,65 @@
+import { API_PREFIX, Media } from '@convoy/contract';
+import { toApiError } from './api';
+import { UnreachableError } from './errors';
+import type { Ports, Unsubscribe } from './ports';
+import type { Session } from './session';
+
+/** A slow upload may take any time, but one that stands still this long is dead. It covers the server's conversion. */
+export const UPLOAD_STALL_MS = 90_000;
+
+export interface UploadOptions {
+  /** From 0 to 1. */
+  onProgress?: (fraction: number) => void;
+  signal?: AbortSignal;
+}
+
+function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return null;
+  }
+}
+
+/** Sends a kept file as the signed-in account. It fails as an API call does, so `isTemporary` applies. */
+export async function uploadMedia(
+  { ports: { files, clock }, session }: { ports: Pick<Ports, 'files' | 'clock'>; session: Session },
+  name: string,
+  { onProgress, signal }: UploadOptions = {},
+): Promise<Media> {
+  // Read before any wait, so that the file cannot go out under an account that signs in meanwhile.
+  const { serverUrl, token } = session;
+  if (!(await files.exists(name)))
+    throw new Error('A photo or clip is no longer on this device. Add it again.');
+
+  const abort = new AbortController();
+  const cancel = (): void => abort.abort();
+  if (signal?.aborted) throw new Error('The upload was cancelled');
+  signal?.addEventListener('abort', cancel);
+  let stopWaiting: Unsubscribe = clock.after(UPLOAD_STALL_MS, cancel);
+  const { status, body } = await files
+    .upload(name, {
+      url: `${serverUrl}${API_PREFIX}/media`,
+      headers: { authorization: `Bearer ${token}` },
+      signal: abort.signal,
+      onProgress(fraction) {
+        stopWaiting();
+        stopWaiting = clock.after(UPLOAD_STALL_MS, cancel);
+        onProgress?.(fraction);
+      },
+    })
+    .catch((error: unknown) => {
+      throw signal?.aborted ? error : new UnreachableError(error);
+    })
+    .finally(() => {
+      stopWaiting();
+      signal?.removeEventListener('abort', cancel);
+    });
+
+  const reply = parseJson(body);
+  if (status !== 200) throw toApiError(status, reply);
+  const { data: media, error } = Media.safeParse(reply);
+  // A captive portal answers 200 with a page of its own.
+  if (!media) throw new UnreachableError(error);
+  return media;
+}

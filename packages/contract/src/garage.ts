@@ -1,0 +1,47 @@
+import { z } from 'zod';
+import { Id, optionalText, requiredText, Timestamp } from './common';
+import { Media } from './media';
+
+export const FREE_CAR_LIMIT = 5;
+export const MAX_CAR_TAGS = 10;
+export const MAX_CAR_PHOTOS = 12;
+export const CAR_ROLES = ['daily', 'project', 'show'] as const;
+
+const FIRST_CAR_YEAR = 1885;
+/** Makers sell a model year well before it begins. */
+const MAX_YEARS_AHEAD = 2;
+const YEAR_RULE = 'Enter the year, like 1994';
+
+export const CarDetails = z.object({
+  make: requiredText('Make', 40),
+  model: requiredText('Model', 60),
+  year: z
+    .int(YEAR_RULE)
+    .min(FIRST_CAR_YEAR, YEAR_RULE)
+    .refine((year) => year <= new Date().getFullYear() + MAX_YEARS_AHEAD, 'That year is too far ahead'),
+  nickname: optionalText('Nickname', 40).nullable().default(null),
+  role: z.enum(CAR_ROLES).default('daily'),
+  tags: z.array(requiredText('A tag', 30)).max(MAX_CAR_TAGS, `Use at most ${MAX_CAR_TAGS} tags`).default([]),
+  mediaIds: z.array(Id).max(MAX_CAR_PHOTOS, `Use at most ${MAX_CAR_PHOTOS} photos`).default([]),
+});
+export type CarDetails = z.output<typeof CarDetails>;
+
+/** What names a car on a post or in a convoy. */
+export const CarLabel = z.object({
+  id: Id,
+  make: z.string(),
+  model: z.string(),
+  year: z.int(),
+  nickname: z.string().nullable(),
+});
+export type CarLabel = z.output<typeof CarLabel>;
+
+export const Car = CarLabel.extend({
+  ownerId: Id,
+  role: z.enum(CAR_ROLES),
+  tags: z.array(z.string()),
+  photos: z.array(Media),
+  photoUrls: z.array(z.string()),
+  createdAt: Timestamp,
+});
+export type Car = z.output<typeof Car>;
