@@ -62,6 +62,61 @@ CREATE TABLE "clubs" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "convoy_alerts" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"convoy_id" uuid NOT NULL,
+	"sender_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"sent_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "convoy_invites" (
+	"convoy_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "convoy_invites_convoy_id_user_id_pk" PRIMARY KEY("convoy_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "convoy_members" (
+	"convoy_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"seat" integer NOT NULL,
+	"car_id" uuid,
+	"status" text NOT NULL,
+	"was_admitted" boolean NOT NULL,
+	"is_ready" boolean DEFAULT false NOT NULL,
+	"is_paused" boolean DEFAULT false NOT NULL,
+	"visibility" text NOT NULL,
+	"drive_session_id" uuid,
+	"joined_at" timestamp (3) with time zone NOT NULL,
+	"left_at" timestamp (3) with time zone,
+	CONSTRAINT "convoy_members_convoy_id_user_id_pk" PRIMARY KEY("convoy_id","user_id"),
+	CONSTRAINT "convoy_members_sharing_has_device" CHECK (("convoy_members"."status" = 'sharing') = ("convoy_members"."drive_session_id" is not null))
+);
+--> statement-breakpoint
+CREATE TABLE "convoys" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"leader_id" uuid,
+	"name" text NOT NULL,
+	"code" text,
+	"dest_name" text NOT NULL,
+	"dest_lat" double precision NOT NULL,
+	"dest_lon" double precision NOT NULL,
+	"visibility" text NOT NULL,
+	"club_id" uuid,
+	"event_id" uuid,
+	"state" text DEFAULT 'lobby' NOT NULL,
+	"revision" integer DEFAULT 0 NOT NULL,
+	"seats_given" integer DEFAULT 0 NOT NULL,
+	"scheduled_at" timestamp (3) with time zone,
+	"started_at" timestamp (3) with time zone,
+	"ended_at" timestamp (3) with time zone,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "convoys_code_unique" UNIQUE("code"),
+	CONSTRAINT "convoys_code_dies_at_end" CHECK (("convoys"."state" = 'ended') = ("convoys"."code" is null))
+);
+--> statement-breakpoint
 CREATE TABLE "events" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"creator_id" uuid NOT NULL,
@@ -151,6 +206,16 @@ CREATE TABLE "throttle_windows" (
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "club_members" ADD CONSTRAINT "club_members_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "club_members" ADD CONSTRAINT "club_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "convoy_alerts" ADD CONSTRAINT "convoy_alerts_convoy_id_convoys_id_fk" FOREIGN KEY ("convoy_id") REFERENCES "public"."convoys"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "convoy_alerts" ADD CONSTRAINT "convoy_alerts_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "convoy_invites" ADD CONSTRAINT "convoy_invites_convoy_id_convoys_id_fk" FOREIGN KEY ("convoy_id") REFERENCES "public"."convoys"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "convoy_invites" ADD CONSTRAINT "convoy_invites_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "convoy_members" ADD CONSTRAINT "convoy_members_convoy_id_convoys_id_fk" FOREIGN KEY ("convoy_id") REFERENCES "public"."convoys"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "convoy_members" ADD CONSTRAINT "convoy_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "convoy_members" ADD CONSTRAINT "convoy_members_car_id_cars_id_fk" FOREIGN KEY ("car_id") REFERENCES "public"."cars"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "convoys" ADD CONSTRAINT "convoys_leader_id_users_id_fk" FOREIGN KEY ("leader_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "convoys" ADD CONSTRAINT "convoys_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "convoys" ADD CONSTRAINT "convoys_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "events" ADD CONSTRAINT "events_creator_id_users_id_fk" FOREIGN KEY ("creator_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "events" ADD CONSTRAINT "events_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rsvps" ADD CONSTRAINT "rsvps_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -168,6 +233,15 @@ CREATE INDEX "club_members_user_id_status_index" ON "club_members" USING btree (
 CREATE INDEX "club_members_club_id_status_created_at_user_id_index" ON "club_members" USING btree ("club_id","status","created_at","user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "club_members_one_owner" ON "club_members" USING btree ("club_id") WHERE "club_members"."role" = 'owner';--> statement-breakpoint
 CREATE INDEX "clubs_member_count_id_index" ON "clubs" USING btree ("member_count","id");--> statement-breakpoint
+CREATE INDEX "convoy_alerts_convoy_id_index" ON "convoy_alerts" USING btree ("convoy_id");--> statement-breakpoint
+CREATE INDEX "convoy_alerts_sender_id_index" ON "convoy_alerts" USING btree ("sender_id");--> statement-breakpoint
+CREATE INDEX "convoy_invites_user_id_created_at_convoy_id_index" ON "convoy_invites" USING btree ("user_id","created_at","convoy_id");--> statement-breakpoint
+CREATE INDEX "convoy_members_user_id_joined_at_convoy_id_index" ON "convoy_members" USING btree ("user_id","joined_at","convoy_id");--> statement-breakpoint
+CREATE INDEX "convoy_members_car_id_index" ON "convoy_members" USING btree ("car_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "convoy_members_one_drive" ON "convoy_members" USING btree ("user_id") WHERE "convoy_members"."status" = 'sharing';--> statement-breakpoint
+CREATE INDEX "convoys_leader_id_index" ON "convoys" USING btree ("leader_id");--> statement-breakpoint
+CREATE INDEX "convoys_club_id_created_at_id_index" ON "convoys" USING btree ("club_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "convoys_event_id_index" ON "convoys" USING btree ("event_id");--> statement-breakpoint
 CREATE INDEX "events_ends_at_index" ON "events" USING btree ("ends_at");--> statement-breakpoint
 CREATE INDEX "events_club_id_starts_at_id_index" ON "events" USING btree ("club_id","starts_at","id");--> statement-breakpoint
 CREATE INDEX "events_creator_id_index" ON "events" USING btree ("creator_id");--> statement-breakpoint

@@ -4,6 +4,7 @@ import { Auth } from './features/account/auth';
 import { DataExport } from './features/account/data-export';
 import { OneTimeCodes } from './features/account/one-time-codes';
 import { Sessions } from './features/account/sessions';
+import { createConvoyServices } from './features/convoys/convoy-services';
 import { MediaFiles } from './features/media/media-files';
 import { MediaLibrary } from './features/media/media-library';
 import { Uploads } from './features/media/uploads';
@@ -11,6 +12,8 @@ import { Notifications } from './features/notifications/notifications';
 import { PushTokens } from './features/notifications/push-tokens';
 import { Pushes } from './features/notifications/pushes';
 import { PostalTables } from './geo/postal/postal-tables';
+import { Devices } from './live/devices';
+import { Gateway } from './live/gateway';
 import type { Infrastructure } from './runtime/infrastructure';
 
 export type Services = ReturnType<typeof createServices>;
@@ -30,6 +33,9 @@ export function createServices(infrastructure: Infrastructure) {
   const pushTokens = new PushTokens(infrastructure);
   const pushes = new Pushes({ ...infrastructure, pushTokens });
   const notifications = new Notifications({ ...infrastructure, pushes });
+  const devices = new Devices({ ...infrastructure, sessions });
+  const convoys = createConvoyServices({ ...infrastructure, accounts, sessions, devices, dataExport });
+  const gateway = new Gateway({ ...infrastructure, devices, channels: new Map([['convoy', convoys.live]]) });
 
   return {
     accounts,
@@ -39,6 +45,9 @@ export function createServices(infrastructure: Infrastructure) {
     mediaAccess,
     mediaFiles,
     notifications,
+    convoys,
+    devices,
+    gateway,
     postal,
     pushTokens,
     sessions,

@@ -1,9 +1,10 @@
 import { cp, mkdtemp } from 'node:fs/promises';
 import { join } from 'node:path';
-import type { Api, Driver } from '@convoy/client';
+import type { Api, Clock, Driver } from '@convoy/client';
 import { API_PREFIX } from '@convoy/contract';
 import { SimulatedPhone } from '@convoy/sim';
 import { afterAll, beforeAll, inject } from 'vitest';
+import type { ServedRoute } from '../src/http/http-server';
 import type { Infrastructure } from '../src/runtime/infrastructure';
 import { readSettings, type Settings } from '../src/runtime/settings';
 import { type RunningServer, startServer } from '../src/server';
@@ -28,6 +29,7 @@ export class TestServer {
   readonly mailbox = new Mailbox();
   running!: RunningServer;
   settings!: Settings;
+  readonly routes: ServedRoute[] = [];
   private clockOffsetMs = 0;
   private readonly phones: SimulatedPhone[] = [];
   readonly clock = { now: (): Date => new Date(Date.now() + this.clockOffsetMs) };
@@ -51,7 +53,10 @@ export class TestServer {
   async start(environment: Environment = {}): Promise<void> {
     const own = { PORT: '0', DATA_DIR: await copyOfFreshDataDir(), SMTP_URL: await this.mailbox.open() };
     this.settings = readSettings({ ...own, ...environment });
-    this.running = await startServer(this.settings, { clock: this.clock });
+    this.running = await startServer(this.settings, {
+      clock: this.clock,
+      onRoute: (route) => this.routes.push(route),
+    });
   }
 
   /** Comes back on the same port and data. */
@@ -71,8 +76,11 @@ export class TestServer {
   }
 
   /** The real client on a simulated phone, signed in as `user`. */
-  async phoneOf(user: Pick<TestUser, 'token'>): Promise<{ phone: SimulatedPhone; driver: Driver }> {
-    const phone = new SimulatedPhone(this.url);
+  async phoneOf(
+    user: Pick<TestUser, 'token'>,
+    clock?: Clock,
+  ): Promise<{ phone: SimulatedPhone; driver: Driver }> {
+    const phone = new SimulatedPhone(this.url, clock);
     this.phones.push(phone);
     const driver = await phone.launch();
     await driver.session.begin(user.token);

@@ -1,5 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import type { Api } from './api';
+import { Convoys } from './convoy/convoys';
+import { LiveSocket } from './live/live-socket';
 import type { Ports, Unsubscribe } from './ports';
 import { Session } from './session';
 
@@ -8,9 +10,12 @@ export class Driver {
   readonly connectivity = createStore(() => ({ isOnline: true }));
   readonly session: Session;
   readonly api: Api;
+  readonly live: LiveSocket;
+  readonly convoy: Convoys;
 
   private starting: Promise<void> | null = null;
   private stopWatchingNetwork: Unsubscribe | null = null;
+  private stopWatchingSession: Unsubscribe | null = null;
 
   constructor(
     readonly ports: Ports,
@@ -18,6 +23,8 @@ export class Driver {
   ) {
     this.session = new Session(ports, defaultServerUrl);
     this.api = this.session.api;
+    this.live = new LiveSocket(ports, this.session);
+    this.convoy = new Convoys(ports, this.session, this.live, ports.location);
   }
 
   /** Picks up from what is stored, needing no network. Every entry point calls it; a failed start can be retried. */
@@ -32,13 +39,26 @@ export class Driver {
   /** Lets go of timers and sockets and leaves storage as it is, as when the app is killed. */
   dispose(): void {
     this.stopWatchingNetwork?.();
+    this.stopWatchingSession?.();
+    this.convoy.dispose();
+    this.live.useToken(null);
   }
 
   private async restore(): Promise<void> {
     await this.session.restore();
+    await this.convoy.restore();
+    this.stopWatchingSession = this.session.state.subscribe(() => this.live.useToken(this.session.token));
+    this.live.useToken(this.session.token);
     this.stopWatchingNetwork = this.ports.network.watch((isOnline) => {
       this.connectivity.setState({ isOnline });
-      if (isOnline) void Promise.allSettled([this.session.revokeEndedSessions(), this.session.refreshUser()]);
+      this.live.setOnline(isOnline);
+      if (isOnline) void this.catchUp();
     });
+  }
+
+  /** A Leave made with no signal goes before anything else. */
+  private async catchUp(): Promise<void> {
+    await this.convoy.sendUnsent();
+    await Promise.allSettled([this.session.revokeEndedSessions(), this.session.refreshUser()]);
   }
 }

@@ -1,6 +1,12 @@
 export * from './api';
+export type { DriveCompanion, DriveEnding } from './convoy/companions';
+export type { ChannelState, ConvoyChannel } from './convoy/convoy-channel';
+export type { Group, Marker } from './convoy/markers';
+export type { SharingState, SharingStatus } from './convoy/sharing';
 export * from './driver';
 export * from './errors';
+export * from './live/live-socket';
+export * from './live/socket-port';
 export * from './ports';
 export * from './session';
 export * from './stored-value';

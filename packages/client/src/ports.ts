@@ -1,4 +1,5 @@
 import type { Fix } from '@convoy/core';
+import type { OpenSocket } from './live/socket-port';
 
 export type Unsubscribe = () => void;
 
@@ -64,5 +65,6 @@ export interface Ports {
   network: Network;
   location: LocationSource;
   fetch: (request: Request) => Promise<Response>;
+  openSocket: OpenSocket;
   randomUuid: () => string;
 }

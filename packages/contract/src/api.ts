@@ -1,5 +1,6 @@
 import { accountContract, authContract } from './account';
 import { notificationsContract } from './notifications';
+import { convoysContract } from './convoys';
 import { postalContract } from './postal';
 
 export const API_PREFIX = '/api/v1';
@@ -9,6 +10,7 @@ export const contract = {
   account: accountContract,
   auth: authContract,
   notifications: notificationsContract,
+  convoys: convoysContract,
   postal: postalContract,
 };
 

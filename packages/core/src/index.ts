@@ -1,3 +1,5 @@
+export * from './convoy/markers';
+export * from './convoy/position';
 export * from './geometry';
 export * from './fix';
 export * from './levels';

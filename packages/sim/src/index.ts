@@ -1,1 +1,3 @@
 export * from './simulated-phone';
+export * from './adjustable-clock';
+export * from './simulated-car';

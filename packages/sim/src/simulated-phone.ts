@@ -6,12 +6,14 @@ import {
   type LocationAccess,
   type LocationSource,
   type Network,
+  type OpenSocket,
   type Ports,
   systemClock,
   type Unsubscribe,
 } from '@convoy/client';
 import type { Fix } from '@convoy/core';
 import { SimulatedFiles } from './simulated-files';
+import { openSimulatedSocket } from './simulated-socket';
 
 /** What Android's AsyncStorage accepts in one entry. */
 const MAX_VALUE_LENGTH = 2_000_000;
@@ -35,6 +37,8 @@ export class MemoryStorage implements KeyValueStorage {
 
 export class SimulatedNetwork implements Network {
   isOnline = true;
+  /** Like a proxy that passes HTTP alone. */
+  blocksSockets = false;
   private readonly listeners = new Set<(isOnline: boolean) => void>();
 
   watch(listener: (isOnline: boolean) => void): Unsubscribe {
@@ -96,6 +100,8 @@ export class SimulatedPhone implements Ports {
 
   readonly fetch = (request: Request): Promise<Response> =>
     this.network.isOnline ? fetch(request) : Promise.reject(new TypeError('Network request failed'));
+
+  readonly openSocket: OpenSocket = (url, events) => openSimulatedSocket(this.network, url, events);
 
   /** Opens the app, killing it first if it is running. */
   async launch(): Promise<Driver> {

@@ -1,4 +1,4 @@
-import { type Ports, systemClock } from '@convoy/client';
+import { adaptWebSocket, type Ports, systemClock } from '@convoy/client';
 import { randomUUID } from 'expo-crypto';
 import { files } from './media/files';
 import { network } from './network';
@@ -18,5 +18,6 @@ export const devicePorts: Ports = {
     stop: async () => {},
   },
   fetch: (request) => fetch(request),
+  openSocket: (url, events) => adaptWebSocket(new WebSocket(url), events),
   randomUuid: randomUUID,
 };

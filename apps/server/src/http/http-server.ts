@@ -3,6 +3,7 @@ import helmet from '@fastify/helmet';
 import Fastify, { type FastifyInstance } from 'fastify';
 import type { Application } from '../application';
 import { serveMedia } from '../features/media/http';
+import { serveSockets } from '../live/socket-paths';
 import { notFound } from '../runtime/errors';
 import { serveApi } from './api';
 import { serveLinkAssociations } from './link-associations';
@@ -11,7 +12,14 @@ import { isAppPage, serveWebApp } from './web-app';
 
 export const MAX_JSON_BYTES = 1024 * 1024;
 
+export interface ServedRoute {
+  method: string;
+  url: string;
+}
+
 export interface HttpOptions {
+  /** Hears of each route as it is added. */
+  onRoute?: (route: ServedRoute) => void;
   tls?: { key: string; cert: string };
   /** Adds routes that only the demo or a test has. */
   extend?: (http: FastifyInstance, application: Application) => void;
@@ -28,6 +36,9 @@ export async function createHttpServer(
     trustProxy: (_address, hop) => hop < settings.TRUST_PROXY,
     forceCloseConnections: true,
   }) as unknown as FastifyInstance;
+  http.addHook('onRoute', ({ method, url }) =>
+    [method].flat().forEach((each) => options.onRoute?.({ method: each, url })),
+  );
 
   await http.register(helmet, {
     contentSecurityPolicy: {
@@ -60,6 +71,7 @@ export async function createHttpServer(
   await serveMedia(http, application);
   await serveApi(http, application);
   serveLinkAssociations(http, settings);
+  serveSockets(http, [application.services.gateway]);
   await serveWebApp(http);
   options.extend?.(http, application);
   return http;

@@ -2,6 +2,7 @@ import type { Contract } from '@convoy/contract';
 import type { Router } from '@orpc/server';
 import { accountRoutes, authRoutes } from '../features/account/routes';
 import { notificationRoutes } from '../features/notifications/routes';
+import { convoyRoutes } from '../features/convoys/routes';
 import { postalRoutes } from '../geo/postal/routes';
 import type { RequestContext } from './endpoints';
 
@@ -9,5 +10,6 @@ export const router: Router<Contract, RequestContext> = {
   account: accountRoutes,
   auth: authRoutes,
   notifications: notificationRoutes,
+  convoys: convoyRoutes,
   postal: postalRoutes,
 };

@@ -48,6 +48,13 @@ const Settings = z.object({
       'must be true, false or a count',
     )
     .default(0),
+  /** Countries where warning of police is not allowed, so that "Police ahead" is sent as "Hazard ahead". */
+  NO_POLICE_ALERTS_IN: z
+    .string()
+    .toUpperCase()
+    .regex(/^(NONE|[A-Z]{2}([\s,]+[A-Z]{2})*)$/, 'must be country codes like DE,CH,FR, or none')
+    .transform((list) => (list === 'NONE' ? [] : list.split(/[\s,]+/)))
+    .default(['DE', 'CH', 'FR']),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('warn'),
 });
 

@@ -1,0 +1,79 @@
+import type { NewAlert } from '@convoy/contract';
+import { DAY_MS, type LatLon, MINUTE_MS } from '@convoy/core';
+import timeZoneAt from '@photostructure/tz-lookup';
+import { requireAboard } from '../../access/convoys';
+import { publishToRooms } from '../../live/convoy/bus-messages';
+import type { Rooms } from '../../live/convoy/rooms';
+import type { Infrastructure } from '../../runtime/infrastructure';
+import type { Limit } from '../../throttle/throttle';
+import type { ConvoyHooks } from './hooks';
+import type { Rosters } from './rosters';
+import { convoyAlerts } from './tables';
+
+const LATE_AFTER_MS = 2 * MINUTE_MS;
+const MAX_AGE_MS = 30 * DAY_MS;
+const ALERTS_PER_ACCOUNT: Limit = { name: 'alerts-per-account', max: 20, windowMs: MINUTE_MS };
+
+interface Dependencies extends Pick<Infrastructure, 'database' | 'clock' | 'bus' | 'throttle' | 'settings'> {
+  rosters: Rosters;
+  rooms: Rooms;
+  hooks: ConvoyHooks;
+}
+
+function timeZonesOf(country: string): string[] {
+  // Node 20 has the property, and later releases the method.
+  const locale = new Intl.Locale('und', { region: country }) as {
+    timeZones?: string[];
+    getTimeZones?(): string[];
+  };
+  return locale.getTimeZones?.() ?? locale.timeZones ?? [];
+}
+
+export class ConvoyAlerts {
+  /** Time zones stand in for borders, since their map is already here. */
+  private readonly zonesWithoutPoliceAlerts: Set<string>;
+
+  constructor(private readonly deps: Dependencies) {
+    this.zonesWithoutPoliceAlerts = new Set(deps.settings.NO_POLICE_ALERTS_IN.flatMap(timeZonesOf));
+  }
+
+  async send(
+    senderId: string,
+    convoyId: string,
+    { alertId: id, kind: wanted, ageMs }: NewAlert,
+  ): Promise<void> {
+    const { database, clock, bus, throttle, rosters, rooms, hooks } = this.deps;
+    const room = await rooms.open(convoyId);
+    const roster = room?.roster ?? (await rosters.get(convoyId));
+    const { person: sender } = requireAboard(roster, senderId);
+    await throttle.spend([ALERTS_PER_ACCOUNT, senderId]);
+
+    const { details: convoy } = roster;
+    const [position] = room?.positionsOf(new Set([senderId])) ?? [];
+    const place = position ? { lat: position.lat, lon: position.lon } : null;
+    const isBanned =
+      wanted === 'police' && this.bansPoliceAlerts(place ?? { lat: convoy.destLat, lon: convoy.destLon });
+    const kind = isBanned ? 'hazard' : wanted;
+    const sentAt = new Date(clock.now().getTime() - Math.min(ageMs, MAX_AGE_MS));
+    const alert = { id, kind, sender, sentAt: sentAt.toISOString() };
+    const isLate = ageMs > LATE_AFTER_MS;
+
+    await database.transaction(async () => {
+      const added = await database.db
+        .insert(convoyAlerts)
+        .values({ id, convoyId, senderId, kind, sentAt })
+        .onConflictDoNothing()
+        .returning();
+      if (added.length === 0) return;
+      await hooks.alerted.run({ convoy, alert, isLate });
+      if (!isLate)
+        database.afterCommit(() =>
+          publishToRooms(bus, convoyId, { type: 'alert', alert: { ...alert, place } }),
+        );
+    });
+  }
+
+  private bansPoliceAlerts({ lat, lon }: LatLon): boolean {
+    return this.zonesWithoutPoliceAlerts.has(timeZoneAt(lat, lon));
+  }
+}

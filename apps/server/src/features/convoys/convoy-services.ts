@@ -1,0 +1,49 @@
+import { LiveConvoys } from '../../live/convoy/live-convoys';
+import { Rooms } from '../../live/convoy/rooms';
+import type { Devices } from '../../live/devices';
+import type { Infrastructure } from '../../runtime/infrastructure';
+import type { Accounts } from '../account/accounts';
+import type { DataExport } from '../account/data-export';
+import type { Sessions } from '../account/sessions';
+import { ConvoyAlerts } from './alerts';
+import { ConvoyCodes } from './codes';
+import { DriveHolds } from './drive-holds';
+import { exportConvoys } from './export';
+import { ConvoyHooks } from './hooks';
+import { ConvoyInvites } from './invites';
+import { ConvoyLifecycle } from './lifecycle';
+import { ConvoyLists } from './lists';
+import { ConvoyMembership } from './membership';
+import { Rosters } from './rosters';
+
+interface Dependencies extends Infrastructure {
+  accounts: Accounts;
+  sessions: Sessions;
+  devices: Devices;
+  dataExport: DataExport;
+}
+
+export type ConvoyServices = ReturnType<typeof createConvoyServices>;
+
+// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- `ConvoyServices` is derived from it
+export function createConvoyServices(outside: Dependencies) {
+  outside.dataExport.add('convoys', (userId) => exportConvoys(outside.database, userId));
+  const hooks = new ConvoyHooks();
+  const rosters = new Rosters(outside);
+  const deps = { ...outside, hooks, rosters, codes: new ConvoyCodes(outside) };
+  const lifecycle = new ConvoyLifecycle(deps);
+  const invites = new ConvoyInvites(deps);
+  const holds = new DriveHolds(deps);
+  const rooms = new Rooms(deps);
+  return {
+    hooks,
+    rosters,
+    lifecycle,
+    invites,
+    holds,
+    membership: new ConvoyMembership({ ...deps, invites, lifecycle }),
+    lists: new ConvoyLists({ ...deps, invites }),
+    alerts: new ConvoyAlerts({ ...deps, rooms }),
+    live: new LiveConvoys({ ...deps, rooms, holds }),
+  };
+}

@@ -1,0 +1,21 @@
+import type { Alert, ConvoyDetails } from '@convoy/contract';
+import { Hook } from '../../runtime/hook';
+
+interface AboutConvoy {
+  convoy: ConvoyDetails;
+}
+
+/** Where other features attach to convoys. Each runs inside the change's transaction. */
+export class ConvoyHooks {
+  /** Followed by `joined` for the leader. */
+  readonly created = new Hook<AboutConvoy>();
+  /** Someone who joins after Start counts from when they are let in. */
+  readonly joined = new Hook<AboutConvoy & { userId: string }>();
+  readonly left = new Hook<AboutConvoy & { userId: string; wasRemoved: boolean }>();
+  readonly started = new Hook<AboutConvoy & { memberIds: string[] }>();
+  /** `startedAt` is null for a lobby that was called off or expired. */
+  readonly ended = new Hook<AboutConvoy & { memberIds: string[] }>();
+  readonly invited = new Hook<AboutConvoy & { inviterId: string; userIds: string[] }>();
+  /** Runs once for each alert. A late one is history only, and was not sent to the channel. */
+  readonly alerted = new Hook<AboutConvoy & { alert: Omit<Alert, 'place'>; isLate: boolean }>();
+}

@@ -1,0 +1,157 @@
+import type { NewConvoy } from '@convoy/contract';
+import { DAY_MS, HOUR_MS } from '@convoy/core';
+import { and, eq } from 'drizzle-orm';
+import { maySeeEvent, requireClubAdmin, requireClubMember } from '../../access/clubs';
+import { requireLeader } from '../../access/convoys';
+import { onlyRow } from '../../database/queries';
+import type { Devices } from '../../live/devices';
+import { invalid, notAllowed } from '../../runtime/errors';
+import type { Infrastructure } from '../../runtime/infrastructure';
+import type { Queue } from '../../runtime/jobs';
+import type { Limit } from '../../throttle/throttle';
+import { events } from '../events/tables';
+import type { ConvoyCodes } from './codes';
+import type { ConvoyHooks } from './hooks';
+import { membersAboard, requireNotEnded, type Roster } from './roster';
+import type { Rosters } from './rosters';
+import { convoyInvites, convoyMembers, convoys } from './tables';
+
+const LOBBY_LIFE_MS = 7 * DAY_MS;
+const DRIVE_LIFE_MS = 12 * HOUR_MS;
+const MAX_SCHEDULED_AHEAD_MS = 366 * DAY_MS;
+const CONVOYS_PER_ACCOUNT: Limit = { name: 'convoys-per-account', max: 100, windowMs: DAY_MS };
+
+interface Dependencies extends Pick<Infrastructure, 'database' | 'clock' | 'jobs' | 'throttle'> {
+  rosters: Rosters;
+  codes: ConvoyCodes;
+  hooks: ConvoyHooks;
+  devices: Devices;
+}
+
+/** A convoy from its creation, through Start, to its end. */
+export class ConvoyLifecycle {
+  private readonly expiries: Queue<{ convoyId: string; state: string }>;
+
+  constructor(private readonly deps: Dependencies) {
+    this.expiries = deps.jobs.define('expire-convoy', ({ convoyId, state }) =>
+      deps.rosters.change(convoyId, async (roster) => roster.details.state === state && this.finish(roster)),
+    );
+  }
+
+  async create(leaderId: string, input: NewConvoy): Promise<Roster> {
+    const { database, clock, throttle, codes, rosters, hooks } = this.deps;
+    const now = clock.now();
+    const scheduledAt = input.scheduledAt ? new Date(input.scheduledAt) : null;
+    await this.checkNew(leaderId, input, scheduledAt);
+    await throttle.spend([CONVOYS_PER_ACCOUNT, leaderId]);
+    const expiresAt = new Date((scheduledAt ?? now).getTime() + LOBBY_LIFE_MS);
+    return database.transaction(async () => {
+      const code = await codes.unused();
+      const { id: convoyId, visibility } = await database.db
+        .insert(convoys)
+        .values({ ...input, leaderId, code, scheduledAt, expiresAt, seatsGiven: 1, createdAt: now })
+        .returning()
+        .then(onlyRow);
+      await database.db.insert(convoyMembers).values({
+        convoyId,
+        userId: leaderId,
+        seat: 1,
+        status: 'joined',
+        wasAdmitted: true,
+        visibility,
+        joinedAt: now,
+      });
+      await this.expiries.enqueue({ convoyId, state: 'lobby' }, { at: expiresAt });
+      const roster = await rosters.get(convoyId);
+      await hooks.created.run({ convoy: roster.details });
+      await hooks.joined.run({ convoy: roster.details, userId: leaderId });
+      this.tellMembers(roster);
+      return roster;
+    });
+  }
+
+  start(userId: string, convoyId: string): Promise<Roster> {
+    const { clock, rosters, hooks } = this.deps;
+    return rosters.change(convoyId, async (before) => {
+      requireLeader(before, userId);
+      requireNotEnded(before);
+      if (before.details.state === 'active') return;
+      const startedAt = clock.now();
+      const expiresAt = new Date(startedAt.getTime() + DRIVE_LIFE_MS);
+      await rosters.writeConvoy(convoyId, { state: 'active', startedAt, expiresAt });
+      await this.expiries.enqueue({ convoyId, state: 'active' }, { at: expiresAt });
+      const roster = await rosters.get(convoyId);
+      await hooks.started.run({
+        convoy: roster.details,
+        memberIds: membersAboard(roster).map((each) => each.userId),
+      });
+      this.tellMembers(roster);
+    });
+  }
+
+  end(userId: string, convoyId: string): Promise<Roster> {
+    return this.deps.rosters.change(convoyId, async (roster) => {
+      requireLeader(roster, userId);
+      if (roster.details.state !== 'ended') await this.finish(roster);
+    });
+  }
+
+  changeCode(userId: string, convoyId: string): Promise<Roster> {
+    const { rosters, codes } = this.deps;
+    return rosters.change(convoyId, async (roster) => {
+      requireLeader(roster, userId);
+      requireNotEnded(roster);
+      await rosters.writeConvoy(convoyId, { code: await codes.unused() });
+    });
+  }
+
+  /** Ends a convoy with no checks. For use inside `rosters.change`. */
+  async finish(before: Roster): Promise<void> {
+    const { database, clock, rosters, hooks } = this.deps;
+    const convoyId = before.details.id;
+    const endedAt = clock.now();
+    const ofConvoy = eq(convoyMembers.convoyId, convoyId);
+    await rosters.writeConvoy(convoyId, { state: 'ended', endedAt, code: null });
+    await database.db
+      .update(convoyMembers)
+      .set({ status: 'joined', driveSessionId: null })
+      .where(and(ofConvoy, eq(convoyMembers.status, 'sharing')));
+    await database.db
+      .update(convoyMembers)
+      .set({ status: 'left', leftAt: endedAt })
+      .where(and(ofConvoy, eq(convoyMembers.status, 'waiting')));
+    await database.db.delete(convoyInvites).where(eq(convoyInvites.convoyId, convoyId));
+    const roster = await rosters.get(convoyId);
+    await hooks.ended.run({
+      convoy: roster.details,
+      memberIds: membersAboard(roster).map((each) => each.userId),
+    });
+    this.tellMembers(roster);
+  }
+
+  private tellMembers({ members, details }: Roster): void {
+    for (const { userId, status } of members) {
+      if (status !== 'removed')
+        this.deps.devices.sendToUser(userId, { type: 'convoys-changed', convoyId: details.id });
+    }
+  }
+
+  private async checkNew(userId: string, input: NewConvoy, scheduledAt: Date | null): Promise<void> {
+    const { database, clock } = this.deps;
+    const { visibility, clubId, eventId } = input;
+    if (visibility === 'members_club' && !clubId) throw invalid('Choose the club that may watch', 'clubId');
+    if (scheduledAt) {
+      const aheadMs = scheduledAt.getTime() - clock.now().getTime();
+      if (aheadMs <= 0) throw invalid('The start must be in the future', 'scheduledAt');
+      if (aheadMs > MAX_SCHEDULED_AHEAD_MS)
+        throw invalid('The start can be at most a year away', 'scheduledAt');
+    }
+    if (clubId) await (scheduledAt ? requireClubAdmin : requireClubMember)(database, userId, clubId);
+    if (
+      eventId &&
+      (await database.db.$count(events, and(eq(events.id, eventId), maySeeEvent(userId)))) === 0
+    ) {
+      throw notAllowed('you cannot see that event');
+    }
+  }
+}

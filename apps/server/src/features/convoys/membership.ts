@@ -1,0 +1,175 @@
+import { isAboard, type JoinConvoy, MAX_CONVOY_MEMBERS, type MemberChanges } from '@convoy/contract';
+import { and, eq, sql } from 'drizzle-orm';
+import { requireAboard, requireLeader, requireMayJoin } from '../../access/convoys';
+import { onlyRow } from '../../database/queries';
+import type { Devices } from '../../live/devices';
+import { conflict, invalid, notAllowed, notFound } from '../../runtime/errors';
+import type { Infrastructure } from '../../runtime/infrastructure';
+import type { Accounts } from '../account/accounts';
+import { cars } from '../garage/tables';
+import { type ConvoyCodes, unknownCode } from './codes';
+import type { ConvoyHooks } from './hooks';
+import type { ConvoyInvites } from './invites';
+import type { ConvoyLifecycle } from './lifecycle';
+import { memberOf, membersAboard, requireNotEnded, type Roster, type RosterMember } from './roster';
+import type { Rosters } from './rosters';
+import { convoyMembers, convoys } from './tables';
+
+/** Everyone who ever joined stays on the roster, which is read at each change. */
+const MAX_SEATS = 10 * MAX_CONVOY_MEMBERS;
+
+interface Dependencies extends Pick<Infrastructure, 'database' | 'clock'> {
+  accounts: Accounts;
+  rosters: Rosters;
+  codes: ConvoyCodes;
+  hooks: ConvoyHooks;
+  invites: ConvoyInvites;
+  lifecycle: ConvoyLifecycle;
+  devices: Devices;
+}
+
+function requireRoom(roster: Roster): void {
+  if (membersAboard(roster).length >= MAX_CONVOY_MEMBERS) {
+    throw conflict(`This convoy is full: it has ${MAX_CONVOY_MEMBERS} members`);
+  }
+}
+
+const isPresent = ({ status }: RosterMember): boolean => isAboard(status) || status === 'waiting';
+
+/** Who is in a convoy: joining, being let in, leaving and being removed. */
+export class ConvoyMembership {
+  constructor(private readonly deps: Dependencies) {
+    deps.accounts.deleting.add(async ({ userId }) => {
+      for (const convoyId of await deps.rosters.openConvoyIdsOf([userId])) {
+        await this.leave(userId, convoyId);
+        // The cascade would do it later, but open sockets must be sent a roster without the name.
+        await deps.rosters.change(convoyId, () => deps.rosters.deleteMember(convoyId, userId));
+      }
+    });
+  }
+
+  async join(userId: string, { code, visibility }: JoinConvoy, address: string): Promise<Roster> {
+    const { database, clock, accounts, rosters, codes, hooks, invites } = this.deps;
+    const convoyId = await codes.resolve(code, userId, address);
+    const { defaultVisibility } = await accounts.get(userId);
+    return rosters.change(convoyId, async (roster) => {
+      if (roster.code !== code) throw unknownCode();
+      requireMayJoin(roster, userId);
+      const earlier = memberOf(roster, userId);
+      if (earlier && isAboard(earlier.status)) return;
+      requireRoom(roster);
+      const mustWait = await invites.needsAdmission(roster, userId);
+      const columns = {
+        status: mustWait ? ('waiting' as const) : ('joined' as const),
+        wasAdmitted: !mustWait || (earlier?.wasAdmitted ?? false),
+        visibility: visibility ?? defaultVisibility,
+        isReady: false,
+        isPaused: false,
+        // Until they are let in again, someone who left is owed nothing newer than their leaving.
+        ...(!mustWait && { leftAt: null }),
+        joinedAt: clock.now(),
+      };
+      if (earlier) await rosters.writeMember(convoyId, userId, columns);
+      else
+        await database.db
+          .insert(convoyMembers)
+          .values({ ...columns, convoyId, userId, seat: await this.nextSeat(convoyId) });
+      if (!mustWait) await hooks.joined.run({ convoy: roster.details, userId });
+      this.tell(userId, convoyId);
+    });
+  }
+
+  admit(leaderId: string, convoyId: string, userId: string): Promise<Roster> {
+    const { rosters, hooks, clock } = this.deps;
+    return rosters.change(convoyId, async (roster) => {
+      requireLeader(roster, leaderId);
+      const member = memberOf(roster, userId);
+      if (!member || !isPresent(member)) throw notFound('That driver is not waiting to join');
+      if (member.status !== 'waiting') return;
+      requireMayJoin(roster, userId);
+      requireRoom(roster);
+      await rosters.writeMember(convoyId, userId, {
+        status: 'joined',
+        wasAdmitted: true,
+        joinedAt: clock.now(),
+        leftAt: null,
+      });
+      await hooks.joined.run({ convoy: roster.details, userId });
+      this.tell(userId, convoyId);
+    });
+  }
+
+  /** Safe to repeat, since a phone that left with no signal cannot know what has happened since. */
+  async leave(userId: string, convoyId: string): Promise<void> {
+    const { rosters, lifecycle } = this.deps;
+    await rosters.change(convoyId, async (roster) => {
+      const member = memberOf(roster, userId);
+      if (!member) throw notAllowed('you are not in this convoy');
+      if (!isPresent(member) || roster.details.state === 'ended') return;
+      await this.part(roster, member, 'left');
+      const [heir] = membersAboard(roster).filter((other) => other !== member);
+      if (!heir) await lifecycle.finish(roster);
+      else if (roster.details.leaderId === userId)
+        await rosters.writeConvoy(convoyId, { leaderId: heir.userId });
+    });
+  }
+
+  /** Also turns away someone who is waiting. */
+  remove(leaderId: string, convoyId: string, userId: string): Promise<Roster> {
+    const { rosters, codes, invites } = this.deps;
+    return rosters.change(convoyId, async (roster) => {
+      requireLeader(roster, leaderId);
+      requireNotEnded(roster);
+      if (userId === leaderId) throw invalid('Use Leave to hand the convoy on');
+      const member = memberOf(roster, userId);
+      if (!member) throw notFound('That driver is not in this convoy');
+      if (member.status === 'removed') return;
+      await this.part(roster, member, 'removed');
+      await invites.withdraw(userId, convoyId);
+      await rosters.writeConvoy(convoyId, { code: await codes.unused() });
+    });
+  }
+
+  update(userId: string, convoyId: string, changes: MemberChanges): Promise<Roster> {
+    const { database, rosters } = this.deps;
+    return rosters.change(convoyId, async (roster) => {
+      const member = memberOf(roster, userId);
+      // Someone who is waiting can narrow their sharing before it begins.
+      const { isReady } = member?.status === 'waiting' ? member : requireAboard(roster, userId);
+      requireNotEnded(roster);
+      if (
+        changes.carId &&
+        !(await database.db.$count(cars, and(eq(cars.id, changes.carId), eq(cars.ownerId, userId))))
+      ) {
+        throw notAllowed('that car is not in your garage');
+      }
+      await rosters.writeMember(convoyId, userId, { ...changes, isReady: changes.isReady ?? isReady });
+    });
+  }
+
+  private async part({ details }: Roster, member: RosterMember, status: 'left' | 'removed'): Promise<void> {
+    const { rosters, hooks, clock } = this.deps;
+    const { userId } = member;
+    const leftAt = member.leftAt ? new Date(member.leftAt) : clock.now();
+    await rosters.writeMember(details.id, userId, { status, leftAt, isReady: false, driveSessionId: null });
+    if (isAboard(member.status))
+      await hooks.left.run({ convoy: details, userId, wasRemoved: status === 'removed' });
+    this.tell(userId, details.id);
+  }
+
+  private async nextSeat(convoyId: string): Promise<number> {
+    const { seat } = await this.deps.database.db
+      .update(convoys)
+      .set({ seatsGiven: sql`${convoys.seatsGiven} + 1` })
+      .where(eq(convoys.id, convoyId))
+      .returning({ seat: convoys.seatsGiven })
+      .then(onlyRow);
+    if (seat > MAX_SEATS)
+      throw conflict('Too many people have joined this convoy. Ask its leader for a new one.');
+    return seat;
+  }
+
+  private tell(userId: string, convoyId: string): void {
+    this.deps.devices.sendToUser(userId, { type: 'convoys-changed', convoyId });
+  }
+}

@@ -1,0 +1,74 @@
+import type { Convoy, ConvoyDetails, ConvoyRole } from '@convoy/contract';
+import {
+  blockedWith,
+  isAboardRole,
+  membersOpenTo,
+  requireRole,
+  visibleTo,
+  watchersOf,
+} from '../../access/convoys';
+import type { Caller } from '../account/sessions';
+import { memberOf, type Roster, type RosterMember } from './roster';
+import type { ConvoyRow } from './tables';
+
+export function toDetails(convoy: ConvoyRow, clubName: string | null): ConvoyDetails {
+  const { id, leaderId, name, destName, destLat, destLon, visibility, clubId, eventId, state } = convoy;
+  return {
+    ...{ id, leaderId, name, destName, destLat, destLon, visibility, clubId, clubName, eventId, state },
+    scheduledAt: convoy.scheduledAt?.toISOString() ?? null,
+    startedAt: convoy.startedAt?.toISOString() ?? null,
+    endedAt: convoy.endedAt?.toISOString() ?? null,
+    expiresAt: convoy.expiresAt.toISOString(),
+  };
+}
+
+function membersListedFor(roster: Roster, viewerId: string, role: ConvoyRole): RosterMember[] {
+  const { members, details } = roster;
+  switch (role) {
+    case 'leader':
+      return members.filter((member) => member.wasAdmitted || member.status === 'waiting');
+    case 'member':
+      return members.filter((member) => member.wasAdmitted);
+    case 'watcher':
+      return membersOpenTo(roster, viewerId);
+    case 'waiting':
+      return members.filter(({ userId }) => userId === viewerId || userId === details.leaderId);
+    case 'left': {
+      const leftAt = memberOf(roster, viewerId)?.leftAt ?? '';
+      return members.filter((member) => member.wasAdmitted && member.joinedAt <= leftAt);
+    }
+  }
+}
+
+/** The roster cut down to what this caller may know. Refuses anyone with no role in it. */
+export function toConvoy(roster: Roster, { userId: viewerId, sessionId }: Caller): Convoy {
+  const role = requireRole(roster, viewerId);
+  const own = memberOf(roster, viewerId);
+  const blocked = blockedWith(roster, viewerId);
+  const visible = visibleTo(roster, viewerId);
+  const holder = own?.driveSessionId;
+  return {
+    ...roster.details,
+    revision: roster.revision,
+    code: isAboardRole(role) ? roster.code : null,
+    role,
+    drive: holder ? (holder === sessionId ? 'this-device' : 'other-device') : 'free',
+    watcherCount: own && isAboardRole(role) ? watchersOf(roster, own).length : 0,
+    // Field by field: `state` frames pass no schema that would drop the private ones.
+    members: membersListedFor(roster, viewerId, role).map((member) => ({
+      userId: member.userId,
+      person: member.person,
+      seat: member.seat,
+      carId: member.carId,
+      car: member.car,
+      status: member.status,
+      isReady: member.isReady,
+      isPaused: member.isPaused,
+      visibility: member.visibility,
+      isBlocked: blocked.has(member.userId),
+      isVisible: visible.has(member.userId),
+      joinedAt: member.joinedAt,
+      leftAt: member.leftAt,
+    })),
+  };
+}

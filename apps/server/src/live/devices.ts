@@ -1,0 +1,84 @@
+import { CLOSE_CODES, type UserEvent } from '@convoy/contract';
+import type { Caller, Sessions } from '../features/account/sessions';
+import type { Infrastructure } from '../runtime/infrastructure';
+import type { Connection } from './connection';
+
+const MAX_SOCKETS_PER_ACCOUNT = 16;
+const ENDED_SESSIONS_TOPIC = 'ended-sessions';
+
+const topicOf = (userId: string): string => `user:${userId}`;
+
+interface Dependencies extends Pick<Infrastructure, 'bus' | 'database'> {
+  sessions: Sessions;
+}
+
+/** The signed-in sockets on this node, by account. */
+export class Devices {
+  private readonly accounts = new Map<string, { connections: Set<Connection>; unsubscribe: () => void }>();
+  /** One set for each token being looked up, of the sessions that ended meanwhile. */
+  private readonly lookups = new Set<Set<string>>();
+
+  constructor(private readonly deps: Dependencies) {
+    const { bus, database, sessions } = deps;
+    sessions.ended.add((caller) =>
+      database.afterCommit(() => bus.publish(ENDED_SESSIONS_TOPIC, Buffer.from(JSON.stringify(caller)))),
+    );
+    bus.subscribe(ENDED_SESSIONS_TOPIC, (message) => this.cut(JSON.parse(message.toString()) as Caller));
+  }
+
+  /** Reaches the account's devices on every node once the surrounding transaction commits. Offline ones miss it. */
+  sendToUser(userId: string, event: UserEvent): void {
+    const { bus, database } = this.deps;
+    database.afterCommit(() => bus.publish(topicOf(userId), Buffer.from(JSON.stringify(event))));
+  }
+
+  /** Sets `connection.caller`, or closes the connection. */
+  async signIn(connection: Connection, token: string): Promise<void> {
+    const endedMeanwhile = new Set<string>();
+    this.lookups.add(endedMeanwhile);
+    try {
+      const caller = await this.deps.sessions.identify(token);
+      if (!caller || endedMeanwhile.has(caller.sessionId)) {
+        connection.close(CLOSE_CODES.unauthenticated, 'Sign in to continue');
+      } else if (connection.isOpen) this.add(connection, caller);
+    } finally {
+      this.lookups.delete(endedMeanwhile);
+    }
+  }
+
+  remove(connection: Connection): void {
+    const userId = connection.caller?.userId ?? '';
+    const account = this.accounts.get(userId);
+    if (!account?.connections.delete(connection) || account.connections.size > 0) return;
+    account.unsubscribe();
+    this.accounts.delete(userId);
+  }
+
+  private add(connection: Connection, caller: Caller): void {
+    let account = this.accounts.get(caller.userId);
+    if (!account) {
+      const connections = new Set<Connection>();
+      const unsubscribe = this.deps.bus.subscribe(topicOf(caller.userId), (json) => {
+        for (const each of connections) each.sendJson(json);
+      });
+      account = { connections, unsubscribe };
+      this.accounts.set(caller.userId, account);
+    }
+    connection.caller = caller;
+    account.connections.add(connection);
+    // The oldest gives way: on a patchy signal it is most likely a dead socket of the same phone.
+    const [oldest] = account.connections;
+    if (oldest && account.connections.size > MAX_SOCKETS_PER_ACCOUNT) {
+      oldest.close(CLOSE_CODES.tooMany, 'Too many connections');
+      this.remove(oldest);
+    }
+  }
+
+  private cut({ userId, sessionId }: Caller): void {
+    for (const endedMeanwhile of this.lookups) endedMeanwhile.add(sessionId);
+    for (const connection of this.accounts.get(userId)?.connections ?? []) {
+      if (connection.caller?.sessionId === sessionId)
+        connection.close(CLOSE_CODES.unauthenticated, 'Signed out');
+    }
+  }
+}

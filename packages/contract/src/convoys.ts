@@ -1,0 +1,230 @@
+import { z } from 'zod';
+import { Person, Visibility } from './account';
+import { ById, Done, endpoint, Id, Lat, Lon, pageOf, PageQuery, Point, requiredText } from './common';
+import { CarLabel } from './garage';
+
+export const MAX_CONVOY_MEMBERS = 100;
+export const CONVOY_CODE_LENGTH = 6;
+
+export const CONVOY_STATES = ['lobby', 'active', 'ended'] as const;
+/** `waiting` joined after Start and is not yet admitted; `sharing` has a phone that holds the drive. */
+export const MEMBER_STATUSES = ['waiting', 'joined', 'sharing', 'left', 'removed'] as const;
+export type MemberStatus = (typeof MEMBER_STATUSES)[number];
+/** A `watcher` is a member of the convoy's club who looks on. */
+export const CONVOY_ROLES = ['leader', 'member', 'waiting', 'watcher', 'left'] as const;
+export type ConvoyRole = (typeof CONVOY_ROLES)[number];
+
+export const ALERT_KINDS = ['fuel', 'police', 'pull-over', 'regroup', 'hazard'] as const;
+export type AlertKind = (typeof ALERT_KINDS)[number];
+export const ALERT_WORDS: Record<AlertKind, string> = {
+  fuel: 'Fuel stop',
+  police: 'Police ahead',
+  'pull-over': 'Pull over',
+  regroup: 'Regroup',
+  hazard: 'Hazard ahead',
+};
+
+export function isAboard(status: MemberStatus): boolean {
+  return status === 'joined' || status === 'sharing';
+}
+
+/** A code in any case, with spaces or a dash, or the join link that holds one. */
+export const ConvoyCode = z
+  .string()
+  .max(500)
+  .overwrite((text) => /\/join\/([^/?#\s]+)/.exec(text)?.[1] ?? text)
+  .overwrite((code) => code.replace(/[\s\u2010-\u2015-]/g, '').toUpperCase())
+  .regex(/^[A-Z\d]{6}$/, 'A convoy code is 6 letters and digits');
+
+const IsoTime = z.iso.datetime();
+
+export const ConvoyMember = z.object({
+  userId: Id,
+  person: Person,
+  /** Stands for the member in `pos` frames. Never reused within a convoy. */
+  seat: z.int(),
+  carId: Id.nullable(),
+  car: CarLabel.nullable(),
+  status: z.enum(MEMBER_STATUSES),
+  isReady: z.boolean(),
+  isPaused: z.boolean(),
+  visibility: Visibility,
+  /** One of the two has blocked the other. */
+  isBlocked: z.boolean(),
+  /** Whether the viewer gets this member's position. */
+  isVisible: z.boolean(),
+  joinedAt: IsoTime,
+  leftAt: IsoTime.nullable(),
+});
+export type ConvoyMember = z.output<typeof ConvoyMember>;
+
+export const ConvoyDetails = z.object({
+  id: Id,
+  /** Null once the last leader's account is deleted. */
+  leaderId: Id.nullable(),
+  name: z.string(),
+  destName: z.string(),
+  destLat: Lat,
+  destLon: Lon,
+  visibility: Visibility,
+  clubId: Id.nullable(),
+  clubName: z.string().nullable(),
+  eventId: Id.nullable(),
+  state: z.enum(CONVOY_STATES),
+  scheduledAt: IsoTime.nullable(),
+  startedAt: IsoTime.nullable(),
+  endedAt: IsoTime.nullable(),
+  /** When it ends by itself. */
+  expiresAt: IsoTime,
+});
+export type ConvoyDetails = z.output<typeof ConvoyDetails>;
+
+/** A convoy as one viewer may see it. */
+export const Convoy = ConvoyDetails.extend({
+  /** Grows with every change, so that an older copy never replaces a newer one. */
+  revision: z.int(),
+  code: z.string().nullable(),
+  role: z.enum(CONVOY_ROLES),
+  /** Which of the viewer's devices shares their position. */
+  drive: z.enum(['free', 'this-device', 'other-device']),
+  members: z.array(ConvoyMember),
+  /** How many club members outside the convoy may see the viewer. */
+  watcherCount: z.int(),
+});
+export type Convoy = z.output<typeof Convoy>;
+
+export const ConvoyCard = ConvoyDetails.extend({ leader: Person.nullable(), memberCount: z.int() });
+export type ConvoyCard = z.output<typeof ConvoyCard>;
+
+export const MyConvoy = ConvoyCard.extend({ status: z.enum(MEMBER_STATUSES) });
+export type MyConvoy = z.output<typeof MyConvoy>;
+
+export const ConvoyInvite = ConvoyCard.extend({ code: z.string() });
+export type ConvoyInvite = z.output<typeof ConvoyInvite>;
+
+export const ConvoyPreview = ConvoyInvite.extend({ isMember: z.boolean(), needsAdmission: z.boolean() });
+export type ConvoyPreview = z.output<typeof ConvoyPreview>;
+
+/** Who sees the caller's position, or will from Start. */
+export const Audience = z.object({ members: z.array(Person), watchers: z.array(Person) });
+export type Audience = z.output<typeof Audience>;
+
+export const NewConvoy = z.object({
+  name: requiredText('Convoy name', 60),
+  destName: requiredText('Destination', 200),
+  destLat: Lat,
+  destLon: Lon,
+  visibility: Visibility.default('members'),
+  clubId: Id.nullish(),
+  eventId: Id.nullish(),
+  scheduledAt: z.iso
+    .datetime({ offset: true, error: 'Give the start as a date and time with its zone' })
+    .nullish(),
+});
+export type NewConvoy = z.output<typeof NewConvoy>;
+export type NewConvoyInput = z.input<typeof NewConvoy>;
+
+export const JoinConvoy = z.object({
+  code: ConvoyCode,
+  consent: z.literal(true, 'Agree to share your location with this convoy to join it'),
+  /** The account's default when absent. */
+  visibility: Visibility.optional(),
+});
+export type JoinConvoy = z.output<typeof JoinConvoy>;
+
+export const MemberChanges = z
+  .object({ isReady: z.boolean(), isPaused: z.boolean(), visibility: Visibility, carId: Id.nullable() })
+  .partial();
+export type MemberChanges = z.output<typeof MemberChanges>;
+
+const unknownAsNull = (value: number | null | undefined): number | null =>
+  value == null || value < 0 ? null : value;
+const Measurement = z.number().nullish().transform(unknownAsNull);
+
+export const PositionReport = Point.extend({
+  /** By the phone's clock, which serves only to order its positions. */
+  ts: z.number().nonnegative(),
+  /** How long before sending it was taken. */
+  ageMs: z.number().nonnegative().default(0),
+  speedMps: Measurement,
+  heading: Measurement,
+  remainingM: Measurement,
+  etaS: Measurement,
+  progress: Measurement,
+});
+export type PositionReport = z.output<typeof PositionReport>;
+
+export const LivePosition = Point.extend({
+  userId: Id,
+  convoyId: Id,
+  /** By the server's clock. */
+  ts: z.number(),
+  speedMps: z.number().nullable(),
+  heading: z.number().nullable(),
+  remainingM: z.number().nullable(),
+  etaS: z.number().nullable(),
+  progress: z.number().nullable(),
+  isStopped: z.boolean(),
+});
+export type LivePosition = z.output<typeof LivePosition>;
+
+export const NewAlert = z.object({
+  alertId: Id,
+  kind: z.enum(ALERT_KINDS),
+  /** How long it waited on the phone for a signal. */
+  ageMs: z.number().nonnegative().default(0),
+});
+export type NewAlert = z.output<typeof NewAlert>;
+
+export const Alert = z.object({
+  id: Id,
+  kind: z.enum(ALERT_KINDS),
+  sender: Person,
+  sentAt: IsoTime,
+  /** Where the sender was, for those who may see their position. */
+  place: Point.nullable(),
+});
+export type Alert = z.output<typeof Alert>;
+
+const ByMember = ById.extend({ userId: Id });
+const MyConvoysQuery = PageQuery.extend({ scope: z.enum(['open', 'past']).default('open') });
+export type MyConvoysQuery = z.output<typeof MyConvoysQuery>;
+
+// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- the client is typed from it
+const post = (path: `/${string}`) => endpoint.route({ method: 'POST', path: `/convoys${path}` });
+
+export const convoysContract = {
+  create: endpoint.route({ method: 'POST', path: '/convoys' }).input(NewConvoy).output(Convoy),
+  mine: endpoint.route({ method: 'GET', path: '/convoys' }).input(MyConvoysQuery).output(pageOf(MyConvoy)),
+  get: endpoint.route({ method: 'GET', path: '/convoys/{id}' }).input(ById).output(Convoy),
+  preview: post('/preview')
+    .input(JoinConvoy.pick({ code: true }))
+    .output(ConvoyPreview),
+  join: post('/join').input(JoinConvoy).output(Convoy),
+  start: post('/{id}/start').input(ById).output(Convoy),
+  end: post('/{id}/end').input(ById).output(Convoy),
+  leave: post('/{id}/leave').input(ById).output(Done),
+  changeCode: post('/{id}/code').input(ById).output(Convoy),
+  admit: post('/{id}/members/{userId}/admit').input(ByMember).output(Convoy),
+  remove: post('/{id}/members/{userId}/remove').input(ByMember).output(Convoy),
+  updateMe: endpoint
+    .route({ method: 'PATCH', path: '/convoys/{id}/me' })
+    .input(MemberChanges.extend(ById.shape))
+    .output(Convoy),
+  audience: endpoint.route({ method: 'GET', path: '/convoys/{id}/audience' }).input(ById).output(Audience),
+  invite: post('/{id}/invites')
+    .input(ById.extend({ userIds: z.array(Id).min(1).max(MAX_CONVOY_MEMBERS) }))
+    .output(Done),
+  invites: endpoint
+    .route({ method: 'GET', path: '/convoy-invites' })
+    .input(PageQuery)
+    .output(pageOf(ConvoyInvite)),
+  declineInvite: endpoint.route({ method: 'DELETE', path: '/convoy-invites/{id}' }).input(ById).output(Done),
+  takeOver: post('/{id}/take-over').input(ById).output(Convoy),
+  sendPosition: post('/{id}/positions').input(PositionReport.extend(ById.shape)).output(Done),
+  positions: endpoint
+    .route({ method: 'GET', path: '/convoys/{id}/positions' })
+    .input(ById)
+    .output(pageOf(LivePosition)),
+  sendAlert: post('/{id}/alerts').input(NewAlert.extend(ById.shape)).output(Done),
+};

@@ -1,0 +1,55 @@
+import { z } from 'zod';
+import { Id } from './common';
+import { Alert, Convoy } from './convoys';
+
+export const LIVE_PATH = '/api/v1/live';
+export const HEARTBEAT_MS = 15_000;
+export const MAX_CLIENT_FRAME_BYTES = 4096;
+export const MAX_CHANNELS_PER_SOCKET = 8;
+
+export const CLOSE_CODES = {
+  goingAway: 1001,
+  badFrame: 4400,
+  unauthenticated: 4401,
+  tooMany: 4429,
+  serverError: 4500,
+} as const;
+
+export function convoyChannel(convoyId: string): string {
+  return `convoy:${convoyId}`;
+}
+
+const channel = z.string().max(100);
+
+export const ClientFrame = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('hello'), token: z.string().max(200) }),
+  z.object({ type: z.literal('pong') }),
+  z.object({ type: z.literal('subscribe'), channel }),
+  z.object({ type: z.literal('unsubscribe'), channel }),
+]);
+export type ClientFrame = z.output<typeof ClientFrame>;
+
+/** What the server tells every connected device of one account. A feature adds its own here. */
+export const UserEvent = z.discriminatedUnion('type', [
+  /** The account's lists of convoys and invites are out of date. */
+  z.object({ type: z.literal('convoys-changed'), convoyId: Id }),
+]);
+export type UserEvent = z.output<typeof UserEvent>;
+
+export const CLOSED_REASONS = ['left', 'removed', 'not-allowed', 'too-many'] as const;
+export type ClosedReason = (typeof CLOSED_REASONS)[number];
+
+export const ServerFrame = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('welcome'), serverTime: z.number() }),
+  z.object({ type: z.literal('ping'), serverTime: z.number() }),
+  z.object({ type: z.literal('closed'), channel, reason: z.enum(CLOSED_REASONS) }),
+  /** Slots open whenever the server's clock, modulo 3 s, equals `slotPhaseMs`. */
+  z.object({ type: z.literal('state'), channel, convoy: Convoy, slotPhaseMs: z.number() }),
+  z.object({ type: z.literal('presence'), channel, userIds: z.array(Id) }),
+  z.object({ type: z.literal('alert'), channel, alert: Alert }),
+  /** A position was refused because another of the account's devices holds a drive. */
+  z.object({ type: z.literal('drive-held'), channel }),
+  UserEvent,
+]);
+export type ServerFrame = z.output<typeof ServerFrame>;
+export type ServerFrameOf<Type extends ServerFrame['type']> = Extract<ServerFrame, { type: Type }>;

@@ -1,0 +1,70 @@
+import { distanceM, type LatLon } from '../geometry';
+import { MINUTE_MS, SECOND_MS } from '../time';
+import type { CarPosition } from './position';
+
+export const SIGNAL_LOST_AFTER_MS = MINUTE_MS;
+export const LAGGING_BEYOND_M = 2000;
+export const LAGGING_BEYOND_S = 5 * 60;
+export const ARRIVED_WITHIN_M = 500;
+
+/** In order of precedence: a marker shows the first that applies. */
+export type MarkerState = 'not-sharing' | 'signal-lost' | 'arrived' | 'lagging' | 'stopped' | 'driving';
+
+export interface Standing {
+  state: MarkerState;
+  /** How far behind the pace car, negative when ahead; null when either has no route. */
+  behindM: number | null;
+  behindS: number | null;
+}
+
+function isFresh(position: CarPosition, now: number): boolean {
+  return now - position.ts <= SIGNAL_LOST_AFTER_MS;
+}
+
+/** The road left counts too, so that a loop has not arrived at its start. */
+export function hasArrived(position: CarPosition, destination: LatLon): boolean {
+  return (
+    (position.remainingM ?? Infinity) <= ARRIVED_WITHIN_M &&
+    distanceM(position, destination) <= ARRIVED_WITHIN_M
+  );
+}
+
+/** The car that lagging is measured against: the leader's, or the foremost when the leader has no fresh position. */
+export function paceCarOf(leader: CarPosition | null, cars: CarPosition[], now: number): CarPosition | null {
+  const candidates = cars.filter((car) => car.remainingM !== null && isFresh(car, now));
+  if (leader && candidates.includes(leader)) return leader;
+  return candidates.sort((a, b) => (a.remainingM ?? 0) - (b.remainingM ?? 0))[0] ?? null;
+}
+
+function difference(own: number | null | undefined, pace: number | null | undefined): number | null {
+  return own == null || pace == null ? null : own - pace;
+}
+
+export function standingOf(
+  position: CarPosition | null,
+  paceCar: CarPosition | null,
+  destination: LatLon,
+  now: number,
+): Standing {
+  const behindM = difference(position?.remainingM, paceCar?.remainingM);
+  const behindS = difference(position?.etaS, paceCar?.etaS);
+  const standing = (state: MarkerState): Standing => ({ state, behindM, behindS });
+  if (!position) return standing('not-sharing');
+  if (!isFresh(position, now)) return standing('signal-lost');
+  if (hasArrived(position, destination)) return standing('arrived');
+  if ((behindM ?? 0) > LAGGING_BEYOND_M || (behindS ?? 0) > LAGGING_BEYOND_S) return standing('lagging');
+  return standing(position.isStopped ? 'stopped' : 'driving');
+}
+
+export function arrivalTimeOf({ ts, etaS }: CarPosition): number | null {
+  return etaS === null ? null : ts + etaS * SECOND_MS;
+}
+
+/** The group arrives when its last car does. Null when no car that is still out has an estimate. */
+export function lastCarOf(cars: CarPosition[], destination: LatLon): CarPosition | null {
+  return (
+    cars
+      .filter((car) => car.etaS !== null && !hasArrived(car, destination))
+      .sort((a, b) => (arrivalTimeOf(b) ?? 0) - (arrivalTimeOf(a) ?? 0))[0] ?? null
+  );
+}
