@@ -12,6 +12,7 @@ import { Notifications } from './features/notifications/notifications';
 import { PushTokens } from './features/notifications/push-tokens';
 import { Pushes } from './features/notifications/pushes';
 import { PostalTables } from './geo/postal/postal-tables';
+import { WorldTowns } from './geo/world-towns';
 import { Devices } from './live/devices';
 import { Gateway } from './live/gateway';
 import type { Infrastructure } from './runtime/infrastructure';
@@ -51,6 +52,7 @@ export function createServices(infrastructure: Infrastructure) {
     postal,
     pushTokens,
     sessions,
+    towns: new WorldTowns(),
     uploads,
   };
 }

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import type { Api } from './api';
 import { Convoys } from './convoy/convoys';
+import { Guidance } from './guidance';
 import { LiveSocket } from './live/live-socket';
 import type { Ports, Unsubscribe } from './ports';
 import { Session } from './session';
@@ -12,6 +13,7 @@ export class Driver {
   readonly api: Api;
   readonly live: LiveSocket;
   readonly convoy: Convoys;
+  readonly guidance: Guidance;
 
   private starting: Promise<void> | null = null;
   private stopWatchingNetwork: Unsubscribe | null = null;
@@ -25,6 +27,8 @@ export class Driver {
     this.api = this.session.api;
     this.live = new LiveSocket(ports, this.session);
     this.convoy = new Convoys(ports, this.session, this.live, ports.location);
+    this.guidance = new Guidance(this.api, ports.clock);
+    this.convoy.companions.add(this.guidance);
   }
 
   /** Picks up from what is stored, needing no network. Every entry point calls it; a failed start can be retried. */

@@ -5,6 +5,7 @@ export type { Group, Marker } from './convoy/markers';
 export type { SharingState, SharingStatus } from './convoy/sharing';
 export * from './driver';
 export * from './errors';
+export * from './guidance';
 export * from './live/live-socket';
 export * from './live/socket-port';
 export * from './ports';

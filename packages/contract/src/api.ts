@@ -1,6 +1,7 @@
 import { accountContract, authContract } from './account';
 import { notificationsContract } from './notifications';
 import { convoysContract } from './convoys';
+import { geoContract } from './geo';
 import { postalContract } from './postal';
 
 export const API_PREFIX = '/api/v1';
@@ -11,6 +12,7 @@ export const contract = {
   auth: authContract,
   notifications: notificationsContract,
   convoys: convoysContract,
+  geo: geoContract,
   postal: postalContract,
 };
 

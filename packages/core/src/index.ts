@@ -1,5 +1,7 @@
 export * from './convoy/markers';
 export * from './convoy/position';
+export * from './direct-route';
+export * from './follow-line';
 export * from './geometry';
 export * from './fix';
 export * from './levels';

@@ -11,7 +11,7 @@ export interface DriveCompanion {
   takeFixes(fixes: Fix[]): Promise<void>;
   /** Can come with no `begin` since launch, for a drive that ended while the app was dead. */
   end(convoy: Convoy, ending: DriveEnding): Promise<void>;
-  /** Given by the one that navigates. */
+  /** Given by the one that navigates; of several, the last added. */
   progress?(): RouteProgress;
 }
 
@@ -25,7 +25,12 @@ export class Companions {
   }
 
   progress(): RouteProgress {
-    return this.companions.find((companion) => companion.progress)?.progress?.() ?? NO_ROUTE_PROGRESS;
+    return (
+      this.companions
+        .filter((companion) => companion.progress)
+        .pop()
+        ?.progress?.() ?? NO_ROUTE_PROGRESS
+    );
   }
 
   async each(step: (companion: DriveCompanion) => Promise<void>): Promise<void> {

@@ -1,1 +1,0 @@
-export { DriveTabScreen as default } from '@/features/convoy/DriveTabScreen';
