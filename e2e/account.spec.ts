@@ -2,7 +2,7 @@ import { signUp } from '../apps/server/test/accounts';
 import { button, expect, mailedCodes, serverUrl, test } from './support/fixtures';
 
 const unique = (name) => `${name}_${Date.now().toString(36)}`;
-const feedTab = (page) => page.getByRole('tab', { name: 'Feed' });
+const driveTab = (page) => page.getByRole('tab', { name: 'Drive' });
 
 test('account: sign up, pick a handle and a home area, and stay signed in', async ({ page }) => {
   const handle = unique('ann');
@@ -30,9 +30,9 @@ test('account: sign up, pick a handle and a home area, and stay signed in', asyn
   await page.getByLabel('Handle').fill(handle);
   await button(page, 'Finish').click();
 
-  await expect(feedTab(page)).toBeVisible();
+  await expect(driveTab(page)).toBeVisible();
   await page.reload();
-  await expect(feedTab(page)).toBeVisible();
+  await expect(driveTab(page)).toBeVisible();
 });
 
 test('account: a forgotten password is reset by code, and the link that was opened survives it', async ({
@@ -40,7 +40,7 @@ test('account: a forgotten password is reset by code, and the link that was open
 }) => {
   const { email } = await signUp(serverUrl());
   await expect.poll(() => mailedCodes(email)).toHaveLength(1);
-  await page.goto('/drive');
+  await page.goto('/me');
   await page.getByRole('tab', { name: 'I have an account' }).click();
   await page.getByLabel('Email').first().fill(email);
   await button(page, 'Forgot password').click();
@@ -49,7 +49,7 @@ test('account: a forgotten password is reset by code, and the link that was open
   await page.getByLabel('6-digit code').fill(mailedCodes(email)[1]);
   await page.getByLabel('New password').fill('a new password');
   await button(page, 'Set password').click();
-  await expect(page.getByRole('tab', { name: 'Drive' })).toHaveAttribute('aria-selected', 'true');
+  await expect(page.getByRole('tab', { name: 'Profile' })).toHaveAttribute('aria-selected', 'true');
 });
 
 test('account: an unreachable server shows an error with Retry', async ({ page, context }) => {

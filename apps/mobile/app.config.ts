@@ -38,6 +38,10 @@ const config: ExpoConfig = {
     'expo-router',
     'expo-font',
     'expo-localization',
+    [
+      'expo-location',
+      { locationWhenInUsePermission: 'Your convoy sees where you are while you drive with it.' },
+    ],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: BACKGROUND }],
     ['expo-camera', { cameraPermission: 'The camera scans invite codes and takes photos of your cars.' }],

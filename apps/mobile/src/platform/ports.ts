@@ -1,5 +1,6 @@
 import { adaptWebSocket, type Ports, systemClock } from '@convoy/client';
 import { randomUUID } from 'expo-crypto';
+import { locationSource } from './location';
 import { files } from './media/files';
 import { network } from './network';
 import { secureStorage } from './secure-storage';
@@ -11,12 +12,7 @@ export const devicePorts: Ports = {
   secureStorage,
   files,
   network,
-  location: {
-    access: async () => 'denied',
-    requestAccess: async () => 'denied',
-    start: async () => {},
-    stop: async () => {},
-  },
+  location: locationSource,
   fetch: (request) => fetch(request),
   openSocket: (url, events) => adaptWebSocket(new WebSocket(url), events),
   randomUuid: randomUUID,

@@ -9,7 +9,7 @@ export function NotFoundScreen(): ReactNode {
         icon="sign-caution"
         title="There is nothing at this link"
         message="It may be mistyped, or what it led to is gone."
-        actions={[{ label: 'Go to the feed', onPress: () => router.replace('/') }]}
+        actions={[{ label: 'Go to the start', onPress: () => router.replace('/') }]}
       />
     </Screen>
   );

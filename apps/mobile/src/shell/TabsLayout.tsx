@@ -6,10 +6,7 @@ import { FONT, Icon, type IconName, useColors } from '@/ui';
 const TAB_BAR_HEIGHT = 60;
 
 const TABS: { name: string; title: string; icon: IconName }[] = [
-  { name: 'index', title: 'Feed', icon: 'image-multiple-outline' },
-  { name: 'events', title: 'Events', icon: 'map-marker-radius-outline' },
-  { name: 'drive', title: 'Drive', icon: 'steering' },
-  { name: 'clubs', title: 'Clubs', icon: 'flag-checkered' },
+  { name: 'index', title: 'Drive', icon: 'steering' },
   { name: 'me', title: 'Profile', icon: 'account-circle-outline' },
 ];
 

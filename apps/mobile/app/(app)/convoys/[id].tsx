@@ -1,0 +1,1 @@
+export { ConvoyScreen as default } from '@/features/convoy/ConvoyScreen';

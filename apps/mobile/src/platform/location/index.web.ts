@@ -1,0 +1,51 @@
+import type { LocationAccess, LocationSource } from '@convoy/client';
+
+const ACCESS: Record<PermissionState, LocationAccess> = {
+  granted: 'foreground',
+  denied: 'denied',
+  prompt: 'undetermined',
+};
+const POLL_MS = 2000;
+
+/** Some browsers go on reporting "prompt" after it was answered. */
+let answer: LocationAccess | null = null;
+let stopWatching = (): void => {};
+
+export const locationSource: LocationSource = {
+  async access() {
+    const { state } = await navigator.permissions.query({ name: 'geolocation' });
+    return state === 'prompt' && answer ? answer : ACCESS[state];
+  },
+  requestAccess: () =>
+    new Promise((resolve) =>
+      navigator.geolocation.getCurrentPosition(
+        () => resolve((answer = 'foreground')),
+        (error) => resolve((answer = error.code === error.PERMISSION_DENIED ? 'denied' : 'foreground')),
+        { timeout: 10_000 },
+      ),
+    ),
+  async start(onFixes) {
+    stopWatching();
+    let latest: GeolocationCoordinates | null = null;
+    const deliver = (): void => {
+      if (!latest) return;
+      const { latitude: lat, longitude: lon, accuracy: accuracyM, speed: speedMps, heading } = latest;
+      void onFixes([{ ts: Date.now(), lat, lon, accuracyM, speedMps, heading }]);
+    };
+    const watchId = navigator.geolocation.watchPosition(
+      ({ coords }) => {
+        latest = coords;
+        deliver();
+      },
+      () => (latest = null),
+      { enableHighAccuracy: true },
+    );
+    // A browser reports only changes, so a parked car's fix is repeated. A moving car that goes quiet has lost signal.
+    const timer = setInterval(() => !document.hidden && (latest?.speed ?? 0) < 1 && deliver(), POLL_MS);
+    stopWatching = () => {
+      navigator.geolocation.clearWatch(watchId);
+      clearInterval(timer);
+    };
+  },
+  stop: async () => stopWatching(),
+};
