@@ -63,6 +63,7 @@ export default defineConfig(
     },
   },
   { files: ['apps/mobile/**/*.js', ...TESTS], rules: { '@typescript-eslint/no-require-imports': 'off' } },
+  { files: ['apps/mobile/**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   boundary('packages/core/**', [], NO_NODE, NO_REACT),
   boundary('packages/contract/**', ['core'], NO_NODE, NO_REACT),
   boundary('packages/client/**', ['core', 'contract'], NO_NODE, NO_REACT),
