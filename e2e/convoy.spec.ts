@@ -68,3 +68,13 @@ test('convoy: without location a member watches, and is told why they do not sha
   await expect(rowOf(member, leader)).toContainText('10.0 km to go');
   await expect(rowOf(leader, member)).toContainText('Not sharing');
 });
+
+test('convoy: who can see you stays on screen away from the convoy', async ({ visit }) => {
+  const { leader, member } = await underWay(visit, { at: southBy(10_100) });
+  await expect(rowOf(leader, member)).toContainText('to go');
+  await member.page.goto('/me');
+  await expect(member.page.getByText(`Seen by @${leader.handle}`)).toBeVisible();
+  await button(member.page, 'Back to the convoy').click();
+  await button(member.page, 'Pause').click();
+  await expect(rowOf(leader, member)).toContainText('Not sharing');
+});

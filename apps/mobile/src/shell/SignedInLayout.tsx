@@ -6,6 +6,7 @@ import { savedQueriesOf } from '@/data/saved-queries';
 import { NewPasswordScreen } from '@/features/account/NewPasswordScreen';
 import { OnboardingScreen } from '@/features/account/OnboardingScreen';
 import { WelcomeScreen } from '@/features/account/WelcomeScreen';
+import { SharingBar } from '@/features/convoy/SharingBar';
 
 /** Sign-in stands in for the screen that was asked for and leaves its address alone, so a link survives sign-up. */
 export function SignedInLayout(): ReactNode {
@@ -16,6 +17,7 @@ export function SignedInLayout(): ReactNode {
   return (
     <PersistQueryClientProvider key={user.id} client={queryClient} persistOptions={savedQueriesOf(user.id)}>
       <Stack screenOptions={{ headerShown: false }} />
+      <SharingBar />
     </PersistQueryClientProvider>
   );
 }
