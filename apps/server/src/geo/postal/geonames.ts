@@ -27,7 +27,8 @@ export function parseGeoNames(text: string): Map<string, PostalTable> {
   const tables = new Map<string, PostalTable>();
   text.split(/\r\n?|\n/).forEach((line, index) => {
     if (line.trim() === '') return;
-    const cells = line.split('\t').map((cell) => cell.trim());
+    // A spreadsheet may have quoted the cells when it saved the file.
+    const cells = line.split('\t').map((cell) => cell.trim().replace(/^"(.*)"$/, '$1'));
     const [country = '', code = '', name = '', state = ''] = cells;
     const [lat, lon] = cells.slice(9, 11);
     // GeoNames lists a few codes that it has no position for.

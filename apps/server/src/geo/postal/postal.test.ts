@@ -44,6 +44,13 @@ test('a table added while the server runs resolves full codes however they are t
   expect(items).toContainEqual({ code: 'GB', name: 'United Kingdom', hasPostalTable: true });
 });
 
+test('a file whose cells a spreadsheet quoted imports', async () => {
+  await add(`"${row('FR', '01000', 'Bourg-en-Bresse', 46.2, 5.2).replaceAll('\t', '"\t"')}"`);
+  expect((await lookUp('FR', '01000')).places).toMatchObject([
+    { 'place name': 'Bourg-en-Bresse', latitude: '46.2' },
+  ]);
+});
+
 test('a bad file is refused with its cause and leaves the table as it was', async () => {
   const good = row('CA', 'K1A', 'Ottawa', 45.4, -75.7);
   await add(good);
