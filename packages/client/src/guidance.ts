@@ -13,6 +13,7 @@ import {
   type Route,
   type RouteProgress,
   SECOND_MS,
+  supersedes,
 } from '@convoy/core';
 import { createStore } from 'zustand/vanilla';
 import type { Api } from './api';
@@ -38,6 +39,7 @@ export class Guidance implements DriveCompanion {
     coveredM: number;
     strayFixes: number;
     askedAt: number;
+    heardAt: number;
     fix: Fix | null;
   } | null = null;
 
@@ -52,6 +54,7 @@ export class Guidance implements DriveCompanion {
       coveredM: 0,
       strayFixes: 0,
       askedAt: -Infinity,
+      heardAt: -Infinity,
       fix: null,
     };
     this.state.setState(IDLE);
@@ -60,7 +63,9 @@ export class Guidance implements DriveCompanion {
   async takeFixes(fixes: Fix[]): Promise<void> {
     const { trip } = this;
     const fix = fixes.filter(isShareable).sort((a, b) => b.ts - a.ts)[0];
-    if (!trip || !fix || fix.ts <= (trip.fix?.ts ?? -Infinity)) return;
+    const now = this.clock.now();
+    if (!trip || !fix || (trip.fix && !supersedes(fix.ts, trip.fix.ts, trip.heardAt, now))) return;
+    trip.heardAt = now;
     trip.fix = fix;
     const offM = this.follow();
     if (isAccurate(fix)) trip.strayFixes = offM > OFF_ROUTE_M ? trip.strayFixes + 1 : 0;

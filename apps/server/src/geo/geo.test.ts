@@ -1,5 +1,5 @@
-import { Guidance } from '@convoy/client';
-import { travel } from '@convoy/core';
+import { Guidance, systemClock } from '@convoy/client';
+import { DAY_MS, travel } from '@convoy/core';
 import { expect, test } from 'vitest';
 import { useTestServer } from '../../test/test-server';
 
@@ -49,4 +49,17 @@ test('three good fixes off the line rebuild the route, and progress is kept', as
   await driveTo(aside);
   await expect.poll(() => guidance.state.getState().route.distanceM).toBeLessThan(6100);
   expect(guidance.progress().progress).toBeCloseTo(0.4, 2);
+});
+
+test('one fix dated a year ahead does not freeze the distance left', async () => {
+  const { api } = await server.signUp();
+  const guidance = new Guidance(api, systemClock);
+  const driveTo = (point, ts) =>
+    guidance.takeFixes([{ ...point, ts, accuracyM: 5, speedMps: null, heading: null }]);
+  const to = travel(START, 0, 10_000);
+  await guidance.begin({ destLat: to.lat, destLon: to.lon });
+  await driveTo(START, Date.now() + 365 * DAY_MS);
+  await expect.poll(() => guidance.progress().remainingM).toEqual(expect.closeTo(10_000, 0));
+  await driveTo(travel(START, 0, 1000), Date.now());
+  expect(guidance.progress().remainingM).toBeCloseTo(9000, 0);
 });
