@@ -1,4 +1,4 @@
-import { copyFile, mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { join, relative, resolve } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
@@ -8,7 +8,6 @@ import { filesUnder, hashFiles } from './files';
 
 const DIST_DIR = join(MOBILE_DIR, 'dist');
 const BUILD_ID_FILE = 'build-id.txt';
-const MAPLIBRE_FILES = ['maplibre-gl.mjs', 'maplibre-gl-worker.mjs', 'maplibre-gl.css'];
 const RELOADER = `setInterval(async () => (await (await fetch('/${BUILD_ID_FILE}')).text()) !== 'BUILD_ID' && location.reload(), 1000);`;
 
 export const WEB_SOURCES = [
@@ -17,13 +16,6 @@ export const WEB_SOURCES = [
   'scripts/web-build',
   'package-lock.json',
 ];
-
-/** MapLibre's worker does not survive Metro, and served apart the library loads only when a map is shown. */
-async function addMapLibre(outDir: string): Promise<void> {
-  await mkdir(join(outDir, 'maplibre'), { recursive: true });
-  for (const name of MAPLIBRE_FILES)
-    await copyFile(join('node_modules/maplibre-gl/dist', name), join(outDir, 'maplibre', name));
-}
 
 async function addServiceWorker(outDir: string): Promise<void> {
   const appFiles = filesUnder(outDir).map((file) => ({
@@ -66,7 +58,6 @@ export async function ensureWebApp({ reloadsOnChange = false } = {}): Promise<vo
   const outDir = resolve(MOBILE_DIR, '.cache/web');
   await runExpo(['export', '--platform', 'web', '--output-dir', outDir]);
   await rm(join(outDir, 'metadata.json'));
-  await addMapLibre(outDir);
   if (reloadsOnChange) await addReloader(outDir, buildId);
   await addServiceWorker(outDir);
   await Promise.all(

@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { z } from 'zod';
 import { driver } from '@/driver';
 import { Button, FormFailure, Screen, Text, toast, toastError, useSchemaForm } from '@/ui';
-import { CodeField, EmailField, PasswordField, TermsLine } from './fields';
+import { CodeField, EmailField, NewPasswordField, TermsLine } from './fields';
 
 interface Props {
   purpose: 'signIn' | 'reset';
@@ -50,15 +50,7 @@ function EnterCode({ purpose, email, onCancel }: Props): ReactNode {
     <Screen title="Check your email" onBack={onCancel}>
       <Text muted>We sent a code to {email}.</Text>
       <CodeField control={form.control} name="code" autoFocus onSubmitEditing={form.submit} />
-      {isReset && (
-        <PasswordField
-          control={form.control}
-          name="password"
-          label="New password"
-          isNew
-          onSubmitEditing={form.submit}
-        />
-      )}
+      {isReset && <NewPasswordField control={form.control} name="password" onSubmitEditing={form.submit} />}
       <FormFailure form={form} />
       <Button
         label={isReset ? 'Set password' : 'Continue'}

@@ -2,7 +2,7 @@ import { PasswordChange } from '@convoy/contract';
 import type { ReactNode } from 'react';
 import { driver } from '@/driver';
 import { Button, FormFailure, Screen, Text, useSchemaForm } from '@/ui';
-import { PasswordField } from './fields';
+import { NewPasswordField } from './fields';
 
 export function NewPasswordScreen(): ReactNode {
   const form = useSchemaForm(PasswordChange, { password: '' }, async (values) => {
@@ -15,13 +15,7 @@ export function NewPasswordScreen(): ReactNode {
         This is the first time that this email address has been confirmed. In case someone else signed up with
         it, the old password no longer works and other devices are signed out.
       </Text>
-      <PasswordField
-        control={form.control}
-        name="password"
-        label="New password"
-        isNew
-        onSubmitEditing={form.submit}
-      />
+      <NewPasswordField control={form.control} name="password" onSubmitEditing={form.submit} />
       <FormFailure form={form} />
       <Button label="Set password" isBusy={form.formState.isSubmitting} onPress={form.submit} />
     </Screen>

@@ -55,6 +55,12 @@ export function PasswordField<Values extends FieldValues, Output>({
   );
 }
 
+export function NewPasswordField<Values extends FieldValues, Output>(
+  props: Props<Values, Output>,
+): ReactNode {
+  return <PasswordField label="New password" isNew {...props} />;
+}
+
 /** Goes beside every button that can create an account. */
 export function TermsLine(): ReactNode {
   const colors = useColors();
