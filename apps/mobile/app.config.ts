@@ -44,7 +44,7 @@ const config: ExpoConfig = {
     ],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: BACKGROUND }],
-    ['expo-camera', { cameraPermission: 'The camera scans invite codes and takes photos of your cars.' }],
+    ['expo-camera', { cameraPermission: 'The camera scans your server’s QR code.' }],
   ],
 };
 

@@ -26,7 +26,7 @@ export function OnboardingScreen(): ReactNode {
     >
       <HandleField control={form.control} name="handle" autoFocus />
       <Text variant="headlineSmall">Home area</Text>
-      <Text muted>Optional. It finds posts and meets near you, and only you can see it.</Text>
+      <Text muted>Optional. It puts nearby towns first in search, and only you can see it.</Text>
       <HomeAreaFields form={form} />
       <FormFailure form={form} />
     </Screen>

@@ -6,13 +6,9 @@ const TERMS = {
   'Drive first':
     'You are responsible for how you drive. Obey the law and the road signs over anything that the app says, and do not handle your phone at the wheel. Racing is not allowed, and speed is never ranked or rewarded.',
   'Your location':
-    'It is shared only during a drive that you start or join, with the people that the app names, and stops when you leave or the drive ends. Live positions are never stored. A recorded drive is yours alone until you post it, and you can delete it.',
-  'What you post':
-    'There is no tolerance for abuse, hate, threats, sexual content, spam, or anything illegal or that is not yours to post. You keep the rights to what you post, and let this server store it and show it to its audience.',
-  'Reports and blocking':
-    'You can block anyone, and report anything that someone wrote. This server’s moderators read reports, and can remove content and suspend accounts.',
-  'Your data':
-    'In Settings you can export everything that this server holds about you, or delete your account and all of it.',
+    'It is shared only during a drive that you start or join, with the people that the app names, and stops when you leave or the drive ends. Live positions are never stored.',
+  'What you write':
+    'There is no tolerance for abuse, hate, threats, sexual content, spam, or anything illegal or that is not yours to share. You keep the rights to what you write, and let this server store it and show it to its audience.',
 };
 
 export function TermsScreen(): ReactNode {
