@@ -7,6 +7,10 @@ const SERVER_URL = process.env.EXPO_PUBLIC_SERVER_URL;
 // Both systems hand links to an app only for an HTTPS host named at build time.
 const LINK_HOSTS = SERVER_URL?.startsWith('https:') ? [new URL(SERVER_URL).hostname] : [];
 
+const HAS_CARPLAY = process.env.CARPLAY === '1';
+const CAMERA_USE = 'The camera scans the QR code of a convoy or a server.';
+const MICROPHONE_USE = 'The microphone carries your voice to your convoy. Nothing is recorded.';
+
 const config: ExpoConfig = {
   name: 'Car Convoy Social',
   slug: 'car-convoy-social',
@@ -33,6 +37,10 @@ const config: ExpoConfig = {
       data: linkPaths.map((pathPrefix) => ({ scheme: 'https', host, pathPrefix })),
     })),
   },
+  extra: {
+    hasCarPlay: HAS_CARPLAY,
+    ...(process.env.EAS_PROJECT_ID && { eas: { projectId: process.env.EAS_PROJECT_ID } }),
+  },
   web: { output: 'single', favicon: './public/icon-192.png' },
   plugins: [
     'expo-router',
@@ -40,11 +48,51 @@ const config: ExpoConfig = {
     'expo-localization',
     [
       'expo-location',
-      { locationWhenInUsePermission: 'Your convoy sees where you are while you drive with it.' },
+      {
+        locationWhenInUsePermission:
+          'Your location guides you, records your drive and shows you to your convoy.',
+        locationAlwaysAndWhenInUsePermission:
+          'Guidance, recording and your convoy go on with the screen off, until the drive ends.',
+        locationAlwaysPermission: false,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+      },
     ],
+    [
+      'react-native-audio-api',
+      {
+        iosMicrophonePermission: MICROPHONE_USE,
+        // These lists replace the plugin's own.
+        androidFSTypes: ['mediaPlayback', 'microphone'],
+        androidPermissions: [
+          'RECORD_AUDIO',
+          'FOREGROUND_SERVICE',
+          'FOREGROUND_SERVICE_MEDIA_PLAYBACK',
+          'FOREGROUND_SERVICE_MICROPHONE',
+        ].map((name) => `android.permission.${name}`),
+        // Both would download binaries at build time.
+        disableFFmpeg: true,
+        disableStaticExternalLibs: true,
+      },
+    ],
+    // Turning its microphone off would block the permission for voice too.
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Choose photos and clips for your posts and your garage.',
+        cameraPermission: CAMERA_USE,
+        microphonePermission: MICROPHONE_USE,
+      },
+    ],
+    'expo-notifications',
+    'expo-iap',
+    'expo-video',
+    '@maplibre/maplibre-react-native',
+    ...(HAS_CARPLAY ? ['./plugins/with-carplay.ts'] : []),
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: BACKGROUND }],
-    ['expo-camera', { cameraPermission: 'The camera scans your server’s QR code.' }],
+    ['expo-camera', { cameraPermission: CAMERA_USE, microphonePermission: MICROPHONE_USE }],
   ],
 };
 

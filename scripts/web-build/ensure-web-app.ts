@@ -1,4 +1,4 @@
-import { readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { cp, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { join, relative, resolve } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
@@ -31,6 +31,16 @@ async function addServiceWorker(outDir: string): Promise<void> {
   });
 }
 
+async function addMapLibre(outDir: string): Promise<void> {
+  const folder = join(outDir, 'maplibre');
+  for (const name of ['maplibre-gl.mjs', 'maplibre-gl-worker.mjs', 'maplibre-gl.css'])
+    await cp(join('node_modules/maplibre-gl/dist', name), join(folder, name));
+  const loader = `import * as maplibre from './maplibre-gl.mjs';
+maplibre.setWorkerUrl('/maplibre/maplibre-gl-worker.mjs');
+window.maplibre = maplibre;`;
+  await writeFile(join(folder, 'load.mjs'), loader);
+}
+
 async function addReloader(outDir: string, buildId: string): Promise<void> {
   const page = join(outDir, 'index.html');
   await writeFile(join(outDir, 'reloader.js'), RELOADER.replace('BUILD_ID', buildId));
@@ -59,6 +69,7 @@ export async function ensureWebApp({ reloadsOnChange = false } = {}): Promise<vo
   await runExpo(['export', '--platform', 'web', '--output-dir', outDir]);
   await rm(join(outDir, 'metadata.json'));
   if (reloadsOnChange) await addReloader(outDir, buildId);
+  await addMapLibre(outDir);
   await addServiceWorker(outDir);
   await Promise.all(
     filesUnder(outDir)

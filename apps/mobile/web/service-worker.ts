@@ -1,7 +1,7 @@
 import { clientsClaim } from 'workbox-core';
 import { precacheAndRoute, type PrecacheEntry, PrecacheFallbackPlugin } from 'workbox-precaching';
 import { NavigationRoute, registerRoute } from 'workbox-routing';
-import { NetworkOnly } from 'workbox-strategies';
+import { NetworkFirst, NetworkOnly } from 'workbox-strategies';
 
 declare const self: ServiceWorkerGlobalScope;
 /** The app's own files; the web build fills this in. */
@@ -14,6 +14,16 @@ const pages = new NetworkOnly({
 });
 registerRoute(new NavigationRoute(pages, { denylist: [/^\/api\//] }));
 precacheAndRoute(APP_FILES);
+
+// The map along a convoy's route is put in this cache by the lobby; nothing else is added to it.
+registerRoute(
+  ({ url }) => url.pathname.startsWith('/api/v1/maps/'),
+  new NetworkFirst({
+    cacheName: 'route-map',
+    networkTimeoutSeconds: 2,
+    plugins: [{ cacheWillUpdate: async () => null }],
+  }),
+);
 
 void self.skipWaiting();
 clientsClaim();

@@ -4,17 +4,37 @@ import { Auth } from './features/account/auth';
 import { DataExport } from './features/account/data-export';
 import { OneTimeCodes } from './features/account/one-time-codes';
 import { Sessions } from './features/account/sessions';
+import { Messages } from './features/chat/messages';
+import { Threads } from './features/chat/threads';
+import { ClubDrives } from './features/clubs/club-drives';
+import { Clubs } from './features/clubs/clubs';
+import { ClubMembership } from './features/clubs/membership';
 import { createConvoyServices } from './features/convoys/convoy-services';
+import { notifyOfConvoys } from './features/convoys/notices';
+import { Drives } from './features/drives/drives';
+import { Leaderboards } from './features/drives/leaderboards';
+import { EventLists } from './features/events/event-lists';
+import { Events } from './features/events/events';
+import { Feeds } from './features/feed/feeds';
+import { PostedDrives } from './features/feed/posted-drives';
+import { Posts } from './features/feed/posts';
+import { Garage } from './features/garage/garage';
 import { MediaFiles } from './features/media/media-files';
 import { MediaLibrary } from './features/media/media-library';
 import { Uploads } from './features/media/uploads';
+import { Moderation } from './features/moderation/moderation';
+import { SavedRoutes } from './features/navigation/saved-routes';
 import { Notifications } from './features/notifications/notifications';
 import { PushTokens } from './features/notifications/push-tokens';
 import { Pushes } from './features/notifications/pushes';
+import { People } from './features/people/people';
+import { Premium } from './features/premium/premium';
+import { WatchLinks } from './features/watch/watch-links';
+import { createGeoServices } from './geo/geo-services';
 import { PostalTables } from './geo/postal/postal-tables';
-import { WorldTowns } from './geo/world-towns';
 import { Devices } from './live/devices';
 import { Gateway } from './live/gateway';
+import { VoiceRelay } from './live/voice/voice-relay';
 import type { Infrastructure } from './runtime/infrastructure';
 
 export type Services = ReturnType<typeof createServices>;
@@ -27,32 +47,48 @@ export function createServices(infrastructure: Infrastructure) {
   const accounts = new Accounts({ ...infrastructure, postal, sessions });
   const auth = new Auth({ ...infrastructure, accounts, sessions, codes: new OneTimeCodes(infrastructure) });
   const dataExport = new DataExport({ accounts });
+  const devices = new Devices({ ...infrastructure, sessions });
+  const base = { ...infrastructure, accounts, dataExport, devices, sessions };
+
   const mediaFiles = new MediaFiles(infrastructure.settings.DATA_DIR);
   const mediaAccess = new MediaAccess(infrastructure);
-  const media = new MediaLibrary({ ...infrastructure, accounts, dataExport, files: mediaFiles });
-  const uploads = new Uploads({ ...infrastructure, files: mediaFiles });
-  const pushTokens = new PushTokens(infrastructure);
-  const pushes = new Pushes({ ...infrastructure, pushTokens });
-  const notifications = new Notifications({ ...infrastructure, pushes });
-  const devices = new Devices({ ...infrastructure, sessions });
-  const convoys = createConvoyServices({ ...infrastructure, accounts, sessions, devices, dataExport });
-  const gateway = new Gateway({ ...infrastructure, devices, channels: new Map([['convoy', convoys.live]]) });
+  const media = new MediaLibrary({ ...base, files: mediaFiles });
+  const uploads = new Uploads({ ...base, files: mediaFiles });
+  const pushTokens = new PushTokens(base);
+  const notifications = new Notifications({ ...base, pushes: new Pushes({ ...base, pushTokens }) });
+
+  const convoys = createConvoyServices(base);
+  notifyOfConvoys(convoys, notifications);
+  const { rosters, plans, invites, hooks: convoyHooks } = convoys;
+  const gateway = new Gateway({ ...base, channels: new Map([['convoy', convoys.live]]) });
+  const leaderboards = new Leaderboards(base);
+  const drives = new Drives({ ...base, leaderboards, plans, rosters });
+
+  const social = { ...base, convoyHooks, media, mediaAccess, notifications, rosters };
+  const people = new People(social);
+  const garage = new Garage(social);
+  const clubs = new Clubs(social);
+  const clubMembership = new ClubMembership({ ...social, clubs });
+  const feeds = new Feeds(social);
+  const postedDrives = new PostedDrives({ ...base, drives });
+  const posts = new Posts({ ...social, clubs, feeds, postedDrives });
+  const eventLists = new EventLists(base);
+  const threads = new Threads({ ...social, clubs, clubMembership });
+  const messages = new Messages({ ...social, threads });
+  const reportable = { clubs, convoys, eventLists, feeds, garage, messages, people, posts };
 
   return {
-    accounts,
-    auth,
-    dataExport,
-    media,
-    mediaAccess,
-    mediaFiles,
-    notifications,
-    convoys,
-    devices,
-    gateway,
-    postal,
-    pushTokens,
-    sessions,
-    towns: new WorldTowns(),
-    uploads,
+    ...{ accounts, auth, dataExport, devices, postal, sessions },
+    ...{ media, mediaAccess, mediaFiles, uploads, notifications, pushTokens },
+    ...{ gateway, drives, leaderboards, clubMembership, postedDrives, threads },
+    ...reportable,
+    ...createGeoServices(infrastructure),
+    clubDrives: new ClubDrives({ ...base, clubMembership, invites }),
+    events: new Events({ ...social, eventLists }),
+    moderation: new Moderation({ ...social, ...reportable }),
+    voice: new VoiceRelay(social),
+    premium: new Premium(base),
+    savedRoutes: new SavedRoutes(base),
+    watchLinks: new WatchLinks({ ...base, convoys }),
   };
 }

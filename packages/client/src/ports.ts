@@ -32,12 +32,15 @@ export interface Network {
 /** `approximate` fixes are kilometres off; `foreground` ones stop when the app leaves the screen. */
 export type LocationAccess = 'undetermined' | 'denied' | 'approximate' | 'foreground' | 'background';
 
+/** `background` goes on with the screen off, where the driver has allowed that. */
+export type LocationScope = 'foreground' | 'background';
+
 export interface LocationSource {
   access(): Promise<LocationAccess>;
   /** Shows the system's prompt for a level. `background` needs a disclosure first. */
   requestAccess(level: 'foreground' | 'background'): Promise<LocationAccess>;
   /** Delivers fixes in batches, which may be late, unordered or repeated, until `stop`. */
-  start(onFixes: (fixes: Fix[]) => Promise<void>): Promise<void>;
+  start(onFixes: (fixes: Fix[]) => Promise<void>, scope?: LocationScope): Promise<void>;
   stop(): Promise<void>;
 }
 
@@ -56,6 +59,22 @@ export interface Files {
   upload(name: string, request: FileUpload): Promise<{ status: number; body: string }>;
 }
 
+export interface AudioDevice {
+  /** Without it, hands-free speech waits for others to finish. */
+  cancelsEcho: boolean;
+  /** Buffers may come at any rate and length. */
+  openMicrophone(
+    onSamples: (samples: Float32Array, rateHz: number) => void,
+    options: { isMusicMode: boolean },
+  ): Promise<void>;
+  closeMicrophone(): Promise<void>;
+  /** The output's own clock, opening it if need be. Null while it cannot play. */
+  outputTimeS(): number | null;
+  /** Plays samples at the voice rate, mixed with whatever else is due then. */
+  play(samples: Float32Array<ArrayBuffer>, atS: number): void;
+  closeOutput(): void;
+}
+
 /** Everything that a driver needs from the device that it runs on. */
 export interface Ports {
   clock: Clock;
@@ -64,6 +83,9 @@ export interface Ports {
   files: Files;
   network: Network;
   location: LocationSource;
+  audio: AudioDevice;
+  /** Resolves when it has been said. An alert also buzzes. */
+  speak: (text: string, kind: 'turn' | 'alert') => Promise<void>;
   fetch: (request: Request) => Promise<Response>;
   openSocket: OpenSocket;
   randomUuid: () => string;

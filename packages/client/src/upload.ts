@@ -23,7 +23,10 @@ function parseJson(text: string): unknown {
 
 /** Sends a kept file as the signed-in account. It fails as an API call does, so `isTemporary` applies. */
 export async function uploadMedia(
-  { ports: { files, clock }, session }: { ports: Pick<Ports, 'files' | 'clock'>; session: Session },
+  {
+    ports: { files, clock },
+    session,
+  }: { ports: Pick<Ports, 'files' | 'clock'>; session: Pick<Session, 'serverUrl' | 'token'> },
   name: string,
   { onProgress, signal }: UploadOptions = {},
 ): Promise<Media> {

@@ -1,6 +1,18 @@
 import { UNITS } from '@convoy/core';
 import { z } from 'zod';
-import { Done, endpoint, Id, Point, publicEndpoint, requiredText, Timestamp, TimeZone } from './common';
+import {
+  Done,
+  get,
+  Id,
+  patch,
+  Point,
+  post,
+  publicEndpoint,
+  remove,
+  requiredText,
+  Timestamp,
+  TimeZone,
+} from './common';
 import { CountryCode, PostalCode } from './postal';
 
 export const Email = z
@@ -104,20 +116,14 @@ export const authContract = {
     .route({ method: 'POST', path: '/auth/reset-password' })
     .input(PasswordReset)
     .output(Token),
-  verifyEmail: endpoint
-    .route({ method: 'POST', path: '/auth/verify-email' })
-    .input(EmailVerification)
-    .output(Done),
-  changePassword: endpoint
-    .route({ method: 'POST', path: '/auth/password' })
-    .input(PasswordChange)
-    .output(Done),
-  signOut: endpoint.route({ method: 'POST', path: '/auth/sign-out' }).output(Done),
+  verifyEmail: post('/auth/verify-email').input(EmailVerification).output(Done),
+  changePassword: post('/auth/password').input(PasswordChange).output(Done),
+  signOut: post('/auth/sign-out').output(Done),
 };
 
 export const accountContract = {
-  get: endpoint.route({ method: 'GET', path: '/me' }).output(User),
-  update: endpoint.route({ method: 'PATCH', path: '/me' }).input(AccountChanges).output(User),
-  export: endpoint.route({ method: 'GET', path: '/me/export' }).output(z.record(z.string(), z.unknown())),
-  delete: endpoint.route({ method: 'DELETE', path: '/me' }).output(Done),
+  get: get('/me').output(User),
+  update: patch('/me').input(AccountChanges).output(User),
+  export: get('/me/export').output(z.record(z.string(), z.unknown())),
+  delete: remove('/me').output(Done),
 };

@@ -1,6 +1,99 @@
+import { z } from 'zod';
+import { Person } from './account';
+import {
+  ById,
+  Done,
+  get,
+  Id,
+  optionalText,
+  PageById,
+  pageOf,
+  PageQuery,
+  post,
+  put,
+  remove,
+  requiredText,
+  Timestamp,
+} from './common';
+import { ConvoyCard } from './convoys';
+
 export const CLUB_ROLES = ['owner', 'admin', 'member'] as const;
 export type ClubRole = (typeof CLUB_ROLES)[number];
 
 /** Only active members are counted or see anything private. */
 export const CLUB_STATUSES = ['pending', 'active', 'banned'] as const;
 export type ClubStatus = (typeof CLUB_STATUSES)[number];
+
+export const ClubDetails = z.object({
+  name: requiredText('Club name', 60),
+  description: optionalText('Description', 1000).default(''),
+  isPrivate: z.boolean().default(false),
+  /** Absent keeps the banner, and null removes it. */
+  bannerId: Id.nullish(),
+});
+export type ClubDetails = z.output<typeof ClubDetails>;
+
+export const Club = z.object({
+  id: Id,
+  name: z.string(),
+  description: z.string(),
+  bannerUrl: z.string().nullable(),
+  isPrivate: z.boolean(),
+  /** Null for those outside a private club. */
+  ownerId: Id.nullable(),
+  memberCount: z.int(),
+  createdAt: Timestamp,
+  /** The viewer's. */
+  status: z.enum(CLUB_STATUSES).nullable(),
+  role: z.enum(CLUB_ROLES).nullable(),
+  /** For its owner and admins: requests waiting, and the code that skips the request. */
+  pendingCount: z.int(),
+  inviteCode: z.string().nullable(),
+});
+export type Club = z.output<typeof Club>;
+
+export const ClubMember = z.object({
+  userId: Id,
+  person: Person,
+  role: z.enum(CLUB_ROLES),
+  status: z.enum(CLUB_STATUSES),
+});
+export type ClubMember = z.output<typeof ClubMember>;
+
+/** `remove` also declines a request and lifts a ban. */
+export const MemberAction = z.enum(['approve', 'remove', 'ban', 'promote', 'demote', 'transfer']);
+export type MemberAction = z.output<typeof MemberAction>;
+
+export const ClubConvoy = ConvoyCard.extend({
+  code: z.string().nullable(),
+  isMember: z.boolean(),
+  canWatch: z.boolean(),
+});
+export type ClubConvoy = z.output<typeof ClubConvoy>;
+
+export const clubsContract = {
+  /** Largest first. */
+  search: get('/clubs')
+    .input(PageQuery.extend({ q: optionalText('Search', 60).default('') }))
+    .output(pageOf(Club)),
+  ofUser: get('/users/{id}/clubs').input(ById).output(pageOf(Club)),
+  create: post('/clubs').input(ClubDetails).output(Club),
+  get: get('/clubs/{id}').input(ById).output(Club),
+  update: put('/clubs/{id}').input(ClubDetails.extend(ById.shape)).output(Club),
+  delete: remove('/clubs/{id}').input(ById).output(Done),
+  changeInvite: post('/clubs/{id}/invite-code').input(ById).output(Club),
+  join: post('/clubs/{id}/join')
+    .input(ById.extend({ inviteCode: z.string().max(100).optional() }))
+    .output(Club),
+  leave: post('/clubs/{id}/leave').input(ById).output(Done),
+  members: get('/clubs/{id}/members')
+    .input(PageById.extend({ status: z.enum(CLUB_STATUSES).default('active') }))
+    .output(pageOf(ClubMember)),
+  manage: post('/clubs/{id}/members/{userId}')
+    .input(ById.extend({ userId: Id, action: MemberAction }))
+    .output(Done),
+  convoys: get('/clubs/{id}/convoys').input(PageById).output(pageOf(ClubConvoy)),
+  inviteToConvoy: post('/clubs/{id}/convoy-invites')
+    .input(ById.extend({ convoyId: Id }))
+    .output(Done),
+};

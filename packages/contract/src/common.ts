@@ -1,4 +1,4 @@
-import { oc } from '@orpc/contract';
+import { type HTTPMethod, oc } from '@orpc/contract';
 import { countGraphemes } from 'unicode-segmenter/grapheme';
 import { z } from 'zod';
 
@@ -7,7 +7,13 @@ export interface EndpointMeta {
   isPublic?: boolean;
 }
 
-export const endpoint = oc.$meta<EndpointMeta>({});
+const endpoint = oc.$meta<EndpointMeta>({});
+const endpointFor = (method: HTTPMethod) => (path: `/${string}`) => endpoint.route({ method, path });
+export const get = endpointFor('GET');
+export const post = endpointFor('POST');
+export const put = endpointFor('PUT');
+export const patch = endpointFor('PATCH');
+export const remove = endpointFor('DELETE');
 export const publicEndpoint = oc.$meta<EndpointMeta>({ isPublic: true });
 
 export const Id = z.uuid().toLowerCase();
@@ -64,6 +70,11 @@ export const PageQuery = z.object({
   cursor: z.string().max(200).optional(),
 });
 export type PageQuery = z.output<typeof PageQuery>;
+
+export const PageById = PageQuery.extend(ById.shape);
+
+/** Sent as the wanted state, so that a retry cannot flip it. */
+export const Toggle = ById.extend({ isOn: z.boolean() });
 
 export interface Page<Item> {
   items: Item[];

@@ -1,7 +1,23 @@
 import { z } from 'zod';
 import { Person, Visibility } from './account';
-import { ById, Done, endpoint, Id, Lat, Lon, pageOf, PageQuery, Point, requiredText } from './common';
+import {
+  ById,
+  Done,
+  get,
+  Id,
+  Lat,
+  Lon,
+  pageOf,
+  PageQuery,
+  patch,
+  Point,
+  post,
+  put,
+  remove,
+  requiredText,
+} from './common';
 import { CarLabel } from './garage';
+import { NamedPoint, RoutePlan } from './geo';
 
 export const MAX_CONVOY_MEMBERS = 100;
 export const CONVOY_CODE_LENGTH = 6;
@@ -14,7 +30,7 @@ export type MemberStatus = (typeof MEMBER_STATUSES)[number];
 export const CONVOY_ROLES = ['leader', 'member', 'waiting', 'watcher', 'left'] as const;
 export type ConvoyRole = (typeof CONVOY_ROLES)[number];
 
-export const ALERT_KINDS = ['fuel', 'police', 'pull-over', 'regroup', 'hazard'] as const;
+export const ALERT_KINDS = ['fuel', 'police', 'pull-over', 'regroup', 'hazard', 'breakdown'] as const;
 export type AlertKind = (typeof ALERT_KINDS)[number];
 export const ALERT_WORDS: Record<AlertKind, string> = {
   fuel: 'Fuel stop',
@@ -22,6 +38,7 @@ export const ALERT_WORDS: Record<AlertKind, string> = {
   'pull-over': 'Pull over',
   regroup: 'Regroup',
   hazard: 'Hazard ahead',
+  breakdown: 'Broken down',
 };
 
 export function isAboard(status: MemberStatus): boolean {
@@ -48,6 +65,8 @@ export const ConvoyMember = z.object({
   status: z.enum(MEMBER_STATUSES),
   isReady: z.boolean(),
   isPaused: z.boolean(),
+  /** Rides along: watches and talks, and is not a car. */
+  isPassenger: z.boolean(),
   visibility: Visibility,
   /** One of the two has blocked the other. */
   isBlocked: z.boolean(),
@@ -70,6 +89,11 @@ export const ConvoyDetails = z.object({
   clubId: Id.nullable(),
   clubName: z.string().nullable(),
   eventId: Id.nullable(),
+  /** Who drives last. */
+  sweepId: Id.nullable(),
+  /** Grows whenever the destination or the planned route changes. */
+  planRevision: z.int(),
+  hasPlan: z.boolean(),
   state: z.enum(CONVOY_STATES),
   scheduledAt: IsoTime.nullable(),
   startedAt: IsoTime.nullable(),
@@ -117,6 +141,7 @@ export const NewConvoy = z.object({
   visibility: Visibility.default('members'),
   clubId: Id.nullish(),
   eventId: Id.nullish(),
+  plan: RoutePlan.nullish(),
   scheduledAt: z.iso
     .datetime({ offset: true, error: 'Give the start as a date and time with its zone' })
     .nullish(),
@@ -133,7 +158,13 @@ export const JoinConvoy = z.object({
 export type JoinConvoy = z.output<typeof JoinConvoy>;
 
 export const MemberChanges = z
-  .object({ isReady: z.boolean(), isPaused: z.boolean(), visibility: Visibility, carId: Id.nullable() })
+  .object({
+    isReady: z.boolean(),
+    isPaused: z.boolean(),
+    isPassenger: z.boolean(),
+    visibility: Visibility,
+    carId: Id.nullable(),
+  })
   .partial();
 export type MemberChanges = z.output<typeof MemberChanges>;
 
@@ -171,6 +202,8 @@ export type LivePosition = z.output<typeof LivePosition>;
 export const NewAlert = z.object({
   alertId: Id,
   kind: z.enum(ALERT_KINDS),
+  /** Where to stop, for "Fuel stop" and "Regroup". From the leader, it becomes everyone's next stop. */
+  stop: NamedPoint.nullish(),
   /** How long it waited on the phone for a signal. */
   ageMs: z.number().nonnegative().default(0),
 });
@@ -183,48 +216,50 @@ export const Alert = z.object({
   sentAt: IsoTime,
   /** Where the sender was, for those who may see their position. */
   place: Point.nullable(),
+  stop: NamedPoint.nullable(),
 });
 export type Alert = z.output<typeof Alert>;
+
+export const CourseChange = z.object({ destination: NamedPoint, plan: RoutePlan.nullable() });
+export type CourseChange = z.output<typeof CourseChange>;
 
 const ByMember = ById.extend({ userId: Id });
 const MyConvoysQuery = PageQuery.extend({ scope: z.enum(['open', 'past']).default('open') });
 export type MyConvoysQuery = z.output<typeof MyConvoysQuery>;
 
-// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- the client is typed from it
-const post = (path: `/${string}`) => endpoint.route({ method: 'POST', path: `/convoys${path}` });
-
 export const convoysContract = {
-  create: endpoint.route({ method: 'POST', path: '/convoys' }).input(NewConvoy).output(Convoy),
-  mine: endpoint.route({ method: 'GET', path: '/convoys' }).input(MyConvoysQuery).output(pageOf(MyConvoy)),
-  get: endpoint.route({ method: 'GET', path: '/convoys/{id}' }).input(ById).output(Convoy),
-  preview: post('/preview')
+  create: post('/convoys').input(NewConvoy).output(Convoy),
+  mine: get('/convoys').input(MyConvoysQuery).output(pageOf(MyConvoy)),
+  get: get('/convoys/{id}').input(ById).output(Convoy),
+  preview: post('/convoys/preview')
     .input(JoinConvoy.pick({ code: true }))
     .output(ConvoyPreview),
-  join: post('/join').input(JoinConvoy).output(Convoy),
-  start: post('/{id}/start').input(ById).output(Convoy),
-  end: post('/{id}/end').input(ById).output(Convoy),
-  leave: post('/{id}/leave').input(ById).output(Done),
-  changeCode: post('/{id}/code').input(ById).output(Convoy),
-  admit: post('/{id}/members/{userId}/admit').input(ByMember).output(Convoy),
-  remove: post('/{id}/members/{userId}/remove').input(ByMember).output(Convoy),
-  updateMe: endpoint
-    .route({ method: 'PATCH', path: '/convoys/{id}/me' })
-    .input(MemberChanges.extend(ById.shape))
-    .output(Convoy),
-  audience: endpoint.route({ method: 'GET', path: '/convoys/{id}/audience' }).input(ById).output(Audience),
-  invite: post('/{id}/invites')
+  join: post('/convoys/join').input(JoinConvoy).output(Convoy),
+  start: post('/convoys/{id}/start').input(ById).output(Convoy),
+  end: post('/convoys/{id}/end').input(ById).output(Convoy),
+  leave: post('/convoys/{id}/leave').input(ById).output(Done),
+  changeCode: post('/convoys/{id}/code').input(ById).output(Convoy),
+  admit: post('/convoys/{id}/members/{userId}/admit').input(ByMember).output(Convoy),
+  remove: post('/convoys/{id}/members/{userId}/remove').input(ByMember).output(Convoy),
+  updateMe: patch('/convoys/{id}/me').input(MemberChanges.extend(ById.shape)).output(Convoy),
+  audience: get('/convoys/{id}/audience').input(ById).output(Audience),
+  invite: post('/convoys/{id}/invites')
     .input(ById.extend({ userIds: z.array(Id).min(1).max(MAX_CONVOY_MEMBERS) }))
     .output(Done),
-  invites: endpoint
-    .route({ method: 'GET', path: '/convoy-invites' })
-    .input(PageQuery)
-    .output(pageOf(ConvoyInvite)),
-  declineInvite: endpoint.route({ method: 'DELETE', path: '/convoy-invites/{id}' }).input(ById).output(Done),
-  takeOver: post('/{id}/take-over').input(ById).output(Convoy),
-  sendPosition: post('/{id}/positions').input(PositionReport.extend(ById.shape)).output(Done),
-  positions: endpoint
-    .route({ method: 'GET', path: '/convoys/{id}/positions' })
+  invites: get('/convoy-invites').input(PageQuery).output(pageOf(ConvoyInvite)),
+  declineInvite: remove('/convoy-invites/{id}').input(ById).output(Done),
+  plan: get('/convoys/{id}/plan')
     .input(ById)
-    .output(pageOf(LivePosition)),
-  sendAlert: post('/{id}/alerts').input(NewAlert.extend(ById.shape)).output(Done),
+    .output(z.object({ plan: RoutePlan.nullable() })),
+  changeCourse: put('/convoys/{id}/plan').input(CourseChange.extend(ById.shape)).output(Convoy),
+  nameSweep: put('/convoys/{id}/sweep')
+    .input(ById.extend({ userId: Id.nullable() }))
+    .output(Convoy),
+  confirmAlert: post('/convoys/{id}/alerts/{alertId}/heard')
+    .input(ById.extend({ alertId: Id }))
+    .output(Done),
+  takeOver: post('/convoys/{id}/take-over').input(ById).output(Convoy),
+  sendPosition: post('/convoys/{id}/positions').input(PositionReport.extend(ById.shape)).output(Done),
+  positions: get('/convoys/{id}/positions').input(ById).output(pageOf(LivePosition)),
+  sendAlert: post('/convoys/{id}/alerts').input(NewAlert.extend(ById.shape)).output(Done),
 };

@@ -1,5 +1,117 @@
+import { DAY_MS } from '@convoy/core';
+import { z } from 'zod';
+import { Person } from './account';
+import {
+  ById,
+  get,
+  Id,
+  Lat,
+  Lon,
+  optionalText,
+  PageById,
+  pageOf,
+  PageQuery,
+  Point,
+  post,
+  put,
+  requiredText,
+  Timestamp,
+  Toggle,
+} from './common';
+import { RoutePlan } from './geo';
+
 export const EVENT_TYPES = ['meet', 'coffee', 'cruise'] as const;
 export type EventType = (typeof EVENT_TYPES)[number];
 
 export const EVENT_VISIBILITIES = ['public', 'club'] as const;
 export type EventVisibility = (typeof EVENT_VISIBILITIES)[number];
+
+export const EVENT_HORIZON_MS = 14 * DAY_MS;
+export const MAX_EVENTS_IN_VIEW = 500;
+
+const ZonedTime = z.iso.datetime({ offset: true, error: 'Give a date and time with its zone' });
+
+export const EventDetails = Point.extend({
+  title: requiredText('Title', 100),
+  type: z.enum(EVENT_TYPES),
+  startsAt: ZonedTime,
+  endsAt: ZonedTime,
+  placeName: requiredText('Place', 200),
+  description: optionalText('Description', 2000).default(''),
+  visibility: z.enum(EVENT_VISIBILITIES).default('public'),
+  clubId: Id.nullish(),
+  /** The drive that goes with it, such as a cruise's. */
+  plan: RoutePlan.nullish(),
+});
+export type EventDetails = z.output<typeof EventDetails>;
+
+/** What is wrong with an event's times, by field. A start that was not changed may have passed. */
+export function checkEventTimes(
+  startTs: number,
+  endTs: number,
+  now: number,
+  earlierStartTs?: number,
+): { field: 'startsAt' | 'endsAt'; message: string } | null {
+  if (startTs !== earlierStartTs && startTs <= now)
+    return { field: 'startsAt', message: 'The start time must be in the future' };
+  if (startTs > now + 2 * 366 * DAY_MS)
+    return { field: 'startsAt', message: 'The start can be at most two years away' };
+  if (endTs <= startTs) return { field: 'endsAt', message: 'The end time must be after the start' };
+  return endTs - startTs > 31 * DAY_MS
+    ? { field: 'endsAt', message: 'An event can last at most 31 days' }
+    : null;
+}
+
+export const EventCard = Point.extend({
+  id: Id,
+  creatorId: Id,
+  clubId: Id.nullable(),
+  title: z.string(),
+  type: z.enum(EVENT_TYPES),
+  startsAt: Timestamp,
+  endsAt: Timestamp,
+  /** The venue's. */
+  timeZone: z.string(),
+  placeName: z.string(),
+  visibility: z.enum(EVENT_VISIBILITIES),
+  cancelledAt: Timestamp.nullable(),
+  goingCount: z.int(),
+  isGoing: z.boolean(),
+});
+export type EventCard = z.output<typeof EventCard>;
+
+export const EventView = EventCard.extend({
+  description: z.string(),
+  organiser: Person,
+  clubName: z.string().nullable(),
+  plan: RoutePlan.nullable(),
+  canEdit: z.boolean(),
+  /** The organiser's convoy to it, while there is one. */
+  convoy: z.object({ name: z.string(), code: z.string() }).nullable(),
+});
+export type EventView = z.output<typeof EventView>;
+
+/** `west` is greater than `east` for an area that spans the 180th meridian. */
+export const EventArea = z.object({
+  west: Lon,
+  south: Lat,
+  east: Lon,
+  north: Lat,
+  type: z.enum(EVENT_TYPES).optional(),
+});
+export type EventArea = z.output<typeof EventArea>;
+
+export const eventsContract = {
+  inArea: get('/events').input(EventArea).output(pageOf(EventCard)),
+  ofClub: get('/clubs/{id}/events').input(PageById).output(pageOf(EventCard)),
+  mine: get('/me/events').input(PageQuery).output(pageOf(EventCard)),
+  create: post('/events').input(EventDetails).output(EventView),
+  get: get('/events/{id}').input(ById).output(EventView),
+  update: put('/events/{id}').input(EventDetails.extend(ById.shape)).output(EventView),
+  cancel: post('/events/{id}/cancel').input(ById).output(EventView),
+  setRsvp: put('/events/{id}/rsvp').input(Toggle).output(EventView),
+  going: get('/events/{id}/rsvps').input(PageById).output(pageOf(Person)),
+  timeZoneAt: get('/time-zone')
+    .input(Point)
+    .output(z.object({ timeZone: z.string() })),
+};

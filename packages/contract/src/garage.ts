@@ -1,5 +1,17 @@
 import { z } from 'zod';
-import { Id, optionalText, requiredText, Timestamp } from './common';
+import {
+  ById,
+  Done,
+  get,
+  Id,
+  optionalText,
+  pageOf,
+  post,
+  put,
+  remove,
+  requiredText,
+  Timestamp,
+} from './common';
 import { Media } from './media';
 
 export const FREE_CAR_LIMIT = 5;
@@ -45,3 +57,14 @@ export const Car = CarLabel.extend({
   createdAt: Timestamp,
 });
 export type Car = z.output<typeof Car>;
+
+export const garageContract = {
+  list: get('/users/{id}/cars').input(ById).output(pageOf(Car)),
+  /** The optional `id` makes a retry count once. */
+  create: post('/cars')
+    .input(CarDetails.extend({ id: Id.optional() }))
+    .output(Car),
+  get: get('/cars/{id}').input(ById).output(Car),
+  update: put('/cars/{id}').input(CarDetails.extend(ById.shape)).output(Car),
+  delete: remove('/cars/{id}').input(ById).output(Done),
+};

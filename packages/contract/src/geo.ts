@@ -1,6 +1,21 @@
-import { type Route, STEP_MODIFIERS, STEP_TYPES } from '@convoy/core';
+import { decodePolyline, pathLengthM, type Route, STEP_MODIFIERS, STEP_TYPES } from '@convoy/core';
 import { z } from 'zod';
-import { endpoint, Lat, Lon, pageOf, Point, requiredText } from './common';
+import {
+  ById,
+  Done,
+  get,
+  Id,
+  Lat,
+  Lon,
+  pageOf,
+  PageQuery,
+  Point,
+  post,
+  publicEndpoint,
+  remove,
+  requiredText,
+  Timestamp,
+} from './common';
 
 export const ROUTE_TIMEOUT_MS = 8000;
 export const MAX_STOPS = 25;
@@ -27,14 +42,38 @@ export const PlaceQuery = z.object({
 });
 export type PlaceQuery = z.output<typeof PlaceQuery>;
 
+const DirectedPoint = Point.extend({ heading: z.number().min(0).max(360).nullish() });
+
 export const RouteRequest = z.object({
-  from: Point.extend({ heading: z.number().min(0).max(360).nullish() }),
-  to: Point,
+  from: DirectedPoint,
+  /** With a heading, the route arrives facing that way. */
+  to: DirectedPoint,
   stops: z.array(Point).max(MAX_STOPS, `A route can have at most ${MAX_STOPS} stops`).optional(),
   avoidMotorways: z.boolean().optional(),
   avoidTolls: z.boolean().optional(),
 });
 export type RouteRequest = z.output<typeof RouteRequest>;
+
+/** About 100,000 points, or 3,000 km of road. */
+const MAX_POLYLINE_CHARACTERS = 600_000;
+export const MAX_ROUTE_M = 5_000_000;
+export const MAX_ROUTE_FILE_BYTES = 20_000_000;
+export const MAX_ROUTE_FILE_POINTS = 200_000;
+
+export const Polyline = z
+  .string()
+  .max(MAX_POLYLINE_CHARACTERS, 'That route is too long')
+  .regex(/^[?-~]*$/, 'That is not a polyline');
+
+/** A polyline that came from outside, and that phones will have to follow. */
+const FollowablePolyline = Polyline.refine((encoded) => {
+  const path = decodePolyline(encoded);
+  return (
+    path.length >= 2 &&
+    path.every(({ lat, lon }) => Math.abs(lat) <= 90 && Math.abs(lon) <= 180) &&
+    pathLengthM(path) <= MAX_ROUTE_M
+  );
+}, 'A route needs two points or more, and can be at most 5,000 km long');
 
 export const RouteSchema = z.object({
   kind: z.enum(['road', 'direct']),
@@ -56,7 +95,55 @@ export const RouteSchema = z.object({
   stopPointIndices: z.array(z.int().nonnegative()),
 }) satisfies z.ZodType<Route>;
 
+/** The way that a group has chosen to drive. Its start is a meeting point, never someone's GPS fix. */
+export const RoutePlan = z.object({
+  start: NamedPoint,
+  stops: z.array(NamedPoint).max(MAX_STOPS, `A route can have at most ${MAX_STOPS} stops`),
+  destination: NamedPoint,
+  avoidMotorways: z.boolean(),
+  avoidTolls: z.boolean(),
+  route: RouteSchema.extend({ polyline: FollowablePolyline }).refine(
+    (route) => !JSON.stringify(route.steps).includes('\\u0000'),
+    'A step holds a character that cannot be stored',
+  ),
+});
+export type RoutePlan = z.output<typeof RoutePlan>;
+
+export const SavedRoute = z.object({ id: Id, name: z.string(), distanceM: z.number(), createdAt: Timestamp });
+export type SavedRoute = z.output<typeof SavedRoute>;
+
+/** What a GPX, KML or KMZ file holds. */
+export const RouteFile = z.object({
+  lines: z.array(z.object({ name: z.string(), distanceM: z.number(), polyline: z.string() })),
+  places: z.array(Point.extend({ name: z.string() })),
+});
+export type RouteFile = z.output<typeof RouteFile>;
+
+export const MapCoverage = z.object({
+  attribution: z.string(),
+  regions: z.array(
+    z.object({ name: z.string(), bounds: z.tuple([Lon, Lat, Lon, Lat]), isFictional: z.boolean() }),
+  ),
+});
+export type MapCoverage = z.output<typeof MapCoverage>;
+
+export const savedRoutesContract = {
+  list: get('/saved-routes').input(PageQuery).output(pageOf(SavedRoute)),
+  get: get('/saved-routes/{id}').input(ById).output(RoutePlan),
+  save: post('/saved-routes')
+    .input(z.object({ name: requiredText('Route name', 80), plan: RoutePlan }))
+    .output(SavedRoute),
+  delete: remove('/saved-routes/{id}').input(ById).output(Done),
+};
+
 export const geoContract = {
-  searchPlaces: endpoint.route({ method: 'GET', path: '/places' }).input(PlaceQuery).output(pageOf(Place)),
-  route: endpoint.route({ method: 'POST', path: '/routes' }).input(RouteRequest).output(RouteSchema),
+  coverage: publicEndpoint.route({ method: 'GET', path: '/maps/coverage' }).output(MapCoverage),
+  placesAlong: post('/places/along')
+    .input(z.object({ polyline: FollowablePolyline, kind: z.enum(['fuel', 'cafe']) }))
+    .output(pageOf(Place)),
+  match: post('/routes/match')
+    .input(z.object({ polyline: FollowablePolyline }))
+    .output(RouteSchema),
+  searchPlaces: get('/places').input(PlaceQuery).output(pageOf(Place)),
+  route: post('/routes').input(RouteRequest).output(RouteSchema),
 };

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { Message } from './chat';
 import { Id } from './common';
 import { Alert, Convoy } from './convoys';
 
@@ -31,6 +32,9 @@ export type ClientFrame = z.output<typeof ClientFrame>;
 
 /** What the server tells every connected device of one account. A feature adds its own here. */
 export const UserEvent = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('message'), message: Message }),
+  z.object({ type: z.literal('notifications-changed') }),
+  z.object({ type: z.literal('account-changed') }),
   /** The account's lists of convoys and invites are out of date. */
   z.object({ type: z.literal('convoys-changed'), convoyId: Id }),
 ]);
@@ -47,6 +51,8 @@ export const ServerFrame = z.discriminatedUnion('type', [
   z.object({ type: z.literal('state'), channel, convoy: Convoy, slotPhaseMs: z.number() }),
   z.object({ type: z.literal('presence'), channel, userIds: z.array(Id) }),
   z.object({ type: z.literal('alert'), channel, alert: Alert }),
+  /** To an alert's sender, as each member's phone plays it. */
+  z.object({ type: z.literal('heard'), channel, alertId: Id, userId: Id }),
   /** A position was refused because another of the account's devices holds a drive. */
   z.object({ type: z.literal('drive-held'), channel }),
   UserEvent,

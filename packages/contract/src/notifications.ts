@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { ById, Done, endpoint, Id, pageOf, PageQuery, Timestamp } from './common';
+import { ById, Done, get, Id, pageOf, PageQuery, post, put, remove, Timestamp } from './common';
 
 /** What a driver can switch on and off. Each is also an Android notification channel. */
 export const NOTIFICATION_TOPICS = [
@@ -38,23 +38,16 @@ export const PushToken = z
   .regex(/^Expo(nent)?PushToken\[[\w-]{1,200}\]$/, 'That is not an Expo push token');
 
 export const notificationsContract = {
-  list: endpoint
-    .route({ method: 'GET', path: '/notifications' })
-    .input(PageQuery)
-    .output(pageOf(Notification)),
-  countUnread: endpoint
-    .route({ method: 'GET', path: '/notifications/unread' })
-    .output(z.object({ count: z.int() })),
-  markRead: endpoint.route({ method: 'POST', path: '/notifications/{id}/read' }).input(ById).output(Done),
-  markAllRead: endpoint.route({ method: 'POST', path: '/notifications/read' }).output(Done),
-  toggles: endpoint.route({ method: 'GET', path: '/me/notification-toggles' }).output(NotificationToggles),
-  setToggle: endpoint
-    .route({ method: 'PUT', path: '/me/notification-toggles/{topic}' })
+  list: get('/notifications').input(PageQuery).output(pageOf(Notification)),
+  countUnread: get('/notifications/unread').output(z.object({ count: z.int() })),
+  markRead: post('/notifications/{id}/read').input(ById).output(Done),
+  markAllRead: post('/notifications/read').output(Done),
+  toggles: get('/me/notification-toggles').output(NotificationToggles),
+  setToggle: put('/me/notification-toggles/{topic}')
     .input(z.object({ topic: NotificationTopic, isOn: z.boolean() }))
     .output(NotificationToggles),
-  registerPushToken: endpoint
-    .route({ method: 'PUT', path: '/me/push-token' })
+  registerPushToken: put('/me/push-token')
     .input(z.object({ token: PushToken }))
     .output(Done),
-  forgetPushToken: endpoint.route({ method: 'DELETE', path: '/me/push-token' }).output(Done),
+  forgetPushToken: remove('/me/push-token').output(Done),
 };

@@ -38,3 +38,19 @@ export function directRoute(from: LatLon, stops: readonly LatLon[], to: LatLon):
     stopPointIndices: stops.map((_stop, index) => index + 1),
   };
 }
+
+/** A line followed as it was drawn, with no turns. */
+export function drawnRoute(path: readonly LatLon[]): Route {
+  const lengthM = pathLengthM(path);
+  return {
+    kind: 'direct',
+    distanceM: lengthM,
+    durationS: lengthM / DIRECT_SPEED_MPS,
+    polyline: encodePolyline(path),
+    steps: [
+      step('depart', 'Follow the line', 0, lengthM),
+      step('arrive', 'Arrive at your destination', path.length - 1, 0),
+    ],
+    stopPointIndices: [],
+  };
+}

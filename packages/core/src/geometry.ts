@@ -62,3 +62,21 @@ export function interpolate(from: LatLon, to: LatLon, fraction: number): LatLon 
 export function pathLengthM(path: readonly LatLon[]): number {
   return path.reduce((totalM, point, index) => totalM + distanceM(path[index - 1] ?? point, point), 0);
 }
+
+export type Bounds = [west: number, south: number, east: number, north: number];
+
+export function boundsOf(points: Iterable<LatLon>): Bounds {
+  let [west, south, east, north] = [Infinity, Infinity, -Infinity, -Infinity];
+  for (const { lat, lon } of points) {
+    [west, east] = [Math.min(west, lon), Math.max(east, lon)];
+    [south, north] = [Math.min(south, lat), Math.max(north, lat)];
+  }
+  return [west, south, east, north];
+}
+
+/** The column and row of the web map tile that holds a point. */
+export function tileAt({ lat, lon }: LatLon, zoom: number): [x: number, y: number] {
+  const mercator = Math.asinh(Math.tan(clamp(lat, -85, 85) * RADIANS_PER_DEGREE)) / Math.PI;
+  const toIndex = (share: number): number => clamp(Math.floor(share * 2 ** zoom), 0, 2 ** zoom - 1);
+  return [toIndex((lon + 180) / 360), toIndex((1 - mercator) / 2)];
+}

@@ -1,3 +1,5 @@
+import type { LatLon } from './geometry';
+
 export const UNITS = ['km', 'mi'] as const;
 export type Units = (typeof UNITS)[number];
 
@@ -34,4 +36,8 @@ export function formatDuration(durationS: number): string {
   if (minutes < 60) return `${minutes} min`;
   const hours = Math.floor(minutes / 60);
   return minutes % 60 === 0 ? `${hours} h` : `${hours} h ${minutes % 60} min`;
+}
+
+export function formatCoordinates({ lat, lon }: LatLon): string {
+  return `${Number(lat.toFixed(5))}, ${Number(lon.toFixed(5))}`;
 }

@@ -12,6 +12,7 @@ import {
   type Unsubscribe,
 } from '@convoy/client';
 import type { Fix } from '@convoy/core';
+import { SimulatedAudio } from './simulated-audio';
 import { SimulatedFiles } from './simulated-files';
 import { openSimulatedSocket } from './simulated-socket';
 
@@ -91,6 +92,10 @@ export class SimulatedPhone implements Ports {
   readonly network = new SimulatedNetwork();
   readonly location = new SimulatedLocation();
   readonly randomUuid = randomUUID;
+  readonly audio = new SimulatedAudio();
+  /** All that it has said aloud. */
+  readonly spoken: string[] = [];
+  readonly speak = async (text: string): Promise<void> => void this.spoken.push(text);
   private running: Driver | null = null;
 
   constructor(

@@ -2,3 +2,4 @@ export * from './paging';
 export * from './queries';
 export * from './session';
 export * from './urls';
+export * from './documents';

@@ -8,6 +8,8 @@ import {
   QueryClient,
   type QueryKey,
 } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
 import { driver } from '@/driver';
 import { toastError } from '@/ui/toast';
@@ -38,6 +40,15 @@ export const queryClient = new QueryClient({
 /** Reloads what a change has outdated: `refresh(queries.clubs.key())`. */
 export async function refresh(...keys: QueryKey[]): Promise<void> {
   await Promise.all(keys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
+}
+
+/** For a tab or a list that stays mounted while other screens change what it shows. */
+export function useRefreshOnFocus(queryKey: QueryKey): void {
+  const isFocused = useIsFocused();
+  const reload = useEffectEvent(() =>
+    queryClient.refetchQueries({ queryKey, type: 'active', stale: true }, { cancelRefetch: false }),
+  );
+  useEffect(() => void (isFocused && reload()), [isFocused]);
 }
 
 onlineManager.setEventListener((setOnline) =>

@@ -1,9 +1,11 @@
 import { adaptWebSocket, type Ports, systemClock } from '@convoy/client';
 import { randomUUID } from 'expo-crypto';
+import { audio } from './audio';
 import { locationSource } from './location';
 import { files } from './media/files';
 import { network } from './network';
 import { secureStorage } from './secure-storage';
+import { speak } from './speech';
 import { storage } from './storage';
 
 export const devicePorts: Ports = {
@@ -13,6 +15,8 @@ export const devicePorts: Ports = {
   files,
   network,
   location: locationSource,
+  audio,
+  speak,
   fetch: (request) => fetch(request),
   openSocket: (url, events) => adaptWebSocket(new WebSocket(url), events),
   randomUuid: randomUUID,

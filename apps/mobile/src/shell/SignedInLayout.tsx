@@ -7,6 +7,7 @@ import { NewPasswordScreen } from '@/features/account/NewPasswordScreen';
 import { OnboardingScreen } from '@/features/account/OnboardingScreen';
 import { WelcomeScreen } from '@/features/account/WelcomeScreen';
 import { SharingBar } from '@/features/convoy/SharingBar';
+import { useAccountServices } from './use-account-services';
 
 /** Sign-in stands in for the screen that was asked for and leaves its address alone, so a link survives sign-up. */
 export function SignedInLayout(): ReactNode {
@@ -16,8 +17,17 @@ export function SignedInLayout(): ReactNode {
   if (!user.hasChosenHandle) return <OnboardingScreen />;
   return (
     <PersistQueryClientProvider key={user.id} client={queryClient} persistOptions={savedQueriesOf(user.id)}>
+      <Screens />
+    </PersistQueryClientProvider>
+  );
+}
+
+function Screens(): ReactNode {
+  useAccountServices();
+  return (
+    <>
       <Stack screenOptions={{ headerShown: false }} />
       <SharingBar />
-    </PersistQueryClientProvider>
+    </>
   );
 }

@@ -6,7 +6,10 @@ import { FONT, Icon, type IconName, useColors } from '@/ui';
 const TAB_BAR_HEIGHT = 60;
 
 const TABS: { name: string; title: string; icon: IconName }[] = [
-  { name: 'index', title: 'Drive', icon: 'steering' },
+  { name: 'index', title: 'Feed', icon: 'image-multiple-outline' },
+  { name: 'events', title: 'Events', icon: 'map-marker-star-outline' },
+  { name: 'drive', title: 'Drive', icon: 'steering' },
+  { name: 'clubs', title: 'Clubs', icon: 'shield-outline' },
   { name: 'me', title: 'Profile', icon: 'account-circle-outline' },
 ];
 

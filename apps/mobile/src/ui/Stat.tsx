@@ -9,7 +9,7 @@ interface Props {
   value: string;
   unit?: string;
   color?: ColorRole;
-  variant?: 'displayLarge' | 'displayMedium' | 'displaySmall' | 'headlineSmall';
+  variant?: 'displayLarge' | 'displayMedium' | 'displaySmall' | 'headlineLarge' | 'headlineSmall';
 }
 
 /** An instrument reading: `<Stat label="Distance" {...measureDistance(lengthM, units)} />`. */

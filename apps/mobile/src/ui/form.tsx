@@ -11,8 +11,8 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import type { z } from 'zod';
-import { confirm } from './confirm';
 import { Notice } from './Notice';
+import { confirm } from './confirm';
 
 export interface Form<Values extends FieldValues, Output> extends UseFormReturn<Values, unknown, Output> {
   submit: () => void;
@@ -49,10 +49,18 @@ export function FormFailure({ form }: { form: { failure: unknown; submit: () => 
   return <Notice tone="error" message={describeError(form.failure)} action={retry} />;
 }
 
-/** Asks before Back throws away what was typed. For a form, pass `isDirty && !isSubmitting && !isSubmitSuccessful`. */
-export function useDiscardGuard(hasUnsavedWork: boolean): void {
+export function hasUnsavedWork({
+  formState,
+}: {
+  formState: { isDirty: boolean; isSubmitting: boolean };
+}): boolean {
+  return formState.isDirty && !formState.isSubmitting;
+}
+
+/** Asks before Back throws away what was typed. */
+export function useDiscardGuard(isGuarded: boolean): void {
   const navigation = useNavigation();
-  usePreventRemove(hasUnsavedWork, ({ data }) => {
+  usePreventRemove(isGuarded, ({ data }) => {
     void confirm({
       title: 'Discard your changes?',
       action: 'Discard',

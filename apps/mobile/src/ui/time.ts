@@ -23,3 +23,12 @@ export function formatAgo(at: Instant): string {
   if (ageMs < DAY_MS) return `${Math.floor(ageMs / HOUR_MS)} h`;
   return ageMs < 7 * DAY_MS ? `${Math.floor(ageMs / DAY_MS)} d` : formatDay(at);
 }
+
+export function deviceTimeZone(): string {
+  return CLOCK.resolvedOptions().timeZone;
+}
+
+/** The time, with its day unless that is today. */
+export function formatMoment(at: Instant): string {
+  return formatDay(at) === formatDay(Date.now()) ? formatClock(at) : `${formatDay(at)}, ${formatClock(at)}`;
+}

@@ -3,8 +3,8 @@ import { type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
-import { layout, RADIUS, SPACE } from './layout';
 import { Text } from './Text';
+import { layout, RADIUS, SPACE } from './layout';
 import { useColors } from './theme';
 
 const SHOWN_MS = 4500;
@@ -26,6 +26,11 @@ export function toast(message: string): void {
 
 export function toastError(error: unknown): void {
   toast(describeError(error));
+}
+
+/** Runs an action that nothing waits for, and shows its failure. */
+export function attempt(action: Promise<unknown>): void {
+  action.catch(toastError);
 }
 
 export function ToastHost({ isInSheet = false }: { isInSheet?: boolean }): ReactNode {

@@ -1,9 +1,9 @@
-import type { ClubRole } from '@convoy/contract';
-import { and, eq, lte, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import type { ClubRole, MemberAction } from '@convoy/contract';
+import { and, eq, lte, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { alias, QueryBuilder } from 'drizzle-orm/pg-core';
 import type { Database } from '../database/database';
 import { clubMembers, clubs } from '../features/clubs/tables';
-import { events } from '../features/events/tables';
+import { type EventRow, events } from '../features/events/tables';
 import { notAllowed } from '../runtime/errors';
 
 /** An id, or a column of the surrounding query that holds one. */
@@ -73,4 +73,31 @@ export async function requireClubAdmin(
   const role = await requireClubMember(database, userId, clubId);
   if (role === 'member') throw notAllowed("only the club's owner and admins can do that");
   return role;
+}
+
+export async function requireMaySeeClubContent(
+  { db }: Database,
+  viewerId: string,
+  clubId: string,
+): Promise<void> {
+  if ((await db.$count(clubs, and(eq(clubs.id, clubId), maySeeClubContent(viewerId, clubId)))) === 0)
+    throw notAllowed('only this club’s members can see that');
+}
+
+/** For everything but approving a request, which any admin may do. */
+export function requireMayManage(actor: ClubRole, target: ClubRole, action: MemberAction): void {
+  if (target === 'owner') throw notAllowed('the owner stays until they hand the club on');
+  if (actor === 'owner') return;
+  if (target === 'admin') throw notAllowed('only the owner can change an admin');
+  if (action === 'transfer') throw notAllowed('only the owner can hand the club on');
+}
+
+export async function mayEditEvent(
+  database: Database,
+  userId: string,
+  { creatorId, clubId }: EventRow,
+): Promise<boolean> {
+  return clubId
+    ? ['owner', 'admin'].includes((await clubRoleOf(database, userId, clubId)) ?? '')
+    : creatorId === userId;
 }

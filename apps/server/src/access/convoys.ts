@@ -37,7 +37,7 @@ export function watchersOf(roster: Roster, member: RosterMember): string[] {
 }
 
 export function isSharing({ details }: Roster, member: RosterMember): boolean {
-  return details.state === 'active' && member.status === 'sharing' && !member.isPaused;
+  return details.state === 'active' && member.status === 'sharing' && !member.isPaused && !member.isPassenger;
 }
 
 /** The members whose position this viewer may have whenever they share it. */
@@ -88,12 +88,17 @@ export function requireMaySeePositions(roster: Roster, userId: string): void {
 export function maySendPosition(roster: Roster, userId: string): boolean {
   const member = memberOf(roster, userId);
   return (
-    roster.details.state === 'active' && member !== undefined && isAboard(member.status) && !member.isPaused
+    roster.details.state === 'active' &&
+    member !== undefined &&
+    isAboard(member.status) &&
+    !member.isPaused &&
+    !member.isPassenger
   );
 }
 
 export function requireMaySendPosition(roster: Roster, userId: string): void {
-  const { isPaused } = requireAboard(roster, userId);
+  const { isPaused, isPassenger } = requireAboard(roster, userId);
+  if (isPassenger) throw notAllowed('a passenger shares no location');
   if (maySendPosition(roster, userId)) return;
   throw notAllowed(isPaused ? 'your sharing is paused' : 'locations are shared only between Start and End');
 }
@@ -104,4 +109,8 @@ export function requireMayJoin(roster: Roster, userId: string): void {
   if (status && isAboard(status)) return;
   if (blockedWith(roster, roster.details.leaderId).has(userId))
     throw notAllowed('you cannot join this convoy');
+}
+
+export function mayUseVoice(roster: Roster, userId: string): boolean {
+  return roster.details.state === 'active' && isAboardRole(roleIn(roster, userId));
 }

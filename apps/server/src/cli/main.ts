@@ -1,15 +1,22 @@
 import { ORPCError } from '@orpc/server';
 import { Command } from 'commander';
 import { OperatorError } from '../runtime/errors';
-import { moderatorCommand } from './moderator';
+import { demoCommand } from './demo';
+import { moderatorCommand, unsuspendCommand } from './moderator';
 import { postalCommand } from './postal';
+import { premiumCommand } from './premium';
+import { regionCommand } from './region';
 import { serveCommand } from './serve';
 
 const program = new Command('convoy')
   .description('Run and look after a Car Convoy Social server')
   .addCommand(serveCommand)
+  .addCommand(demoCommand)
+  .addCommand(regionCommand)
   .addCommand(postalCommand)
-  .addCommand(moderatorCommand);
+  .addCommand(premiumCommand)
+  .addCommand(moderatorCommand)
+  .addCommand(unsuspendCommand);
 
 try {
   await program.parseAsync();

@@ -9,3 +9,10 @@ export const moderatorCommand = new Command('moderator')
   .action(async (change: string, handle: string) => {
     console.log(await runOperatorCommand(readSettings(process.env), 'setModerator', handle, change));
   });
+
+export const unsuspendCommand = new Command('unsuspend')
+  .description('lift a moderator’s suspension')
+  .argument('<handle>')
+  .action(async (handle: string) =>
+    console.log(await runOperatorCommand(readSettings(process.env), 'unsuspend', handle)),
+  );

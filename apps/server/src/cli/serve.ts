@@ -1,12 +1,38 @@
 import { Command } from 'commander';
 import QRCode from 'qrcode';
+import type { Application } from '../application';
+import { HAS_VALHALLA, NO_VALHALLA } from '../geo/regions/valhalla';
 import { readSettings } from '../runtime/settings';
 import { startServer } from '../server';
 import { lanAddresses, lanCertificate } from './lan';
 import { closeOnSignal } from './signals';
 
-async function serve({ lan }: { lan?: boolean }): Promise<void> {
-  const settings = readSettings({ ...process.env, ...(lan && { HOST: '0.0.0.0' }) });
+const PUBLIC_MAPS = {
+  VALHALLA_URL: 'https://valhalla1.openstreetmap.de',
+  PHOTON_URL: 'https://photon.komoot.io',
+  TILES_URL: 'https://tiles.openfreemap.org/planet',
+};
+
+const PUBLIC_MAPS_WARNING = `Outside your regions, maps come from public servers, which are for trying the product and not for a club's daily use.
+They see this server's address, and: valhalla1.openstreetmap.de, where each route starts and ends, which includes
+drivers' live positions; photon.komoot.io, what is searched for and near where; tiles.openfreemap.org, which areas are viewed.`;
+
+async function describeMaps({ services, infrastructure }: Application): Promise<string> {
+  const names = (await services.regions.all()).map(({ name }) => name);
+  const command =
+    'Add your own area with: npm run convoy -- region add <an .osm.pbf file, or a name like europe/andorra>';
+  if (names.length > 0) return `Regions: ${names.join(', ')}.${HAS_VALHALLA ? '' : ` ${NO_VALHALLA}`}`;
+  return infrastructure.settings.VALHALLA_URL
+    ? command
+    : `There is no road data yet, so routes are direct lines.\n${command}`;
+}
+
+async function serve({ lan, publicMaps }: { lan?: boolean; publicMaps?: boolean }): Promise<void> {
+  const settings = readSettings({
+    ...(publicMaps && PUBLIC_MAPS),
+    ...process.env,
+    ...(lan && { HOST: '0.0.0.0' }),
+  });
   const addresses = lan ? lanAddresses() : [];
   const tls = lan ? await lanCertificate(settings.DATA_DIR, addresses) : undefined;
   const server = await startServer(settings, { tls });
@@ -19,10 +45,12 @@ async function serve({ lan }: { lan?: boolean }): Promise<void> {
     console.log(await QRCode.toString(url, { type: 'terminal', small: true }));
   }
   if (lan && addresses.length === 0) console.log('This machine is on no network that a phone could reach.');
+  console.log(publicMaps ? PUBLIC_MAPS_WARNING : await describeMaps(server));
   if (!settings.SMTP_URL) console.log('SMTP_URL is not set, so sign-in codes are printed here.');
 }
 
 export const serveCommand = new Command('serve')
   .description('serve the API, sockets and web app')
   .option('--lan', 'open the server to phones on this network, over HTTPS')
+  .option('--public-maps', 'use public servers for routes, search and tiles outside your regions')
   .action(serve);

@@ -1,10 +1,14 @@
-import { directRoute } from '@convoy/core';
 import { wholeList } from '../database/paging';
-import { signedIn } from '../http/endpoints';
+import { anyone, signedIn } from '../http/endpoints';
 
 export const geoRoutes = {
+  coverage: anyone.geo.coverage.handler(({ context }) => context.services.coverage()),
   searchPlaces: signedIn.geo.searchPlaces.handler(({ input, context }) =>
-    wholeList(context.services.towns.search(input)),
+    context.services.places.search(input).then(wholeList),
   ),
-  route: signedIn.geo.route.handler(({ input }) => directRoute(input.from, input.stops ?? [], input.to)),
+  placesAlong: signedIn.geo.placesAlong.handler(({ input, context }) =>
+    context.services.places.along(input.polyline, input.kind).then(wholeList),
+  ),
+  route: signedIn.geo.route.handler(({ input, context }) => context.services.router.route(input)),
+  match: signedIn.geo.match.handler(({ input, context }) => context.services.router.match(input.polyline)),
 };

@@ -1,13 +1,13 @@
-import { API_PREFIX, contract } from '@convoy/contract';
+import { API_PREFIX, contract, MAX_DRIVE_BYTES } from '@convoy/contract';
 import { OpenAPIGenerator } from '@orpc/openapi';
 import { OpenAPIHandler } from '@orpc/openapi/fastify';
 import {
   experimental_ZodSmartCoercionPlugin as SmartCoercionPlugin,
   ZodToJsonSchemaConverter,
 } from '@orpc/zod/zod4';
-import type { FastifyInstance, RouteHandlerMethod } from 'fastify';
+import type { FastifyInstance, FastifyRequest, RouteHandlerMethod } from 'fastify';
 import type { Application } from '../application';
-import { bearerTokenOf } from './endpoints';
+import { bearerTokenOf, requireCaller } from './endpoints';
 import { toErrorBody, toRefusal } from './refusals';
 import { router } from './router';
 
@@ -51,5 +51,9 @@ export async function serveApi(
 
   let description: Promise<object> | undefined;
   http.get(`${API_PREFIX}/openapi.json`, () => (description ??= describeApi()));
+  // A drive is the one large JSON body, so its sender is checked before any of it is read.
+  const onRequest = async (request: FastifyRequest): Promise<void> =>
+    void (await requireCaller(services, bearerTokenOf(request)));
+  http.post(`${API_PREFIX}/drives`, { bodyLimit: MAX_DRIVE_BYTES, onRequest }, handle);
   http.all(`${API_PREFIX}/*`, handle);
 }

@@ -4,7 +4,7 @@ import type { Infrastructure } from '../runtime/infrastructure';
 import type { Connection } from './connection';
 
 const MAX_SOCKETS_PER_ACCOUNT = 16;
-const ENDED_SESSIONS_TOPIC = 'ended-sessions';
+export const ENDED_SESSIONS_TOPIC = 'ended-sessions';
 
 const topicOf = (userId: string): string => `user:${userId}`;
 

@@ -7,6 +7,20 @@ export const operatorCommands = {
     await services.accounts.setModerator(handle, isModerator);
     return `@${handle} is ${isModerator ? 'now' : 'no longer'} a moderator.`;
   },
+
+  async setPremium({ services }: Application, handle: string, change: string): Promise<string> {
+    const { id } = await services.accounts.getByHandle(handle);
+    await services.premium.setGranted(id, change === 'grant');
+    const { isPremium } = await services.premium.status(id);
+    return isPremium
+      ? `@${handle} has Premium${change === 'grant' ? '' : ' through a store subscription'}.`
+      : `@${handle} no longer has Premium.`;
+  },
+
+  async unsuspend({ services }: Application, handle: string): Promise<string> {
+    await services.moderation.setSuspended((await services.accounts.getByHandle(handle)).id, false);
+    return `@${handle} can sign in again.`;
+  },
 } satisfies Record<string, (application: Application, ...args: string[]) => Promise<string>>;
 
 export type OperatorCommand = [name: keyof typeof operatorCommands, ...args: string[]];

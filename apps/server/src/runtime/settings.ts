@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { z } from 'zod';
 import { OperatorError } from './errors';
@@ -5,6 +6,8 @@ import { OperatorError } from './errors';
 function urlOf(protocol: RegExp, example: string): z.ZodOptional<z.ZodURL> {
   return z.url({ protocol, error: `must be an address like ${example}` }).optional();
 }
+
+const ExistingFile = z.string().refine(existsSync, 'must be the path of a file').optional();
 
 const PORT_RULE = 'must be a whole number from 0 to 65535';
 
@@ -25,6 +28,10 @@ const Settings = z.object({
   PUBLIC_URL: urlOf(/^https?$/, 'https://convoy.example.org').transform((url) => url && new URL(url).origin),
   DATABASE_URL: urlOf(/^postgres(ql)?$/, 'postgres://user:password@host/database'),
   SMTP_URL: urlOf(/^smtps?$/, 'smtps://user:password@mail.example.org'),
+  VALHALLA_URL: urlOf(/^https?$/, 'https://valhalla.example.org'),
+  PHOTON_URL: urlOf(/^https?$/, 'https://photon.example.org'),
+  /** A TileJSON address, or one with {z}, {x} and {y} in it. */
+  TILES_URL: urlOf(/^https?$/, 'https://tiles.example.org/{z}/{x}/{y}.pbf'),
   MAIL_FROM: z.string().optional(),
   EXPO_ACCESS_TOKEN: z.string().optional(),
   APP_ID: z
@@ -41,6 +48,13 @@ const Settings = z.object({
     .transform((list) => list.split(/[\s,]+/).filter(Boolean))
     .pipe(z.array(Fingerprint))
     .optional(),
+  PREMIUM_PRODUCT_ID: z.string().default('premium'),
+  APPLE_ROOT_CERT_FILE: ExistingFile,
+  APPLE_APP_ID: z.coerce.number('must be the app’s number in App Store Connect').int().positive().optional(),
+  GOOGLE_KEY_FILE: ExistingFile,
+  GOOGLE_PLAY_URL: urlOf(/^https?$/, 'https://androidpublisher.googleapis.com'),
+  /** Sandbox and licence-tester purchases cost nothing, so they count only when this is set. */
+  ALLOW_TEST_PURCHASES: z.stringbool('must be true or false').default(false),
   /** How many proxies stand in front; `true` means one, since trusting all lets callers choose their address. */
   TRUST_PROXY: z
     .union(

@@ -137,7 +137,9 @@ export class ConvoyChannel {
       }),
       on('presence', ({ userIds }) => state.setState({ onlineUserIds: userIds })),
       on('alert', ({ alert }) =>
-        state.setState(({ alerts }) => ({ alerts: [...alerts, alert].slice(-MAX_ALERTS) })),
+        state.setState(({ alerts }) =>
+          alerts.some(({ id }) => id === alert.id) ? {} : { alerts: [...alerts, alert].slice(-MAX_ALERTS) },
+        ),
       ),
       on('closed', ({ reason }) => this.close(reason)),
     ];

@@ -9,7 +9,7 @@ import type { Companions, DriveEnding } from './companions';
 import type { ConvoyChannel } from './convoy-channel';
 import { LocationSwitch } from './location-switch';
 import { Publisher } from './publisher';
-import { type SharingState, sharingStatusOf, type SharingStatus } from './sharing';
+import { type SharingState, type SharingStatus, sharingStatusOf } from './sharing';
 import type { UnsentActions } from './unsent-actions';
 
 const READY_LASTS_MS = HOUR_MS;
@@ -142,6 +142,7 @@ export class ConvoyDrive {
     this.status = sharingStatusOf(convoy, {
       access,
       isPaused: this.isPaused(),
+      isPassenger: convoy.members.some((member) => member.userId === this.deps.userId && member.isPassenger),
       isHeldElsewhere: this.isHeldElsewhere,
       hasCoarseFixes: this.coarseFixCount >= COARSE_FIXES_TO_REPORT,
       hasLocationFailed: this.gps.hasFailed,
@@ -158,7 +159,7 @@ export class ConvoyDrive {
     if (wakeAt < Infinity) this.cancelTimer = clock.after(wakeAt - clock.now(), () => void this.review());
 
     const isBeforeDrive = this.status === 'lobby' || this.status === 'waiting';
-    const isDriving = !isBeforeDrive && this.status !== 'other-device';
+    const isDriving = !isBeforeDrive && this.status !== 'other-device' && this.status !== 'passenger';
     const hasAccess = access === 'foreground' || access === 'background';
     await Promise.all([
       this.setDriving(isDriving),

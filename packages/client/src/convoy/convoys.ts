@@ -1,4 +1,12 @@
-import type { AlertKind, Convoy, JoinConvoy, MemberChanges, NewConvoyInput } from '@convoy/contract';
+import type {
+  AlertKind,
+  Convoy,
+  CourseChange,
+  JoinConvoy,
+  MemberChanges,
+  NamedPoint,
+  NewConvoyInput,
+} from '@convoy/contract';
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 import { UnreachableError } from '../errors';
@@ -23,6 +31,10 @@ export class Convoys {
     private readonly socket: LiveSocket,
     private readonly location: LocationSource,
   ) {}
+
+  get isDriving(): boolean {
+    return this.signedIn?.drive?.isUnderWay ?? false;
+  }
 
   /** The same object each time. It is kept current only while it is held or open. */
   channel(convoyId: string): ConvoyChannel {
@@ -73,7 +85,10 @@ export class Convoys {
     if (drive?.convoy.id === id) await drive.setReady(isReady);
   }
 
-  async update(id: string, changes: Pick<MemberChanges, 'visibility' | 'carId'>): Promise<Convoy> {
+  async update(
+    id: string,
+    changes: Pick<MemberChanges, 'visibility' | 'carId' | 'isPassenger'>,
+  ): Promise<Convoy> {
     return this.show(await this.api.updateMe({ id, ...changes }));
   }
 
@@ -91,6 +106,14 @@ export class Convoys {
 
   async remove(id: string, userId: string): Promise<Convoy> {
     return this.show(await this.api.remove({ id, userId }));
+  }
+
+  async changeCourse(id: string, change: CourseChange): Promise<Convoy> {
+    return this.show(await this.api.changeCourse({ id, ...change }));
+  }
+
+  async nameSweep(id: string, userId: string | null): Promise<Convoy> {
+    return this.show(await this.api.nameSweep({ id, userId }));
   }
 
   async changeCode(id: string): Promise<Convoy> {
@@ -117,13 +140,14 @@ export class Convoys {
     return this.account.unsent.add({ type: 'pause', convoyId: id, isPaused });
   }
 
-  sendAlert(id: string, kind: AlertKind): Promise<void> {
+  sendAlert(id: string, kind: AlertKind, stop?: NamedPoint): Promise<void> {
     const { clock, randomUuid } = this.ports;
     return this.account.unsent.add({
       type: 'alert',
       convoyId: id,
       alertId: randomUuid(),
       kind,
+      stop,
       tappedAt: clock.now(),
     });
   }

@@ -5,6 +5,9 @@ import {
   hasArrived,
   lastCarOf,
   paceCarOf,
+  type PlacedCar,
+  roadOrder,
+  type RunningCar,
   type Standing,
   standingOf,
 } from '@convoy/core';
@@ -38,7 +41,7 @@ export class Markers {
   readonly positions = new Map<string, CarPosition>();
 
   update(convoy: Convoy | null, now: number): void {
-    const members = convoy?.members.filter((member) => isAboard(member.status)) ?? [];
+    const members = convoy?.members.filter((member) => isAboard(member.status) && !member.isPassenger) ?? [];
     const destination = { lat: convoy?.destLat ?? 0, lon: convoy?.destLon ?? 0 };
     const cars = [...this.positions.values()];
     const paceCar = paceCarOf(this.positions.get(convoy?.leaderId ?? '') ?? null, cars, now);
@@ -70,4 +73,14 @@ export class Markers {
     };
     if (!shallow(oldGroup, group)) this.group.setState(group);
   }
+}
+
+export function runningCarsOf(markers: Record<string, Marker>): RunningCar[] {
+  return Object.entries(markers).flatMap(([userId, { position }]) =>
+    position ? [{ userId, position }] : [],
+  );
+}
+
+export function orderOf(markers: Record<string, Marker>): PlacedCar[] {
+  return roadOrder(runningCarsOf(markers));
 }

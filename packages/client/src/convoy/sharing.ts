@@ -7,6 +7,7 @@ export type SharingStatus =
   | 'lobby'
   /** For the leader to let this driver in. */
   | 'waiting'
+  | 'passenger'
   | 'paused'
   | 'other-device'
   | 'needs-permission'
@@ -29,6 +30,7 @@ export const NOT_SHARING: SharingState = { convoyId: null, status: 'no-convoy', 
 export interface Circumstances {
   access: LocationAccess;
   isPaused: boolean;
+  isPassenger: boolean;
   isHeldElsewhere: boolean;
   hasCoarseFixes: boolean;
   hasLocationFailed: boolean;
@@ -38,6 +40,7 @@ export function sharingStatusOf(convoy: Convoy, circumstances: Circumstances): S
   const { access, isPaused, isHeldElsewhere, hasCoarseFixes, hasLocationFailed } = circumstances;
   if (convoy.role === 'waiting') return 'waiting';
   if (convoy.state === 'lobby') return 'lobby';
+  if (circumstances.isPassenger) return 'passenger';
   if (isHeldElsewhere) return 'other-device';
   if (isPaused) return 'paused';
   if (access === 'undetermined') return 'needs-permission';

@@ -94,7 +94,7 @@ export class UnsentActions {
     else if (action.type === 'pause') this.onReply(await convoys.updateMe({ id, isPaused: action.isPaused }));
     else {
       const ageMs = Math.max(0, this.ports.clock.now() - action.tappedAt);
-      await convoys.sendAlert({ id, alertId: action.alertId, kind: action.kind, ageMs });
+      await convoys.sendAlert({ id, alertId: action.alertId, kind: action.kind, stop: action.stop, ageMs });
     }
   }
 

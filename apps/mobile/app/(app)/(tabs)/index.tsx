@@ -1,1 +1,1 @@
-export { DriveTabScreen as default } from '@/features/convoy/DriveTabScreen';
+export { FeedScreen as default } from '@/features/feed/FeedScreen';

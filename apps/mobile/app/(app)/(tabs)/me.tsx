@@ -1,1 +1,1 @@
-export { AccountScreen as default } from '@/features/account/AccountScreen';
+export { ProfileScreen as default } from '@/features/profile/ProfileScreen';

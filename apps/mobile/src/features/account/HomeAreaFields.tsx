@@ -1,8 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
-import { useWatch } from 'react-hook-form';
+import { Controller, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { queries } from '@/data';
+import { PlaceSearchField } from '@/features/navigation/PlaceSearchField';
 import { Field, layout, Row, Section } from '@/ui';
 import { CountrySheet } from './CountrySheet';
 import type { IdentityForm } from './identity-form';
@@ -38,14 +39,24 @@ export function HomeAreaFields({ form: { control, setValue } }: { form: Identity
           onPress={() => setChoosing(true)}
         />
       </Section>
-      <Field
-        control={control}
-        name="homePostal"
-        label="Postal code"
-        autoComplete="postal-code"
-        autoCapitalize="characters"
-        hint={found && [found['place name'], found.state].filter(Boolean).join(', ')}
-      />
+      {country?.hasPostalTable === false ? (
+        <Controller
+          control={control}
+          name="homeTown"
+          render={({ field }) => (
+            <PlaceSearchField label="Town" isForTowns value={field.value} onChange={field.onChange} />
+          )}
+        />
+      ) : (
+        <Field
+          control={control}
+          name="homePostal"
+          label="Postal code"
+          autoComplete="postal-code"
+          autoCapitalize="characters"
+          hint={found && [found['place name'], found.state].filter(Boolean).join(', ')}
+        />
+      )}
       <CountrySheet
         countries={countries}
         isOpen={isChoosing}

@@ -2,8 +2,8 @@ import { getCalendars, getLocales } from 'expo-localization';
 import type { ReactNode } from 'react';
 import { driver } from '@/driver';
 import { Button, FormFailure, Screen, Text } from '@/ui';
-import { HandleField } from './fields';
 import { HomeAreaFields } from './HomeAreaFields';
+import { HandleField } from './fields';
 import { useIdentityForm } from './identity-form';
 
 const COUNTRIES_IN_MILES = ['US', 'GB', 'LR', 'MM'];
@@ -26,7 +26,7 @@ export function OnboardingScreen(): ReactNode {
     >
       <HandleField control={form.control} name="handle" autoFocus />
       <Text variant="headlineSmall">Home area</Text>
-      <Text muted>Optional. It puts nearby towns first in search, and only you can see it.</Text>
+      <Text muted>Optional. It sets your Local feed, and only you can see it.</Text>
       <HomeAreaFields form={form} />
       <FormFailure form={form} />
     </Screen>

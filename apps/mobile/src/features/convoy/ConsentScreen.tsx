@@ -1,39 +1,67 @@
+import type { ConvoyPreview } from '@convoy/contract';
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { router, useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
-import { queries } from '@/data';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { queries, useUser } from '@/data';
 import { driver } from '@/driver';
-import { Button, goBack, Notice, QueryView, Row, Screen, Section, Text } from '@/ui';
+import { CarPicker } from '@/features/garage/CarPlate';
+import { Button, CheckRow, goBack, Notice, plural, QueryView, Row, Screen, Section, Text } from '@/ui';
+
+function Consent({ preview }: { preview: ConvoyPreview }): ReactNode {
+  const { id, code, name, destName, leader, needsAdmission, clubName, visibility, memberCount } = preview;
+  const user = useUser();
+  const isOpenToClub = visibility === 'members_club' && clubName !== null;
+  const [allowsClub, setAllowsClub] = useState(isOpenToClub && user.defaultVisibility === 'members_club');
+  const [carId, setCarId] = useState<string | null>(null);
+  const join = useMutation({
+    async mutationFn() {
+      await driver.convoy.join(code, allowsClub ? 'members_club' : 'members');
+      if (carId) await driver.convoy.update(id, { carId });
+    },
+    onSuccess: () => router.replace(`/convoys/${id}`),
+  });
+  if (preview.isMember && join.isIdle) return <Redirect href={`/convoys/${id}`} />;
+  return (
+    <>
+      <Text variant="displaySmall">{name}</Text>
+      <Section>
+        <Row icon="flag-checkered" title={destName} subtitle="Destination" />
+        {leader && (
+          <Row
+            icon="account-star-outline"
+            title={`@${leader.handle}`}
+            subtitle={`Leader · ${plural(memberCount, 'member')}`}
+          />
+        )}
+        <CarPicker value={carId} onChange={setCarId} />
+        {isOpenToClub && (
+          <CheckRow
+            icon="eye-outline"
+            title={`Let ${clubName} watch me`}
+            isOn={allowsClub}
+            onChange={setAllowsClub}
+          />
+        )}
+      </Section>
+      <Notice
+        icon="eye-outline"
+        title="Share your location with this convoy until you leave or it ends."
+        message={`${allowsClub ? `Its members and ${clubName}` : 'Only its members'} see it, from ${needsAdmission ? 'when the leader lets you in' : 'Start'}.`}
+      />
+      <Button label="Agree and join" isBusy={join.isPending} onPress={() => join.mutate()} />
+      <Button kind="secondary" label="Not now" onPress={goBack} />
+    </>
+  );
+}
 
 export function ConsentScreen(): ReactNode {
   const { code } = useLocalSearchParams<{ code: string }>();
   const preview = useQuery(
-    queries.convoys.preview.queryOptions({ input: { code }, meta: { isSaved: false } }),
+    queries.convoys.preview.queryOptions({ input: { code }, gcTime: 0, meta: { isSaved: false } }),
   );
-  const join = useMutation({
-    mutationFn: () => driver.convoy.join(code, 'members'),
-    onSuccess: ({ id }) => router.replace(`/convoys/${id}`),
-  });
   return (
     <Screen title="Join a convoy">
-      <QueryView query={preview}>
-        {({ name, destName, leader, needsAdmission }) => (
-          <>
-            <Text variant="displaySmall">{name}</Text>
-            <Section>
-              <Row icon="flag-checkered" title={destName} subtitle="Destination" />
-              {leader && <Row icon="account-star-outline" title={`@${leader.handle}`} subtitle="Leader" />}
-            </Section>
-            <Notice
-              icon="eye-outline"
-              title="Share your location with this convoy until you leave or it ends."
-              message={`Only its members see it, from ${needsAdmission ? 'when the leader lets you in' : 'Start'}.`}
-            />
-            <Button label="Agree and join" isBusy={join.isPending} onPress={() => join.mutate()} />
-            <Button kind="secondary" label="Not now" onPress={goBack} />
-          </>
-        )}
-      </QueryView>
+      <QueryView query={preview}>{(data) => <Consent preview={data} />}</QueryView>
     </Screen>
   );
 }

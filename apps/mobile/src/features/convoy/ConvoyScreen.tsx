@@ -1,36 +1,37 @@
+import type { ChannelState } from '@convoy/client';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
-import { AppState } from 'react-native';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { driver } from '@/driver';
+import { ConvoySummary } from '@/features/drive/SummaryScreen';
 import { EmptyState, goBack, Loading, Screen } from '@/ui';
-import { ConnectionNotice } from './notices';
 import { LiveView } from './LiveView';
 import { LobbyView } from './LobbyView';
+import { ConnectionNotice } from './notices';
 
-/** One address for a convoy's whole life: lobby, live and over. */
+export function useOpenConvoy(id: string): Pick<ChannelState, 'convoy' | 'closed'> {
+  useEffect(() => driver.convoy.open(id), [id]);
+  return useStore(
+    driver.convoy.channel(id).state,
+    useShallow(({ convoy, closed }) => ({ convoy, closed })),
+  );
+}
+
+/** One address for a convoy's whole life: lobby, live and summary. */
 export function ConvoyScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const channel = driver.convoy.channel(id);
-  const convoy = useStore(channel.state, (state) => state.convoy);
-  const isClosed = useStore(channel.state, (state) => state.closed !== null);
-  useEffect(() => driver.convoy.open(id), [id]);
-  useEffect(() => {
-    const subscription = AppState.addEventListener(
-      'change',
-      (state) => void (state === 'active' && driver.convoy.recheckLocation()),
-    );
-    return () => subscription.remove();
-  }, []);
-
-  const hasEnded = convoy?.state === 'ended';
-  if (hasEnded || isClosed || convoy?.role === 'left') {
+  const { convoy, closed } = useOpenConvoy(id);
+  if (closed === 'left' || convoy?.state === 'ended' || convoy?.role === 'left')
+    return <ConvoySummary id={id} known={convoy} />;
+  if (closed) {
+    const title = closed === 'removed' ? 'You were removed from this convoy' : 'Not allowed';
     return (
       <Screen title={convoy?.name ?? 'Convoy'}>
         <EmptyState
-          icon="flag-checkered"
-          title={hasEnded ? 'The convoy has ended' : 'You are not in this convoy'}
-          message="Your location is not being shared with it."
+          icon="account-off-outline"
+          title={title}
+          message="You are not in this convoy, and your location is not being shared with it."
           actions={[{ label: 'Done', onPress: goBack }]}
         />
       </Screen>

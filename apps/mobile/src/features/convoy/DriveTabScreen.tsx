@@ -1,47 +1,125 @@
-import { useQuery } from '@tanstack/react-query';
-import { router, useFocusEffect } from 'expo-router';
-import { type ReactNode, useCallback } from 'react';
-import { queries, refresh } from '@/data';
-import { driver } from '@/driver';
-import { Button, EmptyState, QueryView, Row, Screen, Section } from '@/ui';
+import type { ConvoyCard } from '@convoy/contract';
+import { formatDistance } from '@convoy/core';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { queries, refresh, useRefreshOnFocus, useUser } from '@/data';
+import { InboxButtons } from '@/features/chat/InboxScreen';
+import { XpBar } from '@/features/drive/XpBar';
+import {
+  Button,
+  formatClock,
+  formatDay,
+  IconButton,
+  layout,
+  Panel,
+  plural,
+  QueryView,
+  Row,
+  Screen,
+  Section,
+} from '@/ui';
 
-const reload = (): void => void refresh(queries.convoys.mine.key());
+export function describeConvoy({ state, destName, scheduledAt, endedAt, memberCount }: ConvoyCard): string {
+  const when =
+    state === 'active'
+      ? 'Under way'
+      : endedAt
+        ? formatDay(endedAt)
+        : scheduledAt
+          ? `${formatDay(scheduledAt)}, ${formatClock(scheduledAt)}`
+          : 'In the lobby';
+  return `${when} · to ${destName} · ${plural(memberCount, 'member')}`;
+}
 
 export function DriveTabScreen(): ReactNode {
+  const user = useUser();
   const convoys = useQuery(queries.convoys.mine.queryOptions({ input: { limit: 100 } }));
-  useFocusEffect(
-    useCallback(() => {
-      reload();
-      return driver.live.on('convoys-changed', reload);
-    }, []),
+  const invites = useQuery(queries.convoys.invites.queryOptions({ input: {} })).data?.items ?? [];
+  const past =
+    useQuery(queries.convoys.mine.queryOptions({ input: { scope: 'past', limit: 5 } })).data?.items.filter(
+      ({ startedAt }) => startedAt,
+    ) ?? [];
+  const decline = useMutation(
+    queries.convoys.declineInvite.mutationOptions({
+      onSuccess: () => refresh(queries.convoys.invites.key()),
+    }),
+  );
+  useRefreshOnFocus(queries.convoys.key());
+  const rowOf = (convoy: ConvoyCard): ReactNode => (
+    <Row
+      key={convoy.id}
+      icon={convoy.state === 'active' ? 'navigation' : convoy.endedAt ? 'flag-checkered' : 'clock-outline'}
+      title={convoy.name}
+      subtitle={describeConvoy(convoy)}
+      onPress={() => router.push(`/convoys/${convoy.id}`)}
+    />
   );
   return (
-    <Screen title="Drive" isTab>
-      <Button icon="flag-checkered" label="Start a convoy" onPress={() => router.push('/convoys/new')} />
-      <Button kind="secondary" icon="dialpad" label="Join with a code" onPress={() => router.push('/join')} />
-      <QueryView query={convoys}>
-        {({ items }) =>
-          items.length === 0 ? (
-            <EmptyState
-              icon="steering"
-              title="No convoys yet"
-              message="Start one, or ask its leader for the code."
-            />
-          ) : (
-            <Section title="Your convoys">
-              {items.map(({ id, name, destName, state }) => (
-                <Row
-                  key={id}
-                  icon={state === 'active' ? 'navigation' : 'clock-outline'}
-                  title={name}
-                  subtitle={`${state === 'active' ? 'Under way' : 'In the lobby'} · to ${destName}`}
-                  onPress={() => router.push(`/convoys/${id}`)}
+    <Screen title="Drive" isTab actions={<InboxButtons />}>
+      <Button
+        isLarge
+        icon="flag-checkered"
+        label="Start a convoy"
+        onPress={() => router.push('/convoys/new')}
+      />
+      <View style={layout.row}>
+        <Button
+          kind="secondary"
+          label="Join with a code"
+          style={layout.fill}
+          onPress={() => router.push('/join')}
+        />
+        <Button
+          kind="secondary"
+          label="Drive solo"
+          style={layout.fill}
+          onPress={() => router.push('/drives/record')}
+        />
+      </View>
+      {invites.length > 0 && (
+        <Section title="Invitations">
+          {invites.map((invite) => (
+            <Row
+              key={invite.id}
+              icon="email-outline"
+              title={invite.name}
+              subtitle={describeConvoy(invite)}
+              trailing={
+                <IconButton
+                  icon="close"
+                  label={`Decline ${invite.name}`}
+                  onPress={() => decline.mutate({ id: invite.id })}
                 />
-              ))}
-            </Section>
-          )
-        }
+              }
+              onPress={() => router.push(`/join/${invite.code}`)}
+            />
+          ))}
+        </Section>
+      )}
+      <QueryView query={convoys}>
+        {({ items }) => items.length > 0 && <Section title="Your convoys">{items.map(rowOf)}</Section>}
       </QueryView>
+      <Panel style={layout.padded}>
+        <XpBar xp={user.xp} />
+      </Panel>
+      <Section>
+        <Row
+          icon="history"
+          title="Your drives"
+          subtitle={`${formatDistance(user.totalDistanceM, user.units)} in all`}
+          onPress={() => router.push('/drives')}
+        />
+        <Row icon="podium" title="Leaderboards" onPress={() => router.push('/leaderboards')} />
+        <Row
+          icon="car-outline"
+          title="Car display"
+          subtitle="A landscape screen for the dash"
+          onPress={() => router.push('/car')}
+        />
+      </Section>
+      {past.length > 0 && <Section title="Recent convoys">{past.map(rowOf)}</Section>}
     </Screen>
   );
 }

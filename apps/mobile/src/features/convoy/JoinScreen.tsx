@@ -1,7 +1,8 @@
 import { JoinConvoy } from '@convoy/contract';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { driver } from '@/driver';
+import { CAN_SCAN, QrScanner } from '@/platform/QrScanner';
 import { Button, Field, FormFailure, Screen, useSchemaForm } from '@/ui';
 
 export function JoinScreen(): ReactNode {
@@ -9,6 +10,12 @@ export function JoinScreen(): ReactNode {
     await driver.api.convoys.preview({ code });
     router.replace(`/join/${code}`);
   });
+  const [isScanning, setScanning] = useState(false);
+  const takeScan = (text: string): void => {
+    setScanning(false);
+    form.setValue('code', text);
+    form.submit();
+  };
   return (
     <Screen title="Join a convoy">
       <Field
@@ -23,6 +30,15 @@ export function JoinScreen(): ReactNode {
       />
       <FormFailure form={form} />
       <Button label="Find convoy" isBusy={form.formState.isSubmitting} onPress={form.submit} />
+      {CAN_SCAN && (
+        <Button
+          kind="secondary"
+          icon="qrcode-scan"
+          label="Scan its QR code"
+          onPress={() => setScanning(!isScanning)}
+        />
+      )}
+      {isScanning && <QrScanner onScan={takeScan} />}
     </Screen>
   );
 }

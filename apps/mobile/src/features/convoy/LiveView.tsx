@@ -1,76 +1,145 @@
-import { ALERT_WORDS, type Convoy, isAboard } from '@convoy/contract';
-import { type ReactNode, useEffect, useState } from 'react';
-import { View } from 'react-native';
+import type { ConvoyChannel } from '@convoy/client';
+import type { Convoy } from '@convoy/contract';
+import type { LatLon } from '@convoy/core';
+import { router } from 'expo-router';
+import { type ReactNode, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { driver } from '@/driver';
-import { useScreenAwake } from '@/platform/keep-awake';
-import { Button, layout, Notice, Screen, Section, Sheet, toast } from '@/ui';
-import { askToEnd, attempt, leave } from './actions';
-import { GuidanceCard } from './GuidanceCard';
-import { MemberProgress } from './MemberProgress';
-import { ConnectionNotice, SharingNotice } from './notices';
+import { NO_TYPING, ThreadView } from '@/features/chat/ThreadView';
+import { StorageNotice } from '@/features/drive/RecordScreen';
+import { DriveLayout, MapButton } from '@/features/navigation/DriveLayout';
+import { Readings } from '@/features/navigation/Readings';
+import { DriveKey, MusicModeRow, MuteKey, TalkKey, VoiceNotice } from '@/features/voice/VoiceControls';
+import { formatClock, layout, Row, Section, Sheet, SPACE, Tag } from '@/ui';
+import { AlertSheet } from './AlertSheet';
+import { ConvoyStrip } from './ConvoyStrip';
+import { CourseEditor } from './CourseEditor';
+import { Invite } from './Invite';
+import { Members } from './Members';
+import { OwnSettings } from './OwnSettings';
+import { SharingBadge } from './SharingBadge';
+import {
+  AdmissionNotices,
+  BlockedNotice,
+  Bulletins,
+  ConnectionNotice,
+  RollCallNotice,
+  SharingProblem,
+} from './notices';
+import { checkpointsOf, useCourse, useIsAtTheWheel, usePlanLine } from './use-convoy';
 
-const QUICK_ALERTS = ['fuel', 'police', 'pull-over', 'regroup'] as const;
+type OpenSheet = 'alert' | 'chat' | 'convoy' | 'course' | LatLon | null;
+
+export function GroupReadings({ channel }: { channel: ConvoyChannel }): ReactNode {
+  return (
+    <Readings
+      groupArrivalAt={useStore(channel.group, ({ arrivalAt }) =>
+        arrivalAt === null ? null : formatClock(arrivalAt),
+      )}
+    />
+  );
+}
+
+function ChatDrawer({ convoy, onClose }: { convoy: Convoy; onClose: () => void }): ReactNode {
+  const isAtTheWheel = useIsAtTheWheel();
+  return (
+    <Sheet title="Chat" body="list" isOpen onClose={onClose}>
+      <ThreadView threadId={convoy.id} readOnlyNote={isAtTheWheel ? NO_TYPING : undefined} />
+    </Sheet>
+  );
+}
 
 export function LiveView({ convoy }: { convoy: Convoy }): ReactNode {
-  const { id, members } = convoy;
-  const isLeader = convoy.role === 'leader';
-  const [isAlerting, setAlerting] = useState(false);
-  useScreenAwake();
-  useEffect(
-    () =>
-      driver.convoy.channel(id).state.subscribe(({ alerts }, before) => {
-        const alert = alerts.at(-1);
-        if (alert && alerts !== before.alerts) toast(`${ALERT_WORDS[alert.kind]} · @${alert.sender.handle}`);
-      }),
-    [id],
-  );
-
-  const controls = (
+  const channel = driver.convoy.channel(convoy.id);
+  const course = useCourse(convoy);
+  const planLine = usePlanLine(course);
+  const checkpoints = useMemo(() => checkpointsOf(course, planLine), [course, planLine]);
+  const [sheet, setSheet] = useState<OpenSheet>(null);
+  const close = (): void => setSheet(null);
+  const isMember = convoy.role === 'leader' || convoy.role === 'member';
+  const notices = (
     <>
-      <SharingNotice convoy={convoy} />
-      <View style={layout.row}>
-        <Button isLarge icon="bullhorn" label="Alert" style={layout.fill} onPress={() => setAlerting(true)} />
-        <Button isLarge kind="secondary" label="Leave" onPress={() => attempt(leave(convoy))} />
-        {isLeader && <Button isLarge kind="danger" label="End" onPress={() => attempt(askToEnd(convoy))} />}
-      </View>
+      <ConnectionNotice />
+      <SharingProblem convoy={convoy} />
+      <StorageNotice />
+      <VoiceNotice />
+      <BlockedNotice convoy={convoy} />
+      <AdmissionNotices convoy={convoy} />
+      <Bulletins convoy={convoy} />
+      <RollCallNotice {...{ convoy, checkpoints }} />
+      {convoy.members.some(({ person }) => person.isSimulated) && (
+        <View style={layout.row}>
+          <Tag icon="robot-outline" label="Simulated drivers" color="onSurface" />
+        </View>
+      )}
+    </>
+  );
+  const ownTools = (
+    <>
+      {isMember && <MapButton icon="message-outline" label="Chat" onPress={() => setSheet('chat')} />}
+      <MapButton icon="account-group-outline" label="Convoy" onPress={() => setSheet('convoy')} />
     </>
   );
   return (
-    // No Back: who can see you stays on screen for as long as they can.
-    <Screen title={convoy.name} onBack={null} footer={controls}>
-      <ConnectionNotice />
-      {isLeader &&
-        members
-          .filter(({ status }) => status === 'waiting')
-          .map(({ userId, person }) => (
-            <Notice
-              key={userId}
-              message={`@${person.handle} asks to join.`}
-              action={{ label: 'Let in', onPress: () => attempt(driver.convoy.admit(id, userId)) }}
+    <DriveLayout
+      {...{ channel, course, notices }}
+      tools={ownTools}
+      badge={<SharingBadge convoy={convoy} />}
+      onLongPress={isMember ? setSheet : undefined}
+    >
+      <View style={styles.stack}>
+        <View>
+          <GroupReadings channel={channel} />
+          <ConvoyStrip {...{ convoy, planLine }} />
+        </View>
+        {isMember && (
+          <View style={styles.keys}>
+            <TalkKey />
+            <DriveKey icon="bullhorn" label="Alert" ground="primary" onPress={() => setSheet('alert')} />
+            <MuteKey />
+          </View>
+        )}
+      </View>
+      {sheet === 'alert' && <AlertSheet convoy={convoy} onClose={close} />}
+      {sheet && typeof sheet === 'object' && <AlertSheet convoy={convoy} pin={sheet} onClose={close} />}
+      {sheet === 'chat' && <ChatDrawer convoy={convoy} onClose={close} />}
+      {sheet === 'course' && course && <CourseEditor {...{ convoy, course }} onClose={close} />}
+      <Sheet title={convoy.name} isOpen={sheet === 'convoy'} onClose={close}>
+        {isMember && (
+          <Section>
+            <MusicModeRow />
+            {convoy.role === 'leader' && <ChangeCourseRow onPress={() => setSheet('course')} />}
+            <Row
+              icon="car-outline"
+              title="Car display"
+              subtitle="A landscape screen for the dash"
+              onPress={() => (close(), router.push('/car'))}
             />
-          ))}
-      <GuidanceCard convoy={convoy} />
-      <Section>
-        {members
-          .filter(({ status }) => isAboard(status))
-          .map((member) => (
-            <MemberProgress key={member.userId} convoy={convoy} member={member} />
-          ))}
-      </Section>
-      <Sheet title="Alert the convoy" isOpen={isAlerting} onClose={() => setAlerting(false)}>
-        {QUICK_ALERTS.map((kind) => (
-          <Button
-            key={kind}
-            isLarge
-            kind="secondary"
-            label={ALERT_WORDS[kind]}
-            onPress={() => {
-              setAlerting(false);
-              attempt(driver.convoy.sendAlert(id, kind));
-            }}
-          />
-        ))}
+          </Section>
+        )}
+        <Members convoy={convoy} onAsk={close} />
+        <Invite convoy={convoy} />
+        {isMember && <OwnSettings convoy={convoy} />}
       </Sheet>
-    </Screen>
+    </DriveLayout>
   );
 }
+
+function ChangeCourseRow({ onPress }: { onPress: () => void }): ReactNode {
+  const isAtTheWheel = useIsAtTheWheel();
+  return (
+    <Row
+      icon="map-marker-path"
+      title="Change the route"
+      subtitle={isAtTheWheel ? 'Once you have stopped' : undefined}
+      onPress={isAtTheWheel ? undefined : onPress}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: { gap: SPACE.s },
+
+  keys: { flexDirection: 'row', gap: SPACE.m },
+});

@@ -1,79 +1,110 @@
-import { type Convoy, isAboard } from '@convoy/contract';
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
-import { serverUrlOf, shareScreen, useUser } from '@/data';
+import type { Convoy } from '@convoy/contract';
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { useUnits } from '@/data';
 import { driver } from '@/driver';
-import { Avatar, Button, IconButton, layout, Panel, Row, Screen, Section, Stat, Tag, Text } from '@/ui';
-import { askToRemove, attempt, leave } from './actions';
-import { ConnectionNotice } from './notices';
+import { CourseMap } from '@/features/map/CourseMap';
+import { OfflineStatus } from '@/features/navigation/OfflineStatus';
+import { describeRoute } from '@/features/navigation/RoutePlanner';
+import { reportAction } from '@/features/safety/report';
+import {
+  attempt,
+  Button,
+  formatClock,
+  formatDay,
+  goBack,
+  IconButton,
+  Menu,
+  Row,
+  Screen,
+  Section,
+  Text,
+} from '@/ui';
+import { CourseEditor } from './CourseEditor';
+import { Invite } from './Invite';
+import { Members } from './Members';
+import { OwnSettings } from './OwnSettings';
+import { askForLocation, askToEnd } from './actions';
+import { BlockedNotice, ConnectionNotice } from './notices';
+import { useCourse, useOwnMember } from './use-convoy';
 
 export function LobbyView({ convoy }: { convoy: Convoy }): ReactNode {
-  const user = useUser();
-  const members = convoy.members.filter(({ status }) => isAboard(status));
+  const { id } = convoy;
+  const units = useUnits();
+  const own = useOwnMember(convoy);
+  const course = useCourse(convoy);
+  const [isEditing, setEditing] = useState(false);
   const isLeader = convoy.role === 'leader';
-  const isReady = members.some((member) => member.userId === user.id && member.isReady);
   const go = async (): Promise<void> => {
-    await (isLeader ? driver.convoy.start(convoy.id) : driver.convoy.setReady(convoy.id, !isReady));
-    await driver.convoy.requestLocation('foreground');
+    await (isLeader ? driver.convoy.start(id) : driver.convoy.setReady(id, !own?.isReady));
+    if (!own?.isPassenger && (isLeader || !own?.isReady)) await askForLocation();
   };
-  const label = isLeader ? 'Start' : isReady ? 'Not ready' : 'I’m ready';
+  const isUndoing = !isLeader && own?.isReady;
+  const actions = (
+    <>
+      <IconButton icon="message-outline" label="Chat" onPress={() => router.push(`/threads/${id}`)} />
+      <Menu
+        title={convoy.name}
+        actions={[
+          isLeader && { label: 'Change the route', icon: 'map-marker-path', onPress: () => setEditing(true) },
+          {
+            label: 'Route sheet',
+            icon: 'printer-outline',
+            onPress: () => router.push(`/convoys/${id}/sheet`),
+          },
+          !isLeader && reportAction('convoy', id),
+          {
+            label: 'Leave',
+            icon: 'exit-run',
+            isDestructive: true,
+            onPress: () => attempt(driver.convoy.leave(id).then(goBack)),
+          },
+          isLeader && {
+            label: 'Call it off',
+            icon: 'cancel',
+            isDestructive: true,
+            onPress: () => attempt(askToEnd(convoy)),
+          },
+        ]}
+      />
+    </>
+  );
+  const footer = (
+    <Button
+      kind={isUndoing ? 'secondary' : 'primary'}
+      label={isLeader ? 'Start' : isUndoing ? 'Not ready' : 'I’m ready'}
+      onPress={() => attempt(go())}
+    />
+  );
   return (
-    <Screen
-      title={convoy.name}
-      actions={<Button kind="quiet" label="Leave" onPress={() => attempt(leave(convoy))} />}
-      footer={
-        <Button
-          kind={isReady && !isLeader ? 'secondary' : 'primary'}
-          label={label}
-          onPress={() => attempt(go())}
-        />
-      }
-    >
+    <Screen title={convoy.name} actions={actions} footer={footer}>
       <ConnectionNotice />
-      <Text muted>To {convoy.destName}. Nobody sees anyone’s location until Start.</Text>
-      {convoy.code && (
-        <Panel style={[layout.padded, layout.row]}>
-          <View style={[layout.fill, layout.stack]}>
-            <Stat label="Invite code" value={convoy.code} variant="displayMedium" color="primary" />
-            <Button
-              kind="secondary"
-              icon="share-variant"
-              label="Share link"
-              onPress={() => shareScreen(`Join ${convoy.name}:`, `/join/${convoy.code}`)}
-            />
-          </View>
-          <QRCode value={serverUrlOf(`/join/${convoy.code}`)} size={128} quietZone={10} />
-        </Panel>
-      )}
-      <Section title={`Members · ${members.length}`}>
-        {members.map((member) => (
+      <BlockedNotice convoy={convoy} />
+      <Text muted>Nobody sees anyone’s location until Start.</Text>
+      <Invite convoy={convoy} />
+      <Members convoy={convoy} />
+      {course && <CourseMap {...course} />}
+      <Section>
+        <Row
+          icon="flag-checkered"
+          title={convoy.destName}
+          subtitle={
+            course?.plan
+              ? `From ${course.plan.start.name} · ${describeRoute(course.plan.route, units)}`
+              : 'Destination'
+          }
+        />
+        {convoy.scheduledAt && (
           <Row
-            key={member.userId}
-            leading={<Avatar person={member.person} />}
-            title={`@${member.person.handle}`}
-            trailing={
-              member.userId === convoy.leaderId ? (
-                <Tag label="Leader" color="primary" />
-              ) : (
-                <>
-                  <Tag
-                    label={member.isReady ? 'Ready' : 'Not ready yet'}
-                    color={member.isReady ? 'secondary' : undefined}
-                  />
-                  {isLeader && (
-                    <IconButton
-                      icon="close"
-                      label={`Remove @${member.person.handle}`}
-                      onPress={() => attempt(askToRemove(convoy, member))}
-                    />
-                  )}
-                </>
-              )
-            }
+            icon="calendar"
+            title={`${formatDay(convoy.scheduledAt)}, ${formatClock(convoy.scheduledAt)}`}
+            subtitle="Planned start"
           />
-        ))}
+        )}
+        <OfflineStatus convoy={convoy} />
       </Section>
+      <OwnSettings convoy={convoy} />
+      {isEditing && course && <CourseEditor {...{ convoy, course }} onClose={() => setEditing(false)} />}
     </Screen>
   );
 }

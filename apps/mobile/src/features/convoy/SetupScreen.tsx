@@ -1,43 +1,135 @@
-import { NamedPoint, NewConvoy } from '@convoy/contract';
-import { router } from 'expo-router';
+import { type EventView, NewConvoy } from '@convoy/contract';
+import { DAY_MS, toWallClock } from '@convoy/core';
+import { skipToken, useQuery } from '@tanstack/react-query';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Controller } from 'react-hook-form';
+import { Controller, useWatch } from 'react-hook-form';
+import { z } from 'zod';
+import { queries, useUser } from '@/data';
 import { driver } from '@/driver';
-import { PlaceSearchField } from '@/features/navigation/PlaceSearchField';
-import { Button, Field, FormFailure, Notice, Screen, useSchemaForm } from '@/ui';
+import { ClubPicker, useOwnClubs } from '@/features/clubs/ClubRow';
+import { CourseField, CourseSchema } from '@/features/navigation/CourseField';
+import {
+  Button,
+  CheckRow,
+  DateTimeField,
+  deviceTimeZone,
+  Field,
+  FormFailure,
+  Notice,
+  QueryScreen,
+  readWallClock,
+  Screen,
+  Section,
+  useSchemaForm,
+  type WallClock,
+} from '@/ui';
 
-const Setup = NewConvoy.pick({ name: true }).extend({
-  destination: NamedPoint.nullable().refine((place) => place !== null, 'Pick a destination from the results'),
+const Setup = NewConvoy.pick({ name: true, clubId: true }).extend({
+  course: CourseSchema,
+  isOpenToClub: z.boolean(),
+  scheduledAt: z.custom<WallClock | null>().transform((clock, context) => {
+    const ts = clock && readWallClock(clock, deviceTimeZone());
+    if (typeof ts !== 'string') return ts === null ? null : new Date(ts).toISOString();
+    context.addIssue(ts);
+    return z.NEVER;
+  }),
 });
 
+/** Opened plain, for a club with `clubId`, or for an event with `eventId`. */
 export function SetupScreen(): ReactNode {
-  const form = useSchemaForm(Setup, { name: '', destination: null }, async ({ name, destination }) => {
-    if (!destination) return;
-    const { name: destName, lat: destLat, lon: destLon } = destination;
-    const { id } = await driver.convoy.create({ name, destName, destLat, destLon });
-    router.replace(`/convoys/${id}`);
+  const { eventId, clubId } = useLocalSearchParams<{ eventId?: string; clubId?: string }>();
+  const event = useQuery(queries.events.get.queryOptions({ input: eventId ? { id: eventId } : skipToken }));
+  return eventId ? (
+    <QueryScreen title="Start a convoy" query={event}>
+      {(data) => <SetupForm event={data} />}
+    </QueryScreen>
+  ) : (
+    <SetupForm clubId={clubId} />
+  );
+}
+
+function SetupForm({ event, clubId: givenClubId }: { event?: EventView; clubId?: string }): ReactNode {
+  const user = useUser();
+  const clubs = useOwnClubs();
+  const venue = event ? { name: event.placeName, lat: event.lat, lon: event.lon } : null;
+  const defaults = {
+    name: [...(event?.title ?? '')].slice(0, 60).join(''),
+    course: { destination: event?.plan?.destination ?? venue, plan: event?.plan ?? null },
+    clubId: givenClubId ?? null,
+    isOpenToClub: user.defaultVisibility === 'members_club',
+    scheduledAt: null,
+  };
+  const form = useSchemaForm(Setup, defaults, async ({ name, course, clubId, isOpenToClub, scheduledAt }) => {
+    const { name: destName, lat: destLat, lon: destLon } = course.destination;
+    const visibility = clubId && isOpenToClub ? 'members_club' : 'members';
+    const details = {
+      name,
+      destName,
+      destLat,
+      destLon,
+      plan: course.plan,
+      clubId,
+      visibility,
+      eventId: event?.id,
+      scheduledAt: clubId ? scheduledAt : null,
+    } as const;
+    router.replace(`/convoys/${(await driver.convoy.create(details)).id}`);
+  });
+  const { control, setValue } = form;
+  const [clubId, isOpenToClub, scheduledAt] = useWatch({
+    control,
+    name: ['clubId', 'isOpenToClub', 'scheduledAt'],
+  });
+  const club = clubs.find(({ id }) => id === clubId);
+  const tomorrow = (): WallClock => ({
+    day: toWallClock(Date.now() + DAY_MS, deviceTimeZone()).day,
+    time: '09:00',
   });
   return (
     <Screen
       title="Start a convoy"
       footer={<Button label="Create convoy" isBusy={form.formState.isSubmitting} onPress={form.submit} />}
     >
-      <Field control={form.control} name="name" label="Convoy name" placeholder="Sunday run" />
+      <Field control={control} name="name" label="Convoy name" placeholder="Sunday run" />
       <Controller
-        control={form.control}
-        name="destination"
+        control={control}
+        name="course"
         render={({ field, fieldState }) => (
-          <PlaceSearchField
-            label="Destination"
-            value={field.value}
-            error={fieldState.error?.message}
-            onChange={field.onChange}
-          />
+          <CourseField value={field.value} error={fieldState.error?.message} onChange={field.onChange} />
         )}
       />
+      {clubs.length > 0 && (
+        <Section>
+          <ClubPicker clubs={clubs} value={clubId} onChange={(id) => setValue('clubId', id)} />
+          {club && (
+            <CheckRow
+              title="Members plus the club"
+              subtitle={`${club.name} can watch those who allow it.`}
+              isOn={isOpenToClub}
+              onChange={(isOn) => setValue('isOpenToClub', isOn)}
+            />
+          )}
+          {club && club.role !== 'member' && (
+            <CheckRow
+              title="Schedule it"
+              isOn={scheduledAt !== null}
+              onChange={(isOn) => setValue('scheduledAt', isOn ? tomorrow() : null)}
+            />
+          )}
+        </Section>
+      )}
+      {club && scheduledAt && (
+        <DateTimeField
+          label="Start"
+          value={scheduledAt}
+          error={form.formState.errors.scheduledAt?.message}
+          onChange={(clock) => setValue('scheduledAt', clock)}
+        />
+      )}
       <Notice
         icon="eye-outline"
-        message="From Start until you leave or it ends, its members see your location. Nobody else does."
+        message={`From Start until you leave or it ends, ${club && isOpenToClub ? `its members and ${club.name} see your location.` : 'its members see your location. Nobody else does.'}`}
       />
       <FormFailure form={form} />
     </Screen>

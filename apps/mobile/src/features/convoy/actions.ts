@@ -1,21 +1,27 @@
 import type { Convoy, ConvoyMember } from '@convoy/contract';
+import { shareScreen } from '@/data';
 import { driver } from '@/driver';
-import { confirm, goBack, toastError } from '@/ui';
-
-export function attempt(action: Promise<unknown>): void {
-  action.catch(toastError);
-}
-
-export async function leave({ id }: Convoy): Promise<void> {
-  await driver.convoy.leave(id);
-  goBack();
-}
+import { CAN_TRACK_IN_BACKGROUND } from '@/platform/location';
+import { confirm, listHandles } from '@/ui';
 
 export async function askToEnd({ id, members, leaderId }: Convoy): Promise<void> {
   const { outUserIds } = driver.convoy.channel(id).group.getState();
-  const out = members.filter(({ userId }) => userId !== leaderId && outUserIds.includes(userId));
-  const message = out.length > 0 ? `Still on the road: ${handlesOf(out)}.` : 'Sharing stops for everyone.';
-  if (await confirm({ title: 'End the convoy?', message, action: 'End convoy', isDestructive: true }))
+  const out = members
+    .filter(({ userId }) => userId !== leaderId && outUserIds.includes(userId))
+    .map(({ person }) => person);
+  const message =
+    out.length > 0
+      ? `Still on the road: ${listHandles(out, 8)}. Their guidance goes on, unshared.`
+      : 'Sharing stops for everyone.';
+  if (
+    await confirm({
+      title: 'End the convoy?',
+      message,
+      action: 'End convoy',
+      isDestructive: true,
+      isLarge: true,
+    })
+  )
     await driver.convoy.end(id);
 }
 
@@ -28,6 +34,26 @@ export async function askToRemove({ id }: Convoy, { userId, person }: ConvoyMemb
     await driver.convoy.remove(id, userId);
 }
 
-export function handlesOf(members: Pick<ConvoyMember, 'person'>[]): string {
-  return members.map(({ person }) => `@${person.handle}`).join(', ');
+/** The stores require this explanation before the system's own prompt. */
+export function confirmBackgroundUse(): Promise<boolean> {
+  return confirm({
+    title: 'Keep going with the screen off?',
+    message:
+      'Car Convoy Social uses your location in the background to guide you, record your drive and show you to your convoy, even when the app is closed or not in use. It stops when you leave or the drive ends.',
+    action: 'Continue',
+    cancel: 'Only while open',
+  });
+}
+
+export async function askForBackground(): Promise<void> {
+  if (await confirmBackgroundUse()) await driver.convoy.requestLocation('background');
+}
+
+export async function askForLocation(): Promise<void> {
+  if ((await driver.convoy.requestLocation('foreground')) === 'foreground' && CAN_TRACK_IN_BACKGROUND)
+    await askForBackground();
+}
+
+export async function shareWatchLink(convoyId: string | null): Promise<void> {
+  shareScreen('Follow my drive:', await driver.watchLink.create(convoyId));
 }

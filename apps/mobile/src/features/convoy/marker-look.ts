@@ -1,4 +1,13 @@
-import type { MarkerState } from '@convoy/core';
+import type { Marker } from '@convoy/client';
+import type { Convoy, ConvoyMember } from '@convoy/contract';
+import {
+  formatDistance,
+  formatDuration,
+  LAGGING_BEYOND_M,
+  type MarkerState,
+  SECOND_MS,
+  type Units,
+} from '@convoy/core';
 import type { ColorRole, IconName } from '@/ui';
 
 /** Each state has a shape and a word as well as a colour. */
@@ -10,3 +19,22 @@ export const MARKER_LOOK: Record<MarkerState, { word: string; icon: IconName; co
   'signal-lost': { word: 'Signal lost', icon: 'circle-outline', color: 'outline' },
   'not-sharing': { word: 'Not sharing', icon: 'eye-off-outline', color: 'outline' },
 };
+
+/** The state in words, with a lagging car's gap and a lost one's age. */
+export function describeMarker(
+  { state, behindM, behindS, position }: Marker,
+  units: Units,
+  now: number,
+): string {
+  const { word } = MARKER_LOOK[state];
+  if (state === 'signal-lost' && position)
+    return `${word} ${formatDuration((now - position.ts) / SECOND_MS)}`;
+  if (state !== 'lagging') return word;
+  return `${word} +${(behindM ?? 0) > LAGGING_BEYOND_M ? formatDistance(behindM ?? 0, units) : formatDuration(behindS ?? 0)}`;
+}
+
+export function roleWordOf({ leaderId, sweepId }: Convoy, { userId, isPassenger }: ConvoyMember): string {
+  return [userId === leaderId && 'Leader', userId === sweepId && 'Sweep', isPassenger && 'Passenger']
+    .filter(Boolean)
+    .join(', ');
+}

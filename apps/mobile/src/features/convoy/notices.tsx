@@ -1,41 +1,129 @@
-import type { SharingStatus } from '@convoy/client';
-import { type Convoy, isAboard } from '@convoy/contract';
+import { carsOf, type SharingStatus } from '@convoy/client';
+import { ALERT_WORDS, type Convoy, isAboard } from '@convoy/contract';
+import { callRoll, type Checkpoint, checkpointAt, MINUTE_MS, SECOND_MS } from '@convoy/core';
 import type { ComponentProps, ReactNode } from 'react';
+import { Linking, View } from 'react-native';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { useUser } from '@/data';
 import { driver } from '@/driver';
-import { Notice } from '@/ui';
-import { attempt, handlesOf } from './actions';
+import { CAN_TRACK_IN_BACKGROUND } from '@/platform/location';
+import { attempt, formatClock, layout, Notice, RADIUS, Text, useColors, useNow } from '@/ui';
+import { askForBackground, askForLocation } from './actions';
+
+const BULLETIN_SHOWN_MS = 20 * SECOND_MS;
+const RECEIPT_SHOWN_MS = MINUTE_MS;
 
 export function ConnectionNotice(): ReactNode {
   const isReconnecting = useStore(driver.live.state, ({ status }) => status === 'reconnecting');
   return isReconnecting ? <Notice tone="warning" icon="wifi-off" title="Reconnecting" /> : null;
 }
 
-/** Who can see this driver, or why nobody can. */
-export function SharingNotice({ convoy }: { convoy: Convoy }): ReactNode {
-  const user = useUser();
-  const { convoyId, status } = useStore(driver.convoy.sharing);
-  const others = convoy.members.filter(
-    (member) => isAboard(member.status) && member.userId !== user.id && !member.isBlocked,
-  );
-  const allow = { label: 'Allow', onPress: () => attempt(driver.convoy.requestLocation('foreground')) };
-  const takeOver = { label: 'Use this one', onPress: () => attempt(driver.convoy.takeOver(convoy.id)) };
-  const setPaused = (isPaused: boolean): void => attempt(driver.convoy.setPaused(convoy.id, isPaused));
-  const watchers = convoy.watcherCount > 0 ? ` and ${convoy.watcherCount} in the club` : '';
+export function BlockedNotice({ convoy }: { convoy: Convoy }): ReactNode {
+  const hasBlocked = convoy.members.some(({ isBlocked, status }) => isBlocked && isAboard(status));
+  return hasBlocked ? (
+    <Notice
+      icon="account-cancel-outline"
+      message="A blocked person is in this convoy. You do not see or hear each other."
+    />
+  ) : null;
+}
 
-  const notices: Record<SharingStatus, ComponentProps<typeof Notice>> = {
-    sharing: {
-      tone: 'info',
-      icon: 'eye-outline',
-      message: `Seen by ${handlesOf(others) || 'no member yet'}${watchers}, while the app is open.`,
-      action: { label: 'Pause', onPress: () => setPaused(true) },
-    },
-    paused: {
-      message: 'Paused. Nobody sees you.',
-      action: { label: 'Resume', onPress: () => setPaused(false) },
-    },
-    lobby: { tone: 'info', message: 'Nobody sees you until Start.' },
+export function AdmissionNotices({ convoy }: { convoy: Convoy }): ReactNode {
+  return convoy.members
+    .filter(({ status }) => status === 'waiting' && convoy.role === 'leader')
+    .map(({ userId, person }) => (
+      <Notice
+        key={userId}
+        icon="account-plus-outline"
+        title={`@${person.handle} asks to join`}
+        action={{ label: 'Let in', onPress: () => attempt(driver.convoy.admit(convoy.id, userId)) }}
+      />
+    ));
+}
+
+/** The latest alert or advice, and who has heard this driver's own alert. */
+export function Bulletins({ convoy }: { convoy: Convoy }): ReactNode {
+  const now = useNow(2 * SECOND_MS);
+  const colors = useColors();
+  const { bulletin, receipt } = useStore(driver.runDay.state);
+  const isWaiting = useStore(driver.convoy.unsent, ({ actions }) =>
+    actions.some(({ type }) => type === 'alert'),
+  );
+  const listenerCount = convoy.members.filter(({ status }) => isAboard(status)).length - 1;
+  return (
+    <>
+      {bulletin && now - bulletin.at < BULLETIN_SHOWN_MS && (
+        <View
+          role="alert"
+          style={[
+            layout.padded,
+            {
+              borderRadius: RADIUS,
+              backgroundColor: colors[bulletin.kind === 'regrouped' ? 'secondary' : 'tertiary'],
+            },
+          ]}
+        >
+          <Text variant="headlineMedium" color="onPrimary">
+            {bulletin.text}
+          </Text>
+        </View>
+      )}
+      {isWaiting && <Notice tone="warning" icon="bullhorn" title="Alert not sent yet" />}
+      {receipt && now - Date.parse(receipt.alert.sentAt) + driver.live.clockOffsetMs < RECEIPT_SHOWN_MS && (
+        <Notice
+          icon="check-all"
+          title={`${ALERT_WORDS[receipt.alert.kind]}: heard by ${receipt.heardByIds.length} of ${listenerCount}`}
+        />
+      )}
+    </>
+  );
+}
+
+/** Counts the cars at the stop or finish where this one is, and names those still to come. */
+export function RollCallNotice({
+  convoy,
+  checkpoints,
+}: {
+  convoy: Convoy;
+  checkpoints: Checkpoint[];
+}): ReactNode {
+  const user = useUser();
+  const words = useStore(
+    driver.convoy.channel(convoy.id).markers,
+    useShallow((markers) => {
+      // A passenger has no place of their own, and goes by the leader's.
+      const remainingM = (markers[user.id] ?? markers[convoy.leaderId ?? ''])?.position?.remainingM;
+      const checkpoint = remainingM == null ? null : checkpointAt(checkpoints, remainingM);
+      if (!checkpoint) return null;
+      const cars = carsOf(convoy);
+      const { hereCount, missing } = callRoll(
+        checkpoint,
+        cars.map(({ userId }) => ({ userId, position: markers[userId]?.position ?? null })),
+      );
+      const names = missing.map(
+        ({ userId, dueAt }) =>
+          `@${cars.find((car) => car.userId === userId)?.person.handle} ${dueAt === null ? '(not sharing)' : formatClock(dueAt)}`,
+      );
+      const more = names.length > 4 ? ` and ${names.length - 4} more` : '';
+      return {
+        title: `${checkpoint.name}: ${hereCount} of ${cars.length} here`,
+        message: names.length > 0 ? `To come: ${names.slice(0, 4).join(', ')}${more}` : undefined,
+      };
+    }),
+  );
+  return words && <Notice icon="clipboard-check-outline" {...words} />;
+}
+
+/** Why this phone is not sharing, or shares only while the app is open. */
+export function SharingProblem({ convoy }: { convoy: Convoy }): ReactNode {
+  const { convoyId, status, access } = useStore(driver.convoy.sharing);
+  const allow = { label: 'Allow', onPress: () => attempt(askForLocation()) };
+  const settings = CAN_TRACK_IN_BACKGROUND
+    ? { label: 'Settings', onPress: () => attempt(Linking.openSettings()) }
+    : undefined;
+  const takeOver = { label: 'Use this one', onPress: () => attempt(driver.convoy.takeOver(convoy.id)) };
+  const notices: Partial<Record<SharingStatus, ComponentProps<typeof Notice>>> = {
     waiting: { message: 'Waiting for the leader to let you in.' },
     'no-convoy': { message: 'This phone is not sharing with this convoy.', action: takeOver },
     'other-device': { message: 'Another of your devices is sharing.', action: takeOver },
@@ -47,12 +135,24 @@ export function SharingNotice({ convoy }: { convoy: Convoy }): ReactNode {
     denied: {
       title: 'Sharing is unavailable',
       message: 'Location is denied for this app, so you can only watch. Allow it in your settings.',
+      action: settings,
     },
     approximate: {
       title: 'Your location is only approximate',
       message: 'Turn on precise location in your settings to share it.',
+      action: settings,
     },
     'location-failed': { message: 'The GPS did not start.', action: { ...allow, label: 'Retry' } },
+    // In a browser nothing can be done about it, and the badge says so instead.
+    ...(access === 'foreground' &&
+      CAN_TRACK_IN_BACKGROUND && {
+        sharing: {
+          message: 'Sharing works only while the app is open.',
+          action: { label: 'Change', onPress: () => attempt(askForBackground()) },
+        },
+      }),
   };
-  return <Notice tone="warning" {...notices[convoyId === convoy.id ? status : 'no-convoy']} />;
+  const notice =
+    convoy.role === 'watcher' ? undefined : notices[convoyId === convoy.id ? status : 'no-convoy'];
+  return notice ? <Notice tone="warning" {...notice} /> : null;
 }

@@ -1,67 +1,142 @@
-import type { NamedPoint } from '@convoy/contract';
-import { useQuery } from '@tanstack/react-query';
+import type { NamedPoint, Place } from '@convoy/contract';
+import { formatDistance, type LatLon } from '@convoy/core';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import { queries, useUser } from '@/data';
-import { FieldLabel, IconButton, Input, layout, QueryView, Row, Section, Text } from '@/ui';
+import { queries, useUnits } from '@/data';
+import { IconButton, type IconName, Input, layout, QueryView, Row, Section, Text, useDebounced } from '@/ui';
+import { useNearby } from './near';
+import { useRecentPlaces } from './recent-places';
 
-interface Props {
-  label: string;
-  value: NamedPoint | null;
-  error?: string;
-  onChange: (place: NamedPoint | null) => void;
+const KINDS: Record<Place['kind'], { word: string; icon: IconName }> = {
+  town: { word: 'Town', icon: 'city-variant-outline' },
+  street: { word: 'Street', icon: 'road-variant' },
+  address: { word: 'Address', icon: 'home-outline' },
+  fuel: { word: 'Fuel', icon: 'gas-station' },
+  cafe: { word: 'Café', icon: 'coffee' },
+  coordinates: { word: 'Coordinates', icon: 'crosshairs' },
+  place: { word: 'Place', icon: 'map-marker-outline' },
+};
+
+export function PlaceRows({
+  places,
+  suffix = '',
+  onChoose,
+}: {
+  places: Place[];
+  suffix?: string;
+  onChoose: (place: NamedPoint) => void;
+}): ReactNode {
+  const units = useUnits();
+  if (places.length === 0) return <Text muted>Nothing found. Try a nearby town, or paste coordinates.</Text>;
+  return (
+    <Section>
+      {places.map(({ name, kind, area, lat, lon, distanceM: awayM }) => (
+        <Row
+          key={`${name}${kind}${lat},${lon}`}
+          icon={KINDS[kind].icon}
+          title={name}
+          subtitle={[KINDS[kind].word, area, awayM !== null && formatDistance(awayM, units) + suffix]
+            .filter(Boolean)
+            .join(' · ')}
+          trailing={null}
+          onPress={() => onChoose({ name, lat, lon })}
+        />
+      ))}
+    </Section>
+  );
 }
 
-export function PlaceSearchField({ label, value, error, onChange }: Props): ReactNode {
-  const { homeLat, homeLon } = useUser();
-  const [text, setText] = useState('');
-  const isSearching = text.trim().length >= 2;
-  const input = { q: text, lat: homeLat ?? undefined, lon: homeLon ?? undefined };
-  const places = useQuery(
-    queries.geo.searchPlaces.queryOptions({ input, enabled: isSearching, meta: { isSaved: false } }),
-  );
+interface SearchProps {
+  label: string;
+  error?: string;
+  autoFocus?: boolean;
+  /** Nearer results come first; by default, nearer to the user. */
+  near?: LatLon | null;
+  /** Leaves out everything but towns. */
+  isForTowns?: boolean;
+  onChoose: (place: NamedPoint) => void;
+}
 
-  if (value) {
-    const clear = <IconButton icon="close" label={`Change ${label}`} onPress={() => onChange(null)} />;
-    return (
-      <View>
-        <FieldLabel>{label}</FieldLabel>
-        <Section>
-          <Row icon="map-marker" title={value.name} trailing={clear} />
-        </Section>
-      </View>
-    );
-  }
+export function PlaceSearch({ label, error, autoFocus, near, isForTowns, onChoose }: SearchProps): ReactNode {
+  const [text, setText] = useState('');
+  const q = useDebounced(text.trim());
+  const nearby = useNearby();
+  const { lat, lon } = near ?? nearby ?? {};
+  const { recents, remember } = useRecentPlaces();
+  const isSearching = text.trim().length >= 2;
+  const places = useQuery(
+    queries.geo.searchPlaces.queryOptions({
+      input: { q, lat, lon },
+      enabled: q.length >= 2,
+      placeholderData: keepPreviousData,
+      meta: { isSaved: false },
+    }),
+  );
+  const choose = (place: NamedPoint): void => {
+    if (!isForTowns) remember(place);
+    setText('');
+    onChoose(place);
+  };
   return (
     <View style={layout.stack}>
       <Input
-        label={label}
+        {...{ label, error, autoFocus }}
         icon="magnify"
-        placeholder="A town, or coordinates"
+        autoCorrect={false}
+        placeholder={isForTowns ? 'Your town' : 'Town, address, fuel or coordinates'}
         value={text}
-        error={error}
         onChangeText={setText}
       />
-      {isSearching && (
+      {isSearching ? (
         <QueryView query={places}>
-          {({ items }) =>
-            items.length === 0 ? (
-              <Text muted>Nothing found. Try a nearby town.</Text>
-            ) : (
-              <Section>
-                {items.map(({ name, area, lat, lon }) => (
-                  <Row
-                    key={`${name}${lat},${lon}`}
-                    title={name}
-                    subtitle={area}
-                    onPress={() => onChange({ name, lat, lon })}
-                  />
-                ))}
-              </Section>
-            )
-          }
+          {({ items }) => (
+            <PlaceRows
+              places={items.filter(({ kind }) => !isForTowns || kind === 'town')}
+              onChoose={choose}
+            />
+          )}
         </QueryView>
+      ) : (
+        !isForTowns &&
+        recents.length > 0 && (
+          <Section title="Recent">
+            {recents.map((place) => (
+              <Row
+                key={`${place.lat},${place.lon}`}
+                icon="history"
+                title={place.name}
+                trailing={null}
+                onPress={() => choose(place)}
+              />
+            ))}
+          </Section>
+        )
       )}
     </View>
+  );
+}
+
+interface FieldProps extends Omit<SearchProps, 'onChoose'> {
+  value: NamedPoint | null;
+  onChange: (place: NamedPoint | null) => void;
+}
+
+export function PlaceSearchField({ value, onChange, ...search }: FieldProps): ReactNode {
+  if (!value) return <PlaceSearch {...search} onChoose={onChange} />;
+  return (
+    <Section title={search.label}>
+      <Row
+        icon="map-marker"
+        title={value.name}
+        trailing={
+          <IconButton
+            icon="close"
+            label={`Change ${search.label.toLowerCase()}`}
+            onPress={() => onChange(null)}
+          />
+        }
+      />
+    </Section>
   );
 }

@@ -1,35 +1,91 @@
-import type { LocationAccess, LocationSource } from '@convoy/client';
+import type { LocationSource } from '@convoy/client';
+import type { Fix } from '@convoy/core';
 import * as Location from 'expo-location';
+import * as TaskManager from 'expo-task-manager';
 
-function toAccess({ status, ios, android }: Location.LocationPermissionResponse): LocationAccess {
-  if (status === Location.PermissionStatus.UNDETERMINED) return 'undetermined';
-  if (status === Location.PermissionStatus.DENIED) return 'denied';
-  return ios?.accuracy === 'reduced' || android?.accuracy === 'coarse' ? 'approximate' : 'foreground';
+export const LOCATION_TASK = 'convoy-location';
+export const CAN_TRACK_IN_BACKGROUND: boolean = true;
+
+// Any distance interval would silence a stopped car.
+const EVERY_SECOND = {
+  accuracy: Location.Accuracy.BestForNavigation,
+  distanceInterval: 0,
+  timeInterval: 1000,
+};
+
+let listener: ((fixes: Fix[]) => Promise<void>) | null = null;
+let watching: Location.LocationSubscription | null = null;
+
+function toFix({ timestamp: ts, coords }: Location.LocationObject): Fix {
+  const { latitude: lat, longitude: lon, accuracy: accuracyM, speed: speedMps, heading } = coords;
+  return { ts, lat, lon, accuracyM, speedMps, heading };
 }
 
-let watching: Promise<Location.LocationSubscription> | null = null;
+async function stopTask(): Promise<void> {
+  if (await Location.hasStartedLocationUpdatesAsync(LOCATION_TASK))
+    await Location.stopLocationUpdatesAsync(LOCATION_TASK);
+}
 
-/** Works while the app is on screen. */
+function stopWatch(): void {
+  watching?.remove();
+  watching = null;
+}
+
+/** Defines the location task. `restore` reads the stored session and drive, and starts tracking if they call for it. */
+export function onBackgroundLaunch(restore: () => Promise<void>): void {
+  TaskManager.defineTask<{ locations: Location.LocationObject[] }>(LOCATION_TASK, async ({ data, error }) => {
+    // A rejection here, as from storage on a locked phone, leaves the task in place to try again.
+    await restore();
+    // A registration outlives the drive that made it if the app was killed at the wrong moment.
+    if (!listener) await stopTask();
+    // Awaited, since Android runs JavaScript in the background only until this returns.
+    else if (!error) await listener(data.locations.map(toFix));
+  });
+}
+
 export const locationSource: LocationSource = {
-  access: () => Location.getForegroundPermissionsAsync().then(toAccess),
-  requestAccess: () => Location.requestForegroundPermissionsAsync().then(toAccess),
-  async start(onFixes) {
-    await locationSource.stop();
-    // Any distance interval would silence a stopped car.
-    const options = {
-      accuracy: Location.Accuracy.BestForNavigation,
-      distanceInterval: 0,
-      timeInterval: 1000,
-    };
-    watching = Location.watchPositionAsync(options, ({ timestamp: ts, coords }) => {
-      const { latitude: lat, longitude: lon, accuracy: accuracyM, speed: speedMps, heading } = coords;
-      void onFixes([{ ts, lat, lon, accuracyM, speedMps, heading }]);
-    });
-    await watching;
+  async access() {
+    const { status, ios, android } = await Location.getForegroundPermissionsAsync();
+    if (status !== Location.PermissionStatus.GRANTED)
+      return status === Location.PermissionStatus.DENIED ? 'denied' : 'undetermined';
+    if (ios?.accuracy === 'reduced' || android?.accuracy === 'coarse') return 'approximate';
+    return (await Location.getBackgroundPermissionsAsync()).granted ? 'background' : 'foreground';
   },
+
+  async requestAccess(level) {
+    await (level === 'background'
+      ? Location.requestBackgroundPermissionsAsync()
+      : Location.requestForegroundPermissionsAsync());
+    return locationSource.access();
+  },
+
+  async start(onFixes, scope) {
+    listener = onFixes;
+    stopWatch();
+    if (scope !== 'background' || (await locationSource.access()) !== 'background') {
+      await stopTask();
+      watching = await Location.watchPositionAsync(
+        EVERY_SECOND,
+        (location) => void listener?.([toFix(location)]),
+      );
+    } else if (!(await Location.hasStartedLocationUpdatesAsync(LOCATION_TASK))) {
+      // Only when it is not running: Android refuses this call from the background.
+      await Location.startLocationUpdatesAsync(LOCATION_TASK, {
+        ...EVERY_SECOND,
+        activityType: Location.ActivityType.AutomotiveNavigation,
+        showsBackgroundLocationIndicator: true,
+        pausesUpdatesAutomatically: false,
+        foregroundService: {
+          notificationTitle: 'Drive under way',
+          notificationBody: 'Your location is in use until you leave or the drive ends.',
+        },
+      });
+    }
+  },
+
   async stop() {
-    const stopping = watching;
-    watching = null;
-    (await stopping?.catch(() => null))?.remove();
+    listener = null;
+    stopWatch();
+    await stopTask();
   },
 };

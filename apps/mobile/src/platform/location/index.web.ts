@@ -11,6 +11,11 @@ const POLL_MS = 2000;
 let answer: LocationAccess | null = null;
 let stopWatching = (): void => {};
 
+export const CAN_TRACK_IN_BACKGROUND: boolean = false;
+
+/** A browser never starts the app by itself. */
+export function onBackgroundLaunch(_restore: () => Promise<void>): void {}
+
 export const locationSource: LocationSource = {
   async access() {
     const { state } = await navigator.permissions.query({ name: 'geolocation' });

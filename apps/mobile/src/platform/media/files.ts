@@ -26,3 +26,7 @@ export const files: Files = {
       onProgress: ({ bytesSent, totalBytes }) => totalBytes > 0 && onProgress(bytesSent / totalBytes),
     }),
 };
+
+export function useKeptFileUri(name: string): string | null {
+  return fileNamed(name).uri;
+}

@@ -1,5 +1,6 @@
 import type { Files } from '@convoy/client';
 import { createStore, del, get, set } from 'idb-keyval';
+import { useEffect, useState } from 'react';
 
 const store = createStore('convoy-files', 'files');
 
@@ -28,3 +29,13 @@ export const files: Files = {
     });
   },
 };
+
+export function useKeptFileUri(name: string): string | null {
+  const [uri, setUri] = useState<string | null>(null);
+  useEffect(() => {
+    const made = get<Blob>(name, store).then((blob) => (blob ? URL.createObjectURL(blob) : null));
+    void made.then(setUri);
+    return () => void made.then((url) => url && URL.revokeObjectURL(url));
+  }, [name]);
+  return uri;
+}

@@ -23,6 +23,11 @@ export function toUser(row: UserRow): z.input<typeof User> {
   return { ...row, level: levelForXp(row.xp), isEmailVerified: row.emailVerifiedAt !== null };
 }
 
+/** Stands in until the owner chooses one. */
+export function placeholderHandle(): string {
+  return `driver_${randomBytes(6).toString('hex')}`;
+}
+
 export class Accounts {
   /** Runs before an account's row goes, for whatever a cascading delete cannot do: files, successions, sockets. */
   readonly deleting = new Hook<{ userId: string }>();
@@ -32,7 +37,7 @@ export class Accounts {
   /** Both ways of signing up show the terms beside their button, so creating an account accepts them. */
   async create(email: string, passwordHash: string | null): Promise<UserRow> {
     const { database, clock } = this.deps;
-    const handle = `driver_${randomBytes(6).toString('hex')}`;
+    const handle = placeholderHandle();
     try {
       const row = { email, passwordHash, handle, termsAcceptedAt: clock.now(), createdAt: clock.now() };
       return onlyRow(await database.db.insert(users).values(row).returning());

@@ -47,6 +47,11 @@ export const users = pgTable(
   },
   (table) => [
     uniqueIndex(UNIQUE_EMAIL).on(table.email),
+    index('users_handle_parts').using('gin', sql`lower(${table.handle}) gin_trgm_ops`),
+    index('users_suspended')
+      .on(table.id)
+      .where(sql`${table.suspendedAt} is not null`),
+    index().on(table.xp),
     uniqueIndex(UNIQUE_HANDLE).on(sql`lower(${table.handle})`),
   ],
 );

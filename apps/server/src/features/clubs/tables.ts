@@ -23,6 +23,8 @@ export const clubs = pgTable(
     description: text().notNull().default(''),
     bannerUrl: text(),
     isPrivate: boolean().notNull().default(false),
+    /** In the admins' invite link, where it lets someone into a private club without a request. */
+    inviteCode: text(),
     memberCount: integer().notNull().default(0),
     createdAt: instant().notNull(),
   },

@@ -1,4 +1,4 @@
-import type { NewAlert } from '@convoy/contract';
+import type { AlertKind, NewAlert } from '@convoy/contract';
 import { DAY_MS, type LatLon, MINUTE_MS } from '@convoy/core';
 import timeZoneAt from '@photostructure/tz-lookup';
 import { requireAboard } from '../../access/convoys';
@@ -11,6 +11,7 @@ import type { Rosters } from './rosters';
 import { convoyAlerts } from './tables';
 
 const LATE_AFTER_MS = 2 * MINUTE_MS;
+const KINDS_WITH_A_STOP: AlertKind[] = ['fuel', 'regroup'];
 const MAX_AGE_MS = 30 * DAY_MS;
 const ALERTS_PER_ACCOUNT: Limit = { name: 'alerts-per-account', max: 20, windowMs: MINUTE_MS };
 
@@ -40,7 +41,7 @@ export class ConvoyAlerts {
   async send(
     senderId: string,
     convoyId: string,
-    { alertId: id, kind: wanted, ageMs }: NewAlert,
+    { alertId: id, kind: wanted, ageMs, stop }: NewAlert,
   ): Promise<void> {
     const { database, clock, bus, throttle, rosters, rooms, hooks } = this.deps;
     const room = await rooms.open(convoyId);
@@ -68,9 +69,18 @@ export class ConvoyAlerts {
       await hooks.alerted.run({ convoy, alert, isLate });
       if (!isLate)
         database.afterCommit(() =>
-          publishToRooms(bus, convoyId, { type: 'alert', alert: { ...alert, place } }),
+          publishToRooms(bus, convoyId, {
+            type: 'alert',
+            alert: { ...alert, place, stop: (KINDS_WITH_A_STOP.includes(kind) && stop) || null },
+          }),
         );
     });
+  }
+
+  async confirm(userId: string, convoyId: string, alertId: string): Promise<void> {
+    const { bus, rosters, rooms } = this.deps;
+    requireAboard((await rooms.open(convoyId))?.roster ?? (await rosters.get(convoyId)), userId);
+    publishToRooms(bus, convoyId, { type: 'heard', alertId, userId });
   }
 
   private bansPoliceAlerts({ lat, lon }: LatLon): boolean {

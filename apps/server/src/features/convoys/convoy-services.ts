@@ -14,6 +14,7 @@ import { ConvoyInvites } from './invites';
 import { ConvoyLifecycle } from './lifecycle';
 import { ConvoyLists } from './lists';
 import { ConvoyMembership } from './membership';
+import { ConvoyPlans } from './plans';
 import { Rosters } from './rosters';
 
 interface Dependencies extends Infrastructure {
@@ -41,6 +42,7 @@ export function createConvoyServices(outside: Dependencies) {
     lifecycle,
     invites,
     holds,
+    plans: new ConvoyPlans(deps),
     membership: new ConvoyMembership({ ...deps, invites, lifecycle }),
     lists: new ConvoyLists({ ...deps, invites }),
     alerts: new ConvoyAlerts({ ...deps, rooms }),

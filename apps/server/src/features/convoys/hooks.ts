@@ -17,5 +17,5 @@ export class ConvoyHooks {
   readonly ended = new Hook<AboutConvoy & { memberIds: string[] }>();
   readonly invited = new Hook<AboutConvoy & { inviterId: string; userIds: string[] }>();
   /** Runs once for each alert. A late one is history only, and was not sent to the channel. */
-  readonly alerted = new Hook<AboutConvoy & { alert: Omit<Alert, 'place'>; isLate: boolean }>();
+  readonly alerted = new Hook<AboutConvoy & { alert: Omit<Alert, 'place' | 'stop'>; isLate: boolean }>();
 }

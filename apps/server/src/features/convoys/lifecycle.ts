@@ -14,7 +14,7 @@ import type { ConvoyCodes } from './codes';
 import type { ConvoyHooks } from './hooks';
 import { membersAboard, requireNotEnded, type Roster } from './roster';
 import type { Rosters } from './rosters';
-import { convoyInvites, convoyMembers, convoys } from './tables';
+import { convoyInvites, convoyMembers, convoyPlans, convoys } from './tables';
 
 const LOBBY_LIFE_MS = 7 * DAY_MS;
 const DRIVE_LIFE_MS = 12 * HOUR_MS;
@@ -49,7 +49,16 @@ export class ConvoyLifecycle {
       const code = await codes.unused();
       const { id: convoyId, visibility } = await database.db
         .insert(convoys)
-        .values({ ...input, leaderId, code, scheduledAt, expiresAt, seatsGiven: 1, createdAt: now })
+        .values({
+          ...input,
+          hasPlan: Boolean(input.plan),
+          leaderId,
+          code,
+          scheduledAt,
+          expiresAt,
+          seatsGiven: 1,
+          createdAt: now,
+        })
         .returning()
         .then(onlyRow);
       await database.db.insert(convoyMembers).values({
@@ -61,6 +70,7 @@ export class ConvoyLifecycle {
         visibility,
         joinedAt: now,
       });
+      if (input.plan) await database.db.insert(convoyPlans).values({ convoyId, plan: input.plan });
       await this.expiries.enqueue({ convoyId, state: 'lobby' }, { at: expiresAt });
       const roster = await rosters.get(convoyId);
       await hooks.created.run({ convoy: roster.details });

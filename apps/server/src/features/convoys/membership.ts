@@ -1,12 +1,12 @@
 import { isAboard, type JoinConvoy, MAX_CONVOY_MEMBERS, type MemberChanges } from '@convoy/contract';
-import { and, eq, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { requireAboard, requireLeader, requireMayJoin } from '../../access/convoys';
 import { onlyRow } from '../../database/queries';
 import type { Devices } from '../../live/devices';
 import { conflict, invalid, notAllowed, notFound } from '../../runtime/errors';
 import type { Infrastructure } from '../../runtime/infrastructure';
 import type { Accounts } from '../account/accounts';
-import { cars } from '../garage/tables';
+import { requireOwnCar } from '../garage/garage';
 import { type ConvoyCodes, unknownCode } from './codes';
 import type { ConvoyHooks } from './hooks';
 import type { ConvoyInvites } from './invites';
@@ -137,13 +137,24 @@ export class ConvoyMembership {
       // Someone who is waiting can narrow their sharing before it begins.
       const { isReady } = member?.status === 'waiting' ? member : requireAboard(roster, userId);
       requireNotEnded(roster);
-      if (
-        changes.carId &&
-        !(await database.db.$count(cars, and(eq(cars.id, changes.carId), eq(cars.ownerId, userId))))
-      ) {
-        throw notAllowed('that car is not in your garage');
-      }
+      if (changes.carId) await requireOwnCar(database, userId, changes.carId);
+      if (changes.isPassenger && roster.details.sweepId === userId)
+        await rosters.writeConvoy(convoyId, { sweepId: null });
       await rosters.writeMember(convoyId, userId, { ...changes, isReady: changes.isReady ?? isReady });
+    });
+  }
+
+  nameSweep(leaderId: string, convoyId: string, sweepId: string | null): Promise<Roster> {
+    const { rosters } = this.deps;
+    return rosters.change(convoyId, async (roster) => {
+      requireLeader(roster, leaderId);
+      requireNotEnded(roster);
+      const isDriver = membersAboard(roster).some(
+        ({ userId, isPassenger }) => userId === sweepId && !isPassenger,
+      );
+      if (sweepId !== null && (!isDriver || sweepId === leaderId))
+        throw invalid('The sweep must be another driver in this convoy', 'userId');
+      await rosters.writeConvoy(convoyId, { sweepId });
     });
   }
 
@@ -152,6 +163,7 @@ export class ConvoyMembership {
     const { userId } = member;
     const leftAt = member.leftAt ? new Date(member.leftAt) : clock.now();
     await rosters.writeMember(details.id, userId, { status, leftAt, isReady: false, driveSessionId: null });
+    if (details.sweepId === userId) await rosters.writeConvoy(details.id, { sweepId: null });
     if (isAboard(member.status))
       await hooks.left.run({ convoy: details, userId, wasRemoved: status === 'removed' });
     this.tell(userId, details.id);

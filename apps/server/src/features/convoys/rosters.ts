@@ -1,4 +1,4 @@
-import { and, eq, inArray, lte, ne, type SQL, sql } from 'drizzle-orm';
+import { and, eq, inArray, lte, ne, sql, type SQL } from 'drizzle-orm';
 import { publishToRooms } from '../../live/convoy/bus-messages';
 import { notAllowed } from '../../runtime/errors';
 import { Hook } from '../../runtime/hook';
@@ -6,6 +6,7 @@ import type { Infrastructure } from '../../runtime/infrastructure';
 import { personColumns } from '../account/people';
 import { users } from '../account/tables';
 import { clubMembers, clubs } from '../clubs/tables';
+import { carLabelColumns } from '../garage/garage';
 import { cars } from '../garage/tables';
 import type { Roster, RosterMember } from './roster';
 import { type ConvoyMemberRow, convoyMembers, type ConvoyRow, convoys } from './tables';
@@ -118,9 +119,8 @@ export class Rosters {
   }
 
   private async membersOf(convoyId: string): Promise<RosterMember[]> {
-    const { id, make, model, year, nickname } = cars;
     const rows = await this.deps.database.db
-      .select({ member: convoyMembers, person: personColumns, car: { id, make, model, year, nickname } })
+      .select({ member: convoyMembers, person: personColumns, car: carLabelColumns })
       .from(convoyMembers)
       .innerJoin(users, eq(users.id, convoyMembers.userId))
       .leftJoin(cars, eq(cars.id, convoyMembers.carId))

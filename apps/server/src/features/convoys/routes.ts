@@ -53,6 +53,18 @@ export const convoyRoutes = {
   declineInvite: route.declineInvite.handler(({ input, context: { services, caller } }) =>
     services.convoys.invites.withdraw(caller.userId, input.id),
   ),
+  plan: route.plan.handler(async ({ input, context: { services, caller } }) => ({
+    plan: await services.convoys.plans.get(caller.userId, input.id),
+  })),
+  changeCourse: route.changeCourse.handler(async ({ input, context: { services, caller } }) =>
+    toConvoy(await services.convoys.plans.change(caller.userId, input.id, input), caller),
+  ),
+  nameSweep: route.nameSweep.handler(async ({ input, context: { services, caller } }) =>
+    toConvoy(await services.convoys.membership.nameSweep(caller.userId, input.id, input.userId), caller),
+  ),
+  confirmAlert: route.confirmAlert.handler(({ input, context: { services, caller } }) =>
+    services.convoys.alerts.confirm(caller.userId, input.id, input.alertId),
+  ),
   takeOver: route.takeOver.handler(async ({ input, context: { services, caller } }) =>
     toConvoy(await services.convoys.holds.takeOver(caller, input.id), caller),
   ),

@@ -1,4 +1,4 @@
-import { ALERT_KINDS, CONVOY_STATES, MEMBER_STATUSES, VISIBILITIES } from '@convoy/contract';
+import { ALERT_KINDS, CONVOY_STATES, MEMBER_STATUSES, type RoutePlan, VISIBILITIES } from '@convoy/contract';
 import { sql } from 'drizzle-orm';
 import {
   boolean,
@@ -6,6 +6,7 @@ import {
   doublePrecision,
   index,
   integer,
+  jsonb,
   pgTable,
   primaryKey,
   text,
@@ -33,6 +34,9 @@ export const convoys = pgTable(
     visibility: text({ enum: VISIBILITIES }).notNull(),
     clubId: uuid().references(() => clubs.id, { onDelete: 'set null' }),
     eventId: uuid().references(() => events.id, { onDelete: 'set null' }),
+    sweepId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    planRevision: integer().notNull().default(0),
+    hasPlan: boolean().notNull().default(false),
     state: text({ enum: CONVOY_STATES }).notNull().default('lobby'),
     revision: integer().notNull().default(0),
     seatsGiven: integer().notNull().default(0),
@@ -71,6 +75,7 @@ export const convoyMembers = pgTable(
     wasAdmitted: boolean().notNull(),
     isReady: boolean().notNull().default(false),
     isPaused: boolean().notNull().default(false),
+    isPassenger: boolean().notNull().default(false),
     visibility: text({ enum: VISIBILITIES }).notNull(),
     /** The device that holds the drive. */
     driveSessionId: uuid(),
@@ -92,6 +97,12 @@ export const convoyMembers = pgTable(
 );
 
 export type ConvoyMemberRow = typeof convoyMembers.$inferSelect;
+
+/** Apart from its convoy, whose row is read at every change. */
+export const convoyPlans = pgTable('convoy_plans', {
+  convoyId: partOfConvoy().primaryKey(),
+  plan: jsonb().$type<RoutePlan>().notNull(),
+});
 
 export const convoyInvites = pgTable(
   'convoy_invites',

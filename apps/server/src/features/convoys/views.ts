@@ -15,6 +15,9 @@ export function toDetails(convoy: ConvoyRow, clubName: string | null): ConvoyDet
   const { id, leaderId, name, destName, destLat, destLon, visibility, clubId, eventId, state } = convoy;
   return {
     ...{ id, leaderId, name, destName, destLat, destLon, visibility, clubId, clubName, eventId, state },
+    sweepId: convoy.sweepId,
+    planRevision: convoy.planRevision,
+    hasPlan: convoy.hasPlan,
     scheduledAt: convoy.scheduledAt?.toISOString() ?? null,
     startedAt: convoy.startedAt?.toISOString() ?? null,
     endedAt: convoy.endedAt?.toISOString() ?? null,
@@ -64,6 +67,7 @@ export function toConvoy(roster: Roster, { userId: viewerId, sessionId }: Caller
       status: member.status,
       isReady: member.isReady,
       isPaused: member.isPaused,
+      isPassenger: member.isPassenger,
       visibility: member.visibility,
       isBlocked: blocked.has(member.userId),
       isVisible: visible.has(member.userId),

@@ -1,6 +1,6 @@
-import { EVENT_TYPES, EVENT_VISIBILITIES } from '@convoy/contract';
+import { EVENT_TYPES, EVENT_VISIBILITIES, type RoutePlan } from '@convoy/contract';
 import { sql } from 'drizzle-orm';
-import { check, doublePrecision, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { check, doublePrecision, index, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../../database/columns';
 import { ownedByUser } from '../account/tables';
 import { clubs } from '../clubs/tables';
@@ -22,12 +22,16 @@ export const events = pgTable(
     placeName: text().notNull(),
     description: text().notNull().default(''),
     visibility: text({ enum: EVENT_VISIBILITIES }).notNull(),
+    plan: jsonb().$type<RoutePlan>(),
+    /** The start that the reminder went out for. */
+    remindedFor: instant(),
     cancelledAt: instant(),
     createdAt: instant().notNull(),
     updatedAt: instant().notNull(),
   },
   (table) => [
     index().on(table.endsAt),
+    index().on(table.lat, table.lon, table.endsAt),
     index().on(table.clubId, table.startsAt, table.id),
     index().on(table.creatorId),
     check('events_end_after_start', sql`${table.endsAt} > ${table.startsAt}`),

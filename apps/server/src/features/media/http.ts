@@ -5,7 +5,8 @@ import multipart from '@fastify/multipart';
 import type { FastifyInstance } from 'fastify';
 import type { Application } from '../../application';
 import { bearerTokenOf, requireCaller } from '../../http/endpoints';
-import { invalid, notAllowed, notFound } from '../../runtime/errors';
+import { requireFilePart } from '../../http/files';
+import { notAllowed, notFound } from '../../runtime/errors';
 import { MEDIA_PATH } from './media-library';
 
 const COOKIE = 'convoy_media';
@@ -36,10 +37,7 @@ export async function serveMedia(http: FastifyInstance, { services }: Applicatio
     await scope.register(multipart, { limits: { files: 1, fields: 10, fileSize: Infinity } });
     scope.post(MEDIA_PATH, async (request) => {
       const { userId } = await requireCaller(services, bearerTokenOf(request));
-      const part = request.isMultipart() ? await request.file() : undefined;
-      if (part?.fieldname !== 'file')
-        throw invalid('Send the file in a multipart field named “file”', 'file');
-      return services.uploads.add(userId, part.file);
+      return services.uploads.add(userId, (await requireFilePart(request)).file);
     });
   });
 

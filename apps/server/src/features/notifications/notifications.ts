@@ -7,9 +7,10 @@ import {
   type PageQuery,
 } from '@convoy/contract';
 import { DAY_MS } from '@convoy/core';
-import { and, eq, lt, not, type SQL, sql } from 'drizzle-orm';
+import { and, eq, lt, not, sql, type SQL } from 'drizzle-orm';
 import type { z } from 'zod';
 import { pageByTime } from '../../database/paging';
+import type { Devices } from '../../live/devices';
 import type { Infrastructure } from '../../runtime/infrastructure';
 import { users } from '../account/tables';
 import type { Pushes } from './pushes';
@@ -33,6 +34,7 @@ export interface Notice {
 }
 
 interface Dependencies extends Pick<Infrastructure, 'database' | 'clock' | 'jobs'> {
+  devices: Devices;
   pushes: Pushes;
 }
 
@@ -66,6 +68,8 @@ export class Notifications {
           created_at = excluded.created_at, is_read = excluded.is_read
         returning id`);
       await pushes.queue(rows.map(({ id }) => id));
+      for (const userId of recipientIds)
+        this.deps.devices.sendToUser(userId, { type: 'notifications-changed' });
     });
   }
 
@@ -90,6 +94,14 @@ export class Notifications {
       .update(notifications)
       .set({ isRead: true })
       .where(and(isUnreadBy(userId), notificationId ? eq(notifications.id, notificationId) : undefined));
+  }
+
+  /** For a screen that was read without tapping its notification. */
+  async markReadAt(userId: string, path: string): Promise<void> {
+    await this.deps.database.db
+      .update(notifications)
+      .set({ isRead: true })
+      .where(and(isUnreadBy(userId), eq(notifications.path, path)));
   }
 
   async togglesOf(userId: string): Promise<NotificationToggles> {

@@ -6,6 +6,7 @@ import type { Bus } from '../bus';
 export type RoomMessage =
   | { type: 'roster'; roster: Roster }
   | { type: 'alert'; alert: Alert }
+  | { type: 'heard'; alertId: string; userId: string }
   | { type: 'presence'; roomId: string; userIds: string[] }
   /** A node has opened the convoy, and asks the others for what they know. */
   | { type: 'opened'; roomId: string };

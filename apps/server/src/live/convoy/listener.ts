@@ -72,6 +72,10 @@ export class Listener implements Subscription {
     if (this.isAboard) this.connection.send({ type: 'presence', channel: this.channel, userIds });
   }
 
+  sendHeard(alertId: string, userId: string): void {
+    this.connection.send({ type: 'heard', channel: this.channel, alertId, userId });
+  }
+
   sendAlert(alert: Alert): void {
     if (!this.isAboard) return;
     const seesSender = visibleTo(this.room.roster, this.caller.userId).has(alert.sender.id);

@@ -1,8 +1,8 @@
 import { type ClosedReason, encodeReport, type LivePosition, type PositionReport } from '@convoy/contract';
 import {
   maySendPosition,
-  requireMaySendPosition,
   requireMaySeePositions,
+  requireMaySendPosition,
   visibleTo,
 } from '../../access/convoys';
 import type { Caller } from '../../features/account/sessions';
@@ -38,6 +38,12 @@ export class LiveConvoys implements ChannelKind {
     const room = await this.openOrRefuse(convoyId);
     requireMaySeePositions(room.roster, userId);
     return room.positionsOf(visibleTo(room.roster, userId));
+  }
+
+  /** One member's position, for a link that they made. The caller has checked the link. */
+  async sightingOf(convoyId: string, userId: string): Promise<{ destName: string; position?: LivePosition }> {
+    const room = await this.openOrRefuse(convoyId);
+    return { destName: room.roster.details.destName, position: room.positionsOf(new Set([userId]))[0] };
   }
 
   private async openOrRefuse(convoyId: string): Promise<Room> {

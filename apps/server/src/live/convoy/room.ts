@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import {
+  type Alert,
   type ClosedReason,
   convoyTag,
   decodePositions,
   type LivePosition,
   POS_FRAME_TYPE,
 } from '@convoy/contract';
+import { MINUTE_MS } from '@convoy/core';
 import type { Roster } from '../../features/convoys/roster';
 import type { Infrastructure } from '../../runtime/infrastructure';
 import { convoyTopic, publishToRooms, type RoomMessage } from './bus-messages';
@@ -16,6 +18,9 @@ import { Seats } from './seats';
 
 /** At Start every phone claims its drive at once, so snapshots are gathered up. Access changes never wait. */
 const SNAPSHOT_DELAY_MS = 50;
+/** A phone that comes out of a dead zone is sent recent alerts, so that it learns of hazards and stops ahead. */
+const ALERTS_KEPT_MS = 30 * MINUTE_MS;
+const MAX_ALERTS_KEPT = 20;
 
 /** One convoy on one node. Everything reaches it by the bus, so the rooms on all nodes agree. */
 export class Room {
@@ -28,6 +33,7 @@ export class Room {
   private readonly topic: string;
   private readonly listeners = new Set<Listener>();
   private readonly presence = new Presence();
+  private alerts: Alert[] = [];
   private owesState = false;
   private snapshotTimer: NodeJS.Timeout | null = null;
 
@@ -58,6 +64,9 @@ export class Room {
     listener.connection.subscriptions.set(listener.channel, listener);
     this.announcePresence();
     this.sendSnapshot([listener]);
+    for (const alert of this.alerts) {
+      if (this.now() - Date.parse(alert.sentAt) < ALERTS_KEPT_MS) listener.sendAlert(alert);
+    }
     return null;
   }
 
@@ -95,7 +104,10 @@ export class Room {
       case 'roster':
         return this.apply(message.roster);
       case 'alert':
+        this.alerts = [...this.alerts, message.alert].slice(-MAX_ALERTS_KEPT);
         return this.listeners.forEach((listener) => listener.sendAlert(message.alert));
+      case 'heard':
+        return this.tellSenderHeard(message.alertId, message.userId);
       case 'presence':
         if (this.presence.hear(message.roomId, message.userIds, this.now())) this.owe('presence');
         return;
@@ -115,6 +127,7 @@ export class Room {
     if (roster.revision <= this.roster.revision) return;
     this.roster = roster;
     this.seats.match(roster);
+    if (roster.details.state === 'ended') this.alerts = [];
     for (const listener of this.listeners) {
       const reason = listener.review();
       if (!reason) continue;
@@ -123,6 +136,13 @@ export class Room {
     }
     this.announcePresence();
     this.owe('state');
+  }
+
+  private tellSenderHeard(alertId: string, userId: string): void {
+    const senderId = this.alerts.find(({ id }) => id === alertId)?.sender.id;
+    for (const listener of this.listeners) {
+      if (listener.caller.userId === senderId) listener.sendHeard(alertId, userId);
+    }
   }
 
   private owe(what: 'state' | 'presence'): void {

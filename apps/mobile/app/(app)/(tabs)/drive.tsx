@@ -1,0 +1,1 @@
+export { DriveTabScreen as default } from '@/features/convoy/DriveTabScreen';

@@ -1,0 +1,1 @@
+export { ClubAdminScreen as default } from '@/features/clubs/ClubAdminScreen';

@@ -1,0 +1,1 @@
+export { ClubEditorScreen as default } from '@/features/clubs/ClubEditorScreen';

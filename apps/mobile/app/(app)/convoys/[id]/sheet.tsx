@@ -1,0 +1,1 @@
+export { RouteSheetScreen as default } from '@/features/convoy/RouteSheetScreen';

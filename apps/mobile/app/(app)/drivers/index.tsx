@@ -1,0 +1,1 @@
+export { FindDriversScreen as default } from '@/features/profile/PeopleScreens';

@@ -1,0 +1,1 @@
+export { CarEditorScreen as default } from '@/features/garage/CarEditorScreen';

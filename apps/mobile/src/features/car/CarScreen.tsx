@@ -1,0 +1,163 @@
+import type { Convoy, NamedPoint } from '@convoy/contract';
+import { useQuery } from '@tanstack/react-query';
+import { type ReactNode, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { carPresenter, driver } from '@/driver';
+import { AlertSheet } from '@/features/convoy/AlertSheet';
+import { ConvoyStrip } from '@/features/convoy/ConvoyStrip';
+import { GroupReadings } from '@/features/convoy/LiveView';
+import { SharingBadge } from '@/features/convoy/SharingBadge';
+import { Bulletins, ConnectionNotice, SharingProblem } from '@/features/convoy/notices';
+import { useIsAtTheWheel } from '@/features/convoy/use-convoy';
+import { SoloBadge } from '@/features/drive/RecordScreen';
+import { DriveLayout, MapButton } from '@/features/navigation/DriveLayout';
+import { Readings } from '@/features/navigation/Readings';
+import { useRecentPlaces } from '@/features/navigation/recent-places';
+import { DriveKey, TalkKey } from '@/features/voice/VoiceControls';
+import {
+  attempt,
+  Button,
+  goBack,
+  Input,
+  layout,
+  QueryView,
+  Sheet,
+  SPACE,
+  TARGET,
+  Text,
+  useDebounced,
+} from '@/ui';
+
+function CarSearch({ onClose }: { onClose: () => void }): ReactNode {
+  const [text, setText] = useState('');
+  const isAtTheWheel = useIsAtTheWheel();
+  const { recents, remember } = useRecentPlaces();
+  const q = useDebounced(text.trim());
+  const found = useQuery({
+    queryKey: ['car-search', q],
+    queryFn: () => carPresenter.search(q),
+    enabled: q.length >= 2,
+    meta: { isSaved: false },
+  });
+  const choose = (place: NamedPoint): void => {
+    remember(place);
+    attempt(carPresenter.choose(place).then(onClose));
+  };
+  const list = (places: NamedPoint[]): ReactNode =>
+    places
+      .slice(0, 6)
+      .map(({ name, lat, lon }) => (
+        <Button
+          key={`${name}${lat},${lon}`}
+          isLarge
+          kind="secondary"
+          label={name}
+          onPress={() => choose({ name, lat, lon })}
+        />
+      ));
+  return (
+    <Sheet title="Where to?" isOpen onClose={onClose}>
+      {!isAtTheWheel && (
+        <Input
+          label="Destination"
+          isLabelHidden
+          icon="magnify"
+          placeholder="Search"
+          autoFocus
+          style={styles.input}
+          value={text}
+          onChangeText={setText}
+        />
+      )}
+      <View style={layout.row}>
+        <Button
+          isLarge
+          kind="secondary"
+          icon="gas-station"
+          label="Fuel"
+          style={layout.fill}
+          onPress={() => setText('fuel')}
+        />
+        <Button
+          isLarge
+          kind="secondary"
+          icon="coffee"
+          label="Coffee"
+          style={layout.fill}
+          onPress={() => setText('coffee')}
+        />
+      </View>
+      {q.length >= 2 ? (
+        <QueryView query={found}>
+          {(places) => (places.length > 0 ? list(places) : <Text muted>Nothing found.</Text>)}
+        </QueryView>
+      ) : (
+        list(recents)
+      )}
+    </Sheet>
+  );
+}
+
+function CarStrip({ convoy }: { convoy: Convoy }): ReactNode {
+  return (
+    <View>
+      <GroupReadings channel={driver.convoy.channel(convoy.id)} />
+      <ConvoyStrip convoy={convoy} planLine={useStore(driver.guidance.state, (state) => state.planLine)} />
+    </View>
+  );
+}
+
+/** The car display on a phone, a tablet or a car's own browser. */
+export function CarScreen(): ReactNode {
+  const { convoy, course } = useStore(
+    carPresenter.state,
+    useShallow((state) => ({ convoy: state.convoy, course: state.course })),
+  );
+  const isSolo = useStore(driver.solo.state, ({ isActive }) => isActive);
+  const [sheet, setSheet] = useState<'search' | 'alert' | null>(null);
+  useEffect(() => carPresenter.connect(), []);
+  const notices = (
+    <>
+      <ConnectionNotice />
+      {convoy && <SharingProblem convoy={convoy} />}
+      {convoy && <Bulletins convoy={convoy} />}
+    </>
+  );
+  return (
+    <DriveLayout
+      channel={convoy && driver.convoy.channel(convoy.id)}
+      {...{ course, notices }}
+      badge={convoy ? <SharingBadge convoy={convoy} /> : isSolo && <SoloBadge />}
+      isCarSize
+      tools={<MapButton isCarSize icon="close" label="Close the car display" onPress={goBack} />}
+    >
+      <View style={styles.stack}>
+        {convoy ? <CarStrip convoy={convoy} /> : isSolo && <Readings />}
+        <View style={styles.keys}>
+          <DriveKey
+            icon="magnify"
+            label="Search"
+            ground={course ? undefined : 'primary'}
+            onPress={() => setSheet('search')}
+          />
+          {convoy && (
+            <DriveKey icon="bullhorn" label="Alert" ground="primary" onPress={() => setSheet('alert')} />
+          )}
+          {convoy && <TalkKey />}
+          {isSolo && <DriveKey icon="stop" label="Stop" onPress={() => attempt(carPresenter.stop())} />}
+        </View>
+      </View>
+      {sheet === 'search' && <CarSearch onClose={() => setSheet(null)} />}
+      {sheet === 'alert' && convoy && <AlertSheet convoy={convoy} onClose={() => setSheet(null)} />}
+    </DriveLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: { gap: SPACE.s },
+
+  keys: { flexDirection: 'row', gap: SPACE.xl },
+  input: { minHeight: TARGET.driving, fontSize: 28 },
+});

@@ -1,0 +1,62 @@
+import type { Club } from '@convoy/contract';
+import { MINUTE_MS } from '@convoy/core';
+import { useQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { queries, useUser } from '@/data';
+import { Photo } from '@/features/media/Photo';
+import { Icon, Picker, plural, RADIUS, Row, useColors } from '@/ui';
+
+const NO_CLUBS: Club[] = [];
+
+export function useOwnClubs(): Club[] {
+  return (
+    useQuery(queries.clubs.ofUser.queryOptions({ input: { id: useUser().id }, staleTime: MINUTE_MS })).data
+      ?.items ?? NO_CLUBS
+  );
+}
+
+export function describeClub({ memberCount, isPrivate }: Club): string {
+  return `${plural(memberCount, 'member')}${isPrivate ? ' · Private' : ''}`;
+}
+
+export function ClubRow({ club }: { club: Club }): ReactNode {
+  const colors = useColors();
+  const badge = club.bannerUrl ? (
+    <Photo url={club.bannerUrl} size="thumb" alt="" style={styles.badge} />
+  ) : (
+    <View style={[styles.badge, { backgroundColor: colors.surfaceVariant }]}>
+      <Icon name={club.isPrivate ? 'shield-lock-outline' : 'shield-outline'} />
+    </View>
+  );
+  const note =
+    club.status === 'pending'
+      ? ' · Requested'
+      : club.pendingCount > 0
+        ? ` · ${plural(club.pendingCount, 'request')}`
+        : '';
+  return (
+    <Row
+      leading={badge}
+      title={club.name}
+      subtitle={describeClub(club) + note}
+      onPress={() => router.push(`/clubs/${club.id}`)}
+    />
+  );
+}
+
+export function ClubPicker({
+  clubs,
+  ...choice
+}: {
+  clubs: Club[];
+  value: string | null | undefined;
+  onChange: (clubId: string | null) => void;
+}): ReactNode {
+  return <Picker label="Club" icon="shield-outline" none="No club" options={clubs} {...choice} />;
+}
+
+const styles = StyleSheet.create({
+  badge: { width: 56, height: 44, borderRadius: RADIUS, alignItems: 'center', justifyContent: 'center' },
+});

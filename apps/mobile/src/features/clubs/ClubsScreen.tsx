@@ -1,0 +1,87 @@
+import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { byCursor, type Cursor, queries, useRefreshOnFocus } from '@/data';
+import { InboxButtons } from '@/features/chat/InboxScreen';
+import {
+  EmptyState,
+  Eyebrow,
+  IconButton,
+  Input,
+  layout,
+  PagedList,
+  Screen,
+  Section,
+  SPACE,
+  useDebounced,
+} from '@/ui';
+import { ClubRow, useOwnClubs } from './ClubRow';
+
+const createClub = { label: 'Create a club', onPress: () => router.push('/clubs/new') };
+
+export function ClubsScreen(): ReactNode {
+  const own = useOwnClubs();
+  const [text, setText] = useState('');
+  const q = useDebounced(text.trim());
+  const clubs = useInfiniteQuery(
+    queries.clubs.search.infiniteOptions({
+      ...byCursor,
+      input: (cursor: Cursor) => ({ q, cursor }),
+      placeholderData: keepPreviousData,
+    }),
+  );
+  useRefreshOnFocus(queries.clubs.key());
+  const header = !q && (
+    <View style={[layout.stack, styles.inset]}>
+      {own.length > 0 && (
+        <Section title="Your clubs">
+          {own.map((club) => (
+            <ClubRow key={club.id} club={club} />
+          ))}
+        </Section>
+      )}
+      <Eyebrow>All clubs</Eyebrow>
+    </View>
+  );
+  return (
+    <Screen
+      title="Clubs"
+      isTab
+      body="list"
+      actions={
+        <>
+          <InboxButtons />
+          <IconButton icon="plus-box" color="primary" label="New club" onPress={createClub.onPress} />
+        </>
+      }
+    >
+      <View style={styles.inset}>
+        <Input
+          label="Search clubs"
+          isLabelHidden
+          placeholder="Search clubs"
+          icon="magnify"
+          value={text}
+          onChangeText={setText}
+        />
+      </View>
+      <PagedList
+        query={clubs}
+        keyOf={({ id }) => id}
+        ListHeaderComponent={header || null}
+        empty={
+          <EmptyState
+            icon="shield-outline"
+            title={q ? 'No club has that name' : 'No clubs yet'}
+            message="Start one for the people you drive with."
+            actions={[createClub]}
+          />
+        }
+        renderItem={({ item }) => <ClubRow club={item} />}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ inset: { paddingHorizontal: SPACE.l, paddingVertical: SPACE.s } });

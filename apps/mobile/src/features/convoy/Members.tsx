@@ -1,0 +1,101 @@
+import { type Convoy, type ConvoyMember, isAboard } from '@convoy/contract';
+import { formatDistance } from '@convoy/core';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { useUnits } from '@/data';
+import { driver } from '@/driver';
+import { attempt, Avatar, Button, carName, IconButton, layout, Row, Section, Tag } from '@/ui';
+import { askToRemove } from './actions';
+import { describeMarker, roleWordOf } from './marker-look';
+
+function MemberRow({
+  convoy,
+  member,
+  onManage,
+}: {
+  convoy: Convoy;
+  member: ConvoyMember;
+  onManage?: () => void;
+}): ReactNode {
+  const units = useUnits();
+  const { userId, person, car } = member;
+  const status = useStore(driver.convoy.channel(convoy.id).markers, (markers) => {
+    const marker = markers[userId];
+    if (convoy.state !== 'active' || !marker) return '';
+    const { remainingM = null } = marker.position ?? {};
+    return (
+      describeMarker(marker, units, Date.now()) +
+      (remainingM === null ? '' : ` · ${formatDistance(remainingM, units)} to go`)
+    );
+  });
+  const isSpeaking = useStore(driver.voice.state, ({ speakingUserIds }) => speakingUserIds.includes(userId));
+  const words = [
+    roleWordOf(convoy, member),
+    isSpeaking && 'Speaking',
+    status,
+    car && carName(car),
+    member.isBlocked && 'Blocked',
+    person.isSimulated && 'Simulated',
+  ];
+  return (
+    <Row
+      leading={<Avatar person={person} />}
+      title={`@${person.handle}`}
+      subtitle={words.filter(Boolean).join(' · ')}
+      trailing={
+        <>
+          {convoy.state === 'lobby' && userId !== convoy.leaderId && (
+            <Tag
+              label={member.isReady ? 'Ready' : 'Not ready yet'}
+              color={member.isReady ? 'secondary' : undefined}
+            />
+          )}
+          {onManage && (
+            <IconButton icon="dots-horizontal" label={`Manage @${person.handle}`} onPress={onManage} />
+          )}
+        </>
+      }
+    />
+  );
+}
+
+/** Everyone aboard, with the leader's controls. `onAsk` runs before a question, to close any sheet that holds the list. */
+export function Members({ convoy, onAsk }: { convoy: Convoy; onAsk?: () => void }): ReactNode {
+  const [openId, setOpenId] = useState<string | null>(null);
+  const members = convoy.members.filter(({ status }) => isAboard(status));
+  const canManage = convoy.role === 'leader' && convoy.state !== 'ended';
+  return (
+    <Section title={`Members · ${members.length}`}>
+      {members.map((member) => {
+        const { userId } = member;
+        const isSweep = userId === convoy.sweepId;
+        const onManage =
+          canManage && userId !== convoy.leaderId
+            ? () => setOpenId(openId === userId ? null : userId)
+            : undefined;
+        return (
+          <View key={userId}>
+            <MemberRow {...{ convoy, member, onManage }} />
+            {openId === userId && (
+              <View style={[layout.wrap, layout.padded]}>
+                {!member.isPassenger && (
+                  <Button
+                    kind="secondary"
+                    label={isSweep ? 'No longer sweep' : 'Make sweep'}
+                    onPress={() => attempt(driver.convoy.nameSweep(convoy.id, isSweep ? null : userId))}
+                  />
+                )}
+                <Button
+                  kind="danger"
+                  label="Remove from convoy"
+                  onPress={() => (onAsk?.(), attempt(askToRemove(convoy, member)))}
+                />
+              </View>
+            )}
+          </View>
+        );
+      })}
+    </Section>
+  );
+}

@@ -1,0 +1,165 @@
+import { type Convoy, isAboard, type Person } from '@convoy/contract';
+import { useQuery } from '@tanstack/react-query';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+import { queries, useUser } from '@/data';
+import { driver } from '@/driver';
+import {
+  attempt,
+  Button,
+  goBack,
+  Icon,
+  IconButton,
+  layout,
+  listHandles,
+  Panel,
+  Row,
+  Section,
+  Sheet,
+  SPACE,
+  TARGET,
+  Text,
+  Touchable,
+  useColors,
+} from '@/ui';
+import { askToEnd, shareWatchLink } from './actions';
+
+/** The frame of the badge that says who can see you. */
+export function Badge({
+  isSeen,
+  words,
+  onPress,
+  children,
+}: {
+  isSeen: boolean;
+  words: string;
+  onPress?: () => void;
+  children?: ReactNode;
+}): ReactNode {
+  const colors = useColors();
+  return (
+    <Panel style={styles.badge}>
+      <Touchable role={onPress ? 'button' : undefined} onPress={onPress} style={styles.words}>
+        <Icon
+          name={isSeen ? 'eye' : 'eye-off-outline'}
+          size={20}
+          color={isSeen ? colors.secondary : undefined}
+        />
+        <Text variant="bodySmall" style={layout.fill}>
+          {words}
+        </Text>
+      </Touchable>
+      {children}
+    </Panel>
+  );
+}
+
+export function WatchLinkControls({ convoyId }: { convoyId: string | null }): ReactNode {
+  const hasLink = useStore(driver.watchLink.state, ({ link }) => link !== null);
+  return (
+    <Section title="Watch link">
+      <Row
+        icon="link-variant"
+        title={hasLink ? 'Share the watch link again' : 'Make a watch link'}
+        subtitle="Anyone who has it sees you alone and your arrival time, until this drive ends."
+        onPress={() => attempt(shareWatchLink(convoyId))}
+      />
+      {hasLink && (
+        <Row
+          icon="link-variant-off"
+          color="error"
+          title="Revoke the watch link"
+          trailing={null}
+          onPress={() => attempt(driver.watchLink.revoke())}
+        />
+      )}
+    </Section>
+  );
+}
+
+function AudienceList({ convoy, members }: { convoy: Convoy; members: Person[] }): ReactNode {
+  const watchers =
+    useQuery(queries.convoys.audience.queryOptions({ input: { id: convoy.id }, meta: { isSaved: false } }))
+      .data?.watchers ?? [];
+  return (
+    <>
+      <Text>
+        {members.length > 0 ? `In the convoy: ${listHandles(members)}.` : 'Nobody else is in the convoy yet.'}
+      </Text>
+      {watchers.length > 0 && <Text>{`In ${convoy.clubName}: ${listHandles(watchers)}.`}</Text>}
+      <WatchLinkControls convoyId={convoy.id} />
+    </>
+  );
+}
+
+/** Who can see this driver, by name, with Pause and Leave. */
+export function SharingBadge({ convoy }: { convoy: Convoy }): ReactNode {
+  const user = useUser();
+  const [isOpen, setOpen] = useState(false);
+  const { convoyId, status, access } = useStore(driver.convoy.sharing);
+  const hasLink = useStore(driver.watchLink.state, ({ link }) => link !== null);
+  const members = convoy.members
+    .filter((member) => isAboard(member.status) && member.userId !== user.id && !member.isBlocked)
+    .map(({ person }) => person);
+  const isSharing = convoyId === convoy.id && status === 'sharing';
+  const isPaused = convoyId === convoy.id && status === 'paused';
+  const audience = [
+    listHandles(members, 1) || 'no member yet',
+    convoy.watcherCount > 0 && `${convoy.watcherCount} in the club`,
+    hasLink && 'your watch link',
+  ]
+    .filter(Boolean)
+    .join(', ');
+  const notSharing = isPaused
+    ? 'Paused. Nobody sees you.'
+    : status === 'other-device'
+      ? 'Seen from your other device.'
+      : 'Nobody sees you.';
+  const leave = (): void => attempt(driver.convoy.leave(convoy.id));
+  return (
+    <Badge
+      isSeen={isSharing}
+      words={
+        isSharing
+          ? `Seen by ${audience}${access === 'foreground' ? ', while the app is open' : ''}`
+          : notSharing
+      }
+      onPress={isSharing ? () => setOpen(true) : undefined}
+    >
+      {(isSharing || isPaused) && (
+        <IconButton
+          icon={isPaused ? 'play' : 'pause'}
+          label={isPaused ? 'Resume' : 'Pause'}
+          onPress={() => attempt(driver.convoy.setPaused(convoy.id, !isPaused))}
+        />
+      )}
+      <Button
+        kind="quiet"
+        label={convoy.role === 'watcher' ? 'Close' : 'Leave'}
+        style={styles.action}
+        onPress={convoy.role === 'watcher' ? goBack : leave}
+      />
+      {convoy.role === 'leader' && (
+        <Button kind="quiet" label="End" style={styles.action} onPress={() => attempt(askToEnd(convoy))} />
+      )}
+      <Sheet title="Who can see you" isOpen={isOpen} onClose={() => setOpen(false)}>
+        <AudienceList {...{ convoy, members }} />
+      </Sheet>
+    </Badge>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACE.xs },
+  words: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.s,
+    minHeight: TARGET.parked,
+    paddingLeft: SPACE.m,
+    paddingVertical: 2,
+  },
+  action: { paddingHorizontal: SPACE.s, minWidth: TARGET.parked },
+});

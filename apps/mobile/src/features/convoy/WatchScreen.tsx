@@ -1,0 +1,77 @@
+import { WATCH_INTERVAL_MS } from '@convoy/contract';
+import { formatDuration, SECOND_MS, SIGNAL_LOST_AFTER_MS } from '@convoy/core';
+import { useQuery } from '@tanstack/react-query';
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useEffect, useState } from 'react';
+import { queries } from '@/data';
+import { MapView } from '@/features/map/MapView';
+import { carFeature } from '@/features/map/features';
+import type { MapHandle } from '@/platform/map/types';
+import { Button, EmptyState, formatClock, isRefused, layout, Notice, QueryView, Screen, Stat } from '@/ui';
+
+/** What a watch link opens. It needs no account. */
+export function WatchScreen(): ReactNode {
+  const { token } = useLocalSearchParams<{ token: string }>();
+  const query = useQuery(
+    queries.watch.view.queryOptions({
+      input: { token },
+      refetchInterval: ({ state }) => !isRefused(state.error) && WATCH_INTERVAL_MS,
+      meta: { isSaved: false },
+    }),
+  );
+  const [map, setMap] = useState<MapHandle | null>(null);
+  const [isFollowing, setFollowing] = useState(true);
+  const { handle, destName, position } = query.data ?? {};
+  const isLost = (position?.ageMs ?? 0) > SIGNAL_LOST_AFTER_MS;
+  useEffect(() => {
+    map?.draw(
+      'cars',
+      position ? [carFeature(position, { icon: isLost ? 'signal-lost' : 'own', label: `@${handle}` })] : [],
+    );
+    if (position && isFollowing) map?.look({ center: position, zoom: 13 });
+  }, [map, position, handle, isLost, isFollowing]);
+
+  if (isRefused(query.error))
+    return (
+      <Screen>
+        <EmptyState
+          icon="link-variant-off"
+          title="This link has ended"
+          message="The drive is over, or its driver has stopped sharing."
+        />
+      </Screen>
+    );
+  const arrivalAt =
+    position?.etaS == null ? null : query.dataUpdatedAt - position.ageMs + position.etaS * SECOND_MS;
+  const footer = query.data && (
+    <>
+      {query.error && <Notice tone="warning" icon="wifi-off" title="Reconnecting" />}
+      {!position && <Notice message="No position is being shared right now." />}
+      {position && isLost && (
+        <Notice tone="warning" message={`Last heard ${formatDuration(position.ageMs / SECOND_MS)} ago.`} />
+      )}
+      {arrivalAt !== null && (
+        <Stat
+          label={destName ? `Arrives at ${destName}` : 'Arrives'}
+          value={formatClock(arrivalAt)}
+          variant="displayMedium"
+        />
+      )}
+      {!isFollowing && (
+        <Button kind="secondary" icon="crosshairs-gps" label="Recentre" onPress={() => setFollowing(true)} />
+      )}
+    </>
+  );
+  return (
+    <Screen
+      title={handle ? `@${handle} is driving` : 'Watch a drive'}
+      onBack={null}
+      body="full"
+      footer={footer}
+    >
+      <QueryView query={query}>
+        {() => <MapView style={layout.fill} onReady={setMap} onGesture={() => setFollowing(false)} />}
+      </QueryView>
+    </Screen>
+  );
+}

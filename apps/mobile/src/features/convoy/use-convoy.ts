@@ -1,0 +1,54 @@
+import { type Course, courseKeyOf } from '@convoy/client';
+import type { Convoy, ConvoyMember } from '@convoy/contract';
+import { type Checkpoint, RouteLine } from '@convoy/core';
+import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+import { useUser } from '@/data';
+import { driver } from '@/driver';
+
+/** The convoy's destination and plan: from the phone if it is in the convoy, and otherwise from the server. */
+export function useCourse(convoy: Convoy): Course | null {
+  const key = courseKeyOf(convoy);
+  const saved = useStore(driver.course.state, (state) =>
+    state.saved?.key === key ? state.saved.course : null,
+  );
+  const mayFetch = !saved && convoy.hasPlan && convoy.role !== 'waiting';
+  const plan = useQuery({
+    queryKey: ['convoy-plan', key],
+    queryFn: () => driver.api.convoys.plan({ id: convoy.id }),
+    enabled: mayFetch,
+    meta: { isSaved: false },
+  }).data?.plan;
+  const { destName: name, destLat: lat, destLon: lon } = convoy;
+  return useMemo(
+    () => saved ?? { destination: { name, lat, lon }, plan: plan ?? null },
+    [saved, plan, name, lat, lon],
+  );
+}
+
+/** True while this person is at the wheel of a moving car, when a screen offers no keyboard. */
+export function useIsAtTheWheel(): boolean {
+  return useStore(driver.guidance.state, ({ position }) => (position?.speedMps ?? 0) > WALKING_MPS);
+}
+
+const WALKING_MPS = 2.5;
+
+export function useOwnMember(convoy: Convoy): ConvoyMember | undefined {
+  const { id } = useUser();
+  return convoy.members.find(({ userId }) => userId === id);
+}
+
+export function checkpointsOf(course: Course | null, line: RouteLine | null): Checkpoint[] {
+  const stops = (line?.stopsM ?? []).map((stopM, index) => ({
+    name: course?.plan?.stops[index]?.name ?? '',
+    remainingM: (line?.lengthM ?? 0) - stopM,
+    remainingS: line?.secondsLeftAt(stopM) ?? 0,
+  }));
+  return [...stops, { name: course?.destination.name ?? '', remainingM: 0, remainingS: 0 }];
+}
+
+export function usePlanLine(course: Course | null): RouteLine | null {
+  const route = course?.plan?.route;
+  return useMemo(() => (route ? new RouteLine(route) : null), [route]);
+}

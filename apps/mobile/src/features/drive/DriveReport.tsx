@@ -1,0 +1,150 @@
+import type { FinishedDrive } from '@convoy/client';
+import type { Drive } from '@convoy/contract';
+import {
+  boundsOf,
+  CONVOY_BONUS_XP,
+  decodePolyline,
+  type DriveStats,
+  formatDistance,
+  formatDuration,
+  formatMeasure,
+  type LatLon,
+  measureApproach,
+  measureDistance,
+  measureSpeed,
+  MIN_DRIVE_M,
+  MIN_DRIVE_S,
+  xpForDistance,
+} from '@convoy/core';
+import { router } from 'expo-router';
+import { type ReactNode, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { downloadDocument, queries, refresh, useUnits } from '@/data';
+import { driver } from '@/driver';
+import { MapView } from '@/features/map/MapView';
+import { lineFeature, pinFeature } from '@/features/map/features';
+import { OutboxStatus } from '@/features/outbox/OutboxStatus';
+import { attempt, Button, confirm, Menu, Notice, RADIUS, SPACE, Stat, Text } from '@/ui';
+import { XpBar } from './XpBar';
+
+function Figures({
+  path,
+  stats,
+  earnedXp,
+}: {
+  path: LatLon[];
+  stats: DriveStats;
+  earnedXp: number;
+}): ReactNode {
+  const units = useUnits();
+  const drawing = useMemo(
+    () => ({
+      lines: [lineFeature(path, 'trace')],
+      pins: path.slice(-1).map((end) => pinFeature(end)),
+      fit: boundsOf(path),
+    }),
+    [path],
+  );
+  return (
+    <>
+      <MapView {...drawing} isInteractive={false} style={styles.map} />
+      <View style={styles.stats}>
+        <View style={styles.stat}>
+          <Stat label="Distance" variant="displayLarge" {...measureDistance(stats.distanceM, units)} />
+        </View>
+        <View style={styles.stat}>
+          <Stat label="Earned" variant="displayLarge" color="primary" value={`+${earnedXp}`} unit="XP" />
+        </View>
+        <View style={styles.stat}>
+          <Stat label="Duration" value={formatDuration(stats.durationS)} />
+        </View>
+        <View style={styles.stat}>
+          <Stat label="Top speed" {...measureSpeed(stats.topSpeedMps, units)} />
+        </View>
+      </View>
+    </>
+  );
+}
+
+/** A drive that the server has. */
+export function SavedReport({ drive }: { drive: Drive }): ReactNode {
+  const path = useMemo(() => decodePolyline(drive.path), [drive.path]);
+  return (
+    <>
+      <Figures path={path} stats={drive} earnedXp={drive.xpEarned} />
+      {drive.hasConvoyBonus && (
+        <Text muted>{`Includes ${CONVOY_BONUS_XP} XP for completing the convoy.`}</Text>
+      )}
+      <XpBar fromXp={drive.xpBefore} xp={drive.xpBefore + drive.xpEarned} />
+      <Button
+        icon="share-outline"
+        label="Post this drive"
+        onPress={() => router.push({ pathname: '/posts/new', params: { driveId: drive.id } })}
+      />
+    </>
+  );
+}
+
+/** A drive as this phone measured it, until the server has it. */
+export function UnsentReport({ finished }: { finished: FinishedDrive }): ReactNode {
+  const units = useUnits();
+  if (!finished.isKept) {
+    const rule = `${formatMeasure(measureApproach(MIN_DRIVE_M, units))} and ${formatDuration(MIN_DRIVE_S)}`;
+    return (
+      <Notice
+        tone="warning"
+        title="Too short to keep"
+        message={`A drive is saved once it passes ${rule}. This one was ${formatDistance(finished.distanceM, units)} in ${formatDuration(finished.durationS)}.`}
+      />
+    );
+  }
+  return (
+    <>
+      <Figures path={finished.path} stats={finished} earnedXp={xpForDistance(finished.distanceM)} />
+      <OutboxStatus id={finished.id} />
+    </>
+  );
+}
+
+export function DriveMenu({ drive, onDeleted }: { drive: Drive; onDeleted: () => void }): ReactNode {
+  const askToDelete = async (): Promise<void> => {
+    if (
+      !(await confirm({
+        title: 'Delete this drive?',
+        message: `Its ${drive.xpEarned} XP and its distance are taken back.`,
+        action: 'Delete',
+        isDestructive: true,
+      }))
+    )
+      return;
+    await driver.api.drives.delete({ id: drive.id });
+    driver.recorder.state.setState({ finished: null });
+    onDeleted();
+    await Promise.all([driver.session.refreshUser(), refresh(queries.drives.key())]);
+  };
+  return (
+    <Menu
+      title="This drive"
+      actions={[
+        {
+          label: 'Export GPX',
+          icon: 'export-variant',
+          onPress: () =>
+            attempt(downloadDocument(`/drives/${drive.id}/gpx`, `drive-${drive.startedAt.slice(0, 10)}.gpx`)),
+        },
+        {
+          label: 'Delete drive',
+          icon: 'delete-outline',
+          isDestructive: true,
+          onPress: () => attempt(askToDelete()),
+        },
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { height: 250, borderRadius: RADIUS },
+  stats: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACE.m },
+  stat: { flexGrow: 1, flexBasis: '50%' },
+});

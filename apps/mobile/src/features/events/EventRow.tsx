@@ -1,0 +1,48 @@
+import type { EventCard, EventType } from '@convoy/contract';
+import { toWallClock } from '@convoy/core';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { shallow } from 'zustand/shallow';
+import { deviceTimeZone, Eyebrow, Row, Text, type WallClock } from '@/ui';
+
+export const EVENT_WORDS: Record<EventType, string> = { meet: 'Meet', coffee: 'Coffee', cruise: 'Cruise' };
+
+/** In the venue's time, and naming its zone wherever that differs from the reader's. */
+export function describeEventTime({ startsAt, endsAt, timeZone }: EventCard): string {
+  const spell = (at: string, withDay: boolean): string =>
+    new Date(at).toLocaleString(undefined, {
+      timeZone,
+      hour: '2-digit',
+      minute: '2-digit',
+      ...(withDay && { weekday: 'short', day: 'numeric', month: 'short' }),
+    });
+  const clockIn = (zone: string, at: string): WallClock => toWallClock(Date.parse(at), zone);
+  const isOneDay = clockIn(timeZone, startsAt).day === clockIn(timeZone, endsAt).day;
+  const isElsewhere = !shallow(clockIn(timeZone, startsAt), clockIn(deviceTimeZone(), startsAt));
+  return `${spell(startsAt, true)} – ${spell(endsAt, !isOneDay)}${isElsewhere ? ` ${zoneWords(timeZone)}` : ''}`;
+}
+
+export function zoneWords(timeZone: string): string {
+  return `${timeZone.split('/').at(-1)?.replace(/_/g, ' ')} time`;
+}
+
+export function EventRow({ event, onOpen }: { event: EventCard; onOpen?: () => void }): ReactNode {
+  const { id, title, type, startsAt, timeZone, placeName, goingCount, isGoing, cancelledAt } = event;
+  const part = (options: Intl.DateTimeFormatOptions): string =>
+    new Date(startsAt).toLocaleDateString(undefined, { timeZone, ...options });
+  const date = (
+    <View style={styles.date}>
+      <Eyebrow>{part({ month: 'short' })}</Eyebrow>
+      <Text variant="headlineMedium" color={isGoing ? 'primary' : undefined}>
+        {part({ day: 'numeric' })}
+      </Text>
+    </View>
+  );
+  const subtitle = `${describeEventTime(event)}\n${[cancelledAt ? 'Cancelled' : EVENT_WORDS[type], placeName, `${goingCount} going`].join(' · ')}`;
+  return (
+    <Row leading={date} {...{ title, subtitle }} onPress={() => (onOpen?.(), router.push(`/events/${id}`))} />
+  );
+}
+
+const styles = StyleSheet.create({ date: { minWidth: 40, alignItems: 'center' } });

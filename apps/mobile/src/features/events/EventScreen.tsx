@@ -1,0 +1,184 @@
+import type { EventView } from '@convoy/contract';
+import { MINUTE_MS } from '@convoy/core';
+import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { byCursor, type Cursor, downloadDocument, queries, refresh, shareScreen, useUnits } from '@/data';
+import { driver } from '@/driver';
+import { CourseMap } from '@/features/map/CourseMap';
+import { describeRoute } from '@/features/navigation/RoutePlanner';
+import { reportAction } from '@/features/safety/report';
+import {
+  attempt,
+  Button,
+  confirm,
+  IconButton,
+  layout,
+  Menu,
+  Notice,
+  PersonRow,
+  QueryScreen,
+  Row,
+  Screen,
+  Section,
+  Text,
+  useNow,
+} from '@/ui';
+import { describeEventTime, EVENT_WORDS } from './EventRow';
+
+const reload = (): Promise<void> => refresh(queries.events.key());
+
+function Going({ id, count }: { id: string; count: number }): ReactNode {
+  const going = useInfiniteQuery(
+    queries.events.going.infiniteOptions({ ...byCursor, input: (cursor: Cursor) => ({ id, cursor }) }),
+  );
+  const people = going.data?.pages.flatMap(({ items }) => items) ?? [];
+  if (people.length === 0) return null;
+  return (
+    <Section title={`Going · ${count}`}>
+      {people.map((person) => (
+        <PersonRow key={person.id} person={person} />
+      ))}
+      {going.hasNextPage && (
+        <Button
+          kind="quiet"
+          label="Show more"
+          isBusy={going.isFetchingNextPage}
+          onPress={() => void going.fetchNextPage()}
+        />
+      )}
+    </Section>
+  );
+}
+
+function EventBody({ event }: { event: EventView }): ReactNode {
+  const { id, title, convoy, isGoing, organiser, plan, cancelledAt } = event;
+  const units = useUnits();
+  const isOver = useNow(MINUTE_MS) > Date.parse(event.endsAt);
+  const rsvp = useMutation(queries.events.setRsvp.mutationOptions({ onSuccess: reload }));
+  const askToCancel = async (): Promise<void> => {
+    if (
+      await confirm({
+        title: 'Cancel this event?',
+        message: 'Everyone who is going is told.',
+        action: 'Cancel event',
+        cancel: 'Keep it',
+        isDestructive: true,
+      })
+    )
+      await driver.api.events.cancel({ id }).then(reload);
+  };
+  // Asked afresh, since the organiser may have made a convoy after this screen was opened.
+  const convoyThere = useMutation({
+    mutationFn: () => driver.api.events.get({ id }),
+    onSuccess: (latest) =>
+      router.push(
+        latest.convoy ? `/join/${latest.convoy.code}` : { pathname: '/convoys/new', params: { eventId: id } },
+      ),
+  });
+  const canChange = event.canEdit && !cancelledAt;
+  const menu = (
+    <Menu
+      title={title}
+      actions={[
+        {
+          label: 'Share link',
+          icon: 'share-variant',
+          onPress: () => shareScreen(`${title}:`, `/events/${id}`),
+        },
+        canChange && {
+          label: 'Edit',
+          icon: 'pencil-outline',
+          onPress: () => router.push(`/events/${id}/edit`),
+        },
+        canChange && {
+          label: 'Cancel the event',
+          icon: 'calendar-remove',
+          isDestructive: true,
+          onPress: () => attempt(askToCancel()),
+        },
+        !event.canEdit && reportAction('event', id),
+      ]}
+    />
+  );
+  const footer = !cancelledAt && !isOver && (
+    <View style={layout.row}>
+      <Button
+        kind={isGoing ? 'secondary' : 'primary'}
+        icon={isGoing ? 'check' : undefined}
+        label={isGoing ? 'Going' : 'RSVP'}
+        style={layout.fill}
+        isBusy={rsvp.isPending}
+        onPress={() => rsvp.mutate({ id, isOn: !isGoing })}
+      />
+      <Button
+        kind={isGoing ? 'primary' : 'secondary'}
+        label="Convoy there"
+        style={layout.fill}
+        isBusy={convoyThere.isPending}
+        onPress={() => convoyThere.mutate()}
+      />
+    </View>
+  );
+  return (
+    <Screen title={EVENT_WORDS[event.type]} actions={menu} footer={footer}>
+      {(cancelledAt || isOver) && (
+        <Notice tone="warning" title={cancelledAt ? 'This event is cancelled' : 'This event is over'} />
+      )}
+      <Text variant="displaySmall">{title}</Text>
+      <CourseMap
+        destination={plan?.destination ?? { name: event.placeName, lat: event.lat, lon: event.lon }}
+        plan={plan}
+        height={180}
+      />
+      <Section>
+        <Row
+          icon="clock-outline"
+          title={describeEventTime(event)}
+          trailing={
+            <IconButton
+              icon="calendar-plus"
+              label="Add to calendar"
+              onPress={() => attempt(downloadDocument(`/events/${id}/ics`, 'event.ics'))}
+            />
+          }
+        />
+        <Row
+          icon="map-marker"
+          title={event.placeName}
+          subtitle={plan ? describeRoute(plan.route, units) : undefined}
+        />
+        {event.clubName && (
+          <Row
+            icon="shield-outline"
+            title={event.clubName}
+            subtitle={event.visibility === 'club' ? 'Members only' : 'Club'}
+            onPress={() => router.push(`/clubs/${event.clubId}`)}
+          />
+        )}
+        <PersonRow person={organiser} subtitle="Organiser" />
+        {convoy && (
+          <Row
+            icon="steering"
+            title={convoy.name}
+            subtitle="The organiser’s convoy"
+            onPress={() => router.push(`/join/${convoy.code}`)}
+          />
+        )}
+      </Section>
+      {event.description !== '' && <Text>{event.description}</Text>}
+      <Going id={id} count={event.goingCount} />
+    </Screen>
+  );
+}
+
+export function EventScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useQuery(queries.events.get.queryOptions({ input: { id } }));
+  return (
+    <QueryScreen title="Event" query={query}>
+      {(event) => <EventBody event={event} />}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,132 @@
+import type { Post } from '@convoy/contract';
+import { router } from 'expo-router';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { queries, refresh, shareScreen, useUser } from '@/data';
+import { driver } from '@/driver';
+import { useOwnClubs } from '@/features/clubs/ClubRow';
+import { Gallery } from '@/features/media/Gallery';
+import { blockAction, reportAction } from '@/features/safety/report';
+import {
+  attempt,
+  carName,
+  confirm,
+  formatAgo,
+  goBack,
+  Icon,
+  Menu,
+  PersonRow,
+  plural,
+  SPACE,
+  Tag,
+  TARGET,
+  Text,
+  Touchable,
+  useColors,
+} from '@/ui';
+import { DriveTrace } from './DriveTrace';
+import { useReaction } from './reactions';
+
+const CAPTION_LINES = 4;
+
+interface Props {
+  post: Post;
+  /** Whole, on its own screen. */
+  isDetail?: boolean;
+  isInView?: boolean;
+}
+
+export const PostCard = memo(function PostCard({ post, isDetail, isInView }: Props): ReactNode {
+  const [colors, user] = [useColors(), useUser()];
+  const { id, author, caption, car, clubId, clubName, commentCount } = post;
+  const reaction = useReaction(post);
+  const isClubAdmin = useOwnClubs().some((club) => club.id === clubId && club.role !== 'member');
+  const isOwn = author.id === user.id;
+  const open = (): void => void (isDetail || router.push(`/posts/${id}`));
+  const askToDelete = async (): Promise<void> => {
+    if (
+      !(await confirm({
+        title: 'Delete this post?',
+        message: 'Its photos and comments go too.',
+        action: 'Delete',
+        isDestructive: true,
+      }))
+    )
+      return;
+    await driver.api.posts.delete({ id });
+    if (isDetail) goBack();
+    await refresh(queries.posts.key());
+  };
+  const menu = (
+    <Menu
+      title={`Post by @${author.handle}`}
+      actions={[
+        {
+          label: 'Share link',
+          icon: 'share-variant',
+          onPress: () => shareScreen(`A post by @${author.handle}:`, `/posts/${id}`),
+        },
+        !isOwn && reportAction('post', id),
+        !isOwn && blockAction(author),
+        (isOwn || isClubAdmin) && {
+          label: 'Delete post',
+          icon: 'delete-outline',
+          isDestructive: true,
+          onPress: () => attempt(askToDelete()),
+        },
+      ]}
+    />
+  );
+  return (
+    <View testID="post" style={styles.card}>
+      <PersonRow
+        person={author}
+        subtitle={[formatAgo(post.createdAt), clubName].filter(Boolean).join(' · ')}
+        trailing={menu}
+      />
+      <Gallery key={id} media={post.media} alt={`Photo by @${author.handle}`} isInView={isInView} />
+      {post.drive && <DriveTrace drive={post.drive} />}
+      {caption !== '' && (
+        <Touchable role={isDetail ? undefined : 'link'} onPress={open} style={styles.caption}>
+          <Text numberOfLines={isDetail ? undefined : CAPTION_LINES}>{caption}</Text>
+        </Touchable>
+      )}
+      <View style={styles.actions}>
+        <Touchable
+          aria-label={`${reaction.isOn ? 'Remove reaction' : 'React'}, ${reaction.count}`}
+          onPress={reaction.toggle}
+          style={styles.action}
+        >
+          <Icon
+            name={reaction.isOn ? 'heart' : 'heart-outline'}
+            color={reaction.isOn ? colors.primary : undefined}
+          />
+          <Text variant="labelLarge" color={reaction.isOn ? 'primary' : 'onSurfaceVariant'}>
+            {reaction.count}
+          </Text>
+        </Touchable>
+        <Touchable aria-label={plural(commentCount, 'comment')} onPress={open} style={styles.action}>
+          <Icon name="comment-outline" size={22} />
+          <Text variant="labelLarge" muted>
+            {commentCount}
+          </Text>
+        </Touchable>
+        <View style={styles.tag}>{car && <Tag icon="car-side" label={carName(car)} />}</View>
+      </View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { paddingBottom: SPACE.xs },
+  caption: { paddingHorizontal: SPACE.l, paddingTop: SPACE.s },
+  actions: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACE.xs, paddingRight: SPACE.l },
+  action: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    minHeight: TARGET.parked,
+    paddingHorizontal: SPACE.m,
+  },
+  tag: { flex: 1, alignItems: 'flex-end' },
+});

@@ -1,0 +1,73 @@
+import type { Car, Page } from '@convoy/contract';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { queries, useUser } from '@/data';
+import { Gallery } from '@/features/media/Gallery';
+import { reportAction } from '@/features/safety/report';
+import { carName, Eyebrow, IconButton, layout, Menu, Panel, Picker, SPACE, Tag, Text } from '@/ui';
+
+export const CAR_PHOTO_ASPECT = 4 / 3;
+export const ROLE_WORDS: Record<Car['role'], string> = { daily: 'Daily', project: 'Project', show: 'Show' };
+
+export function useCarsOf(userId: string): UseQueryResult<Page<Car>, unknown> {
+  return useQuery(queries.garage.list.queryOptions({ input: { id: userId } }));
+}
+
+/** A car as its maker's plate. */
+export function CarPlate({ car }: { car: Car }): ReactNode {
+  const isOwn = useUser().id === car.ownerId;
+  return (
+    <Panel testID="car">
+      <Gallery media={car.photos} alt={carName(car)} aspect={CAR_PHOTO_ASPECT} />
+      <View style={[layout.row, styles.plate]}>
+        <View style={layout.fill}>
+          <Eyebrow>{`${car.year} · ${car.make} · ${ROLE_WORDS[car.role]}`}</Eyebrow>
+          <Text variant="headlineLarge">{car.model}</Text>
+          {car.nickname && <Text muted>“{car.nickname}”</Text>}
+        </View>
+        {isOwn ? (
+          <IconButton
+            icon="pencil-outline"
+            label={`Edit ${car.make} ${car.model}`}
+            onPress={() => router.push(`/garage/${car.id}`)}
+          />
+        ) : (
+          <Menu title={carName(car)} actions={[reportAction('car', car.id)]} />
+        )}
+      </View>
+      {car.tags.length > 0 && (
+        <View style={[layout.wrap, styles.tags]}>
+          {car.tags.map((tag) => (
+            <Tag key={tag} label={tag} />
+          ))}
+        </View>
+      )}
+    </Panel>
+  );
+}
+
+export function CarPicker({
+  value,
+  onChange,
+}: {
+  value: string | null | undefined;
+  onChange: (carId: string | null) => void;
+}): ReactNode {
+  const cars = useCarsOf(useUser().id).data?.items ?? [];
+  return (
+    <Picker
+      label="Car"
+      icon="car-side"
+      none={cars.length > 0 ? 'No car chosen' : 'No car in your garage'}
+      options={cars.map((car) => ({ id: car.id, name: carName(car) }))}
+      {...{ value, onChange }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  plate: { padding: SPACE.m, paddingRight: SPACE.xs },
+  tags: { padding: SPACE.m, paddingTop: 0 },
+});

@@ -1,0 +1,48 @@
+import { FREE_CAR_LIMIT } from '@convoy/contract';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useUser } from '@/data';
+import { Button, EmptyState, Eyebrow, layout, Notice, plural, QueryView, Screen } from '@/ui';
+import { CarPlate, useCarsOf } from './CarPlate';
+
+export function Garage({ userId }: { userId: string }): ReactNode {
+  const user = useUser();
+  const cars = useCarsOf(userId);
+  const isOwn = user.id === userId;
+  const add = { label: 'Add a car', icon: 'plus', onPress: () => router.push('/garage/new') } as const;
+  return (
+    <QueryView query={cars}>
+      {({ items }) =>
+        items.length === 0 ? (
+          <EmptyState icon="garage-variant" title="The garage is empty" actions={isOwn ? [add] : []} />
+        ) : (
+          <View style={layout.stack}>
+            <Eyebrow>{plural(items.length, 'car')}</Eyebrow>
+            {items.map((car) => (
+              <CarPlate key={car.id} car={car} />
+            ))}
+            {isOwn &&
+              (user.isPremium || items.length < FREE_CAR_LIMIT ? (
+                <Button kind="secondary" {...add} />
+              ) : (
+                <Notice
+                  icon="garage-variant-lock"
+                  message={`A free garage holds ${FREE_CAR_LIMIT} cars.`}
+                  action={{ label: 'Premium', onPress: () => router.push('/premium') }}
+                />
+              ))}
+          </View>
+        )
+      }
+    </QueryView>
+  );
+}
+
+export function GarageScreen(): ReactNode {
+  return (
+    <Screen title="Garage">
+      <Garage userId={useUser().id} />
+    </Screen>
+  );
+}

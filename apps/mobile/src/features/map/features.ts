@@ -1,0 +1,57 @@
+import type { NamedPoint, RoutePlan } from '@convoy/contract';
+import { distanceM, type LatLon, type MarkerState, wrapDeg } from '@convoy/core';
+import type { Feature } from 'geojson';
+
+export function lineFeature(path: readonly LatLon[], role: 'route' | 'trace' | 'other'): Feature {
+  // Longitudes run on past 180, so that a line across that meridian is not drawn round the world.
+  let lastLon = path[0]?.lon ?? 0;
+  const coordinates = path.map(({ lat, lon }) => [(lastLon += wrapDeg(lon - lastLon)), lat]);
+  return { type: 'Feature', geometry: { type: 'LineString', coordinates }, properties: { role } };
+}
+
+export function pointFeature({ lat, lon }: LatLon, properties: Record<string, unknown>): Feature {
+  return { type: 'Feature', geometry: { type: 'Point', coordinates: [lon, lat] }, properties };
+}
+
+export function pinFeature(
+  point: LatLon & { name?: string },
+  { mark = '', isMain = false, ...more }: { mark?: string; isMain?: boolean; [key: string]: unknown } = {},
+): Feature {
+  return pointFeature(point, { name: point.name ?? '', mark, isMain, radius: mark ? 13 : 9, ...more });
+}
+
+export function coursePins({
+  destination,
+  plan,
+}: {
+  destination: NamedPoint | null;
+  plan: (Pick<RoutePlan, 'stops'> & { start: NamedPoint | null }) | null;
+}): Feature[] {
+  const isLoop = plan?.start && destination && distanceM(plan.start, destination) < 50;
+  return [
+    ...(plan?.start && !isLoop ? [pinFeature(plan.start)] : []),
+    ...(plan?.stops ?? []).map((stop, index) => pinFeature(stop, { mark: String(index + 1) })),
+    ...(destination ? [pinFeature(destination, { isMain: true })] : []),
+  ];
+}
+
+interface CarLook {
+  icon: Exclude<MarkerState, 'not-sharing'> | 'own' | 'hazard';
+  label?: string;
+  /** Lower ranks keep their names when there is no room for all. */
+  rank?: number;
+  tone?: 'plain' | 'warning' | 'speaking';
+  opacity?: number;
+}
+
+export function carFeature(pose: LatLon & { heading: number | null }, look: CarLook): Feature {
+  return pointFeature(pose, {
+    label: '',
+    rank: 0,
+    tone: 'plain',
+    opacity: 1,
+    heading: pose.heading ?? 0,
+    isArrow: look.icon === 'own' || look.icon === 'driving',
+    ...look,
+  });
+}

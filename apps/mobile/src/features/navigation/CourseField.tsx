@@ -1,0 +1,87 @@
+import type { Course } from '@convoy/client';
+import { NamedPoint, type RoutePlan } from '@convoy/contract';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { z } from 'zod';
+import { useUnits } from '@/data';
+import { CourseMap } from '@/features/map/CourseMap';
+import { IconButton, layout, plural, Row, Section } from '@/ui';
+import { PlaceSearchField } from './PlaceSearchField';
+import { describeRoute, RoutePlanner } from './RoutePlanner';
+
+export interface CourseDraft {
+  destination: NamedPoint | null;
+  plan: RoutePlan | null;
+}
+
+/** The part of a form that says where a drive goes. */
+export const CourseSchema = z
+  .object({ destination: NamedPoint.nullable(), plan: z.custom<RoutePlan | null>() })
+  .refine((course): course is Course => course.destination !== null, 'Pick a destination from the results');
+
+/** A destination, and if wanted a planned route to it. */
+export function CourseField({
+  value,
+  error,
+  onChange,
+}: {
+  value: CourseDraft;
+  error?: string;
+  onChange: (course: CourseDraft) => void;
+}): ReactNode {
+  const { destination, plan } = value;
+  return (
+    <View style={layout.stack}>
+      {!plan && (
+        <PlaceSearchField
+          label="Destination"
+          value={destination}
+          error={error}
+          onChange={(place) => onChange({ destination: place, plan: null })}
+        />
+      )}
+      <PlanField
+        {...value}
+        onChange={(next) => onChange({ destination: next?.destination ?? destination, plan: next })}
+      />
+    </View>
+  );
+}
+
+export function PlanField({
+  destination,
+  plan,
+  onChange,
+}: CourseDraft & { onChange: (plan: RoutePlan | null) => void }): ReactNode {
+  const units = useUnits();
+  const [isPlanning, setPlanning] = useState(false);
+  const finish = (next: RoutePlan): void => {
+    setPlanning(false);
+    onChange(next);
+  };
+  return (
+    <>
+      {plan && !isPlanning && <CourseMap destination={plan.destination} plan={plan} />}
+      <Section>
+        <Row
+          icon="map-marker-path"
+          title={plan ? `${plan.start.name} to ${plan.destination.name}` : 'Plan the route'}
+          subtitle={
+            plan
+              ? `${describeRoute(plan.route, units)} · ${plural(plan.stops.length, 'stop')}`
+              : 'Stops, a loop, a GPX file or a saved route'
+          }
+          trailing={
+            plan ? (
+              <IconButton icon="close" label="Remove the planned route" onPress={() => onChange(null)} />
+            ) : undefined
+          }
+          onPress={() => setPlanning(true)}
+        />
+      </Section>
+      {isPlanning && (
+        <RoutePlanner {...{ plan, destination }} onDone={finish} onClose={() => setPlanning(false)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,37 @@
+import { StoredValue } from '@convoy/client';
+import { NamedPoint } from '@convoy/contract';
+import { distanceM } from '@convoy/core';
+import { useEffect, useState } from 'react';
+import { z } from 'zod';
+import { useUser } from '@/data';
+import { driver } from '@/driver';
+
+const MAX_RECENTS = 6;
+
+const storedFor = (userId: string): StoredValue<NamedPoint[]> =>
+  new StoredValue(driver.ports.storage, `recent-places:${userId}`, z.array(NamedPoint));
+
+driver.session.onSignOut(({ id }) => storedFor(id).remove());
+
+export function useRecentPlaces(): { recents: NamedPoint[]; remember: (place: NamedPoint) => void } {
+  const { id } = useUser();
+  const [recents, setRecents] = useState<NamedPoint[]>([]);
+  useEffect(
+    () =>
+      void storedFor(id)
+        .read()
+        .then(
+          (stored) => setRecents(stored ?? []),
+          () => {},
+        ),
+    [id],
+  );
+  const remember = (place: NamedPoint): void => {
+    const next = [place, ...recents.filter((other) => distanceM(other, place) > 1)].slice(0, MAX_RECENTS);
+    setRecents(next);
+    storedFor(id)
+      .write(next)
+      .catch(() => {});
+  };
+  return { recents, remember };
+}

@@ -1,0 +1,26 @@
+import type { RouteStep } from '@convoy/core';
+import type { IconName } from '@/ui';
+
+const BY_MODIFIER: Record<NonNullable<RouteStep['modifier']>, IconName> = {
+  uturn: 'arrow-u-down-left-bold',
+  'sharp left': 'arrow-bottom-left-thick',
+  left: 'arrow-left-top-bold',
+  'slight left': 'arrow-top-left-thick',
+  straight: 'arrow-up-thick',
+  'slight right': 'arrow-top-right-thick',
+  right: 'arrow-right-top-bold',
+  'sharp right': 'arrow-bottom-right-thick',
+};
+
+export function turnIcon({ type, modifier }: RouteStep): IconName {
+  if (type === 'arrive') return 'flag-checkered';
+  if (type === 'roundabout' || type === 'rotary') return 'rotate-left';
+  return type === 'merge' ? 'call-merge' : BY_MODIFIER[modifier ?? 'straight'];
+}
+
+/** The few words under the distance. */
+export function turnWords({ name, type, instruction, roundaboutExit }: RouteStep): string {
+  if (roundaboutExit && (type === 'roundabout' || type === 'rotary'))
+    return `Exit ${roundaboutExit}${name && ` · ${name}`}`;
+  return (type !== 'arrive' && name) || instruction.replace(/\.$/, '');
+}

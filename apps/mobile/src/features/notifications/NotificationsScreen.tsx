@@ -1,0 +1,72 @@
+import type { NotificationTopic, PushData } from '@convoy/contract';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { byCursor, type Cursor, queries, refresh } from '@/data';
+import { driver } from '@/driver';
+import { attempt, EmptyState, formatAgo, IconButton, type IconName, PagedList, Row, Screen, Tag } from '@/ui';
+
+export const TOPIC_WORDS: Record<NotificationTopic, string> = {
+  convoyInvites: 'Convoy invites',
+  convoyStatus: 'Convoy started and ended',
+  messages: 'Messages',
+  clubRequests: 'Club requests',
+  eventChanges: 'Changes to events',
+  eventReminders: 'Event reminders',
+};
+
+const ICONS: Record<NotificationTopic, IconName> = {
+  convoyInvites: 'email-outline',
+  convoyStatus: 'steering',
+  messages: 'message-outline',
+  clubRequests: 'shield-outline',
+  eventChanges: 'calendar-edit',
+  eventReminders: 'calendar-clock',
+};
+
+const reload = (): Promise<void> => refresh(queries.notifications.key());
+
+export function openNotification({ notificationId: id, path }: PushData): void {
+  router.push(path);
+  driver.api.notifications.markRead({ id }).then(reload, () => {});
+}
+
+export function NotificationsScreen(): ReactNode {
+  const notifications = useInfiniteQuery(
+    queries.notifications.list.infiniteOptions({ ...byCursor, input: (cursor: Cursor) => ({ cursor }) }),
+  );
+  return (
+    <Screen
+      title="Notifications"
+      body="list"
+      actions={
+        <IconButton
+          icon="check-all"
+          label="Mark all as read"
+          onPress={() => attempt(driver.api.notifications.markAllRead().then(reload))}
+        />
+      }
+    >
+      <PagedList
+        query={notifications}
+        keyOf={({ id }) => id}
+        empty={
+          <EmptyState
+            icon="bell-outline"
+            title="Nothing new"
+            message="Invites, messages and reminders appear here."
+          />
+        }
+        renderItem={({ item: { id, topic, title, body, path, isRead, createdAt } }) => (
+          <Row
+            icon={ICONS[topic]}
+            title={title}
+            subtitle={`${body} · ${formatAgo(createdAt)}`}
+            trailing={isRead ? null : <Tag label="New" color="primary" />}
+            onPress={() => openNotification({ notificationId: id, path })}
+          />
+        )}
+      />
+    </Screen>
+  );
+}

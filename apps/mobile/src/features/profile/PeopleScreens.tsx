@@ -1,0 +1,77 @@
+import type { ListedPerson } from '@convoy/contract';
+import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { byCursor, type Cursor, queries, useUser } from '@/data';
+import { EmptyState, Input, PagedList, PersonRow, QueryView, Screen, Section, useDebounced } from '@/ui';
+import { FollowButton } from './FollowButton';
+
+function Listed({ person }: { person: ListedPerson }): ReactNode {
+  return (
+    <PersonRow
+      person={person}
+      trailing={person.id === useUser().id ? null : <FollowButton person={person} />}
+    />
+  );
+}
+
+export function FindDriversScreen(): ReactNode {
+  const [text, setText] = useState('');
+  const q = useDebounced(text.trim());
+  const found = useQuery(
+    queries.people.search.queryOptions({
+      input: { q },
+      placeholderData: keepPreviousData,
+      meta: { isSaved: false },
+    }),
+  );
+  return (
+    <Screen title="Find drivers">
+      <Input
+        label="Search by handle"
+        isLabelHidden
+        placeholder="Search by handle"
+        icon="magnify"
+        autoCapitalize="none"
+        autoCorrect={false}
+        value={text}
+        onChangeText={setText}
+      />
+      <QueryView query={found}>
+        {({ items }) =>
+          items.length === 0 ? (
+            <EmptyState
+              icon="account-search-outline"
+              title={q ? 'No driver has that handle' : 'Nobody to suggest yet'}
+              message="Share your profile to bring your friends in."
+            />
+          ) : (
+            <Section title={q ? undefined : 'Suggested'}>
+              {items.map((person) => (
+                <Listed key={person.id} person={person} />
+              ))}
+            </Section>
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
+}
+
+export function FollowsScreen(): ReactNode {
+  const { id, side } = useLocalSearchParams<{ id: string; side?: string }>();
+  const list = side === 'following' ? 'following' : 'followers';
+  const people = useInfiniteQuery(
+    queries.people[list].infiniteOptions({ ...byCursor, input: (cursor: Cursor) => ({ id, cursor }) }),
+  );
+  return (
+    <Screen title={list === 'following' ? 'Following' : 'Followers'} body="list">
+      <PagedList
+        query={people}
+        keyOf={(person) => person.id}
+        empty={<EmptyState icon="account-multiple-outline" title="Nobody yet" />}
+        renderItem={({ item }) => <Listed person={item} />}
+      />
+    </Screen>
+  );
+}

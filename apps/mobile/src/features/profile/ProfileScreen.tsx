@@ -1,0 +1,177 @@
+import type { Profile } from '@convoy/contract';
+import { measureDistance } from '@convoy/core';
+import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import { router, useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { byCursor, type Cursor, queries, shareScreen, useRefreshOnFocus, useUnits, useUser } from '@/data';
+import { ClubRow } from '@/features/clubs/ClubRow';
+import { XpBar } from '@/features/drive/XpBar';
+import { PostList } from '@/features/feed/PostList';
+import { Garage } from '@/features/garage/GarageScreen';
+import { blockAction, reportAction } from '@/features/safety/report';
+import {
+  Avatar,
+  Button,
+  EmptyState,
+  goBack,
+  IconButton,
+  layout,
+  Menu,
+  QueryView,
+  Screen,
+  Section,
+  SPACE,
+  Stat,
+  TabStrip,
+  Tag,
+  Touchable,
+} from '@/ui';
+import { FollowButton } from './FollowButton';
+
+type Tab = 'garage' | 'posts' | 'clubs';
+
+function Header({ profile, isOwn }: { profile: Profile; isOwn: boolean }): ReactNode {
+  const units = useUnits();
+  const { id } = profile;
+  const message = useMutation(
+    queries.chat.openDirect.mutationOptions({ onSuccess: (thread) => router.push(`/threads/${thread.id}`) }),
+  );
+  const count = (label: string, value: number): ReactNode => (
+    <Touchable
+      onPress={() =>
+        router.push({ pathname: '/drivers/[id]/follows', params: { id, side: label.toLowerCase() } })
+      }
+    >
+      <Stat variant="headlineLarge" label={label} value={value.toLocaleString('en')} />
+    </Touchable>
+  );
+  return (
+    <View style={[layout.padded, layout.stack]}>
+      <View style={styles.top}>
+        <Avatar person={profile} size={76} />
+        <View style={styles.counts}>
+          <Stat variant="headlineLarge" label="Driven" {...measureDistance(profile.totalDistanceM, units)} />
+          {count('Followers', profile.followerCount)}
+          {count('Following', profile.followingCount)}
+        </View>
+      </View>
+      {(profile.isSimulated || profile.followsYou) && (
+        <View style={layout.wrap}>
+          {profile.isSimulated && <Tag icon="robot-outline" label="Simulated" />}
+          {profile.followsYou && <Tag label="Follows you" />}
+        </View>
+      )}
+      <XpBar xp={profile.xp} />
+      {isOwn ? (
+        <Button kind="secondary" label="Edit profile" onPress={() => router.push('/settings/profile')} />
+      ) : (
+        <View style={layout.row}>
+          <FollowButton person={profile} style={layout.fill} />
+          <Button
+            kind="secondary"
+            label="Message"
+            style={layout.fill}
+            isBusy={message.isPending}
+            onPress={() => message.mutate({ id })}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+function ClubsOf({ userId }: { userId: string }): ReactNode {
+  const clubs = useQuery(queries.clubs.ofUser.queryOptions({ input: { id: userId } }));
+  return (
+    <QueryView query={clubs}>
+      {({ items }) =>
+        items.length === 0 ? (
+          <EmptyState icon="shield-outline" title="No clubs yet" />
+        ) : (
+          <Section>
+            {items.map((club) => (
+              <ClubRow key={club.id} club={club} />
+            ))}
+          </Section>
+        )
+      }
+    </QueryView>
+  );
+}
+
+function ProfileBody({ profile, isOwn }: { profile: Profile; isOwn: boolean }): ReactNode {
+  const { id } = profile;
+  const [tab, setTab] = useState<Tab>('garage');
+  const posts = useInfiniteQuery(
+    queries.posts.ofUser.infiniteOptions({
+      ...byCursor,
+      input: (cursor: Cursor) => ({ id, cursor }),
+      enabled: tab === 'posts',
+    }),
+  );
+  const header = (
+    <>
+      <Header {...{ profile, isOwn }} />
+      <TabStrip
+        label="Profile"
+        options={{ garage: 'Garage', posts: 'Posts', clubs: 'Clubs' }}
+        value={tab}
+        onChange={setTab}
+      />
+    </>
+  );
+  if (tab === 'posts')
+    return (
+      <PostList
+        query={posts}
+        ListHeaderComponent={header}
+        empty={<EmptyState icon="image-multiple-outline" title="No posts yet" />}
+      />
+    );
+  return (
+    <ScrollView>
+      {header}
+      <View style={layout.padded}>{tab === 'garage' ? <Garage userId={id} /> : <ClubsOf userId={id} />}</View>
+    </ScrollView>
+  );
+}
+
+/** The Profile tab, or with an `id`, anyone's page. */
+export function ProfileScreen(): ReactNode {
+  const user = useUser();
+  const params = useLocalSearchParams<{ id?: string }>();
+  const id = params.id ?? user.id;
+  const isOwn = id === user.id;
+  const profile = useQuery(queries.people.get.queryOptions({ input: { id } }));
+  const person = isOwn ? user : profile.data;
+  useRefreshOnFocus(queries.people.get.key({ input: { id } }));
+  const share = (): void => shareScreen(`@${person?.handle}:`, `/drivers/${id}`);
+  const actions = isOwn ? (
+    <>
+      <IconButton icon="share-variant" label="Share your profile" onPress={share} />
+      <IconButton icon="cog-outline" label="Settings" onPress={() => router.push('/settings')} />
+    </>
+  ) : (
+    person && (
+      <Menu
+        title={`@${person.handle}`}
+        actions={[
+          { label: 'Share link', icon: 'share-variant', onPress: share },
+          reportAction('user', id),
+          blockAction(person, goBack),
+        ]}
+      />
+    )
+  );
+  return (
+    <Screen title={person ? `@${person.handle}` : 'Driver'} isTab={!params.id} body="list" actions={actions}>
+      <QueryView query={profile}>{(data) => <ProfileBody profile={data} isOwn={isOwn} />}</QueryView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { flexDirection: 'row', alignItems: 'center', gap: SPACE.l },
+  counts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: SPACE.s },
+});

@@ -1,0 +1,42 @@
+import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { byCursor, type Cursor, queries, queryClient } from '@/data';
+import { Avatar, Button, EmptyState, PagedList, Row, Screen } from '@/ui';
+
+export function BlockedScreen(): ReactNode {
+  const blocked = useInfiniteQuery(
+    queries.people.blocked.infiniteOptions({ ...byCursor, input: (cursor: Cursor) => ({ cursor }) }),
+  );
+  const unblock = useMutation(
+    queries.people.setBlock.mutationOptions({ onSuccess: () => queryClient.invalidateQueries() }),
+  );
+  return (
+    <Screen title="Blocked people" body="list">
+      <PagedList
+        query={blocked}
+        keyOf={({ id }) => id}
+        empty={
+          <EmptyState
+            icon="account-cancel-outline"
+            title="Nobody is blocked"
+            message="You can block someone from their profile."
+          />
+        }
+        renderItem={({ item }) => (
+          <Row
+            leading={<Avatar person={item} />}
+            title={`@${item.handle}`}
+            trailing={
+              <Button
+                kind="secondary"
+                label="Unblock"
+                accessibleName={`Unblock @${item.handle}`}
+                onPress={() => unblock.mutate({ id: item.id, isOn: false })}
+              />
+            }
+          />
+        )}
+      />
+    </Screen>
+  );
+}

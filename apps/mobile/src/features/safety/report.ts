@@ -1,0 +1,30 @@
+import type { Person, ReportKind } from '@convoy/contract';
+import { router } from 'expo-router';
+import { queryClient } from '@/data';
+import { driver } from '@/driver';
+import { attempt, confirm, type MenuAction } from '@/ui';
+
+export function reportAction(kind: ReportKind, targetId: string): MenuAction {
+  return {
+    label: 'Report',
+    icon: 'flag-outline',
+    onPress: () => router.push({ pathname: '/report', params: { kind, targetId } }),
+  };
+}
+
+export function blockAction({ id, handle }: Person, onBlocked?: () => void): MenuAction {
+  const block = async (): Promise<void> => {
+    const message = 'You will not see or hear each other anywhere in the app. They are not told.';
+    if (!(await confirm({ title: `Block @${handle}?`, message, action: 'Block', isDestructive: true })))
+      return;
+    await driver.api.people.setBlock({ id, isOn: true });
+    onBlocked?.();
+    await queryClient.resetQueries();
+  };
+  return {
+    label: `Block @${handle}`,
+    icon: 'account-cancel-outline',
+    isDestructive: true,
+    onPress: () => attempt(block()),
+  };
+}

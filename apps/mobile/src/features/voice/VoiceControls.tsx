@@ -1,0 +1,141 @@
+import { type ComponentProps, type ReactNode, useEffect } from 'react';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { useUser } from '@/data';
+import { driver } from '@/driver';
+import { onFocusLost } from '@/platform/focus';
+import {
+  CheckRow,
+  type ColorRole,
+  Icon,
+  type IconName,
+  Notice,
+  RADIUS,
+  TARGET,
+  Text,
+  toast,
+  Touchable,
+  useColors,
+} from '@/ui';
+
+interface KeyProps extends ComponentProps<typeof Touchable> {
+  icon: IconName;
+  label: string;
+  ground?: ColorRole;
+}
+
+/** A car-size control. */
+export function DriveKey({ icon, label, ground, style, ...props }: KeyProps): ReactNode {
+  const colors = useColors();
+  const ink = ground ? 'onPrimary' : 'onSurface';
+  return (
+    <Touchable
+      aria-label={label}
+      style={[styles.key, { backgroundColor: colors[ground ?? 'surfaceVariant'] }, style]}
+      {...props}
+    >
+      <Icon name={icon} size={32} color={colors[ink]} />
+      <Text variant="headlineSmall" color={ink} maxFontSizeMultiplier={1.2} selectable={false}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function TalkKey(): ReactNode {
+  const isPressed = useStore(driver.voice.state, (state) => state.isPressed);
+  useEffect(() => {
+    // No release comes once the app has lost focus.
+    const release = (): void => driver.voice.setPressed(false);
+    const stop = onFocusLost(release);
+    return () => (stop(), release());
+  }, []);
+  return (
+    <DriveKey
+      icon="radio-handheld"
+      label="Talk"
+      ground={isPressed ? 'secondary' : undefined}
+      onPressIn={() => driver.voice.setPressed(true)}
+      onPressOut={() => driver.voice.setPressed(false)}
+      onLongPress={() => {}}
+    />
+  );
+}
+
+export function MuteKey(): ReactNode {
+  const { isMuted, isMusicMode } = useStore(
+    driver.voice.state,
+    useShallow(({ isMuted, isMusicMode }) => ({ isMuted, isMusicMode })),
+  );
+  if (isMusicMode)
+    return (
+      <DriveKey
+        icon="music"
+        label="Music"
+        aria-label="Leave music mode"
+        ground="secondary"
+        onPress={() => driver.voice.setMusicMode(false)}
+      />
+    );
+  return (
+    <DriveKey
+      icon={isMuted ? 'microphone-off' : 'microphone'}
+      label={isMuted ? 'Unmute' : 'Mute'}
+      ground={isMuted ? undefined : 'secondary'}
+      onPress={() => driver.voice.setMuted(!isMuted)}
+    />
+  );
+}
+
+export function MusicModeRow(): ReactNode {
+  const { isPremium } = useUser();
+  const isOn = useStore(driver.voice.state, (state) => state.isMusicMode);
+  const subtitle = isPremium
+    ? 'Silences voice. Turns and alerts still speak, and Talk still works.'
+    : 'Comes with Premium.';
+  return (
+    <CheckRow
+      icon="music"
+      title="Music mode"
+      {...{ subtitle, isOn }}
+      onChange={(next) =>
+        isPremium || !next ? driver.voice.setMusicMode(next) : toast('Music mode comes with Premium.')
+      }
+    />
+  );
+}
+
+export function VoiceNotice(): ReactNode {
+  const problem = useStore(driver.voice.state, ({ status, hasMicrophoneFailed }) =>
+    status === 'unavailable' ? 'channel' : hasMicrophoneFailed ? 'microphone' : null,
+  );
+  const isOffline = useStore(driver.live.state, ({ status }) => status === 'reconnecting');
+  if (problem === 'microphone')
+    return (
+      <Notice
+        tone="warning"
+        icon="microphone-off"
+        title="The microphone did not open"
+        message="Allow it in your settings. You can still listen."
+      />
+    );
+  return problem && !isOffline ? (
+    <Notice
+      tone="warning"
+      icon="volume-off"
+      title="Voice unavailable"
+      message="Trying again. Chat and alerts still work."
+    />
+  ) : null;
+}
+
+const styles = StyleSheet.create({
+  key: {
+    flex: 1,
+    minHeight: TARGET.driving,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS,
+  },
+});

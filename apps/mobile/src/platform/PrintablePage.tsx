@@ -1,0 +1,18 @@
+import type { ReactNode } from 'react';
+import { attempt, EmptyState } from '@/ui';
+import { saveDocument } from './documents';
+
+export function PrintablePage({ title, html }: { title: string; html: string }): ReactNode {
+  const share = {
+    label: 'Print or send',
+    onPress: () => attempt(saveDocument(`${title}.html`, 'text/html', html)),
+  };
+  return (
+    <EmptyState
+      icon="printer-outline"
+      title={title}
+      message="One page with the map, stops, turns, roster and the code to join."
+      actions={[share]}
+    />
+  );
+}

@@ -1,0 +1,21 @@
+import { type ReactNode, useRef } from 'react';
+import { View } from 'react-native';
+import { Button, layout } from '@/ui';
+
+export function PrintablePage({ title, html }: { title: string; html: string }): ReactNode {
+  const frame = useRef<HTMLIFrameElement>(null);
+  return (
+    <>
+      <iframe
+        ref={frame}
+        title={title}
+        srcDoc={html}
+        sandbox="allow-same-origin allow-modals"
+        style={{ flex: 1, border: 0, background: 'white' }}
+      />
+      <View style={[layout.column, layout.padded]}>
+        <Button icon="printer-outline" label="Print" onPress={() => frame.current?.contentWindow?.print()} />
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,71 @@
+import { measureApproach, type RouteStep, type Turn, type Units } from '@convoy/core';
+import type * as AutoPlay from '@iternio/react-native-auto-play';
+
+type Enums = Pick<typeof AutoPlay, 'ManeuverType' | 'TurnType' | 'TrafficSide'>;
+
+export const CARD_COLOR = '#151A1F';
+const UNIT_NAMES: Record<string, AutoPlay.DistanceUnits> = {
+  m: 'meters',
+  ft: 'feet',
+  km: 'kilometers',
+  mi: 'miles',
+};
+
+const SYMBOLS: Record<NonNullable<RouteStep['modifier']> | 'arrive' | 'roundabout', number> = {
+  uturn: require('../../../assets/turns/uturn.png'),
+  'sharp left': require('../../../assets/turns/sharp-left.png'),
+  left: require('../../../assets/turns/left.png'),
+  'slight left': require('../../../assets/turns/slight-left.png'),
+  straight: require('../../../assets/turns/straight.png'),
+  'slight right': require('../../../assets/turns/slight-right.png'),
+  right: require('../../../assets/turns/right.png'),
+  'sharp right': require('../../../assets/turns/sharp-right.png'),
+  roundabout: require('../../../assets/turns/roundabout.png'),
+  arrive: require('../../../assets/turns/arrive.png'),
+};
+
+export function toEstimates(lengthM: number, durationS: number, units: Units): AutoPlay.TravelEstimates {
+  const { value, unit } = measureApproach(lengthM, units);
+  const timezone = Intl.DateTimeFormat().resolvedOptions().timeZone;
+  return {
+    distanceRemaining: { value: Number(value.replace(',', '')), unit: UNIT_NAMES[unit] ?? 'meters' },
+    timeRemaining: { seconds: Math.round(durationS), timezone },
+  };
+}
+
+export function toManeuver(
+  { ManeuverType, TurnType, TrafficSide }: Enums,
+  { step, index, inM }: Turn,
+  speedMps: number,
+  units: Units,
+): AutoPlay.RoutingManeuver {
+  const isRoundabout = step.type === 'roundabout' || step.type === 'rotary';
+  const modifier = step.modifier ?? 'straight';
+  const base = {
+    type: 'routing' as const,
+    // CarPlay redraws a card only when its id changes.
+    id: `${index}:${step.instruction}`,
+    travelEstimates: toEstimates(inM, inM / speedMps, units),
+    trafficSide: TrafficSide.Right,
+    attributedInstructionVariants: [{ text: step.instruction }, { text: step.name || step.instruction }],
+    symbolImage: {
+      type: 'asset' as const,
+      image: SYMBOLS[step.type === 'arrive' ? 'arrive' : isRoundabout ? 'roundabout' : modifier],
+    },
+    cardBackgroundColor: CARD_COLOR,
+  };
+  if (step.type === 'arrive') return { ...base, maneuverType: ManeuverType.Arrive };
+  if (isRoundabout)
+    return { ...base, maneuverType: ManeuverType.Roundabout, exitNumber: step.roundaboutExit ?? 1 };
+  if (modifier === 'straight') return { ...base, maneuverType: ManeuverType.Straight };
+  const turnTypes = {
+    uturn: TurnType.UTurnLeft,
+    'sharp left': TurnType.SharpLeft,
+    left: TurnType.NormalLeft,
+    'slight left': TurnType.SlightLeft,
+    'slight right': TurnType.SlightRight,
+    right: TurnType.NormalRight,
+    'sharp right': TurnType.SharpRight,
+  };
+  return { ...base, maneuverType: ManeuverType.Turn, turnType: turnTypes[modifier] };
+}

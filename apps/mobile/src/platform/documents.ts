@@ -1,0 +1,23 @@
+import * as DocumentPicker from 'expo-document-picker';
+import { File, Paths, UploadType } from 'expo-file-system';
+import * as Sharing from 'expo-sharing';
+
+/** Offers a file to whichever app the user chooses. */
+export async function saveDocument(name: string, mimeType: string, content: string): Promise<void> {
+  const file = new File(Paths.cache, name);
+  file.create({ overwrite: true });
+  file.write(content);
+  await Sharing.shareAsync(file.uri, { mimeType });
+}
+
+/** Lets the user choose a file and posts it as the multipart field `file`. Null if they choose none. */
+export async function uploadDocument(
+  url: string,
+  headers: Record<string, string>,
+): Promise<{ status: number; body: string } | null> {
+  // GPX and KML have no type that both systems know, so nothing is filtered out.
+  const [asset] = (await DocumentPicker.getDocumentAsync()).assets ?? [];
+  return asset
+    ? new File(asset.uri).upload(url, { uploadType: UploadType.MULTIPART, fieldName: 'file', headers })
+    : null;
+}

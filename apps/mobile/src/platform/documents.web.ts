@@ -1,0 +1,20 @@
+import { MINUTE_MS } from '@convoy/core';
+import * as DocumentPicker from 'expo-document-picker';
+
+export async function saveDocument(name: string, mimeType: string, content: string): Promise<void> {
+  const href = URL.createObjectURL(new Blob([content], { type: mimeType }));
+  Object.assign(document.createElement('a'), { href, download: name }).click();
+  setTimeout(() => URL.revokeObjectURL(href), MINUTE_MS);
+}
+
+export async function uploadDocument(
+  url: string,
+  headers: Record<string, string>,
+): Promise<{ status: number; body: string } | null> {
+  const [asset] = (await DocumentPicker.getDocumentAsync({ base64: false })).assets ?? [];
+  if (!asset?.file) return null;
+  const body = new FormData();
+  body.append('file', asset.file);
+  const response = await fetch(url, { method: 'POST', headers, body });
+  return { status: response.status, body: await response.text() };
+}

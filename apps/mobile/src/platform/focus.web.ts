@@ -1,0 +1,6 @@
+export function onFocusLost(listener: () => void): () => void {
+  const listening = new AbortController();
+  window.addEventListener('blur', listener, listening);
+  document.addEventListener('visibilitychange', listener, listening);
+  return () => listening.abort();
+}

@@ -1,0 +1,132 @@
+import type {
+  CircleLayerSpecification,
+  LineLayerSpecification,
+  SymbolLayerSpecification,
+} from '@maplibre/maplibre-react-native';
+import type { Colors } from '@/ui/theme';
+import type { Overlay } from './types';
+
+export type OverlayLayer = (LineLayerSpecification | CircleLayerSpecification | SymbolLayerSpecification) & {
+  source: Overlay;
+};
+
+const FONT_STACK = ['Noto Sans Regular'];
+
+/** Later layers are drawn on top, and their labels are placed first. */
+export function overlayLayers(colors: Colors): OverlayLayer[] {
+  const line = (id: string, color: string, width: number, role: string): OverlayLayer => ({
+    id,
+    source: 'route',
+    type: 'line',
+    filter: ['==', ['get', 'role'], role],
+    layout: { 'line-cap': 'round', 'line-join': 'round' },
+    paint: {
+      'line-color': color,
+      'line-width': ['interpolate', ['linear'], ['zoom'], 9, width / 2, 15, width],
+    },
+  });
+  const halo = { 'text-halo-color': colors.background, 'text-halo-width': 2 };
+  return [
+    line('other-line', colors.outline, 5, 'other'),
+    line('route-casing', colors.background, 13, 'route'),
+    line('route-line', colors.secondary, 8, 'route'),
+    line('trace-line', colors.primary, 6, 'trace'),
+    {
+      id: 'pin-discs',
+      source: 'pins',
+      type: 'circle',
+      paint: {
+        'circle-radius': ['get', 'radius'],
+        'circle-color': ['case', ['get', 'isMain'], colors.primary, colors.onSurface],
+        'circle-stroke-color': colors.background,
+        'circle-stroke-width': 3,
+      },
+    },
+    {
+      id: 'pin-names',
+      source: 'pins',
+      type: 'symbol',
+      layout: {
+        'text-field': ['get', 'name'],
+        'text-font': FONT_STACK,
+        'text-size': 14,
+        'text-variable-anchor': ['top', 'bottom', 'left', 'right'],
+        'text-radial-offset': 1.5,
+      },
+      paint: { 'text-color': colors.onSurface, ...halo },
+    },
+    {
+      id: 'pin-marks',
+      source: 'pins',
+      type: 'symbol',
+      layout: {
+        'text-field': ['get', 'mark'],
+        'text-font': FONT_STACK,
+        'text-size': 14,
+        'text-allow-overlap': true,
+      },
+      paint: {
+        'text-color': colors.background,
+        'text-halo-color': colors.background,
+        'text-halo-width': 0.3,
+      },
+    },
+    {
+      id: 'car-names',
+      source: 'cars',
+      type: 'symbol',
+      // Where cars bunch, a name moves to a free side, and those that matter least give way.
+      layout: {
+        'text-field': ['get', 'label'],
+        'text-font': FONT_STACK,
+        'text-size': 15,
+        'text-variable-anchor': ['left', 'right'],
+        'text-radial-offset': 1.4,
+        'text-justify': 'auto',
+        'symbol-sort-key': ['get', 'rank'],
+      },
+      paint: {
+        'text-color': [
+          'match',
+          ['get', 'tone'],
+          'warning',
+          colors.tertiary,
+          'speaking',
+          colors.primary,
+          colors.onSurface,
+        ],
+        'text-opacity': ['get', 'opacity'],
+        ...halo,
+      },
+    },
+    {
+      id: 'car-shapes',
+      source: 'cars',
+      type: 'symbol',
+      filter: ['!', ['get', 'isArrow']],
+      layout: {
+        'icon-image': ['get', 'icon'],
+        'icon-size': 0.85,
+        'icon-allow-overlap': true,
+        'icon-padding': 0,
+      },
+      paint: { 'icon-opacity': ['get', 'opacity'] },
+    },
+    {
+      id: 'car-arrows',
+      source: 'cars',
+      type: 'symbol',
+      filter: ['get', 'isArrow'],
+      layout: {
+        'icon-image': ['get', 'icon'],
+        'icon-size': ['match', ['get', 'icon'], 'own', 1.15, 0.8],
+        'icon-rotate': ['get', 'heading'],
+        'icon-rotation-alignment': 'map',
+        'icon-allow-overlap': true,
+        'icon-padding': 0,
+        'symbol-sort-key': ['-', ['get', 'rank']],
+      },
+      paint: { 'icon-opacity': ['get', 'opacity'] },
+    },
+  ];
+}

@@ -1,0 +1,11 @@
+import type { ImagePickerAsset } from 'expo-image-picker';
+
+/** In a browser the picker gives seconds. */
+export function clipSecondsOf({ duration }: ImagePickerAsset): number {
+  return duration ?? 0;
+}
+
+/** A browser can re-encode a clip only by playing it through, so it goes as it is. */
+export async function compressClip(uri: string): Promise<string> {
+  return uri;
+}

@@ -1,0 +1,60 @@
+import type { QueryKey } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { queries, queryClient, refresh } from '@/data';
+import { driver } from '@/driver';
+import { openNotification, TOPIC_WORDS } from '@/features/notifications/NotificationsScreen';
+import { obtainPushToken, onPushTapped } from '@/platform/push';
+import { attempt } from '@/ui';
+
+/** What runs for as long as someone is signed in: pushes, and reloading whatever the server says has changed. */
+export function useAccountServices(): void {
+  useEffect(() => {
+    const { live, outbox, session, api } = driver;
+    const reload = (...keys: QueryKey[]): void => void refresh(...keys);
+    // A failure costs only pushes, and the next launch tries again.
+    obtainPushToken(TOPIC_WORDS)
+      .then((token) => (token ? api.notifications.registerPushToken({ token }) : null))
+      .catch(() => {});
+    const foreground = AppState.addEventListener(
+      'change',
+      (state) => state === 'active' && attempt(driver.recheckLocation()),
+    );
+    const stops = [
+      () => foreground.remove(),
+      onPushTapped(openNotification),
+      live.on('welcome', () =>
+        reload(
+          queries.chat.key(),
+          queries.notifications.key(),
+          queries.convoys.mine.key(),
+          queries.convoys.invites.key(),
+        ),
+      ),
+      live.on('message', () => reload(queries.chat.inbox.key(), queries.chat.countUnread.key())),
+      live.on('notifications-changed', () =>
+        reload(
+          queries.notifications.key(),
+          queries.clubs.get.key(),
+          queries.clubs.members.key(),
+          queries.clubs.ofUser.key(),
+        ),
+      ),
+      live.on('convoys-changed', () =>
+        reload(queries.convoys.mine.key(), queries.convoys.invites.key(), queries.clubs.convoys.key()),
+      ),
+      live.on('account-changed', () => void session.refreshUser().catch(() => {})),
+      outbox.onDelivered((delivery) => {
+        if (delivery.kind === 'post') reload(queries.posts.key());
+        if (delivery.kind !== 'drive') return;
+        if (delivery.drive)
+          queryClient.setQueryData(
+            queries.drives.get.queryKey({ input: { id: delivery.drive.id } }),
+            delivery.drive,
+          );
+        reload(queries.drives.list.key(), queries.drives.leaderboard.key(), queries.people.get.key());
+      }),
+    ];
+    return () => stops.forEach((stop) => stop());
+  }, []);
+}

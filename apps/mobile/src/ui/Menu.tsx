@@ -1,0 +1,17 @@
+import { type ComponentProps, type ReactNode, useState } from 'react';
+import { IconButton } from './Button';
+import { ActionSheet } from './Sheet';
+
+/** The "more" button of a header or a card, with its menu. */
+export function Menu({
+  title,
+  actions,
+}: Pick<ComponentProps<typeof ActionSheet>, 'title' | 'actions'>): ReactNode {
+  const [isOpen, setOpen] = useState(false);
+  return (
+    <>
+      <IconButton icon="dots-horizontal" label={`More: ${title}`} onPress={() => setOpen(true)} />
+      <ActionSheet {...{ title, actions, isOpen }} onClose={() => setOpen(false)} />
+    </>
+  );
+}

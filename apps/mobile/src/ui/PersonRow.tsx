@@ -1,0 +1,33 @@
+import type { Person } from '@convoy/contract';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Avatar } from './Avatar';
+import { Row } from './Row';
+
+export function openProfile(userId: string): void {
+  router.push(`/drivers/${userId}`);
+}
+
+/** A driver in a list; it opens their profile. */
+export function PersonRow({
+  person,
+  subtitle,
+  trailing,
+}: {
+  person: Person;
+  subtitle?: string;
+  trailing?: ReactNode;
+}): ReactNode {
+  const words = [subtitle ?? `Level ${person.level}`, person.isSimulated && 'Simulated']
+    .filter(Boolean)
+    .join(' · ');
+  return (
+    <Row
+      leading={<Avatar person={person} />}
+      title={`@${person.handle}`}
+      subtitle={words}
+      trailing={trailing}
+      onPress={() => openProfile(person.id)}
+    />
+  );
+}

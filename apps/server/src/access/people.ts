@@ -1,0 +1,32 @@
+import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { Database } from '../database/database';
+import { users } from '../features/account/tables';
+import { blocks, follows } from '../features/people/tables';
+import { notAllowed } from '../runtime/errors';
+
+/** Everyone whom this person has blocked or is blocked by, as a subquery. */
+export function blockedIdsOf(userId: string): SQL {
+  return sql`select blocked_id from ${blocks} where blocker_id = ${userId} union all select blocker_id from ${blocks} where blocked_id = ${userId}`;
+}
+
+/** A block hides both people from each other, and a suspension hides one from everyone. */
+export function maySeeAuthor(viewerId: string, authorId: SQLWrapper): SQL<boolean> {
+  return sql`(${authorId} not in (${blockedIdsOf(viewerId)} union all select id from ${users} where suspended_at is not null))`;
+}
+
+/** For a query that joins `users`. */
+export function maySeePerson(viewerId: string): SQL<boolean> {
+  return maySeeAuthor(viewerId, users.id);
+}
+
+/** A blocked person gets the same refusal as for an account that is gone, so a block is not announced. */
+export async function requireMaySeePerson({ db }: Database, viewerId: string, userId: string): Promise<void> {
+  if ((await db.$count(users, and(eq(users.id, userId), maySeePerson(viewerId)))) === 0)
+    throw notAllowed('this driver is not available');
+}
+
+/** Mutual follows, as a subquery. */
+export function friendsOf(userId: string): SQL {
+  return sql`select mine.followee_id from ${follows} mine join ${follows} theirs
+    on theirs.follower_id = mine.followee_id and theirs.followee_id = mine.follower_id where mine.follower_id = ${userId}`;
+}

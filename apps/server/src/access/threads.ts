@@ -1,0 +1,9 @@
+import { sql, type SQL } from 'drizzle-orm';
+import { messages, threadMembers } from '../features/chat/tables';
+import { maySeeAuthor } from './people';
+
+/** For a query on `messages`: the viewer is in its thread, had not left by then, and has no block with its sender. */
+export function maySeeMessage(viewerId: string): SQL<boolean> {
+  return sql`(exists (select from ${threadMembers} reader where reader.thread_id = ${messages}.thread_id and reader.user_id = ${viewerId}
+    and (reader.until_seq is null or ${messages}.seq <= reader.until_seq)) and ${maySeeAuthor(viewerId, sql`${messages}.sender_id`)})`;
+}

@@ -1,0 +1,181 @@
+import { ALERT_WORDS, type Message, type MessageQuery, type NewMessage, type Page } from '@convoy/contract';
+import { MINUTE_MS } from '@convoy/core';
+import { and, asc, desc, eq, getTableColumns, gt, isNull, lt, sql, type SQL } from 'drizzle-orm';
+import type { MediaAccess } from '../../access/media';
+import { maySeeAuthor } from '../../access/people';
+import { maySeeMessage } from '../../access/threads';
+import { onlyRow } from '../../database/queries';
+import type { Devices } from '../../live/devices';
+import { conflict, invalid, notAllowed } from '../../runtime/errors';
+import type { Infrastructure } from '../../runtime/infrastructure';
+import type { Limit } from '../../throttle/throttle';
+import type { DataExport } from '../account/data-export';
+import { personColumns } from '../account/people';
+import { users } from '../account/tables';
+import type { ConvoyHooks } from '../convoys/hooks';
+import type { MediaLibrary } from '../media/media-library';
+import type { Notifications } from '../notifications/notifications';
+import { messages, threadMembers, threads } from './tables';
+import type { Threads } from './threads';
+
+const MESSAGES_PER_ACCOUNT: Limit = { name: 'messages-per-account', max: 240, windowMs: MINUTE_MS };
+/** A typed or pasted position, which must not pass through the push services. */
+const COORDINATES = /-?\d{1,3}[.,]\d{3,}[^\d]{1,8}\d{1,3}[.,]\d{3,}/g;
+
+interface Dependencies extends Pick<Infrastructure, 'database' | 'clock' | 'throttle'> {
+  convoyHooks: ConvoyHooks;
+  dataExport: DataExport;
+  devices: Devices;
+  media: MediaLibrary;
+  mediaAccess: MediaAccess;
+  notifications: Notifications;
+  threads: Threads;
+}
+
+type Draft = Omit<typeof messages.$inferInsert, 'seq'>;
+
+export class Messages {
+  constructor(private readonly deps: Dependencies) {
+    const { db } = deps.database;
+    deps.dataExport.add('messages', (userId) =>
+      db.select().from(messages).where(eq(messages.senderId, userId)),
+    );
+    deps.mediaAccess.define(
+      'thread',
+      async (viewerId, _threadId, { ownerId }) =>
+        (await db.$count(messages, and(eq(messages.id, ownerId ?? viewerId), maySeeMessage(viewerId)))) > 0,
+    );
+    deps.convoyHooks.alerted.add(({ convoy, alert }) =>
+      this.append({
+        id: alert.id,
+        threadId: convoy.id,
+        senderId: alert.sender.id,
+        kind: 'alert',
+        body: ALERT_WORDS[alert.kind],
+        createdAt: new Date(alert.sentAt),
+      }),
+    );
+  }
+
+  async list(viewerId: string, { id, limit, cursor, after }: MessageQuery): Promise<Page<Message>> {
+    await this.deps.threads.get(viewerId, id);
+    const isForward = after !== undefined;
+    const isBeyond = isForward
+      ? gt(messages.seq, Number(cursor ?? after))
+      : cursor
+        ? lt(messages.seq, Number(cursor))
+        : undefined;
+    const rows = await this.find(
+      and(eq(messages.threadId, id), isBeyond, maySeeMessage(viewerId)),
+      isForward ? asc : desc,
+      limit + 1,
+    );
+    return {
+      items: rows.slice(0, limit),
+      nextCursor: rows.length > limit ? String(rows[limit - 1]?.seq) : null,
+    };
+  }
+
+  async send(
+    senderId: string,
+    threadId: string,
+    { messageId: id, body, mediaId }: NewMessage,
+  ): Promise<Message> {
+    const { database, clock, throttle, threads: allThreads, media, notifications } = this.deps;
+    if (!body && !mediaId) throw invalid('Write a message or add a photo', 'body');
+    await throttle.spend([MESSAGES_PER_ACCOUNT, senderId]);
+    return database.transaction(async () => {
+      const thread = await allThreads.get(senderId, threadId);
+      // Taken before looking, so that two copies of one retry cannot both find nothing.
+      await database.db
+        .select({ id: threads.id })
+        .from(threads)
+        .where(eq(threads.id, threadId))
+        .for('no key update');
+      const [earlier] = await this.find(eq(messages.id, id), asc, 1);
+      if (earlier && (earlier.senderId !== senderId || earlier.threadId !== threadId))
+        throw conflict('That id belongs to another message', 'messageId');
+      if (earlier) return earlier;
+      if (!thread.canWrite) throw notAllowed('you have left this convoy');
+      if (mediaId)
+        await media.claim({
+          userId: senderId,
+          owner: { kind: 'message', id },
+          mediaIds: [mediaId],
+          audience: { kind: 'thread', id: threadId },
+        });
+      const { message, listeningIds } = await this.append({
+        id,
+        threadId,
+        senderId,
+        kind: mediaId ? 'image' : 'text',
+        body,
+        createdAt: clock.now(),
+      });
+      const [from, words] = [`@${message.sender.handle}`, body.replace(COORDINATES, '(a place)') || 'Photo'];
+      const notice =
+        thread.kind === 'direct'
+          ? { title: from, body: words }
+          : { title: thread.title, body: `${from}: ${words}` };
+      await notifications.send(listeningIds, {
+        ...notice,
+        topic: 'messages',
+        path: `/threads/${threadId}`,
+        actorId: senderId,
+      });
+      return message;
+    });
+  }
+
+  /** With no checks. */
+  async remove(id: string): Promise<void> {
+    await this.deps.media.release('message', [id]);
+    await this.deps.database.db.delete(messages).where(eq(messages.id, id));
+  }
+
+  /** Numbering holds the thread's row until commit, so a reader who has one message can never miss an earlier one. */
+  private async append(draft: Draft): Promise<{ message: Message; listeningIds: string[] }> {
+    const { database, clock, devices } = this.deps;
+    const { db } = database;
+    const { threadId, senderId } = draft;
+    const { lastSeq: seq } = onlyRow(
+      await db
+        .update(threads)
+        .set({ lastSeq: sql`${threads.lastSeq} + 1`, lastMessageAt: clock.now() })
+        .where(eq(threads.id, threadId))
+        .returning(),
+    );
+    await db.insert(messages).values({ ...draft, seq });
+    const isOfThread = eq(threadMembers.threadId, threadId);
+    await db
+      .update(threadMembers)
+      .set({ readSeq: seq })
+      .where(and(isOfThread, eq(threadMembers.userId, senderId)));
+    const message = onlyRow(await this.find(eq(messages.id, draft.id), asc, 1));
+    const readers = await db
+      .select()
+      .from(threadMembers)
+      .where(and(isOfThread, isNull(threadMembers.untilSeq), maySeeAuthor(senderId, threadMembers.userId)));
+    for (const { userId } of readers) devices.sendToUser(userId, { type: 'message', message });
+    return { message, listeningIds: readers.filter(({ isMuted }) => !isMuted).map(({ userId }) => userId) };
+  }
+
+  private async find(condition: SQL | undefined, direction: typeof asc, limit: number): Promise<Message[]> {
+    const { database, media } = this.deps;
+    const rows = await database.db
+      .select({ ...getTableColumns(messages), sender: personColumns })
+      .from(messages)
+      .innerJoin(users, eq(users.id, messages.senderId))
+      .where(condition)
+      .orderBy(direction(messages.seq))
+      .limit(limit);
+    const imagesOf = await media.heldBy(
+      'message',
+      rows.filter(({ kind }) => kind === 'image').map(({ id }) => id),
+    );
+    return rows.map((row) => {
+      const [image = null] = imagesOf(row.id);
+      return { ...row, image, imageUrl: image?.url ?? null, createdAt: row.createdAt.toISOString() };
+    });
+  }
+}

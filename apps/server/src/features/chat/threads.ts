@@ -1,0 +1,184 @@
+import type { Page, PageQuery, Thread } from '@convoy/contract';
+import { and, desc, eq, getTableColumns, gt, ne, not, or, sql, type SQL } from 'drizzle-orm';
+import type { z } from 'zod';
+import { maySeePerson, requireMaySeePerson } from '../../access/people';
+import { maySeeMessage } from '../../access/threads';
+import { pageByTime } from '../../database/paging';
+import { onlyRow } from '../../database/queries';
+import { invalid, notAllowed } from '../../runtime/errors';
+import type { Infrastructure } from '../../runtime/infrastructure';
+import type { Accounts } from '../account/accounts';
+import { personColumns } from '../account/people';
+import { users } from '../account/tables';
+import type { Clubs } from '../clubs/clubs';
+import type { ClubMembership } from '../clubs/membership';
+import { clubs } from '../clubs/tables';
+import type { ConvoyHooks } from '../convoys/hooks';
+import { convoys } from '../convoys/tables';
+import type { MediaLibrary } from '../media/media-library';
+import { messages, threadMembers, threads } from './tables';
+
+const MAX_UNREAD_SHOWN = 100;
+
+interface Dependencies extends Pick<Infrastructure, 'database' | 'clock'> {
+  accounts: Accounts;
+  clubs: Clubs;
+  clubMembership: ClubMembership;
+  convoyHooks: ConvoyHooks;
+  media: MediaLibrary;
+}
+
+export type ThreadView = z.input<typeof Thread>;
+
+const memberRow = (threadId: string, userId: string): SQL | undefined =>
+  and(eq(threadMembers.threadId, threadId), eq(threadMembers.userId, userId));
+const lastSeqOf = (threadId: string): SQL => sql`(select last_seq from ${threads} where id = ${threadId})`;
+const unreadOf = (viewerId: string): SQL =>
+  sql`select from ${messages} where ${messages.threadId} = ${threads.id} and ${messages.seq} > ${threadMembers.readSeq} and ${maySeeMessage(viewerId)}`;
+
+/** Threads and who is in them, kept in step with convoys and clubs. */
+export class Threads {
+  constructor(private readonly deps: Dependencies) {
+    const { database, clock, accounts, clubs, clubMembership, convoyHooks } = deps;
+    const { db } = database;
+    const open = (id: string, kind: 'convoy' | 'club'): Promise<unknown> =>
+      db.insert(threads).values({ id, kind, lastMessageAt: clock.now() }).onConflictDoNothing();
+    const drop = (threadId: string, userId: string): Promise<unknown> =>
+      db.delete(threadMembers).where(memberRow(threadId, userId));
+
+    convoyHooks.joined.add(({ convoy, userId }) =>
+      open(convoy.id, 'convoy').then(() => this.add(convoy.id, userId)),
+    );
+    convoyHooks.left.add(({ convoy, userId, wasRemoved }) =>
+      wasRemoved
+        ? drop(convoy.id, userId)
+        : db
+            .update(threadMembers)
+            .set({ untilSeq: lastSeqOf(convoy.id) })
+            .where(memberRow(convoy.id, userId)),
+    );
+    clubs.created.add(({ clubId, ownerId }) => open(clubId, 'club').then(() => this.add(clubId, ownerId)));
+    clubMembership.changed.add(({ clubId, userId, isMember }) =>
+      isMember ? this.add(clubId, userId) : drop(clubId, userId),
+    );
+    clubs.deleting.add(({ clubId }) => this.removeWhere(eq(threads.id, clubId)));
+    accounts.deleting.add(({ userId }) =>
+      this.removeWhere(or(eq(threads.firstUserId, userId), eq(threads.secondUserId, userId))),
+    );
+  }
+
+  async inbox(viewerId: string, query: PageQuery): Promise<Page<ThreadView>> {
+    const pager = pageByTime(query, [threads.lastMessageAt, threads.id]);
+    const isWorthListing = or(gt(threads.lastSeq, 0), eq(threads.kind, 'club'));
+    return pager.toPage(await this.find(viewerId, and(isWorthListing, pager.where), pager.limit), (row) => [
+      row.lastMessageAt,
+      row.id,
+    ]);
+  }
+
+  async countUnread(viewerId: string): Promise<{ count: number }> {
+    return this.deps.database.db
+      .select({ count: sql<number>`count(*)::int` })
+      .from(threadMembers)
+      .innerJoin(threads, eq(threads.id, threadMembers.threadId))
+      .where(
+        and(
+          eq(threadMembers.userId, viewerId),
+          not(threadMembers.isMuted),
+          sql`exists (${unreadOf(viewerId)})`,
+        ),
+      )
+      .then(onlyRow);
+  }
+
+  async get(viewerId: string, id: string): Promise<ThreadView> {
+    const [thread] = await this.find(viewerId, eq(threads.id, id), 1);
+    if (!thread) throw notAllowed('you are not in this conversation');
+    return thread;
+  }
+
+  async openDirect(viewerId: string, peerId: string): Promise<ThreadView> {
+    const { database, clock } = this.deps;
+    if (viewerId === peerId) throw invalid('You cannot message yourself');
+    await requireMaySeePerson(database, viewerId, peerId);
+    const [firstUserId, secondUserId] = [viewerId, peerId].sort();
+    return database.transaction(async () => {
+      const { id } = await database.db
+        .insert(threads)
+        .values({ kind: 'direct', firstUserId, secondUserId, lastMessageAt: clock.now() })
+        .onConflictDoUpdate({ target: [threads.firstUserId, threads.secondUserId], set: { kind: 'direct' } })
+        .returning()
+        .then(onlyRow);
+      for (const userId of [viewerId, peerId]) await this.add(id, userId);
+      return this.get(viewerId, id);
+    });
+  }
+
+  async markRead(userId: string, threadId: string, seq: number): Promise<void> {
+    await this.get(userId, threadId);
+    const readSeq = sql`greatest(${threadMembers.readSeq}, least(${seq}, ${lastSeqOf(threadId)}))`;
+    await this.deps.database.db.update(threadMembers).set({ readSeq }).where(memberRow(threadId, userId));
+  }
+
+  async setMuted(userId: string, threadId: string, isMuted: boolean): Promise<void> {
+    await this.get(userId, threadId);
+    await this.deps.database.db.update(threadMembers).set({ isMuted }).where(memberRow(threadId, userId));
+  }
+
+  /** A newcomer can read the history, but it does not count as unread. */
+  private async add(threadId: string, userId: string): Promise<void> {
+    await this.deps.database.db
+      .insert(threadMembers)
+      .values({ threadId, userId, readSeq: lastSeqOf(threadId) })
+      .onConflictDoUpdate({
+        target: [threadMembers.threadId, threadMembers.userId],
+        set: { untilSeq: null },
+      });
+  }
+
+  private async removeWhere(condition: SQL | undefined): Promise<void> {
+    const { database, media } = this.deps;
+    const images = await database.db
+      .select({ id: messages.id })
+      .from(messages)
+      .innerJoin(threads, eq(threads.id, messages.threadId))
+      .where(and(condition, eq(messages.kind, 'image')));
+    await media.release(
+      'message',
+      images.map(({ id }) => id),
+    );
+    await database.db.delete(threads).where(condition);
+  }
+
+  private async find(viewerId: string, condition: SQL | undefined, limit: number): Promise<ThreadView[]> {
+    const peerId = sql`case when ${threads.firstUserId} = ${viewerId} then ${threads.secondUserId} else ${threads.firstUserId} end`;
+    const rows = await this.deps.database.db
+      .select({
+        ...getTableColumns(threads),
+        isMuted: threadMembers.isMuted,
+        canWrite: sql<boolean>`${threadMembers.untilSeq} is null`,
+        title: sql<string>`coalesce('@' || ${users.handle}, ${clubs.name}, ${convoys.name}, '')`,
+        peer: personColumns,
+        unreadCount: sql<number>`(select count(*)::int from (${unreadOf(viewerId)} limit ${MAX_UNREAD_SHOWN}) unread)`,
+        preview: sql<string>`coalesce((select case when ${messages.body} = '' then 'Photo' else left(${messages.body}, 120) end from ${messages}
+          where ${messages.threadId} = ${threads.id} and ${maySeeMessage(viewerId)} order by ${messages.seq} desc limit 1), '')`,
+      })
+      .from(threadMembers)
+      .innerJoin(threads, eq(threads.id, threadMembers.threadId))
+      .leftJoin(users, eq(users.id, peerId))
+      .leftJoin(clubs, eq(clubs.id, threads.id))
+      .leftJoin(convoys, eq(convoys.id, threads.id))
+      .where(
+        and(
+          eq(threadMembers.userId, viewerId),
+          or(ne(threads.kind, 'direct'), maySeePerson(viewerId)),
+          condition,
+        ),
+      )
+      .orderBy(desc(threads.lastMessageAt), desc(threads.id))
+      .limit(limit);
+    return rows.map((row) =>
+      row.kind === 'direct' ? { ...row, refId: null } : { ...row, refId: row.id, peer: null },
+    );
+  }
+}

@@ -1,0 +1,166 @@
+import { randomBytes } from 'node:crypto';
+import { type Club, type ClubDetails, Id, type Page, type PageQuery } from '@convoy/contract';
+import { DAY_MS } from '@convoy/core';
+import { and, desc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { z } from 'zod';
+import { maySeeClubContent, requireClubAdmin, requireClubMember } from '../../access/clubs';
+import { requireMaySeePerson } from '../../access/people';
+import { escapeLike, onlyRow } from '../../database/queries';
+import { invalid, notAllowed, notFound } from '../../runtime/errors';
+import { Hook } from '../../runtime/hook';
+import type { Infrastructure } from '../../runtime/infrastructure';
+import type { Limit } from '../../throttle/throttle';
+import type { Rosters } from '../convoys/rosters';
+import type { MediaLibrary } from '../media/media-library';
+import { clubMembers, clubs } from './tables';
+
+const CLUBS_PER_ACCOUNT: Limit = { name: 'clubs-per-account', max: 20, windowMs: DAY_MS };
+const MAX_CLUBS_LISTED = 200;
+
+interface Dependencies extends Pick<Infrastructure, 'database' | 'clock' | 'throttle'> {
+  media: MediaLibrary;
+  rosters: Rosters;
+}
+
+export type ClubView = z.input<typeof Club>;
+
+const newInviteCode = (): string => randomBytes(12).toString('base64url');
+
+/** Clubs themselves; who is in them is `ClubMembership`'s. */
+export class Clubs {
+  /** Each runs inside the change's transaction. */
+  readonly created = new Hook<{ clubId: string; ownerId: string }>();
+  readonly deleting = new Hook<{ clubId: string }>();
+
+  constructor(private readonly deps: Dependencies) {}
+
+  async get(viewerId: string, id: string): Promise<ClubView> {
+    const [club] = await this.find(viewerId, eq(clubs.id, id), 1);
+    if (!club) throw notFound('This club no longer exists');
+    return club;
+  }
+
+  async search(viewerId: string, { q, limit, cursor }: PageQuery & { q: string }): Promise<Page<ClubView>> {
+    const last = cursor
+      ? z.tuple([z.coerce.number().int().min(0).max(1e9), Id]).safeParse(cursor.split('_'))
+      : undefined;
+    if (last?.error) throw invalid('That cursor did not come from this list', 'cursor');
+    const isMatch = q
+      ? sql`unaccent(${clubs.name}) ilike '%' || unaccent(${escapeLike(q)}) || '%'`
+      : undefined;
+    const isBeyond =
+      last && sql`(${clubs.memberCount}, ${clubs.id}) < (${last.data[0]}::int, ${last.data[1]}::uuid)`;
+    const rows = await this.find(viewerId, and(isMatch, isBeyond), limit + 1);
+    const end = rows.length > limit ? rows[limit - 1] : undefined;
+    return { items: rows.slice(0, limit), nextCursor: end ? `${end.memberCount}_${end.id}` : null };
+  }
+
+  async ofUser(viewerId: string, userId: string): Promise<ClubView[]> {
+    const { database } = this.deps;
+    await requireMaySeePerson(database, viewerId, userId);
+    const theirs = sql`select club_id from ${clubMembers} where user_id = ${userId} and status = 'active'`;
+    return this.find(
+      viewerId,
+      and(sql`${clubs.id} in (${theirs})`, maySeeClubContent(viewerId, clubs.id)),
+      MAX_CLUBS_LISTED,
+    );
+  }
+
+  async create(ownerId: string, details: ClubDetails): Promise<ClubView> {
+    const { database, clock, throttle } = this.deps;
+    await throttle.spend([CLUBS_PER_ACCOUNT, ownerId]);
+    return database.transaction(async () => {
+      const createdAt = clock.now();
+      const { id: clubId } = onlyRow(
+        await database.db
+          .insert(clubs)
+          .values({ name: details.name, memberCount: 1, inviteCode: newInviteCode(), createdAt })
+          .returning(),
+      );
+      await database.db
+        .insert(clubMembers)
+        .values({
+          clubId,
+          userId: ownerId,
+          role: 'owner',
+          status: 'active',
+          activeSince: createdAt,
+          createdAt,
+        });
+      await this.created.run({ clubId, ownerId });
+      return this.update(ownerId, clubId, details);
+    });
+  }
+
+  update(
+    userId: string,
+    id: string,
+    { name, description, isPrivate, bannerId }: ClubDetails,
+  ): Promise<ClubView> {
+    const { database, media } = this.deps;
+    return database.transaction(async () => {
+      await requireClubAdmin(database, userId, id);
+      const owner = { kind: 'club', id } as const;
+      const banner =
+        bannerId === undefined
+          ? null
+          : await media.claim({ userId, owner, audience: owner, mediaIds: bannerId ? [bannerId] : [] });
+      await database.db
+        .update(clubs)
+        .set({ name, description, isPrivate, ...(banner && { bannerUrl: banner[0]?.url ?? null }) })
+        .where(eq(clubs.id, id));
+      return this.get(userId, id);
+    });
+  }
+
+  async changeInvite(userId: string, id: string): Promise<ClubView> {
+    const { database } = this.deps;
+    await requireClubAdmin(database, userId, id);
+    await database.db.update(clubs).set({ inviteCode: newInviteCode() }).where(eq(clubs.id, id));
+    return this.get(userId, id);
+  }
+
+  async delete(userId: string, id: string): Promise<void> {
+    if ((await requireClubMember(this.deps.database, userId, id)) !== 'owner')
+      throw notAllowed('only the club’s owner can delete it');
+    await this.remove(id);
+  }
+
+  /** With no checks. */
+  remove(clubId: string): Promise<void> {
+    const { database, media, rosters } = this.deps;
+    return database.transaction(async () => {
+      await this.deleting.run({ clubId });
+      await media.release('club', [clubId]);
+      // Members go first, so that those watching its convoys are cut off.
+      await database.db.delete(clubMembers).where(eq(clubMembers.clubId, clubId));
+      await rosters.refreshConvoysOfClub(clubId);
+      await database.db.delete(clubs).where(eq(clubs.id, clubId));
+    });
+  }
+
+  private async find(viewerId: string, condition: SQL | undefined, limit: number): Promise<ClubView[]> {
+    const rows = await this.deps.database.db
+      .select({
+        ...getTableColumns(clubs),
+        status: clubMembers.status,
+        role: clubMembers.role,
+        ownerId: sql<string>`(select m.user_id from ${clubMembers} m where m.club_id = ${clubs.id} and m.role = 'owner')`,
+        pendingCount: sql<number>`(select count(*)::int from ${clubMembers} m where m.club_id = ${clubs.id} and m.status = 'pending')`,
+      })
+      .from(clubs)
+      .leftJoin(clubMembers, and(eq(clubMembers.clubId, clubs.id), eq(clubMembers.userId, viewerId)))
+      .where(condition)
+      .orderBy(desc(clubs.memberCount), desc(clubs.id))
+      .limit(limit);
+    return rows.map((club) => {
+      const role = club.status === 'active' ? club.role : null;
+      return {
+        ...club,
+        role,
+        ...(club.isPrivate && !role && { ownerId: null, bannerUrl: null }),
+        ...(role !== 'owner' && role !== 'admin' && { pendingCount: 0, inviteCode: null }),
+      };
+    });
+  }
+}

@@ -1,0 +1,44 @@
+import type { CourseChange, RoutePlan } from '@convoy/contract';
+import { eq } from 'drizzle-orm';
+import { requireLeader, requireMaySeePositions } from '../../access/convoys';
+import type { Infrastructure } from '../../runtime/infrastructure';
+import { requireNotEnded, type Roster } from './roster';
+import type { Rosters } from './rosters';
+import { convoyPlans } from './tables';
+
+/** A convoy's destination and the route planned to it. */
+export class ConvoyPlans {
+  constructor(private readonly deps: Pick<Infrastructure, 'database'> & { rosters: Rosters }) {}
+
+  async get(userId: string, convoyId: string): Promise<RoutePlan | null> {
+    requireMaySeePositions(await this.deps.rosters.get(convoyId), userId);
+    return this.find(convoyId);
+  }
+
+  async find(convoyId: string): Promise<RoutePlan | null> {
+    const [row] = await this.deps.database.db
+      .select()
+      .from(convoyPlans)
+      .where(eq(convoyPlans.convoyId, convoyId));
+    return row?.plan ?? null;
+  }
+
+  change(leaderId: string, convoyId: string, { destination, plan }: CourseChange): Promise<Roster> {
+    const { database, rosters } = this.deps;
+    return rosters.change(convoyId, async (roster) => {
+      requireLeader(roster, leaderId);
+      requireNotEnded(roster);
+      await database.db.delete(convoyPlans).where(eq(convoyPlans.convoyId, convoyId));
+      if (plan) await database.db.insert(convoyPlans).values({ convoyId, plan });
+      const { name: destName, lat: destLat, lon: destLon } = plan?.destination ?? destination;
+      const planRevision = roster.details.planRevision + 1;
+      await rosters.writeConvoy(convoyId, {
+        destName,
+        destLat,
+        destLon,
+        planRevision,
+        hasPlan: plan !== null,
+      });
+    });
+  }
+}

@@ -1,0 +1,169 @@
+import {
+  MEDIA_KINDS,
+  type NewComment,
+  type NewPost,
+  type Page,
+  type PageQuery,
+  type PostComment,
+} from '@convoy/contract';
+import { HOUR_MS } from '@convoy/core';
+import { and, eq, getTableColumns, or, sql, type SQL } from 'drizzle-orm';
+import type { z } from 'zod';
+import { requireClubAdmin, requireClubMember } from '../../access/clubs';
+import { maySeePerson } from '../../access/people';
+import { pageByTime } from '../../database/paging';
+import { conflict, invalid, notAllowed, notFound } from '../../runtime/errors';
+import type { Infrastructure } from '../../runtime/infrastructure';
+import type { Limit } from '../../throttle/throttle';
+import type { Accounts } from '../account/accounts';
+import type { DataExport } from '../account/data-export';
+import { lockUser, personColumns } from '../account/people';
+import { users } from '../account/tables';
+import type { Clubs } from '../clubs/clubs';
+import { requireOwnCar } from '../garage/garage';
+import { cars } from '../garage/tables';
+import type { MediaLibrary } from '../media/media-library';
+import type { Feeds, PostView } from './feeds';
+import { cellOf } from './local-area';
+import type { PostedDrives } from './posted-drives';
+import { comments, posts, reactions } from './tables';
+
+const POSTS_PER_ACCOUNT: Limit = { name: 'posts-per-account', max: 200, windowMs: HOUR_MS };
+const COMMENTS_PER_ACCOUNT: Limit = { name: 'comments-per-account', max: 300, windowMs: HOUR_MS };
+
+interface Dependencies extends Pick<Infrastructure, 'database' | 'clock' | 'throttle'> {
+  accounts: Accounts;
+  clubs: Clubs;
+  dataExport: DataExport;
+  feeds: Feeds;
+  media: MediaLibrary;
+  postedDrives: PostedDrives;
+}
+
+/** Writing posts, reactions and comments. */
+export class Posts {
+  constructor(private readonly deps: Dependencies) {
+    const { db } = deps.database;
+    deps.clubs.deleting.add(({ clubId }) => this.removeWhere(eq(posts.clubId, clubId)));
+    deps.dataExport.add('posts', (userId) => db.select().from(posts).where(eq(posts.authorId, userId)));
+    deps.dataExport.add('comments', (userId) =>
+      db.select().from(comments).where(eq(comments.authorId, userId)),
+    );
+    deps.dataExport.add('reactions', (userId) =>
+      db.select().from(reactions).where(eq(reactions.userId, userId)),
+    );
+  }
+
+  async create(
+    authorId: string,
+    { id, caption, carId, clubId, driveId, isLocal, mediaIds }: NewPost,
+  ): Promise<PostView> {
+    const { database, clock, throttle, feeds, media, postedDrives } = this.deps;
+    if (!caption && !driveId && mediaIds.length === 0)
+      throw invalid('Add a caption, a photo or a drive', 'caption');
+    await throttle.spend([POSTS_PER_ACCOUNT, authorId]);
+    await database.transaction(async () => {
+      const { homeLat: lat, homeLon: lon } = await lockUser(database, authorId);
+      const [earlier] = await database.db.select().from(posts).where(eq(posts.id, id));
+      if (earlier && earlier.authorId !== authorId) throw conflict('That id belongs to another post', 'id');
+      if (earlier) return;
+      if (clubId) await requireClubMember(database, authorId, clubId);
+      // A car deleted while its post waited in the queue loses its tag, as it would have afterwards.
+      const taggedId = carId && (await database.db.$count(cars, eq(cars.id, carId))) > 0 ? carId : null;
+      if (taggedId) await requireOwnCar(database, authorId, taggedId);
+      const place = isLocal && lat !== null && lon !== null ? { lat, lon, cell: cellOf({ lat, lon }) } : {};
+      const drive = driveId ? await postedDrives.trim(authorId, driveId) : null;
+      await database.db
+        .insert(posts)
+        .values({ id, authorId, caption, carId: taggedId, clubId, drive, ...place, createdAt: clock.now() });
+      const audience = clubId ? { kind: 'club' as const, id: clubId } : null;
+      const claimed = await media.claim({
+        userId: authorId,
+        owner: { kind: 'post', id },
+        mediaIds,
+        audience,
+        kinds: MEDIA_KINDS,
+      });
+      if (claimed.length > 1 && claimed.some(({ kind }) => kind === 'clip'))
+        throw invalid('A post holds photos or one clip, not both', 'mediaIds');
+    });
+    return feeds.get(authorId, id);
+  }
+
+  /** Its author may, and so may the admins of its club. */
+  async delete(userId: string, id: string): Promise<void> {
+    const { database } = this.deps;
+    const [post] = await database.db.select().from(posts).where(eq(posts.id, id));
+    if (!post) throw notFound('This post was deleted');
+    if (post.authorId !== userId) {
+      if (!post.clubId) throw notAllowed('that post is not yours');
+      await requireClubAdmin(database, userId, post.clubId);
+    }
+    await this.removeWhere(eq(posts.id, id));
+  }
+
+  /** With no checks. */
+  removeWhere(condition: SQL): Promise<void> {
+    const { database, media } = this.deps;
+    return database.transaction(async () => {
+      const removed = await database.db.delete(posts).where(condition).returning({ id: posts.id });
+      await media.release(
+        'post',
+        removed.map(({ id }) => id),
+      );
+    });
+  }
+
+  async setReaction(userId: string, postId: string, isOn: boolean): Promise<void> {
+    const { database, clock, feeds } = this.deps;
+    await feeds.get(userId, postId);
+    if (isOn)
+      await database.db
+        .insert(reactions)
+        .values({ postId, userId, createdAt: clock.now() })
+        .onConflictDoNothing();
+    else
+      await database.db
+        .delete(reactions)
+        .where(and(eq(reactions.postId, postId), eq(reactions.userId, userId)));
+  }
+
+  async comments(
+    viewerId: string,
+    postId: string,
+    query: PageQuery,
+  ): Promise<Page<z.input<typeof PostComment>>> {
+    const { database, feeds } = this.deps;
+    await feeds.get(viewerId, postId);
+    const pager = pageByTime(query, [comments.createdAt, comments.id], 'oldest first');
+    const rows = await database.db
+      .select({ ...getTableColumns(comments), author: personColumns })
+      .from(comments)
+      .innerJoin(users, eq(users.id, comments.authorId))
+      .where(and(eq(comments.postId, postId), maySeePerson(viewerId), pager.where))
+      .orderBy(...pager.orderBy)
+      .limit(pager.limit);
+    return pager.toPage(rows, (row) => [row.createdAt, row.id]);
+  }
+
+  async comment(authorId: string, postId: string, { commentId: id, body }: NewComment): Promise<void> {
+    const { database, clock, throttle, feeds } = this.deps;
+    await feeds.get(authorId, postId);
+    await throttle.spend([COMMENTS_PER_ACCOUNT, authorId]);
+    await database.db
+      .insert(comments)
+      .values({ id, postId, authorId, body, createdAt: clock.now() })
+      .onConflictDoNothing();
+  }
+
+  /** Its author may, and so may the post's. */
+  async deleteComment(userId: string, id: string): Promise<void> {
+    const { db } = this.deps.database;
+    const isUnderOwnPost = sql`exists (select from ${posts} where ${posts}.id = ${comments}.post_id and ${posts}.author_id = ${userId})`;
+    const removed = await db
+      .delete(comments)
+      .where(and(eq(comments.id, id), or(eq(comments.authorId, userId), isUnderOwnPost)))
+      .returning();
+    if (removed.length === 0) throw notAllowed('that comment is not yours');
+  }
+}

@@ -1,0 +1,110 @@
+import type { Media, NewReport, Page, PageQuery, Report, ReportKind, Verdict } from '@convoy/contract';
+import { HOUR_MS } from '@convoy/core';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
+import type { z } from 'zod';
+import type { MediaAccess } from '../../access/media';
+import { pageByTime } from '../../database/paging';
+import { notAllowed, notFound } from '../../runtime/errors';
+import type { Infrastructure } from '../../runtime/infrastructure';
+import type { Limit } from '../../throttle/throttle';
+import { personColumns } from '../account/people';
+import type { Sessions } from '../account/sessions';
+import { users } from '../account/tables';
+import type { MediaLibrary } from '../media/media-library';
+import { type Reportable, type ReportableServices, reportablesOf } from './reportables';
+import { reports } from './tables';
+
+const REPORTS_PER_ACCOUNT: Limit = { name: 'reports-per-account', max: 60, windowMs: HOUR_MS };
+
+interface Dependencies extends ReportableServices, Pick<Infrastructure, 'clock' | 'throttle'> {
+  media: MediaLibrary;
+  mediaAccess: MediaAccess;
+  sessions: Sessions;
+}
+
+export class Moderation {
+  private readonly reportables: Record<ReportKind, Reportable>;
+
+  constructor(private readonly deps: Dependencies) {
+    this.reportables = reportablesOf(deps);
+    // A moderator sees private media only while a report about it is open.
+    deps.mediaAccess.addException(async (viewerId, { ownerId }) => {
+      const isReported =
+        (await deps.database.db.$count(reports, eq(reports.targetId, ownerId ?? viewerId))) > 0;
+      return isReported && (await deps.accounts.get(viewerId)).isModerator;
+    });
+  }
+
+  async report(reporterId: string, { kind, targetId, reason }: NewReport): Promise<void> {
+    const { database, clock, throttle } = this.deps;
+    await throttle.spend([REPORTS_PER_ACCOUNT, reporterId]);
+    await this.reportables[kind].requireVisible(reporterId, targetId);
+    const [target] = await this.targets(kind, [targetId]);
+    if (!target) throw notFound('That no longer exists');
+    await database.db
+      .insert(reports)
+      .values({ reporterId, authorId: target.author_id, kind, targetId, reason, createdAt: clock.now() })
+      .onConflictDoNothing();
+  }
+
+  async list(moderatorId: string, query: PageQuery): Promise<Page<z.input<typeof Report>>> {
+    const { database, media } = this.deps;
+    await this.requireModerator(moderatorId);
+    const pager = pageByTime(query, [reports.createdAt, reports.id], 'oldest first');
+    const rows = await database.db
+      .select({ ...getTableColumns(reports), author: personColumns })
+      .from(reports)
+      .innerJoin(users, eq(users.id, reports.authorId))
+      .where(pager.where)
+      .orderBy(...pager.orderBy)
+      .limit(pager.limit);
+    const contents = new Map<string, { text: string; media: Media[] }>();
+    for (const kind of new Set(rows.map((row) => row.kind))) {
+      const ids = rows.filter((row) => row.kind === kind).map(({ targetId }) => targetId);
+      const { mediaOwner } = this.reportables[kind];
+      const mediaOf = mediaOwner && (await media.heldBy(mediaOwner, ids));
+      for (const { id, text } of await this.targets(kind, ids))
+        contents.set(id, { text, media: mediaOf?.(id) ?? [] });
+    }
+    const items = rows.map((row) => ({
+      ...row,
+      text: '(deleted since)',
+      media: [],
+      ...contents.get(row.targetId),
+    }));
+    return pager.toPage(items, (row) => [row.createdAt, row.id]);
+  }
+
+  /** Closes every report about the same thing. */
+  async resolve(moderatorId: string, id: string, verdict: Verdict): Promise<void> {
+    const { database } = this.deps;
+    await this.requireModerator(moderatorId);
+    await database.transaction(async () => {
+      const [report] = await database.db.select().from(reports).where(eq(reports.id, id));
+      if (!report) throw notFound('Another moderator has dealt with this report');
+      await database.db.delete(reports).where(eq(reports.targetId, report.targetId));
+      if (verdict !== 'dismiss') await this.reportables[report.kind].remove(report.targetId);
+      if (verdict === 'suspend') await this.setSuspended(report.authorId, true);
+    });
+  }
+
+  setSuspended(userId: string, isSuspended: boolean): Promise<void> {
+    const { database, clock, accounts, sessions } = this.deps;
+    return database.transaction(async () => {
+      await accounts.write(userId, { suspendedAt: isSuspended ? clock.now() : null });
+      if (isSuspended) await sessions.endAllOf(userId);
+    });
+  }
+
+  private async targets(
+    kind: ReportKind,
+    ids: string[],
+  ): Promise<{ id: string; author_id: string; text: string }[]> {
+    const query = sql`select * from (${this.reportables[kind].source}) target where id = any(${sql.param(ids)}::uuid[])`;
+    return (await this.deps.database.db.execute<{ id: string; author_id: string; text: string }>(query)).rows;
+  }
+
+  private async requireModerator(userId: string): Promise<void> {
+    if (!(await this.deps.accounts.get(userId)).isModerator) throw notAllowed('only moderators see reports');
+  }
+}

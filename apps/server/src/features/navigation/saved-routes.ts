@@ -1,0 +1,61 @@
+import type { Page, PageQuery, RoutePlan, SavedRoute } from '@convoy/contract';
+import { and, eq, type SQL } from 'drizzle-orm';
+import type { z } from 'zod';
+import { pageByTime } from '../../database/paging';
+import { onlyRow } from '../../database/queries';
+import { conflict, notAllowed } from '../../runtime/errors';
+import type { Infrastructure } from '../../runtime/infrastructure';
+import type { DataExport } from '../account/data-export';
+import { savedRoutes } from './tables';
+
+const MAX_SAVED_ROUTES = 500;
+
+const cardColumns = {
+  id: savedRoutes.id,
+  name: savedRoutes.name,
+  distanceM: savedRoutes.distanceM,
+  createdAt: savedRoutes.createdAt,
+};
+const ownRoute = (userId: string, id: string): SQL | undefined =>
+  and(eq(savedRoutes.id, id), eq(savedRoutes.userId, userId));
+
+/** Routes that a driver planned and kept for another day. */
+export class SavedRoutes {
+  constructor(
+    private readonly deps: Pick<Infrastructure, 'database' | 'clock'> & { dataExport: DataExport },
+  ) {
+    deps.dataExport.add('savedRoutes', (userId) =>
+      deps.database.db.select().from(savedRoutes).where(eq(savedRoutes.userId, userId)),
+    );
+  }
+
+  async list(userId: string, query: PageQuery): Promise<Page<z.input<typeof SavedRoute>>> {
+    const pager = pageByTime(query, [savedRoutes.createdAt, savedRoutes.id]);
+    const rows = await this.deps.database.db
+      .select(cardColumns)
+      .from(savedRoutes)
+      .where(and(eq(savedRoutes.userId, userId), pager.where))
+      .orderBy(...pager.orderBy)
+      .limit(pager.limit);
+    return pager.toPage(rows, (row) => [row.createdAt, row.id]);
+  }
+
+  async get(userId: string, id: string): Promise<RoutePlan> {
+    const [row] = await this.deps.database.db.select().from(savedRoutes).where(ownRoute(userId, id));
+    if (!row) throw notAllowed('that route is not yours');
+    return row.plan;
+  }
+
+  async save(userId: string, name: string, plan: RoutePlan): Promise<z.input<typeof SavedRoute>> {
+    const { database, clock } = this.deps;
+    if ((await database.db.$count(savedRoutes, eq(savedRoutes.userId, userId))) >= MAX_SAVED_ROUTES)
+      throw conflict(`You have ${MAX_SAVED_ROUTES} saved routes. Delete one to save another.`);
+    const values = { userId, name, plan, distanceM: plan.route.distanceM, createdAt: clock.now() };
+    return onlyRow(await database.db.insert(savedRoutes).values(values).returning(cardColumns));
+  }
+
+  async delete(userId: string, id: string): Promise<void> {
+    await this.get(userId, id);
+    await this.deps.database.db.delete(savedRoutes).where(ownRoute(userId, id));
+  }
+}

@@ -1,0 +1,146 @@
+import { readdir, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { MAX_ROUTE_FILE_BYTES } from '@convoy/contract';
+import { encodePolyline, tileAt, toGpx } from '@convoy/core';
+import { ISLAND_PLACES, testIslandOsm } from '@convoy/sim';
+import { VectorTile } from '@mapbox/vector-tile';
+import { strToU8, zipSync } from 'fflate';
+import { PbfReader } from 'pbf';
+import { describe, expect, test } from 'vitest';
+import { planOf } from '../../test/plans';
+import { useIslandServer } from '../../test/regions';
+import { scratchDir } from '../../test/test-server';
+import { addRegion } from './regions/add-region';
+import { regionsDirOf } from './regions/regions';
+import { readRouteFile } from './route-files/read-route-file';
+
+const server = useIslandServer();
+const { harbour, summit, eastTown } = ISLAND_PLACES;
+
+async function namesInTile(source, point, zoom, layer) {
+  const response = await server.request('GET', `/maps/${source}/${zoom}/${tileAt(point, zoom).join('/')}`);
+  const found = new VectorTile(new PbfReader(new Uint8Array(await response.arrayBuffer()))).layers[layer];
+  return Array.from({ length: found?.length ?? 0 }, (_, index) => found.feature(index).properties.name);
+}
+
+test('the map names a region’s streets, and the world’s towns elsewhere', async () => {
+  expect(await namesInTile('streets', harbour, 14, 'transportation_name')).toContain('High Street');
+  expect(await namesInTile('world', { lat: 48.85, lon: 2.35 }, 5, 'towns')).toContain('Paris');
+  expect((await server.request('GET', '/maps/streets/3/8/0')).status).toBe(404);
+});
+
+test.each([
+  ['camshaft', 'Camshaft Pass'],
+  ['  CAFE cremaillere ', 'Café Crémaillère'],
+  ['gaskte bay', 'Gasket Bay'],
+  ['5 high street', '5 High Street'],
+  ['High Street 5, Port Pinion', '5 High Street'],
+  ['petrol', 'Pinion Fuel'],
+  ['Zurich', 'Zürich'],
+  ['Manchster', 'Manchester'],
+  ['42.5063, 1.5218', '42.5063, 1.5218'],
+  ['42,5063; -1,5218', '42.5063, -1.5218'],
+  ['42°30\'00"N 1°30\'00"W', '42.5, -1.5'],
+  ['S 33.9 E 151.2', '-33.9, 151.2'],
+  ['https://www.google.com/maps/@42.5,1.52,15z', '42.5, 1.52'],
+])('searching for “%s” finds %s first', async (q, name) => {
+  const { api } = await server.signUp();
+  expect((await api.geo.searchPlaces({ q, lat: harbour.lat, lon: harbour.lon })).items[0].name).toBe(name);
+});
+
+test('fuel along a route comes in the order that it is passed', async () => {
+  const user = await server.signUp();
+  const { route } = await planOf(user, eastTown, [summit], harbour);
+  expect(
+    (await user.api.geo.placesAlong({ polyline: route.polyline, kind: 'fuel' })).items.map(
+      ({ name }) => name,
+    ),
+  ).toEqual(['Bay Services', 'Pinion Fuel']);
+});
+
+test('a track gains turns in a region, and stays as drawn elsewhere', async () => {
+  const user = await server.signUp();
+  const { route } = await planOf(user, harbour, [summit], eastTown);
+  const matched = await user.api.geo.match({ polyline: route.polyline });
+  expect(matched.steps.map(({ type }) => type)).toContain('roundabout');
+  expect(matched.distanceM / route.distanceM).toBeCloseTo(1, 1);
+  expect(
+    await user.api.geo.match({
+      polyline: encodePolyline([
+        { lat: 46, lon: 8 },
+        { lat: 46.1, lon: 8 },
+      ]),
+    }),
+  ).toMatchObject({ kind: 'direct' });
+});
+
+test('a broken extract leaves the regions alone, and a good one is used with no restart', async () => {
+  const { DATA_DIR } = server.settings;
+  const file = join(await scratchDir(), 'test-island.osm');
+  const before = await readdir(regionsDirOf(DATA_DIR));
+  for (const [content, message] of [
+    [testIslandOsm().slice(0, 90_000), /damaged or cut off/],
+    ['<html>Not found</html>', /not an OpenStreetMap extract/],
+    ['', /not an OpenStreetMap extract/],
+  ]) {
+    await writeFile(file, content);
+    await expect(addRegion(DATA_DIR, file)).rejects.toThrow(message);
+  }
+  expect(await readdir(regionsDirOf(DATA_DIR))).toEqual(before);
+
+  await writeFile(file, testIslandOsm().replaceAll('High Street', 'Low Street'));
+  await addRegion(DATA_DIR, file, { name: 'Twin' });
+  expect((await server.signedOut.geo.coverage()).regions).toHaveLength(2);
+  expect(await namesInTile('streets', harbour, 14, 'transportation_name')).toEqual(
+    expect.arrayContaining(['High Street', 'Low Street']),
+  );
+});
+
+describe('route files', () => {
+  const path = [
+    { lat: 46, lon: 8 },
+    { lat: 46.01, lon: 8 },
+  ];
+  const gpx = toGpx('Col de l’Iseran & <back>', path, [{ name: 'Café', ...path[0] }]);
+  const kml =
+    '<kml xmlns="http://www.opengis.net/kml/2.2"><Placemark><name>Café</name><MultiGeometry><LineString><coordinates>8,46,0\n 8,46.01,0</coordinates></LineString><Point><coordinates>8,46</coordinates></Point></MultiGeometry></Placemark></kml>';
+  const send = async (bytes) => {
+    const body = new FormData();
+    body.append('file', new Blob([bytes]), 'ROUTE.GPX');
+    const response = await server.request('POST', '/routes/import', {
+      token: (await server.signUp()).token,
+      body,
+    });
+    return { status: response.status, ...(await response.json()) };
+  };
+
+  test.each(
+    Object.entries({
+      gpx,
+      'GPX with a mark, CRLF and a blank first line': `\uFEFF\r\n${gpx.replaceAll('\n', '\r\n')}`,
+      'UTF-16': Buffer.from(`\uFEFF${gpx}`, 'utf16le'),
+      'big-endian UTF-16': Buffer.from(`\uFEFF${gpx}`, 'utf16le').swap16(),
+      'Latin-1': Buffer.from(gpx.replace('UTF-8', 'ISO-8859-1').replace('’', "'"), 'latin1'),
+      kml,
+      kmz: zipSync({ 'files/icon.png': new Uint8Array(9), 'DOC.KML': strToU8(kml) }),
+    }),
+  )('%s is read', (_name, bytes) => {
+    const { lines, places } = readRouteFile(Buffer.from(bytes));
+    expect(lines.map(({ polyline }) => polyline)).toEqual([encodePolyline(path)]);
+    expect(places).toEqual([{ name: 'Café', ...path[0] }]);
+  });
+
+  test('a name survives export and import as text', async () => {
+    expect(await send(gpx)).toMatchObject({ status: 200, lines: [{ name: 'Col de l’Iseran & <back>' }] });
+  });
+
+  test.each([
+    [gpx.slice(0, -30), 400, /cut off/],
+    ['%PDF-1.4', 400, /not a GPX, KML or KMZ/],
+    [gpx.replace('46.010000', '146'), 400, /not on Earth/],
+    [zipSync({ 'doc.kml': new Uint8Array(MAX_ROUTE_FILE_BYTES + 1) }), 400, /Unzipped/],
+    [new Uint8Array(MAX_ROUTE_FILE_BYTES + 1), 413, /at most 20 MB/],
+  ])('bad file %# is refused with its cause', async (bytes, status, message) => {
+    expect(await send(bytes)).toMatchObject({ status, message: expect.stringMatching(message) });
+  });
+});

@@ -1,0 +1,226 @@
+import { randomUUID } from 'node:crypto';
+import { setTimeout } from 'node:timers/promises';
+import {
+  DAY_MS,
+  distanceM,
+  drawnRoute,
+  findPlaceOnLine,
+  RouteLine,
+  SECOND_MS,
+  travel,
+  wrapDeg,
+} from '@convoy/core';
+import { AdjustableClock, driveRoute, ISLAND_PLACES, islandPoint, SimulatedCar } from '@convoy/sim';
+import { expect, test, vi } from 'vitest';
+import { lobbyOf } from '../../test/convoys';
+import { planOf } from '../../test/plans';
+import { useIslandServer } from '../../test/regions';
+import { unavailable } from '../runtime/errors';
+import { isUTurn } from './routing/road-router';
+const server = useIslandServer();
+const { harbour, summit, eastTown, northTown, southTown, lighthouse } = ISLAND_PLACES;
+
+/** A solo drive on a clock that moves one second for each fix. */
+async function setOff(course, path, options = {}) {
+  const clock = new AdjustableClock(-DAY_MS);
+  const { phone, driver } = await server.phoneOf(await server.signUp(), clock);
+  const requests = vi.spyOn(server.services.router, 'route').mockClear();
+  await driver.solo.start(course);
+  const car = new SimulatedCar(phone, path, { cruiseMps: 18, ...options });
+  const state = () => driver.guidance.state.getState();
+  const drive = async (until, onSecond = () => {}) => {
+    for (let second = 0; !until(second); second++) {
+      if (second > 5000) throw new Error('The car never got there');
+      clock.advance(SECOND_MS);
+      await car.tick();
+      // Gives a request for a route the time to be answered.
+      if (state().isOffRoute || !state().line) await setTimeout(15);
+      onSecond();
+    }
+  };
+  return { phone, driver, car, state, drive, requests };
+}
+
+async function planned(start, stops, destination) {
+  const plan = await planOf(await server.signUp(), start, stops, destination);
+  return { course: { destination, plan }, line: new RouteLine(plan.route) };
+}
+
+test('routes use the roads, avoid the toll when asked, and are direct lines elsewhere', async () => {
+  const { api } = await server.signUp();
+  const roadsOf = async (options) =>
+    (await api.geo.route({ from: harbour, to: eastTown, ...options })).steps.map(({ name }) => name);
+  expect(await roadsOf({})).toContain('Flywheel Expressway');
+  expect(await roadsOf({ avoidTolls: true })).not.toContain('Flywheel Expressway');
+  expect((await api.geo.route({ from: harbour, to: { lat: 46, lon: 8 } })).kind).toBe('direct');
+});
+
+test('a loop starts at 0%, speaks each turn once, and arrives only at its end', async () => {
+  const { course, line } = await planned(harbour, [summit, northTown], harbour);
+  const { phone, car, state, drive, requests } = await setOff(course, line.path, { noiseM: 10 });
+  await drive((second) => second === 2);
+  expect(state().progress).toBeLessThan(0.005);
+  expect(state().nextStop.name).toBe(summit.name);
+  await drive(
+    () => car.alongM > line.lengthM - 200,
+    () => expect(state().hasArrived).toBe(false),
+  );
+  await drive(() => state().hasArrived);
+  expect(requests).not.toHaveBeenCalled();
+  expect(phone.spoken).toContainEqual(expect.stringMatching(/^In \d+ metres, .*roundabout/));
+  expect(phone.spoken.filter((text) => text === 'You have arrived')).toHaveLength(1);
+  expect(phone.spoken.filter((text, index) => text === phone.spoken[index - 1])).toEqual([]);
+});
+
+test('stacked hairpins, roundabouts and a minute of tunnel cause no reroute and skip no turn', async () => {
+  const { course, line } = await planned(harbour, [summit], northTown);
+  const tunnelM = findPlaceOnLine(line, { ...islandPoint(0, 2000), speedMps: null, heading: null }).alongM;
+  for (let seed = 1; seed <= 10; seed++) {
+    const outcome = await driveRoute(course.plan.route, {
+      seed,
+      noiseM: 10,
+      cruiseMps: 20,
+      hasGpsAt: (alongM) => alongM < tunnelM || alongM > tunnelM + 1200,
+    });
+    expect(outcome).toMatchObject({ hasArrived: true, wasOffRoute: false, skippedTurns: [] });
+    expect(outcome.worstErrorM).toBeLessThan(70);
+  }
+});
+
+test('out and back on one road, a car at km 2 outbound has done 10%', async () => {
+  const start = { name: 'A', lat: 46, lon: 8 };
+  const { course, line } = await planned(start, [{ name: 'B', ...travel(start, 0, 10_000) }], start);
+  const { state, drive } = await setOff(course, line.path, { startAtM: 1990 });
+  await drive((second) => second === 3);
+  expect(state().progress).toBeCloseTo(0.1, 2);
+});
+
+test.each([true, false])(
+  'a 100 km loop left at km 20 and rejoined at km 25 has 75 km left (online: %s)',
+  async (isOnline) => {
+    const centre = { lat: 46, lon: 8 };
+    const path = Array.from({ length: 361 }, (_, degree) => travel(centre, degree, 100_000 / (2 * Math.PI)));
+    const start = { name: 'A', ...path[0] };
+    const plan = {
+      start,
+      stops: [],
+      destination: start,
+      avoidMotorways: false,
+      avoidTolls: false,
+      route: drawnRoute(path),
+    };
+    const { phone, car, state, drive } = await setOff(
+      { destination: start, plan },
+      [...path.slice(0, 73), travel(centre, 81, 15_000), ...path.slice(90)],
+      { cruiseMps: 30 },
+    );
+    phone.network.setOnline(isOnline);
+    await drive(() => car.alongM > 22_000 && distanceM(car.truePosition, path[92]) < 30);
+    expect(state().remainingM / 1000).toBeCloseTo(100 - (92 / 360) * 100, 0);
+    expect(state().progress).toBeGreaterThan(0.24);
+  },
+);
+
+test('a stop passed at a distance is skipped, with no U-turn', async () => {
+  const { course } = await planned(eastTown, [lighthouse], northTown);
+  const direct = await planned(eastTown, [], northTown);
+  const { state, drive } = await setOff(course, direct.line.path);
+  await drive(
+    () => state().hasArrived,
+    () =>
+      expect(
+        state().isOffRoute &&
+          state().turns.some(({ step }) => isUTurn(step)) &&
+          state().line !== state().planLine,
+      ).toBe(false),
+  );
+  expect(state().nextStop).toBeNull();
+});
+
+test('driving the wrong way is noticed, and the new route goes on forwards', async () => {
+  const { course, line } = await planned(southTown, [], eastTown);
+  const { car, state, drive } = await setOff(course, line.path);
+  await drive(() => car.alongM > 2000);
+  car.turnOnto(line.pathBetween(0, car.alongM).reverse());
+  await drive(() => state().line !== state().planLine);
+  expect(car.alongM).toBeLessThan(400);
+  expect(Math.abs(wrapDeg(state().line.at(1).heading - state().position.heading))).toBeLessThan(60);
+  expect(state().progress).toBeGreaterThan(0.05);
+});
+
+test('five minutes circling a car park ask for few routes and speak no turn', async () => {
+  const centre = islandPoint(2000, -3000);
+  const laps = Array.from({ length: 400 }, (_, index) => travel(centre, index * 30, 25));
+  const { phone, drive, requests } = await setOff({ destination: harbour, plan: null }, laps, {
+    cruiseMps: 4,
+  });
+  await drive((second) => second === 300);
+  expect(requests.mock.calls.length).toBeLessThanOrEqual(4);
+  expect(phone.spoken).toEqual([]);
+});
+
+test('a late joiner is led onto the plan ahead, and guidance survives a kill with no signal', async () => {
+  const { course, line } = await planned(harbour, [summit], eastTown);
+  const { phone, state, drive } = await setOff(course, [islandPoint(-150, 1500), islandPoint(0, 900)]);
+  await drive(() => state().line !== null);
+  const { remainingM } = state();
+  expect(remainingM).toBeLessThan(line.lengthM - line.stopsM[0] + 1000);
+  expect(state().line.path.at(-1)).toEqual(line.path.at(-1));
+  phone.network.setOnline(false);
+  expect((await phone.launch()).guidance.state.getState().remainingM).toBeCloseTo(remainingM, -2);
+});
+
+test('when the router fails the old route stays, and turns are spoken in miles', async () => {
+  const { line } = await planned(harbour, [summit], northTown);
+  const { phone, driver, car, state, drive, requests } = await setOff(
+    { destination: eastTown, plan: null },
+    line.path,
+  );
+  await driver.session.updateUser({ units: 'mi' });
+  await drive(() => car.alongM > 100);
+  const first = state().line;
+  requests.mockRejectedValue(unavailable('Route unavailable'));
+  await drive(() => state().isUnavailable);
+  requests.mockRestore();
+  expect(state().line).toBe(first);
+  expect(phone.spoken.join()).toMatch(/feet|mile/);
+  expect(phone.spoken.join()).not.toMatch(/metre/);
+});
+
+test('one fix dated a year ahead does not freeze the distance left', async () => {
+  const { course, line } = await planned(southTown, [], eastTown);
+  const { phone, car, state, drive } = await setOff(course, line.path);
+  await phone.location.deliver({ ...line.at(0), ts: Date.now() + 365 * DAY_MS, accuracyM: 5, speedMps: 0 });
+  await drive(() => car.alongM > 1000);
+  expect(state().remainingM).toBeCloseTo(line.lengthM - 1000, -2);
+});
+
+test('the leader’s change of route, and a fuel stop, reach every phone', async () => {
+  const { course, line } = await planned(harbour, [], northTown);
+  const { id, leader, members } = await lobbyOf(server, 1, {
+    destName: northTown.name,
+    destLat: northTown.lat,
+    destLon: northTown.lon,
+    plan: course.plan,
+  });
+  const { phone, driver } = await server.phoneOf(members[0]);
+  driver.convoy.open(id);
+  await leader.api.convoys.start({ id });
+  await expect.poll(() => phone.location.isTracking).toBe(true);
+  await phone.location.deliver({ ...line.at(10), ts: Date.now(), accuracyM: 5, speedMps: 0 });
+  const state = () => driver.guidance.state.getState();
+  await expect.poll(() => state().remainingM ?? 0).toBeCloseTo(line.lengthM, -2);
+
+  const next = await planned(harbour, [summit], eastTown);
+  await leader.api.convoys.changeCourse({ id, ...next.course });
+  await expect.poll(() => state().nextStop?.name).toBe(summit.name);
+  await leader.api.convoys.sendAlert({
+    id,
+    alertId: randomUUID(),
+    kind: 'fuel',
+    stop: { name: 'Pinion Fuel', ...islandPoint(-4400, 25) },
+  });
+  await expect.poll(() => state().nextStop?.name).toBe('Pinion Fuel');
+  expect(state().line.stopsM).toHaveLength(2);
+  expect(phone.spoken).toContainEqual(expect.stringMatching(/^Fuel stop at Pinion Fuel, from leader/));
+});

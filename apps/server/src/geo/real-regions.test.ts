@@ -1,0 +1,115 @@
+import { readdir, readFile, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { RouteLine, wrapDeg } from '@convoy/core';
+import { driveRoute } from '@convoy/sim';
+import { describe, expect, test } from 'vitest';
+import { seededRandom } from '../../test/regions';
+import { copyOfFreshDataDir, scratchDir, useTestServer } from '../../test/test-server';
+import { addRegion } from './regions/add-region';
+import { regionsDirOf } from './regions/regions';
+import { readRouteFile } from './route-files/read-route-file';
+import { fromOsrm } from './routing/osrm';
+import { isUTurn, toValhallaRequest } from './routing/road-router';
+
+const DATA = process.env.REAL_DATA_DIR;
+const IS_LONG = Boolean(process.env.LONG_TESTS);
+
+describe.runIf(DATA)('real extracts', () => {
+  const server = useTestServer(async () => {
+    const DATA_DIR = await copyOfFreshDataDir();
+    for (const name of ['andorra', 'harrisburg'])
+      await addRegion(DATA_DIR, `${DATA}/regions/${name}.osm.pbf`);
+    return { DATA_DIR };
+  });
+
+  async function* randomRoutes(count, seed) {
+    const [andorra] = await server.services.regions.all();
+    const places = (await andorra.places()).places.filter(({ kind }) => kind !== 'address');
+    const random = seededRandom(seed);
+    const pick = () => places[Math.floor(random() * places.length)];
+    while (count > 0) {
+      const from = pick();
+      const route = await server.services.router.route({ from, to: pick() });
+      if (route.kind !== 'road' || route.distanceM < 1000) continue;
+      count--;
+      yield { from, route, line: new RouteLine(route) };
+    }
+  }
+
+  test('a reroute to a place behind never starts backwards, and rarely holds a U-turn', async () => {
+    const [andorra] = await server.services.regions.all();
+    const count = IS_LONG ? 500 : 100;
+    const tally = { ours: { backwards: 0, uTurns: 0 }, plain: { backwards: 0, uTurns: 0 } };
+    for await (const { from, line } of randomRoutes(count, 1)) {
+      const car = line.at(line.lengthM / 2);
+      const plainRequest = toValhallaRequest({ from: { lat: car.lat, lon: car.lon }, to: from });
+      const routes = {
+        ours: await server.services.router.route({ from: car, to: from }),
+        plain: fromOsrm(await andorra.valhalla()('route', plainRequest, AbortSignal.timeout(8000))),
+      };
+      for (const [name, route] of Object.entries(routes)) {
+        if (!route) continue;
+        tally[name].backwards += Number(
+          Math.abs(wrapDeg(new RouteLine(route).at(1).heading - car.heading)) > 120,
+        );
+        tally[name].uTurns += Number(route.steps.some(isUTurn));
+      }
+    }
+    console.log(`${count} reroutes:`, JSON.stringify(tally));
+    expect(tally.ours.backwards).toBe(0);
+    expect(tally.ours.uTurns).toBeLessThanOrEqual(0.04 * count);
+  });
+
+  test('noisy drives all arrive, with no false reroute and no skipped turn', async () => {
+    const faults = [];
+    let seed = 0;
+    for await (const { route } of randomRoutes(IS_LONG ? 200 : 25, 2)) {
+      const outcome = await driveRoute(route, { seed: ++seed, noiseM: 10 });
+      if (!outcome.hasArrived || outcome.wasOffRoute || outcome.skippedTurns.length > 0)
+        faults.push({ seed, ...outcome });
+    }
+    expect(faults).toEqual([]);
+  });
+
+  test('search finds Andorra’s places as people type them', async () => {
+    const { api } = await server.signUp();
+    const first = async (q) => (await api.geo.searchPlaces({ q, lat: 42.5, lon: 1.52 })).items[0];
+    expect((await first('pas de la casa')).name).toMatch(/Pas de la Casa/);
+    expect((await first('SANT JULIA')).name).toBe('Sant Julià de Lòria');
+    expect((await first('Ordnio')).name).toBe('Ordino');
+    expect((await first('fuel')).kind).toBe('fuel');
+  });
+
+  test('an extract with no country boundary still drives on the right', async () => {
+    const harrisburg = (await server.services.regions.all())[1];
+    const request = toValhallaRequest({
+      from: { lat: 40.2645, lon: -76.8835 },
+      to: { lat: 40.29, lon: -76.82 },
+    });
+    const reply = await harrisburg.valhalla()('route', request, AbortSignal.timeout(8000));
+    expect(new Set(reply.routes[0].legs[0].steps.map((step) => step.driving_side))).toEqual(
+      new Set(['right']),
+    );
+  });
+
+  test('an extract that is cut off is refused, and the regions stay as they were', async () => {
+    const { DATA_DIR } = server.settings;
+    const before = await readdir(regionsDirOf(DATA_DIR));
+    const file = join(await scratchDir(), 'andorra.osm.pbf');
+    await writeFile(file, (await readFile(`${DATA}/regions/andorra.osm.pbf`)).subarray(0, 2_900_000));
+    await expect(addRegion(DATA_DIR, file)).rejects.toThrow(/damaged or cut off/);
+    expect(await readdir(regionsDirOf(DATA_DIR))).toEqual(before);
+  });
+
+  test('each real route file imports within 1% of its length', async () => {
+    const { files } = JSON.parse(await readFile(`${DATA}/routes/manifest.json`, 'utf8'));
+    for (const { file, reference } of files) {
+      const { lines, places } = readRouteFile(await readFile(`${DATA}/routes/${file}`));
+      const ratio =
+        lines.reduce((total, line) => total + line.distanceM, 0) /
+        (reference.route_length_m + reference.track_length_m);
+      expect(Math.abs(ratio - 1), file).toBeLessThan(0.01);
+      expect(places, file).toHaveLength(reference.waypoints);
+    }
+  });
+});

@@ -1,0 +1,63 @@
+import { Lat, Lon, type PlaceQuery } from '@convoy/contract';
+import { z } from 'zod';
+import type { IndexedPlace } from './place-index';
+
+const TIMEOUT_MS = 4000;
+
+const Reply = z.object({
+  features: z.array(
+    z.object({
+      geometry: z.object({ coordinates: z.tuple([Lon, Lat]) }),
+      properties: z
+        .object({
+          name: z.string(),
+          street: z.string(),
+          housenumber: z.string(),
+          city: z.string(),
+          country: z.string(),
+          osm_key: z.string(),
+          osm_value: z.string(),
+        })
+        .partial(),
+    }),
+  ),
+});
+
+/** Asks a Photon server, which is told the searcher's place only to within a kilometre. */
+export async function searchPhoton(baseUrl: string, { q, lat, lon }: PlaceQuery): Promise<IndexedPlace[]> {
+  const query = new URLSearchParams({
+    q,
+    limit: '8',
+    ...(lat !== undefined && lon !== undefined && { lat: lat.toFixed(2), lon: lon.toFixed(2) }),
+  });
+  const response = await fetch(`${baseUrl.replace(/(\/api)?\/?$/, '')}/api?${query}`, {
+    signal: AbortSignal.timeout(TIMEOUT_MS),
+  });
+  return Reply.parse(await response.json()).features.flatMap(({ geometry, properties }, rank) => {
+    const { name, street, housenumber, city, country, osm_key: key, osm_value: value } = properties;
+    const label = name ?? [housenumber, street].filter(Boolean).join(' ');
+    const kind = !name
+      ? 'address'
+      : value === 'fuel' || value === 'cafe'
+        ? value
+        : key === 'place'
+          ? 'town'
+          : key === 'highway'
+            ? 'street'
+            : 'place';
+    const area = [city, country].filter(Boolean).join(', ');
+    return label
+      ? [
+          {
+            name: label,
+            kind,
+            area,
+            lat: geometry.coordinates[1],
+            lon: geometry.coordinates[0],
+            aliases: '',
+            weight: 5 - rank / 2,
+          },
+        ]
+      : [];
+  });
+}

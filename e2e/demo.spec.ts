@@ -1,0 +1,33 @@
+import { MINUTE_MS } from '@convoy/core';
+import { spawnServer } from '../apps/server/test/server-process';
+import { expect, test } from './support/fixtures';
+
+test('demo: it opens on eight simulated cars under way, one falling behind, with the visitor’s car driven for them', async ({
+  page,
+}) => {
+  const demo = await spawnServer(['demo'], {});
+  try {
+    await page.goto(demo.url);
+    await expect(page.getByText('Simulated drivers', { exact: true })).toBeVisible();
+    await expect(page.getByText('Test Island is fictional')).toBeVisible();
+    await expect(page.getByTestId(/^member-sim_/)).toHaveCount(8);
+    await expect(page.getByTestId('member-sim_mini')).toContainText('Lagging');
+    const turn = await page.getByTestId('turn-card').innerText();
+    await expect(page.getByTestId('turn-card')).not.toHaveText(turn, { useInnerText: true });
+    // The red light and the regrouping take minutes of real time.
+    if (process.env.LONG_TESTS) {
+      test.setTimeout(8 * MINUTE_MS);
+      await expect(page.getByText(/Split behind @sim_m3: 2 cars/)).toBeVisible({ timeout: 3 * MINUTE_MS });
+      await expect(page.getByText('The split has closed')).toBeVisible({ timeout: 4 * MINUTE_MS });
+    }
+    await page.goto(demo.url);
+    await expect(page.getByTestId('post').first()).toContainText('Simulated');
+  } finally {
+    await demo.stop();
+  }
+});
+
+test('demo: none of it exists on an ordinary server', async ({ request, visit }) => {
+  expect((await request.get('/demo/visitor.js')).status()).toBe(404);
+  expect((await (await visit('real')).api.people.search({ q: 'sim_' })).items).toEqual([]);
+});

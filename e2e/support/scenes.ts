@@ -1,0 +1,65 @@
+import { RouteLine } from '@convoy/core';
+import { ISLAND_PLACES } from '@convoy/sim';
+import { taggedPhoto } from '../../apps/server/test/media';
+import { planOf } from '../../apps/server/test/plans';
+import { button, expect } from './fixtures';
+
+export const rowOf = (viewer, member) => viewer.page.getByTestId(`member-${member.handle}`);
+export const tab = (page, name) => page.getByRole('tab', { name }).filter({ visible: true }).first();
+export const shown = (page, text) => page.getByText(text).filter({ visible: true }).first();
+
+/** A started convoy on Test Island, open in both browsers. `leaderM` and `memberM` are how far along each car is. */
+export async function underWay(visit, { leaderM = 4000, memberM = 3900, stops = [], ...options } = {}) {
+  const { harbour, eastTown, summit } = ISLAND_PLACES;
+  const leader = await visit('lead', { at: harbour, path: '/terms', ...options });
+  const plan = await planOf(leader, harbour, stops.length > 0 ? stops : [summit], eastTown);
+  const line = new RouteLine(plan.route);
+  await leader.moveTo(line.at(leaderM));
+  const member = await visit('tail', {
+    path: '/terms',
+    ...(memberM !== null && { at: line.at(memberM) }),
+    ...options,
+  });
+  const { id, code } = await leader.api.convoys.create({
+    name: 'Sunday run',
+    destName: eastTown.name,
+    destLat: eastTown.lat,
+    destLon: eastTown.lon,
+    plan,
+  });
+  await member.api.convoys.join({ code, consent: true });
+  await leader.api.convoys.start({ id });
+  await Promise.all([leader, member].map(({ page }) => page.goto(`/convoys/${id}`)));
+  await expect(rowOf(member, leader)).not.toContainText('Not sharing');
+  return { leader, member, id, line };
+}
+
+/** Drives a visitor whose page has a fake clock, which jumps by each step's driving time. */
+export async function driveAlong(visitor, line, fromM, toM, { stepM = 100, speedMps = 25 } = {}) {
+  let ts = await visitor.page.evaluate(() => Date.now());
+  for (let alongM = fromM; alongM < toM;) {
+    const nextM = Math.min(toM, alongM + stepM);
+    await visitor.page.clock.setSystemTime((ts += (1000 * (nextM - alongM)) / speedMps));
+    await visitor.moveTo(line.at((alongM = nextM)));
+    await visitor.page.waitForTimeout(40);
+  }
+}
+
+export async function choosePlace(page, label, text, name) {
+  await page.getByLabel(label, { exact: true }).fill(text);
+  await button(page, new RegExp(`^${name}`))
+    .first()
+    .click();
+}
+
+export async function chooseFiles(page, opener, files) {
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, opener).click();
+  await (await chooser).setFiles(files);
+}
+
+export const photoFile = async (name = 'car.jpg') => ({
+  name,
+  mimeType: 'image/jpeg',
+  buffer: await taggedPhoto(),
+});

@@ -1,0 +1,175 @@
+import type { AlertKind, Convoy, NamedPoint, Place } from '@convoy/contract';
+import { formatDuration, type PlacedCar, SECOND_MS, type Turn, type Units } from '@convoy/core';
+import { createStore } from 'zustand/vanilla';
+import { orderOf } from './convoy/markers';
+import type { Bulletin } from './convoy/run-day';
+import type { Driver } from './driver';
+import type { Course } from './navigation/trip';
+import type { Unsubscribe } from './ports';
+
+const REHEARSAL_MPS = 15;
+
+export interface CarState {
+  /** The convoy under way that this account is in. */
+  convoy: Convoy | null;
+  course: Course | null;
+  /** The next turn and the one after; none on a direct line. */
+  turns: Turn[];
+  remainingM: number | null;
+  etaS: number | null;
+  units: Units;
+  /** Who is ahead and behind, in a few words. */
+  formation: string;
+  bulletin: Bulletin | null;
+}
+
+/** What a car's screen shows and can do, whether it is CarPlay, Android Auto or the app's own car screen. */
+export class CarPresenter {
+  readonly state = createStore<CarState>(() => ({
+    convoy: null,
+    course: null,
+    turns: [],
+    remainingM: null,
+    etaS: null,
+    units: 'km',
+    formation: '',
+    bulletin: null,
+  }));
+
+  constructor(private readonly driver: Driver) {}
+
+  /** Keeps the state current until the result is called. It needs no screen to have been opened. */
+  connect(): Unsubscribe {
+    const { driver } = this;
+    let followed: { id: string; stop: Unsubscribe } | null = null;
+    let isConnected = true;
+    const follow = (id: string | null): void => {
+      if (!isConnected || id === (followed?.id ?? null)) return;
+      const before = followed;
+      followed = id ? { id, stop: () => {} } : null;
+      before?.stop();
+      if (followed) {
+        const channel = driver.convoy.channel(followed.id);
+        const stops = [
+          channel.state.subscribe(update),
+          channel.markers.subscribe(update),
+          driver.convoy.open(followed.id),
+        ];
+        followed.stop = () => stops.forEach((stop) => stop());
+      }
+      update();
+    };
+    const update = (): void => this.update(followed?.id ?? null);
+    const findConvoy = async (): Promise<void> => {
+      const { convoyId, status } = driver.convoy.sharing.getState();
+      if (convoyId) follow(convoyId);
+      if (convoyId && status !== 'lobby') return;
+      const { items } = await driver.api.convoys.mine({ limit: 100 });
+      follow(items.find(({ state }) => state === 'active')?.id ?? convoyId);
+    };
+    const look = (): void => void (driver.session.user ? findConvoy().catch(() => {}) : follow(null));
+    const stops = [
+      driver.guidance.state.subscribe(update),
+      driver.runDay.state.subscribe(update),
+      driver.session.state.subscribe(look),
+      driver.convoy.sharing.subscribe(({ convoyId }) => convoyId && follow(convoyId)),
+      driver.live.on('convoys-changed', look),
+      driver.live.on('welcome', look),
+    ];
+    driver.start().then(look, () => {});
+    update();
+    return () => {
+      follow(null);
+      isConnected = false;
+      for (const stop of stops) stop();
+    };
+  }
+
+  async search(q: string): Promise<Place[]> {
+    const { api, guidance, session } = this.driver;
+    const { position } = guidance.state.getState();
+    const rounded = (degrees?: number | null): number | undefined =>
+      degrees == null ? undefined : Number(degrees.toFixed(2));
+    const near = {
+      lat: rounded(position?.lat ?? session.user?.homeLat),
+      lon: rounded(position?.lon ?? session.user?.homeLon),
+    };
+    return (await api.geo.searchPlaces({ q, ...near })).items;
+  }
+
+  /** Alone, it starts guidance. A leader changes the convoy's destination, and a member goes by way of the place. */
+  async choose(place: NamedPoint): Promise<void> {
+    const { convoy } = this.state.getState();
+    const destination = { name: place.name, lat: place.lat, lon: place.lon };
+    if (!convoy) await this.driver.solo.start({ destination, plan: null });
+    else if (convoy.role === 'leader')
+      await this.driver.convoy.changeCourse(convoy.id, { destination, plan: null });
+    else this.driver.guidance.addStop(destination);
+  }
+
+  async sendAlert(kind: AlertKind): Promise<void> {
+    const { convoy } = this.state.getState();
+    if (!convoy) throw new Error('Alerts need a convoy that is under way.');
+    await this.driver.convoy.sendAlert(convoy.id, kind);
+  }
+
+  /** Ends a solo drive. A convoy is left on the phone, where that cannot happen by accident. */
+  stop(): Promise<void> {
+    return this.driver.solo.stop();
+  }
+
+  /** Android Auto's reviewers ask an app to drive its route by itself. Only guidance is fed: nothing is shared or recorded. */
+  rehearse(): Unsubscribe {
+    const { guidance, ports } = this.driver;
+    let alongM = guidance.state.getState().alongM;
+    let cancel: Unsubscribe;
+    const step = (): void => {
+      const { line } = guidance.state.getState();
+      if (line)
+        guidance.takeFixes([
+          {
+            ...line.at((alongM += REHEARSAL_MPS)),
+            ts: ports.clock.now(),
+            accuracyM: 5,
+            speedMps: REHEARSAL_MPS,
+          },
+        ]);
+      cancel = ports.clock.after(SECOND_MS, step);
+    };
+    step();
+    return () => cancel();
+  }
+
+  private update(convoyId: string | null): void {
+    const { driver } = this;
+    const channel = convoyId ? driver.convoy.channel(convoyId) : null;
+    const convoy =
+      channel?.convoy?.state === 'active' && !channel.state.getState().closed ? channel.convoy : null;
+    const { course, line, turns, remainingM, etaS, isOffRoute } = driver.guidance.state.getState();
+    const order = orderOf(channel?.markers.getState() ?? {});
+    const index = convoy ? order.findIndex(({ userId }) => userId === driver.session.user?.id) : -1;
+    const describe = (
+      car: PlacedCar | undefined,
+      gap: PlacedCar | undefined,
+      side: string,
+    ): string | undefined =>
+      car &&
+      gap &&
+      `@${convoy?.members.find(({ userId }) => userId === car.userId)?.person.handle} ${formatDuration(gap.gapS)} ${side}`;
+    const parts =
+      index < 0
+        ? []
+        : [
+            `${index + 1} of ${order.length}`,
+            describe(order[index - 1], order[index], 'ahead'),
+            describe(order[index + 1], order[index + 1], 'behind'),
+          ];
+    this.state.setState({
+      ...{ convoy, course, remainingM, etaS },
+      turns: line?.route.kind === 'road' && !isOffRoute ? turns : [],
+      units: driver.session.user?.units ?? 'km',
+      formation: parts.filter(Boolean).join(' · '),
+      bulletin: driver.runDay.state.getState().bulletin,
+    });
+  }
+}

@@ -1,0 +1,76 @@
+import { WATCH_INTERVAL_MS } from '@convoy/contract';
+import type { CarPosition } from '@convoy/core';
+import { z } from 'zod';
+import { createStore } from 'zustand/vanilla';
+import { isTemporary } from '../errors';
+import type { Guidance } from '../navigation/guidance';
+import type { Outbox } from '../outbox/outbox';
+import type { Ports } from '../ports';
+import type { Session } from '../session';
+import { StoredValue } from '../stored-value';
+
+const Link = z.object({ id: z.string(), token: z.string(), convoyId: z.string().nullable() });
+type Link = z.output<typeof Link>;
+
+interface Dependencies {
+  ports: Pick<Ports, 'clock' | 'secureStorage'>;
+  session: Session;
+  guidance: Guidance;
+  outbox: Outbox;
+}
+
+/** The link by which someone with no account watches this drive. */
+export class WatchLink {
+  readonly state = createStore<{ link: Link | null }>(() => ({ link: null }));
+  private sentAt = -Infinity;
+  private readonly stored;
+
+  constructor(private readonly deps: Dependencies) {
+    this.stored = new StoredValue(deps.ports.secureStorage, 'watch-link', Link);
+    deps.guidance.state.subscribe(
+      ({ position }, before) => void (position && position !== before.position && this.report(position)),
+    );
+  }
+
+  async restore(): Promise<void> {
+    this.state.setState({ link: await this.stored.read() });
+  }
+
+  /** Gives the path to share. */
+  async create(convoyId: string | null): Promise<string> {
+    const { session, guidance } = this.deps;
+    let { link } = this.state.getState();
+    if (link?.convoyId !== convoyId) {
+      link = {
+        ...(await session.api.watch.create({
+          convoyId,
+          destName: guidance.state.getState().course?.destination.name,
+        })),
+        convoyId,
+      };
+      this.state.setState({ link });
+      await this.stored.write(link);
+    }
+    return `/watch/${link.token}`;
+  }
+
+  /** With no signal, a solo link stops getting positions at once, and the server hears when it can. */
+  async revoke(): Promise<void> {
+    const { link } = this.state.getState();
+    if (!link) return;
+    this.state.setState({ link: null });
+    if (this.deps.session.user)
+      await this.deps.outbox.add({ id: link.id, kind: 'revoke-watch-link', files: [] });
+    await this.stored.remove();
+  }
+
+  private async report(position: CarPosition): Promise<void> {
+    const { ports, session } = this.deps;
+    const { link } = this.state.getState();
+    if (link?.convoyId !== null || Math.abs(ports.clock.now() - this.sentAt) < WATCH_INTERVAL_MS) return;
+    this.sentAt = ports.clock.now();
+    await session.api.watch
+      .report({ ...position, id: link.id }, { context: { timeoutMs: WATCH_INTERVAL_MS } })
+      .catch((error: unknown) => (isTemporary(error) ? null : this.revoke().catch(() => {})));
+  }
+}

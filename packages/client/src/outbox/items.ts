@@ -1,0 +1,81 @@
+import { type Drive, MEDIA_KINDS, type Message, type Post, PostDetails } from '@convoy/contract';
+import { MINUTE_MS } from '@convoy/core';
+import { z } from 'zod';
+import type { Api } from '../api';
+import { FixChunks } from '../drive/fix-chunks';
+import type { KeyValueStorage } from '../ports';
+
+/** A picked photo or clip, by the name that it is kept under. It gains `mediaId` once uploaded. */
+export const KeptFile = z.object({
+  name: z.string(),
+  kind: z.enum(MEDIA_KINDS),
+  width: z.number(),
+  height: z.number(),
+  mediaId: z.string().optional(),
+});
+export type KeptFile = z.output<typeof KeptFile>;
+
+const Base = z.object({
+  id: z.string(),
+  files: z.array(KeptFile),
+  /** Why the server refused it for good. It is then a draft, and holds nothing else up. */
+  refusal: z.string().optional(),
+});
+
+export const OutboxItem = z.discriminatedUnion('kind', [
+  Base.extend({ kind: z.literal('drive'), convoyId: z.string().nullable(), distanceM: z.number() }),
+  Base.extend({ kind: z.literal('post'), post: PostDetails.omit({ id: true }) }),
+  Base.extend({ kind: z.literal('message'), threadId: z.string(), body: z.string() }),
+  Base.extend({ kind: z.literal('revoke-watch-link') }),
+]);
+export type OutboxItem = z.output<typeof OutboxItem>;
+
+/** Items of one lane go in order. A long upload in one never holds up another. */
+export function laneOf(item: OutboxItem): string {
+  return item.kind === 'message' ? item.threadId : item.kind;
+}
+
+export type Delivery =
+  | { kind: 'drive'; id: string; drive: Drive | null }
+  | { kind: 'post'; post: Post }
+  | { kind: 'message'; message: Message };
+
+const DRIVE_TIMEOUT_MS = 5 * MINUTE_MS;
+
+/** Every call carries the item's id, so sending it again counts once. */
+export async function deliver(
+  api: Api,
+  item: OutboxItem,
+  storage: KeyValueStorage,
+): Promise<Delivery | null> {
+  const { id } = item;
+  const mediaIds = item.files.flatMap(({ mediaId }) => mediaId ?? []);
+  switch (item.kind) {
+    case 'drive': {
+      const fixes = await new FixChunks(storage, id).read();
+      return {
+        kind: 'drive',
+        id,
+        ...(await api.drives.upload(
+          { id, convoyId: item.convoyId, fixes },
+          { context: { timeoutMs: DRIVE_TIMEOUT_MS } },
+        )),
+      };
+    }
+    case 'post':
+      return { kind: 'post', post: await api.posts.create({ ...item.post, id, mediaIds }) };
+    case 'message':
+      return {
+        kind: 'message',
+        message: await api.chat.send({
+          id: item.threadId,
+          messageId: id,
+          body: item.body,
+          mediaId: mediaIds[0],
+        }),
+      };
+    case 'revoke-watch-link':
+      await api.watch.revoke({ id });
+      return null;
+  }
+}

@@ -1,0 +1,224 @@
+import {
+  CODEC_IMA_ADPCM,
+  FRAMES_PER_ACK,
+  VOICE_FIELD,
+  VOICE_FRAME_BYTES,
+  VOICE_PATH,
+} from '@convoy/contract';
+import { Adpcm, JitterBuffer, MINUTE_MS, SECOND_MS, VOICE_FRAME_MS } from '@convoy/core';
+import { shallow } from 'zustand/shallow';
+import { createStore } from 'zustand/vanilla';
+import type { Announcer } from '../announcer';
+import type { ConvoyChannel } from '../convoy/convoy-channel';
+import { retryDelayMs } from '../live/live-socket';
+import type { Socket } from '../live/socket-port';
+import type { Ports, Unsubscribe } from '../ports';
+import type { Session } from '../session';
+import { Transmitter } from './transmitter';
+
+/** Where the phone has no echo cancellation, it stays silent for this long after playing someone else. */
+const ECHO_TAIL_MS = 400;
+const SPEAKING_SHOWN_MS = 400;
+/** A release can be lost, so no press outlasts this. */
+const LONGEST_PRESS_MS = MINUTE_MS;
+const CONNECT_TIMEOUT_MS = 8 * SECOND_MS;
+
+export interface VoiceState {
+  status: 'off' | 'connecting' | 'live' | 'unavailable';
+  /** Unmuted, the microphone is hands-free. Every drive starts muted. */
+  isMuted: boolean;
+  isPressed: boolean;
+  isMusicMode: boolean;
+  hasMicrophoneFailed: boolean;
+  speakingUserIds: string[];
+}
+
+const OFF: VoiceState = {
+  status: 'off',
+  isMuted: true,
+  isPressed: false,
+  isMusicMode: false,
+  hasMicrophoneFailed: false,
+  speakingUserIds: [],
+};
+
+interface Dependencies {
+  ports: Pick<Ports, 'audio' | 'clock' | 'openSocket'>;
+  session: Session;
+  announcer: Announcer;
+}
+
+/** The convoy's voice channel on this phone. */
+export class Voice {
+  readonly state = createStore<VoiceState>(() => OFF);
+  private channel: ConvoyChannel | null = null;
+  private socket: Socket | null = null;
+  /** Stands for the present try at connecting; anything that finds it replaced is out of date. */
+  private attempt: object | null = null;
+  private failures = 0;
+  private receivedCount = 0;
+  private pressedAt = 0;
+  private playedAt = -Infinity;
+  private isMicrophoneOpen = false;
+  private microphoneCalls: Promise<void> = Promise.resolve();
+  private cancelRetry: Unsubscribe | null = null;
+  private cancelSpeakingCheck: Unsubscribe | null = null;
+  private readonly buffers = new Map<number, JitterBuffer>();
+  private readonly spokeAt = new Map<string, number>();
+  private readonly decoder = new Adpcm();
+
+  constructor(private readonly deps: Dependencies) {}
+
+  /** Enters a convoy's room, or with null leaves it. */
+  use(channel: ConvoyChannel | null): void {
+    if (channel === this.channel) return;
+    this.channel = channel;
+    this.disconnect();
+    this.cancelSpeakingCheck?.();
+    this.cancelSpeakingCheck = null;
+    this.failures = 0;
+    this.set({ ...OFF, status: channel ? 'connecting' : 'off' });
+    if (channel) void this.connect(channel);
+    else this.deps.ports.audio.closeOutput();
+  }
+
+  setMuted(isMuted: boolean): void {
+    this.set({ isMuted, hasMicrophoneFailed: false });
+  }
+
+  /** Call with false also when the app loses focus, since no release comes then. */
+  setPressed(isPressed: boolean): void {
+    this.pressedAt = this.deps.ports.clock.now();
+    this.set({ isPressed, ...(isPressed && { hasMicrophoneFailed: false }) });
+  }
+
+  setMusicMode(isMusicMode: boolean): void {
+    if (isMusicMode && !this.deps.session.user?.isPremium) throw new Error('Music mode comes with Premium.');
+    this.set({ isMusicMode });
+    if (isMusicMode) this.deps.ports.audio.closeOutput();
+  }
+
+  /** For when the network or the convoy's own socket returns, which needs no timer. */
+  reconnect(): void {
+    if (!this.channel) return;
+    this.disconnect();
+    void this.connect(this.channel);
+  }
+
+  private set(changes: Partial<VoiceState>): void {
+    this.state.setState(changes);
+    this.microphoneCalls = this.microphoneCalls.then(() => this.settleMicrophone());
+  }
+
+  private async settleMicrophone(): Promise<void> {
+    const { audio } = this.deps.ports;
+    const { status, isMuted, isPressed, isMusicMode, hasMicrophoneFailed } = this.state.getState();
+    const isWanted = status !== 'off' && !hasMicrophoneFailed && (isPressed || (!isMuted && !isMusicMode));
+    if (isWanted === this.isMicrophoneOpen) return;
+    try {
+      const transmitter = new Transmitter();
+      await (isWanted
+        ? audio.openMicrophone((samples, rateHz) => this.transmit(transmitter, samples, rateHz), {
+            isMusicMode,
+          })
+        : audio.closeMicrophone());
+      this.isMicrophoneOpen = isWanted;
+    } catch {
+      this.isMicrophoneOpen = false;
+      this.state.setState({ hasMicrophoneFailed: true, isMuted: true, isPressed: false });
+    }
+  }
+
+  private transmit(transmitter: Transmitter, samples: Float32Array, rateHz: number): void {
+    const { ports, announcer, session } = this.deps;
+    const now = ports.clock.now();
+    if (this.state.getState().isPressed && now - this.pressedAt > LONGEST_PRESS_MS) this.setPressed(false);
+    const { status, isPressed, isMuted, isMusicMode } = this.state.getState();
+    const wouldEcho = !ports.audio.cancelsEcho && now - this.playedAt < ECHO_TAIL_MS;
+    const mode =
+      status !== 'live' || announcer.isSpeaking
+        ? 'closed'
+        : isPressed
+          ? 'open'
+          : isMuted || isMusicMode || wouldEcho
+            ? 'closed'
+            : 'gated';
+    for (const frame of transmitter.encode(samples, rateHz, mode, now)) {
+      this.socket?.send(frame);
+      this.noteSpeaking(session.user?.id);
+    }
+  }
+
+  private receive(frame: Uint8Array): void {
+    const { clock, audio } = this.deps.ports;
+    if (++this.receivedCount % FRAMES_PER_ACK === 0) this.socket?.send('ack');
+    if (frame.length !== VOICE_FRAME_BYTES || frame[VOICE_FIELD.codec] !== CODEC_IMA_ADPCM) return;
+    const view = new DataView(frame.buffer, frame.byteOffset);
+    const seat = view.getUint16(VOICE_FIELD.seat);
+    this.noteSpeaking(this.channel?.convoy?.members.find((member) => member.seat === seat)?.userId);
+    const outputS = this.state.getState().isMusicMode ? null : audio.outputTimeS();
+    if (outputS === null) return;
+    const buffer = this.buffers.get(seat) ?? new JitterBuffer();
+    this.buffers.set(seat, buffer);
+    const now = clock.now();
+    const atS = buffer.schedule(
+      view.getUint16(VOICE_FIELD.seq),
+      (now - view.getInt32(VOICE_FIELD.sentAt)) | 0,
+      now,
+      outputS,
+    );
+    if (atS === null) return;
+    this.playedAt = now + (atS - outputS) * SECOND_MS + VOICE_FRAME_MS;
+    audio.play(this.decoder.decode(frame.subarray(VOICE_FIELD.audio)), atS);
+  }
+
+  private noteSpeaking(userId?: string): void {
+    const { clock } = this.deps.ports;
+    if (userId) this.spokeAt.set(userId, clock.now());
+    for (const [id, at] of this.spokeAt) if (clock.now() - at >= SPEAKING_SHOWN_MS) this.spokeAt.delete(id);
+    const speakingUserIds = [...this.spokeAt.keys()];
+    if (!shallow(speakingUserIds, this.state.getState().speakingUserIds))
+      this.state.setState({ speakingUserIds });
+    if (speakingUserIds.length === 0) return;
+    this.cancelSpeakingCheck ??= clock.after(SPEAKING_SHOWN_MS, () => {
+      this.cancelSpeakingCheck = null;
+      this.noteSpeaking();
+    });
+  }
+
+  private async connect(channel: ConvoyChannel): Promise<void> {
+    const { ports, session } = this.deps;
+    const attempt = (this.attempt = {});
+    const fail = (): void => {
+      if (attempt !== this.attempt) return;
+      this.disconnect();
+      this.state.setState({ status: 'unavailable' });
+      this.cancelRetry = ports.clock.after(
+        retryDelayMs(this.failures++, Math.random()),
+        () => void this.connect(channel),
+      );
+    };
+    this.cancelRetry = ports.clock.after(CONNECT_TIMEOUT_MS, fail);
+    const reply = await session.api.voice.token({ id: channel.id }).catch(fail);
+    if (!reply || attempt !== this.attempt) return;
+    this.receivedCount = 0;
+    this.socket = ports.openSocket(session.serverUrl.replace(/^http/, 'ws') + VOICE_PATH, {
+      onOpen: () => this.socket?.send(reply.token),
+      onClose: fail,
+      onMessage: (data) => {
+        if (typeof data !== 'string') return this.receive(data);
+        this.cancelRetry?.();
+        this.failures = 0;
+        this.state.setState({ status: 'live' });
+      },
+    });
+  }
+
+  private disconnect(): void {
+    this.cancelRetry?.();
+    this.socket?.close();
+    this.socket = this.attempt = null;
+    this.buffers.clear();
+    if (this.state.getState().status === 'live') this.state.setState({ status: 'connecting' });
+  }
+}

@@ -1,0 +1,71 @@
+import { z } from 'zod';
+import { Person } from './account';
+import { ById, Done, get, Id, optionalText, pageOf, PageQuery, post, put, Timestamp, Toggle } from './common';
+import { Media } from './media';
+
+export const THREAD_KINDS = ['direct', 'convoy', 'club'] as const;
+export const MESSAGE_KINDS = ['text', 'alert', 'image'] as const;
+
+export const MessageBody = optionalText('Message', 4000);
+export const NewMessage = z.object({ messageId: Id, body: MessageBody.default(''), mediaId: Id.nullish() });
+export type NewMessage = z.output<typeof NewMessage>;
+
+export const Message = z.object({
+  id: Id,
+  threadId: Id,
+  /** Its place in the thread, given in the order of commit. */
+  seq: z.int(),
+  senderId: Id,
+  sender: Person,
+  kind: z.enum(MESSAGE_KINDS),
+  body: z.string(),
+  imageUrl: z.string().nullable(),
+  image: Media.nullable(),
+  createdAt: z.iso.datetime(),
+});
+export type Message = z.output<typeof Message>;
+
+/** A convoy's or a club's thread has that convoy's or club's id. */
+export const Thread = z.object({
+  id: Id,
+  kind: z.enum(THREAD_KINDS),
+  refId: Id.nullable(),
+  title: z.string(),
+  /** The other person of a direct thread. */
+  peer: Person.nullable(),
+  preview: z.string(),
+  unreadCount: z.int(),
+  isMuted: z.boolean(),
+  canWrite: z.boolean(),
+  lastMessageAt: Timestamp,
+});
+export type Thread = z.output<typeof Thread>;
+
+const Seq = z
+  .int()
+  .min(0)
+  .max(2 ** 31 - 1);
+
+/** Newest first. With `after`, those that follow it, oldest first. `nextCursor` continues in the same direction. */
+export const MessageQuery = ById.extend({
+  limit: PageQuery.shape.limit.default(50),
+  cursor: z
+    .string()
+    .regex(/^\d{1,9}$/, 'That cursor did not come from this list')
+    .optional(),
+  after: Seq.optional(),
+});
+export type MessageQuery = z.output<typeof MessageQuery>;
+
+export const chatContract = {
+  inbox: get('/threads').input(PageQuery).output(pageOf(Thread)),
+  countUnread: get('/me/unread-threads').output(z.object({ count: z.int() })),
+  openDirect: post('/users/{id}/thread').input(ById).output(Thread),
+  get: get('/threads/{id}').input(ById).output(Thread),
+  messages: get('/threads/{id}/messages').input(MessageQuery).output(pageOf(Message)),
+  send: post('/threads/{id}/messages').input(NewMessage.extend(ById.shape)).output(Message),
+  markRead: put('/threads/{id}/read')
+    .input(ById.extend({ seq: Seq }))
+    .output(Done),
+  setMuted: put('/threads/{id}/mute').input(Toggle).output(Done),
+};

@@ -1,0 +1,84 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { travel } from '../geometry';
+import { measureDrive } from './odometer';
+
+const START = { lat: 46, lon: 8 };
+const fixAt = (second, point, more = {}) => ({
+  ts: second * 1000,
+  ...point,
+  accuracyM: 5,
+  speedMps: null,
+  heading: null,
+  ...more,
+});
+const steady = (count, speedMps, more = {}) =>
+  Array.from({ length: count + 1 }, (_, second) => fixAt(second, travel(START, 0, second * speedMps), more));
+
+test('parked drift is no drive', () => {
+  const fixes = Array.from({ length: 400 }, (_, index) =>
+    fixAt(3 * index, { lat: 46 + (index % 2) * 0.0001, lon: 8 }, { accuracyM: 15, speedMps: 0 }),
+  );
+  expect(measureDrive(fixes).stats).toMatchObject({ distanceM: 0, topSpeedMps: 0 });
+});
+
+test.each([15, null])('one fix 67 m to the side is no top speed, with speed %s', (speedMps) => {
+  const fixes = steady(100, 15, { speedMps });
+  Object.assign(fixes[50], travel(fixes[50], 90, 67));
+  const { stats } = measureDrive(fixes);
+  expect(stats.topSpeedMps).toBeCloseTo(15, 0);
+  expect(stats.distanceM).toBe(1500);
+});
+
+test.each([
+  [130, -33.9, 151.2],
+  [130, 0, 0],
+  [130, 91, 400],
+  [0, -33.9, 151.2],
+])('a wild fix at second %s (%s, %s) adds nothing', (second, lat, lon) => {
+  const fixes = steady(260, 20);
+  Object.assign(fixes[second], { lat, lon });
+  const { distanceM } = measureDrive(fixes).stats;
+  expect(distanceM).toBeLessThanOrEqual(5200);
+  expect(distanceM).toBeGreaterThanOrEqual(second === 0 ? 5100 : 5200);
+});
+
+test('a tunnel is bridged', () => {
+  expect(measureDrive([fixAt(0, START), fixAt(150, { lat: 46.027, lon: 8 })]).stats.distanceM).toBeCloseTo(
+    3002,
+    -1,
+  );
+});
+
+test.each([-1, null, 0])('speed is derived when the device always reports %s', (speedMps) => {
+  const odometer = measureDrive(steady(100, 20, { speedMps }));
+  expect(odometer.stats.distanceM).toBe(2000);
+  expect(odometer.speedMps).toBeCloseTo(20);
+});
+
+test('a fix of unknown accuracy is dropped', () => {
+  expect(measureDrive(steady(100, 20, { accuracyM: null })).stats.distanceM).toBe(0);
+});
+
+test('order and duplicates do not matter, and nothing outruns 90 m/s', () => {
+  const fix = fc.record({
+    ts: fc.integer({ min: 0, max: 200 }).map((second) => second * 1000),
+    lat: fc.oneof(
+      fc.integer({ min: 0, max: 200 }).map((step) => 46 + step / 10_000),
+      fc.constantFrom(0, 95, -33.9),
+    ),
+    lon: fc.constantFrom(8, 8.0001, 0),
+    accuracyM: fc.constantFrom(5, 20, 31, null, -1),
+    speedMps: fc.constantFrom(null, 0, 12, 500, -1),
+    heading: fc.constant(null),
+  });
+  fc.assert(
+    fc.property(fc.array(fix, { maxLength: 80 }), (fixes) => {
+      const { stats } = measureDrive(fixes);
+      expect(measureDrive([...fixes.toReversed(), ...fixes]).stats).toEqual(stats);
+      expect(stats.distanceM).toBeLessThanOrEqual(90 * stats.durationS);
+      expect(stats.topSpeedMps).toBeLessThanOrEqual(90);
+    }),
+    { seed: 3, numRuns: process.env.LONG_TESTS ? 20_000 : 500 },
+  );
+});
