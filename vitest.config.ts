@@ -5,7 +5,7 @@ const testTimeout = process.env.LONG_TESTS ? 30 * 60_000 : 60_000;
 export default defineConfig({
   test: {
     projects: [
-      { test: { name: 'unit', include: ['packages/*/src/**/*.test.ts'], testTimeout } },
+      { test: { name: 'unit', include: ['packages/*/src/**/*.test.ts', 'scripts/*.test.ts'], testTimeout } },
       {
         test: {
           name: 'server',

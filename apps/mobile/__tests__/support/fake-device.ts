@@ -3,6 +3,9 @@ import { randomUUID as mockRandomUUID } from 'node:crypto';
 import { runInThisContext } from 'node:vm';
 import type * as Crypto from 'expo-crypto';
 import type * as SecureStore from 'expo-secure-store';
+import type * as Speech from 'expo-speech';
+import type * as AudioApi from 'react-native-audio-api';
+import type * as Compressor from 'react-native-compressor';
 import { Headers as ReactNativeHeaders, Request as ReactNativeRequest } from 'whatwg-fetch';
 // By path, since the package's name resolves to a stub outside Node.
 import WebSocket from '../../../../node_modules/ws/lib/websocket';
@@ -43,3 +46,25 @@ jest.mock('expo-secure-store', (): Partial<typeof SecureStore> => {
     deleteItemAsync: jest.fn(async (key) => void keychain.delete(key)),
   };
 });
+jest.mock('react-native-audio-api', () => {
+  const mock = require('react-native-audio-api/mock');
+  const session: Partial<typeof AudioApi.AudioManager> = {
+    setAudioSessionOptions() {},
+    observeAudioInterruptions() {},
+    addSystemEventListener: jest.fn(),
+  };
+  return { ...mock, AudioManager: session };
+});
+jest.mock('expo-location', () => ({
+  ...jest.requireActual('expo-location'),
+  ...require('../fakes/location').location,
+}));
+jest.mock('expo-task-manager', () => require('../fakes/location').taskManager);
+jest.mock('expo-speech', (): Partial<typeof Speech> => ({
+  speak: jest.fn((_text, options) => void options?.onDone?.()),
+}));
+jest.mock('@maplibre/maplibre-react-native', () => require('../fakes/map').maplibre);
+jest.mock('react-native-compressor', (): { Video: Pick<typeof Compressor.Video, 'compress'> } => ({
+  Video: { compress: async (uri) => uri },
+}));
+jest.mock('expo-video', () => ({}));

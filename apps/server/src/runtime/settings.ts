@@ -52,7 +52,8 @@ const Settings = z.object({
   APPLE_ROOT_CERT_FILE: ExistingFile,
   APPLE_APP_ID: z.coerce.number('must be the app’s number in App Store Connect').int().positive().optional(),
   GOOGLE_KEY_FILE: ExistingFile,
-  GOOGLE_PLAY_URL: urlOf(/^https?$/, 'https://androidpublisher.googleapis.com'),
+  /** Takes every call meant for Google, the exchange of tokens included. */
+  GOOGLE_PLAY_URL: urlOf(/^https?$/, 'https://google-proxy.example.org'),
   /** Sandbox and licence-tester purchases cost nothing, so they count only when this is set. */
   ALLOW_TEST_PURCHASES: z.stringbool('must be true or false').default(false),
   /** How many proxies stand in front; `true` means one, since trusting all lets callers choose their address. */

@@ -18,6 +18,7 @@ import {
   NO_ROUTE_PROGRESS,
   OFF_ROUTE_M,
   progressOf,
+  rejoin,
   type Route,
   RouteLine,
   type RouteProgress,
@@ -143,6 +144,14 @@ export class Trip {
       this.hasArrived = (this.hasArrived && isNear) || isAtEnd(line, this.navigation);
       if (this.navigation.alongM >= (line.stopsM[0] ?? Infinity) - OFF_ROUTE_M) this.place.detour = null;
     }
+    // A car being led back to the plan may find it by another way, such as straight on past a stop.
+    const { planLine, place } = this;
+    const isLeadingIn =
+      planLine && this.navigation.alongM < place.joinOwnM - OFF_ROUTE_M && !place.detour && !this.isStale;
+    const found =
+      isLeadingIn &&
+      rejoin(planLine, { furthestM: place.joinPlanM, strayM: this.offPlanM }, fix, this.motion);
+    if (found && (this.motion.speedMps ?? 0) > 0) this.usePlan(planLine, found.alongM);
     if (!line || this.isStale || (isOffRoute(this.navigation) && !this.hasArrived)) this.findWay(fix, now);
   }
 
@@ -174,7 +183,7 @@ export class Trip {
       !detour &&
       (nearest.alongM < ARRIVED_WITHIN_M || disagreement(motion, nearest) < 0.25)
     ) {
-      return this.use(planLine, nearest.alongM, { coveredM: 0, joinOwnM: 0, joinPlanM: 0 });
+      return this.usePlan(planLine, nearest.alongM);
     }
     const joinM = planLine && nearest ? this.chooseJoin(planLine, nearest.alongM) : 0;
     const heading = (motion.speedMps ?? 0) >= STOPPED_BELOW_MPS ? motion.heading : null;
@@ -196,11 +205,7 @@ export class Trip {
         const own = planLine && joinM < planLine.lengthM ? spliceRoutes(route, planLine, joinM) : route;
         this.use(new RouteLine(own), 0, { coveredM, joinOwnM: route.distanceM, joinPlanM: joinM });
       } else if (!this.line && fallback) {
-        this.use(fallback, findPlaceOnLine(fallback, { ...fix, ...motion }).alongM, {
-          coveredM: 0,
-          joinOwnM: 0,
-          joinPlanM: 0,
-        });
+        this.usePlan(fallback, findPlaceOnLine(fallback, { ...fix, ...motion }).alongM);
       }
       this.isUnavailable = !route;
       this.onRoute();
@@ -240,6 +245,11 @@ export class Trip {
     return fromM === 0
       ? 0
       : Math.min(planLine.lengthM, fromM + JOIN_AHEAD_M, Math.max(fromM, nextStopM - OFF_ROUTE_M));
+  }
+
+  private usePlan(planLine: RouteLine, alongM: number): void {
+    this.request = null;
+    this.use(planLine, alongM, { coveredM: 0, joinOwnM: 0, joinPlanM: 0 });
   }
 
   private use(line: RouteLine, alongM: number, place: Omit<TripPlace, 'alongM' | 'detour'>): void {

@@ -100,7 +100,13 @@ export function navigate(line: RouteLine, before: Navigation, fix: Fix): Navigat
   return { ...before, offM: nearby?.offM ?? 0, strayFixes, strayM, fix };
 }
 
-function rejoin(line: RouteLine, before: Navigation, fix: Fix, motion: Motion): LineMatch | null {
+/** Where a car that left a line is back on it, further along and facing its way. */
+export function rejoin(
+  line: RouteLine,
+  before: Pick<Navigation, 'furthestM' | 'strayM'>,
+  fix: Fix,
+  motion: Motion,
+): LineMatch | null {
   const ahead = line
     .matchesNear(fix, REJOIN_WITHIN_M)
     .filter(({ alongM }) => alongM > before.furthestM && alongM <= furthestRejoinM(before))

@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import type { androidpublisher_v3 } from '@googleapis/androidpublisher';
 import { z } from 'zod';
 import { invalid, unavailable } from '../../runtime/errors';
@@ -64,14 +65,14 @@ export class GoogleStore {
   /** Loaded only where it is used: the library is large. */
   private async connect(): Promise<androidpublisher_v3.Androidpublisher> {
     const { androidpublisher, auth } = await import('@googleapis/androidpublisher');
-    // With no scopes the key signs its own token for this API, and no other service is involved.
-    const credentials = new auth.GoogleAuth({ keyFile: this.keyFile });
-    return androidpublisher({
-      version: 'v3',
-      auth: credentials,
-      rootUrl: this.deps.settings.GOOGLE_PLAY_URL,
-      timeout: TIMEOUT_MS,
-      retry: false,
+    // A plain service-account client, since the general one looks for a cloud metadata server.
+    const credentials = new auth.JWT({ scopes: ['https://www.googleapis.com/auth/androidpublisher'] });
+    credentials.fromJSON(JSON.parse(await readFile(this.keyFile, 'utf8')));
+    const { GOOGLE_PLAY_URL: proxy } = this.deps.settings;
+    credentials.transporter.interceptors.request.add({
+      resolved: async (request) =>
+        proxy ? { ...request, url: new URL(request.url.pathname + request.url.search, proxy) } : request,
     });
+    return androidpublisher({ version: 'v3', auth: credentials, timeout: TIMEOUT_MS, retry: false });
   }
 }

@@ -64,12 +64,16 @@ async function createSigner() {
 
 const playPurchases = new Map();
 const play = createServer((request, response) => {
+  if (request.url.endsWith('/token'))
+    return response
+      .writeHead(200, { 'content-type': 'application/json' })
+      .end('{"access_token":"granted","expires_in":3600}');
   const purchase = playPurchases.get(
     /\/applications\/app\.carconvoy\.social\/purchases\/subscriptionsv2\/tokens\/(\w+)$/.exec(
       request.url,
     )?.[1],
   );
-  const status = !request.headers.authorization?.startsWith('Bearer ') ? 401 : purchase ? 200 : 400;
+  const status = request.headers.authorization !== 'Bearer granted' ? 401 : purchase ? 200 : 400;
   response
     .writeHead(status, { 'content-type': 'application/json' })
     .end(JSON.stringify(purchase ?? { error: { code: status, message: 'Invalid Value' } }));

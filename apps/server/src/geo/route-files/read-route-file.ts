@@ -46,6 +46,7 @@ function decodeXml(bytes: Uint8Array): string {
 }
 
 function toFeatures(xml: string): Feature<Geometry | null>[] {
+  if (xml === '') throw new RouteFileError('That file is empty');
   if (!/<(\w+:)?(gpx|kml)[\s>/]/.test(xml)) throw new RouteFileError(NOT_A_ROUTE);
   const document = new DOMParser({ onError: () => {} }).parseFromString(xml, 'text/xml');
   return (document.documentElement?.localName === 'gpx' ? gpx(document) : kml(document)).features;

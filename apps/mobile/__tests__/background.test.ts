@@ -1,0 +1,109 @@
+import { travel } from '@convoy/core';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import * as SecureStore from 'expo-secure-store';
+import { deliverFixes, device } from './fakes/location';
+import { eventually, fixAt, HARBOUR, newUser, TO_GASKET_BAY } from './support/people';
+
+// The phone's storage outlives each launch.
+const [mockStorage, mockKeychain] = [AsyncStorage, SecureStore];
+let running;
+
+/** Loads the app's code afresh with no screen, as the system does for a location update. */
+function launch() {
+  running?.dispose();
+  jest.resetModules();
+  jest.doMock('@react-native-async-storage/async-storage', () => mockStorage);
+  jest.doMock('expo-secure-store', () => mockKeychain);
+  jest.doMock('@/platform/car', () => ({ serveCarDisplay() {} }));
+  jest.doMock('@/features/car/CarMap', () => ({}));
+  // Loading Expo again installs its own `fetch`, which needs a phone.
+  const { fetch } = globalThis;
+  require('expo');
+  Object.defineProperty(globalThis, 'fetch', { value: fetch, configurable: true, writable: true });
+  require('@/background');
+  return (running = require('@/driver').driver);
+}
+
+async function driveInConvoy() {
+  Object.assign(device, { isAppInForeground: true, registered: null, watcher: null });
+  const [leader, member] = [await newUser(), await newUser()];
+  const { id, code } = await leader.api.convoys.create(TO_GASKET_BAY);
+  const driver = launch();
+  await driver.start();
+  await driver.session.begin(member.token);
+  await driver.convoy.join(code);
+  await leader.api.convoys.start({ id });
+  await eventually(() => expect(device.registered ?? device.watcher).not.toBeNull());
+  const positions = async () => (await leader.api.convoys.positions({ id })).items;
+  return { id, leader, member, driver, positions };
+}
+
+afterEach(async () => {
+  device.isBackgroundAllowed = true;
+  await running.session.signOut();
+  running.dispose();
+});
+
+test('after a kill the task publishes by HTTP, and the drive is saved whole at End', async () => {
+  const { id, leader, member, positions } = await driveInConvoy();
+  expect(device.registered).toMatchObject({
+    distanceInterval: 0,
+    pausesUpdatesAutomatically: false,
+    foregroundService: expect.anything(),
+  });
+  const fixes = Array.from({ length: 101 }, (_, second) =>
+    fixAt(travel(HARBOUR, 90, 12 * second), Date.now() + (second - 100) * 1000),
+  );
+  await deliverFixes(...fixes.slice(0, 30));
+
+  device.isAppInForeground = false;
+  jest.spyOn(launch().ports, 'openSocket').mockReturnValue({ send() {}, close() {} });
+  await deliverFixes(...fixes.slice(30).reverse());
+  expect(await positions()).toMatchObject([{ userId: member.id, lon: expect.closeTo(fixes[100].lon, 5) }]);
+
+  await leader.api.convoys.end({ id });
+  await eventually(async () => {
+    await deliverFixes({ ...fixes[100], ts: Date.now(), speedMps: 0 });
+    expect(device.registered).toBeNull();
+  });
+  await eventually(async () =>
+    expect((await member.api.drives.list({})).items).toMatchObject([{ distanceM: 1200, convoyId: id }]),
+  );
+});
+
+test.each(['Leave', 'sign-out'])(
+  'after %s and a kill, a task that still fires sends nothing and unregisters',
+  async (ending) => {
+    const { id, driver, positions } = await driveInConvoy();
+    const registration = device.registered;
+    await (ending === 'Leave' ? driver.convoy.leave(id) : driver.session.signOut());
+    expect(device.registered).toBeNull();
+
+    device.registered = registration;
+    const requests = jest.spyOn(launch().ports, 'fetch');
+    await deliverFixes(fixAt(HARBOUR));
+    expect(device.registered).toBeNull();
+    expect(requests.mock.calls.filter(([request]) => request.url.includes('positions'))).toEqual([]);
+    expect(await positions()).toEqual([]);
+  },
+);
+
+test('a keychain that cannot be read is no sign-out: the task stays, and works next time', async () => {
+  const { positions } = await driveInConvoy();
+  launch();
+  SecureStore.getItemAsync.mockRejectedValueOnce(new Error('User interaction is not allowed'));
+  await expect(deliverFixes(fixAt(HARBOUR))).rejects.toThrow();
+  await deliverFixes(fixAt(HARBOUR));
+  await eventually(async () => expect(await positions()).toHaveLength(1));
+});
+
+test('without background permission it shares from the foreground, and moves over once allowed', async () => {
+  device.isBackgroundAllowed = false;
+  const { driver, positions } = await driveInConvoy();
+  expect(driver.convoy.sharing.getState()).toMatchObject({ status: 'sharing', access: 'foreground' });
+  await deliverFixes(fixAt(HARBOUR));
+  await eventually(async () => expect(await positions()).toHaveLength(1));
+  device.isBackgroundAllowed = true;
+  await driver.convoy.requestLocation('background');
+  expect(device).toMatchObject({ watcher: null, registered: expect.anything() });
+});

@@ -1,0 +1,79 @@
+import { carPresenter, driver } from '@/driver';
+import { connectCarTemplates } from '@/platform/car/templates';
+import { onBackgroundLaunch } from '@/platform/location';
+import { FakeCar } from './fakes/car';
+import { deliverFixes, device } from './fakes/location';
+import { eventually, fixAt, HARBOUR, newUser, TO_GASKET_BAY } from './support/people';
+
+onBackgroundLaunch(() => driver.start());
+afterAll(() => driver.dispose());
+
+async function plugIn(user) {
+  await driver.start();
+  await driver.session.begin(user.token);
+  const car = new FakeCar();
+  connectCarTemplates(car.library, carPresenter, () => null);
+  car.listeners.get('didConnect')();
+  await eventually(() => expect(car.map).toBeDefined());
+  const press = (title) => car.map.headerActions.android.find((action) => action.title === title).onPress();
+  const pick = async (text) =>
+    (await eventually(() => car.rows.find(({ title }) => title.text === text).onPress))();
+  const search = async (text, name) => {
+    press('Search');
+    for (let length = 1; length <= text.length; length++)
+      car.search.onSearchTextChanged(text.slice(0, length));
+    await pick(name);
+  };
+  const fix = async () => {
+    await eventually(() => expect(device.registered).not.toBeNull());
+    await deliverFixes(fixAt(HARBOUR));
+  };
+  return { car, press, pick, search, fix };
+}
+
+test('with no screen opened, a place picked in the car starts guidance, and the car can stop it', async () => {
+  const { car, search, fix } = await plugIn(await newUser());
+  await search('gasket b', 'Gasket Bay');
+  await fix();
+  await eventually(() => expect(car.maneuvers).toHaveLength(2));
+  expect(car.maneuvers[0]).toMatchObject({
+    maneuverType: car.library.ManeuverType.Roundabout,
+    exitNumber: 1,
+    travelEstimates: { distanceRemaining: { unit: 'meters' } },
+  });
+  expect(car.estimates.distanceRemaining).toEqual({ unit: 'kilometers', value: expect.closeTo(12, -1) });
+  car.map.onStopNavigation();
+  await eventually(() => expect([car.trip, device.registered]).toEqual([null, null]));
+  expect(car.alerts).toEqual([]);
+  car.listeners.get('didDisconnect')();
+});
+
+test('it finds the convoy under way, shows who is near, trades alerts, and lets the leader change the destination', async () => {
+  const [leader, member] = [await newUser(), await newUser()];
+  const { id, code } = await leader.api.convoys.create(TO_GASKET_BAY);
+  await member.api.convoys.join({ code, consent: true });
+  await leader.api.convoys.start({ id });
+  const { car, press, pick, search, fix } = await plugIn(leader);
+  await fix();
+  await member.api.convoys.sendPosition({ id, ...fixAt(HARBOUR), remainingM: 13_000, etaS: 3000 });
+  await eventually(
+    async () => (
+      await fix(),
+      expect(car.estimates.tripText.text).toMatch(new RegExp(`^1 of 2 · @${member.handle} .* behind`))
+    ),
+  );
+
+  await member.api.convoys.sendAlert({ id, alertId: driver.ports.randomUuid(), kind: 'fuel' });
+  await eventually(() => expect(car.alerts).toEqual([`Fuel stop · @${member.handle}`]));
+  press('Alert');
+  await pick('Pull over');
+  await eventually(async () =>
+    expect((await member.api.chat.messages({ id })).items[0].body).toBe('Pull over'),
+  );
+
+  await search('north tap', 'North Tappet');
+  await eventually(() => expect(car.trip.routeChoice.steps[1].name).toBe('North Tappet'));
+  expect((await member.api.convoys.get({ id })).destName).toBe('North Tappet');
+  car.listeners.get('didDisconnect')();
+  await driver.session.signOut();
+});

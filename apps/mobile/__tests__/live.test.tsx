@@ -1,0 +1,53 @@
+import { travel } from '@convoy/core';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import * as Speech from 'expo-speech';
+import { driver } from '@/driver';
+import { ConvoyScreen } from '@/features/convoy/ConvoyScreen';
+import { deliverFixes, device } from './fakes/location';
+import { mapContents } from './fakes/map';
+import { showScreen } from './support/app';
+import { fixAt, HARBOUR, newUser, TO_GASKET_BAY } from './support/people';
+
+let mockConvoyId;
+jest.mock('expo-router', () => ({
+  router: {},
+  useIsFocused: () => true,
+  useLocalSearchParams: () => ({ id: mockConvoyId }),
+}));
+
+test('Convoy Live draws the route and the other car on the native map, speaks alerts, and explains foreground sharing', async () => {
+  device.isBackgroundAllowed = false;
+  const [leader, member] = [await newUser(), await newUser()];
+  const { id, code } = await leader.api.convoys.create(TO_GASKET_BAY);
+  await member.api.convoys.join({ code, consent: true });
+  await leader.api.convoys.start({ id: (mockConvoyId = id) });
+  await driver.start();
+  await driver.session.begin(member.token);
+  await showScreen(<ConvoyScreen />);
+  expect(await screen.findByText('Sharing works only while the app is open.')).toBeTruthy();
+
+  await waitFor(() => expect(device.watcher).not.toBeNull());
+  await act(() => deliverFixes(fixAt(HARBOUR)));
+  await leader.api.convoys.sendPosition({
+    id,
+    ...fixAt(travel(HARBOUR, 90, 100)),
+    remainingM: 11_000,
+    etaS: 600,
+  });
+  await waitFor(() =>
+    expect(mapContents.sources.cars).toMatchObject([
+      { properties: { label: `@${leader.handle}`, icon: 'driving' } },
+    ]),
+  );
+  await waitFor(() => expect(mapContents.sources.route[0].geometry.coordinates.length).toBeGreaterThan(20));
+  expect(mapContents.camera.center[1]).toBeCloseTo(HARBOUR.lat, 3);
+
+  await leader.api.convoys.sendAlert({ id, alertId: driver.ports.randomUuid(), kind: 'regroup' });
+  await waitFor(() =>
+    expect(Speech.speak).toHaveBeenCalledWith(`Regroup, from ${leader.handle}`, expect.anything()),
+  );
+  fireEvent.press(screen.getByLabelText('Leave'));
+  expect(await screen.findByText(/You have left/)).toBeTruthy();
+  expect(device.watcher).toBeNull();
+  screen.unmount();
+});
