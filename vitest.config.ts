@@ -10,6 +10,10 @@ export default defineConfig({
         test: {
           name: 'server',
           include: ['apps/server/**/*.test.ts'],
+          // `npm run test:cluster` has the services for the first. The others use no database, or only the embedded one.
+          exclude: process.env.TEST_POSTGRES_URL
+            ? ['**/src/geo/**', '**/database.test.ts', '**/survival.test.ts']
+            : ['**/cluster.test.ts'],
           globalSetup: 'apps/server/test/global-setup.ts',
           setupFiles: 'apps/server/test/file-setup.ts',
           testTimeout,

@@ -24,6 +24,8 @@ test('Convoy Live draws the route and the other car on the native map, speaks al
   await driver.start();
   await driver.session.begin(member.token);
   await showScreen(<ConvoyScreen />);
+  // From here the screen follows a real server and real timers, which no `act` can enclose.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   expect(await screen.findByText('Sharing works only while the app is open.')).toBeTruthy();
 
   await waitFor(() => expect(device.watcher).not.toBeNull());

@@ -240,4 +240,6 @@ ALTER TABLE "convoys" ADD CONSTRAINT "convoys_sweep_id_users_id_fk" FOREIGN KEY 
 CREATE INDEX "users_handle_parts" ON "users" USING gin (lower("handle") gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "users_suspended" ON "users" USING btree ("id") WHERE "users"."suspended_at" is not null;--> statement-breakpoint
 CREATE INDEX "users_xp_index" ON "users" USING btree ("xp");--> statement-breakpoint
-CREATE INDEX "events_lat_lon_ends_at_index" ON "events" USING btree ("lat","lon","ends_at");
+CREATE INDEX "events_lat_lon_ends_at_index" ON "events" USING btree ("lat","lon","ends_at");--> statement-breakpoint
+INSERT INTO "threads" ("id", "kind", "last_message_at") SELECT "id", 'convoy', "created_at" FROM "convoys";--> statement-breakpoint
+INSERT INTO "thread_members" ("thread_id", "user_id") SELECT "convoy_id", "user_id" FROM "convoy_members" WHERE "status" IN ('joined', 'sharing');

@@ -1,4 +1,5 @@
 import { mkdir } from 'node:fs/promises';
+import { stampDataDir } from './database/migrations';
 import { answerOperatorCommands } from './operator/channel';
 import { lockFolder } from './runtime/folder-lock';
 import { type Clock, type Infrastructure, openInfrastructure, systemClock } from './runtime/infrastructure';
@@ -20,6 +21,7 @@ export async function openApplication(settings: Settings, clock: Clock = systemC
   };
   try {
     await mkdir(settings.DATA_DIR, { recursive: true, mode: 0o700 });
+    await stampDataDir(settings.DATA_DIR);
     // Two processes on one embedded database lose rows silently.
     const lock = settings.DATABASE_URL ? null : await lockFolder(settings.DATA_DIR);
     onClose(() => lock?.release());

@@ -34,6 +34,7 @@ import { createGeoServices } from './geo/geo-services';
 import { PostalTables } from './geo/postal/postal-tables';
 import { Devices } from './live/devices';
 import { Gateway } from './live/gateway';
+import { keepInSync } from './live/resync';
 import { VoiceRelay } from './live/voice/voice-relay';
 import type { Infrastructure } from './runtime/infrastructure';
 
@@ -61,6 +62,14 @@ export function createServices(infrastructure: Infrastructure) {
   notifyOfConvoys(convoys, notifications);
   const { rosters, plans, invites, hooks: convoyHooks } = convoys;
   const gateway = new Gateway({ ...base, channels: new Map([['convoy', convoys.live]]) });
+  const voice = new VoiceRelay({ ...base, rosters });
+  if (infrastructure.settings.DATABASE_URL)
+    keepInSync({
+      ...base,
+      rosters,
+      holders: [gateway, convoys.live, voice],
+      welcomeAgain: () => gateway.welcomeAgain(),
+    });
   const leaderboards = new Leaderboards(base);
   const drives = new Drives({ ...base, leaderboards, plans, rosters });
 
@@ -86,8 +95,9 @@ export function createServices(infrastructure: Infrastructure) {
     clubDrives: new ClubDrives({ ...base, clubMembership, invites }),
     events: new Events({ ...social, eventLists }),
     moderation: new Moderation({ ...social, ...reportable }),
-    voice: new VoiceRelay(social),
+    voice,
     premium: new Premium(base),
+    throttle: infrastructure.throttle,
     savedRoutes: new SavedRoutes(base),
     watchLinks: new WatchLinks({ ...base, convoys }),
   };

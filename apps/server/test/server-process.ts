@@ -15,8 +15,10 @@ export async function spawnServer(
   args: string[],
   environment: Record<string, string>,
   onOutput: (text: string) => void = () => {},
+  /** What Node is given before the command's own arguments. */
+  program = ['--import', 'tsx', CLI],
 ): Promise<ServerProcess> {
-  const child = spawn(process.execPath, ['--import', 'tsx', CLI, ...args], {
+  const child = spawn(process.execPath, [...program, ...args], {
     env: { ...process.env, PORT: '0', ...environment },
     stdio: ['ignore', 'pipe', 'inherit'],
   });

@@ -11,6 +11,7 @@ import { type RunningServer, startServer } from '../src/server';
 import type { Services } from '../src/services';
 import { apiAs, signUp, type TestUser } from './accounts';
 import { Mailbox } from './mailbox';
+import { freshPostgresUrl } from './postgres';
 
 export function scratchDir(): Promise<string> {
   return mkdtemp(join(inject('scratchDir'), 'test-'));
@@ -52,7 +53,7 @@ export class TestServer {
 
   async start(environment: Environment = {}): Promise<void> {
     const own = { PORT: '0', DATA_DIR: await copyOfFreshDataDir(), SMTP_URL: await this.mailbox.open() };
-    this.settings = readSettings({ ...own, ...environment });
+    this.settings = readSettings({ ...own, DATABASE_URL: await freshPostgresUrl(), ...environment });
     this.running = await startServer(this.settings, {
       clock: this.clock,
       onRoute: (route) => this.routes.push(route),

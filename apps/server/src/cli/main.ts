@@ -1,6 +1,7 @@
 import { ORPCError } from '@orpc/server';
 import { Command } from 'commander';
 import { OperatorError } from '../runtime/errors';
+import { backupCommand, restoreCommand } from './backup';
 import { demoCommand } from './demo';
 import { moderatorCommand, unsuspendCommand } from './moderator';
 import { postalCommand } from './postal';
@@ -14,6 +15,8 @@ const program = new Command('convoy')
   .addCommand(demoCommand)
   .addCommand(regionCommand)
   .addCommand(postalCommand)
+  .addCommand(backupCommand)
+  .addCommand(restoreCommand)
   .addCommand(premiumCommand)
   .addCommand(moderatorCommand)
   .addCommand(unsuspendCommand);

@@ -1,4 +1,5 @@
 import { AsyncLocalStorage } from 'node:async_hooks';
+import { randomUUID } from 'node:crypto';
 import { join } from 'node:path';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
@@ -8,8 +9,9 @@ import type { Log } from '../runtime/log';
 import { MIGRATIONS_DIR } from '../runtime/paths';
 import type { Settings } from '../runtime/settings';
 import { type EmbeddedPostgres, startEmbeddedPostgres } from './embedded';
+import { EXTENSIONS_SQL, requireKnownVersion } from './migrations';
 
-const MIGRATION_LOCK_ID = 0xc0_4707;
+const START_LOCK_ID = 0xc0_4707;
 
 interface Transaction {
   client: pg.PoolClient;
@@ -38,7 +40,11 @@ export class Database {
   static async open({ DATABASE_URL, DATA_DIR }: Settings, log: Log): Promise<Database> {
     const embedded = DATABASE_URL ? null : await startEmbeddedPostgres(join(DATA_DIR, 'database'));
     const connections = new pg.Pool(
-      embedded?.connection ?? { connectionString: DATABASE_URL, connectionTimeoutMillis: 10_000 },
+      embedded?.connection ?? {
+        connectionString: DATABASE_URL,
+        connectionTimeoutMillis: 10_000,
+        application_name: `convoy ${randomUUID()}`,
+      },
     );
     // A broken connection is also reported to whichever query meets it; unheard, it would end the process.
     connections.on('error', () => {});
@@ -77,6 +83,11 @@ export class Database {
     return result;
   }
 
+  /** Runs start-up work on one node at a time. The embedded database has one node, and no connection to spare for a lock. */
+  async oneNodeAtATime(work: () => Promise<void>): Promise<void> {
+    return this.embedded ? work() : this.withStartLock(work);
+  }
+
   /** Runs an effect once the surrounding transaction has committed, or now if there is none. */
   afterCommit(effect: () => unknown): void {
     const transaction = this.current();
@@ -102,17 +113,31 @@ export class Database {
     }
   }
 
-  private async migrate(): Promise<void> {
+  private async withStartLock(work: (client: pg.PoolClient) => Promise<void>): Promise<void> {
     const client = await this.connections.connect().catch((error: NodeJS.ErrnoException) => {
       throw new OperatorError(`Cannot connect to the database: ${error.message || error.code}`);
     });
     try {
-      await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK_ID]);
-      await client.query('create extension if not exists pg_trgm; create extension if not exists unaccent');
-      await migrate(drizzle({ client }), { migrationsFolder: MIGRATIONS_DIR });
+      await client.query('select pg_advisory_lock($1)', [START_LOCK_ID]);
+      await work(client);
     } finally {
-      await client.query('select pg_advisory_unlock($1)', [MIGRATION_LOCK_ID]);
+      await client.query('select pg_advisory_unlock($1)', [START_LOCK_ID]);
       client.release();
     }
+  }
+
+  private migrate(): Promise<void> {
+    return this.withStartLock(async (client) => {
+      const {
+        rows: [{ exists: hasJournal }],
+      } = await client.query(`select to_regclass('drizzle.__drizzle_migrations') is not null as exists`);
+      if (hasJournal)
+        requireKnownVersion(
+          (await client.query('select from drizzle.__drizzle_migrations')).rowCount ?? 0,
+          'The database',
+        );
+      await client.query(EXTENSIONS_SQL);
+      await migrate(drizzle({ client }), { migrationsFolder: MIGRATIONS_DIR });
+    });
   }
 }

@@ -1,5 +1,7 @@
 import { API_PREFIX } from '@convoy/contract';
+import { HOUR_MS, MINUTE_MS } from '@convoy/core';
 import helmet from '@fastify/helmet';
+import rateLimit from '@fastify/rate-limit';
 import Fastify, { type FastifyInstance } from 'fastify';
 import type { Application } from '../application';
 import { serveDriveFiles } from '../features/drives/routes';
@@ -8,13 +10,17 @@ import { serveMedia } from '../features/media/http';
 import { serveRouteImport } from '../geo/route-files/http';
 import { serveMaps } from '../geo/tiles/http';
 import { serveSockets } from '../live/socket-paths';
-import { notFound } from '../runtime/errors';
+import { notFound, tooMany } from '../runtime/errors';
 import { serveApi } from './api';
 import { serveLinkAssociations } from './link-associations';
+import { serveMetrics } from './metrics';
 import { toErrorBody, toRefusal } from './refusals';
 import { isAppPage, serveWebApp } from './web-app';
 
 export const MAX_JSON_BYTES = 1024 * 1024;
+
+/** From one address: 300 for each of 100 phones that share a carrier's. */
+export const MAX_REQUESTS_PER_MINUTE = 30_000;
 
 export interface ServedRoute {
   method: string;
@@ -39,6 +45,9 @@ export async function createHttpServer(
     bodyLimit: MAX_JSON_BYTES,
     trustProxy: (_address, hop) => hop < settings.TRUST_PROXY,
     forceCloseConnections: true,
+    // A connection may be quiet for the first, and the largest clip on a poor signal may take the second.
+    connectionTimeout: 2 * MINUTE_MS,
+    requestTimeout: HOUR_MS,
   }) as unknown as FastifyInstance;
   http.addHook('onRoute', ({ method, url }) =>
     [method].flat().forEach((each) => options.onRoute?.({ method: each, url })),
@@ -58,6 +67,12 @@ export async function createHttpServer(
     strictTransportSecurity: settings.PUBLIC_URL?.startsWith('https:') ?? false,
   });
 
+  await http.register(rateLimit, {
+    max: MAX_REQUESTS_PER_MINUTE,
+    timeWindow: MINUTE_MS,
+    errorResponseBuilder: () => tooMany('Too many requests. Try again in a minute.'),
+  });
+  await serveMetrics(http, application);
   http.setErrorHandler((error, _request, reply) => {
     const refusal = toRefusal(error, log);
     return reply.status(refusal.status).send(toErrorBody(refusal));

@@ -1,10 +1,12 @@
 import type { ErrorBody } from '@convoy/contract';
 import { ORPCError, ValidationError } from '@orpc/server';
 import { postgresErrorOf } from '../database/queries';
+import { DISK_FULL_MESSAGE } from '../runtime/disk';
 import { conflict, invalid, type Refusal, tooLarge, unavailable } from '../runtime/errors';
 import type { Log } from '../runtime/log';
 
 const FOREIGN_KEY_VIOLATION = '23503';
+const UNIQUE_VIOLATION = '23505';
 const DISK_FULL = '53100';
 const DATA_EXCEPTION_CLASS = '22';
 const MAX_FIELDS_REPORTED = 20;
@@ -32,9 +34,9 @@ export function toRefusal(error: unknown, log: Log): Refusal {
   const sqlState = postgresErrorOf(error)?.code;
   if (sqlState?.startsWith(DATA_EXCEPTION_CLASS)) return invalid('That holds a value that cannot be stored');
   if (sqlState === FOREIGN_KEY_VIOLATION) return conflict('Something that this refers to no longer exists');
+  if (sqlState === UNIQUE_VIOLATION) return conflict('That already exists');
   log.error({ err: error }, 'request failed');
-  if (code === 'ENOSPC' || sqlState === DISK_FULL)
-    return unavailable('The server’s disk is full. Try again later.');
+  if (code === 'ENOSPC' || sqlState === DISK_FULL) return unavailable(DISK_FULL_MESSAGE);
   return new ORPCError('INTERNAL_SERVER_ERROR', {
     message: 'Something went wrong on the server. Try again.',
   });

@@ -5,10 +5,18 @@ export interface Bus {
   publish(topic: string, message: Buffer): void;
   /** The result unsubscribes. */
   subscribe(topic: string, listener: BusListener): () => void;
+  /** Resolves once every subscription made so far is in force. */
+  settled(): Promise<void>;
+  /** Hears when the bus is back after a gap, in which other nodes' messages were lost. */
+  onRecovered(listener: () => void): void;
 }
 
 export class MemoryBus implements Bus {
   private readonly listeners = new Map<string, Set<BusListener>>();
+
+  async settled(): Promise<void> {}
+
+  onRecovered(): void {}
 
   publish(topic: string, message: Buffer): void {
     for (const listener of this.listeners.get(topic) ?? []) listener(message);

@@ -41,6 +41,7 @@ export class Devices {
       if (!caller || endedMeanwhile.has(caller.sessionId)) {
         connection.close(CLOSE_CODES.unauthenticated, 'Sign in to continue');
       } else if (connection.isOpen) this.add(connection, caller);
+      await this.deps.bus.settled();
     } finally {
       this.lookups.delete(endedMeanwhile);
     }

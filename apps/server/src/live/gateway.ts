@@ -78,6 +78,17 @@ export class Gateway implements SocketPath {
     });
   }
 
+  sessionsInUse(): Caller[] {
+    return [...this.connections].flatMap(({ caller, isOpen }) => (isOpen && caller) || []);
+  }
+
+  /** A device answers `welcome` by subscribing afresh and fetching what it missed. */
+  welcomeAgain(): void {
+    const serverTime = this.deps.clock.now().getTime();
+    for (const connection of this.connections)
+      if (connection.caller) connection.send({ type: 'welcome', serverTime });
+  }
+
   beat(): void {
     const serverTime = this.deps.clock.now().getTime();
     for (const connection of this.connections) connection.beat(serverTime);

@@ -1,4 +1,5 @@
 import type { Application } from '../application';
+import { backUp } from './backup';
 
 /** Operator actions that need the database. Each takes plain strings and returns a line to print. */
 export const operatorCommands = {
@@ -7,6 +8,8 @@ export const operatorCommands = {
     await services.accounts.setModerator(handle, isModerator);
     return `@${handle} is ${isModerator ? 'now' : 'no longer'} a moderator.`;
   },
+
+  backUp,
 
   async setPremium({ services }: Application, handle: string, change: string): Promise<string> {
     const { id } = await services.accounts.getByHandle(handle);

@@ -1,5 +1,6 @@
 import { Database } from '../database/database';
 import { type Bus, MemoryBus } from '../live/bus';
+import { ValkeyBus } from '../live/valkey-bus';
 import { Throttle } from '../throttle/throttle';
 import { Jobs } from './jobs';
 import { createLog, type Log } from './log';
@@ -34,6 +35,8 @@ export async function openInfrastructure(
   const log = createLog(settings);
   const database = await Database.open(settings, log);
   onClose(() => database.close());
+  const valkey = settings.VALKEY_URL ? await ValkeyBus.open(settings.VALKEY_URL, log) : null;
+  onClose(() => valkey?.close());
   const jobs = new Jobs(database, log);
   // The embedded database has no autovacuum.
   if (!settings.DATABASE_URL)
@@ -44,7 +47,7 @@ export async function openInfrastructure(
     log,
     database,
     jobs,
-    bus: new MemoryBus(),
+    bus: valkey ?? new MemoryBus(),
     mailer: createMailer(settings, log),
     throttle: new Throttle(database, clock, jobs),
     onClose,

@@ -47,9 +47,12 @@ export class Jobs {
   }
 
   /** Makes jobs enqueueable without running any. */
-  async open(): Promise<void> {
-    await this.boss.start();
-    for (const { name } of this.definitions) await this.boss.createQueue(name);
+  open(): Promise<void> {
+    // pg-boss's own set-up fails when two nodes run it at once.
+    return this.database.oneNodeAtATime(async () => {
+      await this.boss.start();
+      for (const { name } of this.definitions) await this.boss.createQueue(name);
+    });
   }
 
   async work(): Promise<void> {

@@ -11,6 +11,7 @@ import { type ReactNode, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { layerAbove } from './overlay-layers';
 import { type MapSurfaceProps, type Overlay, OVERLAYS } from './types';
 
 type Drawings = StoreApi<Record<Overlay, Feature[]>>;
@@ -36,7 +37,7 @@ function OverlaySource({
       {layers
         .filter(({ source }) => source === overlay)
         .map((layer) => (
-          <Layer key={layer.id} {...layer} />
+          <Layer key={layer.id} {...layer} beforeId={layerAbove(layer)} />
         ))}
     </GeoJSONSource>
   );

@@ -2,6 +2,7 @@ import { type Bounds, wrapDeg } from '@convoy/core';
 import type * as MapLibre from 'maplibre-gl';
 import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { EmptyState } from '@/ui';
+import { layerAbove } from './overlay-layers';
 import { type MapHandle, type MapSurfaceProps, MAX_FIT_ZOOM, OVERLAYS } from './types';
 
 const LONG_PRESS_MS = 550;
@@ -90,7 +91,7 @@ export function MapSurface(props: MapSurfaceProps): ReactNode {
             data: { type: 'FeatureCollection', features: [] },
             maxzoom: 15,
           });
-        for (const layer of layers) created.addLayer(layer as MapLibre.AddLayerObject);
+        for (const layer of layers) created.addLayer(layer as MapLibre.AddLayerObject, layerAbove(layer));
         latest().onReady(handleOf(created));
         settle();
       });

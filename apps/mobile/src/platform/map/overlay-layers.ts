@@ -108,7 +108,7 @@ export function overlayLayers(colors: Colors): OverlayLayer[] {
         'icon-image': ['get', 'icon'],
         'icon-size': 0.85,
         'icon-allow-overlap': true,
-        'icon-padding': 0,
+        'icon-ignore-placement': true,
       },
       paint: { 'icon-opacity': ['get', 'opacity'] },
     },
@@ -123,10 +123,15 @@ export function overlayLayers(colors: Colors): OverlayLayer[] {
         'icon-rotate': ['get', 'heading'],
         'icon-rotation-alignment': 'map',
         'icon-allow-overlap': true,
-        'icon-padding': 0,
+        'icon-ignore-placement': true,
         'symbol-sort-key': ['-', ['get', 'rank']],
       },
       paint: { 'icon-opacity': ['get', 'opacity'] },
     },
   ];
+}
+
+/** Lines go under the base map's labels, and all else on top. */
+export function layerAbove({ type }: OverlayLayer): string | undefined {
+  return type === 'line' ? 'road-names' : undefined;
 }

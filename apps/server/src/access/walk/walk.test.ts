@@ -3,6 +3,7 @@ import { isContractProcedure } from '@orpc/contract';
 import { describe, expect, test } from 'vitest';
 import { useTestServer } from '../../../test/test-server';
 import { TestSocket } from '../../../test/test-socket';
+import { sendInput } from './walk';
 
 const server = useTestServer();
 const walks = Object.entries(import.meta.glob('./*.cases.ts', { eager: true, import: 'default' }));
@@ -36,23 +37,7 @@ async function statusOf(route, walkCase, scene, user) {
     socket.raw.close();
     return answer ? (answer.type === 'closed' ? 403 : 200) : (await socket.closed) - 4000;
   }
-  const path = template.replace(/\{(\w+)\}/g, (_, name) => {
-    const value = input[name];
-    delete input[name];
-    return encodeURIComponent(value);
-  });
-  const url = method === 'GET' ? `${path}?${new URLSearchParams(input)}` : path;
-  if (path.startsWith('//')) {
-    return (
-      await fetch(server.url + url.slice(1), {
-        method,
-        headers: user && { authorization: `Bearer ${user.token}` },
-      })
-    ).status;
-  }
-  return (
-    await server.request(method, url, { token: user?.token, body: method === 'GET' ? undefined : input })
-  ).status;
+  return (await sendInput(server, route, input, user?.token)).status;
 }
 
 function expectedStatus({ allowed, allowedStatus = 200 }, role) {

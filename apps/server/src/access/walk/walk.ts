@@ -28,3 +28,26 @@ export interface Walk<Setting extends Scene = Scene> {
 export function defineWalk<Setting extends Scene>(walk: Walk<Setting>): Walk<Setting> {
   return walk;
 }
+
+/** Calls a route such as `GET /x/{id}`, putting each part of the input in the path, the query or the body. */
+export function sendInput(
+  server: TestServer,
+  route: string,
+  given: object,
+  token?: string,
+): Promise<Response> {
+  const [method = '', template = ''] = route.split(' ');
+  const input: Record<string, string> = { ...given };
+  const path = template.replace(/\{(\w+)\}/g, (_, name: string) => {
+    const value = new URLSearchParams({ value: input[name] ?? '' }).toString().slice('value='.length);
+    delete input[name];
+    return value;
+  });
+  const url = method === 'GET' ? `${path}?${new URLSearchParams(input)}` : path;
+  if (path.startsWith('//'))
+    return fetch(server.url + url.slice(1), {
+      method,
+      headers: token ? { authorization: `Bearer ${token}` } : {},
+    });
+  return server.request(method, url, { token, body: method === 'GET' ? undefined : input });
+}

@@ -95,7 +95,11 @@ export class Messages {
       const [earlier] = await this.find(eq(messages.id, id), asc, 1);
       if (earlier && (earlier.senderId !== senderId || earlier.threadId !== threadId))
         throw conflict('That id belongs to another message', 'messageId');
-      if (earlier) return earlier;
+      if (earlier) {
+        // A retry may mean that the node which stored it died before passing it on. Readers ignore a second copy.
+        await this.passOn(earlier);
+        return earlier;
+      }
       if (!thread.canWrite) throw notAllowed('you have left this convoy');
       if (mediaId)
         await media.claim({
@@ -135,7 +139,7 @@ export class Messages {
 
   /** Numbering holds the thread's row until commit, so a reader who has one message can never miss an earlier one. */
   private async append(draft: Draft): Promise<{ message: Message; listeningIds: string[] }> {
-    const { database, clock, devices } = this.deps;
+    const { database, clock } = this.deps;
     const { db } = database;
     const { threadId, senderId } = draft;
     const { lastSeq: seq } = onlyRow(
@@ -152,12 +156,20 @@ export class Messages {
       .set({ readSeq: seq })
       .where(and(isOfThread, eq(threadMembers.userId, senderId)));
     const message = onlyRow(await this.find(eq(messages.id, draft.id), asc, 1));
-    const readers = await db
-      .select()
-      .from(threadMembers)
-      .where(and(isOfThread, isNull(threadMembers.untilSeq), maySeeAuthor(senderId, threadMembers.userId)));
+    return { message, listeningIds: await this.passOn(message) };
+  }
+
+  /** Sends it to its readers' devices after commit, and gives those who have not muted the thread. */
+  private async passOn(message: Message): Promise<string[]> {
+    const { database, devices } = this.deps;
+    const isReader = and(
+      eq(threadMembers.threadId, message.threadId),
+      isNull(threadMembers.untilSeq),
+      maySeeAuthor(message.senderId, threadMembers.userId),
+    );
+    const readers = await database.db.select().from(threadMembers).where(isReader);
     for (const { userId } of readers) devices.sendToUser(userId, { type: 'message', message });
-    return { message, listeningIds: readers.filter(({ isMuted }) => !isMuted).map(({ userId }) => userId) };
+    return readers.filter(({ isMuted }) => !isMuted).map(({ userId }) => userId);
   }
 
   private async find(condition: SQL | undefined, direction: typeof asc, limit: number): Promise<Message[]> {

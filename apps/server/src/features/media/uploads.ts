@@ -7,6 +7,7 @@ import { MAX_CLIP_BYTES, type Media } from '@convoy/contract';
 import { HOUR_MS } from '@convoy/core';
 import pLimit from 'p-limit';
 import { onlyRow } from '../../database/queries';
+import { requireDiskRoom } from '../../runtime/disk';
 import { tooLarge } from '../../runtime/errors';
 import type { Infrastructure } from '../../runtime/infrastructure';
 import { convert } from './convert/convert';
@@ -18,7 +19,7 @@ const UPLOADS_PER_ACCOUNT = { name: 'uploads', max: 300, windowMs: HOUR_MS };
 /** sharp borrows from Node's pool of four threads, which file reads need too. */
 const CONVERSIONS_AT_ONCE = 2;
 
-interface Dependencies extends Pick<Infrastructure, 'database' | 'clock' | 'throttle'> {
+interface Dependencies extends Pick<Infrastructure, 'database' | 'clock' | 'throttle' | 'settings'> {
   files: MediaFiles;
 }
 
@@ -31,6 +32,7 @@ export class Uploads {
   async add(uploaderId: string, content: AsyncIterable<Uint8Array> | Iterable<Uint8Array>): Promise<Media> {
     const { database, clock, throttle, files } = this.deps;
     await throttle.spend([UPLOADS_PER_ACCOUNT, uploaderId]);
+    await requireDiskRoom(this.deps.settings);
     const id = randomUUID();
     try {
       const folder = await files.prepare(id);

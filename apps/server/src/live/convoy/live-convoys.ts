@@ -7,6 +7,7 @@ import {
 } from '../../access/convoys';
 import type { Caller } from '../../features/account/sessions';
 import type { DriveHolds } from '../../features/convoys/drive-holds';
+import type { Roster } from '../../features/convoys/roster';
 import { conflict, notAllowed } from '../../runtime/errors';
 import type { Log } from '../../runtime/log';
 import type { Connection } from '../connection';
@@ -24,6 +25,10 @@ export class LiveConvoys implements ChannelKind {
     if (!room || !connection.isOpen) return 'not-allowed';
     if ([...connection.subscriptions.values()].some(({ tag }) => tag === room.tag)) return 'too-many';
     return room.add(new Listener(room, connection, caller, this.onFirstReport));
+  }
+
+  rostersInUse(): Roster[] {
+    return this.deps.rooms.rosters();
   }
 
   async report(caller: Caller, convoyId: string, report: PositionReport): Promise<void> {

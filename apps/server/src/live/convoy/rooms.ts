@@ -1,5 +1,6 @@
 import { HEARTBEAT_MS } from '@convoy/contract';
 import { MINUTE_MS } from '@convoy/core';
+import type { Roster } from '../../features/convoys/roster';
 import type { Rosters } from '../../features/convoys/rosters';
 import type { Infrastructure } from '../../runtime/infrastructure';
 import { convoyTopic } from './bus-messages';
@@ -34,6 +35,10 @@ export class Rooms {
     return room;
   }
 
+  rosters(): Roster[] {
+    return [...this.opened.keys()].map((room) => room.roster);
+  }
+
   private async load(convoyId: string): Promise<Room | null> {
     let room: Room | null = null;
     // Listening starts before the read, so that no change falls between the two.
@@ -42,6 +47,7 @@ export class Rooms {
       room ? room.hear(message) : missed.push(message),
     );
     try {
+      await this.deps.bus.settled();
       const roster = await this.deps.rosters.find(convoyId);
       if (!roster) return null;
       room = new Room(this.deps, roster);

@@ -14,6 +14,7 @@ import { WebSocket } from 'ws';
 import { mayUseVoice } from '../../access/convoys';
 import type { Caller } from '../../features/account/sessions';
 import { sessions } from '../../features/account/tables';
+import type { Roster } from '../../features/convoys/roster';
 import type { Rosters } from '../../features/convoys/rosters';
 import { notAllowed } from '../../runtime/errors';
 import type { Infrastructure } from '../../runtime/infrastructure';
@@ -68,6 +69,14 @@ export class VoiceRelay implements SocketPath {
     return { token };
   }
 
+  sessionsInUse(): Caller[] {
+    return [...this.rooms.values()].flatMap((room) => [...room.members].map(({ caller }) => caller));
+  }
+
+  rostersInUse(): Roster[] {
+    return [...this.rooms.values()].flatMap((room) => room.roster ?? []);
+  }
+
   accept(socket: WebSocket, stream: Duplex): void {
     const timer = setTimeout(() => socket.terminate(), HELLO_TIMEOUT_MS).unref();
     socket.once('message', (token: Buffer) => {
@@ -92,7 +101,7 @@ export class VoiceRelay implements SocketPath {
     for (const other of room.members) if (other.caller.sessionId === grant.sessionId) room.cut(other);
     // In the room before anything is read, so that no removal or sign-out falls between. With no seat it is deaf and mute.
     const member: VoiceMember = {
-      caller: grant,
+      caller: { userId: grant.userId, sessionId: grant.sessionId },
       socket,
       stream,
       seat: -1,
@@ -120,6 +129,7 @@ export class VoiceRelay implements SocketPath {
         bus.publish(room.topic, frame);
       }
     });
+    await bus.settled();
     if ((await database.db.$count(sessions, eq(sessions.id, grant.sessionId))) === 0) return room.cut(member);
     room.apply(await rosters.get(convoyId));
     if (member.seat >= 0) socket.send('ready');

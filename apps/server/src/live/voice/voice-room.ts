@@ -25,7 +25,7 @@ export interface VoiceMember {
 export class VoiceRoom {
   readonly members = new Set<VoiceMember>();
   readonly topic: string;
-  private roster: Roster | null = null;
+  roster: Roster | null = null;
   private readonly floor = new Floor();
   private readonly stops: (() => void)[];
 

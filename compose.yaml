@@ -1,0 +1,43 @@
+# Put DOMAIN, POSTGRES_PASSWORD (letters and digits) and SMTP_URL in a file named .env, then: docker compose up -d
+services:
+  proxy:
+    image: caddy:2
+    command: caddy reverse-proxy --from ${DOMAIN:?} --to convoy:3000
+    ports: ['80:80', '443:443']
+    volumes: ['certificates:/data']
+    restart: unless-stopped
+
+  convoy:
+    build: .
+    environment:
+      PUBLIC_URL: https://${DOMAIN:?}
+      TRUST_PROXY: '1'
+      DATABASE_URL: postgres://convoy:${POSTGRES_PASSWORD:?}@postgres/convoy
+      VALKEY_URL: redis://valkey
+      SMTP_URL: ${SMTP_URL:-}
+    volumes: ['data:/data']
+    depends_on:
+      postgres: { condition: service_healthy }
+      valkey: { condition: service_started }
+    restart: unless-stopped
+
+  postgres:
+    image: postgres:17
+    environment:
+      POSTGRES_USER: convoy
+      POSTGRES_PASSWORD: ${POSTGRES_PASSWORD:?}
+    healthcheck:
+      test: pg_isready --host 127.0.0.1 --username convoy
+      interval: 5s
+    volumes: ['database:/var/lib/postgresql/data']
+    restart: unless-stopped
+
+  valkey:
+    image: valkey/valkey:8
+    command: ['valkey-server', '--save', '']
+    restart: unless-stopped
+
+volumes:
+  certificates:
+  data:
+  database:
