@@ -66,3 +66,16 @@ test('account: an unreachable server shows an error with Retry', async ({ page, 
   await button(page, 'Retry').click();
   await expect(page.getByLabel('Handle')).toBeVisible();
 });
+
+test('account: Chromium offers to install the web app', async ({ playwright, launchOptions }) => {
+  // A private window, which the other tests use, can install nothing.
+  const context = await playwright.chromium.launchPersistentContext('', launchOptions);
+  const page = await context.newPage();
+  const devtools = await context.newCDPSession(page);
+  const errors = async () => (await devtools.send('Page.getInstallabilityErrors')).installabilityErrors;
+  await page.goto(`${serverUrl()}/healthz`);
+  expect(await errors()).not.toEqual([]);
+  await page.goto(serverUrl());
+  await expect.poll(errors).toEqual([]);
+  await context.close();
+});

@@ -1,9 +1,9 @@
-import { execFileSync } from 'node:child_process';
 import { writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { CHROMIUM_FLAGS } from '../scripts/chromium';
 import { button, expect, test } from './support/fixtures';
+import { convoyCommand } from './support/operator';
 import { rowOf, underWay } from './support/scenes';
 
 const RATE_HZ = 48_000;
@@ -118,11 +118,7 @@ test('voice: speech crosses, and is silent under mute, music mode and after Leav
   await leader.page.mouse.up();
 
   await button(leader.page, 'Unmute').click();
-  execFileSync(
-    process.execPath,
-    ['--import', 'tsx', 'apps/server/src/cli/main.ts', 'premium', 'grant', member.handle],
-    { env: { ...process.env, DATA_DIR: process.env.E2E_DATA_DIR } },
-  );
+  await convoyCommand('premium', 'grant', member.handle);
   await button(member.page, 'Convoy').click();
   await expect(member.page.getByText('Silences voice')).toBeVisible();
   await member.page.getByRole('switch', { name: /Music mode/ }).click();

@@ -25,6 +25,8 @@ export function TabsLayout(): ReactNode {
         tabBarLabelStyle: { fontFamily: FONT.semiBold, fontSize: 13, lineHeight: 16 },
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
         tabBarHideOnKeyboard: true,
+        // As in the system's own tab bars, which have no room to grow.
+        tabBarAllowFontScaling: false,
       }}
     >
       {TABS.map(({ name, title, icon }) => (

@@ -25,7 +25,7 @@ export function Avatar({ person: { handle, avatarUrl }, size = 40 }: Props): Rea
       </Text>
       {avatarUrl && (
         <Image
-          alt=""
+          accessibilityLabel=""
           source={serverUrlOf(avatarUrl)}
           recyclingKey={avatarUrl}
           style={StyleSheet.absoluteFill}

@@ -83,9 +83,18 @@ export function CheckRow({ isOn, onChange, role = 'switch', ...content }: CheckR
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s, paddingHorizontal: SPACE.l },
+  // With large text, what trails drops to a line of its own before the title is squeezed to nothing.
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    columnGap: SPACE.s,
+    paddingHorizontal: SPACE.l,
+  },
   main: {
     flex: 1,
+    minWidth: 130,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.m,

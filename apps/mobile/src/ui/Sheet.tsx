@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { type Action, IconButton } from './Button';
 import { HAIRLINE, layout, RADIUS, SPACE } from './layout';
 import { Row } from './Row';
-import { Text } from './Text';
+import { AtTheWheel, Text } from './Text';
 import { useColors } from './theme';
 import { ToastHost } from './toast';
 
@@ -48,16 +48,18 @@ export function Sheet({ title, isOpen, onClose, body = 'padded', children }: She
             </Text>
             <IconButton icon="close" label="Close" onPress={onClose} />
           </View>
-          {body === 'list' ? (
-            children
-          ) : (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={body === 'padded' ? styles.padded : styles.rows}
-            >
-              {children}
-            </ScrollView>
-          )}
+          <AtTheWheel value={false}>
+            {body === 'list' ? (
+              children
+            ) : (
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={body === 'padded' ? styles.padded : styles.rows}
+              >
+                {children}
+              </ScrollView>
+            )}
+          </AtTheWheel>
         </View>
       </KeyboardAvoidingView>
       {/* A modal covers the app's own toast. */}

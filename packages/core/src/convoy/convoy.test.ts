@@ -1,3 +1,4 @@
+import { roadOrder } from './formation';
 import { expect, test } from 'vitest';
 import { lastCarOf, motionOf, nextPublishAt, paceCarOf, standingOf, supersedes, travel } from '..';
 
@@ -60,4 +61,25 @@ test('an earlier position wins only over a misdated or stalled one', () => {
 test('positions are due in the convoy’s slot', () => {
   expect(nextPublishAt(6700, 500, false)).toBe(9500);
   expect(nextPublishAt(6700, 500, true)).toBe(21_500);
+});
+
+test('cars standing in a queue keep their order, whichever reported last', () => {
+  const standing = (userId, remainingM, ts) => ({
+    userId,
+    position: {
+      lat: 46,
+      lon: 8,
+      speedMps: 0,
+      heading: 0,
+      isStopped: true,
+      progress: 0.5,
+      remainingM,
+      etaS: remainingM / 20,
+      ts,
+    },
+  });
+  expect(roadOrder([standing('front', 9000, 14_000), standing('back', 9100, 0)])).toMatchObject([
+    { userId: 'front' },
+    { userId: 'back', gapM: 100, gapS: 5 },
+  ]);
 });

@@ -3,7 +3,7 @@ import { OFF_ROUTE_M } from '../navigation/navigator';
 import { cheapest, type RouteLine } from '../navigation/route-line';
 import { SECOND_MS } from '../time';
 import { arrivalTimeOf, ARRIVED_WITHIN_M, hasArrived, SIGNAL_LOST_AFTER_MS } from './markers';
-import { type CarPosition, STOPPED_BELOW_MPS } from './position';
+import { type CarPosition, STOPPED_BELOW_MPS, STOPPED_INTERVAL_MS } from './position';
 
 /** A gap of a minute is a split; one of half that has closed. Cars four seconds apart never come near either. */
 const SPLIT_S = 60;
@@ -30,7 +30,11 @@ export interface PlacedCar extends RunningCar {
  * and its last position ages.
  */
 export function roadOrder(cars: readonly RunningCar[]): PlacedCar[] {
-  const arrivalOf = ({ position }: RunningCar): number => arrivalTimeOf(position) ?? 0;
+  const latestTs = Math.max(...cars.map(({ position }) => position.ts));
+  // A standing car reports seldom, and has come no nearer since it did.
+  const stoodMs = ({ ts, speedMps }: CarPosition): number =>
+    speedMps !== null && speedMps < STOPPED_BELOW_MPS ? Math.min(latestTs - ts, STOPPED_INTERVAL_MS) : 0;
+  const arrivalOf = ({ position }: RunningCar): number => (arrivalTimeOf(position) ?? 0) + stoodMs(position);
   return cars
     .filter(({ position }) => position.etaS !== null)
     .sort((a, b) => arrivalOf(a) - arrivalOf(b))

@@ -19,7 +19,8 @@ export function TermsScreen(): ReactNode {
   return (
     <Screen title="Terms of use">
       {Object.entries(TERMS).map(([title, text]) => (
-        <View key={title}>
+        // Focusable, since the page has no control by which a keyboard could scroll it.
+        <View key={title} tabIndex={0}>
           <Text role="heading" variant="headlineSmall">
             {title}
           </Text>

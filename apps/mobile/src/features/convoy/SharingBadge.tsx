@@ -46,7 +46,7 @@ export function Badge({
           size={20}
           color={isSeen ? colors.secondary : undefined}
         />
-        <Text variant="bodySmall" style={layout.fill}>
+        <Text variant="bodySmall" numberOfLines={3} style={layout.fill}>
           {words}
         </Text>
       </Touchable>
@@ -94,7 +94,7 @@ function AudienceList({ convoy, members }: { convoy: Convoy; members: Person[] }
 }
 
 /** Who can see this driver, by name, with Pause and Leave. */
-export function SharingBadge({ convoy }: { convoy: Convoy }): ReactNode {
+export function SharingBadge({ convoy, isBrief }: { convoy: Convoy; isBrief?: boolean }): ReactNode {
   const user = useUser();
   const [isOpen, setOpen] = useState(false);
   const { convoyId, status, access } = useStore(driver.convoy.sharing);
@@ -122,7 +122,7 @@ export function SharingBadge({ convoy }: { convoy: Convoy }): ReactNode {
       isSeen={isSharing}
       words={
         isSharing
-          ? `Seen by ${audience}${access === 'foreground' ? ', while the app is open' : ''}`
+          ? `Seen by ${audience}${access === 'foreground' && !isBrief ? ', while the app is open' : ''}`
           : notSharing
       }
       onPress={isSharing ? () => setOpen(true) : undefined}
@@ -140,7 +140,7 @@ export function SharingBadge({ convoy }: { convoy: Convoy }): ReactNode {
         style={styles.action}
         onPress={convoy.role === 'watcher' ? goBack : leave}
       />
-      {convoy.role === 'leader' && (
+      {convoy.role === 'leader' && !isBrief && (
         <Button kind="quiet" label="End" style={styles.action} onPress={() => attempt(askToEnd(convoy))} />
       )}
       <Sheet title="Who can see you" isOpen={isOpen} onClose={() => setOpen(false)}>

@@ -5,7 +5,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { driver } from '@/driver';
 import { SoloBadge } from '@/features/drive/RecordScreen';
-import { IconButton, layout, SPACE, useColors } from '@/ui';
+import { AtTheWheel, IconButton, layout, SPACE, useColors } from '@/ui';
 import { SharingBadge } from './SharingBadge';
 
 /** Keeps who can see you on screen after the system's Back, or a link, has led away from the drive. */
@@ -24,7 +24,9 @@ export function SharingBar(): ReactNode {
     <SafeAreaView edges={['bottom', 'left', 'right']} style={{ backgroundColor: colors.background }}>
       <View style={[layout.column, layout.row, styles.bar]}>
         <View style={layout.fill}>
-          {convoyId && !isSolo ? <ConvoyBadge convoyId={convoyId} /> : <SoloBadge />}
+          <AtTheWheel value>
+            {convoyId && !isSolo ? <ConvoyBadge convoyId={convoyId} /> : <SoloBadge />}
+          </AtTheWheel>
         </View>
         <IconButton
           icon="navigation"
@@ -40,7 +42,7 @@ export function SharingBar(): ReactNode {
 
 function ConvoyBadge({ convoyId }: { convoyId: string }): ReactNode {
   const convoy = useStore(driver.convoy.channel(convoyId).state, (state) => state.convoy);
-  return convoy && <SharingBadge convoy={convoy} />;
+  return convoy && <SharingBadge convoy={convoy} isBrief />;
 }
 
 const styles = StyleSheet.create({ bar: { padding: SPACE.s } });

@@ -38,6 +38,7 @@ export function FeedScreen(): ReactNode {
       ...byCursor,
       input: (cursor: Cursor) => ({ scope, cursor }),
       staleTime: MINUTE_MS,
+      refetchOnMount: 'always',
     }),
   );
   const empty =

@@ -27,7 +27,8 @@ export function Photo({
 }): ReactNode {
   return (
     <Image
-      alt={alt}
+      // On the web, its `alt` reaches the placeholder only.
+      accessibilityLabel={alt}
       source={mediaSource(sizedUrl(url, size))}
       recyclingKey={url}
       style={[{ backgroundColor: useColors().surface }, style]}
@@ -41,7 +42,9 @@ export function KeptPhoto({ file, style }: { file: KeptFile; style: StyleProp<Vi
   return (
     <View style={[styles.kept, { backgroundColor: useColors().surfaceVariant }, style]}>
       <Icon name={file.kind === 'clip' ? 'play-circle-outline' : 'image-outline'} size={32} />
-      {file.kind === 'photo' && uri && <Image alt="" source={uri} style={StyleSheet.absoluteFill} />}
+      {file.kind === 'photo' && uri && (
+        <Image accessibilityLabel="" source={uri} style={StyleSheet.absoluteFill} />
+      )}
     </View>
   );
 }

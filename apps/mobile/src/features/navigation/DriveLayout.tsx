@@ -8,7 +8,7 @@ import { useStore } from 'zustand';
 import { driver } from '@/driver';
 import { type CameraMode, DriveMap } from '@/features/map/DriveMap';
 import { useScreenAwake } from '@/platform/keep-awake';
-import { HAIRLINE, IconButton, layout, SPACE, TARGET, useColors } from '@/ui';
+import { AtTheWheel, HAIRLINE, IconButton, layout, SPACE, TARGET, useColors } from '@/ui';
 import { TurnCard } from './TurnCard';
 
 const SIDE_WIDTH = 370;
@@ -88,60 +88,62 @@ export function DriveLayout({
       }
     : { maxHeight: height / 2, borderTopWidth: HAIRLINE };
   return (
-    <View style={[layout.fill, isWide && styles.wide]}>
-      {isFocused && (
-        <DriveMap {...{ channel, course, mode, padding, onLongPress }} onGesture={() => setMode('free')} />
-      )}
-      <View style={[styles.overMap, { marginTop: insets.top, marginRight: insets.right }]}>
-        <View style={styles.top} onLayout={measure('top')}>
-          {!isWide && <TurnCard />}
-          {badge}
+    <AtTheWheel value>
+      <View style={[layout.fill, isWide && styles.wide]}>
+        {isFocused && (
+          <DriveMap {...{ channel, course, mode, padding, onLongPress }} onGesture={() => setMode('free')} />
+        )}
+        <View style={[styles.overMap, { marginTop: insets.top, marginRight: insets.right }]}>
+          <View style={styles.top} onLayout={measure('top')}>
+            {!isWide && <TurnCard />}
+            {badge}
+          </View>
+          <View style={styles.notices}>{notices}</View>
+          <View style={[styles.buttons, { top: covered.top }, isWide && { marginBottom: insets.bottom }]}>
+            {mode === 'follow' ? (
+              <MapButton
+                isCarSize={isCarSize}
+                icon="map-outline"
+                label="Overview"
+                onPress={() => setMode('overview')}
+              />
+            ) : (
+              <MapButton
+                isCarSize={isCarSize}
+                icon="crosshairs-gps"
+                label="Recentre"
+                color="primary"
+                onPress={() => setMode('follow')}
+              />
+            )}
+            {course && !isCarSize && (
+              <MapButton
+                icon={areTurnsMuted ? 'volume-off' : 'volume-high'}
+                label={areTurnsMuted ? 'Speak turns' : 'Silence turns'}
+                onPress={() => driver.announcer.state.setState({ areTurnsMuted: !areTurnsMuted })}
+              />
+            )}
+            {tools}
+          </View>
         </View>
-        <View style={styles.notices}>{notices}</View>
-        <View style={[styles.buttons, isWide && styles.buttonRow, isWide && { marginBottom: insets.bottom }]}>
-          {mode === 'follow' ? (
-            <MapButton
-              isCarSize={isCarSize}
-              icon="map-outline"
-              label="Overview"
-              onPress={() => setMode('overview')}
-            />
-          ) : (
-            <MapButton
-              isCarSize={isCarSize}
-              icon="crosshairs-gps"
-              label="Recentre"
-              color="primary"
-              onPress={() => setMode('follow')}
-            />
-          )}
-          {course && !isCarSize && (
-            <MapButton
-              icon={areTurnsMuted ? 'volume-off' : 'volume-high'}
-              label={areTurnsMuted ? 'Speak turns' : 'Silence turns'}
-              onPress={() => driver.announcer.state.setState({ areTurnsMuted: !areTurnsMuted })}
-            />
-          )}
-          {tools}
+        <View
+          onLayout={measure('bottom')}
+          style={[
+            panel,
+            {
+              paddingBottom: insets.bottom,
+              backgroundColor: colors.background,
+              borderColor: colors.outlineVariant,
+            },
+          ]}
+        >
+          <ScrollView contentContainerStyle={styles.panel}>
+            {isWide && <TurnCard />}
+            {children}
+          </ScrollView>
         </View>
       </View>
-      <View
-        onLayout={measure('bottom')}
-        style={[
-          panel,
-          {
-            paddingBottom: insets.bottom,
-            backgroundColor: colors.background,
-            borderColor: colors.outlineVariant,
-          },
-        ]}
-      >
-        <ScrollView contentContainerStyle={styles.panel}>
-          {isWide && <TurnCard />}
-          {children}
-        </ScrollView>
-      </View>
-    </View>
+    </AtTheWheel>
   );
 }
 
@@ -152,12 +154,15 @@ const styles = StyleSheet.create({
   notices: { gap: SPACE.xs, zIndex: 1, pointerEvents: 'box-none' },
   buttons: {
     position: 'absolute',
+    left: SPACE.s,
     right: SPACE.s,
     bottom: SPACE.l + SPACE.xs,
+    // On a short screen they form a second column, and never cover the turn card.
+    flexWrap: 'wrap-reverse',
+    justifyContent: 'flex-end',
     gap: SPACE.s,
     pointerEvents: 'box-none',
   },
-  buttonRow: { flexWrap: 'wrap-reverse', maxHeight: 180 },
   panel: {
     flexGrow: 1,
     justifyContent: 'space-between',

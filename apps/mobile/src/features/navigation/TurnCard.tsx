@@ -69,12 +69,12 @@ export function TurnCard(): ReactNode {
         <Icon name={card.icon} size={68} color={colors.secondary} />
         <View style={layout.fill}>
           {card.value !== undefined && (
-            <Text variant="displayLarge" maxFontSizeMultiplier={1.2}>
+            <Text variant="displayLarge">
               {card.value}
               {card.unit ? <Text variant="headlineMedium" muted>{` ${card.unit}`}</Text> : null}
             </Text>
           )}
-          <Text variant="headlineLarge" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+          <Text variant="headlineLarge" numberOfLines={1}>
             {card.words}
           </Text>
         </View>

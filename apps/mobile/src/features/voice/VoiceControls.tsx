@@ -36,7 +36,7 @@ export function DriveKey({ icon, label, ground, style, ...props }: KeyProps): Re
       {...props}
     >
       <Icon name={icon} size={32} color={colors[ink]} />
-      <Text variant="headlineSmall" color={ink} maxFontSizeMultiplier={1.2} selectable={false}>
+      <Text variant="headlineSmall" color={ink} selectable={false}>
         {label}
       </Text>
     </Touchable>

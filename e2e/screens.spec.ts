@@ -1,0 +1,201 @@
+import { randomUUID } from 'node:crypto';
+import { MINUTE_MS } from '@convoy/core';
+import { ISLAND_PLACES } from '@convoy/sim';
+import { drawCar } from '../apps/server/src/demo/car-pictures';
+import { convoyCommand } from './support/operator';
+import { signUp } from '../apps/server/test/accounts';
+import { fixesOf, uploadDrive } from '../apps/server/test/drives';
+import { NEW_CAR, newEvent, postAs, say } from '../apps/server/test/social';
+import { button, expect, serverUrl, test } from './support/fixtures';
+import { inspect } from './support/inspect';
+import { choosePlace, underWay } from './support/scenes';
+
+const { harbour, eastTown } = ISLAND_PLACES;
+const LONG_NAME = 'Oberwalliser Bergstraßenfahrgemeinschaft and its friends';
+const LONG_TEXT = `${'Meet at the foot of the pass with a full tank. '.repeat(8)}https://example.org/${'route'.repeat(20)}`;
+
+test.describe.configure({ mode: 'parallel', timeout: 12 * MINUTE_MS });
+
+/** Each screen is its address, and optionally the buttons to press there. */
+async function tour(page, prefix, screens) {
+  for (const [name, [path, ...presses]] of Object.entries(screens)) {
+    await page.goto(path);
+    await page.getByRole('button').first().waitFor();
+    for (const press of presses)
+      await (typeof press === 'function'
+        ? press()
+        : page.getByRole('tab', { name: press }).or(button(page, press)).first().click());
+    if (prefix !== 'loading') await expect(page.getByLabel('Loading', { exact: true })).toHaveCount(0);
+    await page.waitForTimeout(500);
+    await inspect(page, `${prefix}-${name}`);
+  }
+}
+
+const LISTS = {
+  feed: ['/'],
+  events: ['/events', 'List'],
+  drive: ['/drive'],
+  clubs: ['/clubs'],
+  profile: ['/me'],
+  garage: ['/garage'],
+  inbox: ['/threads'],
+  notifications: ['/notifications'],
+  history: ['/drives'],
+  leaderboards: ['/leaderboards'],
+  drivers: ['/drivers'],
+  blocked: ['/settings/blocked'],
+};
+
+async function uploadPicture({ token }) {
+  const body = new FormData();
+  body.append('file', new Blob([await drawCar({ body: 'coupe', paint: '#C8372D' }, 1)]));
+  const headers = { authorization: `Bearer ${token}` };
+  return (await (await fetch(`${serverUrl()}/api/v1/media`, { method: 'POST', headers, body })).json()).id;
+}
+
+/** Two friends with something on every screen, all of it near its longest. */
+async function busyFriends(visit) {
+  const me = await visit('WWWWWWWWWWWWW', { at: harbour, path: '/terms' });
+  const [friend, stranger] = await Promise.all(
+    ['MMMMMMMMMMMMM', 'pest'].map((name) => signUp(serverUrl(), name)),
+  );
+  const club = await me.api.clubs.create({ name: LONG_NAME, description: LONG_TEXT, isPrivate: true });
+  await friend.api.clubs.join({ id: club.id, inviteCode: club.inviteCode });
+  await (await signUp(serverUrl())).api.clubs.join({ id: club.id });
+  await me.api.people.setFollow({ id: friend.id, isOn: true });
+  await friend.api.people.setFollow({ id: me.id, isOn: true });
+  await me.api.people.setBlock({ id: stranger.id, isOn: true });
+  const car = await me.api.garage.create({
+    ...NEW_CAR,
+    nickname: 'The one that is never quite finished',
+    tags: ['supercharged', 'coilovers', 'half cage', 'bucket seats'],
+    mediaIds: [await uploadPicture(me)],
+  });
+  const post = await postAs(me, {
+    caption: LONG_TEXT,
+    carId: car.id,
+    clubId: club.id,
+    mediaIds: [await uploadPicture(me)],
+  });
+  await friend.api.posts.comment({ id: post.id, commentId: randomUUID(), body: LONG_TEXT });
+  await friend.api.reports.create({ kind: 'post', targetId: post.id, reason: LONG_TEXT });
+  const event = await me.api.events.create(
+    newEvent({ ...harbour, title: LONG_NAME, placeName: LONG_NAME, description: LONG_TEXT, clubId: club.id }),
+  );
+  await friend.api.events.setRsvp({ id: event.id, isOn: true });
+  const thread = await friend.api.chat.openDirect({ id: me.id });
+  await say(friend, thread.id, LONG_TEXT);
+  await say(me, thread.id, 'See you there');
+  const drive = await uploadDrive(me, fixesOf(123_000, { from: harbour, everyS: 10 }));
+  const convoy = {
+    name: LONG_NAME,
+    destName: LONG_NAME,
+    destLat: eastTown.lat,
+    destLon: eastTown.lon,
+    clubId: club.id,
+  };
+  const [lobby, invited] = await Promise.all([me, friend].map(({ api }) => api.convoys.create(convoy)));
+  await friend.api.convoys.join({ code: lobby.code, consent: true });
+  await convoyCommand('moderator', 'add', me.handle);
+  return { page: me.page, friend, club, car, post, event, thread, drive, lobby, invited };
+}
+
+test('screens: signed out and onboarding', async ({ page }) => {
+  await tour(page, 'out', {
+    'sign-up': ['/'],
+    'sign-in': ['/', 'I have an account'],
+    terms: ['/terms'],
+    missing: ['/nowhere'],
+  });
+  const signUpByForm = async () => {
+    await page.getByLabel('Email').first().fill(`${randomUUID()}@example.com`);
+    await page.getByLabel('Password').fill('long enough');
+    await button(page, 'Create account').click();
+    await page.getByLabel('Handle').waitFor();
+  };
+  await tour(page, 'out', { onboarding: ['/', signUpByForm] });
+});
+
+test('screens: forms', async ({ visit }) => {
+  const { page } = await visit('new', { at: harbour });
+  await tour(page, 'form', {
+    post: ['/posts/new'],
+    car: ['/garage/new'],
+    club: ['/clubs/new'],
+    event: ['/events/new'],
+    convoy: ['/convoys/new'],
+    planner: [
+      '/convoys/new',
+      /Plan the route/,
+      () => choosePlace(page, 'Add the meeting point', 'port pin', harbour.name),
+      () => choosePlace(page, 'Add a place', 'gasket', eastTown.name),
+    ],
+    join: ['/join'],
+    record: ['/drives/record'],
+    settings: ['/settings'],
+    profile: ['/settings/profile'],
+    premium: ['/premium'],
+  });
+});
+
+test('screens: lists with very long content', async ({ visit }) => {
+  const { page } = await busyFriends(visit);
+  await tour(page, 'long', {
+    ...LISTS,
+    feed: ['/', () => page.getByTestId('post').waitFor()],
+    'events-map': ['/events'],
+    reports: ['/settings/reports'],
+  });
+});
+
+test('screens: details with very long content', async ({ visit }) => {
+  const { page, friend, club, car, post, event, thread, drive, lobby, invited } = await busyFriends(visit);
+  await tour(page, 'long', {
+    post: [`/posts/${post.id}`],
+    car: [`/garage/${car.id}`],
+    driver: [`/drivers/${friend.id}`],
+    follows: [`/drivers/${friend.id}/follows`],
+    club: [`/clubs/${club.id}`],
+    'club-drives': [`/clubs/${club.id}`, 'Drives'],
+    'club-admin': [`/clubs/${club.id}/admin`],
+    event: [`/events/${event.id}`],
+    thread: [`/threads/${thread.id}`],
+    summary: [`/drives/${drive.id}`],
+    lobby: [`/convoys/${lobby.id}`],
+    consent: [`/join/${invited.code}`],
+    report: [`/report?kind=user&targetId=${friend.id}`],
+  });
+});
+
+test('screens: driving', async ({ visit }) => {
+  const { leader, id } = await underWay(visit);
+  const live = `/convoys/${id}`;
+  await tour(leader.page, 'drive', {
+    live: [live],
+    alert: [live, 'Alert'],
+    convoy: [live, 'Convoy'],
+    chat: [live, 'Chat'],
+    badge: [live, /Seen by/],
+    car: ['/car'],
+    sheet: [`${live}/sheet`],
+    elsewhere: ['/drive'],
+  });
+});
+
+// These states are drawn by parts that all lists share, so the quick run looks at two lists.
+for (const [state, answer] of Object.entries({
+  empty: (route) => route.continue(),
+  loading: () => {},
+  failed: (route) =>
+    route.fulfill({
+      status: 500,
+      json: { code: 'INTERNAL_SERVER_ERROR', message: 'Something went wrong on the server. Try again.' },
+    }),
+  offline: (route) => route.abort('internetdisconnected'),
+})) {
+  test(`screens: lists that are ${state}`, async ({ visit }) => {
+    const { page } = await visit('new', { path: '/terms' });
+    await page.route('**/api/v1/**', answer);
+    await tour(page, state, process.env.LONG_TESTS ? LISTS : { feed: LISTS.feed, clubs: LISTS.clubs });
+  });
+}
