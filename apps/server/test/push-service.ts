@@ -21,6 +21,7 @@ class PushService {
   readonly accepted: Message[] = [];
   readonly requests: { messages: Message[]; authorization?: string }[] = [];
   isDown = false;
+  hangs = false;
   areReceiptsReady = true;
   /** These three are keyed by token. */
   readonly ticketFailures = new Map<string, Failure>();
@@ -52,6 +53,7 @@ class PushService {
     const messages = body as Message[];
     this.requests.push({ messages, authorization: request.headers.authorization });
     if (this.isDown) return [503, {}];
+    if (this.hangs) return new Promise(() => {});
     if (messages.length > 100) return [400, { errors: [{ code: 'PUSH_TOO_MANY_NOTIFICATIONS' }] }];
     const details: Record<string, string[]> = {};
     for (const { to } of messages) (details[this.projects.get(to) ?? '@example/convoy'] ??= []).push(to);

@@ -4,7 +4,7 @@ import type { PositionReport } from './convoys';
 // The layout is in docs/protocol.md. Numbers are big-endian, and a field of all ones is unknown.
 export const POS_FRAME_TYPE = 1;
 export const POS_HEADER_BYTES = 5;
-export const POS_ENTRY_BYTES = 24;
+export const POS_ENTRY_BYTES = 21;
 /** A phone's frame is the header, one entry and its own timestamp. */
 export const REPORT_TS_AT = POS_HEADER_BYTES + POS_ENTRY_BYTES;
 export const REPORT_BYTES = REPORT_TS_AT + 8;
@@ -15,24 +15,37 @@ export const POS_FIELD = {
   lat: 2,
   lon: 6,
   speed: 10,
-  heading: 12,
-  remaining: 14,
-  eta: 17,
-  progress: 20,
-  age: 21,
+  heading: 11,
+  remaining: 12,
+  eta: 15,
+  progress: 18,
+  age: 19,
 } as const;
 
 export const STEPS_PER_DEGREE = 1e6;
-export const SPEED_STEPS_PER_MPS = 100;
-export const AGE_STEP_MS = 10;
-export const UNKNOWN_SPEED = 0xffff;
-export const MAX_UINT24 = 0xffffff;
-/** The top bit of the heading field. */
+/** The top bit of the seat field. */
 export const STOPPED_BIT = 0x8000;
-const UNKNOWN_HEADING = 0x7fff;
-const HEADING_STEPS_PER_DEGREE = 10;
-const UNKNOWN_PROGRESS = 0xff;
+const UNKNOWN_BYTE = 0xff;
+const MAX_UINT24 = 0xffffff;
+// A phone's GPS knows speed and heading no better than these steps.
+const SPEED_STEPS_PER_MPS = 2.5;
+const HEADING_STEPS = 240;
 const PROGRESS_STEPS = 250;
+/** An age counts fine steps, for gliding, until it needs its top bit; then coarse ones, to outlast a convoy. */
+const AGE = { fineMs: 10, coarseMs: 2000, coarseBit: 0x8000 };
+
+export function packAge(ageMs: number): number {
+  const fine = Math.max(0, Math.round(ageMs / AGE.fineMs));
+  return fine < AGE.coarseBit ? fine : Math.min(0xffff, AGE.coarseBit + Math.round(ageMs / AGE.coarseMs));
+}
+
+export function unpackAge(packed: number): number {
+  return packed < AGE.coarseBit ? packed * AGE.fineMs : (packed - AGE.coarseBit) * AGE.coarseMs;
+}
+
+export function unpackSpeed(packed: number): number | null {
+  return unpack(packed, SPEED_STEPS_PER_MPS, UNKNOWN_BYTE);
+}
 
 /** Names a convoy in a binary frame: the first four bytes of its id. */
 export function convoyTag(convoyId: string): number {
@@ -64,16 +77,19 @@ export function encodeReport(convoyId: string, report: PositionReport): Uint8Arr
   header.setFloat64(REPORT_TS_AT, report.ts);
 
   const entry = new DataView(frame.buffer, POS_HEADER_BYTES);
-  const heading = report.heading === null ? null : report.heading % 360;
+  const heading =
+    report.heading === null
+      ? UNKNOWN_BYTE
+      : Math.round((report.heading / 360) * HEADING_STEPS) % HEADING_STEPS;
   const progress = report.progress === null ? null : Math.min(1, report.progress);
   entry.setInt32(POS_FIELD.lat, Math.round(report.lat * STEPS_PER_DEGREE));
   entry.setInt32(POS_FIELD.lon, Math.round(report.lon * STEPS_PER_DEGREE));
-  entry.setUint16(POS_FIELD.speed, pack(report.speedMps, SPEED_STEPS_PER_MPS, UNKNOWN_SPEED));
-  entry.setUint16(POS_FIELD.heading, pack(heading, HEADING_STEPS_PER_DEGREE, UNKNOWN_HEADING));
+  entry.setUint8(POS_FIELD.speed, pack(report.speedMps, SPEED_STEPS_PER_MPS, UNKNOWN_BYTE));
+  entry.setUint8(POS_FIELD.heading, heading);
   setUint24(entry, POS_FIELD.remaining, pack(report.remainingM, 1, MAX_UINT24));
   setUint24(entry, POS_FIELD.eta, pack(report.etaS, 1, MAX_UINT24));
-  entry.setUint8(POS_FIELD.progress, pack(progress, PROGRESS_STEPS, UNKNOWN_PROGRESS));
-  setUint24(entry, POS_FIELD.age, pack(report.ageMs, 1 / AGE_STEP_MS, MAX_UINT24));
+  entry.setUint8(POS_FIELD.progress, pack(progress, PROGRESS_STEPS, UNKNOWN_BYTE));
+  entry.setUint16(POS_FIELD.age, packAge(report.ageMs));
   return frame;
 }
 
@@ -88,19 +104,19 @@ export function decodePositions(frame: Uint8Array, now: number): PositionsFrame 
   if (frame[0] !== POS_FRAME_TYPE || !Number.isInteger(count)) return null;
   const entries = Array.from({ length: count }, (_, index) => {
     const entry = new DataView(frame.buffer, frame.byteOffset + POS_HEADER_BYTES + index * POS_ENTRY_BYTES);
-    const heading = entry.getUint16(POS_FIELD.heading);
+    const seat = entry.getUint16(POS_FIELD.seat);
     const position: CarPosition = {
       lat: entry.getInt32(POS_FIELD.lat) / STEPS_PER_DEGREE,
       lon: entry.getInt32(POS_FIELD.lon) / STEPS_PER_DEGREE,
-      speedMps: unpack(entry.getUint16(POS_FIELD.speed), SPEED_STEPS_PER_MPS, UNKNOWN_SPEED),
-      heading: unpack(heading & ~STOPPED_BIT, HEADING_STEPS_PER_DEGREE, UNKNOWN_HEADING),
+      speedMps: unpackSpeed(entry.getUint8(POS_FIELD.speed)),
+      heading: unpack(entry.getUint8(POS_FIELD.heading), HEADING_STEPS / 360, UNKNOWN_BYTE),
       remainingM: unpack(getUint24(entry, POS_FIELD.remaining), 1, MAX_UINT24),
       etaS: unpack(getUint24(entry, POS_FIELD.eta), 1, MAX_UINT24),
-      progress: unpack(entry.getUint8(POS_FIELD.progress), PROGRESS_STEPS, UNKNOWN_PROGRESS),
-      ts: now - getUint24(entry, POS_FIELD.age) * AGE_STEP_MS,
-      isStopped: (heading & STOPPED_BIT) !== 0,
+      progress: unpack(entry.getUint8(POS_FIELD.progress), PROGRESS_STEPS, UNKNOWN_BYTE),
+      ts: now - unpackAge(entry.getUint16(POS_FIELD.age)),
+      isStopped: (seat & STOPPED_BIT) !== 0,
     };
-    return { seat: entry.getUint16(POS_FIELD.seat), position };
+    return { seat: seat & ~STOPPED_BIT, position };
   });
   return { tag: new DataView(frame.buffer, frame.byteOffset).getInt32(1), entries };
 }

@@ -27,6 +27,7 @@ export class Database {
   readonly db: Omit<NodePgDatabase, 'transaction'>;
   readonly pool: { query: (query: string | pg.QueryConfig, values?: unknown[]) => Promise<pg.QueryResult> };
   private readonly transactions = new AsyncLocalStorage<Transaction>();
+  private openCount = 0;
 
   private constructor(
     private readonly connections: pg.Pool,
@@ -67,6 +68,7 @@ export class Database {
     const client = await this.connections.connect();
     const transaction: Transaction = { client, afterCommit: [], isOpen: true };
     let result: Result;
+    this.openCount++;
     try {
       await client.query('begin');
       // Drizzle's queries start when awaited, which has to happen inside the context.
@@ -77,6 +79,8 @@ export class Database {
       throw error;
     } finally {
       transaction.isOpen = false;
+      // While it is on, Node 20 runs a hook for every promise and socket write in the process.
+      if (--this.openCount === 0) this.transactions.disable();
       client.release();
     }
     for (const effect of transaction.afterCommit) await this.runEffect(effect);

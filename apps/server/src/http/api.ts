@@ -7,7 +7,7 @@ import {
 } from '@orpc/zod/zod4';
 import type { FastifyInstance, FastifyRequest, RouteHandlerMethod } from 'fastify';
 import type { Application } from '../application';
-import { bearerTokenOf, requireCaller } from './endpoints';
+import { bearerTokenOf, type RequestContext, requireCaller } from './endpoints';
 import { toErrorBody, toRefusal } from './refusals';
 import { router } from './router';
 
@@ -24,23 +24,24 @@ export async function serveApi(
   http: FastifyInstance,
   { services, infrastructure }: Application,
 ): Promise<void> {
-  const handler = new OpenAPIHandler(router, {
-    plugins: [new SmartCoercionPlugin()],
-    customErrorResponseBodyEncoder: toErrorBody,
-    clientInterceptors: [
-      ({ next }) =>
-        next().catch((error: unknown) => {
-          throw toRefusal(error, infrastructure.log);
-        }),
-    ],
-  });
-
-  const handle: RouteHandlerMethod = async (request, reply) => {
-    const context = { services, bearerToken: bearerTokenOf(request), address: request.ip };
-    void reply.header('cache-control', 'no-store');
-    const { matched } = await handler.handle(request, reply, { prefix: API_PREFIX, context });
-    if (!matched) reply.callNotFound();
-    return reply;
+  const handlerWith = (...plugins: SmartCoercionPlugin<RequestContext>[]): RouteHandlerMethod => {
+    const handler = new OpenAPIHandler(router, {
+      plugins,
+      customErrorResponseBodyEncoder: toErrorBody,
+      clientInterceptors: [
+        ({ next }) =>
+          next().catch((error: unknown) => {
+            throw toRefusal(error, infrastructure.log);
+          }),
+      ],
+    });
+    return async (request, reply) => {
+      const context = { services, bearerToken: bearerTokenOf(request), address: request.ip };
+      void reply.header('cache-control', 'no-store');
+      const { matched } = await handler.handle(request, reply, { prefix: API_PREFIX, context });
+      if (!matched) reply.callNotFound();
+      return reply;
+    };
   };
 
   // Many clients label every POST as JSON, including those that have no body.
@@ -54,6 +55,7 @@ export async function serveApi(
   // A drive is the one large JSON body, so its sender is checked before any of it is read.
   const onRequest = async (request: FastifyRequest): Promise<void> =>
     void (await requireCaller(services, bearerTokenOf(request)));
-  http.post(`${API_PREFIX}/drives`, { bodyLimit: MAX_DRIVE_BYTES, onRequest }, handle);
-  http.all(`${API_PREFIX}/*`, handle);
+  http.post(`${API_PREFIX}/drives`, { bodyLimit: MAX_DRIVE_BYTES, onRequest }, handlerWith());
+  // Coercion turns a query's text into numbers. A drive has no need of it, and its walk over every fix would stall voice.
+  http.all(`${API_PREFIX}/*`, handlerWith(new SmartCoercionPlugin()));
 }

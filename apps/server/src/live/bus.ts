@@ -12,7 +12,7 @@ export interface Bus {
 }
 
 export class MemoryBus implements Bus {
-  private readonly listeners = new Map<string, Set<BusListener>>();
+  private readonly listeners = new Map<string, readonly BusListener[]>();
 
   async settled(): Promise<void> {}
 
@@ -23,10 +23,12 @@ export class MemoryBus implements Bus {
   }
 
   subscribe(topic: string, listener: BusListener): () => void {
-    const listeners = this.listeners.get(topic) ?? new Set();
-    this.listeners.set(topic, listeners.add(listener));
+    // There is a topic for each connected account, and an exact array is a fifth of a set's size.
+    this.listeners.set(topic, (this.listeners.get(topic) ?? []).concat(listener));
     return () => {
-      if (listeners.delete(listener) && listeners.size === 0) this.listeners.delete(topic);
+      const others = this.listeners.get(topic)?.filter((each) => each !== listener) ?? [];
+      if (others.length > 0) this.listeners.set(topic, others);
+      else this.listeners.delete(topic);
     };
   }
 }

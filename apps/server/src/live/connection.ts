@@ -25,6 +25,7 @@ export function allocateWireFrame(payloadBytes: number): Buffer {
 
 /** One socket's place in one channel. */
 export interface Subscription {
+  readonly channel: string;
   /** Binary frames that carry this tag go to `receive`. */
   readonly tag: number;
   receive(frame: Buffer): void;
@@ -34,7 +35,7 @@ export interface Subscription {
 /** One device's socket, with the limits that keep it from costing the others. */
 export class Connection {
   caller: Caller | null = null;
-  readonly subscriptions = new Map<string, Subscription>();
+  subscriptions: readonly Subscription[] = [];
   private framesThisBeat = 0;
   private silentBeats = 0;
   private hasSentThisBeat = false;
@@ -82,15 +83,19 @@ export class Connection {
     this.hasSentThisBeat = false;
   }
 
+  subscribe(subscription: Subscription): void {
+    this.subscriptions = this.subscriptions.concat(subscription);
+  }
+
   unsubscribe(channel: string): void {
-    const subscription = this.subscriptions.get(channel);
-    this.subscriptions.delete(channel);
+    const subscription = this.subscriptions.find((each) => each.channel === channel);
+    this.subscriptions = this.subscriptions.filter((each) => each !== subscription);
     subscription?.end();
   }
 
   /** Nothing passes in either direction from here on, whether or not the peer answers. */
   close(code: number, reason: string): void {
     this.socket.close(code, reason);
-    for (const channel of this.subscriptions.keys()) this.unsubscribe(channel);
+    for (const { channel } of this.subscriptions) this.unsubscribe(channel);
   }
 }

@@ -14,7 +14,7 @@ interface Dependencies extends Pick<Infrastructure, 'bus' | 'database'> {
 
 /** The signed-in sockets on this node, by account. */
 export class Devices {
-  private readonly accounts = new Map<string, { connections: Set<Connection>; unsubscribe: () => void }>();
+  private readonly accounts = new Map<string, { connections: Connection[]; unsubscribe: () => void }>();
   /** One set for each token being looked up, of the sessions that ended meanwhile. */
   private readonly lookups = new Set<Set<string>>();
 
@@ -50,26 +50,27 @@ export class Devices {
   remove(connection: Connection): void {
     const userId = connection.caller?.userId ?? '';
     const account = this.accounts.get(userId);
-    if (!account?.connections.delete(connection) || account.connections.size > 0) return;
+    if (!account) return;
+    account.connections = account.connections.filter((each) => each !== connection);
+    if (account.connections.length > 0) return;
     account.unsubscribe();
     this.accounts.delete(userId);
   }
 
   private add(connection: Connection, caller: Caller): void {
-    let account = this.accounts.get(caller.userId);
-    if (!account) {
-      const connections = new Set<Connection>();
-      const unsubscribe = this.deps.bus.subscribe(topicOf(caller.userId), (json) => {
-        for (const each of connections) each.sendJson(json);
-      });
-      account = { connections, unsubscribe };
-      this.accounts.set(caller.userId, account);
-    }
+    const { userId } = caller;
+    const account = this.accounts.get(userId) ?? {
+      connections: [],
+      unsubscribe: this.deps.bus.subscribe(topicOf(userId), (json) => {
+        for (const each of this.accounts.get(userId)?.connections ?? []) each.sendJson(json);
+      }),
+    };
+    this.accounts.set(userId, account);
     connection.caller = caller;
-    account.connections.add(connection);
+    account.connections = account.connections.concat(connection);
     // The oldest gives way: on a patchy signal it is most likely a dead socket of the same phone.
     const [oldest] = account.connections;
-    if (oldest && account.connections.size > MAX_SOCKETS_PER_ACCOUNT) {
+    if (oldest && account.connections.length > MAX_SOCKETS_PER_ACCOUNT) {
       oldest.close(CLOSE_CODES.tooMany, 'Too many connections');
       this.remove(oldest);
     }

@@ -42,6 +42,7 @@ export class Gateway implements SocketPath {
   readonly path = LIVE_PATH;
   readonly maxFrameBytes = MAX_CLIENT_FRAME_BYTES;
   private readonly connections = new Set<Connection>();
+  private readonly lastTurns = new Map<Connection, Promise<void>>();
 
   constructor(private readonly deps: Dependencies) {
     const heartbeat = setInterval(() => this.beat(), HEARTBEAT_MS).unref();
@@ -59,23 +60,29 @@ export class Gateway implements SocketPath {
       if (!connection.caller) connection.close(CLOSE_CODES.badFrame, 'No hello');
     }, HELLO_TIMEOUT_MS).unref();
 
-    // Text frames take turns, so that an unsubscribe cannot overtake its subscribe.
-    let lastTurn = Promise.resolve();
     socket.on('message', (data: Buffer, isBinary) => {
       if (!connection.admitFrame()) return;
-      if (isBinary) return this.routeBinary(connection, data);
-      lastTurn = lastTurn
-        .then(() => this.handle(connection, parseFrame(data)))
-        .catch((err: unknown) => {
-          this.deps.log.error({ err }, 'socket frame failed');
-          connection.close(CLOSE_CODES.serverError, 'Server error');
-        });
+      if (isBinary) this.routeBinary(connection, data);
+      else void this.takeTurn(connection, data);
     });
     socket.on('close', () => {
       connection.close(CLOSE_CODES.goingAway, '');
       this.connections.delete(connection);
       this.deps.devices.remove(connection);
     });
+  }
+
+  /** Text frames take turns, so that an unsubscribe cannot overtake its subscribe. */
+  private async takeTurn(connection: Connection, data: Buffer): Promise<void> {
+    const turn = (this.lastTurns.get(connection) ?? Promise.resolve())
+      .then(() => this.handle(connection, parseFrame(data)))
+      .catch((err: unknown) => {
+        this.deps.log.error({ err }, 'socket frame failed');
+        connection.close(CLOSE_CODES.serverError, 'Server error');
+      });
+    this.lastTurns.set(connection, turn);
+    await turn;
+    if (this.lastTurns.get(connection) === turn) this.lastTurns.delete(connection);
   }
 
   sessionsInUse(): Caller[] {
@@ -98,7 +105,7 @@ export class Gateway implements SocketPath {
     if (!connection.caller || frame.length < POS_HEADER_BYTES)
       return connection.close(CLOSE_CODES.badFrame, 'Bad frame');
     const tag = frame.readInt32BE(1);
-    for (const subscription of connection.subscriptions.values()) {
+    for (const subscription of connection.subscriptions) {
       if (subscription.tag === tag) return subscription.receive(frame);
     }
   }
@@ -125,7 +132,7 @@ export class Gateway implements SocketPath {
     channel: string,
   ): Promise<ClosedReason | null> {
     connection.unsubscribe(channel);
-    if (connection.subscriptions.size >= MAX_CHANNELS_PER_SOCKET) return 'too-many';
+    if (connection.subscriptions.length >= MAX_CHANNELS_PER_SOCKET) return 'too-many';
     const [kindName = '', idText] = channel.split(':');
     const kind = this.deps.channels.get(kindName);
     const id = Id.safeParse(idText).data;

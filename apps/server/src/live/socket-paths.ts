@@ -6,6 +6,9 @@ import { type WebSocket, WebSocketServer } from 'ws';
 
 const CLOSE_GRACE_MS = 250;
 
+// Not a closure, which would keep each socket's upgrade request in memory for as long as the socket.
+const ignore = (): void => {};
+
 export interface SocketPath {
   path: string;
   maxFrameBytes: number;
@@ -22,13 +25,13 @@ export function serveSockets(http: FastifyInstance, paths: SocketPath[]): void {
   http.server.on('upgrade', (request: IncomingMessage, stream: Duplex, head: Buffer) => {
     const match = served.find(({ handler }) => handler.path === request.url);
     if (!match) {
-      stream.on('error', () => {});
+      stream.on('error', ignore);
       stream.end('HTTP/1.1 404 Not Found\r\nConnection: close\r\n\r\n', () => stream.destroy());
       return;
     }
     match.server.handleUpgrade(request, stream, head, (socket) => {
       // `ws` closes the socket itself on any error; unheard, the event would end the process.
-      socket.on('error', () => {});
+      socket.on('error', ignore);
       match.handler.accept(socket, stream);
     });
   });

@@ -126,8 +126,18 @@ export class Rosters {
       .leftJoin(cars, eq(cars.id, convoyMembers.carId))
       .where(eq(convoyMembers.convoyId, convoyId))
       .orderBy(convoyMembers.joinedAt, convoyMembers.seat);
+    // Named one by one, since every live convoy holds these in memory.
     return rows.map(({ member, person, car }) => ({
-      ...member,
+      userId: member.userId,
+      seat: member.seat,
+      carId: member.carId,
+      status: member.status,
+      isReady: member.isReady,
+      isPaused: member.isPaused,
+      isPassenger: member.isPassenger,
+      visibility: member.visibility,
+      wasAdmitted: member.wasAdmitted,
+      driveSessionId: member.driveSessionId,
       person,
       car,
       joinedAt: member.joinedAt.toISOString(),

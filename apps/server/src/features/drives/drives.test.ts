@@ -174,3 +174,21 @@ describe('in a convoy', () => {
     expect(await uploadDrive(leader, approach(Date.now()), id)).toMatchObject({ xpEarned: 40, convoyId: id });
   });
 });
+
+test('a rank far down the global board is right, and follows one’s own drives at once', async () => {
+  const user = await server.signUp();
+  const { pool } = server.infrastructure.database;
+  await pool.query(
+    `insert into leaderboard_entries (period, distance_m) select 'all', 3 * n from generate_series(1, 6000) n`,
+  );
+  for (const daysAgo of [3, 2]) {
+    await uploadDrive(user, fixesOf(2500, { startTs: Date.now() - daysAgo * DAY_MS }));
+    const { own } = await user.api.drives.leaderboard({ scope: 'global', period: 'all' });
+    const { rowCount } = await pool.query(
+      `select from leaderboard_entries where period = 'all' and distance_m > $1`,
+      [own.distanceM],
+    );
+    expect(rowCount).toBeGreaterThan(4000);
+    expect(own.rank).toBe(rowCount + 1);
+  }
+});

@@ -9,13 +9,18 @@ import { personColumns } from '../account/people';
 import { users } from '../account/tables';
 import { clubMembers } from '../clubs/tables';
 import { calendarOf, periodsOf } from './calendar';
+import { GlobalRanks } from './global-ranks';
 import { drivenDays, leaderboardEntries } from './tables';
 
 const entries = leaderboardEntries;
 
 /** Running totals for each week, each month and all time, so that reading a board adds nothing up. */
 export class Leaderboards {
-  constructor(private readonly deps: Pick<Infrastructure, 'database' | 'clock'>) {}
+  private readonly globalRanks: GlobalRanks;
+
+  constructor(private readonly deps: Pick<Infrastructure, 'database' | 'clock'>) {
+    this.globalRanks = new GlobalRanks(deps);
+  }
 
   /** Adds a drive's days, or with `-1` takes them back. The caller holds the lock on the account's row. */
   async credit(userId: string, metresByDay: Record<string, number>, sign: 1 | -1): Promise<void> {
@@ -79,7 +84,10 @@ export class Leaderboards {
       .from(entries)
       .where(and(isOnBoard, eq(entries.userId, viewerId)));
     const aheadCount =
-      own && (await database.db.$count(entries, and(isOnBoard, gt(entries.distanceM, own.distanceM))));
+      own &&
+      (await (query.scope === 'global'
+        ? this.globalRanks.countAhead(period, own.distanceM)
+        : database.db.$count(entries, and(isOnBoard, gt(entries.distanceM, own.distanceM)))));
     return { items, nextCursor: null, own: own ? toRow((aheadCount ?? 0) + 1, own.distanceM, viewer) : null };
   }
 

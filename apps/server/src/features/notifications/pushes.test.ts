@@ -106,6 +106,19 @@ test('a push outlasts an outage and a restart and goes once, unless it was read 
   expect([waiting, reader, silenced].map(({ phone }) => pushService.sentTo(phone).length)).toEqual([1, 0, 0]);
 });
 
+test('a request that hangs is given up and sent again, and the list works meanwhile', async () => {
+  const user = await userWithPhone();
+  pushService.hangs = true;
+  const notified = notify([user]);
+  await expect.poll(async () => (await user.api.notifications.list({})).items).toHaveLength(1);
+  await expect.poll(() => pushService.requests.at(-1)?.messages[0].to).toBe(user.phone);
+  pushService.hangs = false;
+  await notified;
+  await expect
+    .poll(async () => (await wait(MINUTE_MS), pushService.sentTo(user.phone)), { timeout: 30_000 })
+    .toHaveLength(1);
+});
+
 test('a reminder that could not be sent within its hour is dropped', async () => {
   const user = await userWithPhone();
   pushService.isDown = true;

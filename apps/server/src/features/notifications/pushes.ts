@@ -12,6 +12,7 @@ const RECEIPT_DELAY_MS = 15 * MINUTE_MS;
 const RECEIPT_LIFETIME_MS = DAY_MS;
 const FIRST_RESEND_DELAY_MS = MINUTE_MS;
 const MAX_RESENDS = 5;
+const ANSWER_TIMEOUT_MS = 10_000;
 
 /** Expo refuses a whole request whose tokens come from different builds' projects, and lists each one's tokens. */
 const MixedProjects = z.object({
@@ -70,7 +71,7 @@ export class Pushes {
 
     let answers: ExpoPushTicket[];
     try {
-      answers = await this.expo.sendPushNotificationsAsync(due.map(({ message }) => message));
+      answers = await inTime(this.expo.sendPushNotificationsAsync(due.map(({ message }) => message)));
     } catch (error) {
       const tokensByProject = MixedProjects.safeParse(error).data?.details;
       if (!tokensByProject) throw error;
@@ -110,7 +111,9 @@ export class Pushes {
 
   /** A ticket means only that Expo took the push; its receipt tells what Apple or Google said. */
   private async checkReceipts(job: ReceiptJob): Promise<void> {
-    const receipts = await this.expo.getPushNotificationReceiptsAsync(job.tickets.map(({ id }) => id));
+    const receipts = await inTime(
+      this.expo.getPushNotificationReceiptsAsync(job.tickets.map(({ id }) => id)),
+    );
     await this.deps.database.transaction(async () => {
       for (const { id, delivery } of job.tickets) {
         const receipt = receipts[id];
@@ -140,4 +143,10 @@ export class Pushes {
 
 function keyOf({ notificationId, tokenId }: Delivery): string {
   return `${notificationId} ${tokenId}`;
+}
+
+/** The SDK sets no deadline, and one request that hangs would hold up every push behind it. */
+function inTime<Answer>(request: Promise<Answer>): Promise<Answer> {
+  const deadline = sleep(ANSWER_TIMEOUT_MS, undefined, { ref: false });
+  return Promise.race([request, deadline.then(() => Promise.reject(new Error('Expo did not answer')))]);
 }

@@ -80,11 +80,12 @@ export class People {
     const wanted = text.replace(/^@/, '').toLowerCase();
     const handle = sql`lower(${users.handle})`;
     // Clubmates, followers and those whom one's follows follow come before the merely experienced.
-    const acquaintances = sql`(select user_id from ${clubMembers} where status = 'active' and club_id in
-        (select club_id from ${clubMembers} where user_id = ${viewerId} and status = 'active') limit 200)
+    const acquaintances = sql`(select user_id from ${clubMembers} where status = 'active' and club_id =
+        any(array(select club_id from ${clubMembers} where user_id = ${viewerId} and status = 'active')) limit 200)
       union (select follower_id from ${follows} where followee_id = ${viewerId} limit 200)
-      union (select followee_id from ${follows} where follower_id in (select followee_id from ${follows} where follower_id = ${viewerId}) limit 200)`;
-    const isSuggested = sql`${users.id} in (${acquaintances} union (select id from ${users} order by xp desc limit 200)) and not ${isFollowing(viewerId, USER_ID)}`;
+      union (select followee_id from ${follows} where follower_id = any(array(select followee_id from ${follows} where follower_id = ${viewerId})) limit 200)`;
+    // `any(array(…))` keeps Postgres to its indexes, where `in` tempts it to scan in hope of an early match.
+    const isSuggested = sql`${users.id} = any(array(${acquaintances} union (select id from ${users} order by xp desc limit 200))) and not ${isFollowing(viewerId, USER_ID)}`;
     // The index on parts of a handle needs three letters.
     const isMatch = sql`${handle} like ${`${wanted.length < 3 ? '' : '%'}${escapeLike(wanted)}%`}`;
     return this.deps.database.db

@@ -1,4 +1,4 @@
-import { type Alert, CLOSE_CODES, type ClosedReason, convoyChannel } from '@convoy/contract';
+import { type Alert, CLOSE_CODES, type ClosedReason } from '@convoy/contract';
 import { MOVING_INTERVAL_MS } from '@convoy/core';
 import { channelRefusal, isAboardRole, isSharing, roleIn, visibleTo } from '../../access/convoys';
 import type { Caller } from '../../features/account/sessions';
@@ -27,7 +27,7 @@ export class Listener implements Subscription {
     private readonly onFirstReport: FirstReportHandler,
   ) {
     this.tag = room.tag;
-    this.channel = convoyChannel(room.convoyId);
+    this.channel = room.channel;
   }
 
   /** Applies the room's roster, and says why if it shuts this listener out. */

@@ -23,7 +23,7 @@ export class LiveConvoys implements ChannelKind {
   async subscribe(connection: Connection, caller: Caller, convoyId: string): Promise<ClosedReason | null> {
     const room = await this.deps.rooms.open(convoyId);
     if (!room || !connection.isOpen) return 'not-allowed';
-    if ([...connection.subscriptions.values()].some(({ tag }) => tag === room.tag)) return 'too-many';
+    if (connection.subscriptions.some(({ tag }) => tag === room.tag)) return 'too-many';
     return room.add(new Listener(room, connection, caller, this.onFirstReport));
   }
 

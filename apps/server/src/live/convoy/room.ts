@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import {
   type Alert,
   type ClosedReason,
+  convoyChannel,
   convoyTag,
   decodePositions,
   type LivePosition,
@@ -26,6 +27,7 @@ const MAX_ALERTS_KEPT = 20;
 export class Room {
   readonly convoyId: string;
   readonly tag: number;
+  readonly channel: string;
   readonly seats: Seats;
   usedAt: number;
   private readonly now = (): number => this.deps.clock.now().getTime();
@@ -44,6 +46,7 @@ export class Room {
     this.convoyId = roster.details.id;
     this.tag = convoyTag(this.convoyId);
     this.topic = convoyTopic(this.convoyId);
+    this.channel = convoyChannel(this.convoyId);
     this.usedAt = this.now();
     this.seats = new Seats(this.now, (seats) => this.sendPositions(seats, this.listeners));
     this.seats.match(roster);
@@ -61,7 +64,7 @@ export class Room {
     const refusal = listener.review();
     if (refusal) return refusal;
     this.listeners.add(listener);
-    listener.connection.subscriptions.set(listener.channel, listener);
+    listener.connection.subscribe(listener);
     this.announcePresence();
     this.sendSnapshot([listener]);
     for (const alert of this.alerts) {

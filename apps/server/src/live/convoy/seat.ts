@@ -1,18 +1,17 @@
 import {
-  AGE_STEP_MS,
-  MAX_UINT24,
+  packAge,
   POS_ENTRY_BYTES,
   POS_FIELD,
   POS_FRAME_TYPE,
   POS_HEADER_BYTES,
   REPORT_BYTES,
   REPORT_TS_AT,
-  SPEED_STEPS_PER_MPS,
   STEPS_PER_DEGREE,
   STOPPED_BIT,
-  UNKNOWN_SPEED,
+  unpackAge,
+  unpackSpeed,
 } from '@convoy/contract';
-import { clamp, isStoppedAt, nextSlowSince, supersedes } from '@convoy/core';
+import { isStoppedAt, nextSlowSince, supersedes } from '@convoy/core';
 import { allocateWireFrame } from '../connection';
 
 export const REPORT_SEAT_AT = POS_HEADER_BYTES + POS_FIELD.seat;
@@ -27,7 +26,7 @@ export function isValidReport(frame: Buffer): boolean {
   );
 }
 
-/** One sharing member's newest position, kept as the bytes that are sent on. */
+/** One sharing member's newest position, kept in the frame's own steps. */
 export class Seat {
   hasPosition = false;
   isUnsent = false;
@@ -36,7 +35,13 @@ export class Seat {
   private takenAt = 0;
   private phoneTs = -Infinity;
   private slowSinceTs = Infinity;
-  private readonly entry = Buffer.alloc(POS_ENTRY_BYTES);
+  private lat = 0;
+  private lon = 0;
+  private speed = 0;
+  private heading = 0;
+  private remaining = 0;
+  private eta = 0;
+  private progress = 0;
 
   constructor(
     readonly userId: string,
@@ -48,17 +53,17 @@ export class Seat {
   take(report: Buffer, now: number): boolean {
     const phoneTs = report.readDoubleBE(REPORT_TS_AT);
     if (!supersedes(phoneTs, this.phoneTs, this.heardAt, now)) return false;
-    const { entry } = this;
-    // A loop, because `copy` allocates a view for part of a buffer.
-    for (let index = 0; index < POS_ENTRY_BYTES; index++)
-      entry[index] = report[POS_HEADER_BYTES + index] ?? 0;
-    const speed = entry.readUInt16BE(POS_FIELD.speed);
-    const speedMps = speed === UNKNOWN_SPEED ? null : speed / SPEED_STEPS_PER_MPS;
-    this.slowSinceTs = nextSlowSince(this.slowSinceTs, phoneTs, speedMps);
+    const at = POS_HEADER_BYTES;
+    this.lat = report.readInt32BE(at + POS_FIELD.lat);
+    this.lon = report.readInt32BE(at + POS_FIELD.lon);
+    this.speed = report.readUInt8(at + POS_FIELD.speed);
+    this.heading = report.readUInt8(at + POS_FIELD.heading);
+    this.remaining = report.readUIntBE(at + POS_FIELD.remaining, 3);
+    this.eta = report.readUIntBE(at + POS_FIELD.eta, 3);
+    this.progress = report.readUInt8(at + POS_FIELD.progress);
+    this.slowSinceTs = nextSlowSince(this.slowSinceTs, phoneTs, unpackSpeed(this.speed));
     this.isStopped = isStoppedAt(this.slowSinceTs, phoneTs);
-    const heading = entry.readUInt16BE(POS_FIELD.heading) & ~STOPPED_BIT;
-    entry.writeUInt16BE(this.isStopped ? heading | STOPPED_BIT : heading, POS_FIELD.heading);
-    this.takenAt = now - entry.readUIntBE(POS_FIELD.age, 3) * AGE_STEP_MS;
+    this.takenAt = now - unpackAge(report.readUInt16BE(at + POS_FIELD.age));
     this.phoneTs = phoneTs;
     this.heardAt = now;
     this.hasPosition = true;
@@ -66,12 +71,15 @@ export class Seat {
   }
 
   writeEntry(frame: Buffer, at: number, now: number): void {
-    frame.set(this.entry, at);
-    frame.writeUIntBE(
-      clamp(Math.round((now - this.takenAt) / AGE_STEP_MS), 0, MAX_UINT24),
-      at + POS_FIELD.age,
-      3,
-    );
+    frame.writeUInt16BE(this.isStopped ? this.number | STOPPED_BIT : this.number, at + POS_FIELD.seat);
+    frame.writeInt32BE(this.lat, at + POS_FIELD.lat);
+    frame.writeInt32BE(this.lon, at + POS_FIELD.lon);
+    frame.writeUInt8(this.speed, at + POS_FIELD.speed);
+    frame.writeUInt8(this.heading, at + POS_FIELD.heading);
+    frame.writeUIntBE(this.remaining, at + POS_FIELD.remaining, 3);
+    frame.writeUIntBE(this.eta, at + POS_FIELD.eta, 3);
+    frame.writeUInt8(this.progress, at + POS_FIELD.progress);
+    frame.writeUInt16BE(packAge(now - this.takenAt), at + POS_FIELD.age);
   }
 
   /** The position as its phone would report it now, for a node that missed it. */

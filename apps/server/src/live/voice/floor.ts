@@ -1,4 +1,5 @@
 import { MAX_FORWARDED_SPEAKERS, MAX_SPEAKERS } from '@convoy/contract';
+import { VOICE_FRAME_MS } from '@convoy/core';
 
 /** Someone silent for this long has stopped speaking. */
 const PAUSE_MS = 300;
@@ -16,6 +17,14 @@ interface Speaker {
 export class Floor {
   leaderSeat = -1;
   private readonly speakers = new Map<number, Speaker>();
+
+  /** Whether the next frame of someone who is being heard is due between these times. */
+  expectsFrame(from: number, until: number): boolean {
+    for (const { heardAt, isForwarded } of this.speakers.values()) {
+      if (isForwarded && heardAt + VOICE_FRAME_MS > from && heardAt + VOICE_FRAME_MS <= until) return true;
+    }
+    return false;
+  }
 
   admits(seat: number, level: number, now: number): boolean {
     const { speakers, leaderSeat } = this;
