@@ -5,6 +5,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { signUp } from '../apps/server/test/accounts';
 import { spawnServer } from '../apps/server/test/server-process';
+import manifest from '../package.json' with { type: 'json' };
 
 // Installs the product as an operator would, from `npm pack` and from git, and uses what only a bundle could break.
 const root = await mkdtemp(join(tmpdir(), 'convoy-package-'));
@@ -53,7 +54,8 @@ async function checkDemo(program: string): Promise<void> {
 }
 
 try {
-  const tarball = join(root, npm('.', 'pack', '--pack-destination', root).trim());
+  npm('.', 'pack', '--pack-destination', root);
+  const tarball = join(root, `${manifest.name}-${manifest.version}.tgz`);
   for (const [name, source] of [
     ['tarball', tarball],
     ['git', `git+file://${process.cwd()}`],

@@ -24,7 +24,6 @@ export const EVENT_TYPES = ['meet', 'coffee', 'cruise'] as const;
 export type EventType = (typeof EVENT_TYPES)[number];
 
 export const EVENT_VISIBILITIES = ['public', 'club'] as const;
-export type EventVisibility = (typeof EVENT_VISIBILITIES)[number];
 
 export const EVENT_HORIZON_MS = 14 * DAY_MS;
 export const MAX_EVENTS_IN_VIEW = 500;

@@ -16,7 +16,3 @@ export function useUser(): User {
 export function useUnits(): Units {
   return useStore(driver.session.state, ({ signedIn }) => signedIn?.user.units ?? 'km');
 }
-
-export function useIsOnline(): boolean {
-  return useStore(driver.connectivity, ({ isOnline }) => isOnline);
-}

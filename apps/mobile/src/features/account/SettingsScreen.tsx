@@ -1,9 +1,4 @@
-import {
-  type AccountChanges,
-  EmailVerification,
-  NOTIFICATION_TOPICS,
-  PasswordChange,
-} from '@convoy/contract';
+import { type AccountChanges, NOTIFICATION_TOPICS } from '@convoy/contract';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
@@ -18,17 +13,13 @@ import {
   CheckRow,
   confirm,
   deviceTimeZone,
-  Field,
-  FormFailure,
   QueryView,
   Row,
   Screen,
   Section,
   Segments,
-  Sheet,
-  toast,
-  useSchemaForm,
 } from '@/ui';
+import { PasswordSheet, VerifySheet } from './account-sheets';
 
 function NotificationSettings(): ReactNode {
   const options = queries.notifications.toggles.queryOptions();
@@ -53,62 +44,6 @@ function NotificationSettings(): ReactNode {
         </Section>
       )}
     </QueryView>
-  );
-}
-
-function PasswordSheet({ onClose }: { onClose: () => void }): ReactNode {
-  const form = useSchemaForm(PasswordChange, { currentPassword: '', password: '' }, async (change) => {
-    await driver.api.auth.changePassword(change);
-    onClose();
-    toast('Password changed');
-  });
-  return (
-    <Sheet title="Change password" isOpen onClose={onClose}>
-      <Field
-        control={form.control}
-        name="currentPassword"
-        label="Current password"
-        hint="Leave it empty if you have only ever used codes."
-        secureTextEntry
-        autoComplete="current-password"
-      />
-      <Field
-        control={form.control}
-        name="password"
-        label="New password"
-        secureTextEntry
-        autoComplete="new-password"
-      />
-      <FormFailure form={form} />
-      <Button label="Save password" isBusy={form.formState.isSubmitting} onPress={form.submit} />
-    </Sheet>
-  );
-}
-
-function VerifySheet({ email, onClose }: { email: string; onClose: () => void }): ReactNode {
-  const form = useSchemaForm(EmailVerification, { code: '' }, async (values) => {
-    await driver.api.auth.verifyEmail(values);
-    await driver.session.refreshUser();
-    onClose();
-  });
-  return (
-    <Sheet title="Verify your email" isOpen onClose={onClose}>
-      <Field
-        control={form.control}
-        name="code"
-        label="Code"
-        hint={`The 6 digits sent to ${email}.`}
-        keyboardType="number-pad"
-        autoComplete="one-time-code"
-      />
-      <FormFailure form={form} />
-      <Button label="Verify" isBusy={form.formState.isSubmitting} onPress={form.submit} />
-      <Button
-        kind="quiet"
-        label="Send a new code"
-        onPress={() => attempt(driver.api.auth.requestCode({ email }).then(() => toast('Code sent')))}
-      />
-    </Sheet>
   );
 }
 

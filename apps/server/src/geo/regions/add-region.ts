@@ -11,7 +11,7 @@ import { type RegionManifest, Regions, regionsDirOf } from './regions';
 import { buildRoads, HAS_VALHALLA, NO_VALHALLA } from './valhalla';
 import { writeTiles } from './write-tiles';
 
-/** Above this, tiles are not cut: it takes about 45 MB of memory for each MB of extract. */
+/** Above this, tiles are not cut: it takes 0.5 GB of memory, and 27 MB more for each MB of extract. */
 export const MAX_TILED_EXTRACT_BYTES = 40_000_000;
 const GEOFABRIK_URL = 'https://download.geofabrik.de';
 
