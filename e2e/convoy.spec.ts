@@ -170,7 +170,10 @@ test('run day: a moving driver gets no keyboard, and a passenger does', async ({
 test('car: the landscape screen shows the convoy, sends an alert and changes the destination', async ({
   visit,
 }) => {
-  const { leader, member, id } = await underWay(visit, { memberM: 4050, viewport: { width: 900, height: 480 } });
+  const { leader, member, id } = await underWay(visit, {
+    memberM: 4050,
+    viewport: { width: 900, height: 480 },
+  });
   await leader.page.goto('/car');
   await expect(leader.page.getByTestId('turn-card')).toBeVisible();
   await expect(rowOf(leader, member)).toBeVisible();
@@ -183,4 +186,25 @@ test('car: the landscape screen shows the convoy, sends an alert and changes the
   await button(leader.page, 'Search').click();
   await choosePlace(leader.page, 'Destination', 'north tap', 'North Tappet');
   await expect.poll(async () => (await member.api.convoys.get({ id })).destName).toBe('North Tappet');
+});
+
+test('run day: in a convoy of 25 the strip shows you and the car ahead', async ({ visit }) => {
+  const { leader, member, id, line } = await underWay(visit);
+  const others = await Promise.all(Array.from({ length: 23 }, () => signUp(serverUrl(), 'longer_handle')));
+  const { code } = await leader.api.convoys.get({ id });
+  for (const [index, { api, id: userId }] of others.entries()) {
+    await api.convoys.join({ code, consent: true });
+    await leader.api.convoys.admit({ id, userId });
+    const alongM = 4500 + 100 * index;
+    await api.convoys.sendPosition({
+      id,
+      ...line.at(alongM),
+      ts: Date.now(),
+      speedMps: 0,
+      remainingM: line.lengthM - alongM,
+      etaS: line.secondsLeftAt(alongM) / 2,
+    });
+  }
+  await expect(member.page.getByTestId(/^member-/)).toHaveCount(25);
+  for (const car of [leader, member]) await expect(rowOf(member, car)).toBeInViewport({ ratio: 1 });
 });
