@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
+import { request } from 'node:http';
 import { connect, createServer as createTcpServer } from 'node:net';
 import { setTimeout } from 'node:timers/promises';
 import { uploadMedia } from '@convoy/client';
@@ -83,18 +84,32 @@ test('kill -9 during writes and uploads loses nothing acknowledged, and a convoy
     .toMatchObject([{ userId: user.id, lat: 46 }]);
 });
 
-test('on SIGTERM it closes its sockets properly and exits cleanly; metrics are on their own port', async () => {
+test('on SIGTERM it closes its sockets, answers a request that has begun and exits cleanly; metrics are on their own port', async () => {
   const METRICS_PORT = String(await freePort());
   const server = await spawnServer(['serve'], { DATA_DIR: await copyOfFreshDataDir(), METRICS_PORT });
-  const socket = await TestSocket.open(server.url, (await signUp(server.url)).token);
+  const { token } = await signUp(server.url);
+  const socket = await TestSocket.open(server.url, token);
   expect(await (await fetch(`http://127.0.0.1:${METRICS_PORT}/metrics`)).text()).toMatch(
     /^convoy_live_sockets 1$/m,
   );
   const page = await fetch(`${server.url}/metrics`);
   expect(await page.text()).not.toContain('convoy_live_sockets');
   expect(page.headers.get('content-security-policy')).toContain("script-src 'self'");
-  await server.stop();
-  expect([await socket.closed, server.child.exitCode]).toEqual([CLOSE_CODES.goingAway, 0]);
+  const headers = {
+    authorization: `Bearer ${token}`,
+    'content-type': 'application/json',
+    expect: '100-continue',
+  };
+  const posting = request(`${server.url}${API_PREFIX}/posts`, { method: 'POST', headers });
+  await once(posting, 'continue');
+  const stopped = server.stop();
+  expect(await socket.closed).toBe(CLOSE_CODES.goingAway);
+  const [reply] = await once(
+    posting.end(JSON.stringify({ id: randomUUID(), caption: 'Just in time' })),
+    'response',
+  );
+  await stopped;
+  expect([reply.statusCode, server.child.exitCode]).toEqual([200, 0]);
 });
 
 test('bad settings are all named at start', () => {

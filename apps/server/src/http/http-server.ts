@@ -12,6 +12,7 @@ import { serveMaps } from '../geo/tiles/http';
 import { serveSockets } from '../live/socket-paths';
 import { notFound, tooMany } from '../runtime/errors';
 import { serveApi } from './api';
+import { drainBeforeClose } from './drain';
 import { serveLinkAssociations } from './link-associations';
 import { serveMetrics } from './metrics';
 import { toErrorBody, toRefusal } from './refusals';
@@ -95,6 +96,7 @@ export async function createHttpServer(
   serveEventFiles(http, application);
   serveLinkAssociations(http, settings);
   serveSockets(http, [application.services.gateway, application.services.voice]);
+  drainBeforeClose(http);
   await serveWebApp(http);
   options.extend?.(http, application);
   return http;

@@ -103,7 +103,7 @@ export function ConvoySummary({ id, known }: { id: string; known: Convoy | null 
   );
   const listed = useQuery(queries.drives.list.queryOptions({ input: { convoyId: id } }));
   // A drive whose dates fall outside the convoy's, by a wrong clock, is saved as a solo one.
-const driveId = listed.data?.items[0]?.id ?? (finished?.isKept && !isQueued ? finished.id : undefined);
+  const driveId = listed.data?.items[0]?.id ?? (finished?.isKept && !isQueued ? finished.id : undefined);
   const drive = useQuery(
     queries.drives.get.queryOptions({ input: driveId ? { id: driveId } : skipToken }),
   ).data;

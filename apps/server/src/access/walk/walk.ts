@@ -37,13 +37,22 @@ export function sendInput(
   token?: string,
 ): Promise<Response> {
   const [method = '', template = ''] = route.split(' ');
-  const input: Record<string, string> = { ...given };
+  const input: Record<string, unknown> = { ...given };
+  const queryOf = (values: object): URLSearchParams =>
+    new URLSearchParams(
+      Object.entries(values).map(([name, value]): [string, string] => [
+        name,
+        typeof value === 'object' ? JSON.stringify(value) : String(value),
+      ]),
+    );
   const path = template.replace(/\{(\w+)\}/g, (_, name: string) => {
-    const value = new URLSearchParams({ value: input[name] ?? '' }).toString().slice('value='.length);
+    const value = queryOf({ value: input[name] ?? '' })
+      .toString()
+      .slice('value='.length);
     delete input[name];
     return value;
   });
-  const url = method === 'GET' ? `${path}?${new URLSearchParams(input)}` : path;
+  const url = method === 'GET' ? `${path}?${queryOf(input)}` : path;
   if (path.startsWith('//'))
     return fetch(server.url + url.slice(1), {
       method,

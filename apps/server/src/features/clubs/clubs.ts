@@ -77,16 +77,14 @@ export class Clubs {
           .values({ name: details.name, memberCount: 1, inviteCode: newInviteCode(), createdAt })
           .returning(),
       );
-      await database.db
-        .insert(clubMembers)
-        .values({
-          clubId,
-          userId: ownerId,
-          role: 'owner',
-          status: 'active',
-          activeSince: createdAt,
-          createdAt,
-        });
+      await database.db.insert(clubMembers).values({
+        clubId,
+        userId: ownerId,
+        role: 'owner',
+        status: 'active',
+        activeSince: createdAt,
+        createdAt,
+      });
       await this.created.run({ clubId, ownerId });
       return this.update(ownerId, clubId, details);
     });

@@ -190,15 +190,13 @@ export class ClubMembership {
     const isMember = status === 'active';
     const [earlier] = await database.db.delete(clubMembers).where(memberRow(clubId, userId)).returning();
     if (status)
-      await database.db
-        .insert(clubMembers)
-        .values({
-          clubId,
-          userId,
-          status,
-          activeSince: isMember ? clock.now() : null,
-          createdAt: clock.now(),
-        });
+      await database.db.insert(clubMembers).values({
+        clubId,
+        userId,
+        status,
+        activeSince: isMember ? clock.now() : null,
+        createdAt: clock.now(),
+      });
     if (isMember === (earlier?.status === 'active')) return;
     await database.db
       .update(clubs)
