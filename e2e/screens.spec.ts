@@ -14,6 +14,7 @@ const { harbour, eastTown } = ISLAND_PLACES;
 const LONG_NAME = 'Oberwalliser Bergstraßenfahrgemeinschaft and its friends';
 const LONG_TEXT = `${'Meet at the foot of the pass with a full tank. '.repeat(8)}https://example.org/${'route'.repeat(20)}`;
 
+test.use({ colorScheme: 'light' });
 test.describe.configure({ mode: 'parallel', timeout: 12 * MINUTE_MS });
 
 /** Each screen is its address, and optionally the buttons to press there. */
@@ -182,7 +183,7 @@ test('screens: driving', async ({ visit }) => {
   });
 });
 
-// These states are drawn by parts that all lists share, so the quick run looks at two lists.
+// These states are drawn by parts that all lists share, so the quick run looks at one list.
 for (const [state, answer] of Object.entries({
   empty: (route) => route.continue(),
   loading: () => {},
@@ -196,6 +197,6 @@ for (const [state, answer] of Object.entries({
   test(`screens: lists that are ${state}`, async ({ visit }) => {
     const { page } = await visit('new', { path: '/terms' });
     await page.route('**/api/v1/**', answer);
-    await tour(page, state, process.env.LONG_TESTS ? LISTS : { feed: LISTS.feed, clubs: LISTS.clubs });
+    await tour(page, state, process.env.LONG_TESTS ? LISTS : { feed: LISTS.feed });
   });
 }

@@ -38,7 +38,7 @@ describe.runIf(DATA)('real extracts', () => {
 
   test('a reroute to a place behind never starts backwards, and rarely holds a U-turn', async () => {
     const [andorra] = await server.services.regions.all();
-    const count = IS_LONG ? 500 : 100;
+    const count = 500;
     const tally = { ours: { backwards: 0, uTurns: 0 }, plain: { backwards: 0, uTurns: 0 } };
     for await (const { from, line } of randomRoutes(count, 1)) {
       const car = line.at(line.lengthM / 2);
