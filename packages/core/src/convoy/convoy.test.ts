@@ -1,4 +1,4 @@
-import { roadOrder } from './formation';
+import { FormationWatch, roadOrder } from './formation';
 import { expect, test } from 'vitest';
 import { lastCarOf, motionOf, nextPublishAt, paceCarOf, standingOf, supersedes, travel } from '..';
 
@@ -82,4 +82,21 @@ test('cars standing in a queue keep their order, whichever reported last', () =>
     { userId: 'front' },
     { userId: 'back', gapM: 100, gapS: 5 },
   ]);
+});
+
+test('a split closes when its cars are back, even if the last of them trails a little', () => {
+  const watch = new FormationWatch();
+  let now = 0;
+  const drive = (etasS) =>
+    Array.from({ length: 40 }, () => {
+      now += 1000;
+      const cars = etasS.map((etaS, index) => ({
+        userId: `car${index}`,
+        position: { lat: 46, lon: 8, speedMps: 20, isStopped: false, remainingM: 20 * etaS, etaS, ts: now },
+      }));
+      return watch.observe(cars, null, { lat: 47, lon: 8 }, now);
+    }).flat();
+  expect(drive([1000, 1004, 1008, 1012, 1016])).toEqual([]);
+  expect(drive([1000, 1004, 1100, 1104, 1108])).toMatchObject([{ kind: 'split', carCount: 3 }]);
+  expect(drive([1000, 1004, 1008, 1012, 1052])).toEqual([{ kind: 'regrouped' }]);
 });

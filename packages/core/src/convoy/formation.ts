@@ -125,10 +125,15 @@ export class FormationWatch {
     this.splits = [];
     order.forEach(({ gapS }, index) => {
       const [ahead, behind] = [order[index - 1], order.slice(index)];
-      // Overtaking changes who leads the group behind, so a split is known by any of its first few cars.
+
       const behindIds = behind.map(({ userId }) => userId);
+      // Overtaking changes who leads the group behind, so a split is known by any of its first few cars. But once most
+      // of that group has caught up, a gap to the rest is another matter.
       const known = before.find(
-        (split) => !this.splits.includes(split) && split.behindIds.slice(0, 3).includes(behindIds[0] ?? ''),
+        (split) =>
+          !this.splits.includes(split) &&
+          split.behindIds.slice(0, 3).includes(behindIds[0] ?? '') &&
+          2 * behind.length > order.filter(({ userId }) => split.behindIds.includes(userId)).length,
       );
       if (!ahead || gapS < (known?.isTold ? CLOSED_S : SPLIT_S)) return;
       const split = Object.assign(known ?? { since: now, isTold: false }, { behindIds });
