@@ -27,6 +27,8 @@ export class JitterBuffer {
     this.lateSince = isLate ? Math.min(this.lateSince, now) : Infinity;
     const isSamePhrase = seq === (this.lastSeq + 1) % 0x10000;
     this.lastSeq = seq;
+    // More than can ever be queued: the output was closed, as music mode does, and its clock has started again.
+    if (this.nextAtS - outputS > MAX_QUEUED_S + 2 * FRAME_S) this.nextAtS = -Infinity;
     if (isLate || this.nextAtS - outputS > MAX_QUEUED_S) return null;
     if (this.nextAtS < outputS) {
       this.waitS = clamp(

@@ -51,3 +51,9 @@ test('after a stall of 10 s, old frames are dropped and the next live one plays'
   for (let seq = 1; seq < 64; seq++) expect(buffer.schedule(seq, 10_000 - 60 * seq, 10_000, 11)).toBeNull();
   expect(buffer.schedule(170, 25, 10_060, 11.06)).toBeLessThan(11.2);
 });
+
+test('a speaker is heard at once when the output is opened again after an hour of listening', () => {
+  const buffer = new JitterBuffer();
+  buffer.schedule(0, 20, 0, 3600);
+  expect(buffer.schedule(500, 20, 30_000, 0)).toBeCloseTo(0.03);
+});

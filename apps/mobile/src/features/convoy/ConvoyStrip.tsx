@@ -1,7 +1,7 @@
 import { carsOf, type ConvoyChannel, orderOf } from '@convoy/client';
 import type { Convoy, ConvoyMember } from '@convoy/contract';
 import { arrivalTimeOf, formatDuration, formatMeasure, measureApproach, type RouteLine } from '@convoy/core';
-import { Fragment, memo, type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
+import { Fragment, memo, type ReactNode, useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
@@ -140,20 +140,12 @@ export function ConvoyStrip({ convoy, planLine }: { convoy: Convoy; planLine: Ro
     .filter((member) => !placed.some((car) => car.member === member))
     .map((member) => ({ member, gapM: null, gapS: 0 }));
   const ownIndex = placed.findIndex(({ member }) => member.userId === user.id);
-  const cardWidths = useRef(new Map<string, number>());
+  const [cardWidths, setCardWidths] = useState<Record<string, number>>({});
   // Keeps the car ahead of you at the strip's edge, with you and the car behind after it.
-  const scrollToOwn = (): void => {
-    const x = placed
-      .slice(0, Math.max(0, ownIndex - 1))
-      .reduce(
-        (total, { member }) =>
-          total + (cardWidths.current.get(member.userId) ?? CARD_WIDTH) + styles.gap.width,
-        0,
-      );
-    scroller.current?.scrollTo({ x, animated: false });
-  };
-  const onPlaceChange = useEffectEvent(scrollToOwn);
-  useEffect(() => onPlaceChange(), [ownIndex]);
+  const x = placed
+    .slice(0, Math.max(0, ownIndex - 1))
+    .reduce((total, { member }) => total + (cardWidths[member.userId] ?? CARD_WIDTH) + styles.gap.width, 0);
+  useEffect(() => scroller.current?.scrollTo({ x, animated: false }), [x]);
   return (
     <View testID="convoy-strip" style={!isLive && styles.stale}>
       <Rail channel={channel} planLine={planLine} />
@@ -179,10 +171,11 @@ export function ConvoyStrip({ convoy, planLine }: { convoy: Convoy; planLine: Ro
               </View>
             )}
             <View
-              onLayout={({ nativeEvent }) => {
-                cardWidths.current.set(member.userId, nativeEvent.layout.width);
-                scrollToOwn();
-              }}
+              onLayout={({
+                nativeEvent: {
+                  layout: { width },
+                },
+              }) => setCardWidths((widths) => ({ ...widths, [member.userId]: width }))}
             >
               <CarCard channel={channel} member={member} role={roleWordOf(convoy, member)} />
             </View>
