@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { API_PREFIX, contract, MAX_DRIVE_BYTES } from '@convoy/contract';
 import { OpenAPIGenerator } from '@orpc/openapi';
 import { OpenAPIHandler } from '@orpc/openapi/fastify';
@@ -55,7 +56,9 @@ export async function serveApi(
   // A drive is the one large JSON body, so its sender is checked before any of it is read.
   const onRequest = async (request: FastifyRequest): Promise<void> =>
     void (await requireCaller(services, bearerTokenOf(request)));
-  http.post(`${API_PREFIX}/drives`, { bodyLimit: MAX_DRIVE_BYTES, onRequest }, handlerWith());
+  // Lets waiting positions and voice through between parsing it and checking it.
+  const preHandler = async (): Promise<void> => setImmediate();
+  http.post(`${API_PREFIX}/drives`, { bodyLimit: MAX_DRIVE_BYTES, onRequest, preHandler }, handlerWith());
   // Coercion turns a query's text into numbers. A drive has no need of it, and its walk over every fix would stall voice.
   http.all(`${API_PREFIX}/*`, handlerWith(new SmartCoercionPlugin()));
 }
