@@ -183,6 +183,30 @@ test('screens: driving', async ({ visit }) => {
   });
 });
 
+test('screens: a watch link, the end of a convoy and a solo drive', async ({ visit, page }) => {
+  const { leader, member, id } = await underWay(visit, {
+    permissions: ['clipboard-read', 'clipboard-write'],
+  });
+  await button(member.page, /Seen by/).click();
+  await button(member.page, /Make a watch link/).click();
+  await expect(member.page.getByText('Link copied')).toBeVisible();
+  await page.goto(await member.page.evaluate(() => navigator.clipboard.readText()));
+  await expect(page.getByText('Arrives at Gasket Bay')).toBeVisible();
+  await inspect(page, 'drive-watch');
+  await leader.api.convoys.end({ id });
+  await tour(leader.page, 'drive', {
+    ended: [`/convoys/${id}`],
+    solo: ['/drives/record', 'Start recording'],
+  });
+});
+
+const DETAILS = Object.fromEntries(
+  ['posts', 'clubs', 'events', 'drivers', 'drives', 'threads', 'convoys'].map((kind) => [
+    `one-of-${kind}`,
+    [`/${kind}/${randomUUID()}`],
+  ]),
+);
+
 // These states are drawn by parts that all lists share, so the quick run looks at one list.
 for (const [state, answer] of Object.entries({
   empty: (route) => route.continue(),
@@ -197,6 +221,6 @@ for (const [state, answer] of Object.entries({
   test(`screens: lists that are ${state}`, async ({ visit }) => {
     const { page } = await visit('new', { path: '/terms' });
     await page.route('**/api/v1/**', answer);
-    await tour(page, state, process.env.LONG_TESTS ? LISTS : { feed: LISTS.feed });
+    await tour(page, state, process.env.LONG_TESTS ? { ...LISTS, ...DETAILS } : { feed: LISTS.feed });
   });
 }
