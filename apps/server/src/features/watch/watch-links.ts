@@ -10,6 +10,7 @@ import type { Accounts } from '../account/accounts';
 import type { Caller } from '../account/sessions';
 import type { ConvoyServices } from '../convoys/convoy-services';
 import { requireNotEnded } from '../convoys/roster';
+import { convoyMembers } from '../convoys/tables';
 import { watchLinks } from './tables';
 
 const LIFE_MS = 12 * HOUR_MS;
@@ -99,11 +100,18 @@ export class WatchLinks {
 
   async view(token: string): Promise<WatchView> {
     const { database, clock, accounts, convoys } = this.deps;
-    const [link] = await database.db
-      .select()
+    const [found] = await database.db
+      .select({ link: watchLinks, driveSessionId: convoyMembers.driveSessionId })
       .from(watchLinks)
+      .leftJoin(
+        convoyMembers,
+        and(eq(convoyMembers.convoyId, watchLinks.convoyId), eq(convoyMembers.userId, watchLinks.userId)),
+      )
       .where(and(eq(watchLinks.tokenHash, hashToken(token)), gt(watchLinks.expiresAt, clock.now())));
-    if (!link) throw notFound('This link has ended');
+    // A phone that takes the drive over knows nothing of the link, and its badge would not count it.
+    if (!found || (found.driveSessionId ?? found.link.sessionId) !== found.link.sessionId)
+      throw notFound('This link has ended');
+    const { link } = found;
     const inConvoy = link.convoyId ? await convoys.live.sightingOf(link.convoyId, link.userId) : null;
     const sighting = inConvoy ? inConvoy.position : this.soloPositions.get(link.id);
     return {
