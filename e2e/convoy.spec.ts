@@ -115,10 +115,12 @@ test('run day: strip, roll call, receipt, watch link and route sheet', async ({ 
   await expect(leader.page.getByTestId('convoy-strip')).toContainText(
     new RegExp(`You.*Leader.*700m.*@${member.handle}`, 's'),
   );
-  await expect(leader.page.getByText('Camshaft Pass: 1 of 2 here')).toBeVisible();
-  await expect(leader.page.getByText(new RegExp(`To come: @${member.handle} \\d+:\\d+`))).toBeVisible();
+  const rollCall = leader.page.getByTestId('roll-call');
+  await expect(rollCall).toContainText(
+    new RegExp(`1 of 2 here.*Camshaft Pass.*@${member.handle} \\d+:\\d+`, 's'),
+  );
   await member.moveTo(line.at(summitM - 60));
-  await expect(leader.page.getByText('Camshaft Pass: 2 of 2 here')).toBeVisible();
+  await expect(rollCall).toContainText('2 of 2 here');
 
   await button(member.page, 'Alert').click();
   await button(member.page, 'Broken down').click();

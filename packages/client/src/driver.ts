@@ -59,7 +59,7 @@ export class Driver {
     this.course = new ConvoyCourse(parts);
     this.solo = new SoloDrive({ ...parts, isInConvoy: () => convoy.isDriving });
     this.watchLink = new WatchLink(parts);
-    this.runDay = new RunDay(parts);
+    this.runDay = new RunDay({ ...parts, course: this.course });
     this.voice = new Voice(parts);
     convoy.companions.add({
       // One after the other: stopping a solo drive also stops guidance, which the convoy's course then starts.

@@ -204,6 +204,8 @@ export const NewAlert = z.object({
   kind: z.enum(ALERT_KINDS),
   /** Where to stop, for "Fuel stop" and "Regroup". From the leader, it becomes everyone's next stop. */
   stop: NamedPoint.nullish(),
+  /** Where the sender was on tapping it. It is ignored unless they are sharing their position. */
+  place: Point.nullish(),
   /** How long it waited on the phone for a signal. */
   ageMs: z.number().nonnegative().default(0),
 });

@@ -142,12 +142,14 @@ export class Convoys {
 
   sendAlert(id: string, kind: AlertKind, stop?: NamedPoint): Promise<void> {
     const { clock, randomUuid } = this.ports;
+    const own = this.channel(id).markers.getState()[this.account.userId]?.position;
     return this.account.unsent.add({
       type: 'alert',
       convoyId: id,
       alertId: randomUuid(),
       kind,
       stop,
+      place: own ? { lat: own.lat, lon: own.lon } : undefined,
       tappedAt: clock.now(),
     });
   }

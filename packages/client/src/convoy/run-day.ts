@@ -7,13 +7,12 @@ import {
   isAboard,
 } from '@convoy/contract';
 import {
-  type Advice,
   cheapest,
-  describeAdvice,
-  FormationWatch,
+  distanceM,
+  hazardWarningM,
   type LatLon,
   MINUTE_MS,
-  OFF_ROUTE_M,
+  type RollCall,
   SECOND_MS,
   speakDistance,
 } from '@convoy/core';
@@ -21,25 +20,24 @@ import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import type { Announcer } from '../announcer';
 import type { LiveSocket } from '../live/live-socket';
-import { destinationOf } from '../navigation/convoy-course';
+import type { ConvoyCourse } from '../navigation/convoy-course';
 import type { Guidance } from '../navigation/guidance';
 import type { Ports, Unsubscribe } from '../ports';
 import type { Session } from '../session';
 import { StoredValue } from '../stored-value';
 import type { ConvoyChannel } from './convoy-channel';
-import { runningCarsOf } from './markers';
+import { Lookout, type News } from './lookout';
+import { rosterNews } from './roster-news';
 
 const LATE_ALERT_MS = 2 * MINUTE_MS;
 const HAZARD_LASTS_MS = 30 * MINUTE_MS;
-/** A hazard is spoken this long before a car reaches it, or at this distance for a slow car. */
-const HAZARD_WARNING = { leadS: 25, leastM: 250 };
+/** A broken-down car that is later heard this far away is no longer in the road. */
+const DRIVEN_OFF_M = 1000;
 const OBSERVE_EVERY_MS = SECOND_MS;
 const HAZARD_KINDS: AlertKind[] = ['hazard', 'police', 'breakdown'];
 const MAX_REMEMBERED_ALERTS = 50;
 
-export interface Bulletin {
-  kind: 'alert' | Advice['kind'];
-  text: string;
+export interface Bulletin extends News {
   at: number;
 }
 
@@ -49,14 +47,17 @@ export interface RunDayState {
   hazards: (Alert & { place: LatLon })[];
   /** This driver's latest alert, and who has heard it. */
   receipt: { alert: Alert; heardByIds: string[] } | null;
+  /** Of the stop or finish where this driver is. */
+  rollCall: RollCall | null;
 }
 
-const QUIET: RunDayState = { bulletin: null, hazards: [], receipt: null };
+const QUIET: RunDayState = { bulletin: null, hazards: [], receipt: null, rollCall: null };
 
 interface Dependencies {
   ports: Pick<Ports, 'clock' | 'storage'>;
   session: Session;
   live: LiveSocket;
+  course: ConvoyCourse;
   guidance: Guidance;
   announcer: Announcer;
 }
@@ -69,6 +70,8 @@ export function carsOf(convoy: Convoy): ConvoyMember[] {
 export class RunDay {
   readonly state = createStore<RunDayState>(() => QUIET);
   private readonly warnedIds = new Set<string>();
+  /** The leader's latest call to stop, until guidance has a route to add it to. */
+  private untakenStop: Alert | null = null;
   /** The server repeats recent alerts on each connect, and one heard before a kill must not be spoken again. */
   private readonly storedHeardIds;
   private heardIds: Promise<string[]>;
@@ -82,12 +85,25 @@ export class RunDay {
   }
 
   attach(channel: ConvoyChannel): Unsubscribe {
-    const { live, guidance, ports } = this.deps;
-    const watch = new FormationWatch();
+    const { live, guidance, ports, session } = this.deps;
+    const ownId = session.user?.id ?? '';
+    const lookout = new Lookout(this.deps, ownId);
     let observedAt = -Infinity;
+    let cancelTimer: Unsubscribe | null = null;
+    // Timers stall in the background, so each new position also prompts a look.
+    const observe = (): void => {
+      cancelTimer?.();
+      cancelTimer = ports.clock.after(2 * OBSERVE_EVERY_MS, observe);
+      observedAt = ports.clock.now();
+      this.observe(channel, lookout);
+    };
     const stops = [
-      channel.state.subscribe(({ alerts }, before) => {
-        for (const alert of alerts) if (!before.alerts.includes(alert)) this.takeAlert(channel, alert);
+      () => cancelTimer?.(),
+      channel.state.subscribe(({ alerts, convoy }, before) => {
+        for (const alert of alerts)
+          if (!before.alerts.includes(alert)) this.takeAlert(channel, lookout, alert);
+        if (convoy && before.convoy)
+          for (const text of rosterNews(before.convoy, convoy, ownId)) this.tell({ kind: 'roster', text });
       }),
       live.on('heard', ({ alertId, userId }) => {
         const { receipt } = this.state.getState();
@@ -96,25 +112,30 @@ export class RunDay {
             receipt: { ...receipt, heardByIds: [...new Set([...receipt.heardByIds, userId])] },
           });
       }),
-      guidance.state.subscribe(
-        ({ position }, before) => position !== before.position && this.warnOfHazards(),
-      ),
-      channel.markers.subscribe(() => {
-        if (Math.abs(ports.clock.now() - observedAt) < OBSERVE_EVERY_MS) return;
-        observedAt = ports.clock.now();
-        this.advise(channel, watch);
+      guidance.state.subscribe(({ position }, before) => {
+        // A new position is set a moment before the place along the route that follows from it.
+        if (position !== before.position) return;
+        this.takeStop();
+        this.warnOfHazards();
       }),
+      channel.markers.subscribe(
+        () => Math.abs(ports.clock.now() - observedAt) >= OBSERVE_EVERY_MS && observe(),
+      ),
     ];
+    for (const alert of channel.state.getState().alerts) this.takeAlert(channel, lookout, alert);
     return () => {
       for (const stop of stops) stop();
+      this.untakenStop = null;
       this.state.setState(QUIET);
     };
   }
 
-  private takeAlert(channel: ConvoyChannel, alert: Alert): void {
-    const { session, guidance } = this.deps;
+  private takeAlert(channel: ConvoyChannel, lookout: Lookout, alert: Alert): void {
+    const { session } = this.deps;
     const { id, kind, sender, place, stop } = alert;
     const isOwn = sender.id === session.user?.id;
+    const isCallToStop = stop !== null && sender.id === channel.convoy?.leaderId;
+    if (isCallToStop) lookout.addStop(stop);
     if (place && HAZARD_KINDS.includes(kind))
       this.state.setState(({ hazards }) => ({ hazards: [...hazards, { ...alert, place }] }));
     if (isOwn) this.warnedIds.add(id);
@@ -123,9 +144,11 @@ export class RunDay {
     if (isOwn && !isLate) this.state.setState({ receipt: { alert, heardByIds: [] } });
     this.heardIds = this.heardIds.then((ids) => {
       if (ids.includes(id)) return ids;
-      if (stop && sender.id === channel.convoy?.leaderId) guidance.addStop(stop);
+      if (isCallToStop) this.untakenStop = alert;
+      this.takeStop();
       if (!isOwn && !isLate) {
-        this.tell('alert', `${ALERT_WORDS[kind]}${stop ? ` at ${stop.name}` : ''} · @${sender.handle}`);
+        const text = `${ALERT_WORDS[kind]}${stop ? ` at ${stop.name}` : ''} · @${sender.handle}`;
+        this.tell({ kind: 'alert', text });
         session.api.convoys.confirmAlert({ id: channel.id, alertId: id }).catch(() => {});
       }
       const remembered = [...ids, id].slice(-MAX_REMEMBERED_ALERTS);
@@ -134,62 +157,57 @@ export class RunDay {
     });
   }
 
+  private takeStop(): void {
+    const { guidance } = this.deps;
+    const { line, alongM } = guidance.state.getState();
+    const alert = this.untakenStop;
+    if (!alert?.stop || !line) return;
+    this.untakenStop = null;
+    // One that is heard late must not turn a car back to where the others have long since left.
+    const stopM = cheapest(line.matchesBetween(alert.stop, 0, line.lengthM), ({ offM }) => offM)?.alongM ?? 0;
+    if (this.ageOf(alert) <= LATE_ALERT_MS || stopM > alongM) guidance.addStop(alert.stop);
+  }
+
   private warnOfHazards(): void {
-    const { line, alongM, position } = this.deps.guidance.state.getState();
-    const all = this.state.getState().hazards;
-    const hazards = all.filter((hazard) => this.ageOf(hazard) < HAZARD_LASTS_MS);
-    if (hazards.length < all.length) this.state.setState({ hazards });
-    const warnAtM = Math.max(HAZARD_WARNING.leastM, HAZARD_WARNING.leadS * (position?.speedMps ?? 0));
-    for (const { id, kind, place } of hazards) {
-      // Measured along the road, so that a hazard on the next hairpin up is not taken for a near one.
-      const match =
-        line &&
-        !this.warnedIds.has(id) &&
-        cheapest(line.matchesBetween(place, alongM, alongM + warnAtM + OFF_ROUTE_M), ({ offM }) => offM);
-      if (!match || match.offM > OFF_ROUTE_M / 3 || match.alongM <= alongM) continue;
+    const { line, alongM, position, isOffRoute } = this.deps.guidance.state.getState();
+    const road = line && !isOffRoute ? { line, alongM } : null;
+    for (const { id, kind, place } of this.state.getState().hazards) {
+      const aheadM = position && !this.warnedIds.has(id) ? hazardWarningM(place, position, road) : null;
+      if (aheadM === null) continue;
       this.warnedIds.add(id);
       const what = kind === 'breakdown' ? 'Broken-down car' : ALERT_WORDS[kind].replace(' ahead', '');
-      this.tell(
-        'alert',
-        `${what} in ${speakDistance(match.alongM - alongM, this.deps.session.user?.units ?? 'km')}`,
-      );
+      this.tell({
+        kind: 'alert',
+        text: `${what} in ${speakDistance(aheadM, this.deps.session.user?.units ?? 'km')}`,
+      });
     }
   }
 
-  private advise(channel: ConvoyChannel, watch: FormationWatch): void {
-    const { session, guidance, ports } = this.deps;
+  private observe(channel: ConvoyChannel, lookout: Lookout): void {
     const { convoy, isLive } = channel.state.getState();
-    // With no signal everyone else looks silent.
-    if (
-      !convoy ||
-      !isLive ||
-      convoy.state !== 'active' ||
-      ![convoy.leaderId, convoy.sweepId].includes(session.user?.id ?? '')
-    )
-      return;
-    const cars = runningCarsOf(channel.markers.getState());
-    const { planLine, line } = guidance.state.getState();
-    // An unplanned stop takes everyone off the plan, the leader's own route with them.
-    const isOnDetour = channel.state.getState().alerts.some(({ stop }) => stop);
-    const nameOf = (userId: string): string =>
-      `@${convoy.members.find((member) => member.userId === userId)?.person.handle}`;
-    for (const advice of watch.observe(
-      cars,
-      isOnDetour ? line : (planLine ?? line),
-      destinationOf(convoy),
-      ports.clock.now(),
-    )) {
-      if (!('userId' in advice && advice.userId === session.user?.id))
-        this.tell(advice.kind, describeAdvice(advice, nameOf));
-    }
+    const markers = channel.markers.getState();
+    const now = this.deps.ports.clock.now();
+    const before = this.state.getState();
+    const hazards = before.hazards.filter((hazard) => {
+      const car = hazard.kind === 'breakdown' && markers[hazard.sender.id]?.position;
+      const hasDrivenOff =
+        car && now - car.ts < this.ageOf(hazard) && distanceM(car, hazard.place) > DRIVEN_OFF_M;
+      return this.ageOf(hazard) < HAZARD_LASTS_MS && !hasDrivenOff;
+    });
+    if (hazards.length < before.hazards.length) this.state.setState({ hazards });
+    // With no signal everyone else looks silent, and a count would be out of date.
+    const { rollCall = null, news = [] } =
+      convoy?.state === 'active' && isLive ? lookout.observe(convoy, markers, now) : {};
+    if (rollCall !== before.rollCall) this.state.setState({ rollCall });
+    for (const item of news) this.tell(item);
   }
 
   private ageOf({ sentAt }: Alert): number {
     return this.deps.ports.clock.now() + this.deps.live.clockOffsetMs - Date.parse(sentAt);
   }
 
-  private tell(kind: Bulletin['kind'], text: string): void {
-    this.state.setState({ bulletin: { kind, text, at: this.deps.ports.clock.now() } });
-    this.deps.announcer.say(text.replace(' · ', ', from '));
+  private tell(news: News): void {
+    this.state.setState({ bulletin: { ...news, at: this.deps.ports.clock.now() } });
+    this.deps.announcer.say(news.text.replace(' · ', ', from '));
   }
 }

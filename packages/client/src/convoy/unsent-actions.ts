@@ -1,5 +1,5 @@
 import { type Convoy, NewAlert } from '@convoy/contract';
-import { SECOND_MS } from '@convoy/core';
+import { type LatLon, SECOND_MS } from '@convoy/core';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import { isTemporary } from '../errors';
@@ -12,13 +12,14 @@ const RETRY_MS = 5 * SECOND_MS;
 const Action = z.discriminatedUnion('type', [
   z.object({ type: z.literal('leave'), convoyId: z.string() }),
   z.object({ type: z.literal('pause'), convoyId: z.string(), isPaused: z.boolean() }),
-  NewAlert.omit({ ageMs: true }).extend({
+  NewAlert.omit({ ageMs: true, place: true }).extend({
     type: z.literal('alert'),
     convoyId: z.string(),
     tappedAt: z.number(),
   }),
 ]);
-export type UnsentAction = z.output<typeof Action>;
+/** An alert's `place` is a position, so it is never stored. */
+export type UnsentAction = z.output<typeof Action> & { place?: LatLon };
 
 /** What a driver did in a convoy that the server has yet to hear. It belongs to one account and survives a kill. */
 export class UnsentActions {
@@ -94,7 +95,8 @@ export class UnsentActions {
     else if (action.type === 'pause') this.onReply(await convoys.updateMe({ id, isPaused: action.isPaused }));
     else {
       const ageMs = Math.max(0, this.ports.clock.now() - action.tappedAt);
-      await convoys.sendAlert({ id, alertId: action.alertId, kind: action.kind, stop: action.stop, ageMs });
+      const { alertId, kind, stop, place } = action;
+      await convoys.sendAlert({ id, alertId, kind, stop, place, ageMs });
     }
   }
 
@@ -105,6 +107,8 @@ export class UnsentActions {
 
   private save(actions: UnsentAction[]): Promise<void> {
     this.state.setState({ actions });
-    return actions.length > 0 ? this.stored.write(actions) : this.stored.remove();
+    return actions.length > 0
+      ? this.stored.write(actions.map((action) => ({ ...action, place: undefined })))
+      : this.stored.remove();
   }
 }

@@ -5,7 +5,7 @@ import { SECOND_MS } from '../time';
 import type { CarPosition } from './position';
 
 /** A marker runs ahead of its last position for this long, then waits for news. */
-const MAX_AHEAD_S = 5;
+export const MAX_AHEAD_S = 5;
 /** Off the route a straight guess soon leaves the road. */
 const MAX_AHEAD_OFF_ROAD_S = 3;
 const ON_ROAD_WITHIN_M = 30;

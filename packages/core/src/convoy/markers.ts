@@ -17,7 +17,7 @@ export interface Standing {
   behindS: number | null;
 }
 
-function isFresh(position: CarPosition, now: number): boolean {
+export function isFresh(position: CarPosition, now: number): boolean {
   return now - position.ts <= SIGNAL_LOST_AFTER_MS;
 }
 

@@ -64,6 +64,12 @@ export function isStoppedAt(slowSinceTs: number, ts: number): boolean {
   return ts - slowSinceTs >= STOPPED_AFTER_MS;
 }
 
+/** Whether the next position should have come by now. */
+export function isOverdue({ ts, speedMps }: CarPosition, now: number): boolean {
+  const intervalMs = (speedMps ?? 0) < STOPPED_BELOW_MPS ? STOPPED_INTERVAL_MS : MOVING_INTERVAL_MS;
+  return now - ts > intervalMs + 2 * MOVING_INTERVAL_MS;
+}
+
 /**
  * Whether a phone's position replaces its last one. A phone's clock only orders its own positions, and may be wrong
  * or get corrected, so an earlier one still wins over one dated in the future or one that has stood too long.

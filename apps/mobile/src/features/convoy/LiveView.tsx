@@ -2,7 +2,7 @@ import type { ConvoyChannel } from '@convoy/client';
 import type { Convoy } from '@convoy/contract';
 import type { LatLon } from '@convoy/core';
 import { router } from 'expo-router';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { driver } from '@/driver';
@@ -18,16 +18,10 @@ import { CourseEditor } from './CourseEditor';
 import { Invite } from './Invite';
 import { Members } from './Members';
 import { OwnSettings } from './OwnSettings';
+import { RollCallCard } from './RollCallCard';
 import { SharingBadge } from './SharingBadge';
-import {
-  AdmissionNotices,
-  BlockedNotice,
-  Bulletins,
-  ConnectionNotice,
-  RollCallNotice,
-  SharingProblem,
-} from './notices';
-import { checkpointsOf, useCourse, useIsAtTheWheel, usePlanLine } from './use-convoy';
+import { AdmissionNotices, BlockedNotice, Bulletins, ConnectionNotice, SharingProblem } from './notices';
+import { useCourse, useIsAtTheWheel, usePlanLine } from './use-convoy';
 
 type OpenSheet = 'alert' | 'chat' | 'convoy' | 'course' | LatLon | null;
 
@@ -54,7 +48,6 @@ export function LiveView({ convoy }: { convoy: Convoy }): ReactNode {
   const channel = driver.convoy.channel(convoy.id);
   const course = useCourse(convoy);
   const planLine = usePlanLine(course);
-  const checkpoints = useMemo(() => checkpointsOf(course, planLine), [course, planLine]);
   const [sheet, setSheet] = useState<OpenSheet>(null);
   const close = (): void => setSheet(null);
   const isMember = convoy.role === 'leader' || convoy.role === 'member';
@@ -67,7 +60,7 @@ export function LiveView({ convoy }: { convoy: Convoy }): ReactNode {
       <BlockedNotice convoy={convoy} />
       <AdmissionNotices convoy={convoy} />
       <Bulletins convoy={convoy} />
-      <RollCallNotice {...{ convoy, checkpoints }} />
+      <RollCallCard convoy={convoy} />
       {convoy.members.some(({ person }) => person.isSimulated) && (
         <View style={layout.row}>
           <Tag icon="robot-outline" label="Simulated drivers" color="onSurface" />

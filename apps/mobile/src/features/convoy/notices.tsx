@@ -1,14 +1,12 @@
-import { carsOf, type SharingStatus } from '@convoy/client';
+import type { SharingStatus } from '@convoy/client';
 import { ALERT_WORDS, type Convoy, isAboard } from '@convoy/contract';
-import { callRoll, type Checkpoint, checkpointAt, MINUTE_MS, SECOND_MS } from '@convoy/core';
+import { MINUTE_MS, SECOND_MS } from '@convoy/core';
 import type { ComponentProps, ReactNode } from 'react';
 import { Linking, View } from 'react-native';
 import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
-import { useUser } from '@/data';
 import { driver } from '@/driver';
 import { CAN_TRACK_IN_BACKGROUND } from '@/platform/location';
-import { attempt, formatClock, layout, Notice, RADIUS, Text, useColors, useNow } from '@/ui';
+import { attempt, layout, Notice, RADIUS, Text, useColors, useNow } from '@/ui';
 import { askForBackground, askForLocation } from './actions';
 
 const BULLETIN_SHOWN_MS = 20 * SECOND_MS;
@@ -78,41 +76,6 @@ export function Bulletins({ convoy }: { convoy: Convoy }): ReactNode {
       )}
     </>
   );
-}
-
-/** Counts the cars at the stop or finish where this one is, and names those still to come. */
-export function RollCallNotice({
-  convoy,
-  checkpoints,
-}: {
-  convoy: Convoy;
-  checkpoints: Checkpoint[];
-}): ReactNode {
-  const user = useUser();
-  const words = useStore(
-    driver.convoy.channel(convoy.id).markers,
-    useShallow((markers) => {
-      // A passenger has no place of their own, and goes by the leader's.
-      const remainingM = (markers[user.id] ?? markers[convoy.leaderId ?? ''])?.position?.remainingM;
-      const checkpoint = remainingM == null ? null : checkpointAt(checkpoints, remainingM);
-      if (!checkpoint) return null;
-      const cars = carsOf(convoy);
-      const { hereCount, missing } = callRoll(
-        checkpoint,
-        cars.map(({ userId }) => ({ userId, position: markers[userId]?.position ?? null })),
-      );
-      const names = missing.map(
-        ({ userId, dueAt }) =>
-          `@${cars.find((car) => car.userId === userId)?.person.handle} ${dueAt === null ? '(not sharing)' : formatClock(dueAt)}`,
-      );
-      const more = names.length > 4 ? ` and ${names.length - 4} more` : '';
-      return {
-        title: `${checkpoint.name}: ${hereCount} of ${cars.length} here`,
-        message: names.length > 0 ? `To come: ${names.slice(0, 4).join(', ')}${more}` : undefined,
-      };
-    }),
-  );
-  return words && <Notice icon="clipboard-check-outline" {...words} />;
 }
 
 /** Why this phone is not sharing, or shares only while the app is open. */

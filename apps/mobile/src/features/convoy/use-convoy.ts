@@ -1,6 +1,6 @@
 import { type Course, courseKeyOf } from '@convoy/client';
 import type { Convoy, ConvoyMember } from '@convoy/contract';
-import { type Checkpoint, RouteLine } from '@convoy/core';
+import { RouteLine } from '@convoy/core';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
@@ -37,15 +37,6 @@ const WALKING_MPS = 2.5;
 export function useOwnMember(convoy: Convoy): ConvoyMember | undefined {
   const { id } = useUser();
   return convoy.members.find(({ userId }) => userId === id);
-}
-
-export function checkpointsOf(course: Course | null, line: RouteLine | null): Checkpoint[] {
-  const stops = (line?.stopsM ?? []).map((stopM, index) => ({
-    name: course?.plan?.stops[index]?.name ?? '',
-    remainingM: (line?.lengthM ?? 0) - stopM,
-    remainingS: line?.secondsLeftAt(stopM) ?? 0,
-  }));
-  return [...stops, { name: course?.destination.name ?? '', remainingM: 0, remainingS: 0 }];
 }
 
 export function usePlanLine(course: Course | null): RouteLine | null {

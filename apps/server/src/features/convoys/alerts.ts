@@ -1,7 +1,7 @@
 import type { AlertKind, NewAlert } from '@convoy/contract';
-import { DAY_MS, type LatLon, MINUTE_MS } from '@convoy/core';
+import { DAY_MS, type LatLon, MINUTE_MS, SECOND_MS } from '@convoy/core';
 import timeZoneAt from '@photostructure/tz-lookup';
-import { requireAboard } from '../../access/convoys';
+import { isSharing, requireAboard } from '../../access/convoys';
 import { publishToRooms } from '../../live/convoy/bus-messages';
 import type { Rooms } from '../../live/convoy/rooms';
 import type { Infrastructure } from '../../runtime/infrastructure';
@@ -11,6 +11,7 @@ import type { Rosters } from './rosters';
 import { convoyAlerts } from './tables';
 
 const LATE_AFTER_MS = 2 * MINUTE_MS;
+const PROMPT_WITHIN_MS = 5 * SECOND_MS;
 const KINDS_WITH_A_STOP: AlertKind[] = ['fuel', 'regroup'];
 const MAX_AGE_MS = 30 * DAY_MS;
 const ALERTS_PER_ACCOUNT: Limit = { name: 'alerts-per-account', max: 20, windowMs: MINUTE_MS };
@@ -41,22 +42,25 @@ export class ConvoyAlerts {
   async send(
     senderId: string,
     convoyId: string,
-    { alertId: id, kind: wanted, ageMs, stop }: NewAlert,
+    { alertId: id, kind: wanted, ageMs, stop, place: tappedPlace }: NewAlert,
   ): Promise<void> {
     const { database, clock, bus, throttle, rosters, rooms, hooks } = this.deps;
     const room = await rooms.open(convoyId);
     const roster = room?.roster ?? (await rosters.get(convoyId));
-    const { person: sender } = requireAboard(roster, senderId);
+    const member = requireAboard(roster, senderId);
     await throttle.spend([ALERTS_PER_ACCOUNT, senderId]);
 
     const { details: convoy } = roster;
     const [position] = room?.positionsOf(new Set([senderId])) ?? [];
-    const place = position ? { lat: position.lat, lon: position.lon } : null;
+    // A car has moved on from where an alert that waited for a signal was tapped.
+    const lastPlace = position && ageMs <= PROMPT_WITHIN_MS ? { lat: position.lat, lon: position.lon } : null;
+    const place = isSharing(roster, member) ? (tappedPlace ?? lastPlace) : null;
     const isBanned =
-      wanted === 'police' && this.bansPoliceAlerts(place ?? { lat: convoy.destLat, lon: convoy.destLon });
+      wanted === 'police' &&
+      this.bansPoliceAlerts(place ?? position ?? { lat: convoy.destLat, lon: convoy.destLon });
     const kind = isBanned ? 'hazard' : wanted;
     const sentAt = new Date(clock.now().getTime() - Math.min(ageMs, MAX_AGE_MS));
-    const alert = { id, kind, sender, sentAt: sentAt.toISOString() };
+    const alert = { id, kind, sender: member.person, sentAt: sentAt.toISOString() };
     const isLate = ageMs > LATE_AFTER_MS;
 
     await database.transaction(async () => {

@@ -108,9 +108,13 @@ export class ConvoyMembership {
       if (!isPresent(member) || roster.details.state === 'ended') return;
       await this.part(roster, member, 'left');
       const [heir] = membersAboard(roster).filter((other) => other !== member);
+      const { leaderId, sweepId } = roster.details;
       if (!heir) await lifecycle.finish(roster);
-      else if (roster.details.leaderId === userId)
-        await rosters.writeConvoy(convoyId, { leaderId: heir.userId });
+      else if (leaderId === userId)
+        await rosters.writeConvoy(convoyId, {
+          leaderId: heir.userId,
+          ...(sweepId === heir.userId && { sweepId: null }),
+        });
     });
   }
 
