@@ -42,7 +42,16 @@ export function createApi({ fetch, serverUrl, token, onTokenRefused }: ApiOption
       try {
         const response = await fetch(new Request(request, { signal: abort.signal }));
         if (response.status === 401 && sentToken) onTokenRefused?.(sentToken);
-        return response;
+        // Read here, so that a reply that stalls or breaks halfway is a lost signal like any other.
+        const text = await response.text();
+        // A hotspot's sign-in page answers 200 too. Taking it for the server's word would drop what was queued.
+        if (response.ok) JSON.parse(text);
+        const headers = {
+          'content-type': response.headers.get('content-type')?.includes('json')
+            ? 'application/json'
+            : 'text/plain',
+        };
+        return new Response(text, { status: response.status, headers });
       } catch (error) {
         throw signal?.aborted ? error : new UnreachableError(error);
       } finally {

@@ -81,10 +81,9 @@ export class Outbox {
     this.send();
   }
 
-  /** `keepsFiles` is for an item that goes back to the composer. */
-  async discard(id: string, { keepsFiles = false } = {}): Promise<void> {
+  async discard(id: string): Promise<void> {
     const item = this.state.getState().items.find((each) => each.id === id);
-    if (item && this.owner) await this.remove(this.owner.userId, keepsFiles ? { ...item, files: [] } : item);
+    if (item && this.owner) await this.remove(this.owner.userId, item);
   }
 
   /** For an account that is deleted. */
@@ -108,6 +107,8 @@ export class Outbox {
 
   private async sendLane(owner: NonNullable<Outbox['owner']>, lane: string): Promise<void> {
     await this.deps.waitForUrgent();
+    // Another browser tab may have sent or discarded what this one remembers.
+    await this.change(owner.userId, (items) => items);
     while (owner === this.owner) {
       const item = this.state.getState().items.find((each) => laneOf(each) === lane && !each.refusal);
       if (!item) break;
@@ -136,8 +137,11 @@ export class Outbox {
     if (session.user?.id !== owner.userId) throw new UnreachableError(null);
     const api = createApi({ fetch: ports.fetch, serverUrl: () => serverUrl, token: () => token });
     const files = [...item.files];
+    const isStillWanted = (): boolean =>
+      owner === this.owner && this.state.getState().items.some(({ id }) => id === item.id);
     this.setAttempt(item.id, { status: 'sending', fraction: 0 });
     for (const [index, file] of files.entries()) {
+      if (!isStillWanted()) return;
       if (file.mediaId) continue;
       const onProgress = (fraction: number): void =>
         this.setAttempt(item.id, { status: 'sending', fraction: (index + fraction) / files.length });
@@ -147,9 +151,7 @@ export class Outbox {
       };
       await this.update(owner.userId, item.id, { files: [...files] });
     }
-    const isStillWanted =
-      owner === this.owner && this.state.getState().items.some(({ id }) => id === item.id);
-    if (!isStillWanted) return;
+    if (!isStillWanted()) return;
     const delivery = await deliver(api, { ...item, files }, ports.storage);
     if (delivery && owner === this.owner) for (const listener of this.listeners) listener(delivery);
     await this.remove(owner.userId, item);

@@ -88,3 +88,38 @@ test('one account’s queue is never sent as the next', async () => {
   await expect.poll(() => captionsOf(ben)).toEqual(['from ben']);
   expect(phone.storage.values.get(`outbox:${ana.id}`)).toContain('from ana');
 });
+
+const brokenBody = () => new ReadableStream({ pull: (stream) => stream.error(new TypeError('terminated')) });
+
+test.each([
+  [
+    'a hotspot’s sign-in page',
+    () => new Response('<h1>Sign in</h1>', { headers: { 'content-type': 'text/html' } }),
+  ],
+  ['an empty reply', () => new Response()],
+  [
+    'a reply that breaks off',
+    () => new Response(brokenBody(), { headers: { 'content-type': 'application/json' } }),
+  ],
+])('a post that gets %s stays queued, and goes by itself later', async (_name, reply) => {
+  const user = await server.signUp();
+  const { phone, driver } = await server.phoneOf(user);
+  const hotspot = vi.spyOn(phone, 'fetch').mockImplementation(async () => reply());
+  const item = queued({ caption: 'kept' });
+  await driver.outbox.add(item);
+  await expect.poll(() => driver.outbox.state.getState().attempts[item.id]?.status).toBe('failed');
+  hotspot.mockRestore();
+  await phone.launch();
+  await expect.poll(() => captionsOf(user)).toEqual(['kept']);
+});
+
+test('a post that another tab discarded is not sent', async () => {
+  const user = await server.signUp();
+  const { phone, driver } = await server.phoneOf(user);
+  phone.network.setOnline(false);
+  const wanted = queued({ caption: 'wanted' });
+  for (const item of [queued({ caption: 'regretted' }), wanted]) await driver.outbox.add(item);
+  await phone.storage.setItem(`outbox:${user.id}`, JSON.stringify([wanted]));
+  phone.network.setOnline(true);
+  await expect.poll(() => captionsOf(user)).toEqual(['wanted']);
+});
