@@ -16,17 +16,35 @@ export function taggedPhoto(): Promise<Buffer> {
     .toBuffer();
 }
 
-/** A real container, turned a quarter and tagged with a location, around frames that are filler. */
-export async function taggedClip(durationS: number): Promise<Buffer> {
+export function taggedClip(durationS: number): Promise<Buffer> {
+  return clipOf(
+    'vp8',
+    { codec: 'vp8' },
+    Array.from({ length: durationS }, () => new Uint8Array(1000)),
+  );
+}
+
+/** A frame of units with four-byte lengths, as H.264 and HEVC have in an MP4. */
+export function frameOf(...units: Buffer[]): Buffer {
+  return Buffer.concat(units.flatMap((unit) => [Buffer.of(0, 0, unit.length >> 8, unit.length), unit]));
+}
+
+/** A real container, turned a quarter and tagged with a location, around frames of a second each. */
+export async function clipOf(
+  codec: 'vp8' | 'avc' | 'hevc',
+  decoderConfig: { codec: string; description?: Uint8Array },
+  frames: Uint8Array[],
+): Promise<Buffer> {
   const target = new BufferTarget();
   const output = new Output({ format: new Mp4OutputFormat({ fastStart: 'in-memory' }), target });
-  const frames = new EncodedVideoPacketSource('vp8');
-  output.addVideoTrack(frames, { rotation: 90 });
+  const source = new EncodedVideoPacketSource(codec);
+  output.addVideoTrack(source, { rotation: 90 });
   output.setMetadataTags({ comment: CLIP_LOCATION, raw: { '©xyz': CLIP_LOCATION } });
   await output.start();
-  const decoderConfig = { codec: 'vp8', codedWidth: 320, codedHeight: 180 };
-  for (let second = 0; second < durationS; second++)
-    await frames.add(new EncodedPacket(new Uint8Array(1000), 'key', second, 1), { decoderConfig });
+  for (const [second, frame] of frames.entries())
+    await source.add(new EncodedPacket(frame, 'key', second, 1), {
+      decoderConfig: { codedWidth: 320, codedHeight: 180, ...decoderConfig },
+    });
   await output.finalize();
   if (!target.buffer) throw new Error('The clip was not written');
   return Buffer.from(target.buffer);

@@ -11,6 +11,8 @@ import { MEDIA_PATH } from './media-library';
 
 const COOKIE = 'convoy_media';
 const COOKIE_LIFETIME_S = 180 * 24 * 60 * 60;
+/** As long as the app keeps what it last saw, so that a saved feed still has its pictures offline. */
+const CACHE_LIFETIME_S = 7 * 24 * 60 * 60;
 const FILE_NAMES = { photo: ['full.jpg', 'feed.jpg', 'thumb.jpg'], clip: ['clip.mp4'] };
 
 /** Files are streamed, so these routes stand beside the JSON contract. */
@@ -48,7 +50,10 @@ export async function serveMedia(http: FastifyInstance, { services }: Applicatio
     const token = bearerTokenOf(request) ?? request.cookies[COOKIE];
     const viewer = item.audienceKind && token ? await services.sessions.identify(token) : null;
     if (!(await services.mediaAccess.maySee(viewer?.userId, item))) throw notAllowed();
-    void reply.header('cache-control', item.audienceKind ? 'private, no-cache' : 'private, max-age=86400');
+    void reply.header(
+      'cache-control',
+      item.audienceKind ? 'private, no-cache' : `private, max-age=${CACHE_LIFETIME_S}, immutable`,
+    );
     return reply.sendFile(join(services.mediaFiles.pathOf(item.id), name), services.mediaFiles.root);
   });
 }

@@ -6,7 +6,15 @@ import { MAX_CLIP_BYTES, MAX_PHOTO_BYTES, sizedUrl } from '@convoy/contract';
 import sharp from 'sharp';
 import { beforeAll, expect, test } from 'vitest';
 import type { TestUser } from '../../../test/accounts';
-import { CLIP_LOCATION, postFile, taggedClip, taggedPhoto, upload } from '../../../test/media';
+import {
+  CLIP_LOCATION,
+  clipOf,
+  frameOf,
+  postFile,
+  taggedClip,
+  taggedPhoto,
+  upload,
+} from '../../../test/media';
 import { useTestServer } from '../../../test/test-server';
 
 const server = useTestServer();
@@ -45,6 +53,31 @@ test('a clip is known by its content, loses its location and serves ranges', asy
   const part = await fetch(server.url + clip.url, { headers: { range: 'bytes=4-7' } });
   expect([part.status, await part.text()]).toEqual([206, 'ftyp']);
 });
+
+test.each([
+  ['avc', 'avc1.42001e', '0142001effe000', '06', '6588'],
+  ['hevc', 'hvc1.1.6.L93.B0', '010160000000b000000000005df000fcfdf8f800000f00', '4e01', '2601'],
+] as const)(
+  'a dashcam’s GPS between %s frames is blanked, and the rest of each frame stays',
+  async (codec, name, settings, sei, slice) => {
+    const hex = (text: string) => Buffer.from(text, 'hex');
+    const message = (type: string, payload: Buffer) =>
+      Buffer.concat([hex(sei + type), Buffer.of(payload.length), payload, hex('80')]);
+    const gps = Buffer.from(`sixteen byte id ${CLIP_LOCATION}`);
+    const [lightLevel, picture] = [message('90', hex('03e80190')), hex(`${slice}abcdef`)];
+    const frame = frameOf(lightLevel, message('05', gps), picture);
+    const { url } = await upload(
+      server,
+      ann,
+      await clipOf(codec, { codec: name, description: hex(settings) }, [frame, frame, frame]),
+    );
+    const served = await download(url);
+    expect(served.includes(CLIP_LOCATION)).toBe(false);
+    expect(served.includes(frameOf(lightLevel, message('03', Buffer.alloc(gps.length, 0xff)), picture))).toBe(
+      true,
+    );
+  },
+);
 
 test.each([
   ['an empty file', async () => Buffer.alloc(0), 400, /empty/],
@@ -96,6 +129,7 @@ test.runIf(process.env.REAL_DATA_DIR)(
       const { url, kind, width, height } = await upload(server, ann, original);
       expect([width, height], file).toEqual([reference.display_width, reference.display_height]);
       const served = await download(url);
+      expect(tagsOf(served, '-AudioFormat'), `sound of ${file}`).toBe(tagsOf(original, '-AudioFormat'));
       const stored = tagsOf(served, '-ImageSize').split('x').map(Number);
       const isTurned = kind === 'clip' && Number(tagsOf(served, '-Rotation')) % 180 === 90;
       expect(isTurned ? stored.reverse() : stored, file).toEqual([width, height]);

@@ -1,7 +1,9 @@
+import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { MAX_CLIP_S } from '@convoy/contract';
 import {
   Conversion,
+  EncodedPacketSink,
   FilePathSource,
   FilePathTarget,
   Input,
@@ -12,18 +14,37 @@ import {
   QTFF,
   WEBM,
 } from 'mediabunny';
+import { blankCameraData } from './camera-data';
 import { blameFile, type Converted, type Job, UnusableFile } from './job';
 
 /** A camera told to stop at the limit runs a few frames over. */
 const OVERRUN_S = 0.5;
 
-async function durationOf(path: string): Promise<number> {
+async function withMp4<Result>(path: string, read: (input: Input) => Promise<Result>): Promise<Result> {
   const input = new Input({ source: new FilePathSource(path), formats: [MP4] });
   try {
-    return await input.computeDuration();
+    return await read(input);
   } finally {
     input.dispose();
   }
+}
+
+function removeCameraData(path: string): Promise<void> {
+  return withMp4(path, async (input) => {
+    const video = await input.getPrimaryVideoTrack();
+    const codec = await video?.getCodec();
+    if (!video || (codec !== 'avc' && codec !== 'hevc')) return;
+    const decoderSettings = (await video.getDecoderConfig())?.description as Uint8Array;
+    const file = await readFile(path);
+    let offset = 0;
+    // The reader does not say where a frame lies, but they were written in order.
+    for await (const { data } of new EncodedPacketSink(video).packets()) {
+      const start = file.indexOf(data, offset);
+      offset = start + data.length;
+      blankCameraData(file.subarray(start, offset), codec, decoderSettings);
+    }
+    await writeFile(path, file);
+  });
 }
 
 /** Copies one picture track and one sound track into a new MP4. Tags and data tracks, which hold location, stay behind. */
@@ -53,8 +74,9 @@ export async function convertClip({ source, folder }: Job): Promise<Converted> {
       throw new UnusableFile('That clip’s video format is not supported. Use H.264 or HEVC.');
     await conversion.execute();
     // Reading stops without complaint where a cut-off file ends.
-    if ((await durationOf(target)) < (statedS ?? 0) - OVERRUN_S)
+    if ((await withMp4(target, (copy) => copy.computeDuration())) < (statedS ?? 0) - OVERRUN_S)
       throw new UnusableFile('That clip is cut off');
+    await removeCameraData(target);
     return { kind: 'clip', width: await video.getDisplayWidth(), height: await video.getDisplayHeight() };
   } catch (error) {
     throw blameFile(error, 'clip');
