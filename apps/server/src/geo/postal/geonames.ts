@@ -34,15 +34,16 @@ export function parseGeoNames(text: string): Map<string, PostalTable> {
     // GeoNames lists a few codes that it has no position for.
     if (lat === '' && lon === '') return;
     const point = Point.safeParse({ lat: Number(lat || NaN), lon: Number(lon || NaN) }).data;
-    if (!/^[A-Z]{2}$/.test(country) || !code || !point) {
-      throw new OperatorError(
-        `Line ${index + 1} is not in GeoNames' postal layout: 12 columns separated by tabs, ` +
-          'with the country first, the code second, and latitude and longitude tenth and eleventh.',
-      );
-    }
+    const fault = (cause: string): OperatorError =>
+      new OperatorError(`Line ${index + 1} is not in GeoNames' postal layout: ${cause}.`);
+    if (lon === undefined) throw fault('it needs 12 columns separated by tabs');
+    if (!/^[A-Z]{2}$/.test(country)) throw fault(`column 1 holds “${country}”, not a country code like DE`);
+    if (!postalKey(code) || /^\d[\d,]*(\.\d+|,\d{3})$/.test(code))
+      throw fault(`column 2 holds “${code}”, not a postal code. A spreadsheet must keep that column as text`);
+    if (!point) throw fault(`columns 10 and 11 hold “${lat}” and “${lon}”, not degrees like 52.52`);
     const table: PostalTable = tables.get(country) ?? new Map();
     tables.set(country, table);
-    const place = { name, state, ...point };
+    const place = { name: name || code, state, ...point };
     const area = table.get(postalKey(code));
     if (area) area.places.push(place);
     else table.set(postalKey(code), { code, places: [place] });

@@ -57,6 +57,9 @@ test('a bad file is refused with its cause and leaves the table as it was', asyn
   const before = await readFile(postalTablePath(server.settings.DATA_DIR, 'CA'));
   await expect(add(`${good}\nCA,K2A,Ottawa`)).rejects.toThrow(/Line 2/);
   await expect(add(zipSync({ 'CA.txt': strToU8(good) }).slice(0, 40))).rejects.toThrow(/cut off/);
+  for (const code of ['21462.0', '21,462'])
+    await expect(add(row('CA', code, 'Ottawa', 45.4, -75.7))).rejects.toThrow(`“${code}”, not a postal code`);
+  await expect(add(row('CA', 'K1A', 'Ottawa', '45,4', '-75,7'))).rejects.toThrow(/“45,4”.*not degrees/);
   await expect(add('')).rejects.toThrow(/no postal codes/);
   expect(await readFile(postalTablePath(server.settings.DATA_DIR, 'CA'))).toEqual(before);
 });
