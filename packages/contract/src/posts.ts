@@ -71,7 +71,10 @@ export const postsContract = {
   feed: get('/feed')
     .input(PageQuery.extend({ scope: z.enum(['following', 'local']).default('following') }))
     .output(pageOf(Post)),
-  ofUser: get('/users/{id}/posts').input(PageById).output(pageOf(Post)),
+  /** With `carId`, only those that are tagged with that car. */
+  ofUser: get('/users/{id}/posts')
+    .input(PageById.extend({ carId: Id.optional() }))
+    .output(pageOf(Post)),
   ofClub: get('/clubs/{id}/posts').input(PageById).output(pageOf(Post)),
   create: post('/posts').input(NewPost).output(Post),
   get: get('/posts/{id}').input(ById).output(Post),

@@ -46,6 +46,24 @@ test('Following holds one’s follows, and Local what is within 50 km, across th
   expect(JSON.stringify([post, await me.api.people.get({ id: near.id })])).not.toMatch(/"(home)?(lat|lon)"/i);
 });
 
+test('moving one’s home along the edge of Local cannot tell two neighbours’ homes apart', async () => {
+  const { prober, west, east } = await signUpAll(server, 'prober', 'west', 'east');
+  const home = { lat: 20.001, lon: 30.001 };
+  for (const [user, place] of [
+    [west, home],
+    [east, travel(home, 90, 900)],
+  ]) {
+    await user.api.account.update({ homeTown: { name: 'Town', ...place } });
+    await postAs(user);
+  }
+  const counts = new Set();
+  for (let awayM = 49_000; awayM <= 52_000; awayM += 300) {
+    await prober.api.account.update({ homeTown: { name: 'Town', ...travel(home, 90, awayM) } });
+    counts.add((await captionsOf(prober, 'local')).length);
+  }
+  expect([...counts]).toEqual([2, 0]);
+});
+
 test('three posts with one timestamp each appear once in pages of two', async () => {
   const user = await server.signUp();
   const ids = [await postAs(user), await postAs(user), await postAs(user)].map(({ id }) => id);
@@ -136,6 +154,8 @@ test('a garage holds five cars free, even when they are added at once; a deleted
   });
 
   const { id } = await postAs(user, { carId: sixth.id });
+  await postAs(user, { carId: cars[0].id });
+  expect((await user.api.posts.ofUser({ id: user.id, carId: sixth.id })).items).toMatchObject([{ id }]);
   await user.api.garage.delete({ id: sixth.id });
   expect(await user.api.posts.get({ id })).toMatchObject({ car: null, carId: null });
   await expect(user.api.garage.create(NEW_CAR)).rejects.toThrow(/holds 5 cars/);
@@ -164,6 +184,51 @@ test('a block works both ways, everywhere', async () => {
     { id: ana.id, isFollowed: false },
   ]);
   expect((await ben.api.people.search({})).items.map((person) => person.id)).not.toContain(ben.id);
+});
+
+test('a blocked person is in no count or list, and no follow outlives the block', async () => {
+  const { ana, ben, star } = await signUpAll(server, 'ana', 'ben', 'star');
+  const { id } = await postAs(star);
+  await ben.api.posts.setReaction({ id, isOn: true });
+  await ben.api.posts.comment({ id, commentId: randomUUID(), body: 'Nice' });
+  await ben.api.people.setFollow({ id: star.id, isOn: true });
+  await star.api.people.setFollow({ id: ben.id, isOn: true });
+  await Promise.allSettled([
+    ben.api.people.setFollow({ id: ana.id, isOn: true }),
+    ana.api.people.setBlock({ id: ben.id, isOn: true }),
+  ]);
+  for (const [{ api }, count] of [
+    [star, 1],
+    [ana, 0],
+  ]) {
+    expect(await api.posts.get({ id })).toMatchObject({ reactionCount: count, commentCount: count });
+    expect(await api.people.get({ id: star.id })).toMatchObject({
+      followerCount: count,
+      followingCount: count,
+    });
+    for (const list of [
+      api.posts.comments({ id }),
+      api.people.followers({ id: star.id }),
+      api.people.following({ id: star.id }),
+    ])
+      expect((await list).items).toHaveLength(count);
+  }
+  expect((await ben.api.account.export()).follows).toMatchObject([{ followeeId: star.id }]);
+});
+
+test('dismissing a report leaves one about another thing with the same id open', async () => {
+  const { author, reporter, moderator } = await signUpAll(server, 'author', 'reporter', 'moderator');
+  await server.services.accounts.setModerator(moderator.handle, true);
+  const { id } = await postAs(author);
+  await author.api.posts.comment({ id, commentId: id, body: 'Harmless' });
+  await author.api.reports.create({ kind: 'comment', targetId: id, reason: 'Decoy' });
+  await reporter.api.reports.create({ kind: 'post', targetId: id, reason: 'Abuse' });
+  expect((await reporter.api.account.export()).reports).toMatchObject([{ reason: 'Abuse' }]);
+  for (const kind of ['comment', 'post']) {
+    const [report] = (await moderator.api.reports.list({})).items;
+    expect(report?.kind).toBe(kind);
+    await moderator.api.reports.resolve({ id: report.id, verdict: 'dismiss' });
+  }
 });
 
 test('a moderator sees a reported private photo, removes it and suspends its author', async () => {
@@ -245,7 +310,7 @@ test('a deleted account leaves no row and no file, apart from its nameless dista
     await user.api.chat.send({ id, messageId: randomUUID(), mediaId: await photo() });
   await photo();
   expect(Object.keys(await user.api.account.export())).toEqual(
-    expect.arrayContaining(['cars', 'posts', 'messages', 'drives', 'events', 'clubs']),
+    expect.arrayContaining(['cars', 'posts', 'messages', 'drives', 'events', 'clubs', 'hiddenZones']),
   );
 
   await user.api.account.delete();

@@ -48,9 +48,19 @@ export class Feeds {
     );
   }
 
-  async ofUser(viewerId: string, userId: string, query: PageQuery): Promise<Page<PostView>> {
+  async ofUser(
+    viewerId: string,
+    userId: string,
+    query: PageQuery & { carId?: string },
+  ): Promise<Page<PostView>> {
     await requireMaySeePerson(this.deps.database, viewerId, userId);
-    return this.merged(viewerId, query, sql`select ${userId}::uuid`, sql`${posts.authorId} = source.key`);
+    const isOfCar = query.carId ? eq(posts.carId, query.carId) : sql`true`;
+    return this.merged(
+      viewerId,
+      query,
+      sql`select ${userId}::uuid`,
+      sql`${posts.authorId} = source.key and ${isOfCar}`,
+    );
   }
 
   async ofClub(viewerId: string, clubId: string, query: PageQuery): Promise<Page<PostView>> {
@@ -94,7 +104,10 @@ export class Feeds {
         author: personColumns,
         car: carLabelColumns,
         clubName: clubs.name,
-        reactionCount: database.db.$count(reactions, eq(reactions.postId, id)),
+        reactionCount: database.db.$count(
+          reactions,
+          and(eq(reactions.postId, id), maySeeAuthor(viewerId, reactions.userId)),
+        ),
         commentCount: database.db.$count(
           comments,
           and(eq(comments.postId, id), maySeeAuthor(viewerId, comments.authorId)),

@@ -12,6 +12,7 @@ import {
 import { eq } from 'drizzle-orm';
 import { invalid } from '../../runtime/errors';
 import type { Infrastructure } from '../../runtime/infrastructure';
+import type { DataExport } from '../account/data-export';
 import { lockUser } from '../account/people';
 import { type Drives, trackOf } from '../drives/drives';
 import { hiddenZones } from './tables';
@@ -23,9 +24,18 @@ const MAX_OFFSET_M = 500;
 const NEW_OFFSET_M = 350;
 const MAX_TRACE_POINTS = 400;
 
+interface Dependencies extends Pick<Infrastructure, 'database' | 'clock'> {
+  dataExport: DataExport;
+  drives: Drives;
+}
+
 /** Turns a drive into a trace that is safe to show. */
 export class PostedDrives {
-  constructor(private readonly deps: Pick<Infrastructure, 'database' | 'clock'> & { drives: Drives }) {}
+  constructor(private readonly deps: Dependencies) {
+    deps.dataExport.add('hiddenZones', (userId) =>
+      deps.database.db.select().from(hiddenZones).where(eq(hiddenZones.userId, userId)),
+    );
+  }
 
   trim(userId: string, driveId: string): Promise<PostedDrive> {
     const { database, drives } = this.deps;

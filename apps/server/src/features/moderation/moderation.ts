@@ -1,12 +1,13 @@
 import type { Media, NewReport, Page, PageQuery, Report, ReportKind, Verdict } from '@convoy/contract';
 import { HOUR_MS } from '@convoy/core';
-import { eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import type { z } from 'zod';
 import type { MediaAccess } from '../../access/media';
 import { pageByTime } from '../../database/paging';
 import { notAllowed, notFound } from '../../runtime/errors';
 import type { Infrastructure } from '../../runtime/infrastructure';
 import type { Limit } from '../../throttle/throttle';
+import type { DataExport } from '../account/data-export';
 import { personColumns } from '../account/people';
 import type { Sessions } from '../account/sessions';
 import { users } from '../account/tables';
@@ -17,6 +18,7 @@ import { reports } from './tables';
 const REPORTS_PER_ACCOUNT: Limit = { name: 'reports-per-account', max: 60, windowMs: HOUR_MS };
 
 interface Dependencies extends ReportableServices, Pick<Infrastructure, 'clock' | 'throttle'> {
+  dataExport: DataExport;
   media: MediaLibrary;
   mediaAccess: MediaAccess;
   sessions: Sessions;
@@ -28,11 +30,14 @@ export class Moderation {
   constructor(private readonly deps: Dependencies) {
     this.reportables = reportablesOf(deps);
     // A moderator sees private media only while a report about it is open.
-    deps.mediaAccess.addException(async (viewerId, { ownerId }) => {
-      const isReported =
-        (await deps.database.db.$count(reports, eq(reports.targetId, ownerId ?? viewerId))) > 0;
-      return isReported && (await deps.accounts.get(viewerId)).isModerator;
+    deps.mediaAccess.addException(async (viewerId, { ownerKind, ownerId }) => {
+      if (!ownerId || !(await deps.accounts.get(viewerId)).isModerator) return false;
+      const open = await deps.database.db.select().from(reports).where(eq(reports.targetId, ownerId));
+      return open.some(({ kind }) => this.reportables[kind].mediaOwner === ownerKind);
     });
+    deps.dataExport.add('reports', (userId) =>
+      deps.database.db.select().from(reports).where(eq(reports.reporterId, userId)),
+    );
   }
 
   async report(reporterId: string, { kind, targetId, reason }: NewReport): Promise<void> {
@@ -82,7 +87,10 @@ export class Moderation {
     await database.transaction(async () => {
       const [report] = await database.db.select().from(reports).where(eq(reports.id, id));
       if (!report) throw notFound('Another moderator has dealt with this report');
-      await database.db.delete(reports).where(eq(reports.targetId, report.targetId));
+      // Clients choose ids, so a comment can have the id of a post.
+      await database.db
+        .delete(reports)
+        .where(and(eq(reports.kind, report.kind), eq(reports.targetId, report.targetId)));
       if (verdict !== 'dismiss') await this.reportables[report.kind].remove(report.targetId);
       if (verdict === 'suspend') await this.setSuspended(report.authorId, true);
     });

@@ -8,7 +8,7 @@ import {
 } from '@convoy/contract';
 import { HOUR_MS } from '@convoy/core';
 import { and, desc, eq, inArray, ne, or, sql, type SQL } from 'drizzle-orm';
-import { maySeePerson, requireMaySeePerson } from '../../access/people';
+import { maySeeAuthor, maySeePerson, requireMaySeePerson } from '../../access/people';
 import { pageByTime } from '../../database/paging';
 import { escapeLike, onlyRow } from '../../database/queries';
 import { invalid } from '../../runtime/errors';
@@ -16,7 +16,7 @@ import type { Infrastructure } from '../../runtime/infrastructure';
 import type { Limit } from '../../throttle/throttle';
 import type { Accounts } from '../account/accounts';
 import type { DataExport } from '../account/data-export';
-import { personColumns } from '../account/people';
+import { lockUser, personColumns } from '../account/people';
 import { users } from '../account/tables';
 import { clubMembers } from '../clubs/tables';
 import type { Rosters } from '../convoys/rosters';
@@ -68,8 +68,14 @@ export class People {
         xp: users.xp,
         totalDistanceM: users.totalDistanceM,
         followsYou: isFollowing(userId, viewerId),
-        followerCount: database.db.$count(follows, eq(follows.followeeId, userId)),
-        followingCount: database.db.$count(follows, eq(follows.followerId, userId)),
+        followerCount: database.db.$count(
+          follows,
+          and(eq(follows.followeeId, userId), maySeeAuthor(viewerId, follows.followerId)),
+        ),
+        followingCount: database.db.$count(
+          follows,
+          and(eq(follows.followerId, userId), maySeeAuthor(viewerId, follows.followeeId)),
+        ),
       })
       .from(users)
       .where(eq(users.id, userId))
@@ -138,18 +144,22 @@ export class People {
         .delete(follows)
         .where(and(eq(follows.followerId, followerId), eq(follows.followeeId, followeeId))));
     if (followerId === followeeId) throw invalid('You cannot follow yourself');
-    await requireMaySeePerson(database, followerId, followeeId);
     await throttle.spend([FOLLOWS_PER_ACCOUNT, followerId]);
-    await database.db
-      .insert(follows)
-      .values({ followerId, followeeId, createdAt: clock.now() })
-      .onConflictDoNothing();
+    await database.transaction(async () => {
+      await this.lockPair(followerId, followeeId);
+      await requireMaySeePerson(database, followerId, followeeId);
+      await database.db
+        .insert(follows)
+        .values({ followerId, followeeId, createdAt: clock.now() })
+        .onConflictDoNothing();
+    });
   }
 
   async setBlock(blockerId: string, blockedId: string, isOn: boolean): Promise<void> {
     const { database, clock, accounts, rosters } = this.deps;
     if (blockerId === blockedId) throw invalid('You cannot block yourself');
     await database.transaction(async () => {
+      await this.lockPair(blockerId, blockedId);
       await accounts.get(blockedId);
       const both = [blockerId, blockedId];
       if (isOn) {
@@ -183,6 +193,7 @@ export class People {
   setAvatar(userId: string, mediaId: string | null): Promise<void> {
     const { database, media, accounts } = this.deps;
     return database.transaction(async () => {
+      await lockUser(database, userId);
       const [photo] = await media.claim({
         userId,
         owner: { kind: 'avatar', id: userId },
@@ -191,5 +202,15 @@ export class People {
       });
       await accounts.write(userId, { avatarUrl: photo ? sizedUrl(photo.url, 'thumb') : null });
     });
+  }
+
+  /** Without it, a follow sent at the moment of a block could outlive the block. */
+  private async lockPair(...userIds: [string, string]): Promise<void> {
+    await this.deps.database.db
+      .select({ id: users.id })
+      .from(users)
+      .where(inArray(users.id, userIds))
+      .orderBy(users.id)
+      .for('no key update');
   }
 }
