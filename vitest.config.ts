@@ -15,7 +15,7 @@ export default defineConfig({
           include: ['apps/server/**/*.test.ts'],
           // `npm run test:cluster` has the services for the first. The others use no database, or only the embedded one.
           exclude: process.env.TEST_POSTGRES_URL
-            ? ['**/src/geo/**', '**/database.test.ts', '**/survival.test.ts']
+            ? ['**/src/geo/**', '**/database.test.ts', '**/{survival,full-disk}.test.ts']
             : ['**/cluster.test.ts'],
           globalSetup: 'apps/server/test/global-setup.ts',
           setupFiles: 'apps/server/test/file-setup.ts',

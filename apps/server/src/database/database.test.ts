@@ -7,7 +7,7 @@ import { readSettings } from '../runtime/settings';
 import { startServer } from '../server';
 import { openDurablePglite } from './durable-pglite';
 
-const server = useTestServer();
+const server = useTestServer({ LOG_LEVEL: 'silent' });
 
 test('the embedded database syncs to disk on every commit', async () => {
   const db = await openDurablePglite(join(await copyOfFreshDataDir(), 'database'));
@@ -16,6 +16,35 @@ test('the embedded database syncs to disk on every commit', async () => {
   for (let id = 0; id < 5; id++) await db.query('insert into notes values ($1)', [id]);
   expect(fsync.mock.calls.length).toBeGreaterThanOrEqual(5);
   await db.close();
+});
+
+test('the embedded database’s log does not grow for as long as the server runs', async () => {
+  const { pool } = server.infrastructure.database;
+  const logFileCount = () =>
+    fs.readdirSync(join(server.settings.DATA_DIR, 'database/pg_wal')).filter((name) => /^\d/.test(name))
+      .length;
+  for (let files = 0; files < 8; files++) await pool.query('select pg_current_xact_id(), pg_switch_wal()');
+  expect(logFileCount()).toBeGreaterThanOrEqual(8);
+  await pool.query(
+    `insert into pgboss.job (name) select name from pgboss.schedule where name = 'checkpoint'`,
+  );
+  server.infrastructure.jobs.wake('checkpoint');
+  await expect.poll(logFileCount).toBeLessThanOrEqual(5);
+});
+
+test('the embedded database comes back by itself from a crash, with all that it had', async () => {
+  const user = await server.signUp();
+  const { pool } = server.infrastructure.database;
+  const logDir = join(server.settings.DATA_DIR, 'database/pg_wal');
+  fs.renameSync(logDir, `${logDir}.away`);
+  const write = () => pool.query('select pg_current_xact_id(), pg_switch_wal()');
+  await expect(write().then(write).then(write)).rejects.toThrow(/not answering/);
+  await expect(user.api.account.get()).rejects.toMatchObject({
+    status: 503,
+    message: expect.stringMatching(/database/),
+  });
+  fs.renameSync(`${logDir}.away`, logDir);
+  await expect.poll(() => user.api.account.get(), { timeout: 60_000 }).toMatchObject({ id: user.id });
 });
 
 test('a second server on the same embedded database is refused', async () => {

@@ -1,6 +1,5 @@
 import { AsyncLocalStorage } from 'node:async_hooks';
 import { randomUUID } from 'node:crypto';
-import { join } from 'node:path';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
@@ -8,8 +7,9 @@ import { OperatorError } from '../runtime/errors';
 import type { Log } from '../runtime/log';
 import { MIGRATIONS_DIR } from '../runtime/paths';
 import type { Settings } from '../runtime/settings';
-import { type EmbeddedPostgres, startEmbeddedPostgres } from './embedded';
+import { EmbeddedPostgres } from './embedded';
 import { EXTENSIONS_SQL, requireKnownVersion } from './migrations';
+import { DatabaseDownError } from './queries';
 
 const START_LOCK_ID = 0xc0_4707;
 
@@ -34,12 +34,14 @@ export class Database {
     private readonly embedded: EmbeddedPostgres | null,
     private readonly log: Log,
   ) {
-    this.pool = { query: (query, values) => (this.current()?.client ?? connections).query(query, values) };
+    this.pool = {
+      query: (query, values) => (this.current()?.client ?? connections).query(query, values).catch(this.fail),
+    };
     this.db = drizzle({ client: this.pool as pg.Pool, casing: 'snake_case' });
   }
 
   static async open({ DATABASE_URL, DATA_DIR }: Settings, log: Log): Promise<Database> {
-    const embedded = DATABASE_URL ? null : await startEmbeddedPostgres(join(DATA_DIR, 'database'));
+    const embedded = DATABASE_URL ? null : await EmbeddedPostgres.start(DATA_DIR, log);
     const connections = new pg.Pool(
       embedded?.connection ?? {
         connectionString: DATABASE_URL,
@@ -65,17 +67,20 @@ export class Database {
   /** A nested call joins the outer one. Do nothing slow inside: on the embedded database everyone else waits. */
   async transaction<Result>(work: () => Promise<Result>): Promise<Result> {
     if (this.current()) return work();
-    const client = await this.connections.connect();
+    const client = await this.connections.connect().catch(this.fail);
     const transaction: Transaction = { client, afterCommit: [], isOpen: true };
     let result: Result;
     this.openCount++;
     try {
-      await client.query('begin');
+      await client.query('begin').catch(this.fail);
       // Drizzle's queries start when awaited, which has to happen inside the context.
       result = await this.transactions.run(transaction, async () => await work());
-      await client.query('commit');
+      await client.query('commit').catch(this.fail);
     } catch (error) {
-      await client.query('rollback').catch(() => {});
+      await client
+        .query('rollback')
+        .catch(this.fail)
+        .catch(() => {});
       throw error;
     } finally {
       transaction.isOpen = false;
@@ -109,6 +114,14 @@ export class Database {
     return transaction?.isOpen ? transaction : undefined;
   }
 
+  /** Tells a statement that was refused from a database that has gone. */
+  private readonly fail = (error: unknown): never => {
+    const isAnswer = error instanceof pg.DatabaseError;
+    if (isAnswer && error.severity !== 'FATAL' && error.severity !== 'PANIC') throw error;
+    if (isAnswer) this.embedded?.restart();
+    throw new DatabaseDownError('The database is not answering.', { cause: error });
+  };
+
   private async runEffect(effect: () => unknown): Promise<void> {
     try {
       await effect();
@@ -125,8 +138,7 @@ export class Database {
       await client.query('select pg_advisory_lock($1)', [START_LOCK_ID]);
       await work(client);
     } finally {
-      await client.query('select pg_advisory_unlock($1)', [START_LOCK_ID]);
-      client.release();
+      await client.query('select pg_advisory_unlock($1)', [START_LOCK_ID]).finally(() => client.release());
     }
   }
 

@@ -1,6 +1,5 @@
 import { Id, type Page, type PageQuery } from '@convoy/contract';
-import { asc, desc, type SQL, sql } from 'drizzle-orm';
-import type { PgColumn } from 'drizzle-orm/pg-core';
+import { asc, desc, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { z } from 'zod';
 import { invalid } from '../runtime/errors';
 
@@ -17,7 +16,7 @@ export interface Pager {
 /** Keyset paging by time, with the id breaking ties so that rows of one instant each appear once. */
 export function pageByTime(
   { limit, cursor }: PageQuery,
-  [atColumn, idColumn]: [at: PgColumn, id: PgColumn],
+  [atColumn, idColumn]: [at: SQLWrapper, id: SQLWrapper],
   order: 'newest first' | 'oldest first' = 'newest first',
 ): Pager {
   const [direction, beyond] = order === 'newest first' ? [desc, sql`<`] : [asc, sql`>`];

@@ -7,10 +7,19 @@ export function onlyRow<Row>(rows: Row[]): Row {
   return row;
 }
 
-/** Postgres's own error, which Drizzle wraps. */
-export function postgresErrorOf(error: unknown): pg.DatabaseError | null {
-  if (error instanceof pg.DatabaseError) return error;
-  return error instanceof Error ? postgresErrorOf(error.cause) : null;
+export class DatabaseDownError extends Error {}
+
+/** Drizzle wraps what a query throws. */
+function causesOf(error: unknown): Error[] {
+  return error instanceof Error ? [error, ...causesOf(error.cause)] : [];
+}
+
+export function postgresErrorOf(error: unknown): pg.DatabaseError | undefined {
+  return causesOf(error).find((cause) => cause instanceof pg.DatabaseError);
+}
+
+export function isDatabaseDown(error: unknown): boolean {
+  return causesOf(error).some((cause) => cause instanceof DatabaseDownError);
 }
 
 export function violates(error: unknown, constraint: string): boolean {

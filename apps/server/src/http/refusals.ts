@@ -1,6 +1,6 @@
 import type { ErrorBody } from '@convoy/contract';
 import { ORPCError, ValidationError } from '@orpc/server';
-import { postgresErrorOf } from '../database/queries';
+import { isDatabaseDown, postgresErrorOf } from '../database/queries';
 import { DISK_FULL_MESSAGE } from '../runtime/disk';
 import { conflict, invalid, type Refusal, tooLarge, unavailable } from '../runtime/errors';
 import type { Log } from '../runtime/log';
@@ -37,6 +37,8 @@ export function toRefusal(error: unknown, log: Log): Refusal {
   if (sqlState === UNIQUE_VIOLATION) return conflict('That already exists');
   log.error({ err: error }, 'request failed');
   if (code === 'ENOSPC' || sqlState === DISK_FULL) return unavailable(DISK_FULL_MESSAGE);
+  if (isDatabaseDown(error))
+    return unavailable('The server’s database is not answering. Try again in a minute.');
   return new ORPCError('INTERNAL_SERVER_ERROR', {
     message: 'Something went wrong on the server. Try again.',
   });

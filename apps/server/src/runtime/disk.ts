@@ -4,8 +4,12 @@ import type { Settings } from './settings';
 
 export const DISK_FULL_MESSAGE = 'The server’s disk is full. Try again later.';
 
+export async function freeBytesAt(folder: string): Promise<number> {
+  const { bavail, bsize } = await statfs(folder);
+  return bavail * bsize;
+}
+
 /** Uploads stop short of a full disk, so that the database still has room and everything else goes on. */
 export async function requireDiskRoom({ DATA_DIR, DISK_RESERVE_MB }: Settings): Promise<void> {
-  const { bavail, bsize } = await statfs(DATA_DIR);
-  if (bavail * bsize < DISK_RESERVE_MB * 1e6) throw unavailable(DISK_FULL_MESSAGE);
+  if ((await freeBytesAt(DATA_DIR)) < DISK_RESERVE_MB * 1e6) throw unavailable(DISK_FULL_MESSAGE);
 }
