@@ -253,3 +253,22 @@ describe('the audience', () => {
     expect(await seenBy(leader, id)).toEqual([]);
   });
 });
+
+test('an alert’s sender gets the receipts that came while they had no signal, and nobody else does', async () => {
+  const {
+    id,
+    leader,
+    members: [member],
+  } = await activeConvoyOf(server);
+  await listen(member, id);
+  const alertId = randomUUID();
+  await leader.api.convoys.sendAlert({ id, alertId, kind: 'fuel' });
+  await member.api.convoys.confirmAlert({ id, alertId });
+  const receiptsOf = async (user) => {
+    const socket = await listen(user, id);
+    await socket.settle();
+    return socket.frames.filter(({ type }) => type === 'heard');
+  };
+  expect(await receiptsOf(leader)).toMatchObject([{ alertId, userId: member.id }]);
+  expect(await receiptsOf(member)).toEqual([]);
+});

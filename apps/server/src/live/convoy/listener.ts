@@ -72,8 +72,10 @@ export class Listener implements Subscription {
     if (this.isAboard) this.connection.send({ type: 'presence', channel: this.channel, userIds });
   }
 
-  sendHeard(alertId: string, userId: string): void {
-    this.connection.send({ type: 'heard', channel: this.channel, alertId, userId });
+  /** Only an alert's sender gets its receipts. */
+  sendHeard({ id, sender }: Alert, userId: string): void {
+    if (sender.id === this.caller.userId)
+      this.connection.send({ type: 'heard', channel: this.channel, alertId: id, userId });
   }
 
   sendAlert(alert: Alert): void {

@@ -19,7 +19,7 @@ import { Seats } from './seats';
 
 /** At Start every phone claims its drive at once, so snapshots are gathered up. Access changes never wait. */
 const SNAPSHOT_DELAY_MS = 50;
-/** A phone that comes out of a dead zone is sent recent alerts, so that it learns of hazards and stops ahead. */
+/** A phone that comes out of a dead zone is sent recent alerts, for the hazards and stops ahead, and its own receipts. */
 const ALERTS_KEPT_MS = 30 * MINUTE_MS;
 const MAX_ALERTS_KEPT = 20;
 
@@ -35,7 +35,7 @@ export class Room {
   private readonly topic: string;
   private readonly listeners = new Set<Listener>();
   private readonly presence = new Presence();
-  private alerts: Alert[] = [];
+  private alerts: { alert: Alert; heardBy: Set<string> }[] = [];
   private owesState = false;
   private snapshotTimer: NodeJS.Timeout | null = null;
 
@@ -67,8 +67,10 @@ export class Room {
     listener.connection.subscribe(listener);
     this.announcePresence();
     this.sendSnapshot([listener]);
-    for (const alert of this.alerts) {
-      if (this.now() - Date.parse(alert.sentAt) < ALERTS_KEPT_MS) listener.sendAlert(alert);
+    for (const { alert, heardBy } of this.alerts) {
+      if (this.now() - Date.parse(alert.sentAt) >= ALERTS_KEPT_MS) continue;
+      listener.sendAlert(alert);
+      for (const userId of heardBy) listener.sendHeard(alert, userId);
     }
     return null;
   }
@@ -107,7 +109,9 @@ export class Room {
       case 'roster':
         return this.apply(message.roster);
       case 'alert':
-        this.alerts = [...this.alerts, message.alert].slice(-MAX_ALERTS_KEPT);
+        this.alerts = [...this.alerts, { alert: message.alert, heardBy: new Set<string>() }].slice(
+          -MAX_ALERTS_KEPT,
+        );
         return this.listeners.forEach((listener) => listener.sendAlert(message.alert));
       case 'heard':
         return this.tellSenderHeard(message.alertId, message.userId);
@@ -142,10 +146,10 @@ export class Room {
   }
 
   private tellSenderHeard(alertId: string, userId: string): void {
-    const senderId = this.alerts.find(({ id }) => id === alertId)?.sender.id;
-    for (const listener of this.listeners) {
-      if (listener.caller.userId === senderId) listener.sendHeard(alertId, userId);
-    }
+    const kept = this.alerts.find(({ alert }) => alert.id === alertId);
+    if (!kept) return;
+    kept.heardBy.add(userId);
+    for (const listener of this.listeners) listener.sendHeard(kept.alert, userId);
   }
 
   private owe(what: 'state' | 'presence'): void {
