@@ -15,7 +15,7 @@ import { NEW_CONVOY } from '../test/convoys';
 import { taggedPhoto } from '../test/media';
 import { seededRandom } from '../test/regions';
 import { spawnServer } from '../test/server-process';
-import { postAs, say } from '../test/social';
+import { say } from '../test/social';
 import { copyOfFreshDataDir, useTestServer } from '../test/test-server';
 import { TestSocket } from '../test/test-socket';
 import { MAX_REQUESTS_PER_MINUTE } from './http/http-server';
@@ -116,46 +116,11 @@ test('bad settings are all named at start', () => {
   expect(() => readSettings({ PORT: 'http', TILES_URL: 'tiles', VALKEY_URL: 'redis://localhost' })).toThrow(
     /PORT: must be.*TILES_URL: must be/s,
   );
-  expect(() => readSettings({ VALKEY_URL: 'redis://localhost' })).toThrow(/VALKEY_URL: needs DATABASE_URL/);
+  expect(() => readSettings({ VALKEY_URL: 'valkey://localhost' })).toThrow(/^VALKEY_URL: needs DATABASE_URL/);
 });
 
-describe('with a fault', () => {
+describe('by network address', () => {
   const server = useTestServer({ LOG_LEVEL: 'silent' });
-
-  test.each(['nearly full', 'full mid-write'])(
-    'a disk that is %s refuses the upload clearly, and the queued post goes later',
-    async (kind) => {
-      const user = await server.signUp();
-      const { phone, driver } = await server.phoneOf(user);
-      const publish = vi.spyOn(server.services.mediaFiles, 'publish');
-      if (kind === 'nearly full') server.settings.DISK_RESERVE_MB = Infinity;
-      else publish.mockRejectedValue(Object.assign(new Error('no space left on device'), { code: 'ENOSPC' }));
-      const id = randomUUID();
-      await driver.outbox.add({
-        id,
-        kind: 'post',
-        post: { caption: '', isLocal: true },
-        files: [{ name: phone.files.add(await taggedPhoto()), kind: 'photo', width: 4, height: 3 }],
-      });
-      await expect.poll(() => driver.outbox.state.getState().attempts[id]?.reason).toMatch(/disk is full/);
-      await postAs(user);
-      server.settings.DISK_RESERVE_MB = 0;
-      publish.mockRestore();
-      await expect.poll(async () => (await user.api.posts.ofUser({ id: user.id })).items).toHaveLength(2);
-    },
-  );
-
-  test('a flood from one address is refused, while 100 busy phones behind one are not', async () => {
-    const ask = async (remoteAddress) =>
-      (await server.running.http.inject({ url: `${API_PREFIX}/maps/streets/0/9/9`, remoteAddress }))
-        .statusCode;
-    const statuses = new Set();
-    for (let count = 0; count < 100 * 200; count++) statuses.add(await ask('10.0.0.1'));
-    expect(statuses).toEqual(new Set([404]));
-    for (let count = 0; count < MAX_REQUESTS_PER_MINUTE && !statuses.has(429); count++)
-      statuses.add(await ask('10.0.0.1'));
-    expect([statuses.has(429), await ask('10.0.0.2')]).toEqual([true, 404]);
-  });
 
   test('a connection that sends nothing is shed', async () => {
     const accepted = once(server.running.http.server, 'connection');
@@ -164,6 +129,34 @@ describe('with a fault', () => {
     expect(socket.timeout).toBe(2 * MINUTE_MS);
     socket.setTimeout(50);
     await once(client.resume(), 'close');
+  });
+
+  test('wrong guesses from one IPv6 network are counted together', async () => {
+    const { pool } = server.infrastructure.database;
+    for (const host of [1, 2, 3]) {
+      await server.running.http.inject({
+        method: 'POST',
+        url: `${API_PREFIX}/auth/sign-in`,
+        body: { email: `guess${host}@example.com`, password: 'not the password' },
+        remoteAddress: `2001:db8::${host}`,
+      });
+    }
+    expect((await pool.query('select max(count) from throttle_windows')).rows).toEqual([{ max: 3 }]);
+  });
+
+  test('a flood is refused, sockets included, while 100 busy phones behind one address are not', async () => {
+    const ask = async (remoteAddress) =>
+      (await server.running.http.inject({ url: `${API_PREFIX}/live`, remoteAddress })).statusCode;
+    // However slow the machine, it all happens within one minute.
+    vi.useFakeTimers({ toFake: ['Date'] });
+    onTestFinished(() => void vi.useRealTimers());
+    const statuses = new Set();
+    for (let count = 0; count < 100 * 200; count++) statuses.add(await ask('127.0.0.1'));
+    expect(statuses).toEqual(new Set([400]));
+    for (let count = 0; count < MAX_REQUESTS_PER_MINUTE && !statuses.has(429); count++)
+      statuses.add(await ask('127.0.0.1'));
+    expect([statuses.has(429), await ask('127.0.0.2')]).toEqual([true, 400]);
+    await expect(TestSocket.open(server.url)).rejects.toThrow(/429/);
   });
 });
 

@@ -19,8 +19,8 @@ drivers' live positions; photon.komoot.io, what is searched for and near where; 
 
 async function describeMaps({ services, infrastructure }: Application): Promise<string> {
   const names = (await services.regions.all()).map(({ name }) => name);
-  const command =
-    'Add your own area with: npm run convoy -- region add <an .osm.pbf file, or a name like europe/andorra>';
+  const program = process.env.npm_lifecycle_event === 'convoy' ? 'npm run convoy --' : 'convoy';
+  const command = `Add your own area with: ${program} region add <an .osm.pbf file, or a name like europe/andorra>`;
   if (names.length > 0) return `Regions: ${names.join(', ')}.${HAS_VALHALLA ? '' : ` ${NO_VALHALLA}`}`;
   return infrastructure.settings.VALHALLA_URL
     ? command

@@ -1,5 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 import { API_PREFIX, contract, MAX_DRIVE_BYTES } from '@convoy/contract';
+import { normalizeIP } from '@fastify/rate-limit';
 import { OpenAPIGenerator } from '@orpc/openapi';
 import { OpenAPIHandler } from '@orpc/openapi/fastify';
 import {
@@ -37,7 +38,7 @@ export async function serveApi(
       ],
     });
     return async (request, reply) => {
-      const context = { services, bearerToken: bearerTokenOf(request), address: request.ip };
+      const context = { services, bearerToken: bearerTokenOf(request), address: normalizeIP(request.ip) };
       void reply.header('cache-control', 'no-store');
       const { matched } = await handler.handle(request, reply, { prefix: API_PREFIX, context });
       if (!matched) reply.callNotFound();

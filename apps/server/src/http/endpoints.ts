@@ -8,7 +8,7 @@ import type { Services } from '../services';
 export interface RequestContext {
   services: Services;
   bearerToken: string | undefined;
-  /** The caller's network address, for limits on guessing. */
+  /** The caller's network address, for limits on guessing. For IPv6 it is their whole /64. */
   address: string;
 }
 

@@ -1,8 +1,10 @@
-import type { IncomingMessage } from 'node:http';
+import { type IncomingMessage, ServerResponse } from 'node:http';
+import type { Socket } from 'node:net';
 import type { Duplex } from 'node:stream';
 import { CLOSE_CODES } from '@convoy/contract';
 import type { FastifyInstance } from 'fastify';
 import { type WebSocket, WebSocketServer } from 'ws';
+import { invalid } from '../runtime/errors';
 
 const CLOSE_GRACE_MS = 250;
 
@@ -22,19 +24,29 @@ export function serveSockets(http: FastifyInstance, paths: SocketPath[]): void {
     server: new WebSocketServer({ noServer: true, maxPayload: handler.maxFrameBytes }),
   }));
 
-  http.server.on('upgrade', (request: IncomingMessage, stream: Duplex, head: Buffer) => {
-    const match = served.find(({ handler }) => handler.path === request.url);
-    if (!match) {
-      stream.on('error', ignore);
-      stream.end('HTTP/1.1 404 Not Found\r\nConnection: close\r\n\r\n', () => stream.destroy());
-      return;
-    }
-    match.server.handleUpgrade(request, stream, head, (socket) => {
-      // `ws` closes the socket itself on any error; unheard, the event would end the process.
-      socket.on('error', ignore);
-      match.handler.accept(socket, stream);
-    });
+  // An upgrade is routed like any request, so that it counts towards its address's limit.
+  const upgradeHeads = new WeakMap<IncomingMessage, Buffer>();
+  http.server.on('upgrade', (request: IncomingMessage, stream: Socket, head: Buffer) => {
+    upgradeHeads.set(request, head);
+    const refusal = new ServerResponse(request).on('finish', () => stream.destroySoon());
+    refusal.assignSocket(stream.on('error', ignore));
+    if (paths.some(({ path }) => path === request.url)) http.routing(request, refusal);
+    else refusal.writeHead(404).end();
   });
+
+  for (const { handler, server } of served) {
+    http.get(handler.path, ({ raw: request }, reply) => {
+      const head = upgradeHeads.get(request);
+      if (!head) throw invalid('Open this address as a WebSocket');
+      const stream = request.socket.off('error', ignore);
+      reply.hijack().raw.detachSocket(stream);
+      server.handleUpgrade(request, stream, head, (socket) => {
+        // `ws` closes the socket itself on any error; unheard, the event would end the process.
+        socket.on('error', ignore);
+        handler.accept(socket, stream);
+      });
+    });
+  }
 
   http.addHook('preClose', async () => {
     for (const { server } of served) {

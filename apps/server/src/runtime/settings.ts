@@ -32,7 +32,7 @@ const Settings = z
       (url) => url && new URL(url).origin,
     ),
     DATABASE_URL: urlOf(/^postgres(ql)?$/, 'postgres://user:password@host/database'),
-    VALKEY_URL: urlOf(/^rediss?$/, 'redis://host:6379'),
+    VALKEY_URL: urlOf(/^(valkey|redis)s?$/, 'valkey://host:6379'),
     METRICS_PORT: Port.optional(),
     METRICS_HOST: z.string().default('127.0.0.1'),
     DISK_RESERVE_MB: z.coerce.number('must be a number of megabytes').min(0).default(500),
