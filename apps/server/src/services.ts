@@ -14,7 +14,9 @@ import { notifyOfConvoys } from './features/convoys/notices';
 import { Drives } from './features/drives/drives';
 import { Leaderboards } from './features/drives/leaderboards';
 import { EventLists } from './features/events/event-lists';
+import { EventNotices } from './features/events/event-notices';
 import { Events } from './features/events/events';
+import { EventGuests } from './features/events/guests';
 import { Feeds } from './features/feed/feeds';
 import { PostedDrives } from './features/feed/posted-drives';
 import { Posts } from './features/feed/posts';
@@ -82,6 +84,8 @@ export function createServices(infrastructure: Infrastructure) {
   const postedDrives = new PostedDrives({ ...base, drives });
   const posts = new Posts({ ...social, clubs, feeds, postedDrives });
   const eventLists = new EventLists(base);
+  const eventNotices = new EventNotices(social);
+  const eventGuests = new EventGuests({ ...social, clubs, clubMembership, eventNotices });
   const threads = new Threads({ ...social, clubs, clubMembership });
   const messages = new Messages({ ...social, threads });
   const reportable = { clubs, convoys, eventLists, feeds, garage, messages, people, posts };
@@ -92,8 +96,8 @@ export function createServices(infrastructure: Infrastructure) {
     ...{ gateway, drives, leaderboards, clubMembership, postedDrives, threads },
     ...reportable,
     ...createGeoServices(infrastructure),
-    clubDrives: new ClubDrives({ ...base, clubMembership, invites }),
-    events: new Events({ ...social, eventLists }),
+    clubDrives: new ClubDrives({ ...social, clubs, clubMembership, invites }),
+    events: new Events({ ...social, clubs, eventGuests, eventLists, eventNotices }),
     moderation: new Moderation({ ...social, ...reportable }),
     voice,
     premium: new Premium(base),

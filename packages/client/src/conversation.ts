@@ -7,6 +7,9 @@ import type { KeptFile } from './outbox/items';
 import type { Unsubscribe } from './ports';
 
 const RETRY_MS = 3 * SECOND_MS;
+const CATCH_UP_PAGE_SIZE = 100;
+/** How many of the newest messages are read again after a reconnect, in case one was deleted meanwhile. */
+const RECHECKED_MESSAGES = 30;
 
 export interface ConversationState {
   /** Oldest first. */
@@ -21,6 +24,8 @@ export class Conversation {
   readonly state;
   /** Everything up to this number has been seen. Null until the first page. */
   private cursor: number | null = null;
+  /** Remembered, so that a page which was already on its way cannot bring one back. */
+  private readonly deletedSeqs = new Set<number>();
   private lastLoad: Promise<void> = Promise.resolve();
   private cancelRetry: Unsubscribe | null = null;
   private isOpen = false;
@@ -41,10 +46,20 @@ export class Conversation {
 
   open(): Unsubscribe {
     const { live, outbox } = this.driver;
+    // The reader may have been removed, or let back in.
+    const recheck = (id: string): void => void (id === this.threadId && this.catchUp());
     const stops = [
       live.on('welcome', () => void this.catchUp()),
       live.on('message', ({ message }) => this.receive(message)),
-      outbox.onDelivered((delivery) => delivery.kind === 'message' && this.receive(delivery.message)),
+      live.on('message-deleted', ({ threadId, seq }) => threadId === this.threadId && this.forget(seq)),
+      live.on('club-changed', ({ clubId }) => recheck(clubId)),
+      live.on('convoys-changed', ({ convoyId }) => recheck(convoyId)),
+      outbox.onDelivered((delivery) => {
+        if (delivery.kind !== 'message' || delivery.message.threadId !== this.threadId) return;
+        // It is leaving the outbox, so it is shown even while a gap before it is being filled.
+        this.merge([delivery.message]);
+        this.receive(delivery.message);
+      }),
     ];
     this.isOpen = true;
     void this.catchUp();
@@ -66,13 +81,27 @@ export class Conversation {
     });
   }
 
-  loadOlder(): Promise<void> {
-    return this.inTurn(async () => {
-      const { messages, hasOlder } = this.state.getState();
-      if (!hasOlder) return;
+  async delete({ id, seq }: Message): Promise<void> {
+    await this.driver.api.chat.deleteMessage({ id: this.threadId, messageId: id });
+    this.forget(seq);
+  }
+
+  /** For a quote of one that is not loaded. Null if it was deleted or is not the reader's to see. */
+  async fetchOne(seq: number): Promise<Message | null> {
+    const { items } = await this.driver.api.chat.messages({ id: this.threadId, after: seq - 1, limit: 1 });
+    return items.find((message) => message.seq === seq) ?? null;
+  }
+
+  async loadOlder(): Promise<void> {
+    const { messages, hasOlder } = this.state.getState();
+    const oldestSeq = messages[0]?.seq;
+    if (!hasOlder) return;
+    await this.inTurn(async () => {
+      // A list asks many times as it nears its end.
+      if (this.state.getState().messages[0]?.seq !== oldestSeq) return;
       const { items, nextCursor } = await this.driver.api.chat.messages({
         id: this.threadId,
-        cursor: String(messages[0]?.seq),
+        cursor: oldestSeq?.toString(),
       });
       this.merge(items);
       this.state.setState({ hasOlder: nextCursor !== null });
@@ -80,44 +109,57 @@ export class Conversation {
   }
 
   catchUp(): Promise<void> {
-    return this.inTurn(async () => {
-      const { api } = this.driver;
-      if (this.cursor === null) {
-        const { items, nextCursor } = await api.chat.messages({ id: this.threadId });
-        this.cursor = items[0]?.seq ?? 0;
-        return this.state.setState({
-          messages: items.reverse(),
-          hasOlder: nextCursor !== null,
-          isLoaded: true,
-        });
-      }
-      for (let hasMore = true; hasMore;) {
-        const { items, nextCursor }: Page<Message> = await api.chat.messages({
-          id: this.threadId,
-          after: this.cursor,
-        });
-        this.cursor = Math.max(this.cursor, ...items.map(({ seq }) => seq));
-        this.merge(items);
-        hasMore = nextCursor !== null;
-      }
-    });
+    return this.inTurn(() => this.readOn(RECHECKED_MESSAGES));
+  }
+
+  /** Fetches all that follows the cursor, starting `overlap` messages before it. */
+  private async readOn(overlap: number): Promise<void> {
+    const { api } = this.driver;
+    const id = this.threadId;
+    const held = this.state.getState().messages;
+    if (this.cursor === null) {
+      const { items, nextCursor } = await api.chat.messages({ id });
+      this.cursor = items[0]?.seq ?? 0;
+      this.merge(items, held);
+      return this.state.setState({ hasOlder: nextCursor !== null, isLoaded: true });
+    }
+    const from = Math.max(0, this.cursor - overlap);
+    let outdated = held.filter(({ seq }) => seq > from && seq <= from + overlap);
+    for (let after: number | null = from; after !== null; outdated = []) {
+      const { items, nextCursor }: Page<Message> = await api.chat.messages({
+        id,
+        after,
+        limit: CATCH_UP_PAGE_SIZE,
+      });
+      this.cursor = Math.max(this.cursor, ...items.map(({ seq }) => seq));
+      this.merge(items, outdated);
+      after = nextCursor === null ? null : Number(nextCursor);
+    }
   }
 
   private receive(message: Message): void {
-    if (message.threadId !== this.threadId || message.seq <= (this.cursor ?? -1)) return;
-    if (this.cursor === null || message.seq > this.cursor + 1) return void this.catchUp();
+    const isNew = (): boolean => message.seq > (this.cursor ?? -1);
+    if (message.threadId !== this.threadId || !isNew()) return;
+    if (this.cursor === null || message.seq > this.cursor + 1)
+      return void this.inTurn(async () => isNew() && this.readOn(0));
     this.cursor = message.seq;
     this.merge([message]);
   }
 
-  private merge(added: Message[]): void {
-    const bySeq = new Map(
-      [...this.state.getState().messages, ...added].map((message) => [message.seq, message]),
-    );
+  private forget(seq: number): void {
+    this.deletedSeqs.add(seq);
+    this.merge([]);
+  }
+
+  private merge(added: Message[], outdated: Message[] = []): void {
+    const bySeq = new Map(this.state.getState().messages.map((message) => [message.seq, message]));
+    for (const { seq } of outdated) bySeq.delete(seq);
+    for (const message of added) bySeq.set(message.seq, message);
+    for (const seq of this.deletedSeqs) bySeq.delete(seq);
     this.state.setState({ messages: [...bySeq.values()].sort((a, b) => a.seq - b.seq) });
   }
 
-  private inTurn(load: () => Promise<void>): Promise<void> {
+  private inTurn(load: () => Promise<unknown>): Promise<void> {
     this.lastLoad = this.lastLoad.then(load).then(
       () => this.state.setState({ error: null }),
       (error: unknown) => {

@@ -1,13 +1,38 @@
 import { z } from 'zod';
 import { Person } from './account';
-import { ById, Done, get, Id, optionalText, pageOf, PageQuery, post, put, Timestamp, Toggle } from './common';
+import {
+  ById,
+  Done,
+  get,
+  Id,
+  optionalText,
+  pageOf,
+  PageQuery,
+  post,
+  put,
+  remove,
+  Timestamp,
+  Toggle,
+} from './common';
 import { Media } from './media';
 
 export const THREAD_KINDS = ['direct', 'convoy', 'club'] as const;
 export const MESSAGE_KINDS = ['text', 'alert', 'image'] as const;
 
+const Seq = z
+  .int()
+  .min(0)
+  .max(2 ** 31 - 1);
+
+export const MAX_UNREAD_COUNTED = 100;
+
 export const MessageBody = optionalText('Message', 4000);
-export const NewMessage = z.object({ messageId: Id, body: MessageBody.default(''), mediaId: Id.nullish() });
+export const NewMessage = z.object({
+  messageId: Id,
+  body: MessageBody.default(''),
+  mediaId: Id.nullish(),
+  replyToSeq: Seq.min(1).nullish(),
+});
 export type NewMessage = z.output<typeof NewMessage>;
 
 export const Message = z.object({
@@ -21,6 +46,8 @@ export const Message = z.object({
   body: z.string(),
   imageUrl: z.string().nullable(),
   image: Media.nullable(),
+  /** The message that it answers. Readers fetch that one themselves, so a quote never outlives a deletion or a block. */
+  replyToSeq: z.int().nullable(),
   createdAt: z.iso.datetime(),
 });
 export type Message = z.output<typeof Message>;
@@ -33,18 +60,16 @@ export const Thread = z.object({
   title: z.string(),
   /** The other person of a direct thread. */
   peer: Person.nullable(),
+  /** The newest message's first words, after its sender's name where that is not plain. */
   preview: z.string(),
   unreadCount: z.int(),
   isMuted: z.boolean(),
   canWrite: z.boolean(),
+  /** Whether the viewer may delete other people's messages. */
+  canModerate: z.boolean(),
   lastMessageAt: Timestamp,
 });
 export type Thread = z.output<typeof Thread>;
-
-const Seq = z
-  .int()
-  .min(0)
-  .max(2 ** 31 - 1);
 
 /** Newest first. With `after`, those that follow it, oldest first. `nextCursor` continues in the same direction. */
 export const MessageQuery = ById.extend({
@@ -64,6 +89,9 @@ export const chatContract = {
   get: get('/threads/{id}').input(ById).output(Thread),
   messages: get('/threads/{id}/messages').input(MessageQuery).output(pageOf(Message)),
   send: post('/threads/{id}/messages').input(NewMessage.extend(ById.shape)).output(Message),
+  deleteMessage: remove('/threads/{id}/messages/{messageId}')
+    .input(ById.extend({ messageId: Id }))
+    .output(Done),
   markRead: put('/threads/{id}/read')
     .input(ById.extend({ seq: Seq }))
     .output(Done),

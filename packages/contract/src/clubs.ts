@@ -20,6 +20,10 @@ import { ConvoyCard } from './convoys';
 export const CLUB_ROLES = ['owner', 'admin', 'member'] as const;
 export type ClubRole = (typeof CLUB_ROLES)[number];
 
+export function isClubStaff(role: ClubRole | null): boolean {
+  return role === 'owner' || role === 'admin';
+}
+
 /** Only active members are counted or see anything private. */
 export const CLUB_STATUSES = ['pending', 'active', 'banned'] as const;
 export type ClubStatus = (typeof CLUB_STATUSES)[number];
@@ -57,11 +61,32 @@ export const ClubMember = z.object({
   person: Person,
   role: z.enum(CLUB_ROLES),
   status: z.enum(CLUB_STATUSES),
+  /** When they joined, asked or were banned. */
+  since: Timestamp,
 });
 export type ClubMember = z.output<typeof ClubMember>;
 
-/** `remove` also declines a request and lifts a ban. */
-export const MemberAction = z.enum(['approve', 'remove', 'ban', 'promote', 'demote', 'transfer']);
+/** The owner comes first, then admins, then members, each by handle. */
+export const MemberQuery = PageById.extend({
+  status: z.enum(CLUB_STATUSES).default('active'),
+  q: optionalText('Search', 60).default(''),
+});
+export type MemberQuery = z.output<typeof MemberQuery>;
+
+/** What is upcoming includes what is under way, and comes soonest first. The past comes latest first. */
+export const AgendaQuery = PageById.extend({ when: z.enum(['upcoming', 'past']).default('upcoming') });
+export type AgendaQuery = z.output<typeof AgendaQuery>;
+
+export const MemberAction = z.enum([
+  'approve',
+  'decline',
+  'remove',
+  'ban',
+  'unban',
+  'promote',
+  'demote',
+  'transfer',
+]);
 export type MemberAction = z.output<typeof MemberAction>;
 
 export const ClubConvoy = ConvoyCard.extend({
@@ -86,13 +111,11 @@ export const clubsContract = {
     .input(ById.extend({ inviteCode: z.string().max(100).optional() }))
     .output(Club),
   leave: post('/clubs/{id}/leave').input(ById).output(Done),
-  members: get('/clubs/{id}/members')
-    .input(PageById.extend({ status: z.enum(CLUB_STATUSES).default('active') }))
-    .output(pageOf(ClubMember)),
+  members: get('/clubs/{id}/members').input(MemberQuery).output(pageOf(ClubMember)),
   manage: post('/clubs/{id}/members/{userId}')
     .input(ById.extend({ userId: Id, action: MemberAction }))
     .output(Done),
-  convoys: get('/clubs/{id}/convoys').input(PageById).output(pageOf(ClubConvoy)),
+  convoys: get('/clubs/{id}/convoys').input(AgendaQuery).output(pageOf(ClubConvoy)),
   inviteToConvoy: post('/clubs/{id}/convoy-invites')
     .input(ById.extend({ convoyId: Id }))
     .output(Done),

@@ -1,6 +1,7 @@
 import { DAY_MS } from '@convoy/core';
 import { z } from 'zod';
 import { Person } from './account';
+import { AgendaQuery } from './clubs';
 import {
   ById,
   get,
@@ -85,8 +86,8 @@ export const EventView = EventCard.extend({
   clubName: z.string().nullable(),
   plan: RoutePlan.nullable(),
   canEdit: z.boolean(),
-  /** The organiser's convoy to it, while there is one. */
-  convoy: z.object({ name: z.string(), code: z.string() }).nullable(),
+  /** The convoy to it that the viewer is in, or else the one that its organisers made. */
+  convoy: z.object({ id: Id, name: z.string(), code: z.string(), isMember: z.boolean() }).nullable(),
 });
 export type EventView = z.output<typeof EventView>;
 
@@ -102,9 +103,12 @@ export type EventArea = z.output<typeof EventArea>;
 
 export const eventsContract = {
   inArea: get('/events').input(EventArea).output(pageOf(EventCard)),
-  ofClub: get('/clubs/{id}/events').input(PageById).output(pageOf(EventCard)),
+  ofClub: get('/clubs/{id}/events').input(AgendaQuery).output(pageOf(EventCard)),
   mine: get('/me/events').input(PageQuery).output(pageOf(EventCard)),
-  create: post('/events').input(EventDetails).output(EventView),
+  /** With an `id` of the caller's making, a retry makes no second event. */
+  create: post('/events')
+    .input(EventDetails.extend({ id: Id.optional() }))
+    .output(EventView),
   get: get('/events/{id}').input(ById).output(EventView),
   update: put('/events/{id}').input(EventDetails.extend(ById.shape)).output(EventView),
   cancel: post('/events/{id}/cancel').input(ById).output(EventView),

@@ -33,7 +33,10 @@ export type ClientFrame = z.output<typeof ClientFrame>;
 /** What the server tells every connected device of one account. A feature adds its own here. */
 export const UserEvent = z.discriminatedUnion('type', [
   z.object({ type: z.literal('message'), message: Message }),
+  z.object({ type: z.literal('message-deleted'), threadId: Id, seq: z.int() }),
   z.object({ type: z.literal('notifications-changed') }),
+  /** The account's place in a club, or the club's requests or drives, have changed. */
+  z.object({ type: z.literal('club-changed'), clubId: Id }),
   z.object({ type: z.literal('account-changed') }),
   /** The account's lists of convoys and invites are out of date. */
   z.object({ type: z.literal('convoys-changed'), convoyId: Id }),

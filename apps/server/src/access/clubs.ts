@@ -1,9 +1,9 @@
-import type { ClubRole, MemberAction } from '@convoy/contract';
-import { and, eq, lte, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { type ClubRole, isClubStaff, type MemberAction } from '@convoy/contract';
+import { and, eq, lte, ne, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { alias, QueryBuilder } from 'drizzle-orm/pg-core';
 import type { Database } from '../database/database';
 import { clubMembers, clubs } from '../features/clubs/tables';
-import { type EventRow, events } from '../features/events/tables';
+import { events } from '../features/events/tables';
 import { notAllowed } from '../runtime/errors';
 
 /** An id, or a column of the surrounding query that holds one. */
@@ -18,17 +18,24 @@ function activeMembership(userId: IdOrColumn, clubId: IdOrColumn): SQL | undefin
   return and(eq(membership.clubId, clubId), eq(membership.userId, userId), eq(membership.status, 'active'));
 }
 
+function hasMembership(isMatch: SQL | undefined): SQL<boolean> {
+  return sql`exists ${subquery
+    .select({ found: sql`1` })
+    .from(membership)
+    .where(isMatch)}`;
+}
+
 /** With `since`, only someone who has been a member from that moment or earlier. */
 export function isClubMember(
   userId: IdOrColumn,
   clubId: IdOrColumn,
   since?: Date | SQLWrapper,
 ): SQL<boolean> {
-  const isMatch = and(activeMembership(userId, clubId), since && lte(membership.activeSince, since));
-  return sql`exists ${subquery
-    .select({ found: sql`1` })
-    .from(membership)
-    .where(isMatch)}`;
+  return hasMembership(and(activeMembership(userId, clubId), since && lte(membership.activeSince, since)));
+}
+
+export function runsClub(userId: IdOrColumn, clubId: IdOrColumn): SQL<boolean> {
+  return hasMembership(and(activeMembership(userId, clubId), ne(membership.role, 'member')));
 }
 
 /** True for content of no club, of a public club, or of a club that the viewer is in. Blocks are a separate test. */
@@ -71,7 +78,7 @@ export async function requireClubAdmin(
   clubId: string,
 ): Promise<ClubRole> {
   const role = await requireClubMember(database, userId, clubId);
-  if (role === 'member') throw notAllowed("only the club's owner and admins can do that");
+  if (!isClubStaff(role)) throw notAllowed('only the club’s owner and admins can do that');
   return role;
 }
 
@@ -84,7 +91,6 @@ export async function requireMaySeeClubContent(
     throw notAllowed('only this club’s members can see that');
 }
 
-/** For everything but approving a request, which any admin may do. */
 export function requireMayManage(actor: ClubRole, target: ClubRole, action: MemberAction): void {
   if (target === 'owner') throw notAllowed('the owner stays until they hand the club on');
   if (actor === 'owner') return;
@@ -92,12 +98,7 @@ export function requireMayManage(actor: ClubRole, target: ClubRole, action: Memb
   if (action === 'transfer') throw notAllowed('only the owner can hand the club on');
 }
 
-export async function mayEditEvent(
-  database: Database,
-  userId: string,
-  { creatorId, clubId }: EventRow,
-): Promise<boolean> {
-  return clubId
-    ? ['owner', 'admin'].includes((await clubRoleOf(database, userId, clubId)) ?? '')
-    : creatorId === userId;
+/** For a query on `events`. A club's event is run by whoever runs the club now, and not by an admin who has gone. */
+export function runsEvent(userId: IdOrColumn): SQL<boolean> {
+  return sql`((${events.clubId} is null and ${eq(events.creatorId, userId)}) or ${runsClub(userId, events.clubId)})`;
 }

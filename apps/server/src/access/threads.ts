@@ -1,9 +1,17 @@
 import { sql, type SQL } from 'drizzle-orm';
-import { messages, threadMembers } from '../features/chat/tables';
+import { messages, threadMembers, threads } from '../features/chat/tables';
+import { convoys } from '../features/convoys/tables';
+import { runsClub } from './clubs';
 import { maySeeAuthor } from './people';
 
 /** For a query on `messages`: the viewer is in its thread, had not left by then, and has no block with its sender. */
 export function maySeeMessage(viewerId: string): SQL<boolean> {
   return sql`(exists (select from ${threadMembers} reader where reader.thread_id = ${messages}.thread_id and reader.user_id = ${viewerId}
     and (reader.until_seq is null or ${messages}.seq <= reader.until_seq)) and ${maySeeAuthor(viewerId, sql`${messages}.sender_id`)})`;
+}
+
+/** For a query on `threads`: a club's owner and admins, and a convoy's leader. */
+export function moderatesThread(viewerId: string): SQL<boolean> {
+  return sql`(${runsClub(viewerId, sql`${threads}.id`)}
+    or exists (select from ${convoys} led where led.id = ${threads}.id and led.leader_id = ${viewerId}))`;
 }

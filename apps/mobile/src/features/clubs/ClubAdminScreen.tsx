@@ -45,7 +45,7 @@ function MemberControls({ club, member }: { club: Club; member: ClubMember }): R
       );
     },
   });
-  if (status === 'banned') return <Button kind="secondary" {...act('Lift ban', 'remove')} />;
+  if (status === 'banned') return <Button kind="secondary" {...act('Lift ban', 'unban')} />;
   const title = `@${person.handle}`;
   if (status === 'pending')
     return (
@@ -55,7 +55,7 @@ function MemberControls({ club, member }: { club: Club; member: ClubMember }): R
           accessibleName={`Approve ${title}`}
           isBusy={manage.isPending}
         />
-        <Menu title={title} actions={[act('Decline', 'remove'), act('Ban', 'ban', true)]} />
+        <Menu title={title} actions={[act('Decline', 'decline'), act('Ban', 'ban', true)]} />
       </>
     );
   if (role === 'owner' || (role === 'admin' && club.role !== 'owner')) return null;

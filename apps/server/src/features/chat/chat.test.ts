@@ -2,15 +2,17 @@ import { randomUUID } from 'node:crypto';
 import { Conversation } from '@convoy/client';
 import { expect, onTestFinished, test } from 'vitest';
 import { lobbyOf } from '../../../test/convoys';
-import { taggedPhoto } from '../../../test/media';
+import { taggedPhoto, upload } from '../../../test/media';
+import { noticesOf } from '../../../test/notices';
 import { newPushToken, pushService } from '../../../test/push-service';
 import { clubOf, REFUSED, say, signUpAll } from '../../../test/social';
 import { useTestServer } from '../../../test/test-server';
+import { TestSocket } from '../../../test/test-socket';
 
 const server = useTestServer();
 const bodiesIn = (conversation) =>
   conversation.state.getState().messages.map(({ body, kind }) => (kind === 'image' ? 'image' : body));
-const noticesOf = async (user) => (await user.api.notifications.list({})).items;
+const unreadOf = async (user, id) => (await user.api.chat.get({ id })).unreadCount;
 
 test('no message is lost, doubled or reordered across a dead zone and a restart', async () => {
   const { ana, ben, cal } = await signUpAll(server, 'ana', 'ben', 'cal');
@@ -81,7 +83,10 @@ test('a convoy’s thread holds its alerts, outlasts End, and stops for someone 
   const read = async (user) => (await user.api.chat.messages({ id, after: 0 })).items.map(({ body }) => body);
   expect(await read(stayer)).toEqual(['before', 'Regroup', 'after']);
   expect(await read(leaver)).toEqual(['before', 'Regroup']);
-  expect(await leaver.api.chat.get({ id })).toMatchObject({ preview: 'Regroup', canWrite: false });
+  expect(await leaver.api.chat.get({ id })).toMatchObject({
+    preview: `@${leader.handle}: Regroup`,
+    canWrite: false,
+  });
   await expect(say(leaver, id, 'me too')).rejects.toMatchObject(REFUSED);
   expect(await noticesOf(stayer)).toContainEqual(
     expect.objectContaining({
@@ -111,4 +116,95 @@ test('a leader invites a whole club, and each member is told', async () => {
   await leader.api.clubs.inviteToConvoy({ id: (await clubOf(ana, [leader, ben])).id, convoyId: id });
   for (const user of [ana, ben])
     expect(await noticesOf(user)).toMatchObject([{ topic: 'convoyInvites', path: `/join/${code}` }]);
+});
+
+test('sending an alert or a message does not mark what others wrote as read', async () => {
+  const {
+    id,
+    leader,
+    members: [member],
+  } = await lobbyOf(server);
+  await say(leader, id, 'Road closed at the top');
+  await member.api.convoys.sendAlert({ id, alertId: randomUUID(), kind: 'fuel' });
+  await say(member, id, 'Written in a tunnel');
+  expect(await member.api.chat.get({ id })).toMatchObject({
+    unreadCount: 1,
+    preview: 'You: Written in a tunnel',
+  });
+  expect(await unreadOf(leader, id)).toBe(2);
+});
+
+test('a deleted message leaves open screens, phones that were offline, notifications and the disk', async () => {
+  const { owner, pest, reader } = await signUpAll(server, 'owner', 'pest', 'reader');
+  const { id } = await clubOf(owner, [pest, reader]);
+  const { phone, driver } = await server.phoneOf(reader);
+  const conversation = new Conversation(driver, id);
+  onTestFinished(conversation.open());
+  const [kept, typo] = [await say(owner, id, 'Kept'), await say(pest, id, 'Typo')];
+  const spam = await pest.api.chat.send({
+    id,
+    messageId: randomUUID(),
+    mediaId: (await upload(server, pest)).id,
+  });
+  await expect.poll(() => bodiesIn(conversation)).toEqual(['Kept', 'Typo', 'image']);
+  await expect(pest.api.chat.deleteMessage({ id, messageId: kept.id })).rejects.toMatchObject(REFUSED);
+  await pest.api.chat.deleteMessage({ id: (await clubOf(pest, [])).id, messageId: kept.id });
+
+  await pest.api.chat.deleteMessage({ id, messageId: typo.id });
+  await expect.poll(() => bodiesIn(conversation)).toEqual(['Kept', 'image']);
+  expect(await noticesOf(reader)).toHaveLength(1);
+  phone.network.setOnline(false);
+  await owner.api.chat.deleteMessage({ id, messageId: spam.id });
+  phone.network.setOnline(true);
+  await expect.poll(() => bodiesIn(conversation)).toEqual(['Kept']);
+  expect(await noticesOf(reader)).toEqual([]);
+  expect(
+    (await fetch(server.url + spam.imageUrl, { headers: { authorization: `Bearer ${pest.token}` } })).status,
+  ).toBe(404);
+
+  await owner.api.clubs.manage({ id, userId: reader.id, action: 'remove' });
+  await expect.poll(() => conversation.state.getState().error).toMatchObject(REFUSED);
+});
+
+test('a block hides messages both ways in a shared thread, in quotes and in earlier notifications', async () => {
+  const { ana, ben, cal } = await signUpAll(server, 'ana', 'ben', 'cal');
+  const { id } = await clubOf(cal, [ana, ben]);
+  const conversation = new Conversation((await server.phoneOf(ana)).driver, id);
+  onTestFinished(conversation.open());
+  await say(ben, (await ben.api.chat.openDirect({ id: ana.id })).id, 'Rude');
+  await ana.api.people.setBlock({ id: ben.id, isOn: true });
+  const socket = await TestSocket.open(server.url, ben.token);
+  const hidden = await say(ben, id, 'Hidden');
+  expect([
+    await noticesOf(ana),
+    await ana.api.chat.countUnread(),
+    await ana.api.notifications.countUnread(),
+  ]).toEqual([[], { count: 0 }, { count: 0 }]);
+
+  const reply = (replyToSeq) =>
+    cal.api.chat.send({ id, messageId: randomUUID(), body: 'Agreed', replyToSeq });
+  const answer = await reply(hidden.seq);
+  await expect(reply(99)).rejects.toThrow(/not in this conversation/);
+  await say(ana, id, 'Mine');
+  await expect.poll(() => bodiesIn(conversation)).toEqual(['Agreed', 'Mine']);
+  expect(await conversation.fetchOne(answer.seq)).toMatchObject({ replyToSeq: hidden.seq });
+  expect(await conversation.fetchOne(hidden.seq)).toBeNull();
+  await socket.settle();
+  expect(socket.frames.flatMap(({ message }) => message?.body ?? [])).toEqual(['Hidden', 'Agreed']);
+});
+
+test('copies of one message sent at once count once, and numbers leave no gap', async () => {
+  const { ana, ben } = await signUpAll(server, 'ana', 'ben');
+  const [{ id }, same] = await Promise.all([
+    ana.api.chat.openDirect({ id: ben.id }),
+    ben.api.chat.openDirect({ id: ana.id }),
+  ]);
+  expect(same.id).toBe(id);
+  const drafts = [ana, ben, ana, ben].map((user) => ({ user, messageId: randomUUID() }));
+  await Promise.all(
+    [...drafts, ...drafts, ...drafts].map(({ user, messageId }) =>
+      user.api.chat.send({ id, messageId, body: 'Hi' }),
+    ),
+  );
+  expect((await ana.api.chat.messages({ id, after: 0 })).items.map(({ seq }) => seq)).toEqual([1, 2, 3, 4]);
 });

@@ -1,6 +1,6 @@
 import { ALERT_WORDS, type Message, type MessageQuery, type NewMessage, type Page } from '@convoy/contract';
 import { MINUTE_MS } from '@convoy/core';
-import { and, asc, desc, eq, getTableColumns, gt, isNull, lt, sql, type SQL } from 'drizzle-orm';
+import { and, asc, desc, eq, getTableColumns, gt, isNull, lt, ne, sql, type SQL } from 'drizzle-orm';
 import type { MediaAccess } from '../../access/media';
 import { maySeeAuthor } from '../../access/people';
 import { maySeeMessage } from '../../access/threads';
@@ -16,11 +16,9 @@ import type { ConvoyHooks } from '../convoys/hooks';
 import type { MediaLibrary } from '../media/media-library';
 import type { Notifications } from '../notifications/notifications';
 import { messages, threadMembers, threads } from './tables';
-import type { Threads } from './threads';
+import { threadPath, type Threads } from './threads';
 
 const MESSAGES_PER_ACCOUNT: Limit = { name: 'messages-per-account', max: 240, windowMs: MINUTE_MS };
-/** A typed or pasted position, which must not pass through the push services. */
-const COORDINATES = /-?\d{1,3}[.,]\d{3,}[^\d]{1,8}\d{1,3}[.,]\d{3,}/g;
 
 interface Dependencies extends Pick<Infrastructure, 'database' | 'clock' | 'throttle'> {
   convoyHooks: ConvoyHooks;
@@ -79,19 +77,15 @@ export class Messages {
   async send(
     senderId: string,
     threadId: string,
-    { messageId: id, body, mediaId }: NewMessage,
+    { messageId: id, body, mediaId, replyToSeq }: NewMessage,
   ): Promise<Message> {
     const { database, clock, throttle, threads: allThreads, media, notifications } = this.deps;
     if (!body && !mediaId) throw invalid('Write a message or add a photo', 'body');
     await throttle.spend([MESSAGES_PER_ACCOUNT, senderId]);
     return database.transaction(async () => {
-      const thread = await allThreads.get(senderId, threadId);
       // Taken before looking, so that two copies of one retry cannot both find nothing.
-      await database.db
-        .select({ id: threads.id })
-        .from(threads)
-        .where(eq(threads.id, threadId))
-        .for('no key update');
+      const lastSeq = (await allThreads.lock(threadId))?.lastSeq ?? 0;
+      const thread = await allThreads.get(senderId, threadId);
       const [earlier] = await this.find(eq(messages.id, id), asc, 1);
       if (earlier && (earlier.senderId !== senderId || earlier.threadId !== threadId))
         throw conflict('That id belongs to another message', 'messageId');
@@ -101,6 +95,8 @@ export class Messages {
         return earlier;
       }
       if (!thread.canWrite) throw notAllowed('you have left this convoy');
+      if (replyToSeq && replyToSeq > lastSeq)
+        throw invalid('That message is not in this conversation', 'replyToSeq');
       if (mediaId)
         await media.claim({
           userId: senderId,
@@ -114,9 +110,10 @@ export class Messages {
         senderId,
         kind: mediaId ? 'image' : 'text',
         body,
+        replyToSeq,
         createdAt: clock.now(),
       });
-      const [from, words] = [`@${message.sender.handle}`, body.replace(COORDINATES, '(a place)') || 'Photo'];
+      const [from, words] = [`@${message.sender.handle}`, body || 'Photo'];
       const notice =
         thread.kind === 'direct'
           ? { title: from, body: words }
@@ -124,37 +121,64 @@ export class Messages {
       await notifications.send(listeningIds, {
         ...notice,
         topic: 'messages',
-        path: `/threads/${threadId}`,
+        path: threadPath(threadId),
         actorId: senderId,
       });
       return message;
     });
   }
 
-  /** With no checks. */
-  async remove(id: string): Promise<void> {
-    await this.deps.media.release('message', [id]);
-    await this.deps.database.db.delete(messages).where(eq(messages.id, id));
+  /** One that has gone already is no error. */
+  async delete(userId: string, threadId: string, id: string): Promise<void> {
+    const { canModerate } = await this.deps.threads.get(userId, threadId);
+    const [message] = await this.find(and(eq(messages.id, id), eq(messages.threadId, threadId)), asc, 1);
+    if (!message) return;
+    if (message.senderId !== userId && !canModerate)
+      throw notAllowed('you can delete only your own messages');
+    await this.remove(id);
+  }
+
+  /** With no checks. It also leaves open screens, and the notifications that quote it. */
+  remove(id: string): Promise<void> {
+    const { database, devices, media, notifications, threads: allThreads } = this.deps;
+    const { db } = database;
+    return database.transaction(async () => {
+      const [message] = await db.select().from(messages).where(eq(messages.id, id));
+      if (!message) return;
+      const { threadId, senderId, seq } = message;
+      await allThreads.lock(threadId);
+      await media.release('message', [id]);
+      await db.delete(messages).where(eq(messages.id, id));
+      const members = await db.select().from(threadMembers).where(eq(threadMembers.threadId, threadId));
+      const memberIds = members.map(({ userId }) => userId);
+      for (const userId of memberIds) devices.sendToUser(userId, { type: 'message-deleted', threadId, seq });
+      // A notice quotes its sender's newest message, so one of theirs that came later has replaced this one's.
+      const laterCount = await db.$count(
+        messages,
+        and(
+          eq(messages.threadId, threadId),
+          gt(messages.seq, seq),
+          eq(messages.senderId, senderId),
+          ne(messages.kind, 'alert'),
+        ),
+      );
+      if (laterCount === 0)
+        await notifications.withdraw(threadPath(threadId), memberIds, { actorId: senderId });
+    });
   }
 
   /** Numbering holds the thread's row until commit, so a reader who has one message can never miss an earlier one. */
   private async append(draft: Draft): Promise<{ message: Message; listeningIds: string[] }> {
     const { database, clock } = this.deps;
     const { db } = database;
-    const { threadId, senderId } = draft;
     const { lastSeq: seq } = onlyRow(
       await db
         .update(threads)
         .set({ lastSeq: sql`${threads.lastSeq} + 1`, lastMessageAt: clock.now() })
-        .where(eq(threads.id, threadId))
+        .where(eq(threads.id, draft.threadId))
         .returning(),
     );
     await db.insert(messages).values({ ...draft, seq });
-    const isOfThread = eq(threadMembers.threadId, threadId);
-    await db
-      .update(threadMembers)
-      .set({ readSeq: seq })
-      .where(and(isOfThread, eq(threadMembers.userId, senderId)));
     const message = onlyRow(await this.find(eq(messages.id, draft.id), asc, 1));
     return { message, listeningIds: await this.passOn(message) };
   }

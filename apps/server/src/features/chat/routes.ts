@@ -1,4 +1,5 @@
 import { signedIn } from '../../http/endpoints';
+import { threadPath } from './threads';
 
 const route = signedIn.chat;
 
@@ -17,13 +18,16 @@ export const chatRoutes = {
   ),
   markRead: route.markRead.handler(async ({ input, context: { services, caller } }) => {
     await services.threads.markRead(caller.userId, input.id, input.seq);
-    await services.notifications.markReadAt(caller.userId, `/threads/${input.id}`);
+    await services.notifications.markReadAt(caller.userId, threadPath(input.id));
   }),
   setMuted: route.setMuted.handler(({ input, context: { services, caller } }) =>
     services.threads.setMuted(caller.userId, input.id, input.isOn),
   ),
   messages: route.messages.handler(({ input, context: { services, caller } }) =>
     services.messages.list(caller.userId, input),
+  ),
+  deleteMessage: route.deleteMessage.handler(({ input, context: { services, caller } }) =>
+    services.messages.delete(caller.userId, input.id, input.messageId),
   ),
   send: route.send.handler(({ input, context: { services, caller } }) =>
     services.messages.send(caller.userId, input.id, input),

@@ -44,6 +44,7 @@ export const messages = pgTable(
     senderId: ownedByUser(),
     kind: text({ enum: MESSAGE_KINDS }).notNull(),
     body: text().notNull(),
+    replyToSeq: integer(),
     createdAt: instant().notNull(),
   },
   (table) => [uniqueIndex().on(table.threadId, table.seq), index().on(table.senderId)],

@@ -1,8 +1,8 @@
-import type { Page, PageQuery, Thread } from '@convoy/contract';
+import { MAX_UNREAD_COUNTED, type Page, type PageQuery, type Thread } from '@convoy/contract';
 import { and, desc, eq, getTableColumns, gt, ne, not, or, sql, type SQL } from 'drizzle-orm';
 import type { z } from 'zod';
 import { maySeePerson, requireMaySeePerson } from '../../access/people';
-import { maySeeMessage } from '../../access/threads';
+import { maySeeMessage, moderatesThread } from '../../access/threads';
 import { pageByTime } from '../../database/paging';
 import { onlyRow } from '../../database/queries';
 import { invalid, notAllowed } from '../../runtime/errors';
@@ -11,14 +11,14 @@ import type { Accounts } from '../account/accounts';
 import { personColumns } from '../account/people';
 import { users } from '../account/tables';
 import type { Clubs } from '../clubs/clubs';
+import { clubMemberIds } from '../clubs/member-lists';
 import type { ClubMembership } from '../clubs/membership';
 import { clubs } from '../clubs/tables';
 import type { ConvoyHooks } from '../convoys/hooks';
 import { convoys } from '../convoys/tables';
 import type { MediaLibrary } from '../media/media-library';
+import type { Notifications } from '../notifications/notifications';
 import { messages, threadMembers, threads } from './tables';
-
-const MAX_UNREAD_SHOWN = 100;
 
 interface Dependencies extends Pick<Infrastructure, 'database' | 'clock'> {
   accounts: Accounts;
@@ -26,42 +26,48 @@ interface Dependencies extends Pick<Infrastructure, 'database' | 'clock'> {
   clubMembership: ClubMembership;
   convoyHooks: ConvoyHooks;
   media: MediaLibrary;
+  notifications: Notifications;
 }
 
 export type ThreadView = z.input<typeof Thread>;
+
+export const threadPath = (threadId: string): string => `/threads/${threadId}`;
 
 const memberRow = (threadId: string, userId: string): SQL | undefined =>
   and(eq(threadMembers.threadId, threadId), eq(threadMembers.userId, userId));
 const lastSeqOf = (threadId: string): SQL => sql`(select last_seq from ${threads} where id = ${threadId})`;
 const unreadOf = (viewerId: string): SQL =>
-  sql`select from ${messages} where ${messages.threadId} = ${threads.id} and ${messages.seq} > ${threadMembers.readSeq} and ${maySeeMessage(viewerId)}`;
+  sql`select from ${messages} where ${messages.threadId} = ${threads.id} and ${messages.seq} > ${threadMembers.readSeq}
+    and ${messages.senderId} <> ${viewerId} and ${maySeeMessage(viewerId)}`;
+const previewFor = (viewerId: string): SQL<string> =>
+  sql`coalesce((select
+      case when sender.id = ${viewerId} then 'You: ' when ${threads.kind} = 'direct' then '' else '@' || sender.handle || ': ' end
+      || case when ${messages.body} = '' then 'Photo' else left(${messages.body}, 120) end
+    from ${messages} join ${users} sender on sender.id = ${messages.senderId}
+    where ${messages.threadId} = ${threads.id} and ${maySeeMessage(viewerId)} order by ${messages.seq} desc limit 1), '')`;
 
 /** Threads and who is in them, kept in step with convoys and clubs. */
 export class Threads {
   constructor(private readonly deps: Dependencies) {
-    const { database, clock, accounts, clubs, clubMembership, convoyHooks } = deps;
+    const { database, clock, accounts, clubs, clubMembership, convoyHooks, notifications } = deps;
     const { db } = database;
     const open = (id: string, kind: 'convoy' | 'club'): Promise<unknown> =>
       db.insert(threads).values({ id, kind, lastMessageAt: clock.now() }).onConflictDoNothing();
-    const drop = (threadId: string, userId: string): Promise<unknown> =>
-      db.delete(threadMembers).where(memberRow(threadId, userId));
 
     convoyHooks.joined.add(({ convoy, userId }) =>
       open(convoy.id, 'convoy').then(() => this.add(convoy.id, userId)),
     );
     convoyHooks.left.add(({ convoy, userId, wasRemoved }) =>
-      wasRemoved
-        ? drop(convoy.id, userId)
-        : db
-            .update(threadMembers)
-            .set({ untilSeq: lastSeqOf(convoy.id) })
-            .where(memberRow(convoy.id, userId)),
+      wasRemoved ? this.drop(convoy.id, userId) : this.closeFor(convoy.id, userId),
     );
     clubs.created.add(({ clubId, ownerId }) => open(clubId, 'club').then(() => this.add(clubId, ownerId)));
     clubMembership.changed.add(({ clubId, userId, isMember }) =>
-      isMember ? this.add(clubId, userId) : drop(clubId, userId),
+      isMember ? this.add(clubId, userId) : this.drop(clubId, userId),
     );
-    clubs.deleting.add(({ clubId }) => this.removeWhere(eq(threads.id, clubId)));
+    clubs.deleting.add(async ({ clubId }) => {
+      await this.removeWhere(eq(threads.id, clubId));
+      await notifications.withdraw(threadPath(clubId), await clubMemberIds(database, clubId));
+    });
     accounts.deleting.add(({ userId }) =>
       this.removeWhere(or(eq(threads.firstUserId, userId), eq(threads.secondUserId, userId))),
     );
@@ -125,6 +131,12 @@ export class Threads {
     await this.deps.database.db.update(threadMembers).set({ isMuted }).where(memberRow(threadId, userId));
   }
 
+  /** Until commit, so that a message falls wholly before or wholly after another, or someone's going. */
+  async lock(threadId: string): Promise<{ lastSeq: number } | undefined> {
+    const { db } = this.deps.database;
+    return (await db.select().from(threads).where(eq(threads.id, threadId)).for('no key update'))[0];
+  }
+
   /** A newcomer can read the history, but it does not count as unread. */
   private async add(threadId: string, userId: string): Promise<void> {
     await this.deps.database.db
@@ -136,8 +148,27 @@ export class Threads {
       });
   }
 
+  private async drop(threadId: string, userId: string): Promise<void> {
+    const { database, notifications } = this.deps;
+    await this.lock(threadId);
+    await database.db.delete(threadMembers).where(memberRow(threadId, userId));
+    await notifications.withdraw(threadPath(threadId), [userId]);
+  }
+
+  private async closeFor(threadId: string, userId: string): Promise<void> {
+    const untilSeq = (await this.lock(threadId))?.lastSeq ?? 0;
+    await this.deps.database.db.update(threadMembers).set({ untilSeq }).where(memberRow(threadId, userId));
+  }
+
   private async removeWhere(condition: SQL | undefined): Promise<void> {
     const { database, media } = this.deps;
+    // Otherwise a photo sent at this moment would keep its file.
+    await database.db
+      .select({ id: threads.id })
+      .from(threads)
+      .where(condition)
+      .orderBy(threads.id)
+      .for('update');
     const images = await database.db
       .select({ id: messages.id })
       .from(messages)
@@ -157,11 +188,11 @@ export class Threads {
         ...getTableColumns(threads),
         isMuted: threadMembers.isMuted,
         canWrite: sql<boolean>`${threadMembers.untilSeq} is null`,
+        canModerate: moderatesThread(viewerId),
         title: sql<string>`coalesce('@' || ${users.handle}, ${clubs.name}, ${convoys.name}, '')`,
         peer: personColumns,
-        unreadCount: sql<number>`(select count(*)::int from (${unreadOf(viewerId)} limit ${MAX_UNREAD_SHOWN}) unread)`,
-        preview: sql<string>`coalesce((select case when ${messages.body} = '' then 'Photo' else left(${messages.body}, 120) end from ${messages}
-          where ${messages.threadId} = ${threads.id} and ${maySeeMessage(viewerId)} order by ${messages.seq} desc limit 1), '')`,
+        unreadCount: sql<number>`(select count(*)::int from (${unreadOf(viewerId)} limit ${MAX_UNREAD_COUNTED}) unread)`,
+        preview: previewFor(viewerId),
       })
       .from(threadMembers)
       .innerJoin(threads, eq(threads.id, threadMembers.threadId))

@@ -1,29 +1,54 @@
-import { type ClubConvoy, isAboard, type Page, type PageQuery } from '@convoy/contract';
-import { and, eq, isNotNull, isNull, ne, or } from 'drizzle-orm';
+import { type AgendaQuery, type ClubConvoy, type ConvoyDetails, isAboard, type Page } from '@convoy/contract';
+import { and, eq, isNotNull, isNull, ne, or, sql } from 'drizzle-orm';
 import { isClubMember, requireClubMember } from '../../access/clubs';
 import { maySeePerson } from '../../access/people';
-import { pageByTime } from '../../database/paging';
+import { pageByTime, wholeList } from '../../database/paging';
+import { notAllowed } from '../../runtime/errors';
 import type { Infrastructure } from '../../runtime/infrastructure';
 import { users } from '../account/tables';
+import type { ConvoyHooks } from '../convoys/hooks';
 import type { ConvoyInvites } from '../convoys/invites';
 import { cardColumns, toCard } from '../convoys/lists';
-import { convoyMembers, convoys } from '../convoys/tables';
+import { convoyInvites, convoyMembers, convoys } from '../convoys/tables';
+import type { Notifications } from '../notifications/notifications';
+import type { Clubs } from './clubs';
+import { clubMemberIds, clubMemberIdsSeeing } from './member-lists';
 import type { ClubMembership } from './membership';
-import { clubs } from './tables';
+import { clubMembers, clubs } from './tables';
+
+const MAX_UPCOMING_DRIVES = 100;
+
+const drivesPath = (clubId: string): string => `/clubs/${clubId}?tab=drives`;
 
 interface Dependencies extends Pick<Infrastructure, 'database'> {
   clubMembership: ClubMembership;
+  clubs: Clubs;
+  convoyHooks: ConvoyHooks;
   invites: ConvoyInvites;
+  notifications: Notifications;
 }
 
 /** Where clubs and convoys meet. */
 export class ClubDrives {
-  constructor(private readonly deps: Dependencies) {}
+  constructor(private readonly deps: Dependencies) {
+    const { database, clubMembership, convoyHooks, notifications } = deps;
+    convoyHooks.created.add(({ convoy }) => this.announce(convoy));
+    convoyHooks.joined.add(({ convoy, userId }) => this.requireNotBanned(convoy, userId));
+    for (const hook of [convoyHooks.created, convoyHooks.started, convoyHooks.ended])
+      hook.add(async ({ convoy: { clubId } }: { convoy: ConvoyDetails }) => {
+        if (clubId) deps.clubs.refreshFor(await clubMemberIds(database, clubId), clubId);
+      });
+    clubMembership.changed.add(
+      ({ clubId, userId, isMember }) => isMember || notifications.withdraw(drivesPath(clubId), [userId]),
+    );
+    clubMembership.expelled.add(({ clubId, userId }) => this.withdrawInvites(clubId, userId));
+  }
 
-  async list(viewerId: string, clubId: string, query: PageQuery): Promise<Page<ClubConvoy>> {
+  async list(viewerId: string, query: AgendaQuery): Promise<Page<ClubConvoy>> {
     const { database } = this.deps;
+    const [clubId, isPast] = [query.id, query.when === 'past'];
     await requireClubMember(database, viewerId, clubId);
-    const pager = pageByTime(query, [convoys.createdAt, convoys.id]);
+    const pager = pageByTime(query, [convoys.startedAt, convoys.id]);
     const rows = await database.db
       .select({
         ...cardColumns,
@@ -41,13 +66,21 @@ export class ClubDrives {
         and(
           eq(convoys.clubId, clubId),
           or(isNull(convoys.leaderId), maySeePerson(viewerId)),
-          or(ne(convoys.state, 'ended'), isNotNull(convoys.startedAt)),
-          pager.where,
+          isPast
+            ? and(eq(convoys.state, 'ended'), isNotNull(convoys.startedAt), pager.where)
+            : ne(convoys.state, 'ended'),
         ),
       )
-      .orderBy(...pager.orderBy)
-      .limit(pager.limit);
-    const page = pager.toPage(rows, ({ convoy }) => [convoy.createdAt, convoy.id]);
+      // Postgres sorts nulls last, which puts those under way first.
+      .orderBy(
+        ...(isPast
+          ? pager.orderBy
+          : [convoys.startedAt, sql`coalesce(${convoys.scheduledAt}, ${convoys.createdAt})`]),
+      )
+      .limit(isPast ? pager.limit : MAX_UPCOMING_DRIVES);
+    const page = isPast
+      ? pager.toPage(rows, ({ convoy }) => [convoy.startedAt ?? convoy.createdAt, convoy.id])
+      : wholeList(rows);
     const items = page.items.map((row) => ({
       ...toCard(row),
       code: row.status === 'removed' ? null : row.convoy.code,
@@ -62,8 +95,51 @@ export class ClubDrives {
   }
 
   async inviteAll(leaderId: string, clubId: string, convoyId: string): Promise<void> {
-    const { database, clubMembership, invites } = this.deps;
+    const { database, invites } = this.deps;
     await requireClubMember(database, leaderId, clubId);
-    await invites.invite(leaderId, convoyId, await clubMembership.memberIds(clubId));
+    await invites.invite(leaderId, convoyId, await clubMemberIds(database, clubId));
+  }
+
+  /** Only admins can schedule, so no member can buzz the whole club this way. */
+  private async announce({ name, clubId, clubName, leaderId, scheduledAt }: ConvoyDetails): Promise<void> {
+    if (!clubId || !leaderId || !scheduledAt) return;
+    const { database, notifications } = this.deps;
+    await notifications.send(await clubMemberIdsSeeing(database, clubId, leaderId), {
+      topic: 'convoyInvites',
+      title: name,
+      body: `${clubName} has scheduled this drive.`,
+      path: drivesPath(clubId),
+      actorId: leaderId,
+    });
+  }
+
+  private async requireNotBanned({ clubId }: ConvoyDetails, userId: string): Promise<void> {
+    if (!clubId) return;
+    const isBan = and(
+      eq(clubMembers.clubId, clubId),
+      eq(clubMembers.userId, userId),
+      eq(clubMembers.status, 'banned'),
+    );
+    if ((await this.deps.database.db.$count(clubMembers, isBan)) > 0)
+      throw notAllowed('a driver who is banned from a club cannot join its convoys');
+  }
+
+  /** An invitation to the whole club would still let them in among moving cars without the leader's say. */
+  private async withdrawInvites(clubId: string, userId: string): Promise<void> {
+    const { database, invites, notifications } = this.deps;
+    const invitedTo = await database.db
+      .select({ id: convoys.id, code: convoys.code })
+      .from(convoyInvites)
+      .innerJoin(convoys, eq(convoys.id, convoyInvites.convoyId))
+      .where(
+        and(
+          eq(convoyInvites.userId, userId),
+          or(eq(convoys.clubId, clubId), isClubMember(convoys.leaderId, clubId)),
+        ),
+      );
+    for (const { id, code } of invitedTo) {
+      await invites.withdraw(userId, id);
+      await notifications.withdraw(`/join/${code}`, [userId]);
+    }
   }
 }

@@ -1,23 +1,26 @@
 import { randomBytes } from 'node:crypto';
-import { type Club, type ClubDetails, Id, type Page, type PageQuery } from '@convoy/contract';
+import { type Club, type ClubDetails, Id, isClubStaff, type Page, type PageQuery } from '@convoy/contract';
 import { DAY_MS } from '@convoy/core';
 import { and, desc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import { maySeeClubContent, requireClubAdmin, requireClubMember } from '../../access/clubs';
 import { requireMaySeePerson } from '../../access/people';
 import { escapeLike, onlyRow } from '../../database/queries';
+import type { Devices } from '../../live/devices';
 import { invalid, notAllowed, notFound } from '../../runtime/errors';
 import { Hook } from '../../runtime/hook';
 import type { Infrastructure } from '../../runtime/infrastructure';
 import type { Limit } from '../../throttle/throttle';
 import type { Rosters } from '../convoys/rosters';
 import type { MediaLibrary } from '../media/media-library';
-import { clubMembers, clubs } from './tables';
+import { clubApplicantIds, clubMemberIds } from './member-lists';
+import { clubMembers, type ClubRow, clubs } from './tables';
 
 const CLUBS_PER_ACCOUNT: Limit = { name: 'clubs-per-account', max: 20, windowMs: DAY_MS };
 const MAX_CLUBS_LISTED = 200;
 
 interface Dependencies extends Pick<Infrastructure, 'database' | 'clock' | 'throttle'> {
+  devices: Devices;
   media: MediaLibrary;
   rosters: Rosters;
 }
@@ -30,6 +33,7 @@ const newInviteCode = (): string => randomBytes(12).toString('base64url');
 export class Clubs {
   /** Each runs inside the change's transaction. */
   readonly created = new Hook<{ clubId: string; ownerId: string }>();
+  readonly privacyChanged = new Hook<{ club: ClubRow }>();
   readonly deleting = new Hook<{ clubId: string }>();
 
   constructor(private readonly deps: Dependencies) {}
@@ -96,38 +100,72 @@ export class Clubs {
     { name, description, isPrivate, bannerId }: ClubDetails,
   ): Promise<ClubView> {
     const { database, media } = this.deps;
-    return database.transaction(async () => {
+    return this.change(id, async (before) => {
       await requireClubAdmin(database, userId, id);
       const owner = { kind: 'club', id } as const;
       const banner =
         bannerId === undefined
           ? null
           : await media.claim({ userId, owner, audience: owner, mediaIds: bannerId ? [bannerId] : [] });
-      await database.db
+      const club = await database.db
         .update(clubs)
         .set({ name, description, isPrivate, ...(banner && { bannerUrl: banner[0]?.url ?? null }) })
-        .where(eq(clubs.id, id));
+        .where(eq(clubs.id, id))
+        .returning()
+        .then(onlyRow);
+      if (isPrivate !== before.isPrivate) await this.privacyChanged.run({ club });
       return this.get(userId, id);
     });
   }
 
-  async changeInvite(userId: string, id: string): Promise<ClubView> {
+  changeInvite(userId: string, id: string): Promise<ClubView> {
     const { database } = this.deps;
-    await requireClubAdmin(database, userId, id);
-    await database.db.update(clubs).set({ inviteCode: newInviteCode() }).where(eq(clubs.id, id));
-    return this.get(userId, id);
+    return this.change(id, async () => {
+      await requireClubAdmin(database, userId, id);
+      await database.db.update(clubs).set({ inviteCode: newInviteCode() }).where(eq(clubs.id, id));
+      return this.get(userId, id);
+    });
   }
 
-  async delete(userId: string, id: string): Promise<void> {
-    if ((await requireClubMember(this.deps.database, userId, id)) !== 'owner')
-      throw notAllowed('only the club’s owner can delete it');
-    await this.remove(id);
+  delete(userId: string, id: string): Promise<void> {
+    return this.change(id, async () => {
+      if ((await requireClubMember(this.deps.database, userId, id)) !== 'owner')
+        throw notAllowed('only the club’s owner can delete it');
+      await this.remove(id);
+    });
+  }
+
+  /** Holds the club's row while `work` runs, so that counts and roles stay right when changes coincide. */
+  change<Result>(clubId: string, work: (club: ClubRow) => Promise<Result>): Promise<Result> {
+    return this.deps.database.transaction(async () => {
+      const club = await this.lock(clubId);
+      if (!club) throw notFound('This club no longer exists');
+      return work(club);
+    });
+  }
+
+  /** Undefined for a club that has gone. */
+  async lock(clubId: string): Promise<ClubRow | undefined> {
+    return (
+      await this.deps.database.db.select().from(clubs).where(eq(clubs.id, clubId)).for('no key update')
+    )[0];
+  }
+
+  /** Has these people's open screens fetch the club again. */
+  refreshFor(userIds: string[], clubId: string): void {
+    for (const userId of new Set(userIds))
+      this.deps.devices.sendToUser(userId, { type: 'club-changed', clubId });
   }
 
   /** With no checks. */
   remove(clubId: string): Promise<void> {
     const { database, media, rosters } = this.deps;
     return database.transaction(async () => {
+      await this.lock(clubId);
+      this.refreshFor(
+        [...(await clubMemberIds(database, clubId)), ...(await clubApplicantIds(database, clubId))],
+        clubId,
+      );
       await this.deleting.run({ clubId });
       await media.release('club', [clubId]);
       // Members go first, so that those watching its convoys are cut off.
@@ -157,7 +195,7 @@ export class Clubs {
         ...club,
         role,
         ...(club.isPrivate && !role && { ownerId: null, bannerUrl: null }),
-        ...(role !== 'owner' && role !== 'admin' && { pendingCount: 0, inviteCode: null }),
+        ...(!isClubStaff(role) && { pendingCount: 0, inviteCode: null }),
       };
     });
   }

@@ -1,23 +1,52 @@
-import type { ClubMember, ClubRole, ClubStatus, MemberAction, Page, PageQuery } from '@convoy/contract';
+import type { ClubMember, ClubRole, ClubStatus, MemberAction, MemberQuery, Page } from '@convoy/contract';
 import { HOUR_MS } from '@convoy/core';
-import { and, eq, getTableColumns, ne, sql, type SQL } from 'drizzle-orm';
-import { clubRoleOf, requireClubAdmin, requireMayManage, requireMaySeeClubContent } from '../../access/clubs';
-import { maySeePerson } from '../../access/people';
-import { pageByTime } from '../../database/paging';
-import { conflict, notAllowed, notFound } from '../../runtime/errors';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
+import type { z } from 'zod';
+import { requireClubAdmin, requireMayManage } from '../../access/clubs';
+import { conflict, notAllowed } from '../../runtime/errors';
 import { Hook } from '../../runtime/hook';
 import type { Infrastructure } from '../../runtime/infrastructure';
 import type { Limit } from '../../throttle/throttle';
 import type { Accounts } from '../account/accounts';
 import type { DataExport } from '../account/data-export';
-import { personColumns } from '../account/people';
-import { users } from '../account/tables';
 import type { Rosters } from '../convoys/rosters';
 import type { Notifications } from '../notifications/notifications';
 import type { Clubs, ClubView } from './clubs';
+import { clubApplicantIds, clubMemberIds, clubStaffIds, listClubMembers } from './member-lists';
 import { type ClubMemberRow, clubMembers, type ClubRow, clubs } from './tables';
 
 const JOINS_PER_ACCOUNT: Limit = { name: 'club-joins-per-account', max: 60, windowMs: HOUR_MS };
+
+type Standing = ClubStatus | 'outside';
+
+/** Whom each action is meant for, so that an admin whose list is out of date cannot undo another's decision. */
+const MOVES: Record<MemberAction, { from: Standing[]; to: Standing }> = {
+  approve: { from: ['pending'], to: 'active' },
+  decline: { from: ['pending'], to: 'outside' },
+  remove: { from: ['active'], to: 'outside' },
+  ban: { from: ['pending', 'active', 'outside'], to: 'banned' },
+  unban: { from: ['banned'], to: 'outside' },
+  promote: { from: [], to: 'active' },
+  demote: { from: [], to: 'active' },
+  transfer: { from: [], to: 'active' },
+};
+const NEW_ROLES: Partial<Record<MemberAction, ClubRole>> = {
+  promote: 'admin',
+  demote: 'member',
+  transfer: 'owner',
+};
+
+const STANDING_WORDS: Record<Standing, string> = {
+  pending: 'That driver is not a member yet',
+  active: 'That driver is a member already',
+  banned: 'That driver is banned',
+  outside: 'That driver is no longer in this club, or asking to join',
+};
+const ROLE_NEWS: Record<ClubRole, string> = {
+  owner: 'You are now the owner.',
+  admin: 'You are now an admin.',
+  member: 'You are no longer an admin.',
+};
 
 interface Dependencies extends Pick<Infrastructure, 'database' | 'clock' | 'throttle'> {
   accounts: Accounts;
@@ -29,17 +58,20 @@ interface Dependencies extends Pick<Infrastructure, 'database' | 'clock' | 'thro
 
 const memberRow = (clubId: string, userId: string): SQL | undefined =>
   and(eq(clubMembers.clubId, clubId), eq(clubMembers.userId, userId));
-const activeIn = (clubId: string): SQL | undefined =>
-  and(eq(clubMembers.clubId, clubId), eq(clubMembers.status, 'active'));
+const homePath = (clubId: string): string => `/clubs/${clubId}`;
+const adminPath = (clubId: string): string => `/clubs/${clubId}/admin`;
 
-/** Who is in a club. Each change holds the club's row, so counts and roles stay right when changes coincide. */
+/** Who is in a club, and in what role. */
 export class ClubMembership {
   /** Runs inside the transaction when someone becomes, or stops being, an active member. */
   readonly changed = new Hook<{ clubId: string; userId: string; isMember: boolean }>();
+  /** Follows a removal or a ban. */
+  readonly expelled = new Hook<{ clubId: string; userId: string }>();
 
   constructor(private readonly deps: Dependencies) {
+    const { database, notifications } = deps;
     const membershipsOf = (userId: string): Promise<ClubMemberRow[]> =>
-      deps.database.db
+      database.db
         .select()
         .from(clubMembers)
         .where(eq(clubMembers.userId, userId))
@@ -48,132 +80,107 @@ export class ClubMembership {
     deps.accounts.deleting.add(async ({ userId }) => {
       for (const { clubId } of await membershipsOf(userId)) await this.depart(clubId, userId);
     });
+    deps.clubs.privacyChanged.add(async ({ club }) => {
+      if (club.isPrivate) return;
+      for (const userId of await clubApplicantIds(database, club.id)) await this.approve(club, userId);
+    });
+    deps.clubs.deleting.add(async ({ clubId }) => {
+      const memberIds = await clubMemberIds(database, clubId);
+      for (const path of [homePath(clubId), adminPath(clubId)]) await notifications.withdraw(path, memberIds);
+    });
+  }
+
+  list(viewerId: string, query: MemberQuery): Promise<Page<z.input<typeof ClubMember>>> {
+    return listClubMembers(this.deps.database, viewerId, query);
   }
 
   async join(userId: string, clubId: string, inviteCode?: string): Promise<ClubView> {
-    const { accounts, throttle, notifications } = this.deps;
+    const { database, accounts, throttle, notifications } = this.deps;
     await throttle.spend([JOINS_PER_ACCOUNT, userId]);
-    await this.change(clubId, async (club) => {
+    await this.deps.clubs.change(clubId, async (club) => {
       const status = (await this.find(clubId, userId))?.status;
       if (status === 'banned') throw notAllowed('you are banned from this club');
       const isOpen = !club.isPrivate || inviteCode === club.inviteCode;
       if (status === 'active' || (status === 'pending' && !isOpen)) return;
-      await this.setStatus(clubId, userId, isOpen ? 'active' : 'pending');
+      await this.setStanding(clubId, userId, isOpen ? 'active' : 'pending');
       if (isOpen) return;
-      const body = `@${(await accounts.get(userId)).handle} asks to join.`;
-      const notice = {
+      const otherCount = (await clubApplicantIds(database, clubId)).length - 1;
+      await notifications.send(await clubStaffIds(database, clubId), {
         topic: 'clubRequests',
         title: club.name,
-        body,
-        path: `/clubs/${clubId}/admin`,
+        body: `@${(await accounts.get(userId)).handle} ${otherCount > 0 ? `and ${otherCount} more ask` : 'asks'} to join.`,
+        path: adminPath(clubId),
         actorId: userId,
-      } as const;
-      await notifications.send(await this.memberIds(clubId, ne(clubMembers.role, 'member')), notice);
+      });
     });
     return this.deps.clubs.get(userId, clubId);
   }
 
   /** Also withdraws a request. A ban stays. */
   leave(userId: string, clubId: string): Promise<void> {
-    return this.change(clubId, async () => {
+    return this.deps.clubs.change(clubId, async () => {
       const member = await this.find(clubId, userId);
       if (member?.role === 'owner')
         throw conflict('Hand the club to another member before you leave, or delete it');
-      if (member?.status !== 'banned') await this.setStatus(clubId, userId, null);
+      if (member && member.status !== 'banned') await this.setStanding(clubId, userId, 'outside');
     });
   }
 
+  /** Repeating an action changes nothing. */
   manage(actorId: string, clubId: string, userId: string, action: MemberAction): Promise<void> {
-    const { database, notifications } = this.deps;
-    return this.change(clubId, async (club) => {
+    const { database, accounts } = this.deps;
+    return this.deps.clubs.change(clubId, async (club) => {
       const actorRole = await requireClubAdmin(database, actorId, clubId);
+      await accounts.get(userId);
       const member = await this.find(clubId, userId);
-      if (!member) throw notFound('That driver is not in this club');
-      if (action === 'approve') {
-        if (member.status === 'banned') throw conflict('Lift the ban first');
-        if (member.status === 'active') return;
-        await this.setStatus(clubId, userId, 'active');
-        return notifications.send([userId], {
-          topic: 'clubRequests',
-          title: club.name,
-          body: 'Your request was approved.',
-          path: `/clubs/${clubId}`,
-        });
+      const [standing, role] = [member?.status ?? 'outside', member?.role ?? 'member'] as const;
+      const [{ from, to }, newRole] = [MOVES[action], NEW_ROLES[action]];
+      if (standing === to && role === (newRole ?? role)) return;
+      requireMayManage(actorRole, role, action);
+      if (standing !== to && !from.includes(standing)) throw conflict(STANDING_WORDS[standing]);
+
+      if (action === 'approve') return this.approve(club, userId);
+      if (newRole) {
+        if (newRole === 'owner') await this.setRole(clubId, actorId, 'admin');
+        return this.appoint(club, userId, newRole);
       }
-      requireMayManage(actorRole, member.role, action);
-      if (action === 'remove' || action === 'ban')
-        return this.setStatus(clubId, userId, action === 'ban' ? 'banned' : null);
-      if (member.status !== 'active') throw conflict('That driver is not a member yet');
-      if (action === 'transfer') await this.setRole(clubId, actorId, 'admin');
-      await this.setRole(
-        clubId,
-        userId,
-        ({ promote: 'admin', demote: 'member', transfer: 'owner' } as const)[action],
-      );
+      await this.setStanding(clubId, userId, to);
+      if (action !== 'remove' && action !== 'ban') return;
+      // They may hold the invite link, which would let them, or a second account, straight back in.
+      if (standing === 'active') await this.deps.clubs.changeInvite(actorId, clubId);
+      await this.expelled.run({ clubId, userId });
     });
-  }
-
-  async list(
-    viewerId: string,
-    clubId: string,
-    query: PageQuery & { status: ClubStatus },
-  ): Promise<Page<ClubMember>> {
-    const { database } = this.deps;
-    await (query.status === 'active' ? requireMaySeeClubContent : requireClubAdmin)(
-      database,
-      viewerId,
-      clubId,
-    );
-    // Admins see everyone, so that blocking them is no way to avoid being removed.
-    const isStaff = ['owner', 'admin'].includes((await clubRoleOf(database, viewerId, clubId)) ?? '');
-    const pager = pageByTime(query, [clubMembers.createdAt, clubMembers.userId], 'oldest first');
-    const rows = await database.db
-      .select({ ...getTableColumns(clubMembers), person: personColumns })
-      .from(clubMembers)
-      .innerJoin(users, eq(users.id, clubMembers.userId))
-      .where(
-        and(
-          eq(clubMembers.clubId, clubId),
-          eq(clubMembers.status, query.status),
-          isStaff ? undefined : maySeePerson(viewerId),
-          pager.where,
-        ),
-      )
-      .orderBy(...pager.orderBy)
-      .limit(pager.limit);
-    return pager.toPage(rows, (row) => [row.createdAt, row.userId]);
-  }
-
-  /** Active members, longest-serving first. */
-  async memberIds(clubId: string, condition?: SQL): Promise<string[]> {
-    const rows = await this.deps.database.db
-      .select()
-      .from(clubMembers)
-      .where(and(activeIn(clubId), condition))
-      .orderBy(clubMembers.activeSince);
-    return rows.map(({ userId }) => userId);
   }
 
   /** For an account that is being deleted, which is never refused. */
-  private depart(clubId: string, userId: string): Promise<void> {
-    return this.change(clubId, async () => {
-      const wasOwner = (await this.find(clubId, userId))?.role === 'owner';
-      await this.setStatus(clubId, userId, null);
-      if (!wasOwner) return;
-      const [heirId] = [
-        ...(await this.memberIds(clubId, eq(clubMembers.role, 'admin'))),
-        ...(await this.memberIds(clubId)),
-      ];
-      await (heirId ? this.setRole(clubId, heirId, 'owner') : this.deps.clubs.remove(clubId));
-    });
+  private async depart(clubId: string, userId: string): Promise<void> {
+    const { database } = this.deps;
+    const club = await this.deps.clubs.lock(clubId);
+    if (!club) return;
+    const wasOwner = (await this.find(clubId, userId))?.role === 'owner';
+    await this.setStanding(clubId, userId, 'outside');
+    if (!wasOwner) return;
+    const [heirId] = [...(await clubStaffIds(database, clubId)), ...(await clubMemberIds(database, clubId))];
+    await (heirId ? this.appoint(club, heirId, 'owner') : this.deps.clubs.remove(clubId));
   }
 
-  private change(clubId: string, work: (club: ClubRow) => Promise<void>): Promise<void> {
-    const { database } = this.deps;
-    return database.transaction(async () => {
-      const [club] = await database.db.select().from(clubs).where(eq(clubs.id, clubId)).for('no key update');
-      if (!club) throw notFound('This club no longer exists');
-      await work(club);
+  private async approve(club: ClubRow, userId: string): Promise<void> {
+    await this.setStanding(club.id, userId, 'active');
+    await this.tell(club, userId, 'Your request was approved.');
+  }
+
+  private async appoint(club: ClubRow, userId: string, role: ClubRole): Promise<void> {
+    await this.setRole(club.id, userId, role);
+    if (role === 'member') await this.deps.notifications.withdraw(adminPath(club.id), [userId]);
+    await this.tell(club, userId, ROLE_NEWS[role]);
+  }
+
+  private tell({ id, name }: ClubRow, userId: string, body: string): Promise<void> {
+    return this.deps.notifications.send([userId], {
+      topic: 'clubRequests',
+      title: name,
+      body,
+      path: homePath(id),
     });
   }
 
@@ -182,14 +189,16 @@ export class ClubMembership {
   }
 
   private async setRole(clubId: string, userId: string, role: ClubRole): Promise<void> {
-    await this.deps.database.db.update(clubMembers).set({ role }).where(memberRow(clubId, userId));
+    const { database } = this.deps;
+    await database.db.update(clubMembers).set({ role }).where(memberRow(clubId, userId));
+    this.deps.clubs.refreshFor([userId, ...(await clubStaffIds(database, clubId))], clubId);
   }
 
-  private async setStatus(clubId: string, userId: string, status: ClubStatus | null): Promise<void> {
-    const { database, clock, rosters } = this.deps;
+  private async setStanding(clubId: string, userId: string, status: Standing): Promise<void> {
+    const { database, clock, notifications, rosters } = this.deps;
     const isMember = status === 'active';
     const [earlier] = await database.db.delete(clubMembers).where(memberRow(clubId, userId)).returning();
-    if (status)
+    if (status !== 'outside')
       await database.db.insert(clubMembers).values({
         clubId,
         userId,
@@ -197,11 +206,18 @@ export class ClubMembership {
         activeSince: isMember ? clock.now() : null,
         createdAt: clock.now(),
       });
+    const staffIds = await clubStaffIds(database, clubId);
+    this.deps.clubs.refreshFor([userId, ...staffIds], clubId);
+    if (earlier?.status === 'pending' && (await clubApplicantIds(database, clubId)).length === 0)
+      await notifications.withdraw(adminPath(clubId), staffIds);
     if (isMember === (earlier?.status === 'active')) return;
+
     await database.db
       .update(clubs)
       .set({ memberCount: sql`${clubs.memberCount} + ${isMember ? 1 : -1}` })
       .where(eq(clubs.id, clubId));
+    if (!isMember)
+      for (const path of [homePath(clubId), adminPath(clubId)]) await notifications.withdraw(path, [userId]);
     await this.changed.run({ clubId, userId, isMember });
     await rosters.refreshConvoysOfClub(clubId);
   }

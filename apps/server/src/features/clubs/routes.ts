@@ -32,13 +32,13 @@ export const clubRoutes = {
     services.clubMembership.leave(caller.userId, input.id),
   ),
   members: route.members.handler(({ input, context: { services, caller } }) =>
-    services.clubMembership.list(caller.userId, input.id, input),
+    services.clubMembership.list(caller.userId, input),
   ),
   manage: route.manage.handler(({ input, context: { services, caller } }) =>
     services.clubMembership.manage(caller.userId, input.id, input.userId, input.action),
   ),
   convoys: route.convoys.handler(({ input, context: { services, caller } }) =>
-    services.clubDrives.list(caller.userId, input.id, input),
+    services.clubDrives.list(caller.userId, input),
   ),
   inviteToConvoy: route.inviteToConvoy.handler(({ input, context: { services, caller } }) =>
     services.clubDrives.inviteAll(caller.userId, input.id, input.convoyId),

@@ -1,4 +1,5 @@
 import {
+  type AgendaQuery,
   EVENT_HORIZON_MS,
   type EventArea,
   type EventCard,
@@ -8,23 +9,9 @@ import {
   type PageQuery,
   type Person,
 } from '@convoy/contract';
-import {
-  and,
-  between,
-  desc,
-  eq,
-  getTableColumns,
-  gt,
-  gte,
-  isNull,
-  lte,
-  ne,
-  or,
-  sql,
-  type SQL,
-} from 'drizzle-orm';
+import { and, asc, between, eq, getTableColumns, gt, gte, isNull, lte, or, sql, type SQL } from 'drizzle-orm';
 import type { z } from 'zod';
-import { mayEditEvent, maySeeEvent, requireMaySeeClubContent } from '../../access/clubs';
+import { maySeeEvent, requireMaySeeClubContent, runsEvent } from '../../access/clubs';
 import { maySeePerson } from '../../access/people';
 import { pageByTime } from '../../database/paging';
 import { notAllowed } from '../../runtime/errors';
@@ -32,17 +19,39 @@ import type { Infrastructure } from '../../runtime/infrastructure';
 import { personColumns } from '../account/people';
 import { users } from '../account/tables';
 import { clubs } from '../clubs/tables';
-import { convoys } from '../convoys/tables';
+import { findConvoyTo } from './event-convoy';
 import { type EventRow, events, rsvps } from './tables';
 
 type Card = z.input<typeof EventCard>;
+
+const cardColumns = {
+  id: events.id,
+  creatorId: events.creatorId,
+  clubId: events.clubId,
+  title: events.title,
+  type: events.type,
+  startsAt: events.startsAt,
+  endsAt: events.endsAt,
+  timeZone: events.timeZone,
+  lat: events.lat,
+  lon: events.lon,
+  placeName: events.placeName,
+  visibility: events.visibility,
+  cancelledAt: events.cancelledAt,
+};
+
+/** For a query that joins the organiser. Blocking a club's other admins does not put an event beyond them. */
+function isShownTo(viewerId: string): SQL | undefined {
+  return and(maySeeEvent(viewerId), or(maySeePerson(viewerId), runsEvent(viewerId)));
+}
 
 /** Reading events. */
 export class EventLists {
   constructor(private readonly deps: Pick<Infrastructure, 'database' | 'clock'>) {}
 
   inArea(viewerId: string, { west, south, east, north, type }: EventArea): Promise<Card[]> {
-    const horizon = new Date(this.deps.clock.now().getTime() + EVENT_HORIZON_MS);
+    const now = this.deps.clock.now();
+    const horizon = new Date(now.getTime() + EVENT_HORIZON_MS);
     const isBetween = (west <= east ? and : or)(gte(events.lon, west), lte(events.lon, east));
     const condition = and(
       between(events.lat, south, north),
@@ -50,19 +59,20 @@ export class EventLists {
       lte(events.startsAt, horizon),
       isNull(events.cancelledAt),
       type && eq(events.type, type),
+      gt(events.endsAt, now),
     );
-    return this.upcoming(viewerId, condition, MAX_EVENTS_IN_VIEW);
+    return this.cards(viewerId, condition, [asc(events.startsAt), asc(events.id)], MAX_EVENTS_IN_VIEW);
   }
 
-  async ofClub(viewerId: string, clubId: string, query: PageQuery): Promise<Page<Card>> {
-    await requireMaySeeClubContent(this.deps.database, viewerId, clubId);
-    return this.page(viewerId, eq(events.clubId, clubId), query);
+  async ofClub(viewerId: string, query: AgendaQuery): Promise<Page<Card>> {
+    await requireMaySeeClubContent(this.deps.database, viewerId, query.id);
+    return this.page(viewerId, eq(events.clubId, query.id), query, query.when);
   }
 
   /** Those that the viewer organises or is going to, however far ahead. */
   mine(viewerId: string, query: PageQuery): Promise<Page<Card>> {
     const ids = sql`select event_id from ${rsvps} where user_id = ${viewerId} union select id from ${events} where creator_id = ${viewerId}`;
-    return this.page(viewerId, sql`${events.id} in (${ids})`, query);
+    return this.page(viewerId, sql`${events.id} in (${ids})`, query, 'upcoming');
   }
 
   async get(viewerId: string, id: string): Promise<EventRow & z.input<typeof EventView>> {
@@ -73,19 +83,14 @@ export class EventLists {
         ...this.rsvpColumns(viewerId),
         organiser: personColumns,
         clubName: clubs.name,
+        canEdit: runsEvent(viewerId),
       })
       .from(events)
       .innerJoin(users, eq(users.id, events.creatorId))
       .leftJoin(clubs, eq(clubs.id, events.clubId))
-      .where(and(eq(events.id, id), maySeeEvent(viewerId), maySeePerson(viewerId)));
+      .where(and(eq(events.id, id), isShownTo(viewerId)));
     if (!event) throw notAllowed('you cannot see this event, or it was deleted');
-    const [convoy] = await database.db
-      .select({ name: convoys.name, code: sql<string>`${convoys.code}` })
-      .from(convoys)
-      .where(and(eq(convoys.eventId, id), eq(convoys.leaderId, event.creatorId), ne(convoys.state, 'ended')))
-      .orderBy(desc(convoys.createdAt))
-      .limit(1);
-    return { ...event, convoy: convoy ?? null, canEdit: await mayEditEvent(database, viewerId, event) };
+    return { ...event, convoy: await findConvoyTo(database, id, viewerId) };
   }
 
   async going(viewerId: string, id: string, query: PageQuery): Promise<Page<Person>> {
@@ -101,53 +106,32 @@ export class EventLists {
     return pager.toPage(rows, (row) => [row.at, row.id]);
   }
 
-  private async page(viewerId: string, condition: SQL, query: PageQuery): Promise<Page<Card>> {
-    const pager = pageByTime(query, [events.startsAt, events.id], 'oldest first');
-    return pager.toPage(await this.upcoming(viewerId, and(condition, pager.where), pager.limit), (row) => [
-      row.startsAt,
-      row.id,
-    ]);
+  /** An event is upcoming until it ends. */
+  private async page(
+    viewerId: string,
+    condition: SQL,
+    query: PageQuery,
+    when: AgendaQuery['when'],
+  ): Promise<Page<Card>> {
+    const isPast = when === 'past';
+    const pager = pageByTime(query, [events.startsAt, events.id], isPast ? 'newest first' : 'oldest first');
+    const isInPeriod = (isPast ? lte : gt)(events.endsAt, this.deps.clock.now());
+    const rows = await this.cards(
+      viewerId,
+      and(condition, isInPeriod, pager.where),
+      pager.orderBy,
+      pager.limit,
+    );
+    return pager.toPage(rows, (row) => [row.startsAt, row.id]);
   }
 
-  /** Soonest first. An event stays until it ends. */
-  private upcoming(viewerId: string, condition: SQL | undefined, limit: number): Promise<Card[]> {
-    const { database, clock } = this.deps;
-    const {
-      id,
-      creatorId,
-      clubId,
-      title,
-      type,
-      startsAt,
-      endsAt,
-      timeZone,
-      lat,
-      lon,
-      placeName,
-      visibility,
-      cancelledAt,
-    } = events;
-    return database.db
-      .select({
-        id,
-        creatorId,
-        clubId,
-        title,
-        type,
-        startsAt,
-        endsAt,
-        timeZone,
-        lat,
-        lon,
-        placeName,
-        visibility,
-        cancelledAt,
-        ...this.rsvpColumns(viewerId),
-      })
+  private cards(viewerId: string, condition: SQL | undefined, order: SQL[], limit: number): Promise<Card[]> {
+    return this.deps.database.db
+      .select({ ...cardColumns, ...this.rsvpColumns(viewerId) })
       .from(events)
-      .innerJoin(users, eq(users.id, creatorId))
-      .where(and(condition, gt(endsAt, clock.now()), maySeeEvent(viewerId), maySeePerson(viewerId)))
-      .orderBy(startsAt, id)
+      .innerJoin(users, eq(users.id, events.creatorId))
+      .where(and(condition, isShownTo(viewerId)))
+      .orderBy(...order)
       .limit(limit);
   }
 

@@ -1,142 +1,128 @@
+import { isDeepStrictEqual } from 'node:util';
 import { checkEventTimes, type EventDetails, type EventView } from '@convoy/contract';
 import { HOUR_MS } from '@convoy/core';
 import timeZoneAt from '@photostructure/tz-lookup';
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { z } from 'zod';
-import { maySeeEvent, requireClubAdmin } from '../../access/clubs';
-import { maySeeAuthor } from '../../access/people';
+import { requireClubAdmin } from '../../access/clubs';
 import { onlyRow } from '../../database/queries';
 import { conflict, invalid, notAllowed } from '../../runtime/errors';
 import type { Infrastructure } from '../../runtime/infrastructure';
-import type { Queue } from '../../runtime/jobs';
 import type { Limit } from '../../throttle/throttle';
 import type { DataExport } from '../account/data-export';
-import type { Notice, Notifications } from '../notifications/notifications';
+import type { Clubs } from '../clubs/clubs';
 import type { EventLists } from './event-lists';
+import type { EventNotices } from './event-notices';
+import type { EventGuests } from './guests';
 import { type EventRow, events, rsvps } from './tables';
 
-const REMINDER_LEAD_MS = HOUR_MS;
 const EVENT_CHANGES_PER_ACCOUNT: Limit = { name: 'event-changes-per-account', max: 100, windowMs: HOUR_MS };
 
-interface Dependencies extends Pick<Infrastructure, 'database' | 'clock' | 'jobs' | 'throttle'> {
+interface Dependencies extends Pick<Infrastructure, 'database' | 'clock' | 'throttle'> {
+  clubs: Clubs;
   dataExport: DataExport;
+  eventGuests: EventGuests;
   eventLists: EventLists;
-  notifications: Notifications;
+  eventNotices: EventNotices;
 }
 
 type View = z.input<typeof EventView>;
+type Columns = Omit<typeof events.$inferInsert, 'creatorId' | 'createdAt' | 'updatedAt'>;
 
-function describeStart({ startsAt, timeZone }: EventRow): string {
-  return startsAt.toLocaleString('en-GB', {
-    timeZone,
-    weekday: 'short',
-    day: 'numeric',
-    month: 'short',
-    hour: '2-digit',
-    minute: '2-digit',
-  });
-}
-
-/** Creating, changing and answering events, and reminding those who are going. */
+/** Creating, changing and answering events. */
 export class Events {
-  private readonly reminders: Queue<{ id: string; startsAt: string }>;
-
   constructor(private readonly deps: Dependencies) {
     const { db } = deps.database;
-    this.reminders = deps.jobs.define('remind-of-event', ({ id, startsAt }) =>
-      this.remind(id, new Date(startsAt)),
-    );
     deps.dataExport.add('events', (userId) => db.select().from(events).where(eq(events.creatorId, userId)));
     deps.dataExport.add('rsvps', (userId) => db.select().from(rsvps).where(eq(rsvps.userId, userId)));
   }
 
-  async create(creatorId: string, details: EventDetails): Promise<View> {
-    const { database, clock, throttle } = this.deps;
+  async create(creatorId: string, { id, ...details }: EventDetails & { id?: string }): Promise<View> {
+    const { database, clock, throttle, eventNotices } = this.deps;
+    if (id && (await database.db.$count(events, and(eq(events.id, id), eq(events.creatorId, creatorId)))) > 0)
+      return this.update(creatorId, id, details);
     await throttle.spend([EVENT_CHANGES_PER_ACCOUNT, creatorId]);
     return database.transaction(async () => {
       const columns = await this.check(creatorId, details);
       const event = onlyRow(
         await database.db
           .insert(events)
-          .values({ ...columns, creatorId, createdAt: clock.now() })
+          .values({ ...columns, id, creatorId, createdAt: clock.now(), updatedAt: clock.now() })
           .returning(),
       );
-      await this.scheduleReminder(event);
+      await eventNotices.created(event);
       return this.setRsvp(creatorId, event.id, true);
     });
   }
 
   async update(userId: string, id: string, details: EventDetails): Promise<View> {
-    const { database, throttle, eventLists } = this.deps;
+    const { database, clock, throttle, eventGuests, eventNotices } = this.deps;
     await throttle.spend([EVENT_CHANGES_PER_ACCOUNT, userId]);
-    return database.transaction(async () => {
-      const before = await this.getToChange(userId, id);
+    return this.change(userId, id, async (before) => {
+      requireChangeable(before);
+      const columns = await this.check(userId, details, before);
+      if (isDeepStrictEqual({ ...before, ...columns }, before)) return;
       const event = onlyRow(
         await database.db
           .update(events)
-          .set(await this.check(userId, details, before))
+          .set({ ...columns, updatedAt: clock.now() })
           .where(eq(events.id, id))
           .returning(),
       );
-      const isRetimed = event.startsAt.getTime() !== before.startsAt.getTime();
-      if (isRetimed) await this.scheduleReminder(event);
-      const isMoved = event.lat !== before.lat || event.lon !== before.lon;
-      // The place is not named: it may be coordinates, and these words pass through push services.
-      const body = isRetimed
-        ? `Now starts ${describeStart(event)}${isMoved ? ', at a new place' : ''}.`
-        : isMoved
-          ? 'The place has changed.'
-          : 'The details have changed.';
-      await this.tellThoseGoing(event, { topic: 'eventChanges', body, actorId: userId });
-      return eventLists.get(userId, id);
+      if (event.endsAt <= clock.now()) return;
+      // Under its old title, since the new one is not theirs to see.
+      await eventGuests.turnAwayOutsiders(before);
+      await eventNotices.changed(before, event, userId);
     });
   }
 
   cancel(userId: string, id: string): Promise<View> {
-    const { database, clock, eventLists } = this.deps;
-    return database.transaction(async () => {
-      const event = await this.getToChange(userId, id);
+    const { database, clock, eventNotices } = this.deps;
+    return this.change(userId, id, async (event) => {
+      requireChangeable(event);
+      this.requireAhead(event);
       await database.db
         .update(events)
         .set({ cancelledAt: clock.now(), updatedAt: clock.now() })
         .where(eq(events.id, id));
-      await this.tellThoseGoing(event, {
-        topic: 'eventChanges',
-        body: 'This event is cancelled.',
-        actorId: userId,
-      });
+      await eventNotices.cancelled(event, userId);
+    });
+  }
+
+  setRsvp(userId: string, eventId: string, isGoing: boolean): Promise<View> {
+    const { database, clock } = this.deps;
+    return this.change(userId, eventId, async (event) => {
+      if (!isGoing)
+        return database.db.delete(rsvps).where(and(eq(rsvps.eventId, eventId), eq(rsvps.userId, userId)));
+      this.requireAhead(event);
+      return database.db
+        .insert(rsvps)
+        .values({ eventId, userId, createdAt: clock.now() })
+        .onConflictDoNothing();
+    });
+  }
+
+  /** Holds the event's row, so that nobody says yes, or hears of an edit, after its cancellation went out. */
+  private change(
+    userId: string,
+    id: string,
+    work: (event: EventRow & View) => Promise<unknown>,
+  ): Promise<View> {
+    const { database, eventLists } = this.deps;
+    return database.transaction(async () => {
+      await database.db.select({ id: events.id }).from(events).where(eq(events.id, id)).for('no key update');
+      await work(await eventLists.get(userId, id));
       return eventLists.get(userId, id);
     });
   }
 
-  async setRsvp(userId: string, eventId: string, isGoing: boolean): Promise<View> {
-    const { database, clock, eventLists } = this.deps;
-    const { cancelledAt, endsAt } = await eventLists.get(userId, eventId);
-    if (!isGoing)
-      await database.db.delete(rsvps).where(and(eq(rsvps.eventId, eventId), eq(rsvps.userId, userId)));
-    else if (cancelledAt || endsAt <= clock.now())
-      throw conflict(cancelledAt ? 'This event is cancelled' : 'This event is over');
-    else
-      await database.db
-        .insert(rsvps)
-        .values({ eventId, userId, createdAt: clock.now() })
-        .onConflictDoNothing();
-    return eventLists.get(userId, eventId);
+  private requireAhead({ cancelledAt, endsAt }: EventRow): void {
+    if (cancelledAt) throw conflict('This event is cancelled');
+    if (endsAt <= this.deps.clock.now()) throw conflict('This event is over');
   }
 
-  private async getToChange(userId: string, id: string): Promise<EventRow> {
-    const event = await this.deps.eventLists.get(userId, id);
-    if (!event.canEdit) throw notAllowed('only the organiser and the club’s admins can change this event');
-    if (event.cancelledAt) throw conflict('This event is cancelled');
-    return event;
-  }
-
-  private async check(
-    userId: string,
-    details: EventDetails,
-    before?: EventRow,
-  ): Promise<Omit<typeof events.$inferInsert, 'creatorId' | 'createdAt'>> {
-    const { database, clock } = this.deps;
+  private async check(userId: string, details: EventDetails, before?: EventRow): Promise<Columns> {
+    const { database, clock, clubs } = this.deps;
     const { title, type, lat, lon, placeName, description, visibility, clubId = null, plan = null } = details;
     const [startsAt, endsAt] = [new Date(details.startsAt), new Date(details.endsAt)];
     const fault = checkEventTimes(
@@ -150,6 +136,8 @@ export class Events {
     if (before && before.clubId !== clubId && before.creatorId !== userId)
       throw notAllowed('only the organiser can move an event to another club');
     if (clubId) await requireClubAdmin(database, userId, clubId);
+    // Stored as club only, so that it stays inside if the club is opened later.
+    const isOfPrivateClub = clubId !== null && (await clubs.get(userId, clubId)).isPrivate;
     return {
       title,
       type,
@@ -157,59 +145,17 @@ export class Events {
       lon,
       placeName,
       description,
-      visibility,
+      visibility: isOfPrivateClub ? 'club' : visibility,
       clubId,
       plan,
       startsAt,
       endsAt,
       timeZone: timeZoneAt(lat, lon),
-      updatedAt: clock.now(),
     };
   }
+}
 
-  private scheduleReminder({ id, startsAt }: EventRow): Promise<void> {
-    return this.reminders.enqueue(
-      { id, startsAt: startsAt.toISOString() },
-      { at: new Date(startsAt.getTime() - REMINDER_LEAD_MS) },
-    );
-  }
-
-  /** A job for a start that has since moved finds nothing, and a repeated one finds it already marked. */
-  private remind(id: string, startsAt: Date): Promise<void> {
-    const { database, clock } = this.deps;
-    return database.transaction(async () => {
-      const isDue = and(
-        eq(events.id, id),
-        eq(events.startsAt, startsAt),
-        isNull(events.cancelledAt),
-        sql`${events.remindedFor} is distinct from ${events.startsAt}`,
-      );
-      const [event] = await database.db
-        .update(events)
-        .set({ remindedFor: startsAt })
-        .where(isDue)
-        .returning();
-      if (event && startsAt > clock.now())
-        await this.tellThoseGoing(event, {
-          topic: 'eventReminders',
-          body: `Starts ${describeStart(event)}.`,
-        });
-    });
-  }
-
-  private async tellThoseGoing(
-    { id, title, creatorId }: EventRow,
-    notice: Omit<Notice, 'title' | 'path'>,
-  ): Promise<void> {
-    const { database, notifications } = this.deps;
-    const going = await database.db
-      .select({ userId: rsvps.userId })
-      .from(rsvps)
-      .innerJoin(events, eq(events.id, rsvps.eventId))
-      .where(and(eq(rsvps.eventId, id), maySeeEvent(rsvps.userId), maySeeAuthor(creatorId, rsvps.userId)));
-    await notifications.send(
-      going.map(({ userId }) => userId),
-      { ...notice, title, path: `/events/${id}` },
-    );
-  }
+function requireChangeable({ canEdit, cancelledAt }: View): void {
+  if (!canEdit) throw notAllowed('only the organiser and the club’s admins can change this event');
+  if (cancelledAt) throw conflict('This event is cancelled');
 }

@@ -13,7 +13,7 @@ export const eventRoutes = {
     services.eventLists.inArea(caller.userId, input).then(wholeList),
   ),
   ofClub: route.ofClub.handler(({ input, context: { services, caller } }) =>
-    services.eventLists.ofClub(caller.userId, input.id, input),
+    services.eventLists.ofClub(caller.userId, input),
   ),
   mine: route.mine.handler(({ input, context: { services, caller } }) =>
     services.eventLists.mine(caller.userId, input),

@@ -2,8 +2,10 @@ import type { NotificationTopic, PushData } from '@convoy/contract';
 import { DAY_MS, HOUR_MS } from '@convoy/core';
 import { and, eq, not, notExists, sql } from 'drizzle-orm';
 import type { ExpoPushMessage } from 'expo-server-sdk';
+import { isNoticeUnblocked } from '../../access/notifications';
 import type { Infrastructure } from '../../runtime/infrastructure';
 import { sessions } from '../account/tables';
+import { hidePlaces } from './hide-places';
 import { notifications, pushTokens, silencedTopics } from './tables';
 
 /** How long a push is worth delivering: "starts in 1 hour" must not reach a phone the next day. */
@@ -48,6 +50,7 @@ export async function findDuePushes(
         sql`${notifications.id} = any(${sql.param(notificationIds)}::uuid[])`,
         not(notifications.isRead),
         notExists(silencing),
+        isNoticeUnblocked,
       ),
     );
   return rows.flatMap(({ notification: { id, topic, title, body, path, createdAt }, phone }): Push[] => {
@@ -59,9 +62,11 @@ export async function findDuePushes(
         delivery: { notificationId: id, tokenId: phone.id },
         message: {
           to: phone.token,
-          title,
-          body,
+          title: hidePlaces(title),
+          body: hidePlaces(body),
           data,
+          // As in the list, a busy thread is one entry on the phone: Android replaces by tag, and iOS by collapse id.
+          ...(topic === 'messages' && { tag: path, collapseId: path }),
           channelId: topic,
           ttl: ttlS,
           sound: 'default',

@@ -63,6 +63,14 @@ test('each signed-in phone gets the listed words and the screen to open, and not
   expect(pushService.requests.at(-1)?.authorization).toBe('Bearer test-access-token');
 });
 
+test('a position in any notice stays in the list and out of the push', async () => {
+  const user = await userWithPhone();
+  const words = { title: 'Run to 46.25013, 8.03441', body: 'See https://maps.example.com/x' };
+  await notify([user], { ...words, topic: 'eventChanges' });
+  expect(pushService.sentTo(user.phone)).toMatchObject([{ title: 'Run to (a place)', body: 'See (a link)' }]);
+  expect((await user.api.notifications.list({})).items).toMatchObject([words]);
+});
+
 test('the service is not contacted without a registered phone, or for a silenced topic', async () => {
   const [webUser, silenced, forgotten] = [
     await server.signUp(),
