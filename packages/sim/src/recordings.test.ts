@@ -1,18 +1,34 @@
 import { measureDrive } from '@convoy/core';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { readRecordings } from './recordings';
 
 const folder = process.env.REAL_DATA_DIR;
 
-test.runIf(folder)('real recordings are measured within their targets', () => {
-  const recordings = readRecordings(`${folder}/traces`);
-  expect(recordings.length).toBeGreaterThan(0);
-  for (const { name, fixes, truth } of recordings) {
-    const { distanceM, topSpeedMps } = measureDrive(fixes).stats;
-    expect(Math.abs(distanceM - truth.distanceM), name).toBeLessThanOrEqual(
-      truth.distanceM * (truth.distanceM > 10_000 ? 0.025 : 0.04),
-    );
-    if (truth.topSpeedMps !== null)
+const ALTERATIONS = {
+  'as they are': (fixes) => fixes,
+  reversed: (fixes) => fixes.map((fix) => ({ ...fix, ts: fixes[0].ts + fixes.at(-1).ts - fix.ts })),
+  'with no speed': (fixes) => fixes.map((fix) => ({ ...fix, speedMps: null })),
+  'with a speed of 0': (fixes) => fixes.map((fix) => ({ ...fix, speedMps: 0 })),
+  'at half the rate': (fixes) => fixes.filter((_, index) => index % 2 === 0 || index === fixes.length - 1),
+};
+
+describe.runIf(folder)('real recordings', () => {
+  const recordings = folder ? readRecordings(`${folder}/traces`) : [];
+
+  test.each(Object.keys(ALTERATIONS))('are as long as their targets allow, %s', (alteration) => {
+    expect(recordings.length).toBeGreaterThan(0);
+    for (const { name, fixes, truth } of recordings) {
+      const { distanceM } = measureDrive(ALTERATIONS[alteration](fixes)).stats;
+      expect(Math.abs(distanceM - truth.distanceM), name).toBeLessThanOrEqual(
+        truth.distanceM * (truth.distanceM > 10_000 ? 0.025 : 0.04),
+      );
+    }
+  });
+
+  test('have a top speed within 2%', () => {
+    for (const { name, fixes, truth } of recordings.filter((each) => each.truth.topSpeedMps !== null)) {
+      const { topSpeedMps } = measureDrive(fixes).stats;
       expect(Math.abs(topSpeedMps - truth.topSpeedMps), name).toBeLessThanOrEqual(0.02 * truth.topSpeedMps);
-  }
+    }
+  });
 });

@@ -3,7 +3,6 @@ import {
   byTime,
   type DriveStats,
   type Fix,
-  HOUR_MS,
   isAccurate,
   isKept,
   type LatLon,
@@ -16,6 +15,7 @@ import type { Outbox } from '../outbox/outbox';
 import type { Ports } from '../ports';
 import { StoredValue } from '../stored-value';
 import { compactFix, FixChunks } from './fix-chunks';
+import { Intake } from './intake';
 
 const Recording = z.object({ id: z.string(), convoyId: z.string().nullable(), startedAt: z.number() });
 type Recording = z.output<typeof Recording>;
@@ -31,6 +31,8 @@ export interface FinishedDrive extends DriveStats {
 export interface RecorderState extends DriveStats {
   recording: Recording | null;
   speedMps: number;
+  /** When the latest usable fix came, by the phone's clock. */
+  fixedAt: number | null;
   /** The phone's storage refused the latest fixes, so they would not survive a kill. */
   isStorageFull: boolean;
   finished: FinishedDrive | null;
@@ -42,6 +44,7 @@ const IDLE = {
   durationS: 0,
   topSpeedMps: 0,
   speedMps: 0,
+  fixedAt: null,
   isStorageFull: false,
 };
 
@@ -50,6 +53,7 @@ interface Active {
   userId: string;
   fixes: Fix[];
   latestTs: number;
+  intake: Intake;
   odometer: Odometer;
   chunks: FixChunks;
 }
@@ -98,13 +102,10 @@ export class Recorder {
         await this.create(userId, recording.convoyId);
       }
       const { active } = this;
-      const now = this.ports.clock.now();
-      // A fix from long before Start is the receiver's last known place, and one from far ahead is misdated.
-      const fixes = usable.filter(
-        ({ ts }) => ts > (active?.recording.startedAt ?? 0) - HOUR_MS && ts < now + HOUR_MS,
-      );
+      if (!active) return;
+      const fixes = active.intake.admit(usable, this.ports.clock.now());
       const [first] = fixes;
-      if (!active || !first) return;
+      if (!first) return;
       for (const fix of fixes) active.fixes.push(fix);
       // A late fix is rare, and measuring again keeps the readout equal to what the server will find.
       if (first.ts <= active.latestTs) active.odometer = measureDrive(active.fixes);
@@ -114,7 +115,8 @@ export class Recorder {
         () => false,
         () => true,
       );
-      this.state.setState({ ...active.odometer.stats, speedMps: active.odometer.speedMps, isStorageFull });
+      const { stats, speedMps } = active.odometer;
+      this.state.setState({ ...stats, speedMps, isStorageFull, fixedAt: this.ports.clock.now() });
     });
   }
 
@@ -141,6 +143,7 @@ export class Recorder {
       fixes,
       odometer,
       chunks,
+      intake: new Intake(recording.startedAt, fixes),
       latestTs: fixes.reduce((latest, { ts }) => Math.max(latest, ts), 0),
     };
     this.state.setState({ ...IDLE, ...odometer.stats, recording });

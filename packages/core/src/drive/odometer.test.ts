@@ -56,6 +56,29 @@ test.each([-1, null, 0])('speed is derived when the device always reports %s', (
   expect(odometer.speedMps).toBeCloseTo(20);
 });
 
+test('a reading that is given again under a new time adds nothing', () => {
+  const fixes = steady(260, 20, { speedMps: 20 }).flatMap((fix) => [fix, { ...fix, ts: fix.ts + 300 }]);
+  expect(measureDrive(fixes).stats.distanceM).toBe(5200);
+});
+
+test('a speed that is stuck too low loses no distance', () => {
+  expect(measureDrive(steady(400, 8, { speedMps: 1.5 })).stats.distanceM).toBeCloseTo(3200, -2);
+});
+
+test('ten seconds on another continent are left out of the distance and the trace', () => {
+  const fixes = steady(260, 20);
+  for (const fix of fixes.slice(100, 110)) Object.assign(fix, { lat: -33.9, lon: 151.2 });
+  const { stats, track } = measureDrive(fixes);
+  expect(stats.distanceM).toBe(5200);
+  expect(track.filter(({ lat }) => lat < 0)).toEqual([]);
+});
+
+test('a wild first fix after a tunnel is taken back', () => {
+  const fixes = steady(600, 20).filter(({ ts }) => ts < 100_000 || ts >= 400_000);
+  Object.assign(fixes[100], travel(START, 90, 20_000));
+  expect(measureDrive(fixes).stats).toMatchObject({ distanceM: 12_000, topSpeedMps: expect.closeTo(20) });
+});
+
 test('a fix of unknown accuracy is dropped', () => {
   expect(measureDrive(steady(100, 20, { accuracyM: null })).stats.distanceM).toBe(0);
 });

@@ -52,10 +52,15 @@ test('short, overlapping, future and oversized drives are not kept', async () =>
   expect((await user.api.account.get()).xp).toBe(20);
 });
 
-test('one misdated fix does not cost the drive', async () => {
+test.each([365, -365])('one fix misdated by %s days changes nothing', async (days) => {
   const fixes = fixesOf(5200);
-  fixes[100].ts += 365 * DAY_MS;
+  fixes[100].ts += days * DAY_MS;
   expect(await uploadDrive(await server.signUp(), fixes)).toMatchObject({ distanceM: 5200, durationS: 260 });
+});
+
+test('a drive from a phone whose clock is fast is refused for now, and never cut short', async () => {
+  const fixes = fixesOf(72_000, { startTs: Date.now() - 0.75 * HOUR_MS, everyS: 10 });
+  await expect(uploadDrive(await server.signUp(), fixes)).rejects.toThrow(/ends in the future/);
 });
 
 test('days follow the account’s time zone, and a drive over midnight is split', async () => {

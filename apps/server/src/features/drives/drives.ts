@@ -20,7 +20,7 @@ import {
 import { and, eq, getTableColumns, gt, inArray, lt, ne, sql } from 'drizzle-orm';
 import type { z } from 'zod';
 import { pageByTime } from '../../database/paging';
-import { conflict, invalid, notAllowed } from '../../runtime/errors';
+import { conflict, notAllowed } from '../../runtime/errors';
 import type { Infrastructure } from '../../runtime/infrastructure';
 import type { Limit } from '../../throttle/throttle';
 import type { DataExport } from '../account/data-export';
@@ -31,11 +31,10 @@ import { memberOf } from '../convoys/roster';
 import type { Rosters } from '../convoys/rosters';
 import { convoys } from '../convoys/tables';
 import { splitByDay } from './calendar';
+import { withoutMisdated } from './dating';
 import type { Leaderboards } from './leaderboards';
 import { type DriveRow, drives, driveUploads } from './tables';
-/** How far a phone's clock may run ahead of the server's. */
-const CLOCK_SLACK_MS = 5 * MINUTE_MS;
-const EARLIEST_TS = Date.UTC(2000, 0);
+
 /** Two phones' recordings of one convoy are one drive when they overlap or are at most this far apart. */
 const HANDOVER_MS = 10 * MINUTE_MS;
 const DRIVES_PER_ACCOUNT: Limit = { name: 'drives-per-account', max: 300, windowMs: HOUR_MS };
@@ -75,11 +74,7 @@ export class Drives {
   async upload(userId: string, { id, convoyId, fixes }: NewDrive): Promise<DriveView | null> {
     const { database, clock, throttle } = this.deps;
     await throttle.spend([DRIVES_PER_ACCOUNT, userId]);
-    const latestTs = clock.now().getTime() + CLOCK_SLACK_MS;
-    const dated = fixes.filter(({ ts }) => ts >= EARLIEST_TS && ts <= latestTs);
-    // A stray date is noise, like any other bad fix. A whole drive of them is a wrong clock.
-    if (dated.length < fixes.length / 2)
-      throw invalid('This drive is dated in the future or long ago. Check the phone’s clock.', 'fixes');
+    const dated = withoutMisdated(fixes, clock.now().getTime());
     const odometer = measureDrive(dated);
     // Lets waiting positions and voice through between the two heavy steps.
     await setImmediate();
@@ -117,33 +112,11 @@ export class Drives {
     query: PageQuery & { convoyId?: string },
   ): Promise<Page<z.input<typeof DriveCard>>> {
     const pager = pageByTime(query, [drives.startedAt, drives.id]);
-    const {
-      id,
-      convoyId,
-      startedAt,
-      endedAt,
-      distanceM,
-      durationS,
-      topSpeedMps,
-      xpEarned,
-      xpBefore,
-      hasConvoyBonus,
-    } = drives;
+    // eslint-disable-next-line @typescript-eslint/no-unused-vars -- a list leaves out the two large columns
+    const { path, pathOffsetsMs, ...columns } = getTableColumns(drives);
+    const { convoyId } = drives;
     const rows = await this.deps.database.db
-      .select({
-        id,
-        userId: drives.userId,
-        convoyId,
-        startedAt,
-        endedAt,
-        distanceM,
-        durationS,
-        topSpeedMps,
-        xpEarned,
-        xpBefore,
-        hasConvoyBonus,
-        convoyName: convoys.name,
-      })
+      .select({ ...columns, convoyName: convoys.name })
       .from(drives)
       .leftJoin(convoys, eq(convoys.id, convoyId))
       .where(

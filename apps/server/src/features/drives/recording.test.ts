@@ -64,6 +64,27 @@ test('the live readout equals the server’s, however the fixes arrive', async (
   );
 });
 
+test('the receiver’s last known place, from before Start, is no part of the drive', async () => {
+  const { clock, phone, driver } = await phoneInThePast(HOUR_MS);
+  await driver.solo.start(null);
+  const fixes = fixesOf(5200, { startTs: clock.now() });
+  await phone.location.deliver({ ...fixes[0], lat: 45.9, ts: clock.now() - 20 * MINUTE_MS });
+  await phone.location.deliver(...fixes);
+  expect(driver.recorder.state.getState()).toMatchObject({ distanceM: 5200, durationS: 260 });
+});
+
+test('a repeated fix is not stored, and the drive is not measured again for it', async () => {
+  const { clock, phone, driver } = await phoneInThePast(HOUR_MS);
+  await driver.solo.start(null);
+  const fixes = fixesOf(2000, { startTs: clock.now() });
+  const stored = () => [...phone.storage.values].filter(([key]) => key.startsWith('fixes'));
+  await phone.location.deliver(...fixes);
+  const [track, chunks] = [driver.recorder.track, stored()];
+  await phone.location.deliver(fixes.at(-1));
+  expect(driver.recorder.track).toBe(track);
+  expect(stored()).toEqual(chunks);
+});
+
 test('joining a convoy saves the solo drive first, and time offline in the convoy is kept', async () => {
   const { user, clock, phone, driver } = await phoneInThePast(40 * MINUTE_MS);
   await driver.solo.start(null);
