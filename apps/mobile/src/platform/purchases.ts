@@ -1,4 +1,5 @@
 import type { Store } from '@convoy/contract';
+import Constants from 'expo-constants';
 import * as Iap from 'expo-iap';
 import { Platform } from 'react-native';
 
@@ -6,10 +7,14 @@ export const STORE: Store | null = Platform.OS === 'ios' ? 'apple' : 'google';
 
 type Verify = (receipt: string) => Promise<unknown>;
 
+const PERIOD_UNITS: Record<string, string> = { D: 'day', W: 'week', M: 'month', Y: 'year' };
+
 /** The store is told only after the server has the purchase, so one that was missed comes back next time. */
 async function settle(purchase: Iap.Purchase, verify: Verify): Promise<void> {
   if (purchase.purchaseState === 'pending' || !purchase.purchaseToken)
-    throw new Error('The store is still processing the payment. Use Restore once it has.');
+    throw new Error(
+      'The store is still processing the payment. Premium starts when you open the app after that.',
+    );
   await verify(purchase.purchaseToken);
   await Iap.finishTransaction({ purchase, isConsumable: false });
 }
@@ -21,8 +26,16 @@ async function findProduct(productId: string): Promise<Iap.ProductSubscription> 
   return product as Iap.ProductSubscription;
 }
 
+/** What each renewal costs and how often it comes, which both stores require beside the button: "€3.99 a month". */
 export async function priceOf(productId: string): Promise<string> {
-  return (await findProduct(productId)).displayPrice;
+  const product = await findProduct(productId);
+  // Any trial comes first.
+  const phase = product.subscriptionOffers?.[0]?.pricingPhasesAndroid?.pricingPhaseList.slice(-1)[0];
+  const [count, unit] =
+    product.platform === 'ios'
+      ? [product.subscriptionPeriodNumberIOS, product.subscriptionPeriodUnitIOS]
+      : [phase?.billingPeriod.slice(1, -1), PERIOD_UNITS[phase?.billingPeriod.slice(-1) ?? '']];
+  return `${phase?.formattedPrice ?? product.displayPrice} ${count === '1' ? `a ${unit}` : `every ${count} ${unit}s`}`;
 }
 
 /** The account's id goes into the purchase, which binds it to that account. */
@@ -30,12 +43,9 @@ export async function buy(productId: string, userId: string, verify: Verify): Pr
   const offerToken = (await findProduct(productId)).subscriptionOffers?.[0]?.offerTokenAndroid;
   const subscriptions: { remove(): void }[] = [];
   const purchase = await new Promise<Iap.Purchase | null>((resolve, reject) => {
-    subscriptions.push(
-      Iap.purchaseUpdatedListener(resolve),
-      Iap.purchaseErrorListener((error) =>
-        error.code === Iap.ErrorCode.UserCancelled ? resolve(null) : reject(new Error(error.message)),
-      ),
-    );
+    const onError = ({ code, message }: { code?: Iap.ErrorCode; message: string }): void =>
+      code === Iap.ErrorCode.UserCancelled ? resolve(null) : reject(new Error(message));
+    subscriptions.push(Iap.purchaseUpdatedListener(resolve), Iap.purchaseErrorListener(onError));
     const google = {
       skus: [productId],
       obfuscatedAccountId: userId,
@@ -44,11 +54,12 @@ export async function buy(productId: string, userId: string, verify: Verify): Pr
     Iap.requestPurchase({
       type: 'subs',
       request: { apple: { sku: productId, appAccountToken: userId }, google },
-    }).catch(reject);
+    }).catch(onError);
   }).finally(() => subscriptions.forEach((subscription) => subscription.remove()));
   if (purchase) await settle(purchase, verify);
 }
 
+/** It shows no prompt, so it can also run at launch. */
 export async function restorePurchases(productId: string, verify: Verify): Promise<void> {
   await Iap.initConnection();
   const purchases = (await Iap.getAvailablePurchases()).filter(
@@ -56,4 +67,11 @@ export async function restorePurchases(productId: string, verify: Verify): Promi
   );
   if (purchases.length === 0) throw new Error('This store account has no Premium subscription.');
   for (const purchase of purchases) await settle(purchase, verify);
+}
+
+export function manageSubscription(productId: string): Promise<void> {
+  return Iap.deepLinkToSubscriptions({
+    skuAndroid: productId,
+    packageNameAndroid: Constants.expoConfig?.android?.package,
+  });
 }

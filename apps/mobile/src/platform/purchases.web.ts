@@ -6,3 +6,4 @@ const refuse = (): Promise<never> => Promise.reject(new Error('Premium is bought
 export const priceOf = refuse;
 export const buy = refuse;
 export const restorePurchases = refuse;
+export const manageSubscription = refuse;

@@ -3,6 +3,7 @@ import {
   Environment,
   type JWSTransactionDecodedPayload,
   SignedDataVerifier,
+  Status,
 } from '@apple/app-store-server-library';
 import { invalid } from '../../runtime/errors';
 import type { Settings } from '../../runtime/settings';
@@ -31,10 +32,22 @@ export class AppleStore {
     return this.toEntitlement(await this.verify((verifier) => verifier.verifyAndDecodeTransaction(signed)));
   }
 
-  /** Every kind of notification carries the subscription's latest transaction, which says all that is needed. */
+  /** Its transaction may be an old period's, as when that is refunded, so a running subscription goes by its renewal. */
   async readNotification(signed: string): Promise<Entitlement | null> {
     const { data } = await this.verify((verifier) => verifier.verifyAndDecodeNotification(signed));
-    return data?.signedTransactionInfo ? this.readReceipt(data.signedTransactionInfo) : null;
+    const { status, signedTransactionInfo, signedRenewalInfo } = data ?? {};
+    const entitlement = signedTransactionInfo ? await this.readReceipt(signedTransactionInfo) : null;
+    const isRunning = status === Status.ACTIVE || status === Status.BILLING_GRACE_PERIOD;
+    if (!entitlement || !isRunning || !signedRenewalInfo) return entitlement;
+    const renewal = await this.verify((verifier) => verifier.verifyAndDecodeRenewalInfo(signedRenewalInfo));
+    const expiresAt = new Date(
+      Math.max(
+        renewal.renewalDate ?? 0,
+        renewal.gracePeriodExpiresDate ?? 0,
+        entitlement.expiresAt.getTime(),
+      ),
+    );
+    return { ...entitlement, expiresAt };
   }
 
   private verify<Result>(read: (verifier: SignedDataVerifier) => Promise<Result>): Promise<Result> {

@@ -118,12 +118,12 @@ const transactionOf = (user, more = {}) => ({
   ...more,
 });
 const redeem = (user, receipt, store = 'apple') => user.api.premium.verify({ store, receipt });
-const notification = (notificationType, transaction) => ({
+const notification = (notificationType, transaction, more) => ({
   signedPayload: apple.signJws({
     notificationType,
     notificationUUID: randomUUID(),
     signedDate: transaction.signedDate,
-    data: { ...APP, signedTransactionInfo: apple.signJws(transaction) },
+    data: { ...APP, signedTransactionInfo: apple.signJws(transaction), ...more },
   }),
 });
 
@@ -158,6 +158,35 @@ test('a refund ends Premium, and replaying the old receipt or notification does 
   await server.signedOut.premium.appleNotification(notification('SUBSCRIBED', purchase));
   await expect(redeem(user, apple.signJws(purchase))).rejects.toThrow(/ended or was refunded/);
   expect(await isPremium(user)).toBe(false);
+});
+
+test.each([
+  ['a refund of an earlier month', 'REFUND', 1, 'renewalDate'],
+  ['a failed payment, within its grace period,', 'DID_FAIL_TO_RENEW', 4, 'gracePeriodExpiresDate'],
+])('%s leaves Premium running', async (_, type, status, field) => {
+  const user = await server.signUp();
+  await redeem(user, apple.signJws(transactionOf(user)));
+  const ended = transactionOf(user, { expiresDate: now() - DAY_MS, signedDate: now() + 1 });
+  const until = now() + 9 * DAY_MS;
+  const signedRenewalInfo = apple.signJws({ ...APP, signedDate: now(), [field]: until });
+  await server.signedOut.premium.appleNotification(notification(type, ended, { status, signedRenewalInfo }));
+  expect(await redeem(user, apple.signJws({ ...ended, signedDate: now() + 2 }))).toMatchObject({
+    isPremium: true,
+    expiresAt: new Date(until).toISOString(),
+  });
+});
+
+test('a subscription moves to another account only once it has ended', async () => {
+  const { first, second } = await signUpAll(server, 'first', 'second');
+  const again = () =>
+    apple.signJws(transactionOf(second, { originalTransactionId: first.handle, signedDate: now() + 2 }));
+  await redeem(first, apple.signJws(transactionOf(first)));
+  await expect(redeem(second, again())).rejects.toMatchObject({ status: 409 });
+  await server.signedOut.premium.appleNotification(
+    notification('EXPIRED', transactionOf(first, { expiresDate: now() - 1, signedDate: now() + 1 })),
+  );
+  await redeem(second, again());
+  expect([await isPremium(first), await isPremium(second)]).toEqual([false, true]);
 });
 
 test('Google is asked about each purchase and each notification', async () => {

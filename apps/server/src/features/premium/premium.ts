@@ -70,7 +70,8 @@ export class Premium {
     const entitlement = await this.requireStore(store).readReceipt(receipt);
     if (!entitlement) throw invalid('That purchase is not Premium', 'receipt');
     if (entitlement.accountId !== userId) throw notAllowed('that purchase belongs to another account');
-    await this.record(userId, entitlement);
+    // A receipt tells of one period, and nothing of a grace period after it, so only a notification shortens Premium.
+    if (entitlement.expiresAt > this.deps.clock.now()) await this.record(userId, entitlement);
     const status = await this.status(userId);
     if (!status.isPremium) throw conflict('That subscription has ended or was refunded');
     return status;
@@ -114,7 +115,9 @@ export class Premium {
   }
 
   private record(userId: string, { store, key, expiresAt, statedAt }: Entitlement): Promise<void> {
-    const { database } = this.deps;
+    const { database, clock } = this.deps;
+    // Apple keeps a subscription's key when it is bought again after lapsing, even for another account.
+    const mayTake = or(eq(subscriptions.userId, userId), lt(subscriptions.expiresAt, clock.now()));
     return database.transaction(async () => {
       await lockUser(database, userId);
       const changed = await database.db
@@ -122,8 +125,8 @@ export class Premium {
         .values({ store, key, userId, expiresAt, statedAt })
         .onConflictDoUpdate({
           target: [subscriptions.store, subscriptions.key],
-          set: { expiresAt, statedAt },
-          setWhere: and(eq(subscriptions.userId, userId), lt(subscriptions.statedAt, statedAt)),
+          set: { userId, expiresAt, statedAt },
+          setWhere: and(mayTake, lt(subscriptions.statedAt, statedAt)),
         })
         .returning();
       if (changed.length === 0) return;
