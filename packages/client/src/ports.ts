@@ -62,10 +62,10 @@ export interface Files {
 export interface AudioDevice {
   /** Without it, hands-free speech waits for others to finish. */
   cancelsEcho: boolean;
-  /** Buffers may come at any rate and length. */
+  /** Buffers may come at any rate and length. It needs closing also after it failed, or was stopped by the system. */
   openMicrophone(
     onSamples: (samples: Float32Array, rateHz: number) => void,
-    options: { isMusicMode: boolean },
+    options: { isHandsFree: boolean; onStopped: (reason: 'muted' | 'failed') => void },
   ): Promise<void>;
   closeMicrophone(): Promise<void>;
   /** The output's own clock, opening it if need be. Null while it cannot play. */

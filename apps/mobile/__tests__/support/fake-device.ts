@@ -4,7 +4,6 @@ import { runInThisContext } from 'node:vm';
 import type * as Crypto from 'expo-crypto';
 import type * as SecureStore from 'expo-secure-store';
 import type * as Speech from 'expo-speech';
-import type * as AudioApi from 'react-native-audio-api';
 import type * as Compressor from 'react-native-compressor';
 import { Headers as ReactNativeHeaders, Request as ReactNativeRequest } from 'whatwg-fetch';
 // By path, since the package's name resolves to a stub outside Node.
@@ -46,15 +45,10 @@ jest.mock('expo-secure-store', (): Partial<typeof SecureStore> => {
     deleteItemAsync: jest.fn(async (key) => void keychain.delete(key)),
   };
 });
-jest.mock('react-native-audio-api', () => {
-  const mock = require('react-native-audio-api/mock');
-  const session: Partial<typeof AudioApi.AudioManager> = {
-    setAudioSessionOptions() {},
-    observeAudioInterruptions() {},
-    addSystemEventListener: jest.fn(),
-  };
-  return { ...mock, AudioManager: session };
-});
+jest.mock('react-native-audio-api', () => ({
+  ...require('react-native-audio-api/mock'),
+  ...require('../fakes/audio').audioApi,
+}));
 jest.mock('expo-location', () => ({
   ...jest.requireActual('expo-location'),
   ...require('../fakes/location').location,

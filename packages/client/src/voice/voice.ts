@@ -30,6 +30,8 @@ export interface VoiceState {
   isPressed: boolean;
   isMusicMode: boolean;
   hasMicrophoneFailed: boolean;
+  /** The last speech could not be played, as in a browser before its first tap. */
+  isOutputBlocked: boolean;
   speakingUserIds: string[];
 }
 
@@ -39,6 +41,7 @@ const OFF: VoiceState = {
   isPressed: false,
   isMusicMode: false,
   hasMicrophoneFailed: false,
+  isOutputBlocked: false,
   speakingUserIds: [],
 };
 
@@ -59,7 +62,7 @@ export class Voice {
   private receivedCount = 0;
   private pressedAt = 0;
   private playedAt = -Infinity;
-  private isMicrophoneOpen = false;
+  private microphone: 'closed' | 'push-to-talk' | 'hands-free' = 'closed';
   private microphoneCalls: Promise<void> = Promise.resolve();
   private cancelRetry: Unsubscribe | null = null;
   private cancelSpeakingCheck: Unsubscribe | null = null;
@@ -79,7 +82,7 @@ export class Voice {
     this.failures = 0;
     this.set({ ...OFF, status: channel ? 'connecting' : 'off' });
     if (channel) void this.connect(channel);
-    else this.deps.ports.audio.closeOutput();
+    else this.settleOutput();
   }
 
   setMuted(isMuted: boolean): void {
@@ -95,7 +98,7 @@ export class Voice {
   setMusicMode(isMusicMode: boolean): void {
     if (isMusicMode && !this.deps.session.user?.isPremium) throw new Error('Music mode comes with Premium.');
     this.set({ isMusicMode });
-    if (isMusicMode) this.deps.ports.audio.closeOutput();
+    this.settleOutput();
   }
 
   /** For when the network or the convoy's own socket returns, which needs no timer. */
@@ -110,23 +113,32 @@ export class Voice {
     this.microphoneCalls = this.microphoneCalls.then(() => this.settleMicrophone());
   }
 
+  /** An output takes a moment to start, so it is opened before anyone speaks. */
+  private settleOutput(): void {
+    const { audio } = this.deps.ports;
+    if (this.channel && !this.state.getState().isMusicMode) audio.outputTimeS();
+    else audio.closeOutput();
+  }
+
   private async settleMicrophone(): Promise<void> {
     const { audio } = this.deps.ports;
-    const { status, isMuted, isPressed, isMusicMode, hasMicrophoneFailed } = this.state.getState();
-    const isWanted = status !== 'off' && !hasMicrophoneFailed && (isPressed || (!isMuted && !isMusicMode));
-    if (isWanted === this.isMicrophoneOpen) return;
-    try {
-      const transmitter = new Transmitter();
-      await (isWanted
-        ? audio.openMicrophone((samples, rateHz) => this.transmit(transmitter, samples, rateHz), {
-            isMusicMode,
-          })
-        : audio.closeMicrophone());
-      this.isMicrophoneOpen = isWanted;
-    } catch {
-      this.isMicrophoneOpen = false;
-      this.state.setState({ hasMicrophoneFailed: true, isMuted: true, isPressed: false });
-    }
+    const { status, isMuted, isPressed, isMusicMode } = this.state.getState();
+    const isHandsFree = !isMuted && !isMusicMode;
+    const wanted =
+      status === 'off' ? 'closed' : isHandsFree ? 'hands-free' : isPressed ? 'push-to-talk' : 'closed';
+    if (wanted === this.microphone) return;
+    if (this.microphone !== 'closed') await audio.closeMicrophone().catch(() => {});
+    this.microphone = wanted;
+    if (wanted === 'closed') return;
+    const transmitter = new Transmitter();
+    const onStopped = (reason: 'muted' | 'failed'): void =>
+      this.set({ hasMicrophoneFailed: reason === 'failed', isMuted: true, isPressed: false });
+    await audio
+      .openMicrophone((samples, rateHz) => this.transmit(transmitter, samples, rateHz), {
+        isHandsFree,
+        onStopped,
+      })
+      .catch(() => onStopped('failed'));
   }
 
   private transmit(transmitter: Transmitter, samples: Float32Array, rateHz: number): void {
@@ -156,7 +168,10 @@ export class Voice {
     const view = new DataView(frame.buffer, frame.byteOffset);
     const seat = view.getUint16(VOICE_FIELD.seat);
     this.noteSpeaking(this.channel?.convoy?.members.find((member) => member.seat === seat)?.userId);
-    const outputS = this.state.getState().isMusicMode ? null : audio.outputTimeS();
+    const { isMusicMode, isOutputBlocked } = this.state.getState();
+    if (isMusicMode) return;
+    const outputS = audio.outputTimeS();
+    if (isOutputBlocked !== (outputS === null)) this.state.setState({ isOutputBlocked: outputS === null });
     if (outputS === null) return;
     const buffer = this.buffers.get(seat) ?? new JitterBuffer();
     this.buffers.set(seat, buffer);
@@ -210,6 +225,7 @@ export class Voice {
         this.cancelRetry?.();
         this.failures = 0;
         this.state.setState({ status: 'live' });
+        this.settleOutput();
       },
     });
   }

@@ -8,71 +8,73 @@ import {
   RecordingNotificationManager,
 } from 'react-native-audio-api';
 import { createOutput } from './output';
+import { changeSession } from './session';
 
-let recorder: AudioRecorder | null = null;
-let session = { isRecording: false, isMusicMode: false, isDucking: false };
+let capture: { recorder: AudioRecorder; subscription: { remove(): void } } | null = null;
 
-function configure(changes: Partial<typeof session>): void {
-  const { isRecording, isMusicMode, isDucking } = (session = { ...session, ...changes });
-  // A Bluetooth microphone would switch the car from stereo to call quality, so music mode uses the phone's own.
-  const routes = isMusicMode
-    ? (['allowBluetoothA2DP'] as const)
-    : (['allowBluetoothA2DP', 'allowBluetoothHFP'] as const);
-  AudioManager.setAudioSessionOptions({
-    iosCategory: isRecording ? 'playAndRecord' : 'playback',
-    iosMode: isRecording && !isMusicMode ? 'voiceChat' : 'default',
-    iosOptions: [
-      'mixWithOthers',
-      ...(isDucking ? (['duckOthers'] as const) : []),
-      ...(isRecording ? (['defaultToSpeaker', ...routes] as const) : []),
-    ],
-  });
+/** Lowers other apps' music while a turn or an alert is spoken. The system refuses during a call. */
+export function setDucking(isDucking: boolean): Promise<void> {
+  return changeSession({ isDucking }).catch(() => {});
 }
 
-/** Lowers other apps' music while a turn or an alert is spoken. */
-export function setDucking(isDucking: boolean): void {
-  configure({ isDucking });
-  if (Platform.OS === 'android') AudioManager.observeAudioInterruptions(isDucking && 'gainTransientMayDuck');
+async function isMicrophoneAllowed(): Promise<boolean> {
+  // Asking takes Android's focus even when the answer is known, which would end a press of Talk.
+  return (
+    (await AudioManager.checkRecordingPermissions()) === 'Granted' ||
+    (await AudioManager.requestRecordingPermissions()) === 'Granted'
+  );
 }
 
 export const audio: AudioDevice = {
-  ...createOutput(() => {
-    configure({});
-    return new AudioContext({ sampleRate: VOICE_RATE_HZ });
-  }),
+  ...createOutput(
+    () => {
+      changeSession({ isPlaying: true }).catch(() => {});
+      return new AudioContext({ sampleRate: VOICE_RATE_HZ });
+    },
+    () => changeSession({ isPlaying: false }),
+  ),
   cancelsEcho: false,
 
-  async openMicrophone(onSamples, { isMusicMode }) {
-    if ((await AudioManager.requestRecordingPermissions()) !== 'Granted')
-      throw new Error('The microphone is not allowed');
-    configure({ isRecording: true, isMusicMode });
-    await AudioManager.setAudioSessionActivity(true);
-    // Android records in the background only while this notification shows.
-    if (Platform.OS === 'android') await RecordingNotificationManager.show({ title: 'Convoy voice is on' });
-    recorder = new AudioRecorder();
+  async openMicrophone(onSamples, { isHandsFree, onStopped }) {
+    if (!(await isMicrophoneAllowed())) throw new Error('The microphone is not allowed');
+    const recorder = new AudioRecorder();
+    const subscription =
+      Platform.OS === 'android'
+        ? RecordingNotificationManager.addEventListener('recordingNotificationPause', () =>
+            onStopped('muted'),
+          )
+        : AudioManager.addSystemEventListener('interruption', ({ type }) => {
+            if (type === 'ended') recorder.resume();
+          });
+    capture = { recorder, subscription };
+    recorder.onError(() => onStopped('failed'));
     // The rate and length are only requests.
     recorder.onAudioReady(
       { sampleRate: VOICE_RATE_HZ, bufferLength: VOICE_FRAME_SAMPLES / 3, channelCount: 1 },
       ({ buffer, numFrames }) =>
         onSamples(buffer.getChannelData(0).subarray(0, numFrames), buffer.sampleRate),
     );
+    await changeSession({ microphone: isHandsFree ? 'hands-free' : 'push-to-talk' });
+    // Android records in the background only while this notification shows.
+    if (Platform.OS === 'android' && isHandsFree)
+      await RecordingNotificationManager.show({
+        title: 'Your convoy can hear you',
+        pauseActionTitle: 'Mute',
+        paused: false,
+      });
     const result = await recorder.start();
-    if (result.status === 'success') return;
-    await audio.closeMicrophone();
-    throw new Error(result.message);
+    if (result.status !== 'success') throw new Error(result.message);
   },
 
   async closeMicrophone() {
-    recorder?.clearOnAudioReady();
-    await recorder?.stop();
-    recorder = null;
+    if (!capture) return;
+    const { recorder, subscription } = capture;
+    capture = null;
+    subscription.remove();
+    recorder.clearOnError();
+    recorder.clearOnAudioReady();
+    await recorder.stop();
     if (Platform.OS === 'android') await RecordingNotificationManager.hide();
-    configure({ isRecording: false });
+    await changeSession({ microphone: 'closed' });
   },
 };
-
-// A call stops the recorder, and nothing restarts it afterwards.
-AudioManager.addSystemEventListener(
-  'interruption',
-  ({ type }) => void (type === 'ended' && recorder?.resume()),
-);

@@ -4,10 +4,19 @@ import { createOutput } from './output';
 
 let closeCapture: (() => Promise<void>) | null = null;
 
+function openContext(): AudioContext {
+  const context = new AudioContext({ sampleRate: VOICE_RATE_HZ, latencyHint: 'interactive' });
+  // Safari starts sound only from within a tap.
+  const onTap = (): void =>
+    context.state === 'closed'
+      ? removeEventListener('click', onTap, true)
+      : void context.resume().catch(() => {});
+  addEventListener('click', onTap, true);
+  return context;
+}
+
 export const audio: AudioDevice = {
-  ...createOutput<AudioBuffer, AudioDestinationNode>(
-    () => new AudioContext({ sampleRate: VOICE_RATE_HZ, latencyHint: 'interactive' }),
-  ),
+  ...createOutput<AudioBuffer, AudioDestinationNode>(openContext),
   cancelsEcho: true,
 
   async openMicrophone(onSamples) {
@@ -19,15 +28,10 @@ export const audio: AudioDevice = {
       for (const track of stream.getTracks()) track.stop();
       return context.close();
     };
-    try {
-      await context.audioWorklet.addModule('/microphone-worklet.js');
-      const tap = new AudioWorkletNode(context, 'microphone', { numberOfOutputs: 0 });
-      tap.port.onmessage = ({ data }: MessageEvent<Float32Array>) => onSamples(data, context.sampleRate);
-      context.createMediaStreamSource(stream).connect(tap);
-    } catch (error) {
-      await audio.closeMicrophone();
-      throw error;
-    }
+    await context.audioWorklet.addModule('/microphone-worklet.js');
+    const tap = new AudioWorkletNode(context, 'microphone', { numberOfOutputs: 0 });
+    tap.port.onmessage = ({ data }: MessageEvent<Float32Array>) => onSamples(data, context.sampleRate);
+    context.createMediaStreamSource(stream).connect(tap);
   },
 
   async closeMicrophone() {
@@ -38,4 +42,4 @@ export const audio: AudioDevice = {
 };
 
 /** A page cannot lower another app's music. */
-export function setDucking(_isDucking: boolean): void {}
+export async function setDucking(_isDucking: boolean): Promise<void> {}

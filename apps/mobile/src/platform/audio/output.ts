@@ -22,6 +22,7 @@ export function createOutput<
   Destination,
 >(
   openContext: () => Context<Buffer, Destination>,
+  onClosed?: () => unknown,
 ): Pick<AudioDevice, 'outputTimeS' | 'play' | 'closeOutput'> {
   let context: Context<Buffer, Destination> | null = null;
   return {
@@ -43,7 +44,10 @@ export function createOutput<
       source.start(Math.round(atS * VOICE_RATE_HZ) / VOICE_RATE_HZ);
     },
     closeOutput() {
-      context?.close().catch(() => {});
+      context
+        ?.close()
+        .then(() => context ?? onClosed?.())
+        .catch(() => {});
       context = null;
     },
   };
