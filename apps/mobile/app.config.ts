@@ -89,6 +89,7 @@ const config: ExpoConfig = {
     'expo-iap',
     'expo-video',
     '@maplibre/maplibre-react-native',
+    './plugins/with-storage-size.ts',
     ...(HAS_CARPLAY ? ['./plugins/with-carplay.ts'] : []),
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: BACKGROUND }],

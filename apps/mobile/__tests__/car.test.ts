@@ -7,10 +7,12 @@ import { eventually, fixAt, HARBOUR, newUser, TO_GASKET_BAY } from './support/pe
 
 onBackgroundLaunch(() => driver.start());
 afterAll(() => driver.dispose());
+// The phone stays in a pocket throughout.
+device.isAppInForeground = false;
 
 async function plugIn(user) {
   await driver.start();
-  await driver.session.begin(user.token);
+  if (user) await driver.session.begin(user.token);
   const car = new FakeCar();
   connectCarTemplates(car.library, carPresenter, () => null);
   car.listeners.get('didConnect')();
@@ -30,6 +32,12 @@ async function plugIn(user) {
   };
   return { car, press, pick, search, fix };
 }
+
+test('signed out, it says what to do', async () => {
+  const { car } = await plugIn(null);
+  await eventually(() => expect(car.alerts).toEqual(['When you have parked, sign in on your phone.']));
+  car.listeners.get('didDisconnect')();
+});
 
 test('with no screen opened, a place picked in the car starts guidance, and the car can stop it', async () => {
   const { car, search, fix } = await plugIn(await newUser());
@@ -53,7 +61,7 @@ test('it finds the convoy under way, shows who is near, trades alerts, and lets 
   const { id, code } = await leader.api.convoys.create(TO_GASKET_BAY);
   await member.api.convoys.join({ code, consent: true });
   await leader.api.convoys.start({ id });
-  const { car, press, pick, search, fix } = await plugIn(leader);
+  const { car, press, pick, fix } = await plugIn(leader);
   await fix();
   await member.api.convoys.sendPosition({ id, ...fixAt(HARBOUR), remainingM: 13_000, etaS: 3000 });
   await eventually(
@@ -71,7 +79,25 @@ test('it finds the convoy under way, shows who is near, trades alerts, and lets 
     expect((await member.api.chat.messages({ id })).items[0].body).toBe('Pull over'),
   );
 
-  await search('north tap', 'North Tappet');
+  press('Search');
+  await pick('Fuel');
+  const station = await eventually(
+    () => car.rows.find((row) => /ahead/.test(row.detailedText?.text)).title.text,
+  );
+  await pick(station);
+  await eventually(() => expect(driver.guidance.state.getState().nextStop).toMatchObject({ name: station }));
+  expect((await member.api.convoys.get({ id })).destName).toBe('Gasket Bay');
+
+  car.map.onStopNavigation();
+  await fix();
+  expect([car.trip, driver.announcer.state.getState().areTurnsMuted]).toEqual([null, true]);
+  expect(driver.convoy.sharing.getState().status).toBe('sharing');
+  press('Drive');
+  await pick('Resume guidance');
+  await eventually(() => expect(car.trip).not.toBeNull());
+
+  car.ask(undefined, 'north tappet');
+  await pick('North Tappet');
   await eventually(() => expect(car.trip.routeChoice.steps[1].name).toBe('North Tappet'));
   expect((await member.api.convoys.get({ id })).destName).toBe('North Tappet');
   car.listeners.get('didDisconnect')();

@@ -1,13 +1,33 @@
 import type { AlertKind, Convoy, NamedPoint, Place } from '@convoy/contract';
-import { formatDuration, type PlacedCar, SECOND_MS, type Turn, type Units } from '@convoy/core';
+import {
+  encodePolyline,
+  formatDistance,
+  formatDuration,
+  type LatLon,
+  type PlacedCar,
+  SECOND_MS,
+  type Turn,
+  type Units,
+} from '@convoy/core';
 import { createStore } from 'zustand/vanilla';
 import { orderOf } from './convoy/markers';
 import type { Bulletin } from './convoy/run-day';
+import type { SharingStatus } from './convoy/sharing';
 import type { Driver } from './driver';
 import type { Course } from './navigation/trip';
 import type { Unsubscribe } from './ports';
 
 const REHEARSAL_MPS = 15;
+/** What a moving car lets a list show. */
+const MAX_PLACES = 6;
+
+const UNSEEN: SharingStatus[] = ['needs-permission', 'denied', 'approximate', 'location-failed'];
+
+/** A search result, and what picking it does. */
+export interface CarPlace extends NamedPoint {
+  detail: string;
+  choose: () => Promise<void>;
+}
 
 export interface CarState {
   /** The convoy under way that this account is in. */
@@ -21,6 +41,10 @@ export interface CarState {
   /** Who is ahead and behind, in a few words. */
   formation: string;
   bulletin: Bulletin | null;
+  /** False while the driver has put a convoy's guidance aside. */
+  isGuiding: boolean;
+  /** What only the phone's own screen can put right. */
+  problem: string | null;
 }
 
 /** What a car's screen shows and can do, whether it is CarPlay, Android Auto or the app's own car screen. */
@@ -34,7 +58,10 @@ export class CarPresenter {
     units: 'km',
     formation: '',
     bulletin: null,
+    isGuiding: true,
+    problem: null,
   }));
+  private located: LatLon | null = null;
 
   constructor(private readonly driver: Driver) {}
 
@@ -72,35 +99,58 @@ export class CarPresenter {
       driver.guidance.state.subscribe(update),
       driver.runDay.state.subscribe(update),
       driver.session.state.subscribe(look),
+      driver.session.state.subscribe(update),
+      driver.convoy.sharing.subscribe(update),
       driver.convoy.sharing.subscribe(({ convoyId }) => convoyId && follow(convoyId)),
       driver.live.on('convoys-changed', look),
       driver.live.on('welcome', look),
     ];
-    driver.start().then(look, () => {});
+    // A car lets location start on a phone that is in a pocket.
+    driver
+      .start()
+      .then(look)
+      .then(() => driver.recheckLocation())
+      .catch(() => {});
     update();
     return () => {
       follow(null);
       isConnected = false;
+      this.setGuiding(true);
       for (const stop of stops) stop();
     };
   }
 
-  async search(q: string): Promise<Place[]> {
-    const { api, guidance, session } = this.driver;
-    const { position } = guidance.state.getState();
-    const rounded = (degrees?: number | null): number | undefined =>
-      degrees == null ? undefined : Number(degrees.toFixed(2));
-    const near = {
-      lat: rounded(position?.lat ?? session.user?.homeLat),
-      lon: rounded(position?.lon ?? session.user?.homeLon),
-    };
-    return (await api.geo.searchPlaces({ q, ...near })).items;
+  /** Call when a search opens, so that it is made from where the car is. */
+  async locate(): Promise<void> {
+    const { guidance, tracking } = this.driver;
+    this.located = guidance.state.getState().position ?? (await tracking.locate().catch(() => null));
+  }
+
+  async search(q: string): Promise<CarPlace[]> {
+    return this.offer(await this.findNearby(q), 'away', (place) => this.goTo(place));
+  }
+
+  /** On a route, these lie along it and become a stop, so that a tap on Fuel never replaces a planned run. */
+  async findStops(kind: 'fuel' | 'cafe'): Promise<CarPlace[]> {
+    const { api, guidance } = this.driver;
+    const { course, line, alongM } = guidance.state.getState();
+    const stopAt = (place: NamedPoint): Promise<void> =>
+      this.stopAt(place, kind === 'fuel' ? 'fuel' : 'regroup');
+    if (line) {
+      const polyline = encodePolyline(line.pathBetween(alongM, line.lengthM));
+      const { items } = await api.geo.placesAlong({ polyline, kind });
+      if (items.length > 0) return this.offer(items, 'ahead', stopAt);
+    }
+    await this.locate();
+    const q = kind === 'fuel' ? 'fuel' : 'coffee';
+    return course || this.state.getState().convoy
+      ? this.offer(await this.findNearby(q), 'away', stopAt)
+      : this.search(q);
   }
 
   /** Alone, it starts guidance. A leader changes the convoy's destination, and a member goes by way of the place. */
-  async choose(place: NamedPoint): Promise<void> {
+  async goTo(destination: NamedPoint): Promise<void> {
     const { convoy } = this.state.getState();
-    const destination = { name: place.name, lat: place.lat, lon: place.lon };
     if (!convoy) await this.driver.solo.start({ destination, plan: null });
     else if (convoy.role === 'leader')
       await this.driver.convoy.changeCourse(convoy.id, { destination, plan: null });
@@ -113,9 +163,16 @@ export class CarPresenter {
     await this.driver.convoy.sendAlert(convoy.id, kind);
   }
 
-  /** Ends a solo drive. A convoy is left on the phone, where that cannot happen by accident. */
-  stop(): Promise<void> {
-    return this.driver.solo.stop();
+  /** Ends a solo drive, or a convoy's guidance. A convoy is left on the phone, where that cannot happen by accident. */
+  async stop(): Promise<void> {
+    if (this.state.getState().convoy) this.setGuiding(false);
+    await this.driver.solo.stop();
+  }
+
+  setGuiding(isGuiding: boolean): void {
+    if (isGuiding === this.state.getState().isGuiding) return;
+    this.driver.announcer.state.setState({ areTurnsMuted: !isGuiding });
+    this.state.setState({ isGuiding });
   }
 
   /** Android Auto's reviewers ask an app to drive its route by itself. Only guidance is fed: nothing is shared or recorded. */
@@ -140,12 +197,46 @@ export class CarPresenter {
     return () => cancel();
   }
 
+  private async findNearby(q: string): Promise<Place[]> {
+    const { api, guidance, session } = this.driver;
+    const position = guidance.state.getState().position ?? this.located;
+    const rounded = (degrees?: number | null): number | undefined =>
+      degrees == null ? undefined : Number(degrees.toFixed(2));
+    const near = {
+      lat: rounded(position?.lat ?? session.user?.homeLat),
+      lon: rounded(position?.lon ?? session.user?.homeLon),
+    };
+    return (await api.geo.searchPlaces({ q, ...near })).items;
+  }
+
+  private offer(places: Place[], suffix: string, choose: (place: NamedPoint) => Promise<void>): CarPlace[] {
+    const { units } = this.state.getState();
+    return places.slice(0, MAX_PLACES).map(({ name, lat, lon, area, distanceM }) => ({
+      ...{ name, lat, lon },
+      detail: [distanceM !== null && `${formatDistance(distanceM, units)} ${suffix}`, area]
+        .filter(Boolean)
+        .join(' · '),
+      choose: () => {
+        this.setGuiding(true);
+        return choose({ name, lat, lon });
+      },
+    }));
+  }
+
+  /** A leader's stop becomes everyone's. */
+  private async stopAt(place: NamedPoint, kind: AlertKind): Promise<void> {
+    const { convoy } = this.state.getState();
+    if (convoy?.role === 'leader') await this.driver.convoy.sendAlert(convoy.id, kind, place);
+    else this.driver.guidance.addStop(place);
+  }
+
   private update(convoyId: string | null): void {
     const { driver } = this;
     const channel = convoyId ? driver.convoy.channel(convoyId) : null;
     const convoy =
       channel?.convoy?.state === 'active' && !channel.state.getState().closed ? channel.convoy : null;
     const { course, line, turns, remainingM, etaS, isOffRoute } = driver.guidance.state.getState();
+    if (!convoy) this.setGuiding(true);
     const order = orderOf(channel?.markers.getState() ?? {});
     const index = convoy ? order.findIndex(({ userId }) => userId === driver.session.user?.id) : -1;
     const describe = (
@@ -170,6 +261,12 @@ export class CarPresenter {
       units: driver.session.user?.units ?? 'km',
       formation: parts.filter(Boolean).join(' · '),
       bulletin: driver.runDay.state.getState().bulletin,
+      problem:
+        driver.session.state.getState().isRestored && !driver.session.user
+          ? 'When you have parked, sign in on your phone.'
+          : convoy && UNSEEN.includes(driver.convoy.sharing.getState().status)
+            ? 'The convoy cannot see you. When you have parked, open the app.'
+            : null,
     });
   }
 }

@@ -1,6 +1,6 @@
 import type * as AutoPlay from '@iternio/react-native-auto-play';
 import { ManeuverType, TrafficSide, TurnType } from '@iternio/react-native-auto-play/lib/types/Maneuver';
-import type { CarLibrary } from '@/platform/car/templates';
+import type { CarLibrary } from '@/platform/car/library';
 
 /** A car's screen, as far as the library's types describe it. */
 export class FakeCar {
@@ -11,6 +11,8 @@ export class FakeCar {
   trip: AutoPlay.TripConfig | null = null;
   maneuvers?: AutoPlay.AutoManeuver;
   estimates?: AutoPlay.TravelEstimates;
+  /** The car's voice assistant. */
+  ask?: Parameters<CarLibrary['HybridAutoPlay']['addListenerVoiceInput']>[0];
   readonly alerts: string[] = [];
   readonly listeners = new Map<string, () => void>();
   readonly library: CarLibrary = libraryOf(this);
@@ -27,7 +29,8 @@ function libraryOf(car: FakeCar): CarLibrary {
         car.listeners.set(event, listener),
         () => car.listeners.delete(event)
       ),
-      popTemplate: async () => void (car.rows = []),
+      addListenerVoiceInput: (listener) => ((car.ask = listener), () => (car.ask = undefined)),
+      popToRootTemplate: async () => void (car.rows = []),
     },
     MapTemplate: class {
       constructor(private readonly config: AutoPlay.MapTemplateConfig) {}
@@ -47,7 +50,10 @@ function libraryOf(car: FakeCar): CarLibrary {
     },
     SearchTemplate: class {
       constructor(private readonly config: AutoPlay.SearchTemplateConfig) {}
-      push = async (): Promise<void> => void (car.search = this.config);
+      push = async (): Promise<void> => {
+        car.search = this.config;
+        car.rows = this.config.results?.items ?? [];
+      };
       updateSearchResults: AutoPlay.SearchTemplate['updateSearchResults'] = async (results) =>
         void (car.rows = results?.items ?? []);
     },

@@ -28,12 +28,14 @@ const permission = async (granted: boolean): Promise<Location.LocationPermission
 
 export const location: Partial<typeof Location> = {
   getForegroundPermissionsAsync: () => permission(true),
-  requestForegroundPermissionsAsync: () => permission(true),
+  // Android answers only once the app is on screen.
+  requestForegroundPermissionsAsync: () =>
+    device.isAppInForeground ? permission(true) : new Promise(() => {}),
   getBackgroundPermissionsAsync: () => permission(device.isBackgroundAllowed),
   requestBackgroundPermissionsAsync: () => permission(device.isBackgroundAllowed),
   hasStartedLocationUpdatesAsync: async () => device.registered !== null,
   async startLocationUpdatesAsync(_name, options = {}) {
-    if (!device.isAppInForeground)
+    if (!device.isAppInForeground && options.foregroundService)
       throw new Error('Foreground service cannot be started when the application is in the background');
     device.registered = options;
   },

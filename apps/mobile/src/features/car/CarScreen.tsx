@@ -1,5 +1,4 @@
-import type { Convoy, NamedPoint } from '@convoy/contract';
-import { useQuery } from '@tanstack/react-query';
+import type { Convoy } from '@convoy/contract';
 import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -10,95 +9,12 @@ import { ConvoyStrip } from '@/features/convoy/ConvoyStrip';
 import { GroupReadings } from '@/features/convoy/LiveView';
 import { SharingBadge } from '@/features/convoy/SharingBadge';
 import { Bulletins, ConnectionNotice, SharingProblem } from '@/features/convoy/notices';
-import { useIsAtTheWheel } from '@/features/convoy/use-convoy';
 import { SoloBadge } from '@/features/drive/RecordScreen';
 import { DriveLayout, MapButton } from '@/features/navigation/DriveLayout';
 import { Readings } from '@/features/navigation/Readings';
-import { useRecentPlaces } from '@/features/navigation/recent-places';
-import { DriveKey, TalkKey } from '@/features/voice/VoiceControls';
-import {
-  attempt,
-  Button,
-  goBack,
-  Input,
-  layout,
-  QueryView,
-  Sheet,
-  SPACE,
-  TARGET,
-  Text,
-  useDebounced,
-} from '@/ui';
-
-function CarSearch({ onClose }: { onClose: () => void }): ReactNode {
-  const [text, setText] = useState('');
-  const isAtTheWheel = useIsAtTheWheel();
-  const { recents, remember } = useRecentPlaces();
-  const q = useDebounced(text.trim());
-  const found = useQuery({
-    queryKey: ['car-search', q],
-    queryFn: () => carPresenter.search(q),
-    enabled: q.length >= 2,
-    meta: { isSaved: false },
-  });
-  const choose = (place: NamedPoint): void => {
-    remember(place);
-    attempt(carPresenter.choose(place).then(onClose));
-  };
-  const list = (places: NamedPoint[]): ReactNode =>
-    places
-      .slice(0, 6)
-      .map(({ name, lat, lon }) => (
-        <Button
-          key={`${name}${lat},${lon}`}
-          isLarge
-          kind="secondary"
-          label={name}
-          onPress={() => choose({ name, lat, lon })}
-        />
-      ));
-  return (
-    <Sheet title="Where to?" isOpen onClose={onClose}>
-      {!isAtTheWheel && (
-        <Input
-          label="Destination"
-          isLabelHidden
-          icon="magnify"
-          placeholder="Search"
-          autoFocus
-          style={styles.input}
-          value={text}
-          onChangeText={setText}
-        />
-      )}
-      <View style={layout.row}>
-        <Button
-          isLarge
-          kind="secondary"
-          icon="gas-station"
-          label="Fuel"
-          style={layout.fill}
-          onPress={() => setText('fuel')}
-        />
-        <Button
-          isLarge
-          kind="secondary"
-          icon="coffee"
-          label="Coffee"
-          style={layout.fill}
-          onPress={() => setText('coffee')}
-        />
-      </View>
-      {q.length >= 2 ? (
-        <QueryView query={found}>
-          {(places) => (places.length > 0 ? list(places) : <Text muted>Nothing found.</Text>)}
-        </QueryView>
-      ) : (
-        list(recents)
-      )}
-    </Sheet>
-  );
-}
+import { DriveKey, TalkKey, VoiceNotice } from '@/features/voice/VoiceControls';
+import { attempt, goBack, SPACE } from '@/ui';
+import { CarSearch } from './CarSearch';
 
 function CarStrip({ convoy }: { convoy: Convoy }): ReactNode {
   return (
@@ -122,6 +38,7 @@ export function CarScreen(): ReactNode {
     <>
       <ConnectionNotice />
       {convoy && <SharingProblem convoy={convoy} />}
+      {convoy && <VoiceNotice />}
       {convoy && <Bulletins convoy={convoy} />}
     </>
   );
@@ -157,7 +74,5 @@ export function CarScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   stack: { gap: SPACE.s },
-
   keys: { flexDirection: 'row', gap: SPACE.xl },
-  input: { minHeight: TARGET.driving, fontSize: 28 },
 });

@@ -1,35 +1,19 @@
 import { type CarPresenter, type CarState, describeError, type Unsubscribe } from '@convoy/client';
-import { ALERT_KINDS, ALERT_WORDS } from '@convoy/contract';
 import { formatCoordinates } from '@convoy/core';
 import type * as AutoPlay from '@iternio/react-native-auto-play';
+import { setInCar } from '../location';
+import type { CarLibrary } from './library';
 import { CARD_COLOR, toEstimates, toManeuver } from './maneuvers';
+import { CarMenus } from './menus';
 
 export type CarMapComponent = AutoPlay.MapTemplateConfig['component'];
-export type CarLibrary = Pick<typeof AutoPlay, 'ManeuverType' | 'TurnType' | 'TrafficSide'> & {
-  HybridAutoPlay: Pick<typeof AutoPlay.HybridAutoPlay, 'addListener' | 'popTemplate'>;
-  MapTemplate: new (
-    config: AutoPlay.MapTemplateConfig,
-  ) => Pick<
-    AutoPlay.MapTemplate,
-    | 'setRootTemplate'
-    | 'startNavigation'
-    | 'stopNavigation'
-    | 'updateManeuvers'
-    | 'updateTravelEstimates'
-    | 'showAlert'
-  >;
-  SearchTemplate: new (
-    config: AutoPlay.SearchTemplateConfig,
-  ) => Pick<AutoPlay.SearchTemplate, 'push' | 'updateSearchResults'>;
-  ListTemplate: new (config: AutoPlay.ListTemplateConfig) => Pick<AutoPlay.ListTemplate, 'push'>;
-};
 
 const ALERT_SHOWN_MS = 8000;
-const MAX_RESULTS = 6;
 
 /** One connection to a car's screen. It runs on location and socket events alone, since a locked iPhone stops timers. */
 class CarSession {
   private readonly map;
+  private readonly menus: CarMenus;
   private readonly stops: Unsubscribe[] = [];
   private tripId: string | null = null;
   private alertCount = 0;
@@ -39,39 +23,56 @@ class CarSession {
     private readonly presenter: CarPresenter,
     component: CarMapComponent,
   ) {
-    const search = { type: 'text', title: 'Search', onPress: () => this.run(this.openSearch()) } as const;
-    const alert = { type: 'text', title: 'Alert', onPress: () => this.run(this.openAlerts()) } as const;
+    this.menus = new CarMenus(library, presenter, (action) => this.run(action));
+    const action = (title: string, open: () => Promise<void>): AutoPlay.TextButton<AutoPlay.MapTemplate> => ({
+      type: 'text',
+      title,
+      onPress: () => this.run(open()),
+    });
+    const search = action('Search', () => this.menus.openSearch());
+    const drive = action('Drive', () => this.openDrive());
+    const alert = action('Alert', () => this.menus.openAlerts());
     this.map = new library.MapTemplate({
       component,
       headerActions: {
-        android: [search, alert],
-        ios: { leadingNavigationBarButtons: [search], trailingNavigationBarButtons: [alert] },
+        android: [search, drive, alert],
+        ios: { leadingNavigationBarButtons: [search, drive], trailingNavigationBarButtons: [alert] },
       },
-      onStopNavigation: () => this.run(presenter.stop()),
+      onStopNavigation: () => this.onStopNavigation(),
       onAutoDriveEnabled: () => this.stops.push(presenter.rehearse()),
     });
-    this.stops.push(presenter.connect());
+    setInCar(true);
+    this.stops.push(
+      () => setInCar(false),
+      presenter.connect(),
+      library.HybridAutoPlay.addListenerVoiceInput((point, query) =>
+        this.run(this.menus.openSearch(point ? formatCoordinates(point) : query)),
+      ),
+    );
     this.run(this.start());
   }
 
   close(): void {
-    for (const stop of this.stops.splice(0)) stop();
+    for (const stop of this.stops.splice(0).reverse()) stop();
   }
 
   private async start(): Promise<void> {
     await this.map.setRootTemplate();
     if (this.stops.length === 0) return;
-    this.show(this.presenter.state.getState());
+    const first = this.presenter.state.getState();
+    this.show(first);
+    if (first.problem) this.tell(first.problem);
     this.stops.push(
       this.presenter.state.subscribe((state, before) => {
         this.show(state);
+        if (state.problem && state.problem !== before.problem) this.tell(state.problem);
         if (state.bulletin && state.bulletin !== before.bulletin) this.tell(state.bulletin.text);
       }),
     );
   }
 
-  private show({ course, turns, remainingM, etaS, units, formation }: CarState): void {
-    const tripId = course && remainingM !== null ? formatCoordinates(course.destination) : null;
+  private show({ course, turns, remainingM, etaS, units, formation, isGuiding }: CarState): void {
+    const tripId = isGuiding && course && remainingM !== null ? formatCoordinates(course.destination) : null;
     if (this.tripId && tripId !== this.tripId) this.map.stopNavigation();
     const isNew = tripId !== this.tripId;
     this.tripId = tripId;
@@ -104,64 +105,25 @@ class CarSession {
     );
   }
 
-  private openSearch(): Promise<void> {
-    let latest = '';
-    let isSearching = false;
-    // One search at a time, and then the latest text, stands in for a debounce timer.
-    const search = async (): Promise<void> => {
-      const text = latest;
-      if (isSearching || text.length < 2) return;
-      isSearching = true;
-      const places = await this.presenter.search(text).finally(() => (isSearching = false));
-      if (text !== latest) return search();
-      const items = places
-        .slice(0, MAX_RESULTS)
-        .map((place) => this.row(place.name, place.area, () => this.presenter.choose(place)));
-      await template.updateSearchResults({ type: 'default', items });
-    };
-    const onText = (text: string): void => {
-      latest = text.trim();
-      this.run(search());
-    };
-    const template = new this.library.SearchTemplate({
-      title: { text: 'Where to?' },
-      headerActions: this.back(),
-      onSearchTextChanged: onText,
-      onSearchTextSubmitted: onText,
-    });
-    return template.push();
+  /** The car ended guidance, or another app took it over. A convoy goes on, silently, until it is asked for again. */
+  private onStopNavigation(): void {
+    this.map.stopNavigation();
+    this.tripId = null;
+    this.run(this.presenter.stop());
   }
 
-  private openAlerts(): Promise<void> {
-    const items = ALERT_KINDS.map((kind) =>
-      this.row(ALERT_WORDS[kind], '', () => this.presenter.sendAlert(kind)),
-    );
-    return new this.library.ListTemplate({
-      title: { text: 'Alert the convoy' },
-      headerActions: this.back(),
-      sections: { type: 'default', items },
-    }).push();
-  }
-
-  private row(title: string, detail: string, act: () => Promise<void>): AutoPlay.DefaultRow<unknown> {
-    const onPress = (): void => this.run(this.library.HybridAutoPlay.popTemplate().then(act));
-    return {
-      type: 'default',
-      title: { text: title },
-      ...(detail && { detailedText: { text: detail } }),
-      onPress,
-    };
-  }
-
-  private back(): AutoPlay.HeaderActions<unknown> {
-    return {
-      android: {
-        startHeaderAction: {
-          type: 'back',
-          onPress: () => this.run(this.library.HybridAutoPlay.popTemplate()),
-        },
-      },
-    };
+  private openDrive(): Promise<void> {
+    const { presenter, menus } = this;
+    const { convoy, course, isGuiding } = presenter.state.getState();
+    if (!convoy && !course) return menus.openSearch();
+    const stop = (): Promise<void> => presenter.stop();
+    return menus.openList(convoy?.name ?? 'This drive', [
+      !convoy
+        ? menus.choice('End this drive', '', stop)
+        : isGuiding
+          ? menus.choice('Stop guidance', 'You stay in the convoy', stop)
+          : menus.choice('Resume guidance', '', () => presenter.setGuiding(true)),
+    ]);
   }
 
   private tell(text: string): void {

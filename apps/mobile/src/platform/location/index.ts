@@ -2,6 +2,7 @@ import type { LocationSource } from '@convoy/client';
 import type { Fix } from '@convoy/core';
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
+import { AppState } from 'react-native';
 
 export const LOCATION_TASK = 'convoy-location';
 export const CAN_TRACK_IN_BACKGROUND: boolean = true;
@@ -13,12 +14,37 @@ const EVERY_SECOND = {
   timeInterval: 1000,
 };
 
+let isInCar = false;
 let listener: ((fixes: Fix[]) => Promise<void>) | null = null;
-let watching: Location.LocationSubscription | null = null;
+/** On the foreground's fixes, or while the task runs, on the app coming to the screen. */
+let watching: { remove(): void } | null = null;
 
 function toFix({ timestamp: ts, coords }: Location.LocationObject): Fix {
   const { latitude: lat, longitude: lon, accuracy: accuracyM, speed: speedMps, heading } = coords;
   return { ts, lat, lon, accuracyM, speedMps, heading };
+}
+
+function startTask(): Promise<void> {
+  const foregroundService = {
+    notificationTitle: 'Drive under way',
+    notificationBody: 'Your location is in use until you leave or the drive ends.',
+  };
+  const start = (more: Location.LocationTaskOptions): Promise<void> =>
+    Location.startLocationUpdatesAsync(LOCATION_TASK, {
+      ...EVERY_SECOND,
+      activityType: Location.ActivityType.AutomotiveNavigation,
+      showsBackgroundLocationIndicator: true,
+      pausesUpdatesAutomatically: false,
+      ...more,
+    });
+  // Android refuses a foreground service unless the app is on screen. While it guides, Android Auto has its own.
+  return start({ foregroundService }).catch((error: unknown) =>
+    isInCar ? start({}) : Promise.reject(error),
+  );
+}
+
+export function setInCar(isConnected: boolean): void {
+  isInCar = isConnected;
 }
 
 async function stopTask(): Promise<void> {
@@ -53,6 +79,9 @@ export const locationSource: LocationSource = {
   },
 
   async requestAccess(level) {
+    const access = await locationSource.access();
+    // Android answers a request only once the app is on screen, which from a car's display may be never.
+    if (access === level || access === 'background') return access;
     await (level === 'background'
       ? Location.requestBackgroundPermissionsAsync()
       : Location.requestForegroundPermissionsAsync());
@@ -68,17 +97,11 @@ export const locationSource: LocationSource = {
         EVERY_SECOND,
         (location) => void listener?.([toFix(location)]),
       );
-    } else if (!(await Location.hasStartedLocationUpdatesAsync(LOCATION_TASK))) {
-      // Only when it is not running: Android refuses this call from the background.
-      await Location.startLocationUpdatesAsync(LOCATION_TASK, {
-        ...EVERY_SECOND,
-        activityType: Location.ActivityType.AutomotiveNavigation,
-        showsBackgroundLocationIndicator: true,
-        pausesUpdatesAutomatically: false,
-        foregroundService: {
-          notificationTitle: 'Drive under way',
-          notificationBody: 'Your location is in use until you leave or the drive ends.',
-        },
+    } else {
+      // Registering again from the background would drop the service that a running task has.
+      if (!(await Location.hasStartedLocationUpdatesAsync(LOCATION_TASK))) await startTask();
+      watching = AppState.addEventListener('change', (state) => {
+        if (state === 'active') startTask().catch(() => {});
       });
     }
   },
