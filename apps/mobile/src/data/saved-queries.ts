@@ -2,6 +2,8 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import type { InfiniteData } from '@tanstack/react-query';
 import type { PersistedClient, PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
+import { Image } from 'expo-image';
+import { isRefused } from '@/ui/QueryView';
 import { driver } from '@/driver';
 import { CACHE_LIFETIME_MS, queryClient } from './queries';
 
@@ -24,12 +26,21 @@ function withFirstPages(query: SavedQuery): SavedQuery {
   };
 }
 
+const labelOf = (userId: string | undefined): string => `${Constants.expoConfig?.version}:${userId}`;
+
 function serializeNewest(client: PersistedClient): string {
+  // Saving is delayed, so it can come after sign-out has emptied the store.
+  if (client.buster !== labelOf(driver.session.user?.id)) return '';
   let characters = 0;
   const queries = client.clientState.queries
     .map(withFirstPages)
     .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
-    .filter((query) => (characters += JSON.stringify(query).length) <= MAX_SAVED_CHARACTERS);
+    .filter((query) => {
+      const total = characters + JSON.stringify(query).length;
+      if (total > MAX_SAVED_CHARACTERS) return false;
+      characters = total;
+      return true;
+    });
   return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
 }
 
@@ -41,7 +52,7 @@ const persister = createAsyncStoragePersister({
 
 driver.session.onSignOut(async () => {
   queryClient.clear();
-  await persister.removeClient();
+  await Promise.all([persister.removeClient(), Image.clearMemoryCache(), Image.clearDiskCache()]);
 });
 
 /** Keeps what an account last saw readable offline. A query opts out with `meta: { isSaved: false }`. */
@@ -49,9 +60,10 @@ export function savedQueriesOf(userId: string): Omit<PersistQueryClientOptions, 
   return {
     persister,
     maxAge: CACHE_LIFETIME_MS,
-    buster: `${Constants.expoConfig?.version}:${userId}`,
+    buster: labelOf(userId),
     dehydrateOptions: {
-      shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && meta?.isSaved !== false,
+      shouldDehydrateQuery: ({ state, meta }) =>
+        state.data !== undefined && !isRefused(state.error) && meta?.isSaved !== false,
     },
   };
 }
