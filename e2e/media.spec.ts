@@ -1,3 +1,4 @@
+import sharp from 'sharp';
 import { button, expect, serverUrl, test } from './support/fixtures';
 import { chooseFiles } from './support/scenes';
 
@@ -9,6 +10,61 @@ test('media: opening the app gives the browser a cookie that only media addresse
     .poll(() => context.cookies(`${serverUrl()}/api/v1/media/any`))
     .toMatchObject([{ name: 'convoy_media', httpOnly: true, sameSite: 'Strict' }]);
   expect(await context.cookies(`${serverUrl()}/api/v1/me`)).toEqual([]);
+});
+
+const png = (buffer) => ({ name: 'photo.png', mimeType: 'image/png', buffer });
+const plain = (width, height, background) => sharp({ create: { width, height, channels: 4, background } });
+/** Red above blue. */
+const tallPhoto = async () =>
+  png(await plain(300, 400, 'red').extend({ bottom: 400, background: 'blue' }).png().toBuffer());
+
+/** Each of red, green and blue as 0 or 1. */
+async function colourOf(url) {
+  const { channels } = await sharp(await (await fetch(serverUrl() + url)).arrayBuffer()).stats();
+  return channels.map(({ mean }) => Math.round(mean / 25.5) / 10);
+}
+
+test('media: a crop keeps the part that was chosen, and transparency turns white', async ({ visit }) => {
+  const { page, api, id } = await visit('cropper', { path: '/garage/new' });
+  await chooseFiles(page, 'Add photos', [
+    await tallPhoto(),
+    png(await plain(400, 300, '#0000').png().toBuffer()),
+  ]);
+  await button(page, 'Crop photo 1').click();
+  await page.getByTestId('crop').dragTo(page.getByText('Drag the frame'));
+  await button(page, 'Use this crop').click();
+  await button(page, 'Move photo 2 earlier').click();
+  for (const [label, text] of Object.entries({ Make: 'Lotus', Model: 'Elise', Year: '1999' }))
+    await page.getByLabel(label).fill(text);
+  await button(page, 'Save car').click();
+  await expect(button(page, 'Save car')).toBeHidden();
+  const [car] = (await api.garage.list({ id })).items;
+  expect(await Promise.all(car.photoUrls.map(colourOf))).toEqual([
+    [1, 1, 1],
+    [0, 0, 1],
+  ]);
+
+  await page.goto('/settings/profile');
+  await chooseFiles(page, 'Change photo', await tallPhoto());
+  await button(page, 'Move the frame up').dblclick();
+  await button(page, 'Use this crop').click();
+  await expect(button(page, 'Remove photo')).toBeVisible();
+  expect(await colourOf((await api.account.get()).avatarUrl)).toEqual([1, 0, 0]);
+});
+
+test('media: a post cannot go while its photo is still being prepared', async ({ visit }) => {
+  const { page } = await visit('hasty', { path: '/posts/new' });
+  await page.getByLabel('Caption').fill('With a photo');
+  await page.evaluate(() => {
+    const decode = window.createImageBitmap;
+    const released = new Promise((resolve) => (window.release = resolve));
+    window.createImageBitmap = (blob) => released.then(() => decode(blob));
+  });
+  await chooseFiles(page, 'Add photos or a clip', await tallPhoto());
+  await expect(button(page, 'Post')).toBeDisabled();
+  await page.evaluate(() => window.release());
+  await button(page, 'Post').click();
+  await expect(page.getByTestId('post').getByRole('img')).toHaveJSProperty('naturalHeight', 800);
 });
 
 test('media: a clip from the composer plays muted in the feed', async ({ visit }) => {

@@ -3,3 +3,4 @@ export * from './queries';
 export * from './session';
 export * from './urls';
 export * from './documents';
+export * from './toggles';

@@ -1,7 +1,8 @@
 import { EmailVerification, PasswordChange } from '@convoy/contract';
 import { type ReactNode } from 'react';
 import { driver } from '@/driver';
-import { attempt, Button, Field, FormFailure, Sheet, toast, useSchemaForm } from '@/ui';
+import { attempt, Button, FormFailure, Sheet, toast, useSchemaForm } from '@/ui';
+import { CodeField, NewPasswordField, PasswordField } from './fields';
 
 export function PasswordSheet({ onClose }: { onClose: () => void }): ReactNode {
   const form = useSchemaForm(PasswordChange, { currentPassword: '', password: '' }, async (change) => {
@@ -11,21 +12,13 @@ export function PasswordSheet({ onClose }: { onClose: () => void }): ReactNode {
   });
   return (
     <Sheet title="Change password" isOpen onClose={onClose}>
-      <Field
+      <PasswordField
         control={form.control}
         name="currentPassword"
         label="Current password"
         hint="Leave it empty if you have only ever used codes."
-        secureTextEntry
-        autoComplete="current-password"
       />
-      <Field
-        control={form.control}
-        name="password"
-        label="New password"
-        secureTextEntry
-        autoComplete="new-password"
-      />
+      <NewPasswordField control={form.control} name="password" onSubmitEditing={form.submit} />
       <FormFailure form={form} />
       <Button label="Save password" isBusy={form.formState.isSubmitting} onPress={form.submit} />
     </Sheet>
@@ -40,13 +33,11 @@ export function VerifySheet({ email, onClose }: { email: string; onClose: () => 
   });
   return (
     <Sheet title="Verify your email" isOpen onClose={onClose}>
-      <Field
+      <CodeField
         control={form.control}
         name="code"
-        label="Code"
-        hint={`The 6 digits sent to ${email}.`}
-        keyboardType="number-pad"
-        autoComplete="one-time-code"
+        hint={`It was sent to ${email}.`}
+        onSubmitEditing={form.submit}
       />
       <FormFailure form={form} />
       <Button label="Verify" isBusy={form.formState.isSubmitting} onPress={form.submit} />

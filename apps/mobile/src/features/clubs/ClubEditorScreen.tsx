@@ -6,7 +6,7 @@ import { Controller } from 'react-hook-form';
 import { View } from 'react-native';
 import { queries, refresh } from '@/data';
 import { driver } from '@/driver';
-import { pickAndUpload } from '@/features/media/MediaTray';
+import { pickAndUpload } from '@/features/media/uploads';
 import { Photo } from '@/features/media/Photo';
 import {
   Button,

@@ -8,13 +8,16 @@ import { queries, useUser } from '@/data';
 import { driver } from '@/driver';
 import { ClubPicker, useOwnClubs } from '@/features/clubs/ClubRow';
 import { CarPicker } from '@/features/garage/CarPlate';
-import { dropKeptFiles, MediaTray } from '@/features/media/MediaTray';
+import { MediaTray, useIsPicking } from '@/features/media/MediaTray';
+import { dropKeptFiles } from '@/features/media/uploads';
 import { useOutboxItems } from '@/features/outbox/OutboxStatus';
 import {
   attempt,
   Button,
   CheckRow,
+  confirm,
   goBack,
+  IconButton,
   Input,
   isRefused,
   Notice,
@@ -43,10 +46,12 @@ function Composer({
   initial,
   onChange,
   onPost,
+  onDiscard,
 }: {
   initial: PostDraft;
   onChange: (draft: PostDraft) => void;
   onPost: (draft: PostDraft) => Promise<void>;
+  onDiscard: () => Promise<void>;
 }): ReactNode {
   const { homePlace } = useUser();
   const clubs = useOwnClubs();
@@ -62,13 +67,31 @@ function Composer({
   const post = useMutation({ mutationFn: () => onPost(draft) });
   const captionError = PostDetails.shape.caption.safeParse(caption).error?.issues[0]?.message;
   const isEmpty = !caption.trim() && files.length === 0 && !driveId;
+  const isPicking = useIsPicking();
+  const askToDiscard = async (): Promise<void> => {
+    if (!(await confirm({ title: 'Discard this draft?', action: 'Discard', isDestructive: true }))) return;
+    await onDiscard();
+    goBack();
+  };
   return (
     <Screen
       title="New post"
+      actions={
+        !isEmpty &&
+        !isPicking && (
+          <IconButton
+            icon="delete-outline"
+            label="Discard the draft"
+            onPress={() => attempt(askToDiscard())}
+          />
+        )
+      }
       footer={
         <Button
           label="Post"
-          isDisabled={isEmpty || captionError !== undefined || isRefused(drive.error)}
+          isDisabled={
+            isEmpty || isPicking || post.isSuccess || captionError !== undefined || isRefused(drive.error)
+          }
           isBusy={post.isPending}
           onPress={() => post.mutate()}
         />
@@ -125,7 +148,8 @@ function Composer({
 
 /** With `draftId` it edits a post that the server refused, which stays in the outbox until it is posted again. */
 export function ComposerScreen(): ReactNode {
-  const { driveId, clubId, draftId } = useLocalSearchParams<{
+  const { driveId, carId, clubId, draftId } = useLocalSearchParams<{
+    carId?: string;
     driveId?: string;
     clubId?: string;
     draftId?: string;
@@ -157,13 +181,21 @@ export function ComposerScreen(): ReactNode {
     <QueryScreen title="New post" query={saved}>
       {(draft) => (
         <Composer
+          // After a reload the outbox can be read later than the draft.
+          key={refused?.id}
           initial={
             refused
               ? { ...refused.post, files: refused.files }
-              : { ...(draft ?? BLANK), ...(driveId && { driveId }), ...(clubId && { clubId }) }
+              : {
+                  ...(draft ?? BLANK),
+                  ...(driveId && { driveId }),
+                  ...(carId && { carId }),
+                  ...(clubId && { clubId }),
+                }
           }
           onChange={(next) => attempt(keep(next))}
           onPost={post}
+          onDiscard={() => (refused ? driver.outbox.discard(refused.id) : discardPostDraft(user.id))}
         />
       )}
     </QueryScreen>

@@ -1,13 +1,17 @@
+import type { Post } from '@convoy/contract';
 import { MINUTE_MS } from '@convoy/core';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { router } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import { router, useScrollToTop } from 'expo-router';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { byCursor, type Cursor, queries, useUser } from '@/data';
+import { useStore } from 'zustand';
+import { byCursor, type Cursor, queries, refresh, useUser } from '@/data';
+import { driver } from '@/driver';
 import { InboxButtons } from '@/features/chat/InboxScreen';
 import { KeptPhoto } from '@/features/media/Photo';
 import { OutboxStatus, useOutboxItems } from '@/features/outbox/OutboxStatus';
-import { EmptyState, IconButton, layout, Panel, Screen, SPACE, TabStrip, Text } from '@/ui';
+import { EmptyState, IconButton, layout, Notice, Panel, Screen, SPACE, TabStrip, Text } from '@/ui';
 import { PostList } from './PostList';
 
 const createPost = { label: 'Create post', onPress: () => router.push('/posts/new') };
@@ -41,6 +45,29 @@ export function FeedScreen(): ReactNode {
       refetchOnMount: 'always',
     }),
   );
+  const isOnline = useStore(driver.connectivity, (state) => state.isOnline);
+  const list = useRef<FlashListRef<Post>>(null);
+  // Tapping the open tab goes to the newest, which is also how a mouse refreshes.
+  useScrollToTop(
+    useRef({
+      scrollToTop() {
+        list.current?.scrollToOffset({ offset: 0, animated: true });
+        void refresh(queries.posts.feed.key());
+      },
+    }),
+  );
+  const newestWaitingId = useOutboxItems('post').at(-1)?.id;
+  useEffect(() => void (newestWaitingId && list.current?.scrollToOffset({ offset: 0 })), [newestWaitingId]);
+  const header = (
+    <>
+      {!isOnline && feed.data && (
+        <View style={styles.offline}>
+          <Notice tone="warning" icon="wifi-off" message="No signal. This is what you last saw." />
+        </View>
+      )}
+      <WaitingPosts />
+    </>
+  );
   const empty =
     scope === 'local' && !homePlace ? (
       <EmptyState
@@ -72,12 +99,13 @@ export function FeedScreen(): ReactNode {
         value={scope}
         onChange={setScope}
       />
-      <PostList key={scope} query={feed} empty={empty} ListHeaderComponent={<WaitingPosts />} />
+      <PostList key={scope} ref={list} query={feed} empty={empty} ListHeaderComponent={header} />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   waiting: { margin: SPACE.l, marginBottom: 0, padding: SPACE.m },
+  offline: { margin: SPACE.l, marginBottom: 0 },
   thumb: { width: 56, height: 56 },
 });

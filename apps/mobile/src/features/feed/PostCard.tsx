@@ -2,7 +2,7 @@ import type { Post } from '@convoy/contract';
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { queries, refresh, shareScreen, useUser } from '@/data';
+import { queries, refresh, shareScreen, useToggle, useUser } from '@/data';
 import { driver } from '@/driver';
 import { useOwnClubs } from '@/features/clubs/ClubRow';
 import { Gallery } from '@/features/media/Gallery';
@@ -25,7 +25,6 @@ import {
   useColors,
 } from '@/ui';
 import { DriveTrace } from './DriveTrace';
-import { useReaction } from './reactions';
 
 const CAPTION_LINES = 4;
 
@@ -39,7 +38,10 @@ interface Props {
 export const PostCard = memo(function PostCard({ post, isDetail, isInView }: Props): ReactNode {
   const [colors, user] = [useColors(), useUser()];
   const { id, author, caption, car, clubId, clubName, commentCount } = post;
-  const reaction = useReaction(post);
+  const [hasReacted, toggleReaction] = useToggle(`reaction:${id}`, post.hasReacted, (isOn) =>
+    driver.api.posts.setReaction({ id, isOn }),
+  );
+  const reactionCount = post.reactionCount + Number(hasReacted) - Number(post.hasReacted);
   const isClubAdmin = useOwnClubs().some((club) => club.id === clubId && club.role !== 'member');
   const isOwn = author.id === user.id;
   const open = (): void => void (isDetail || router.push(`/posts/${id}`));
@@ -84,25 +86,29 @@ export const PostCard = memo(function PostCard({ post, isDetail, isInView }: Pro
         subtitle={[formatAgo(post.createdAt), clubName].filter(Boolean).join(' · ')}
         trailing={menu}
       />
-      <Gallery key={id} media={post.media} alt={`Photo by @${author.handle}`} isInView={isInView} />
+      <Gallery media={post.media} alt={`Photo by @${author.handle}`} isInView={isInView} />
       {post.drive && <DriveTrace drive={post.drive} />}
-      {caption !== '' && (
-        <Touchable role={isDetail ? undefined : 'link'} onPress={open} style={styles.caption}>
-          <Text numberOfLines={isDetail ? undefined : CAPTION_LINES}>{caption}</Text>
+      {caption === '' ? null : isDetail ? (
+        <Text selectable style={styles.caption}>
+          {caption}
+        </Text>
+      ) : (
+        <Touchable role="link" onPress={open} style={styles.caption}>
+          <Text numberOfLines={CAPTION_LINES}>{caption}</Text>
         </Touchable>
       )}
       <View style={styles.actions}>
         <Touchable
-          aria-label={`${reaction.isOn ? 'Remove reaction' : 'React'}, ${reaction.count}`}
-          onPress={reaction.toggle}
+          aria-label={`${hasReacted ? 'Remove reaction' : 'React'}, ${reactionCount}`}
+          onPress={toggleReaction}
           style={styles.action}
         >
           <Icon
-            name={reaction.isOn ? 'heart' : 'heart-outline'}
-            color={reaction.isOn ? colors.primary : undefined}
+            name={hasReacted ? 'heart' : 'heart-outline'}
+            color={hasReacted ? colors.primary : undefined}
           />
-          <Text variant="labelLarge" color={reaction.isOn ? 'primary' : 'onSurfaceVariant'}>
-            {reaction.count}
+          <Text variant="labelLarge" color={hasReacted ? 'primary' : 'onSurfaceVariant'}>
+            {reactionCount}
           </Text>
         </Touchable>
         <Touchable aria-label={plural(commentCount, 'comment')} onPress={open} style={styles.action}>
@@ -111,7 +117,11 @@ export const PostCard = memo(function PostCard({ post, isDetail, isInView }: Pro
             {commentCount}
           </Text>
         </Touchable>
-        <View style={styles.tag}>{car && <Tag icon="car-side" label={carName(car)} />}</View>
+        {car && (
+          <Touchable onPress={() => router.push(`/cars/${car.id}`)} style={styles.tag}>
+            <Tag icon="car-side" label={carName(car)} color="onSurface" />
+          </Touchable>
+        )}
       </View>
     </View>
   );
@@ -128,5 +138,5 @@ const styles = StyleSheet.create({
     minHeight: TARGET.parked,
     paddingHorizontal: SPACE.m,
   },
-  tag: { flex: 1, alignItems: 'flex-end' },
+  tag: { flexShrink: 1, marginLeft: 'auto', justifyContent: 'center', minHeight: TARGET.parked },
 });

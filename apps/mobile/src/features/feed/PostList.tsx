@@ -9,7 +9,9 @@ const VIEWABILITY = { itemVisiblePercentThreshold: 60 };
 type ListProps = ComponentProps<typeof PagedList<Post>>;
 
 /** Posts, with the first clip in view playing. */
-export function PostList(props: Pick<ListProps, 'query' | 'empty' | 'ListHeaderComponent'>): ReactNode {
+export function PostList(
+  props: Pick<ListProps, 'ref' | 'query' | 'empty' | 'ListHeaderComponent'>,
+): ReactNode {
   const [playingId, setPlayingId] = useState<string>();
   const isFocused = useIsFocused();
   const onViewableItemsChanged = useCallback<NonNullable<ListProps['onViewableItemsChanged']>>(

@@ -1,13 +1,15 @@
-import { NewComment } from '@convoy/contract';
+import { NewComment, type PostComment } from '@convoy/contract';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
-import { useLocalSearchParams } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import { useIsFocused, useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { byCursor, type Cursor, queries, refresh, useUser } from '@/data';
 import { driver } from '@/driver';
 import { reportAction } from '@/features/safety/report';
 import {
   ComposeBar,
+  confirm,
   Divider,
   formatAgo,
   layout,
@@ -21,21 +23,35 @@ import {
 } from '@/ui';
 import { PostCard } from './PostCard';
 
+const COMMENTS_PER_PAGE = 100;
+
 export function PostScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const user = useUser();
+  const isFocused = useIsFocused();
+  const list = useRef<FlashListRef<PostComment>>(null);
   const post = useQuery(queries.posts.get.queryOptions({ input: { id } }));
   const comments = useInfiniteQuery(
-    queries.posts.comments.infiniteOptions({ ...byCursor, input: (cursor: Cursor) => ({ id, cursor }) }),
+    queries.posts.comments.infiniteOptions({
+      ...byCursor,
+      input: (cursor: Cursor) => ({ id, cursor, limit: COMMENTS_PER_PAGE }),
+    }),
   );
   const reload = (): Promise<void> => refresh(queries.posts.key());
   const remove = useMutation(queries.posts.deleteComment.mutationOptions({ onSuccess: reload }));
-  // Kept until the comment is in, so that sending it again cannot double it.
-  const [commentId, setCommentId] = useState(driver.ports.randomUuid);
+  const askToDelete = async (commentId: string): Promise<void> => {
+    if (await confirm({ title: 'Delete this comment?', action: 'Delete', isDestructive: true }))
+      remove.mutate({ id: commentId });
+  };
+  // The same words keep their id until they are in, so that sending them again cannot double them.
+  const unconfirmed = useRef<NewComment>(null);
   const send = async (body: string): Promise<void> => {
-    await driver.api.posts.comment({ id, commentId, body });
-    setCommentId(driver.ports.randomUuid());
+    if (unconfirmed.current?.body !== body)
+      unconfirmed.current = { commentId: driver.ports.randomUuid(), body };
+    await driver.api.posts.comment({ id, ...unconfirmed.current });
+    unconfirmed.current = null;
     await reload();
+    requestAnimationFrame(() => list.current?.scrollToEnd());
   };
   return (
     <Screen
@@ -46,11 +62,12 @@ export function PostScreen(): ReactNode {
       <QueryView query={post}>
         {(data) => (
           <PagedList
+            ref={list}
             query={comments}
             keyOf={(comment) => comment.id}
             ListHeaderComponent={
               <>
-                <PostCard post={data} isDetail />
+                <PostCard post={data} isDetail isInView={isFocused} />
                 <Divider />
               </>
             }
@@ -73,13 +90,15 @@ export function PostScreen(): ReactNode {
                           label: 'Delete comment',
                           icon: 'delete-outline',
                           isDestructive: true,
-                          onPress: () => remove.mutate({ id: itemId }),
+                          onPress: () => void askToDelete(itemId),
                         },
                       ]}
                     />
                   }
                 />
-                <Text style={styles.body}>{body}</Text>
+                <Text selectable style={styles.body}>
+                  {body}
+                </Text>
               </View>
             )}
           />

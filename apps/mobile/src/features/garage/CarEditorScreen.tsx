@@ -1,13 +1,14 @@
 import { type Car, CarDetails, MAX_CAR_PHOTOS, MAX_CAR_TAGS } from '@convoy/contract';
 import { skipToken, useMutation, useQuery } from '@tanstack/react-query';
-import { useLocalSearchParams } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import { router, useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useEffect, useState } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { z } from 'zod';
 import { queries, refresh } from '@/data';
 import { driver } from '@/driver';
-import { dropKeptFiles, MediaTray, type TrayItem, uploadAll } from '@/features/media/MediaTray';
+import { MediaTray, useIsPicking } from '@/features/media/MediaTray';
+import { dropKeptFiles, type TrayItem, uploadAll } from '@/features/media/uploads';
 import {
   Button,
   confirm,
@@ -16,6 +17,7 @@ import {
   goBack,
   hasUnsavedWork,
   layout,
+  ProgressBar,
   QueryScreen,
   Screen,
   Segments,
@@ -45,6 +47,8 @@ const reload = (): Promise<void> => refresh(queries.garage.key(), queries.posts.
 
 function CarEditor({ car }: { car?: Car }): ReactNode {
   const [id] = useState(() => car?.id ?? driver.ports.randomUuid());
+  const [uploadedFraction, setUploadedFraction] = useState(0);
+  const isPicking = useIsPicking();
   const defaults = {
     make: car?.make ?? '',
     model: car?.model ?? '',
@@ -55,14 +59,16 @@ function CarEditor({ car }: { car?: Car }): ReactNode {
     photos: car?.photos ?? [],
   };
   const form = useSchemaForm(CarForm, defaults, async ({ photos, ...details }) => {
-    await driver.api.garage[car ? 'update' : 'create']({ ...details, id, mediaIds: await uploadAll(photos) });
-    await Promise.all([dropKeptFiles(photos), reload()]);
+    const mediaIds = await uploadAll(photos, CAR_PHOTO_ASPECT, setUploadedFraction);
+    await driver.api.garage[car ? 'update' : 'create']({ ...details, id, mediaIds });
+    await reload();
     goBack();
   });
-  const { control, formState } = form;
+  const { control, formState, getValues } = form;
+  useEffect(() => () => void dropKeptFiles(getValues('photos')), [getValues]);
   const remove = useMutation({
     mutationFn: () => driver.api.garage.delete({ id }),
-    onSuccess: () => (goBack(), reload()),
+    onSuccess: () => (router.dismissTo('/me'), reload()),
   });
   useDiscardGuard(hasUnsavedWork(form) && remove.isIdle);
   const make = useWatch({ control, name: 'make' });
@@ -83,7 +89,15 @@ function CarEditor({ car }: { car?: Car }): ReactNode {
       footer={
         <>
           <FormFailure form={form} />
-          <Button label="Save car" isBusy={formState.isSubmitting} onPress={form.submit} />
+          {formState.isSubmitting && uploadedFraction > 0 && (
+            <ProgressBar label="Upload" fraction={uploadedFraction} />
+          )}
+          <Button
+            label="Save car"
+            isDisabled={isPicking}
+            isBusy={formState.isSubmitting}
+            onPress={form.submit}
+          />
         </>
       }
     >

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { queries, useUser } from '@/data';
 import { Gallery } from '@/features/media/Gallery';
 import { reportAction } from '@/features/safety/report';
-import { carName, Eyebrow, IconButton, layout, Menu, Panel, Picker, SPACE, Tag, Text } from '@/ui';
+import { carName, Eyebrow, IconButton, layout, Menu, Panel, Picker, SPACE, Tag, Text, Touchable } from '@/ui';
 
 export const CAR_PHOTO_ASPECT = 4 / 3;
 export const ROLE_WORDS: Record<Car['role'], string> = { daily: 'Daily', project: 'Project', show: 'Show' };
@@ -15,28 +15,12 @@ export function useCarsOf(userId: string): UseQueryResult<Page<Car>, unknown> {
   return useQuery(queries.garage.list.queryOptions({ input: { id: userId } }));
 }
 
-/** A car as its maker's plate. */
-export function CarPlate({ car }: { car: Car }): ReactNode {
-  const isOwn = useUser().id === car.ownerId;
+export function CarSpecs({ car }: { car: Car }): ReactNode {
   return (
-    <Panel testID="car">
-      <Gallery media={car.photos} alt={carName(car)} aspect={CAR_PHOTO_ASPECT} />
-      <View style={[layout.row, styles.plate]}>
-        <View style={layout.fill}>
-          <Eyebrow>{`${car.year} · ${car.make} · ${ROLE_WORDS[car.role]}`}</Eyebrow>
-          <Text variant="headlineLarge">{car.model}</Text>
-          {car.nickname && <Text muted>“{car.nickname}”</Text>}
-        </View>
-        {isOwn ? (
-          <IconButton
-            icon="pencil-outline"
-            label={`Edit ${car.make} ${car.model}`}
-            onPress={() => router.push(`/garage/${car.id}`)}
-          />
-        ) : (
-          <Menu title={carName(car)} actions={[reportAction('car', car.id)]} />
-        )}
-      </View>
+    <View>
+      <Eyebrow>{`${car.year} · ${car.make} · ${ROLE_WORDS[car.role]}`}</Eyebrow>
+      <Text variant="headlineLarge">{car.model}</Text>
+      {car.nickname && <Text muted>“{car.nickname}”</Text>}
       {car.tags.length > 0 && (
         <View style={[layout.wrap, styles.tags]}>
           {car.tags.map((tag) => (
@@ -44,6 +28,33 @@ export function CarPlate({ car }: { car: Car }): ReactNode {
           ))}
         </View>
       )}
+    </View>
+  );
+}
+
+export function CarActions({ car }: { car: Car }): ReactNode {
+  return useUser().id === car.ownerId ? (
+    <IconButton
+      icon="pencil-outline"
+      label={`Edit ${car.make} ${car.model}`}
+      onPress={() => router.push(`/garage/${car.id}`)}
+    />
+  ) : (
+    <Menu title={carName(car)} actions={[reportAction('car', car.id)]} />
+  );
+}
+
+/** A car as its maker's plate. It opens the car's page. */
+export function CarPlate({ car }: { car: Car }): ReactNode {
+  return (
+    <Panel testID="car">
+      <Gallery media={car.photos} alt={carName(car)} aspect={CAR_PHOTO_ASPECT} />
+      <View style={styles.plate}>
+        <Touchable onPress={() => router.push(`/cars/${car.id}`)} style={styles.specs}>
+          <CarSpecs car={car} />
+        </Touchable>
+        <CarActions car={car} />
+      </View>
     </Panel>
   );
 }
@@ -68,6 +79,7 @@ export function CarPicker({
 }
 
 const styles = StyleSheet.create({
-  plate: { padding: SPACE.m, paddingRight: SPACE.xs },
-  tags: { padding: SPACE.m, paddingTop: 0 },
+  plate: { flexDirection: 'row', padding: SPACE.xs },
+  specs: { flex: 1, minWidth: 0, padding: SPACE.s },
+  tags: { paddingTop: SPACE.s },
 });

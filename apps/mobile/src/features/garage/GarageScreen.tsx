@@ -15,7 +15,12 @@ export function Garage({ userId }: { userId: string }): ReactNode {
     <QueryView query={cars}>
       {({ items }) =>
         items.length === 0 ? (
-          <EmptyState icon="garage-variant" title="The garage is empty" actions={isOwn ? [add] : []} />
+          <EmptyState
+            icon="garage-variant"
+            title="The garage is empty"
+            message={isOwn ? 'Add a car to tag it in posts and take it on convoys.' : undefined}
+            actions={isOwn ? [add] : []}
+          />
         ) : (
           <View style={layout.stack}>
             <Eyebrow>{plural(items.length, 'car')}</Eyebrow>

@@ -2,97 +2,148 @@ import type { Media } from '@convoy/contract';
 import { clamp } from '@convoy/core';
 import { useVideoPlayer, VideoView } from 'expo-video';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { Icon, IconButton, layout, SPACE, Tag, Touchable, useColors } from '@/ui';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Icon, layout, SPACE, Tag, useColors } from '@/ui';
+import { openViewer } from './open-viewer';
+import { OverPhotoButton, PhotoArrows } from './OverPhotoButton';
 import { mediaSource, Photo } from './Photo';
 
 /** A very tall or wide picture is shown within these shapes. */
 const ASPECTS = [0.75, 1.9] as const;
 
 /** It exists only while it is in view, so that a long feed holds one player. */
-function Clip({ url }: { url: string }): ReactNode {
-  const [isMuted, setMuted] = useState(true);
+function LoopingClip({ url, isMuted }: { url: string; isMuted: boolean }): ReactNode {
   const player = useVideoPlayer(mediaSource(url), (created) =>
     Object.assign(created, { loop: true, muted: true, audioMixingMode: 'mixWithOthers' }),
   );
   useEffect(() => player.play(), [player]);
   useEffect(() => void Object.assign(player, { muted: isMuted }), [player, isMuted]);
   return (
+    <VideoView
+      player={player}
+      nativeControls={false}
+      playsInline
+      contentFit="cover"
+      surfaceType="textureView"
+      style={styles.video}
+    />
+  );
+}
+
+function Clip({ url, isInView }: { url: string; isInView: boolean }): ReactNode {
+  const [isMuted, setMuted] = useState(true);
+  return (
     <>
-      <VideoView player={player} nativeControls={false} playsInline contentFit="cover" style={styles.video} />
-      <IconButton
-        icon={isMuted ? 'volume-off' : 'volume-high'}
-        label={isMuted ? 'Turn sound on' : 'Turn sound off'}
-        style={[styles.sound, { backgroundColor: useColors().surface }]}
-        onPress={() => setMuted(!isMuted)}
+      <Icon name="play-circle-outline" size={48} />
+      {isInView && <LoopingClip url={url} isMuted={isMuted} />}
+      <Pressable
+        role="button"
+        aria-label="Open the clip"
+        style={StyleSheet.absoluteFill}
+        onPress={() => openViewer([url])}
       />
+      {isInView && (
+        <OverPhotoButton
+          icon={isMuted ? 'volume-off' : 'volume-high'}
+          label={isMuted ? 'Turn sound on' : 'Turn sound off'}
+          style={styles.sound}
+          onPress={() => setMuted(!isMuted)}
+        />
+      )}
     </>
   );
 }
 
-/** Photos to swipe through, or a clip. Its space is reserved from the stored size. */
+function Photos({ urls, alt }: { urls: string[]; alt: string }): ReactNode {
+  const scroller = useRef<ScrollView>(null);
+  const [width, setWidth] = useState(0);
+  const [index, setIndex] = useState(0);
+  // A mouse cannot swipe.
+  const [hasMouse, setHasMouse] = useState(false);
+  const pages = urls.map((url, each) => {
+    const name = urls.length > 1 ? `${alt}, ${each + 1} of ${urls.length}` : alt;
+    return (
+      <Pressable
+        key={url}
+        role="button"
+        aria-label={`Open: ${name}`}
+        style={[styles.centred, urls.length > 1 ? { width, flexGrow: 1 } : StyleSheet.absoluteFill]}
+        onPress={() => openViewer(urls, each)}
+      >
+        <Icon name="image-outline" size={32} />
+        {each <= index + 1 && <Photo url={url} alt={name} style={[StyleSheet.absoluteFill, styles.clear]} />}
+      </Pressable>
+    );
+  });
+  if (urls.length === 1) return pages;
+  return (
+    <View
+      style={StyleSheet.absoluteFill}
+      // A covered screen measures nothing in a browser, which would lose the place.
+      onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setWidth(nativeEvent.layout.width)}
+      onPointerEnter={({ nativeEvent }) => setHasMouse(nativeEvent.pointerType === 'mouse')}
+      onPointerLeave={() => setHasMouse(false)}
+    >
+      <ScrollView
+        ref={scroller}
+        horizontal
+        pagingEnabled
+        style={layout.fill}
+        showsHorizontalScrollIndicator={false}
+        scrollEventThrottle={100}
+        onScroll={({ nativeEvent }) => width > 0 && setIndex(Math.round(nativeEvent.contentOffset.x / width))}
+      >
+        {pages}
+      </ScrollView>
+      <View style={styles.count}>
+        <Tag label={`${index + 1} / ${urls.length}`} color="onSurface" />
+      </View>
+      {hasMouse && (
+        <PhotoArrows
+          index={index}
+          count={urls.length}
+          onStep={(by) => scroller.current?.scrollTo({ x: (index + by) * width })}
+        />
+      )}
+    </View>
+  );
+}
+
+/** Photos to swipe through, or a clip; a tap opens them whole. Its space is reserved from the stored size. */
 export function Gallery({
   media,
   alt,
   aspect,
-  isInView = true,
+  isInView = false,
 }: {
   media: Media[];
   alt: string;
   aspect?: number;
+  /** Whether a clip plays. */
   isInView?: boolean;
 }): ReactNode {
   const colors = useColors();
-  const scroller = useRef<ScrollView>(null);
-  const [width, setWidth] = useState(0);
-  const [index, setIndex] = useState(0);
   const [first] = media;
   if (!first) return null;
   const frame = {
     aspectRatio: aspect ?? clamp(first.width / first.height, ...ASPECTS),
     backgroundColor: colors.surface,
   };
-  if (first.kind === 'clip')
-    return (
-      <View style={[frame, styles.centred]}>
-        {isInView ? <Clip url={first.url} /> : <Icon name="play-circle-outline" size={48} />}
-      </View>
-    );
-  if (media.length === 1) return <Photo url={first.url} alt={alt} style={frame} />;
   return (
-    <View style={frame} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
-      <ScrollView
-        ref={scroller}
-        horizontal
-        pagingEnabled
-        tabIndex={0}
-        aria-label={alt}
-        showsHorizontalScrollIndicator={false}
-        scrollEventThrottle={100}
-        onScroll={({ nativeEvent }) => setIndex(Math.round(nativeEvent.contentOffset.x / width))}
-      >
-        {media.map(({ id, url }, each) => (
-          <View key={id} style={{ width, height: width / frame.aspectRatio }}>
-            {each <= index + 1 && (
-              <Photo url={url} alt={`${alt}, ${each + 1} of ${media.length}`} style={layout.fill} />
-            )}
-          </View>
-        ))}
-      </ScrollView>
-      <Touchable
-        aria-label="Next photo"
-        style={styles.count}
-        onPress={() => scroller.current?.scrollTo({ x: ((index + 1) % media.length) * width })}
-      >
-        <Tag label={`${index + 1} / ${media.length}`} color="onSurface" />
-      </Touchable>
+    <View key={media.map(({ id }) => id).join()} style={[frame, styles.centred]}>
+      {first.kind === 'clip' ? (
+        <Clip url={first.url} isInView={isInView} />
+      ) : (
+        <Photos urls={media.map(({ url }) => url)} alt={alt} />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   centred: { alignItems: 'center', justifyContent: 'center' },
+  clear: { backgroundColor: 'transparent' },
   video: { position: 'absolute', width: '100%', height: '100%' },
-  sound: { position: 'absolute', right: SPACE.s, bottom: SPACE.s },
-  count: { position: 'absolute', right: 0, top: 0, padding: SPACE.m },
+  sound: { position: 'absolute', right: SPACE.xs, bottom: SPACE.xs },
+  count: { position: 'absolute', right: SPACE.m, top: SPACE.m, pointerEvents: 'none' },
 });

@@ -1,45 +1,30 @@
-import { describeError, type KeptFile, uploadMedia } from '@convoy/client';
-import type { Media } from '@convoy/contract';
-import { useMutation } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { driver } from '@/driver';
+import { describeError } from '@convoy/client';
+import { useIsMutating, useMutation } from '@tanstack/react-query';
+import { type ReactNode, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { pickMedia, type PickOptions } from '@/platform/media/pick';
-import { Button, FieldError, IconButton, layout, moved, RADIUS } from '@/ui';
+import { Button, FieldError, moved, RADIUS, SPACE } from '@/ui';
+import { CropSheet, losesPartTo } from './CropSheet';
+import { OverPhotoButton } from './OverPhotoButton';
 import { KeptPhoto, Photo } from './Photo';
+import { dropKeptFiles, isKeptFile, type PickedFile, type TrayItem } from './uploads';
 
-/** A photo in an editor: one that the server has, or one that was just picked. */
-export type TrayItem = Media | KeptFile;
+const PICKING = { mutationKey: ['pick-media'] };
+const TILE_HEIGHT = 150;
 
-export function isKeptFile(item: TrayItem): item is KeptFile {
-  return 'name' in item;
-}
-
-/** Gives each item's id on the server, sending those that it lacks. */
-export async function uploadAll(items: TrayItem[]): Promise<string[]> {
-  const ids: string[] = [];
-  // The id stays on the item, so that a second try does not send it again.
-  for (const item of items)
-    ids.push(isKeptFile(item) ? (item.mediaId ??= (await uploadMedia(driver, item.name)).id) : item.id);
-  return ids;
-}
-
-export async function dropKeptFiles(items: TrayItem[]): Promise<void> {
-  await Promise.allSettled(items.filter(isKeptFile).map(({ name }) => driver.ports.files.remove(name)));
-}
-
-/** Picks one photo and sends it. Null if none is chosen. */
-export async function pickAndUpload(aspect: number): Promise<Media | null> {
-  const picked = await pickMedia({ limit: 1, aspect });
-  return picked[0] ? uploadMedia(driver, picked[0].name).finally(() => dropKeptFiles(picked)) : null;
+/** Compressing a clip takes a while, and whatever is saved meanwhile would go without it. */
+export function useIsPicking(): boolean {
+  return useIsMutating(PICKING) > 0;
 }
 
 interface Props<Item> extends PickOptions {
-  items: (Item | KeptFile)[];
-  onChange: (items: (Item | KeptFile)[]) => void;
+  items: (Item | PickedFile)[];
+  /** The shape, width over height, that photos will be cropped to. */
+  aspect?: number;
+  onChange: (items: (Item | PickedFile)[]) => void;
 }
 
-/** Adds, orders and removes photos. */
+/** Adds, crops, orders and removes photos. */
 export function MediaTray<Item extends TrayItem>({
   items,
   onChange,
@@ -47,9 +32,11 @@ export function MediaTray<Item extends TrayItem>({
   allowsClip,
   aspect,
 }: Props<Item>): ReactNode {
+  const [cropped, setCropped] = useState<PickedFile | null>(null);
   const pick = useMutation({
+    ...PICKING,
     mutationFn: () =>
-      pickMedia({ limit: limit - items.length, allowsClip: allowsClip && items.length === 0, aspect }),
+      pickMedia({ limit: limit - items.length, allowsClip: allowsClip && items.length === 0 }),
     onSuccess: (picked) => onChange([...items, ...picked]),
     onError: () => {},
   });
@@ -58,35 +45,47 @@ export function MediaTray<Item extends TrayItem>({
     onChange(items.filter((other) => other !== item));
     void dropKeptFiles([item]);
   };
+  const tile = { width: TILE_HEIGHT * (aspect ?? 1), height: TILE_HEIGHT, borderRadius: RADIUS };
   return (
-    <View style={layout.stack}>
+    <View style={styles.tray}>
       {items.length > 0 && (
-        <View style={layout.wrap}>
-          {items.map((item: TrayItem, index) => (
-            <View key={isKeptFile(item) ? item.name : item.id}>
-              {isKeptFile(item) ? (
-                <KeptPhoto file={item} style={styles.tile} />
-              ) : (
-                <Photo url={item.url} size="thumb" alt={`Photo ${index + 1}`} style={styles.tile} />
-              )}
-              <View style={styles.controls}>
-                <IconButton
-                  icon="arrow-left"
-                  label={`Move ${item.kind} ${index + 1} earlier`}
-                  isDisabled={index === 0}
-                  onPress={() => onChange(moved(items, index, index - 1))}
-                />
-                <IconButton
+        <ScrollView horizontal keyboardShouldPersistTaps="handled" contentContainerStyle={styles.tray}>
+          {items.map((item: TrayItem, index) => {
+            const name = `${item.kind} ${index + 1}`;
+            return (
+              <View key={isKeptFile(item) ? item.name : item.id}>
+                {isKeptFile(item) ? (
+                  <KeptPhoto file={item} focus={item.focus} style={tile} />
+                ) : (
+                  <Photo url={item.url} size="thumb" alt={name} style={tile} />
+                )}
+                <OverPhotoButton
                   icon="close"
-                  label={`Remove ${item.kind} ${index + 1}`}
+                  label={`Remove ${name}`}
+                  style={styles.remove}
                   onPress={() => remove(item)}
                 />
+                {index > 0 && (
+                  <OverPhotoButton
+                    icon="arrow-left"
+                    label={`Move ${name} earlier`}
+                    style={styles.earlier}
+                    onPress={() => onChange(moved(items, index, index - 1))}
+                  />
+                )}
+                {aspect !== undefined && isKeptFile(item) && losesPartTo(item, aspect) && (
+                  <OverPhotoButton
+                    icon="crop"
+                    label={`Crop ${name}`}
+                    style={styles.crop}
+                    onPress={() => setCropped(item)}
+                  />
+                )}
               </View>
-            </View>
-          ))}
-        </View>
+            );
+          })}
+        </ScrollView>
       )}
-      <FieldError>{pick.error ? describeError(pick.error) : undefined}</FieldError>
       {!isFull && (
         <Button
           kind="secondary"
@@ -96,11 +95,27 @@ export function MediaTray<Item extends TrayItem>({
           onPress={() => pick.mutate()}
         />
       )}
+      <FieldError>{pick.error ? describeError(pick.error) : undefined}</FieldError>
+      {cropped && aspect !== undefined && (
+        <CropSheet
+          file={cropped}
+          aspect={aspect}
+          onClose={() => setCropped(null)}
+          onChoose={(focus) => {
+            onChange(
+              items.map((item) => (item === cropped ? { ...cropped, focus, mediaId: undefined } : item)),
+            );
+            setCropped(null);
+          }}
+        />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  tile: { width: 104, height: 78, borderRadius: RADIUS },
-  controls: { flexDirection: 'row', justifyContent: 'space-between' },
+  tray: { gap: SPACE.s },
+  remove: { position: 'absolute', top: 0, right: 0 },
+  earlier: { position: 'absolute', bottom: 0, left: 0 },
+  crop: { position: 'absolute', bottom: 0, right: 0 },
 });

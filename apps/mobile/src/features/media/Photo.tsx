@@ -37,13 +37,26 @@ export function Photo({
 }
 
 /** A picked file that has not been sent yet. */
-export function KeptPhoto({ file, style }: { file: KeptFile; style: StyleProp<ViewStyle> }): ReactNode {
+export function KeptPhoto({
+  file,
+  focus = 0.5,
+  style,
+}: {
+  file: KeptFile;
+  focus?: number;
+  style: StyleProp<ViewStyle>;
+}): ReactNode {
   const uri = useKeptFileUri(file.name);
   return (
     <View style={[styles.kept, { backgroundColor: useColors().surfaceVariant }, style]}>
       <Icon name={file.kind === 'clip' ? 'play-circle-outline' : 'image-outline'} size={32} />
       {file.kind === 'photo' && uri && (
-        <Image accessibilityLabel="" source={uri} style={StyleSheet.absoluteFill} />
+        <Image
+          accessibilityLabel=""
+          source={uri}
+          contentPosition={{ left: `${focus * 100}%`, top: `${focus * 100}%` }}
+          style={StyleSheet.absoluteFill}
+        />
       )}
     </View>
   );

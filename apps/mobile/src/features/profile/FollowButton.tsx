@@ -1,39 +1,32 @@
 import type { ListedPerson } from '@convoy/contract';
-import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { queries, refresh } from '@/data';
+import { queries, refresh, useToggle } from '@/data';
+import { driver } from '@/driver';
 import { Button } from '@/ui';
 
+async function setFollow(id: string, isOn: boolean): Promise<void> {
+  await driver.api.people.setFollow({ id, isOn });
+  // Lists of people are left as they are, so that the row does not vanish under the thumb.
+  void refresh(queries.people.get.key(), queries.posts.feed.key(), queries.drives.leaderboard.key());
+}
+
 export function FollowButton({
-  person,
+  person: { id, handle, isFollowed },
   style,
 }: {
   person: ListedPerson;
   style?: StyleProp<ViewStyle>;
 }): ReactNode {
-  const follow = useMutation(
-    queries.people.setFollow.mutationOptions({
-      // Suggestions are left as they are, so that the row does not vanish under the thumb.
-      onSuccess: () =>
-        refresh(
-          queries.people.get.key(),
-          queries.people.following.key(),
-          queries.posts.feed.key(),
-          queries.drives.leaderboard.key(),
-        ),
-    }),
-  );
-  const isOn =
-    follow.variables?.id === person.id && !follow.isError ? follow.variables.isOn : person.isFollowed;
+  const [isOn, toggle] = useToggle(`follow:${id}`, isFollowed, (next) => setFollow(id, next));
   const label = isOn ? 'Unfollow' : 'Follow';
   return (
     <Button
       kind={isOn ? 'secondary' : 'primary'}
       label={label}
-      accessibleName={`${label} @${person.handle}`}
+      accessibleName={`${label} @${handle}`}
       style={style}
-      onPress={() => follow.mutate({ id: person.id, isOn: !isOn })}
+      onPress={toggle}
     />
   );
 }

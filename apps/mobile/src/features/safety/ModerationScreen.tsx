@@ -50,7 +50,7 @@ export function ModerationScreen(): ReactNode {
           <View style={[layout.padded, layout.stack]}>
             <Eyebrow>{`${item.kind} by @${item.author?.handle} · ${formatAgo(item.createdAt)}`}</Eyebrow>
             <Text>{item.text}</Text>
-            <Gallery key={item.id} media={item.media} alt="Reported photo" />
+            <Gallery media={item.media} alt="Reported photo" />
             <Notice tone="warning" icon="flag-outline" message={item.reason} />
             <View style={layout.wrap}>
               <Button kind="secondary" label="Dismiss" onPress={() => void decide(item, 'dismiss')} />

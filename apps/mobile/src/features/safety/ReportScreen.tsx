@@ -1,44 +1,83 @@
-import { NewReport, type ReportKind } from '@convoy/contract';
+import { optionalText, type ReportKind } from '@convoy/contract';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
+import { Controller } from 'react-hook-form';
+import { z } from 'zod';
 import { driver } from '@/driver';
-import { Button, CheckRow, Field, FormFailure, goBack, Screen, Section, toast, useSchemaForm } from '@/ui';
+import {
+  Button,
+  CheckRow,
+  Field,
+  FieldError,
+  FormFailure,
+  goBack,
+  hasUnsavedWork,
+  Screen,
+  Section,
+  toast,
+  useDiscardGuard,
+  useSchemaForm,
+} from '@/ui';
 
-const REASONS = ['Spam', 'Abuse or harassment', 'Dangerous driving', 'Sexual or violent content'];
+const REASONS = [
+  'Spam',
+  'Abuse or harassment',
+  'Dangerous driving',
+  'Sexual or violent content',
+  'Something else',
+];
+
+const ReportForm = z.object({
+  reason: z.string().min(1, 'Choose a reason'),
+  details: optionalText('Details', 450),
+});
 
 export function ReportScreen(): ReactNode {
   const { kind, targetId } = useLocalSearchParams<{ kind: ReportKind; targetId: string }>();
-  const form = useSchemaForm(NewReport.pick({ reason: true }), { reason: '' }, async ({ reason }) => {
-    await driver.api.reports.create({ kind, targetId, reason });
+  const form = useSchemaForm(ReportForm, { reason: '', details: '' }, async ({ reason, details }) => {
+    await driver.api.reports.create({ kind, targetId, reason: details ? `${reason}: ${details}` : reason });
     toast('Reported. A moderator will look at it.');
     goBack();
   });
-  const chosen = useWatch({ control: form.control, name: 'reason' });
+  const hasDetails = Boolean(form.formState.dirtyFields.details);
+  useDiscardGuard(hasUnsavedWork(form) && hasDetails);
   return (
     <Screen
       title="Report"
-      footer={<Button label="Send report" isBusy={form.formState.isSubmitting} onPress={form.submit} />}
+      footer={
+        <>
+          <FormFailure form={form} />
+          <Button label="Send report" isBusy={form.formState.isSubmitting} onPress={form.submit} />
+        </>
+      }
     >
-      <Section>
-        {REASONS.map((reason) => (
-          <CheckRow
-            key={reason}
-            role="radio"
-            title={reason}
-            isOn={chosen === reason}
-            onChange={() => form.setValue('reason', reason, { shouldValidate: true })}
-          />
-        ))}
-      </Section>
-      <Field
+      <Controller
         control={form.control}
         name="reason"
-        label="Reason"
-        hint="Only moderators see who reported it."
+        render={({ field, fieldState }) => (
+          <>
+            <Section title="What is wrong?">
+              {REASONS.map((reason) => (
+                <CheckRow
+                  key={reason}
+                  role="radio"
+                  title={reason}
+                  isOn={field.value === reason}
+                  onChange={() => field.onChange(reason)}
+                />
+              ))}
+            </Section>
+            <FieldError>{fieldState.error?.message}</FieldError>
+          </>
+        )}
+      />
+      <Field
+        control={form.control}
+        name="details"
+        label="Details"
+        hint="Optional. Nobody is told who sent a report."
         multiline
       />
-      <FormFailure form={form} />
     </Screen>
   );
 }

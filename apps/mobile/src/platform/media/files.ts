@@ -27,6 +27,14 @@ export const files: Files = {
     }),
 };
 
+export async function bytesOf(uri: string): Promise<number> {
+  return new File(uri).size;
+}
+
+export async function keptFileUri(name: string): Promise<string | null> {
+  return fileNamed(name).uri;
+}
+
 export function useKeptFileUri(name: string): string | null {
   return fileNamed(name).uri;
 }

@@ -30,10 +30,19 @@ export const files: Files = {
   },
 };
 
+export async function bytesOf(uri: string): Promise<number> {
+  return (await (await fetch(uri)).blob()).size;
+}
+
+export async function keptFileUri(name: string): Promise<string | null> {
+  const blob = await get<Blob>(name, store);
+  return blob ? URL.createObjectURL(blob) : null;
+}
+
 export function useKeptFileUri(name: string): string | null {
   const [uri, setUri] = useState<string | null>(null);
   useEffect(() => {
-    const made = get<Blob>(name, store).then((blob) => (blob ? URL.createObjectURL(blob) : null));
+    const made = keptFileUri(name);
     void made.then(setUri);
     return () => void made.then((url) => url && URL.revokeObjectURL(url));
   }, [name]);

@@ -1,63 +1,49 @@
 import type { KeptFile } from '@convoy/client';
-import { MAX_CLIP_S } from '@convoy/contract';
+import { MAX_CLIP_BYTES, MAX_CLIP_S, MAX_PHOTO_BYTES } from '@convoy/contract';
 import { randomUUID } from 'expo-crypto';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { clipSecondsOf, compressClip } from './clips';
-import { keepFile } from './files';
+import { bytesOf, files, keepFile, keptFileUri } from './files';
+import type { Crop, Size } from './framing';
+import { renderPhoto } from './photos';
 
-const LONGEST_SIDE = 2048;
+/** A camera told to stop at the limit runs a few frames over. */
+const OVERRUN_S = 0.5;
+const MAX_BYTES = { photo: MAX_PHOTO_BYTES, clip: MAX_CLIP_BYTES };
 
 export interface PickOptions {
   limit: number;
   allowsClip?: boolean;
-  /** Width over height. The middle of the photo is kept. */
-  aspect?: number;
 }
 
-/** The picker reports sizes after rotation, so a crop is of the photo as it is seen. */
-async function preparePhoto(
-  { uri, width, height }: ImagePicker.ImagePickerAsset,
-  aspect = width / height,
-): Promise<{ uri: string; width: number; height: number }> {
-  const kept = {
-    width: Math.round(Math.min(width, height * aspect)),
-    height: Math.round(Math.min(height, width / aspect)),
-  };
-  const scale = Math.min(1, LONGEST_SIDE / Math.max(kept.width, kept.height));
-  const image = await ImageManipulator.manipulate(uri)
-    .crop({
-      ...kept,
-      originX: Math.floor((width - kept.width) / 2),
-      originY: Math.floor((height - kept.height) / 2),
-    })
-    .resize({ width: Math.round(kept.width * scale) })
-    .renderAsync();
-  // JPEG has no transparency, so a PNG goes as one and the server gives it a background.
-  return image.saveAsync(
-    /\.png$/i.test(uri) ? { format: SaveFormat.PNG } : { format: SaveFormat.JPEG, compress: 0.85 },
-  );
+async function keep(
+  kind: KeptFile['kind'],
+  { uri, width, height }: Size & { uri: string },
+): Promise<KeptFile> {
+  if ((await bytesOf(uri)) > MAX_BYTES[kind])
+    throw new Error(`A ${kind} can be at most ${MAX_BYTES[kind] / 1e6} MB.`);
+  const name = `${randomUUID()}.${kind === 'clip' ? 'mp4' : uri.endsWith('.png') ? 'png' : 'jpg'}`;
+  await keepFile(uri, name);
+  return { name, kind, width, height };
 }
 
-async function keep(asset: ImagePicker.ImagePickerAsset, aspect?: number): Promise<KeptFile> {
-  const label = asset.fileName ?? 'That file';
-  if (asset.type === 'video') {
-    // The picker's own limit applies only to recording.
-    if (clipSecondsOf(asset) > MAX_CLIP_S + 0.5)
-      throw new Error(`${label} is over ${MAX_CLIP_S} seconds. Trim it and try again.`);
-    const name = `${randomUUID()}.mp4`;
-    await keepFile(await compressClip(asset.uri), name);
-    return { name, kind: 'clip', width: asset.width || 16, height: asset.height || 9 };
+async function keepPicked(asset: ImagePicker.ImagePickerAsset): Promise<KeptFile> {
+  const { uri, fileName, mimeType = '' } = asset;
+  if (asset.type !== 'video') {
+    const photo = await renderPhoto(uri, { mayBeTransparent: /png|webp|gif/.test(mimeType) });
+    return keep('photo', photo ?? { uri, width: 0, height: 0 });
   }
-  // A browser cannot decode HEIC or a damaged file, and gives no size. The server can, or says what is wrong.
-  const photo = asset.width > 0 ? await preparePhoto(asset, aspect) : { uri: asset.uri, width: 4, height: 3 };
-  const name = `${randomUUID()}.jpg`;
-  await keepFile(photo.uri, name);
-  return { name, kind: 'photo', width: photo.width, height: photo.height };
+  // The picker's own limit applies only to recording.
+  if (clipSecondsOf(asset) > MAX_CLIP_S + OVERRUN_S)
+    throw new Error(`${fileName ?? 'That clip'} is over ${MAX_CLIP_S} seconds. Trim it and try again.`);
+  return keep('clip', { ...asset, uri: await compressClip(uri) });
 }
 
-/** Lets the user choose from their library. Each file is compressed and copied to where it survives a restart. */
-export async function pickMedia({ limit, allowsClip, aspect }: PickOptions): Promise<KeptFile[]> {
+/**
+ * Lets the user choose from their library. Each file is compressed and copied to where it survives a restart. One that
+ * this device cannot read, such as HEIC in most browsers, is kept as it is, with a size of 0.
+ */
+export async function pickMedia({ limit, allowsClip }: PickOptions): Promise<KeptFile[]> {
   const { assets } = await ImagePicker.launchImageLibraryAsync({
     mediaTypes: allowsClip ? ['images', 'videos'] : ['images'],
     allowsMultipleSelection: limit > 1,
@@ -66,9 +52,23 @@ export async function pickMedia({ limit, allowsClip, aspect }: PickOptions): Pro
   });
   if (!assets) return [];
   if (assets.length > limit) throw new Error(`There is room for ${limit} more. Choose fewer.`);
-  if (assets.length > 1 && assets.some(({ type }) => type === 'video'))
-    throw new Error('A post holds photos or one clip, not both.');
+  if (assets.some(({ type }) => type === 'video')) {
+    if (!allowsClip) throw new Error('Only photos can be added here.');
+    if (assets.length > 1) throw new Error('A post holds photos or one clip, not both.');
+  }
   const kept: KeptFile[] = [];
-  for (const asset of assets) kept.push(await keep(asset, aspect));
-  return kept;
+  try {
+    for (const asset of assets) kept.push(await keepPicked(asset));
+    return kept;
+  } catch (error) {
+    await Promise.allSettled(kept.map(({ name }) => files.remove(name)));
+    throw error;
+  }
+}
+
+/** A cropped copy of a kept photo, or null if this device cannot read it. */
+export async function keepCropped({ name }: KeptFile, crop: Crop): Promise<KeptFile | null> {
+  const uri = await keptFileUri(name);
+  const photo = uri && (await renderPhoto(uri, { crop, mayBeTransparent: name.endsWith('.png') }));
+  return photo ? keep('photo', photo) : null;
 }

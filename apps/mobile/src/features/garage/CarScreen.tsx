@@ -1,0 +1,60 @@
+import type { Car } from '@convoy/contract';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { byCursor, type Cursor, queries, useUser } from '@/data';
+import { PostList } from '@/features/feed/PostList';
+import { Gallery } from '@/features/media/Gallery';
+import { Button, carName, Divider, EmptyState, layout, PersonRow, QueryScreen, Screen } from '@/ui';
+import { CAR_PHOTO_ASPECT, CarActions, CarSpecs } from './CarPlate';
+
+function CarPage({ car }: { car: Car }): ReactNode {
+  const { id: carId, ownerId } = car;
+  const isOwn = useUser().id === ownerId;
+  const owner = useQuery(queries.people.get.queryOptions({ input: { id: ownerId } })).data;
+  const posts = useInfiniteQuery(
+    queries.posts.ofUser.infiniteOptions({
+      ...byCursor,
+      input: (cursor: Cursor) => ({ id: ownerId, carId, cursor }),
+    }),
+  );
+  const header = (
+    <>
+      <Gallery media={car.photos} alt={carName(car)} aspect={CAR_PHOTO_ASPECT} />
+      <View style={[layout.padded, layout.stack]}>
+        <CarSpecs car={car} />
+        {isOwn && (
+          <Button
+            kind="secondary"
+            icon="plus"
+            label="Post about this car"
+            onPress={() => router.push({ pathname: '/posts/new', params: { carId } })}
+          />
+        )}
+      </View>
+      {owner && !isOwn && <PersonRow person={owner} subtitle="Owner" />}
+      <Divider />
+    </>
+  );
+  return (
+    <Screen title={`${car.make} ${car.model}`} body="list" actions={<CarActions car={car} />}>
+      <PostList
+        query={posts}
+        ListHeaderComponent={header}
+        empty={<EmptyState icon="image-multiple-outline" title="No posts about this car yet" />}
+      />
+    </Screen>
+  );
+}
+
+/** A car, with the posts that are tagged with it as its build log. */
+export function CarScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const car = useQuery(queries.garage.get.queryOptions({ input: { id } }));
+  return (
+    <QueryScreen title="Car" query={car}>
+      {(data) => <CarPage car={data} />}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,110 @@
+import { sizedUrl } from '@convoy/contract';
+import { clamp } from '@convoy/core';
+import { Image } from 'expo-image';
+import { Stack, useLocalSearchParams } from 'expo-router';
+import { useVideoPlayer, VideoView } from 'expo-video';
+import { type ReactNode, useEffect, useState } from 'react';
+import { Animated, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { useKeys } from '@/platform/keys';
+import { EmptyState, goBack, layout, SPACE, Tag, useColors } from '@/ui';
+import { viewableUrls } from './open-viewer';
+import { OverPhotoButton, PhotoArrows } from './OverPhotoButton';
+import { mediaSource } from './Photo';
+import { PhotoGestures, type Scene } from './photo-gestures';
+
+function ZoomablePhoto({
+  url,
+  alt,
+  onStep,
+}: {
+  url: string;
+  alt: string;
+  onStep: Scene['onStep'];
+}): ReactNode {
+  const screen = useWindowDimensions();
+  const [gestures] = useState(() => new PhotoGestures());
+  const [aspect, setAspect] = useState(1);
+  return (
+    <View
+      style={[StyleSheet.absoluteFill, styles.surface]}
+      {...gestures.handlers({ screen, aspect, onStep, onDismiss: goBack })}
+    >
+      <Animated.View
+        role="img"
+        accessible
+        aria-label={alt}
+        style={[styles.picture, { transform: gestures.transform }]}
+      >
+        {/* The feed's size is already on the device, so it shows at once and with no signal. */}
+        {(['feed', 'full'] as const).map((size) => (
+          <Image
+            key={size}
+            accessibilityLabel=""
+            source={mediaSource(sizedUrl(url, size))}
+            contentFit="contain"
+            allowDownscaling={false}
+            style={StyleSheet.absoluteFill}
+            onLoad={({ source }) => setAspect(source.width / source.height)}
+          />
+        ))}
+      </Animated.View>
+    </View>
+  );
+}
+
+function WholeClip({ url }: { url: string }): ReactNode {
+  const player = useVideoPlayer(mediaSource(url), (created) =>
+    Object.assign(created, { loop: true, audioMixingMode: 'mixWithOthers' }),
+  );
+  useEffect(() => player.play(), [player]);
+  return (
+    <SafeAreaView style={StyleSheet.absoluteFill}>
+      <VideoView player={player} playsInline style={styles.video} />
+    </SafeAreaView>
+  );
+}
+
+export function ViewerScreen(): ReactNode {
+  const params = useLocalSearchParams<{ urls?: string; at?: string }>();
+  const urls = viewableUrls(String(params.urls));
+  const [index, setIndex] = useState(Number(params.at) || 0);
+  const url = urls[index];
+  const step = (by: number): void => setIndex((now) => clamp(now + by, 0, urls.length - 1));
+  useKeys({ ArrowLeft: () => step(-1), ArrowRight: () => step(1), Escape: goBack });
+  return (
+    <View style={[layout.fill, { backgroundColor: useColors().background }]}>
+      <Stack.Screen options={{ animation: 'fade', animationDuration: 150, gestureEnabled: false }} />
+      {!url ? (
+        <EmptyState icon="image-off-outline" title="There is no photo here" />
+      ) : url.endsWith('.mp4') ? (
+        <WholeClip url={url} />
+      ) : (
+        <ZoomablePhoto key={url} url={url} alt={`Photo ${index + 1} of ${urls.length}`} onStep={step} />
+      )}
+      <SafeAreaView style={[StyleSheet.absoluteFill, styles.passesTouches]}>
+        <View style={[layout.fill, styles.passesTouches]}>
+          <PhotoArrows index={index} count={urls.length} onStep={step} />
+          <View style={[styles.bar, styles.passesTouches]}>
+            <OverPhotoButton icon="close" label="Close" onPress={goBack} />
+            {urls.length > 1 && <Tag label={`${index + 1} / ${urls.length}`} color="onSurface" />}
+          </View>
+        </View>
+      </SafeAreaView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  surface: { overflow: 'hidden', ...Platform.select({ web: { touchAction: 'none', userSelect: 'none' } }) },
+  picture: { flex: 1, pointerEvents: 'none' },
+  video: { width: '100%', height: '100%' },
+  passesTouches: { pointerEvents: 'box-none' },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    padding: SPACE.xs,
+    paddingRight: SPACE.m,
+  },
+});
