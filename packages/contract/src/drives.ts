@@ -43,10 +43,12 @@ export const DriveCard = z.object({
   hasConvoyBonus: z.boolean(),
   /** The account's XP just before this drive was added. */
   xpBefore: z.int(),
+  /** A polyline of the path in a few points. */
+  outline: z.string(),
 });
 export type DriveCard = z.output<typeof DriveCard>;
 
-export const Drive = DriveCard.extend({ path: z.string() });
+export const Drive = DriveCard.omit({ outline: true }).extend({ path: z.string() });
 export type Drive = z.output<typeof Drive>;
 
 export const LEADERBOARD_SCOPES = ['friends', 'club', 'global'] as const;

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { MAX_DRIVE_FIXES } from '@convoy/contract';
-import { DAY_MS, HOUR_MS, travel } from '@convoy/core';
+import { DAY_MS, decodePolyline, HOUR_MS, travel } from '@convoy/core';
 import { eq } from 'drizzle-orm';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
@@ -29,6 +29,9 @@ test('a drive uploaded twice, also at once, counts once, and deleting it takes e
       topSpeedMps: 20,
     });
   expect(await user.api.account.get()).toMatchObject({ xp: 52, totalDistanceM: 5200 });
+  const outline = decodePolyline((await user.api.drives.list({})).items[0].outline);
+  expect(outline.length).toBeLessThanOrEqual(62);
+  expect(outline.at(-1).lat).toBeCloseTo(upload.fixes.at(-1).lat, 5);
 
   const gpx = await server.request('GET', `/drives/${upload.id}/gpx`, user);
   expect(readRouteFile(Buffer.from(await gpx.text())).lines[0].distanceM).toBeCloseTo(5200, -1);

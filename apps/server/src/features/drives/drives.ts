@@ -13,6 +13,7 @@ import {
   measureDrive,
   MINUTE_MS,
   type Odometer,
+  thinPath,
   type TrackPoint,
   visitsInOrder,
   xpForDistance,
@@ -37,6 +38,7 @@ import { type DriveRow, drives, driveUploads } from './tables';
 
 /** Two phones' recordings of one convoy are one drive when they overlap or are at most this far apart. */
 const HANDOVER_MS = 10 * MINUTE_MS;
+const OUTLINE_POINTS = 60;
 const DRIVES_PER_ACCOUNT: Limit = { name: 'drives-per-account', max: 300, windowMs: HOUR_MS };
 
 interface Dependencies extends Pick<Infrastructure, 'database' | 'clock' | 'throttle'> {
@@ -116,7 +118,11 @@ export class Drives {
     const { path, pathOffsetsMs, ...columns } = getTableColumns(drives);
     const { convoyId } = drives;
     const rows = await this.deps.database.db
-      .select({ ...columns, convoyName: convoys.name })
+      .select({
+        ...columns,
+        outline: sql<string>`coalesce(${drives.outline}, ${path})`,
+        convoyName: convoys.name,
+      })
       .from(drives)
       .leftJoin(convoys, eq(convoys.id, convoyId))
       .where(
@@ -194,6 +200,7 @@ export class Drives {
       xpBefore: xp,
       hasConvoyBonus,
       path: encodePolyline(track),
+      outline: encodePolyline(thinPath(track, stats.distanceM / OUTLINE_POINTS)),
       pathOffsetsMs: track.map(({ ts }) => Math.round(ts - span.startTs)),
       metresByDay: splitByDay(track, stats.distanceM, timeZone),
     };

@@ -30,6 +30,8 @@ export const drives = pgTable(
     xpBefore: integer().notNull(),
     hasConvoyBonus: boolean().notNull(),
     path: text().notNull(),
+    /** The path in a few points, for a list. */
+    outline: text(),
     /** When each point of the path was reached, after `startedAt`. */
     pathOffsetsMs: jsonb().$type<number[]>().notNull(),
     /** As it was credited, so that deleting takes back the same after a change of time zone. */

@@ -1,0 +1,1 @@
+ALTER TABLE "drives" ADD COLUMN "outline" text;
