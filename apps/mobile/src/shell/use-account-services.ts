@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 import { queries, queryClient, refresh } from '@/data';
 import { driver } from '@/driver';
 import { openNotification, TOPIC_WORDS } from '@/features/notifications/NotificationsScreen';
+import { settlePurchases } from '@/features/premium/settle-purchases';
 import { obtainPushToken, onPushTapped } from '@/platform/push';
 import { attempt } from '@/ui';
 
@@ -16,6 +17,8 @@ export function useAccountServices(): void {
     obtainPushToken(TOPIC_WORDS)
       .then((token) => (token ? api.notifications.registerPushToken({ token }) : null))
       .catch(() => {});
+    // Most often there is none to settle. Restore, on the Premium screen, shows any failure.
+    settlePurchases().catch(() => {});
     const foreground = AppState.addEventListener(
       'change',
       (state) => state === 'active' && attempt(driver.recheckLocation()),
