@@ -14,7 +14,7 @@ interface Dependencies extends Pick<Infrastructure, 'bus' | 'database'> {
 
 /** The signed-in sockets on this node, by account. */
 export class Devices {
-  private readonly accounts = new Map<string, { connections: Connection[]; unsubscribe: () => void }>();
+  private readonly connectionsByTopic = new Map<string, readonly Connection[]>();
   /** One set for each token being looked up, of the sessions that ended meanwhile. */
   private readonly lookups = new Set<Set<string>>();
 
@@ -48,29 +48,30 @@ export class Devices {
   }
 
   remove(connection: Connection): void {
-    const userId = connection.caller?.userId ?? '';
-    const account = this.accounts.get(userId);
-    if (!account) return;
-    account.connections = account.connections.filter((each) => each !== connection);
-    if (account.connections.length > 0) return;
-    account.unsubscribe();
-    this.accounts.delete(userId);
+    if (!connection.caller) return;
+    const topic = topicOf(connection.caller.userId);
+    const others = this.connectionsOf(topic).filter((each) => each !== connection);
+    if (others.length > 0) this.connectionsByTopic.set(topic, others);
+    else if (this.connectionsByTopic.delete(topic)) this.deps.bus.unsubscribe(topic, this.deliver);
   }
 
+  private connectionsOf(topic: string): readonly Connection[] {
+    return this.connectionsByTopic.get(topic) ?? [];
+  }
+
+  private readonly deliver = (json: Buffer, topic: string): void => {
+    for (const connection of this.connectionsOf(topic)) connection.sendJson(json);
+  };
+
   private add(connection: Connection, caller: Caller): void {
-    const { userId } = caller;
-    const account = this.accounts.get(userId) ?? {
-      connections: [],
-      unsubscribe: this.deps.bus.subscribe(topicOf(userId), (json) => {
-        for (const each of this.accounts.get(userId)?.connections ?? []) each.sendJson(json);
-      }),
-    };
-    this.accounts.set(userId, account);
+    const topic = topicOf(caller.userId);
+    const connections = this.connectionsOf(topic).concat(connection);
+    if (connections.length === 1) this.deps.bus.subscribe(topic, this.deliver);
+    this.connectionsByTopic.set(topic, connections);
     connection.caller = caller;
-    account.connections = account.connections.concat(connection);
     // The oldest gives way: on a patchy signal it is most likely a dead socket of the same phone.
-    const [oldest] = account.connections;
-    if (oldest && account.connections.length > MAX_SOCKETS_PER_ACCOUNT) {
+    const [oldest] = connections;
+    if (oldest && connections.length > MAX_SOCKETS_PER_ACCOUNT) {
       oldest.close(CLOSE_CODES.tooMany, 'Too many connections');
       this.remove(oldest);
     }
@@ -78,7 +79,7 @@ export class Devices {
 
   private cut({ userId, sessionId }: Caller): void {
     for (const endedMeanwhile of this.lookups) endedMeanwhile.add(sessionId);
-    for (const connection of this.accounts.get(userId)?.connections ?? []) {
+    for (const connection of this.connectionsOf(topicOf(userId))) {
       if (connection.caller?.sessionId === sessionId)
         connection.close(CLOSE_CODES.unauthenticated, 'Signed out');
     }

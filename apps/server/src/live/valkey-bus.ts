@@ -2,21 +2,19 @@ import { randomBytes } from 'node:crypto';
 import { Valkey } from 'iovalkey';
 import { OperatorError } from '../runtime/errors';
 import type { Log } from '../runtime/log';
-import { type Bus, type BusListener, MemoryBus } from './bus';
+import { type BusListener, MemoryBus } from './bus';
 
 const RECONNECT_MS = 500;
 const PREFIX = 'convoy/';
 
 /** The bus across nodes. It uses pub/sub alone: Valkey writes keys to disk, and positions must never be there. */
-export class ValkeyBus implements Bus {
-  private readonly local = new MemoryBus();
+export class ValkeyBus extends MemoryBus {
   private readonly nodeId = randomBytes(8);
-  private readonly listenerCounts = new Map<string, number>();
-  private readonly recoveryListeners: (() => void)[] = [];
   private readonly sender: Valkey;
   private readonly receiver: Valkey;
 
   private constructor(url: string, log: Log) {
+    super();
     // Nothing is queued or sent again: a late position is worthless, and all else is read afresh after a gap.
     const options = {
       lazyConnect: true,
@@ -42,7 +40,7 @@ export class ValkeyBus implements Bus {
     this.receiver.on('messageBuffer', (channel: Buffer, data: Buffer) => {
       // This node's own listeners were served when it was published.
       if (this.nodeId.compare(data, 0, this.nodeId.length) !== 0)
-        this.local.publish(channel.toString().slice(PREFIX.length), data.subarray(this.nodeId.length));
+        super.publish(channel.toString().slice(PREFIX.length), data.subarray(this.nodeId.length));
     });
   }
 
@@ -55,34 +53,23 @@ export class ValkeyBus implements Bus {
     return bus;
   }
 
-  publish(topic: string, message: Buffer): void {
+  override publish(topic: string, message: Buffer): void {
     this.sender.publish(PREFIX + topic, Buffer.concat([this.nodeId, message])).catch(() => {});
-    this.local.publish(topic, message);
+    super.publish(topic, message);
   }
 
-  subscribe(topic: string, listener: BusListener): () => void {
-    const unsubscribe = this.local.subscribe(topic, listener);
-    const count = (change: number): number => {
-      const total = (this.listenerCounts.get(topic) ?? 0) + change;
-      if (total > 0) this.listenerCounts.set(topic, total);
-      else this.listenerCounts.delete(topic);
-      return total;
-    };
-    if (count(1) === 1) this.receiver.subscribe(PREFIX + topic).catch(() => {});
-    let isSubscribed = true;
-    return () => {
-      unsubscribe();
-      if (isSubscribed && count(-1) === 0) this.receiver.unsubscribe(PREFIX + topic).catch(() => {});
-      isSubscribed = false;
-    };
+  override subscribe(topic: string, listener: BusListener): () => void {
+    if (!this.listeners.has(topic)) this.receiver.subscribe(PREFIX + topic).catch(() => {});
+    return super.subscribe(topic, listener);
   }
 
-  async settled(): Promise<void> {
+  override unsubscribe(topic: string, listener: BusListener): void {
+    super.unsubscribe(topic, listener);
+    if (!this.listeners.has(topic)) this.receiver.unsubscribe(PREFIX + topic).catch(() => {});
+  }
+
+  override async settled(): Promise<void> {
     await this.receiver.ping().catch(() => {});
-  }
-
-  onRecovered(listener: () => void): void {
-    this.recoveryListeners.push(listener);
   }
 
   async close(): Promise<void> {
@@ -92,9 +79,7 @@ export class ValkeyBus implements Bus {
 
   private async recover(): Promise<void> {
     if (this.sender.status !== 'ready' || this.receiver.status !== 'ready') return;
-    await Promise.all(
-      [...this.listenerCounts.keys()].map((topic) => this.receiver.subscribe(PREFIX + topic)),
-    );
+    await Promise.all([...this.listeners.keys()].map((topic) => this.receiver.subscribe(PREFIX + topic)));
     for (const listener of this.recoveryListeners) listener();
   }
 }
