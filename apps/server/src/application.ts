@@ -1,6 +1,7 @@
 import { mkdir } from 'node:fs/promises';
 import { stampDataDir } from './database/migrations';
 import { answerOperatorCommands } from './operator/channel';
+import { sweepStagingDirs } from './operator/staging';
 import { lockFolder } from './runtime/folder-lock';
 import { type Clock, type Infrastructure, openInfrastructure, systemClock } from './runtime/infrastructure';
 import type { Settings } from './runtime/settings';
@@ -27,6 +28,9 @@ export async function openApplication(settings: Settings, clock: Clock = systemC
     onClose(() => lock?.release());
     const infrastructure = await openInfrastructure(settings, clock, onClose);
     const services = createServices(infrastructure);
+    infrastructure.jobs.every('sweep-staging', '27 * * * *', () =>
+      sweepStagingDirs(settings.DATA_DIR, clock.now()),
+    );
     await infrastructure.jobs.open();
     onClose(() => infrastructure.jobs.stop());
     const application = { infrastructure, services, close };

@@ -105,6 +105,16 @@ export class TestServer {
     });
   }
 
+  /** Starts a job that is on the schedule, without waiting for its time. */
+  async runScheduled(name: string): Promise<void> {
+    const { database, jobs } = this.infrastructure;
+    await database.pool.query(
+      'insert into pgboss.job (name) select name from pgboss.schedule where name = $1',
+      [name],
+    );
+    jobs.wake(name);
+  }
+
   /** Moves the server's clock on, and with it every waiting job; those that fall due run within 2 s. */
   async advanceClock(byMs: number): Promise<void> {
     this.clockOffsetMs += byMs;

@@ -25,10 +25,7 @@ test('the embedded database’s log does not grow for as long as the server runs
       .length;
   for (let files = 0; files < 8; files++) await pool.query('select pg_current_xact_id(), pg_switch_wal()');
   expect(logFileCount()).toBeGreaterThanOrEqual(8);
-  await pool.query(
-    `insert into pgboss.job (name) select name from pgboss.schedule where name = 'checkpoint'`,
-  );
-  server.infrastructure.jobs.wake('checkpoint');
+  await server.runScheduled('checkpoint');
   await expect.poll(logFileCount).toBeLessThanOrEqual(5);
 });
 

@@ -14,6 +14,8 @@ const RESTART_DELAY_MS = 2000;
 /** Recovering from a crash can take one more file of the write-ahead log. */
 const MB_NEEDED_TO_START = 20;
 
+export const embeddedDirOf = (dataDir: string): string => join(dataDir, 'database');
+
 export interface EmbeddedWorkerData {
   folder: string;
   socketPath: string;
@@ -68,7 +70,7 @@ export class EmbeddedPostgres {
         `The disk that holds ${this.dataDir} is full. The database needs ${MB_NEEDED_TO_START} MB free to start.`,
       );
     const workerData: EmbeddedWorkerData = {
-      folder: join(this.dataDir, 'database'),
+      folder: embeddedDirOf(this.dataDir),
       socketPath: join(this.socketDir, '.s.PGSQL.5432'),
     };
     await rm(workerData.socketPath, { force: true });

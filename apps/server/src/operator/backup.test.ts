@@ -1,4 +1,5 @@
-import { readdir, readFile, stat, writeFile } from 'node:fs/promises';
+import { existsSync } from 'node:fs';
+import { readdir, readFile, stat, utimes, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { HOUR_MS } from '@convoy/core';
 import { expect, onTestFinished, test } from 'vitest';
@@ -13,6 +14,7 @@ import { openApplication } from '../application';
 import { readSettings } from '../runtime/settings';
 import { restore } from './restore';
 import { runOperatorCommand } from './run';
+import { makeStagingDir } from './staging';
 
 const server = useTestServer();
 
@@ -46,6 +48,25 @@ test('a backup taken while the server runs restores every row, file and waiting 
   await expect
     .poll(async () => (await apiAs(restored.url, leader.token).convoys.get({ id })).state)
     .toBe('ended');
+});
+
+test('a backup from the wrong data folder, or into a missing one, is refused', async () => {
+  const folder = await scratchDir();
+  await expect(
+    runOperatorCommand(readSettings({ DATA_DIR: join(folder, 'data') }), 'backUp', join(folder, 'backup')),
+  ).rejects.toThrow(/no database in/);
+  await expect(runOperatorCommand(server.settings, 'backUp', join(folder, 'missing/backup'))).rejects.toThrow(
+    /no folder/,
+  );
+  expect(await readdir(folder)).toEqual([]);
+});
+
+test('what a killed backup left is removed after a day', async () => {
+  const { DATA_DIR } = server.settings;
+  const [abandoned, inUse] = [await makeStagingDir(DATA_DIR), await makeStagingDir(DATA_DIR)];
+  await utimes(abandoned, new Date(), new Date(Date.now() - 25 * HOUR_MS));
+  await server.runScheduled('sweep-staging');
+  await expect.poll(() => [abandoned, inUse].map(existsSync)).toEqual([false, true]);
 });
 
 test('the first release’s backup opens, and nothing replaces data unasked or from a damaged file', async () => {

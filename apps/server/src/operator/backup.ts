@@ -1,14 +1,16 @@
 import { createWriteStream, existsSync } from 'node:fs';
-import { copyFile, link, mkdir, mkdtemp, readdir, rename, rm, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
+import { copyFile, link, mkdir, readdir, rename, rm, writeFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { create as createTar } from 'tar';
 import { z } from 'zod';
 import type { Application } from '../application';
 import type { Database } from '../database/database';
 import { migrations } from '../database/migrations';
+import { users } from '../features/account/tables';
 import { media } from '../features/media/tables';
 import { OperatorError } from '../runtime/errors';
+import { makeStagingDir } from './staging';
 
 const ROWS_PER_FETCH = 2000;
 /** Reminders, expiries and pushes that have yet to run. */
@@ -56,7 +58,9 @@ export async function backUp({ infrastructure, services }: Application, file: st
   const { database, settings } = infrastructure;
   const { mediaFiles } = services;
   if (existsSync(file)) throw new OperatorError(`${file} already exists. Choose another name.`);
-  const folder = await mkdtemp(join(settings.DATA_DIR, '.backup-'));
+  if (!existsSync(dirname(file)))
+    throw new OperatorError(`There is no folder ${dirname(file)} to write into.`);
+  const folder = await makeStagingDir(settings.DATA_DIR);
   const partial = `${file}.partial`;
   try {
     const mediaCount = await database.transaction(async () => {
@@ -91,7 +95,7 @@ export async function backUp({ infrastructure, services }: Application, file: st
       createWriteStream(partial, { mode: 0o600, flush: true }),
     );
     await rename(partial, file);
-    return `Wrote ${file}, with ${mediaCount} photos and clips. It holds private data, so keep it safe.`;
+    return `Wrote ${file}, with ${await database.db.$count(users)} account(s) and ${mediaCount} photos and clips. It holds private data, so keep it safe.`;
   } finally {
     await rm(folder, { recursive: true, force: true });
     await rm(partial, { force: true });

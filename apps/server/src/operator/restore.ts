@@ -1,5 +1,5 @@
 import { createReadStream, existsSync } from 'node:fs';
-import { cp, mkdtemp, readFile, rm } from 'node:fs/promises';
+import { cp, readFile, rm } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { Writable } from 'node:stream';
@@ -15,6 +15,7 @@ import { media } from '../features/media/tables';
 import { OperatorError } from '../runtime/errors';
 import type { Settings } from '../runtime/settings';
 import { BackupManifest, JOB_COLUMNS } from './backup';
+import { makeStagingDir } from './staging';
 
 const BATCH_CHARACTERS = 2_000_000;
 
@@ -61,7 +62,7 @@ export async function restore(settings: Settings, file: string, { isForced = fal
   const { database } = infrastructure;
   const { pool } = database;
   const mediaDir = services.mediaFiles.root;
-  const folder = await mkdtemp(join(settings.DATA_DIR, '.restore-'));
+  const folder = await makeStagingDir(settings.DATA_DIR);
   const migrate = async (steps: ReturnType<typeof migrations>): Promise<void> => {
     for (const statement of steps.flatMap((step) => step.sql)) await pool.query(statement);
   };

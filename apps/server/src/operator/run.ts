@@ -1,4 +1,7 @@
+import { existsSync } from 'node:fs';
 import { openApplication } from '../application';
+import { embeddedDirOf } from '../database/embedded';
+import { OperatorError } from '../runtime/errors';
 import { connectToLockHolder } from '../runtime/folder-lock';
 import type { Settings } from '../runtime/settings';
 import { execute, sendOperatorCommand } from './channel';
@@ -6,6 +9,11 @@ import type { OperatorCommand } from './commands';
 
 /** Runs a command whether or not the server is running. */
 export async function runOperatorCommand(settings: Settings, ...command: OperatorCommand): Promise<string> {
+  // Run from the wrong folder, a backup would otherwise be of a new and empty database.
+  if (!settings.DATABASE_URL && !existsSync(embeddedDirOf(settings.DATA_DIR)))
+    throw new OperatorError(
+      `There is no database in ${settings.DATA_DIR}. Set DATA_DIR, and any DATABASE_URL, as the server has them.`,
+    );
   const server = settings.DATABASE_URL ? null : await connectToLockHolder(settings.DATA_DIR);
   if (server) return sendOperatorCommand(server, command);
   const application = await openApplication(settings);

@@ -84,7 +84,8 @@ export class Jobs {
     }
   }
 
-  private wake(name: string): void {
+  /** Looks for due jobs now, and not at the next poll. */
+  wake(name: string): void {
     const workerId = this.workerIds.get(name);
     if (workerId) this.boss.notifyWorker(workerId);
   }
