@@ -4,16 +4,22 @@ import { mkdir, rm, symlink, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { join, resolve } from 'node:path';
 import { promisify } from 'node:util';
-import { type Bounds, escapeXml } from '@convoy/core';
+import type { Bounds } from '@convoy/core';
 import type * as Valhalla from '@valhallajs/valhallajs';
 import { OperatorError } from '../../runtime/errors';
 import { packageEntryDir } from '../../runtime/paths';
-import { countryName } from '../postal/countries';
 import { osmFormatOf } from './osm-file';
 import template from './valhalla-config.json' with { type: 'json' };
 
 const PACKAGE = '@valhallajs/valhallajs';
 export const NO_VALHALLA = `Valhalla has no build for ${process.platform} on ${process.arch}, so routes are direct lines. Set VALHALLA_URL for road routes.`;
+
+const DRIVES_ON_LEFT = new Set(
+  `AG AI AU BB BD BM BN BS BT BW CC CK CX CY DM FJ FK GB GD GG GY HK ID IE IM IN JE JM JP KE KI KN KY LC LK LS MO MS MT
+  MU MV MW MY MZ NA NF NP NR NU NZ PG PK PN SB SC SG SH SR SZ TC TH TK TL TO TT TV TZ UG VC VG VI WS ZA ZM ZW`.split(
+    /\s+/,
+  ),
+);
 
 function findToolsDir(): string | null {
   try {
@@ -45,7 +51,8 @@ function boundaryXml([west, south, east, north]: Bounds, country: string): strin
     [east + 1, north + 1],
     [west - 1, north + 1],
   ];
-  const name = escapeXml(countryName(country));
+  // It goes by the name alone, in spellings of its own, and ignores a boundary that is named France.
+  const name = DRIVES_ON_LEFT.has(country) ? 'Australia' : 'Canada';
   const tags = {
     type: 'boundary',
     boundary: 'administrative',
