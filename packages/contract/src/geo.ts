@@ -90,6 +90,8 @@ export const RouteSchema = z.object({
       pointIndex: z.int().nonnegative(),
       distanceM: z.number().nonnegative(),
       durationS: z.number().nonnegative(),
+      isLeftHand: z.boolean().optional(),
+      isDrawn: z.boolean().optional(),
     }),
   ),
   stopPointIndices: z.array(z.int().nonnegative()),

@@ -41,6 +41,10 @@ export interface RouteStep {
   pointIndex: number;
   distanceM: number;
   durationS: number;
+  /** Traffic keeps left here, so roundabouts and U-turns go clockwise. */
+  isLeftHand?: boolean;
+  /** A stretch of a road route that has no road data, and is followed as it was drawn. */
+  isDrawn?: boolean;
 }
 
 export interface Route {

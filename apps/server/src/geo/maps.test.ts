@@ -58,22 +58,6 @@ test('fuel along a route comes in the order that it is passed', async () => {
   ).toEqual(['Bay Services', 'Pinion Fuel']);
 });
 
-test('a track gains turns in a region, and stays as drawn elsewhere', async () => {
-  const user = await server.signUp();
-  const { route } = await planOf(user, harbour, [summit], eastTown);
-  const matched = await user.api.geo.match({ polyline: route.polyline });
-  expect(matched.steps.map(({ type }) => type)).toContain('roundabout');
-  expect(matched.distanceM / route.distanceM).toBeCloseTo(1, 1);
-  expect(
-    await user.api.geo.match({
-      polyline: encodePolyline([
-        { lat: 46, lon: 8 },
-        { lat: 46.1, lon: 8 },
-      ]),
-    }),
-  ).toMatchObject({ kind: 'direct' });
-});
-
 test('a broken extract leaves the regions alone, and a good one is used with no restart', async () => {
   const { DATA_DIR } = server.settings;
   const file = join(await scratchDir(), 'test-island.osm');

@@ -9,7 +9,8 @@ import { addRegion } from './regions/add-region';
 import { regionsDirOf } from './regions/regions';
 import { readRouteFile } from './route-files/read-route-file';
 import { fromOsrm } from './routing/osrm';
-import { isUTurn, toValhallaRequest } from './routing/road-router';
+import { isUTurn } from './routing/u-turns';
+import { toValhallaRequest } from './routing/valhalla-request';
 
 const DATA = process.env.REAL_DATA_DIR;
 const IS_LONG = Boolean(process.env.LONG_TESTS);

@@ -60,8 +60,9 @@ export interface Announcement {
   text: string;
 }
 
-const asClause = ({ instruction }: RouteStep): string =>
-  instruction.charAt(0).toLowerCase() + instruction.slice(1).replace(/\.$/, '');
+/** A road's name and number are written with a slash between them, which a voice would read out. */
+const asSpoken = ({ instruction }: RouteStep): string => instruction.replace(/\.$/, '').replace(/\//g, ', ');
+const asClause = (step: RouteStep): string => asSpoken(step).replace(/^./, (first) => first.toLowerCase());
 
 /** What there is to say at this point. Nothing is said off the route or of a direct line. */
 export function announcementAt(
@@ -79,7 +80,7 @@ export function announcementAt(
       after && after.inM - turn.inM <= SOON_AFTER_M && after.step.type !== 'arrive'
         ? `, then ${asClause(after.step)}`
         : '';
-    return { rank: 2 * turn.index + 1, text: step.instruction.replace(/\.$/, '') + then };
+    return { rank: 2 * turn.index + 1, text: asSpoken(step) + then };
   }
   // An early word so close to the turn would still be playing when the last one is due.
   if (!isWithin(EARLY) || isWithin({ leadS: 2 * DUE.leadS, leastM: 2 * DUE.leastM })) return null;

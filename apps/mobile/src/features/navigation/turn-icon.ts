@@ -12,9 +12,10 @@ const BY_MODIFIER: Record<NonNullable<RouteStep['modifier']>, IconName> = {
   'sharp right': 'arrow-bottom-right-thick',
 };
 
-export function turnIcon({ type, modifier }: RouteStep): IconName {
+export function turnIcon({ type, modifier, isLeftHand }: RouteStep): IconName {
   if (type === 'arrive') return 'flag-checkered';
-  if (type === 'roundabout' || type === 'rotary') return 'rotate-left';
+  if (type === 'roundabout' || type === 'rotary') return isLeftHand ? 'rotate-right' : 'rotate-left';
+  if (modifier === 'uturn' && isLeftHand) return 'arrow-u-down-right-bold';
   return type === 'merge' ? 'call-merge' : BY_MODIFIER[modifier ?? 'straight'];
 }
 

@@ -8,71 +8,100 @@ import {
   STEP_TYPES,
 } from '@convoy/core';
 import { z } from 'zod';
+import { joinRoutes } from './join-routes';
 
-const OsrmRoute = z.object({
+const Leg = z.object({
   distance: z.number(),
   duration: z.number(),
-  legs: z.array(
+  steps: z.array(
     z.object({
-      steps: z.array(
-        z.object({
-          geometry: z.string(),
-          distance: z.number(),
-          duration: z.number(),
-          name: z.string().default(''),
-          ref: z.string().default(''),
-          maneuver: z.object({
-            type: z.enum(STEP_TYPES).catch('continue'),
-            modifier: z.enum(STEP_MODIFIERS).nullable().catch(null),
-            instruction: z.string().default(''),
-            exit: z.int().nullable().default(null),
-          }),
-        }),
-      ),
+      geometry: z.string(),
+      distance: z.number(),
+      duration: z.number(),
+      name: z.string().default(''),
+      ref: z.string().default(''),
+      driving_side: z.string().optional(),
+      maneuver: z.object({
+        type: z.enum(STEP_TYPES).catch('continue'),
+        modifier: z.enum(STEP_MODIFIERS).nullable().catch(null),
+        instruction: z.string().default(''),
+        exit: z.int().nullable().default(null),
+      }),
     }),
   ),
 });
-const OsrmReply = z.object({
-  routes: z.array(OsrmRoute).optional(),
-  matchings: z.array(OsrmRoute).optional(),
+const Routes = z.array(z.object({ legs: z.array(Leg) })).default([]);
+const RouteReply = z.object({ routes: Routes });
+const MatchReply = z.object({
+  matchings: Routes,
+  tracepoints: z.array(z.object({ matchings_index: z.int() }).nullable()).default([]),
 });
 
-/** The first route of a reply, with its legs run together. Null for a reply that has none. */
-export function fromOsrm(reply: unknown): Route | null {
-  const { routes, matchings } = reply === null ? {} : OsrmReply.parse(reply);
-  const found = (routes ?? matchings)?.[0];
-  if (!found) return null;
+/** Valhalla calls a roundabout by its name where it has one, which no driver knows. */
+function plainly(instruction: string): string {
+  return instruction
+    .replace(/^Enter .+? and take the (?=\d)/, 'Enter the roundabout and take the ')
+    .replace(/\. Continue on .*/, '.');
+}
+
+function toRoute(leg: z.output<typeof Leg>): Route {
   const path: LatLon[] = [];
-  const steps: RouteStep[] = [];
-  const stopPointIndices: number[] = [];
-  for (const leg of found.legs) {
-    const isLast = leg === found.legs.at(-1);
-    for (const { geometry, distance, duration, name, ref, maneuver } of leg.steps) {
-      const { type, modifier, instruction, exit } = maneuver;
-      steps.push({
-        type,
-        modifier,
-        instruction: type === 'arrive' ? `Arrive at your ${isLast ? 'destination' : 'stop'}` : instruction,
-        name: name || ref,
-        roundaboutExit: exit,
-        pointIndex: Math.max(0, path.length - 1),
-        distanceM: distance,
-        durationS: duration,
-      });
-      for (const point of decodePolyline(geometry)) {
-        if (point.lat !== path.at(-1)?.lat || point.lon !== path.at(-1)?.lon) path.push(point);
-      }
+  const steps = leg.steps.map((step): RouteStep => {
+    const { type, modifier, instruction, exit } = step.maneuver;
+    const pointIndex = Math.max(0, path.length - 1);
+    for (const point of decodePolyline(step.geometry)) {
+      if (point.lat !== path.at(-1)?.lat || point.lon !== path.at(-1)?.lon) path.push(point);
     }
-    if (!isLast) stopPointIndices.push(path.length - 1);
-  }
+    return {
+      type,
+      modifier,
+      instruction: type === 'arrive' ? 'Arrive at your destination' : plainly(instruction),
+      name: step.name || step.ref,
+      roundaboutExit: exit,
+      pointIndex,
+      distanceM: step.distance,
+      durationS: step.duration,
+      ...(step.driving_side === 'left' && { isLeftHand: true }),
+    };
+  });
   // A route to where the car already stands is still a line.
   if (path.length === 1) path.push(...path);
   return {
     kind: 'road',
-    distanceM: found.distance,
-    durationS: found.duration,
+    distanceM: leg.distance,
+    durationS: leg.duration,
     polyline: encodePolyline(path),
     steps,
-    stopPointIndices,
+    stopPointIndices: [],
   };
+}
+
+/** The first route of a reply, from each stop to the next. Empty for a reply that has none. */
+export function legsOf(reply: unknown): Route[] {
+  return RouteReply.parse(reply ?? {}).routes[0]?.legs.map(toRoute) ?? [];
+}
+
+/** The same with its legs run together. */
+export function fromOsrm(reply: unknown): Route | null {
+  const legs = legsOf(reply);
+  return legs.length > 0 ? joinRoutes(legs, 'stops') : null;
+}
+
+/** A run of a track's points, from `first` to `last`, that lies on the roads. */
+export interface Matching {
+  route: Route;
+  first: number;
+  last: number;
+}
+
+export function matchingsOf(reply: unknown): Matching[] {
+  const { matchings, tracepoints } = MatchReply.parse(reply ?? {});
+  const owners = tracepoints.map((point) => point?.matchings_index);
+  return matchings
+    .map(({ legs }, index) => ({
+      route: joinRoutes(legs.map(toRoute), 'seamless'),
+      first: owners.indexOf(index),
+      last: owners.lastIndexOf(index),
+    }))
+    .filter(({ first, last }) => last > first);
 }

@@ -1,0 +1,121 @@
+import type { RouteRequest } from '@convoy/contract';
+import { cheapest, distanceM, type Pose, type Route, RouteLine, travel } from '@convoy/core';
+import { angleBetweenDeg, endsOf, joinRoutes } from './join-routes';
+import { legsOf } from './osrm';
+import { type Detour, isUTurn, MAX_DETOUR_S, withKerbSideHairpinsNamed, withoutUTurns } from './u-turns';
+import { type Constraints, toValhallaRequest } from './valhalla-request';
+import type { ValhallaService } from './valhalla-service';
+
+/** A Valhalla server takes 20 locations by default: these, the two ends and a point just ahead. */
+const STOPS_PER_REQUEST = 17;
+const JUST_AHEAD_M = 12;
+const BACKWARDS_FROM_DEG = 120;
+/** The search for ways round stops here, so that a distant server still gives a driver a prompt answer. */
+const SEARCH_BUDGET_MS = 2500;
+/** Driving on past a stop only to come back by it is worth this long, where that spares a U-turn. */
+const MAX_DOUBLING_BACK_S = 600;
+const SAME_ROAD_M = 5;
+const OFF_THE_ROAD_M = 60;
+const AS_NEAR_RATIO = 1.25;
+
+function opposes(pose: Pose, { heading }: RouteRequest['from']): boolean {
+  return heading != null && angleBetweenDeg(pose, { heading }) > BACKWARDS_FROM_DEG;
+}
+
+/** How long a leg takes to come back by its own start; 0 if it never does. */
+function doublingBackS(leg: Route): number {
+  const line = new RouteLine(leg);
+  const back = line.matchesBetween(line.at(0), 0, line.lengthM).findLast(({ offM }) => offM <= SAME_ROAD_M);
+  return line.secondsLeftAt(0) - line.secondsLeftAt(back?.alongM ?? 0);
+}
+
+/** A place well off the road needs no U-turn to reach it if, before that, the route passes about as near. */
+function passingPlace(leg: Route, to: RouteRequest['to']): Pose | null {
+  const line = new RouteLine(leg);
+  const turnM = line.stepsM[leg.steps.findLastIndex(isUTurn)];
+  const gapM = distanceM(line.at(line.lengthM), to);
+  if (turnM === undefined || gapM < OFF_THE_ROAD_M) return null;
+  const nearest = cheapest(line.matchesBetween(to, 0, turnM - JUST_AHEAD_M), ({ offM }) => offM);
+  return nearest && nearest.offM <= AS_NEAR_RATIO * gapM ? line.at(nearest.alongM) : null;
+}
+
+/** One request's questions to one Valhalla. */
+export class RouteSearch {
+  private giveUpAt = Infinity;
+
+  constructor(
+    private readonly valhalla: ValhallaService,
+    private readonly signal: AbortSignal,
+  ) {}
+
+  /** Null where the roads do not join the points. */
+  async route(request: RouteRequest): Promise<Route | null> {
+    const through = await this.legs(request, 'break_through');
+    // Some stops, such as one at a barrier, can be left only by turning round.
+    const legs = through ?? (request.stops?.length ? await this.legs(request, 'break') : null);
+    if (!legs) return null;
+    this.giveUpAt = performance.now() + SEARCH_BUDGET_MS;
+    for (const [index, leg] of legs.entries()) {
+      const [start, end] = endsOf(leg);
+      // Each leg keeps its direction at a stop, so that it still fits its neighbours.
+      const from = index === 0 ? request.from : start;
+      const to = index === legs.length - 1 ? request.to : end;
+      legs[index] = await this.improve(leg, { ...request, from, to, stops: [] }, index > 0);
+    }
+    return withKerbSideHairpinsNamed(joinRoutes(legs, 'stops'));
+  }
+
+  /** As Valhalla gives them, for any number of stops. */
+  async legs(request: RouteRequest, stopType: Constraints['stopType']): Promise<Route[] | null> {
+    const { stops = [] } = request;
+    const [pause, ...later] = stops.slice(STOPS_PER_REQUEST);
+    const legs = await this.ask(
+      { ...request, stops: stops.slice(0, STOPS_PER_REQUEST), to: pause ?? request.to },
+      { stopType },
+    );
+    const last = legs.at(-1);
+    if (!last || !pause) return last ? legs : null;
+    const from = stopType === 'break' ? pause : endsOf(last)[1];
+    const rest = await this.legs({ ...request, from, stops: later }, stopType);
+    return rest && [...legs, ...rest];
+  }
+
+  private async improve(leg: Route, request: RouteRequest, isFromStop: boolean): Promise<Route> {
+    const passing = passingPlace(leg, request.to);
+    const shorter = passing && (await this.askAgain({ ...request, to: passing }));
+    if (shorter) return this.improve(shorter, { ...request, to: passing }, isFromStop);
+    const best = await withoutUTurns(leg, {
+      ask: (detour) => this.askAgain(request, detour),
+      scout: (from, to) => this.askAgain({ ...request, from, to }),
+    });
+    const worthS = best.steps.some(isUTurn) ? MAX_DETOUR_S : MAX_DOUBLING_BACK_S;
+    if (!isFromStop || doublingBackS(best) <= worthS) return best;
+    // A stop in a dead-end valley: the way on would lead to the head of the valley only to turn there.
+    const turned = this.ask({ ...request, from: { ...request.from, heading: null } }, {});
+    return (await turned.catch(() => []))[0] ?? best;
+  }
+
+  private async ask(request: RouteRequest, constraints: Constraints): Promise<Route[]> {
+    const { from } = request;
+    const legs = legsOf(await this.valhalla('route', toValhallaRequest(request, constraints), this.signal));
+    if (!legs[0] || from.heading == null || !opposes(endsOf(legs[0])[0], from)) return legs;
+    if (constraints.via) return [];
+    // Valhalla drops the heading when its first search fails. A point just ahead holds it to the way forward.
+    const forward = await this.ask(request, {
+      ...constraints,
+      via: travel(from, from.heading, JUST_AHEAD_M),
+    });
+    return forward.length > 0 || constraints.blocked ? forward : legs;
+  }
+
+  /** There is a route already, so a failure, such as a server's rate limit, only ends the search for a better one. */
+  private async askAgain(request: RouteRequest, detour: Detour = {}): Promise<Route | null> {
+    try {
+      const [leg] = performance.now() < this.giveUpAt ? await this.ask(request, detour) : [];
+      return leg && !opposes(endsOf(leg)[1], request.to) ? leg : null;
+    } catch {
+      this.giveUpAt = 0;
+      return null;
+    }
+  }
+}

@@ -1,0 +1,113 @@
+import { writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { MAX_STOPS } from '@convoy/contract';
+import { distanceM, encodePolyline, RouteLine, thinPath, travel } from '@convoy/core';
+import { ISLAND_PLACES } from '@convoy/sim';
+import { describe, expect, test } from 'vitest';
+import { seededRandom, useIslandServer } from '../../../test/regions';
+import { scratchDir } from '../../../test/test-server';
+import { buildRoads } from '../regions/valhalla';
+import { RouteSearch } from './route-search';
+import { isUTurn } from './u-turns';
+import { embeddedValhalla } from './valhalla-service';
+
+const server = useIslandServer();
+const { harbour, summit, eastTown, northTown, southTown, lighthouse } = ISLAND_PLACES;
+const route = (request) => server.services.router.route({ avoidTolls: true, ...request });
+
+/** A valley road that runs 22 km north from 10, 10 and ends there. */
+async function valleyIn(country) {
+  const folder = await scratchDir();
+  const file = join(folder, 'valley.osm');
+  await writeFile(
+    file,
+    `<osm version="0.6"><node id="1" lat="10" lon="10"/><node id="2" lat="10.2" lon="10"/>
+    <way id="1"><nd ref="1"/><nd ref="2"/><tag k="highway" v="secondary"/></way></osm>`,
+  );
+  await buildRoads(folder, file, [10, 10, 10, 10.2], country);
+  return new RouteSearch(embeddedValhalla(folder), AbortSignal.timeout(60_000));
+}
+const [valleyFoot, valleyInn] = [10.01, 10.03].map((lat) => ({ lat, lon: 10 }));
+
+test.each([
+  ['FR', undefined],
+  ['GB', true],
+  ['HK', true],
+])('traffic in %s keeps to its own side', async (country, isLeftHand) => {
+  const { steps } = await (await valleyIn(country)).route({ from: valleyFoot, to: valleyInn });
+  expect(steps[0].isLeftHand).toBe(isLeftHand);
+});
+
+test('a stop low in a dead-end valley is left by turning there, and the driver is told to', async () => {
+  const loop = await (await valleyIn('AT')).route({ from: valleyFoot, stops: [valleyInn], to: valleyFoot });
+  expect(loop.distanceM).toBeCloseTo(2 * distanceM(valleyFoot, valleyInn), -2);
+  expect(loop.steps.slice(1).map(({ instruction }) => instruction)).toEqual([
+    'Arrive at your stop',
+    'Turn around',
+    'Arrive at your destination',
+  ]);
+});
+
+test('a route goes on through a stop, and turns round only at a dead end', async () => {
+  const countUTurns = async (stop) =>
+    (await route({ from: harbour, stops: [stop], to: harbour })).steps.filter(isUTurn).length;
+  expect(await countUTurns(summit)).toBe(0);
+  expect(await countUTurns(lighthouse)).toBe(1);
+});
+
+test('25 stops are routed in order by a server that takes 20 locations at a time', async () => {
+  const line = new RouteLine(await route({ from: harbour, stops: [summit], to: eastTown }));
+  const stops = Array.from({ length: MAX_STOPS }, (_, index) => {
+    const { lat, lon } = line.at(((index + 1) / (MAX_STOPS + 1)) * line.lengthM);
+    return { lat, lon };
+  });
+  const valhalla = (await server.services.regions.all())[0].valhalla();
+  const limited = async (action, request, signal) =>
+    request.locations.length > 20 ? null : valhalla(action, request, signal);
+  const found = await new RouteSearch(limited, AbortSignal.timeout(60_000)).route({
+    from: harbour,
+    stops,
+    to: eastTown,
+  });
+  const { path } = new RouteLine(found);
+  expect(found.distanceM).toBeCloseTo(line.lengthM, -2);
+  expect(found.stopPointIndices.map((at, index) => Math.round(distanceM(path[at], stops[index])))).toEqual(
+    stops.map(() => 0),
+  );
+});
+
+describe('an imported line', () => {
+  const driven = async () =>
+    new RouteLine(await route({ from: harbour, stops: [summit, northTown], to: eastTown }));
+  const match = (path) => server.services.router.match(encodePolyline(path));
+  const random = seededRandom(1);
+
+  test.each(
+    Object.entries({
+      'a planner’s track': ({ path }) => path,
+      'a noisy recording': (line) =>
+        Array.from({ length: line.lengthM / 20 }, (_, index) =>
+          travel(line.at(20 * index), 360 * random(), 15 * random()),
+        ),
+      'a point every 400 m': ({ path }) => thinPath(path, 400),
+      'turning points alone': (line) => line.stepsM.map((stepM) => line.at(stepM)),
+    }),
+  )('gains turns from end to end as %s', async (_form, pointsOf) => {
+    const line = await driven();
+    const matched = await match(pointsOf(line));
+    expect(matched.steps.map(({ type }) => type)).toContain('roundabout');
+    expect(matched.steps.filter((step) => step.isDrawn || isUTurn(step))).toEqual([]);
+    expect(matched.distanceM / line.lengthM).toBeCloseTo(1, 1);
+    expect(distanceM(new RouteLine(matched).path.at(-1), eastTown)).toBeLessThan(60);
+  });
+
+  test('that leaves the region has turns inside it, and keeps the rest as drawn', async () => {
+    const { path, lengthM } = new RouteLine(await route({ from: harbour, stops: [summit], to: southTown }));
+    const abroad = Array.from({ length: 300 }, (_, index) => travel(southTown, 180, 100 * (index + 1)));
+    const matched = await match([...path, ...abroad]);
+    expect(matched.steps.map(({ type }) => type)).toContain('roundabout');
+    expect(matched.steps.at(-2)).toMatchObject({ isDrawn: true, distanceM: expect.closeTo(30_000, -3) });
+    expect(matched.distanceM).toBeCloseTo(lengthM + 30_000, -3);
+    expect((await match(abroad.slice(100))).kind).toBe('direct');
+  });
+});
