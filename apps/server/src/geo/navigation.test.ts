@@ -5,6 +5,7 @@ import {
   distanceM,
   drawnRoute,
   findPlaceOnLine,
+  HOUR_MS,
   RouteLine,
   SECOND_MS,
   travel,
@@ -32,8 +33,8 @@ async function setOff(course, path, options = {}) {
       if (second > 5000) throw new Error('The car never got there');
       clock.advance(SECOND_MS);
       await car.tick();
-      // Gives a request for a route the time to be answered.
-      if (state().isOffRoute || !state().line) await setTimeout(15);
+      // The car waits for each answer, so that a slow machine drives the same way as a fast one.
+      while (driver.guidance.trip?.request) await setTimeout(2);
       onSecond();
     }
   };
@@ -127,6 +128,55 @@ test('a stop passed at a distance is skipped, with no U-turn', async () => {
   await drive(() => state().hasArrived);
   expect(phone.spoken.join()).not.toMatch(/U-turn/i);
   expect(state().nextStop).toBeNull();
+});
+
+test('a stop passed 100 m away is skipped within 1 km, and the car is never turned round', async () => {
+  const start = { name: 'A', lat: 46, lon: 8 };
+  const [junction, end] = [2000, 6000].map((northM) => travel(start, 0, northM));
+  const stop = { name: 'Café', ...travel(junction, 90, 100) };
+  const route = { ...drawnRoute([start, junction, stop, junction, end]), stopPointIndices: [2] };
+  const destination = { name: 'B', ...end };
+  const plan = { start, stops: [stop], destination, avoidMotorways: false, avoidTolls: false, route };
+  const { car, state, drive } = await setOff({ destination, plan }, [start, end]);
+  await drive(() => car.alongM > 1500);
+  expect(state().nextStop.name).toBe('Café');
+  await drive(() => car.alongM > 3000);
+  expect(state()).toMatchObject({ nextStop: null, remainingM: expect.closeTo(6000 - car.alongM, -2) });
+});
+
+test('a stop added mid-drive is driven to, though the new line’s nearest point lies beyond it', async () => {
+  const { course, line } = await planned(harbour, [summit], eastTown);
+  const { driver, car, state, drive } = await setOff(course, line.path, { startAtM: line.stopsM[0] + 2500 });
+  await drive((second) => second === 3);
+  await driver.guidance.follow('changed', (await planned(harbour, [summit, northTown], eastTown)).course);
+  await drive((second) => second === 1);
+  expect(state().nextStop.name).toBe(northTown.name);
+  car.turnOnto(state().line.path);
+  await drive(() => distanceM(car.truePosition, northTown) < 100);
+});
+
+test('a car that drives on past a fuel stop is not led back to it for ever', async () => {
+  const { course, line } = await planned(harbour, [summit], eastTown);
+  const { driver, car, state, drive } = await setOff(course, line.path, { startAtM: 1500 });
+  await drive((second) => second === 3);
+  driver.guidance.addStop({ name: 'Pinion Fuel', ...islandPoint(-4400, 25) });
+  await drive((second) => second === 1);
+  expect(state().nextStop).toMatchObject({ name: 'Pinion Fuel', isUnplanned: true });
+  await drive(() => car.hasArrived);
+  expect(state()).toMatchObject({ nextStop: null, hasArrived: true });
+});
+
+test.each([
+  ['just set off', 'is led to the meeting point, with the whole loop ahead', 0, 1],
+  ['been out an hour', 'joins it there', HOUR_MS, 0],
+])('when the group has %s, a car on the last of its loop %s', async (_when, _does, agoMs, loopsLeft) => {
+  const { course, line } = await planned(southTown, [eastTown, northTown], southTown);
+  const startedAt = Date.now() - DAY_MS - agoMs;
+  const { car, state, drive } = await setOff({ ...course, startedAt }, line.path, {
+    startAtM: line.lengthM - 2000,
+  });
+  await drive(() => car.alongM > line.lengthM - 300);
+  expect(state().remainingM / line.lengthM).toBeCloseTo(loopsLeft, 1);
 });
 
 test('driving the wrong way is noticed, and the new route goes on forwards', async () => {

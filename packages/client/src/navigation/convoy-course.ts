@@ -124,7 +124,9 @@ export class ConvoyCourse implements DriveCompanion {
         : { plan: null };
       await this.keep((saved = { key, course: { destination: destinationOf(convoy), plan } }));
     }
-    if (this.isDriving && this.convoy?.id === convoy.id) await this.deps.guidance.follow(key, saved.course);
+    if (!this.isDriving || this.convoy?.id !== convoy.id) return;
+    const startedAt = convoy.startedAt === null ? undefined : Date.parse(convoy.startedAt);
+    await this.deps.guidance.follow(key, { ...saved.course, startedAt });
   }
 
   private async keep(saved: SavedCourse): Promise<void> {

@@ -104,6 +104,11 @@ export class Guidance {
     this.trip?.setDetour(stop);
   }
 
+  /** Carries on without the place that `addStop` added. */
+  skipStop(): void {
+    this.trip?.setDetour(null);
+  }
+
   takeFixes(fixes: Fix[]): void {
     const now = this.ports.clock.now();
     for (const fix of fixes.filter(isShareable).sort(byTime)) {

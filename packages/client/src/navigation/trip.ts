@@ -9,6 +9,7 @@ import {
   furthestRejoinM,
   isAtEnd,
   isOffRoute,
+  isTooSoonToFinish,
   type LatLon,
   type LineMatch,
   MINUTE_MS,
@@ -26,6 +27,7 @@ import {
   spliceRoutes,
   startNavigation,
   STOPPED_BELOW_MPS,
+  stretchAfter,
 } from '@convoy/core';
 import { z } from 'zod';
 
@@ -36,6 +38,8 @@ const MOVED_ON_M = 250;
 const FIRST_WAIT_MS = 10 * SECOND_MS;
 const LONGEST_WAIT_MS = 5 * MINUTE_MS;
 const LEAST_WAIT_MS = 5 * SECOND_MS;
+/** A car that has left the way to an unplanned stop is not going there, once it is this much further off than it was. */
+const DECLINED_M = 800;
 
 /** Where a drive is going, and by which planned route if it has one. */
 export const Course = z.object({
@@ -43,6 +47,8 @@ export const Course = z.object({
   plan: RoutePlan.nullable(),
   /** A route fetched in the lobby, for setting off with no signal. */
   spare: RouteSchema.nullish(),
+  /** When the group set off, in epoch milliseconds. A car on its own has none. */
+  startedAt: z.number().optional(),
 });
 export type Course = z.output<typeof Course>;
 
@@ -75,6 +81,9 @@ export class Trip {
   private isStale = false;
   /** Driven since the car was last on the plan, over however many routes of its own. */
   private offPlanM = 0;
+  /** Those that were behind the car when the plan changed, until it has a route on the new plan. */
+  private passedStops: NamedPoint[] | null = null;
+  private nearestToDetourM = Infinity;
   private request: object | null = null;
   private lastAsk = { at: -Infinity, from: null as LatLon | null, waitMs: FIRST_WAIT_MS };
 
@@ -102,14 +111,16 @@ export class Trip {
   }
 
   /** The next stop on this car's own route. */
-  get nextStop(): { name: string; inM: number } | null {
+  get nextStop(): { name: string; inM: number; isUnplanned: boolean } | null {
     const { line, navigation, course, place } = this;
     const index = line ? countUpTo(line.stopsM, navigation.alongM) : 0;
     const stopM = line?.stopsM[index];
     if (!line || stopM === undefined) return null;
     const planned = course.plan?.stops ?? [];
     const stop = place.detour ?? planned[planned.length - (line.stopsM.length - index)];
-    return stop ? { name: stop.name, inM: stopM - navigation.alongM } : null;
+    return stop
+      ? { name: stop.name, inM: stopM - navigation.alongM, isUnplanned: stop === place.detour }
+      : null;
   }
 
   /** `route` is null for a car that was on the plan itself. */
@@ -121,13 +132,17 @@ export class Trip {
 
   /** The old route stays in use until there is a new one. */
   changeCourse(course: Course): void {
+    const { planLine } = this;
+    this.passedStops ??=
+      this.course.plan?.stops.slice(0, countUpTo(planLine?.stopsM ?? [], this.planM + OFF_ROUTE_M)) ?? [];
     this.course = course;
     this.planLine = course.plan && new RouteLine(course.plan.route);
     this.askAgain();
   }
 
-  setDetour(stop: NamedPoint): void {
+  setDetour(stop: NamedPoint | null): void {
     this.place.detour = stop;
+    this.nearestToDetourM = Infinity;
     this.askAgain();
   }
 
@@ -144,6 +159,7 @@ export class Trip {
       this.hasArrived = (this.hasArrived && isNear) || isAtEnd(line, this.navigation);
       if (this.navigation.alongM >= (line.stopsM[0] ?? Infinity) - OFF_ROUTE_M) this.place.detour = null;
     }
+    if (this.hasDeclinedDetour(fix)) return this.setDetour(null);
     // A car being led back to the plan may find it by another way, such as straight on past a stop.
     const { planLine, place } = this;
     const isLeadingIn =
@@ -151,8 +167,26 @@ export class Trip {
     const found =
       isLeadingIn &&
       rejoin(planLine, { furthestM: place.joinPlanM, strayM: this.offPlanM }, fix, this.motion);
-    if (found && (this.motion.speedMps ?? 0) > 0) this.usePlan(planLine, found.alongM);
+    if (found && (this.motion.speedMps ?? 0) > 0 && !this.isComingToStart(planLine, found, now))
+      this.usePlan(planLine, found.alongM);
     if (!line || this.isStale || (isOffRoute(this.navigation) && !this.hasArrived)) this.findWay(fix, now);
+  }
+
+  /** How far along the plan the car has been, or is being led to. */
+  private get planM(): number {
+    return this.place.joinPlanM + Math.max(0, this.navigation.furthestM - this.place.joinOwnM);
+  }
+
+  private hasDeclinedDetour(fix: Fix): boolean {
+    if (!this.place.detour) return false;
+    const awayM = distanceM(fix, this.place.detour);
+    this.nearestToDetourM = Math.min(this.nearestToDetourM, awayM);
+    return isOffRoute(this.navigation) && awayM > this.nearestToDetourM + DECLINED_M;
+  }
+
+  private isComingToStart(planLine: RouteLine, { alongM }: LineMatch, now: number): boolean {
+    const underWayS = (now - (this.course.startedAt ?? now)) / SECOND_MS;
+    return this.planM === 0 && isTooSoonToFinish(planLine, alongM, underWayS);
   }
 
   private askAgain(): void {
@@ -175,7 +209,9 @@ export class Trip {
       waitMs: hasMovedOn ? FIRST_WAIT_MS : Math.min(LONGEST_WAIT_MS, 3 * lastAsk.waitMs),
     };
 
-    const nearest = planLine && this.placeOnPlan(planLine, { ...fix, ...motion });
+    let nearest = planLine && this.placeOnPlan(planLine, { ...fix, ...motion });
+    if (planLine && nearest && this.isComingToStart(planLine, nearest, now))
+      nearest = { ...planLine.at(0), alongM: 0, offM: distanceM(fix, planLine.at(0)) };
     if (
       planLine &&
       nearest &&
@@ -217,12 +253,16 @@ export class Trip {
   private placeOnPlan(planLine: RouteLine, car: LatLon & Motion): LineMatch {
     const { line, navigation, place } = this;
     if (!line) return findPlaceOnLine(planLine, car);
-    const planM = Math.min(
-      planLine.lengthM,
-      place.joinPlanM + Math.max(0, navigation.furthestM - place.joinOwnM),
-    );
+    const planM = Math.min(planLine.lengthM, this.planM);
     // A changed plan may be longer or shorter behind the car, so the old distance is only a hint.
-    if (this.isStale) return findPlaceOnLine(planLine, car, { expectedM: planM });
+    if (this.isStale) {
+      const anywhere = findPlaceOnLine(planLine, car, { expectedM: planM });
+      // Where the way behind the car is as long as it was, any stop that was added there has been passed too.
+      const isInPlace = anywhere.offM <= OFF_ROUTE_M && Math.abs(anywhere.alongM - planM) <= JOIN_AHEAD_M;
+      if (isInPlace || !this.passedStops) return anywhere;
+      const due = stretchAfter(planLine, this.course.plan?.stops ?? [], this.passedStops);
+      return findPlaceOnLine(planLine, car, { expectedM: planM, ...due });
+    }
     const fromM = Math.max(0, navigation.furthestM < place.joinOwnM ? planM - JOIN_AHEAD_M : planM);
     return findPlaceOnLine(planLine, car, {
       expectedM: planM,
@@ -258,6 +298,7 @@ export class Trip {
     this.place = { ...this.place, ...place };
     this.navigation = fix ? navigate(line, startNavigation(alongM), fix) : startNavigation(alongM);
     this.spokenRank = -1;
+    this.passedStops = null;
     this.isStale = this.isUnavailable = false;
   }
 }

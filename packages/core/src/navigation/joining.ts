@@ -9,6 +9,8 @@ import { cheapest, type LineMatch, type RouteLine } from './route-line';
 /** Places this much further from the car than the nearest are as good, and the order of the route decides. */
 const AS_NEAR_RATIO = 1.3;
 const AS_NEAR_M = 30;
+/** The share of a loop after which it is closing. */
+const CLOSING_FROM = 0.75;
 
 /** Where a car that is new to a line belongs on it: of the nearest places, the one closest to `expectedM`. */
 export function findPlaceOnLine(
@@ -31,6 +33,29 @@ export function findPlaceOnLine(
     (match) => 20 * match.offM + Math.abs(match.alongM - expectedM),
   );
   return best ?? { alongM: 0, offM: 0, heading: 0 };
+}
+
+/** The stretch of a changed plan from the last stop that a car has passed to just before the first that it has not. */
+export function stretchAfter(
+  line: RouteLine,
+  stops: readonly LatLon[],
+  passed: readonly LatLon[],
+): { fromM: number; toM: number } {
+  let next = 0;
+  for (const done of passed) {
+    const index = stops.findIndex((stop, each) => each >= next && distanceM(stop, done) < 1);
+    if (index >= 0) next = index + 1;
+  }
+  const fromM = line.stopsM[next - 1] ?? 0;
+  const stopM = line.stopsM[next];
+  return { fromM, toM: stopM === undefined ? line.lengthM : Math.max(fromM, stopM - OFF_ROUTE_M) };
+}
+
+/** A car on the last of a loop, long before the group could be there, is on its way to the meeting point. */
+export function isTooSoonToFinish(line: RouteLine, alongM: number, underWayS: number): boolean {
+  const isLoop = distanceM(line.at(0), line.at(line.lengthM)) <= ARRIVED_WITHIN_M;
+  const plannedS = line.secondsLeftAt(0) - line.secondsLeftAt(alongM);
+  return isLoop && alongM > CLOSING_FROM * line.lengthM && underWayS < plannedS / 2;
 }
 
 /** A car's own way to a shared line, and then the rest of that line from `joinM`, as one route. */
