@@ -2,7 +2,7 @@ import { MAX_ROUTE_FILE_BYTES, MAX_ROUTE_FILE_POINTS, Point, type RouteFile } fr
 import { encodePolyline, formatCoordinates, type LatLon, pathLengthM } from '@convoy/core';
 import { gpx, kml } from '@tmcw/togeojson';
 import { DOMParser } from '@xmldom/xmldom';
-import { unzipSync } from 'fflate';
+import { type UnzipFileInfo, unzipSync } from 'fflate';
 import type { Feature, Geometry, Position } from 'geojson';
 
 /** Its message is for the person who chose the file. */
@@ -10,22 +10,29 @@ export class RouteFileError extends Error {}
 
 const NOT_A_ROUTE = 'That is not a GPX, KML or KMZ file';
 const MAX_NAME_LENGTH = 120;
+const ELEMENTS = new Map(
+  'gpx wpt rte rtept trk trkseg trkpt name kml Placemark MultiGeometry LineString Point coordinates'
+    .split(' ')
+    .map((name) => [name.toLowerCase(), name]),
+);
 
+function checkPointCount(count: number): void {
+  if (count > MAX_ROUTE_FILE_POINTS)
+    throw new RouteFileError(
+      `A route file can hold at most ${MAX_ROUTE_FILE_POINTS.toLocaleString('en')} points`,
+    );
+}
+
+/** An archive may hold other layers beside its main document, which is `doc.kml` or else the first. */
 function unzipKml(bytes: Uint8Array): Uint8Array {
-  let isFirst = true;
-  const [entry] = Object.values(
-    unzipSync(bytes, {
-      filter({ name, originalSize }) {
-        if (!isFirst || !/\.(kml|gpx)$/i.test(name) || name.startsWith('__MACOSX')) return false;
-        if (originalSize > MAX_ROUTE_FILE_BYTES)
-          throw new RouteFileError(`Unzipped, a route file can be at most ${MAX_ROUTE_FILE_BYTES / 1e6} MB`);
-        isFirst = false;
-        return true;
-      },
-    }),
-  );
-  if (!entry) throw new RouteFileError('That archive holds no KML or GPX file');
-  return entry;
+  const entries: UnzipFileInfo[] = [];
+  unzipSync(bytes, { filter: (entry) => (entries.push(entry), false) });
+  const documents = entries.filter(({ name }) => /\.(kml|gpx)$/i.test(name) && !name.startsWith('__MACOSX'));
+  const main = documents.find(({ name }) => name.toLowerCase() === 'doc.kml') ?? documents[0];
+  if (!main) throw new RouteFileError('That archive holds no KML or GPX file');
+  if (main.originalSize > MAX_ROUTE_FILE_BYTES)
+    throw new RouteFileError(`Unzipped, a route file can be at most ${MAX_ROUTE_FILE_BYTES / 1e6} MB`);
+  return unzipSync(bytes, { filter: ({ name }) => name === main.name })[main.name] ?? new Uint8Array();
 }
 
 /** XML names its own encoding, by its first bytes or in its declaration. */
@@ -45,21 +52,46 @@ function decodeXml(bytes: Uint8Array): string {
   }
 }
 
-function toFeatures(xml: string): Feature<Geometry | null>[] {
-  if (xml === '') throw new RouteFileError('That file is empty');
-  if (!/<(\w+:)?(gpx|kml)[\s>/]/.test(xml)) throw new RouteFileError(NOT_A_ROUTE);
-  const document = new DOMParser({ onError: () => {} }).parseFromString(xml, 'text/xml');
-  return (document.documentElement?.localName === 'gpx' ? gpx(document) : kml(document)).features;
+/** The reader knows each name in one spelling only, and would find nothing, or the wrong place, in any other. */
+function respelled(xml: string): string {
+  return xml
+    .replace(/(<\/?)(?:kml:|gpx:|ns\d+:)?([\w:]+)/gi, (tag, opening: string, name: string) => {
+      const known = ELEMENTS.get(name.toLowerCase());
+      return known ? opening + known : tag;
+    })
+    .replace(/\s(lat|lon)\s*=\s*["']([^"']*)["']/gi, (_all, name: string, value: string) => {
+      const degrees = value.trim().replace(',', '.');
+      if (degrees === '' || Number.isNaN(Number(degrees)))
+        throw new RouteFileError(
+          `The file holds a point that cannot be read: ${name}="${value.slice(0, 30)}"`,
+        );
+      return ` ${name.toLowerCase()}="${degrees}"`;
+    })
+    .replace(/<coordinates>[^<]*/g, (list) => list.replace(/,\s+/g, ','));
+}
+
+function toFeatures(text: string): Feature<Geometry | null>[] {
+  if (text === '') throw new RouteFileError('That file is empty');
+  if (!/<(\w+:)?(gpx|kml)[\s>/]/i.test(text)) throw new RouteFileError(NOT_A_ROUTE);
+  // Counted first as well, since parsing this many elements takes seconds.
+  checkPointCount(text.match(/<(trkpt|rtept|wpt|gpxx:rpt|gx:coord)\b/gi)?.length ?? 0);
+  const document = new DOMParser({ onError: () => {} }).parseFromString(respelled(text), 'text/xml');
+  // Garmin's planners keep the road from one route point to the next inside the first.
+  for (const shape of [...document.getElementsByTagName('gpxx:rpt')]) {
+    const point = shape.appendChild(document.createElement('rtept')) as typeof shape;
+    for (const name of ['lat', 'lon']) point.setAttribute(name, shape.getAttribute(name) ?? '');
+  }
+  const { features } = document.documentElement?.localName === 'gpx' ? gpx(document) : kml(document);
+  if (text.includes('<NetworkLink') && !features.some(({ geometry }) => geometry))
+    throw new RouteFileError('That file only links to a map online. Export the map again with its data.');
+  return features;
 }
 
 export function readRouteFile(bytes: Uint8Array): RouteFile {
   const file: RouteFile = { lines: [], places: [] };
   let pointCount = 0;
   const toPoints = (positions: Position[]): LatLon[] => {
-    if ((pointCount += positions.length) > MAX_ROUTE_FILE_POINTS)
-      throw new RouteFileError(
-        `A route file can hold at most ${MAX_ROUTE_FILE_POINTS.toLocaleString('en')} points`,
-      );
+    checkPointCount((pointCount += positions.length));
     return positions.map(([lon, lat]) => {
       const point = Point.safeParse({ lat, lon }).data;
       if (!point)
