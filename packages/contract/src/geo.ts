@@ -36,7 +36,8 @@ export const Place = Point.extend({
 export type Place = z.output<typeof Place>;
 
 export const PlaceQuery = z.object({
-  q: requiredText('Search', 200),
+  /** Long enough for a pasted map link. */
+  q: requiredText('Search', 1000),
   lat: Lat.optional(),
   lon: Lon.optional(),
 });

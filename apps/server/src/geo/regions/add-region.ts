@@ -3,7 +3,7 @@ import { mkdir, mkdtemp, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { OperatorError } from '../../runtime/errors';
-import { searchKey } from '../search/place-index';
+import { searchKey } from '../search/words';
 import { countryAt } from '../search/world-towns';
 import { readExtract } from './extract';
 import { osmFormatOf } from './osm-file';

@@ -1,6 +1,7 @@
 import type { Place } from '@convoy/contract';
 import { cheapest, distanceM, type LatLon } from '@convoy/core';
 import type { IndexedPlace } from '../search/place-index';
+import { cellOf, townFinder } from '../search/surroundings';
 import { roadOf, settlementZoomOf } from './map-schema';
 import type { Tags } from './osm-file';
 
@@ -20,9 +21,6 @@ const NAMED_KEYS = [
 ];
 const WEIGHTS = { street: 2, address: 1, fuel: 2, cafe: 2, place: 2 };
 
-const cellOf = ({ lat, lon }: LatLon, sizeDeg: number, north = 0, east = 0): string =>
-  `${Math.floor(lat / sizeDeg) + north},${Math.floor(lon / sizeDeg) + east}`;
-
 /** Gathers what can be searched for in an extract. */
 export class PlaceCollector {
   private readonly places = new Map<string, IndexedPlace>();
@@ -39,12 +37,13 @@ export class PlaceCollector {
         this.places.set(key, { name: name.slice(0, 200), kind, lat, lon, area: '', aliases, weight });
     };
     const { name, amenity, 'addr:housenumber': houseNumber, 'addr:street': street } = tags;
+    const roadName = name ?? tags.ref;
     const townZoom = settlementZoomOf(tags);
     if (houseNumber && street) keep('address', `${houseNumber} ${street}`, WEIGHTS.address);
     if (amenity === 'fuel') keep('fuel', name ?? tags.brand ?? 'Fuel station', WEIGHTS.fuel);
     else if (amenity === 'cafe') keep('cafe', name ?? 'Café', WEIGHTS.cafe);
     else if (name && townZoom) keep('town', name, 9 - townZoom / 2);
-    else if (name && roadOf(tags)) keep('street', name, WEIGHTS.street);
+    else if (roadName && roadOf(tags)) keep('street', roadName, WEIGHTS.street);
     else if (name && NAMED_KEYS.some((key) => tags[key]))
       keep('place', name, WEIGHTS.place + (tags.mountain_pass ? 1 : 0));
   }
@@ -52,17 +51,12 @@ export class PlaceCollector {
   /** Gives each place the name of its nearest town. */
   finish(): IndexedPlace[] {
     const places = [...this.places.values()];
-    const towns = new Map<string, IndexedPlace[]>();
-    for (const town of places.filter(({ kind }) => kind === 'town')) {
-      const cell = cellOf(town, TOWN_CELL_DEG);
-      towns.set(cell, [...(towns.get(cell) ?? []), town]);
-    }
-    for (const place of places.filter(({ kind }) => kind !== 'town')) {
-      const near = [-1, 0, 1].flatMap((north) =>
-        [-1, 0, 1].flatMap((east) => towns.get(cellOf(place, TOWN_CELL_DEG, north, east)) ?? []),
-      );
-      place.area = cheapest(near, (town) => distanceM(town, place) / town.weight)?.name ?? '';
-    }
+    const townsNear = townFinder(
+      places.filter(({ kind }) => kind === 'town'),
+      TOWN_CELL_DEG,
+    );
+    for (const place of places.filter(({ kind }) => kind !== 'town'))
+      place.area = cheapest(townsNear(place), (town) => distanceM(town, place) / town.weight)?.name ?? '';
     return places;
   }
 }

@@ -6,6 +6,8 @@ import { z } from 'zod';
 import { OperatorError } from '../../runtime/errors';
 import { embeddedValhalla, type ValhallaService } from '../routing/valhalla-service';
 import { type IndexedPlace, PlaceIndex } from '../search/place-index';
+import { surroundingsIn } from '../search/surroundings';
+import { worldTownIndex } from '../search/world-towns';
 import { HAS_VALHALLA } from './valhalla';
 
 const RegionManifest = z.object({
@@ -19,6 +21,8 @@ export type RegionManifest = z.output<typeof RegionManifest>;
 
 /** A car just outside the last road of a region is still routed by it. */
 const MARGIN_DEG = 0.02;
+/** A suburb's addresses name a city whose centre may be this far outside the extract. */
+const NEIGHBOURS_DEG = 0.3;
 
 export function regionsDirOf(dataDir: string): string {
   return join(dataDir, 'regions');
@@ -37,23 +41,28 @@ export class Region {
     this.name = manifest.name;
   }
 
-  contains({ lat, lon }: LatLon): boolean {
+  contains({ lat, lon }: LatLon, marginDeg = MARGIN_DEG): boolean {
     const [west, south, east, north] = this.manifest.bounds;
     return (
-      lon >= west - MARGIN_DEG &&
-      lon <= east + MARGIN_DEG &&
-      lat >= south - MARGIN_DEG &&
-      lat <= north + MARGIN_DEG
+      lon >= west - marginDeg &&
+      lon <= east + marginDeg &&
+      lat >= south - marginDeg &&
+      lat <= north + marginDeg
     );
   }
 
   places(): Promise<PlaceIndex> {
-    return (this.index ??= readFile(join(this.dir, 'places.json'), 'utf8').then(
-      (json) =>
-        new PlaceIndex(
-          (JSON.parse(json) as IndexedPlace[]).map((place) => ({ ...place, area: place.area || this.name })),
-        ),
-    ));
+    return (this.index ??= readFile(join(this.dir, 'places.json'), 'utf8').then((json) => {
+      const places = (JSON.parse(json) as IndexedPlace[]).map((place) => ({
+        ...place,
+        area: place.area || this.name,
+      }));
+      const towns = [
+        ...places.filter(({ kind }) => kind === 'town'),
+        ...worldTownIndex().places.filter((town) => this.contains(town, NEIGHBOURS_DEG)),
+      ];
+      return new PlaceIndex(places, surroundingsIn(this.name, towns));
+    }));
   }
 
   valhalla(): ValhallaService | null {
@@ -69,9 +78,10 @@ export class Regions {
 
   async all(): Promise<Region[]> {
     const regionsDir = regionsDirOf(this.dataDir);
-    const folders = existsSync(regionsDir)
-      ? (await readdir(regionsDir)).filter((name) => !name.startsWith('.'))
-      : [];
+    // Anything else that an operator keeps there, such as the extract itself, is passed over.
+    const folders = (existsSync(regionsDir) ? await readdir(regionsDir) : []).filter(
+      (name) => !name.startsWith('.') && existsSync(join(regionsDir, name, 'region.json')),
+    );
     this.known = new Map(
       folders.sort().map((name) => [name, this.known.get(name) ?? load(join(regionsDir, name))]),
     );

@@ -55,6 +55,22 @@ test('a route goes on through a stop, and turns round only at a dead end', async
   expect(await countUTurns(lighthouse)).toBe(1);
 });
 
+test('a direct route goes through its stops, so a loop keeps its length', async () => {
+  const start = { lat: 46, lon: 8 };
+  const { api } = await server.signUp();
+  const direct = await api.geo.route({ from: start, stops: [travel(start, 0, 5000)], to: start });
+  expect(direct).toMatchObject({
+    kind: 'direct',
+    distanceM: expect.closeTo(10_000, 0),
+    stopPointIndices: [1],
+  });
+  expect(direct.steps.map((step) => step.instruction)).toEqual([
+    'Head north',
+    'Head south',
+    'Arrive at your destination',
+  ]);
+});
+
 test('25 stops are routed in order by a server that takes 20 locations at a time', async () => {
   const line = new RouteLine(await route({ from: harbour, stops: [summit], to: eastTown }));
   const stops = Array.from({ length: MAX_STOPS }, (_, index) => {

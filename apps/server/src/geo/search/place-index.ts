@@ -1,4 +1,5 @@
 import type { Place } from '@convoy/contract';
+import { type TypedWord, wordsOf } from './words';
 
 export interface IndexedPlace extends Omit<Place, 'distanceM'> {
   /** Other names that find it. */
@@ -13,19 +14,21 @@ export interface Hit {
   fit: number;
 }
 
-const FIT = { word: 1, prefix: 0.5, typo: -2, area: -0.5, wholeName: 2, perExtraWord: -0.3 };
+const FIT = {
+  word: 1,
+  prefix: 0.5,
+  typo: -2,
+  area: -0.5,
+  around: -2.5,
+  unused: -2,
+  wholeName: 2,
+  perExtraWord: -0.3,
+};
 const SHORTEST_WITH_TYPO = 4;
-const PLAIN_LETTERS: Record<string, string> = { ß: 'ss', ø: 'o', æ: 'ae', œ: 'oe', ł: 'l', đ: 'd', ı: 'i' };
-
-export function searchKey(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\p{M}·]/gu, '')
-    .toLowerCase()
-    .replace(/[ßøæœłđı]/g, (letter) => PLAIN_LETTERS[letter] ?? letter)
-    .replace(/[^\p{L}\p{N}]+/gu, ' ')
-    .trim();
-}
+export const KIND_WORDS: Partial<Record<Place['kind'], string[]>> = {
+  fuel: ['fuel', 'petrol', 'gas', 'diesel', 'station'],
+  cafe: ['cafe', 'coffee', 'shop'],
+};
 
 /** Whether `word` starts with `typed`, given one letter that is wrong, missing, extra or swapped with the next. */
 function startsWithOneTypo(word: string, typed: string): boolean {
@@ -41,60 +44,88 @@ function startsWithOneTypo(word: string, typed: string): boolean {
   );
 }
 
-function fitOf(word: string, typed: string, allowsTypo: boolean): number {
-  if (word.startsWith(typed)) return word.length === typed.length ? FIT.word : FIT.prefix;
-  return allowsTypo && typed.length >= SHORTEST_WITH_TYPO && startsWithOneTypo(word, typed)
+function fitOf(word: string, { text, forms, isNumber }: TypedWord, allowsTypo: boolean): number {
+  if (word === text || forms.includes(word)) return FIT.word;
+  // Number 12 is not number 120, nor a slip for 13.
+  if (isNumber) return word.replace(/\D+$/, '') === text ? FIT.prefix : -Infinity;
+  if (word.startsWith(text)) return FIT.prefix;
+  return allowsTypo && text.length >= SHORTEST_WITH_TYPO && startsWithOneTypo(word, text)
     ? FIT.typo
     : -Infinity;
 }
 
+function bestFit(words: string[], typed: TypedWord, allowsTypo: boolean): number {
+  return words.reduce((best, word) => Math.max(best, fitOf(word, typed, allowsTypo)), -Infinity);
+}
+
+/** What people add to a name to say where it is: its own town, state or country, and those that are only near. */
+export interface AreaWords {
+  own: string[];
+  around: string[];
+}
+
 interface Entry {
   place: IndexedPlace;
-  key: string;
+  nameWords: string[];
   words: string[];
-  areaWords: string[];
 }
 
 /** Finds places by the starts of their words, in any order. */
 export class PlaceIndex {
   private readonly byWord = new Map<string, Entry[]>();
 
-  constructor(readonly places: IndexedPlace[]) {
-    const areas = new Map<string, string[]>();
+  constructor(
+    readonly places: IndexedPlace[],
+    private readonly areaWordsOf: (place: IndexedPlace) => AreaWords,
+  ) {
     for (const place of places) {
-      const key = searchKey(place.name);
-      const areaWords = areas.get(place.area) ?? searchKey(place.area).split(' ');
-      areas.set(place.area, areaWords);
-      const words = [...new Set((place.aliases ? `${key} ${searchKey(place.aliases)}` : key).split(' '))];
-      const entry = { place, key, words, areaWords };
-      for (const word of words) {
+      const nameWords = wordsOf(place.name);
+      const others = [...(place.aliases ? wordsOf(place.aliases) : []), ...(KIND_WORDS[place.kind] ?? [])];
+      const entry = { place, nameWords, words: others.length > 0 ? [...nameWords, ...others] : nameWords };
+      for (const word of entry.words) {
         if (!this.byWord.get(word)?.push(entry)) this.byWord.set(word, [entry]);
       }
     }
   }
 
-  find(text: string, allowsTypo: boolean): Hit[] {
-    const key = searchKey(text);
-    const typedWords = key.split(' ');
-    // The first long word is part of the name; a later one may be the town or the country.
-    const lead = typedWords.find((word) => word.length >= SHORTEST_WITH_TYPO) ?? typedWords[0];
-    if (!lead) return [];
+  find(typed: TypedWord[], allowsTypo: boolean): Hit[] {
+    // The name comes first or, after its town, last. Short words are in too many names to lead to one.
+    const long = typed.filter(({ text, isNumber }) => text.length >= SHORTEST_WITH_TYPO && !isNumber);
+    const first = long.find(({ isOptional }) => !isOptional);
+    const leads = new Set([
+      ...(first ? [first] : typed.filter(({ isOptional }) => !isOptional).slice(0, 3)),
+      ...typed.filter(({ text }) => text.length === SHORTEST_WITH_TYPO - 1).slice(0, 1),
+      ...long.slice(-1),
+    ]);
     const candidates = new Set<Entry>();
-    for (const [word, entries] of this.byWord) {
-      if (fitOf(word, lead, allowsTypo) > -Infinity) for (const entry of entries) candidates.add(entry);
+    for (const lead of leads.size > 0 ? leads : typed.slice(0, 1)) {
+      for (const [word, entries] of this.byWord) {
+        if (fitOf(word, lead, allowsTypo) > -Infinity) for (const entry of entries) candidates.add(entry);
+      }
     }
-    const hits: Hit[] = [];
-    for (const { place, words, areaWords, key: nameKey } of candidates) {
-      const bestFit = (among: string[], typed: string): number =>
-        Math.max(...among.map((word) => fitOf(word, typed, allowsTypo)));
-      const fit =
-        typedWords.reduce(
-          (total, typed) => total + Math.max(bestFit(words, typed), bestFit(areaWords, typed) + FIT.area),
-          0,
-        ) +
-        (nameKey === key ? FIT.wholeName : FIT.perExtraWord * Math.max(0, words.length - typedWords.length));
-      if (fit > -Infinity) hits.push({ place, fit });
+    return [...candidates]
+      .map((entry) => ({ place: entry.place, fit: this.fit(entry, typed, allowsTypo) }))
+      .filter(({ fit }) => fit > -Infinity);
+  }
+
+  private fit({ place, nameWords, words }: Entry, typed: TypedWord[], allowsTypo: boolean): number {
+    const { own, around } = this.areaWordsOf(place);
+    let [total, isNamed, usesAll] = [0, false, true];
+    for (const each of typed) {
+      const inName = bestFit(words, each, allowsTypo);
+      const fit = Math.max(
+        inName,
+        bestFit(own, each, allowsTypo) + FIT.area,
+        bestFit(around, each, false) + FIT.around,
+      );
+      isNamed ||= inName > -Infinity && !each.isOptional && !each.isNumber;
+      usesAll &&= fit > -Infinity;
+      // Where the map lacks a house number, its street stands in.
+      if (fit === -Infinity && !each.isOptional && !(each.isNumber && place.kind === 'street')) return fit;
+      total += fit === -Infinity ? FIT.unused : fit;
     }
-    return hits;
+    const extraWords = nameWords.filter((word) => typed.every((each) => fitOf(word, each, false) < FIT.word));
+    const wholeness = extraWords.length === 0 ? FIT.wholeName : FIT.perExtraWord * (extraWords.length - 1);
+    return isNamed || usesAll ? total + wholeness : -Infinity;
   }
 }

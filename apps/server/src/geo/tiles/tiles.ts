@@ -8,10 +8,10 @@ import vtPbf from 'vt-pbf';
 import { z } from 'zod';
 import { unavailable } from '../../runtime/errors';
 import type { Infrastructure } from '../../runtime/infrastructure';
+import { lookUp } from '../lookup-thread';
 import type { Regions } from '../regions/regions';
 import { tileFileOf } from '../regions/write-tiles';
-import type { TileCutter } from './cut-tiles';
-import { cutWorld, MAX_WORLD_ZOOM } from './world-tiles';
+import { MAX_WORLD_ZOOM } from './world-tiles';
 
 const TIMEOUT_MS = 8000;
 const TileJson = z.object({ tiles: z.tuple([z.string()], z.string()) });
@@ -36,13 +36,13 @@ function mergeTiles(gzipped: Buffer[]): Buffer {
 
 /** Gzipped vector tiles; null stands for an empty one. */
 export class Tiles {
-  private worldCutter: TileCutter | null = null;
   private remoteTemplate: string | null = null;
 
   constructor(private readonly deps: Pick<Infrastructure, 'settings' | 'log'> & { regions: Regions }) {}
 
-  world(zoom: number, x: number, y: number): Buffer | null {
-    return zoom > MAX_WORLD_ZOOM ? null : (this.worldCutter ??= cutWorld()).cut(zoom, x, y);
+  async world(zoom: number, x: number, y: number): Promise<Buffer | null> {
+    const tile = zoom > MAX_WORLD_ZOOM ? null : await lookUp('worldTile', zoom, x, y);
+    return tile && Buffer.from(tile);
   }
 
   async streets(zoom: number, x: number, y: number): Promise<Buffer | null> {

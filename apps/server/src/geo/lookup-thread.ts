@@ -1,0 +1,27 @@
+import { MessageChannel, type Worker } from 'node:worker_threads';
+import { startWorker } from '../runtime/worker';
+import type { Answer, Lookups } from './lookup.worker';
+
+let thread: Worker | null = null;
+
+function startThread(): Worker {
+  const worker = startWorker(new URL('./lookup.worker.ts', import.meta.url));
+  worker.unref();
+  // Its open questions fail as their ports close, and the next one starts a new thread.
+  return worker.on('error', () => {}).on('exit', () => (thread = null));
+}
+
+/** Loading the world's towns takes a second and each search scans them, so both stay off the thread that relays positions. */
+export function lookUp<Name extends keyof Lookups>(
+  name: Name,
+  ...args: Parameters<Lookups[Name]>
+): Promise<Awaited<ReturnType<Lookups[Name]>>> {
+  const { port1, port2: port } = new MessageChannel();
+  (thread ??= startThread()).postMessage({ name, args, port }, [port]);
+  return new Promise((resolve, reject) => {
+    port1.on('close', () => reject(new Error('The lookup thread stopped')));
+    port1.on('message', (answer: Answer<Awaited<ReturnType<Lookups[Name]>>>) =>
+      'error' in answer ? reject(answer.error) : resolve(answer.value),
+    );
+  });
+}
