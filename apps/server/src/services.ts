@@ -98,7 +98,7 @@ export function createServices(infrastructure: Infrastructure) {
     ...createGeoServices(infrastructure),
     clubDrives: new ClubDrives({ ...social, clubs, clubMembership, invites }),
     events: new Events({ ...social, clubs, eventGuests, eventLists, eventNotices }),
-    moderation: new Moderation({ ...social, ...reportable }),
+    moderation: new Moderation({ ...social, ...reportable, eventNotices }),
     voice,
     premium: new Premium(base),
     throttle: infrastructure.throttle,

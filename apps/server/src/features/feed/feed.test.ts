@@ -284,6 +284,19 @@ test('everything that a user writes can be reported and removed', async () => {
   }
 });
 
+test('those going to an event that a moderator removes are told', async () => {
+  const { host, guest, moderator } = await signUpAll(server, 'host', 'guest', 'moderator');
+  await server.services.accounts.setModerator(moderator.handle, true);
+  const { id } = await host.api.events.create(newEvent());
+  await guest.api.events.setRsvp({ id, isOn: true });
+  await moderator.api.reports.create({ kind: 'event', targetId: id, reason: 'A street race' });
+  const [report] = (await moderator.api.reports.list({})).items;
+  await moderator.api.reports.resolve({ id: report.id, verdict: 'remove' });
+  expect((await guest.api.notifications.list({})).items).toMatchObject([
+    { body: 'This event is cancelled.' },
+  ]);
+});
+
 test('a deleted account leaves no row and no file, apart from its nameless distance', async () => {
   const {
     id: convoyId,

@@ -17,7 +17,7 @@ import { reports } from './tables';
 
 const REPORTS_PER_ACCOUNT: Limit = { name: 'reports-per-account', max: 60, windowMs: HOUR_MS };
 
-interface Dependencies extends ReportableServices, Pick<Infrastructure, 'clock' | 'throttle'> {
+interface Dependencies extends ReportableServices, Pick<Infrastructure, 'throttle'> {
   dataExport: DataExport;
   media: MediaLibrary;
   mediaAccess: MediaAccess;

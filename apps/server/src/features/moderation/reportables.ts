@@ -13,6 +13,7 @@ import { clubMembers, clubs } from '../clubs/tables';
 import type { ConvoyServices } from '../convoys/convoy-services';
 import { convoys } from '../convoys/tables';
 import type { EventLists } from '../events/event-lists';
+import type { EventNotices } from '../events/event-notices';
 import { events } from '../events/tables';
 import type { Feeds } from '../feed/feeds';
 import type { Posts } from '../feed/posts';
@@ -31,11 +32,12 @@ export interface Reportable {
   remove(id: string): Promise<unknown>;
 }
 
-export interface ReportableServices extends Pick<Infrastructure, 'database'> {
+export interface ReportableServices extends Pick<Infrastructure, 'database' | 'clock'> {
   accounts: Accounts;
   clubs: Clubs;
   convoys: ConvoyServices;
   eventLists: EventLists;
+  eventNotices: EventNotices;
   feeds: Feeds;
   garage: Garage;
   messages: Messages;
@@ -96,7 +98,12 @@ export function reportablesOf(services: ReportableServices): Record<ReportKind, 
     event: {
       source: sql`select id, creator_id as author_id, concat_ws(' · ', title, place_name, description) as text from ${events}`,
       requireVisible: (viewerId, id) => services.eventLists.get(viewerId, id),
-      remove: (id) => db.delete(events).where(eq(events.id, id)),
+      async remove(id) {
+        const [event] = await db.select().from(events).where(eq(events.id, id));
+        if (event && !event.cancelledAt && event.endsAt > services.clock.now())
+          await services.eventNotices.cancelled(event);
+        await db.delete(events).where(eq(events.id, id));
+      },
     },
     convoy: {
       source: sql`select id, leader_id as author_id, name as text from ${convoys} where leader_id is not null`,
