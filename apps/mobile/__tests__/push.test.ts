@@ -1,8 +1,9 @@
 import type * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
-import { obtainPushToken, onPushTapped } from '@/platform/push';
+import { obtainPushToken, onPushTapped, showPushesWhen } from '@/platform/push';
 
 const mockCalls = [];
+let mockHandler: Notifications.NotificationHandler | null = null;
 const mockLaunchTap = { notificationId: '7b0c1f5e-2f43-4c57-9a57-0d5f3d8f6a11', path: '/threads/1' };
 jest.mock('expo-constants', () => ({
   __esModule: true,
@@ -18,7 +19,7 @@ jest.mock('expo-notifications', (): Partial<typeof Notifications> => {
   };
   return {
     AndroidImportance: { HIGH: 6 },
-    setNotificationHandler() {},
+    setNotificationHandler: (handler) => void (mockHandler = handler),
     setNotificationChannelAsync: async (id) => void mockCalls.push(id),
     requestPermissionsAsync: async () => (mockCalls.push('prompt'), { granted: true }),
     getExpoPushTokenAsync: async ({ projectId }) => ({
@@ -38,4 +39,14 @@ test('Android’s channels exist before the prompt, and the tap that launched th
   onPushTapped(open)();
   onPushTapped(open)();
   expect(open.mock.calls).toEqual([[mockLaunchTap]]);
+});
+
+test('a push that reaches the open app is shown with the sound that Android needs for a banner, or not at all', async () => {
+  const stop = showPushesWhen(({ path }) => path !== '/threads/1');
+  const behaviourFor = (path) =>
+    mockHandler.handleNotification({ request: { content: { data: { ...mockLaunchTap, path } } } });
+  expect(await behaviourFor('/threads/2')).toMatchObject({ shouldShowBanner: true, shouldPlaySound: true });
+  expect(Object.values(await behaviourFor('/threads/1'))).not.toContain(true);
+  stop();
+  expect(mockHandler).toBeNull();
 });

@@ -70,13 +70,14 @@ export class Conversation {
     };
   }
 
-  send(body: string, image?: KeptFile): Promise<void> {
+  send(body: string, { image, replyToSeq }: { image?: KeptFile; replyToSeq?: number } = {}): Promise<void> {
     const { outbox, ports } = this.driver;
     return outbox.add({
       id: ports.randomUuid(),
       kind: 'message',
       threadId: this.threadId,
       body,
+      replyToSeq,
       files: image ? [image] : [],
     });
   }

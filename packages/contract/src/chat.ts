@@ -62,6 +62,8 @@ export const Thread = z.object({
   peer: Person.nullable(),
   /** The newest message's first words, after its sender's name where that is not plain. */
   preview: z.string(),
+  /** The viewer has read up to this message. */
+  readSeq: z.int(),
   unreadCount: z.int(),
   isMuted: z.boolean(),
   canWrite: z.boolean(),

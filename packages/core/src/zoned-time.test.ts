@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { fromWallClock, parseTimeOfDay, toWallClock } from './zoned-time';
+import { fromWallClock, nameTimeZone, parseTimeOfDay, toWallClock } from './zoned-time';
 
 test('a venue’s time is right across a change of clocks', () => {
   expect(new Date(fromWallClock('2027-04-04', '09:00', 'America/Denver')).toISOString()).toBe(
@@ -14,6 +14,19 @@ test('a venue’s time is right across a change of clocks', () => {
     time: '00:10',
   });
 });
+
+test('an hour that comes twice in autumn is its first, and a zone a day ahead or on the half hour keeps its day', () => {
+  expect(fromWallClock('2027-11-07', '01:30', 'America/Denver')).toBe(Date.parse('2027-11-07T07:30Z'));
+  expect(fromWallClock('2027-01-01', '00:00', 'Pacific/Kiritimati')).toBe(Date.parse('2026-12-31T10:00Z'));
+  expect(fromWallClock('2027-10-03', '09:00', 'Australia/Adelaide')).toBe(Date.parse('2027-10-02T22:30Z'));
+});
+
+test.each([
+  ['America/Argentina/Buenos_Aires', 'Buenos Aires time'],
+  ['Etc/GMT+2', 'UTC−2'],
+  ['Etc/GMT-12', 'UTC+12'],
+  ['Etc/GMT', 'UTC'],
+])('the zone %s is called %s', (zone, name) => expect(nameTimeZone(zone)).toBe(name));
 
 test.each([
   ['9', '09:00'],

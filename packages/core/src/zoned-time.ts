@@ -35,3 +35,11 @@ export function parseTimeOfDay(text: string): string | null {
   if (!(half ? hour >= 1 && hour <= 12 : hour <= 23)) return null;
   return `${String(half ? (hour % 12) + (/p/i.test(half) ? 12 : 0) : hour).padStart(2, '0')}:${minutes}`;
 }
+
+/** As "Denver time". The zones of the open sea are named with their sign reversed: `Etc/GMT+2` is behind UTC. */
+export function nameTimeZone(timeZone: string): string {
+  const atSea = /^Etc\/(?:GMT|UTC)(?:([+-])(\d+))?$/.exec(timeZone);
+  if (!atSea) return `${timeZone.split('/').at(-1)?.replace(/_/g, ' ')} time`;
+  const [, sign, hours] = atSea;
+  return hours ? `UTC${sign === '+' ? '−' : '+'}${hours}` : 'UTC';
+}

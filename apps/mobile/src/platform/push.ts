@@ -3,14 +3,27 @@ import Constants from 'expo-constants';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
-Notifications.setNotificationHandler({
-  handleNotification: async () => ({
-    shouldShowBanner: true,
-    shouldShowList: true,
-    shouldPlaySound: false,
-    shouldSetBadge: false,
-  }),
-});
+/** Decides for pushes that arrive while the app is open; the app's own list has them all. The result undoes it. */
+export function showPushesWhen(isWanted: (data: PushData) => boolean): () => void {
+  Notifications.setNotificationHandler({
+    async handleNotification({ request }) {
+      const { data } = PushData.safeParse(request.content.data);
+      const isShown = data !== undefined && isWanted(data);
+      // Android shows no banner without the sound.
+      return {
+        shouldShowBanner: isShown,
+        shouldShowList: isShown,
+        shouldPlaySound: isShown,
+        shouldSetBadge: false,
+      };
+    },
+  });
+  return () => Notifications.setNotificationHandler(null);
+}
+
+export function clearShownPushes(): Promise<void> {
+  return Notifications.dismissAllNotificationsAsync();
+}
 
 /** Null when the user says no, or the build belongs to no Expo project. `channels` gives each topic's name. */
 export async function obtainPushToken(channels: Record<NotificationTopic, string>): Promise<string | null> {

@@ -9,3 +9,9 @@ export async function obtainPushToken(_channels: Record<NotificationTopic, strin
 export function onPushTapped(_listener: (data: PushData) => void): () => void {
   return () => {};
 }
+
+export function showPushesWhen(_isWanted: (data: PushData) => boolean): () => void {
+  return () => {};
+}
+
+export async function clearShownPushes(): Promise<void> {}

@@ -3,20 +3,17 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { queries, queryClient, refresh } from '@/data';
 import { driver } from '@/driver';
-import { openNotification, TOPIC_WORDS } from '@/features/notifications/NotificationsScreen';
+import { QUOTES_KEY } from '@/features/chat/Quote';
+import { usePushes } from '@/features/notifications/use-pushes';
 import { settlePurchases } from '@/features/premium/settle-purchases';
-import { obtainPushToken, onPushTapped } from '@/platform/push';
 import { attempt } from '@/ui';
 
 /** What runs for as long as someone is signed in: pushes, and reloading whatever the server says has changed. */
 export function useAccountServices(): void {
+  usePushes();
   useEffect(() => {
-    const { live, outbox, session, api } = driver;
+    const { live, outbox, session } = driver;
     const reload = (...keys: QueryKey[]): void => void refresh(...keys);
-    // A failure costs only pushes, and the next launch tries again.
-    obtainPushToken(TOPIC_WORDS)
-      .then((token) => (token ? api.notifications.registerPushToken({ token }) : null))
-      .catch(() => {});
     // Most often there is none to settle. Restore, on the Premium screen, shows any failure.
     settlePurchases().catch(() => {});
     const foreground = AppState.addEventListener(
@@ -25,24 +22,19 @@ export function useAccountServices(): void {
     );
     const stops = [
       () => foreground.remove(),
-      onPushTapped(openNotification),
       live.on('welcome', () =>
         reload(
           queries.chat.key(),
+          queries.clubs.get.key(),
           queries.notifications.key(),
           queries.convoys.mine.key(),
           queries.convoys.invites.key(),
         ),
       ),
-      live.on('message', () => reload(queries.chat.inbox.key(), queries.chat.countUnread.key())),
-      live.on('notifications-changed', () =>
-        reload(
-          queries.notifications.key(),
-          queries.clubs.get.key(),
-          queries.clubs.members.key(),
-          queries.clubs.ofUser.key(),
-        ),
-      ),
+      live.on('message', () => reload(queries.chat.key())),
+      live.on('message-deleted', () => reload(queries.chat.key(), QUOTES_KEY)),
+      live.on('notifications-changed', () => reload(queries.notifications.key())),
+      live.on('club-changed', () => reload(queries.clubs.key(), queries.events.key(), queries.chat.key())),
       live.on('convoys-changed', () =>
         reload(queries.convoys.mine.key(), queries.convoys.invites.key(), queries.clubs.convoys.key()),
       ),

@@ -1,50 +1,86 @@
 import { describeError } from '@convoy/client';
-import { useMutation } from '@tanstack/react-query';
-import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
+import { clamp } from '@convoy/core';
+import { skipToken, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { type ReactNode, type Ref, useState } from 'react';
+import { Platform, StyleSheet, type TextInput, type TextInputKeyPressEvent, View } from 'react-native';
 import type { z } from 'zod';
 import { IconButton } from './Button';
 import { Input } from './Field';
-import { layout } from './layout';
+import { layout, SPACE, TARGET } from './layout';
+
+const MAX_HEIGHT = 136;
 
 interface Props {
   label: string;
+  /** What the text is for, such as a thread's id. Unsent text is kept under it until sign-out. */
+  draftKey: string;
   schema: z.ZodType<string, string>;
   leading?: ReactNode;
+  inputRef?: Ref<TextInput>;
   onSend: (text: string) => Promise<unknown>;
 }
 
-/** A line to type in and its Send button. The text stays until it has been taken. */
-export function ComposeBar({ label, schema, leading, onSend }: Props): ReactNode {
-  const [text, setText] = useState('');
+/** In a browser Enter sends, and Shift with it starts a line. A phone's Return key always starts a line. */
+function isSendKey({ nativeEvent }: TextInputKeyPressEvent): boolean {
+  const { key, shiftKey, isComposing } = nativeEvent as KeyboardEvent;
+  return Platform.OS === 'web' && key === 'Enter' && !shiftKey && !isComposing;
+}
+
+/** A box to type in and its Send button. The text stays until it has been taken. */
+export function ComposeBar({ label, draftKey, schema, leading, inputRef, onSend }: Props): ReactNode {
+  const client = useQueryClient();
+  const queryKey = ['draft', draftKey];
+  const saved = useQuery<string>({ queryKey, queryFn: skipToken }).data;
+  // The cache reports a change a moment late, which would move the caret.
+  const [typed, setTyped] = useState<string | null>(null);
+  const text = typed ?? saved ?? '';
+  const setText = (next: string): void => {
+    setTyped(next);
+    client.setQueryData(queryKey, next);
+  };
+  const [textHeight, setTextHeight] = useState(0);
   const send = useMutation({
-    async mutationFn(typed: string) {
-      const { data, error } = schema.safeParse(typed);
+    async mutationFn(sent: string) {
+      const { data, error } = schema.safeParse(sent);
       if (error) throw new Error(error.issues[0]?.message);
       await onSend(data);
       // More may have been typed meanwhile.
-      setText((now) => (now.startsWith(typed) ? now.slice(typed.length) : now));
+      const now = client.getQueryData<string>(queryKey) ?? '';
+      setText(now.startsWith(sent) ? now.slice(sent.length) : now);
     },
     onError: () => {},
   });
   const submit = (): void => void (text.trim() && !send.isPending && send.mutate(text));
   return (
-    <View style={layout.row}>
+    <View style={styles.bar}>
       {leading}
       <View style={layout.fill}>
         <Input
+          ref={inputRef}
           label={label}
           isLabelHidden
           placeholder={label}
+          multiline
+          // A browser starts at two lines, and on a phone this would be the most that it grows to.
+          numberOfLines={Platform.select({ web: 1 })}
+          style={{
+            minHeight: clamp(text ? textHeight : 0, TARGET.parked, MAX_HEIGHT),
+            maxHeight: MAX_HEIGHT,
+          }}
           value={text}
           error={send.error ? describeError(send.error) : undefined}
-          returnKeyType="send"
-          blurOnSubmit={false}
           onChangeText={setText}
-          onSubmitEditing={submit}
+          onContentSizeChange={({ nativeEvent }) => setTextHeight(nativeEvent.contentSize.height)}
+          onKeyPress={(event) => {
+            if (!isSendKey(event)) return;
+            event.preventDefault();
+            submit();
+          }}
         />
       </View>
       <IconButton icon="send" color="primary" label="Send" isDisabled={!text.trim()} onPress={submit} />
     </View>
   );
 }
+
+const styles = StyleSheet.create({ bar: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACE.xs } });

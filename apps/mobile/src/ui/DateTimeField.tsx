@@ -1,4 +1,4 @@
-import { DAY_MS, fromWallClock, parseTimeOfDay } from '@convoy/core';
+import { DAY_MS, fromWallClock, parseTimeOfDay, toWallClock } from '@convoy/core';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, IconButton } from './Button';
@@ -7,8 +7,9 @@ import { Eyebrow } from './Section';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { layout, RADIUS, TARGET } from './layout';
+import { HAIRLINE, layout, RADIUS, TARGET } from './layout';
 import { useColors } from './theme';
+import { deviceTimeZone } from './time';
 
 export interface WallClock {
   /** As `2027-04-04`. */
@@ -37,6 +38,7 @@ export function readWallClock({ day, time }: WallClock, timeZone: string): numbe
 function Month({ value, onChoose }: { value: string; onChoose: (day: string) => void }): ReactNode {
   const colors = useColors();
   const [offset, setOffset] = useState(0);
+  const [today] = useState(() => toWallClock(Date.now(), deviceTimeZone()).day);
   const firstTs = Date.UTC(Number(value.slice(0, 4)), Number(value.slice(5, 7)) - 1 + offset);
   const mondayTs = firstTs - ((new Date(firstTs).getUTCDay() + 6) % 7) * DAY_MS;
   const days = Array.from({ length: 42 }, (_, index) => toDay(mondayTs + index * DAY_MS));
@@ -59,7 +61,11 @@ function Month({ value, onChoose }: { value: string; onChoose: (day: string) => 
           <Touchable
             key={day}
             aria-label={spell(day, FULL)}
-            style={[styles.cell, day === value && { backgroundColor: colors.primary }]}
+            style={[
+              styles.cell,
+              day === today && { borderWidth: HAIRLINE, borderColor: colors.outline },
+              day === value && { backgroundColor: colors.primary },
+            ]}
             onPress={() => onChoose(day)}
           >
             <Text
@@ -93,6 +99,11 @@ export function DateTimeField({
   onChange: (value: WallClock) => void;
 }): ReactNode {
   const [isOpen, setOpen] = useState(false);
+  // So that someone who typed 7 and meant the evening sees 07:00.
+  const showAsRead = (): void => {
+    const time = parseTimeOfDay(value.time);
+    if (time && time !== value.time) onChange({ ...value, time });
+  };
   return (
     <View style={styles.field}>
       <FieldLabel>{label}</FieldLabel>
@@ -111,7 +122,9 @@ export function DateTimeField({
             isLabelHidden
             keyboardType="numbers-and-punctuation"
             value={value.time}
+            selectTextOnFocus
             onChangeText={(time) => onChange({ ...value, time })}
+            onBlur={showAsRead}
           />
         </View>
       </View>

@@ -25,7 +25,12 @@ const Base = z.object({
 export const OutboxItem = z.discriminatedUnion('kind', [
   Base.extend({ kind: z.literal('drive'), convoyId: z.string().nullable(), distanceM: z.number() }),
   Base.extend({ kind: z.literal('post'), post: PostDetails.omit({ id: true }) }),
-  Base.extend({ kind: z.literal('message'), threadId: z.string(), body: z.string() }),
+  Base.extend({
+    kind: z.literal('message'),
+    threadId: z.string(),
+    body: z.string(),
+    replyToSeq: z.number().optional(),
+  }),
   Base.extend({ kind: z.literal('revoke-watch-link') }),
 ]);
 export type OutboxItem = z.output<typeof OutboxItem>;
@@ -72,6 +77,7 @@ export async function deliver(
           messageId: id,
           body: item.body,
           mediaId: mediaIds[0],
+          replyToSeq: item.replyToSeq,
         }),
       };
     case 'revoke-watch-link':

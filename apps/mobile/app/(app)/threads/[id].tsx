@@ -1,1 +1,1 @@
-export { ThreadScreen as default } from '@/features/chat/ThreadView';
+export { ThreadScreen as default } from '@/features/chat/ThreadScreen';

@@ -1,13 +1,9 @@
-import { Conversation } from '@convoy/client';
+import { describeError } from '@convoy/client';
 import { MAX_POST_PHOTOS, type Message, MessageBody } from '@convoy/contract';
-import { useMutation, useQuery } from '@tanstack/react-query';
-import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
-import { type ReactNode, useEffect, useMemo } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { useIsRestoring } from '@tanstack/react-query';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { StyleSheet, type TextInput, View } from 'react-native';
 import { useStore } from 'zustand';
-import { queries, queryClient, refresh } from '@/data';
-import { driver } from '@/driver';
-import { useIsAtTheWheel } from '@/features/convoy/use-convoy';
 import { useOutboxItems } from '@/features/outbox/OutboxStatus';
 import { pickMedia } from '@/platform/media/pick';
 import {
@@ -20,137 +16,114 @@ import {
   layout,
   Loading,
   Notice,
-  Screen,
   SPACE,
 } from '@/ui';
-import { Bubble, WaitingBubble } from './Bubble';
+import { WaitingBubble } from './Bubble';
+import { MessageList } from './MessageList';
+import { MessageMenu } from './MessageMenu';
+import { Quote } from './Quote';
+import { useConversation, useReading } from './use-conversation';
 
-const SAVED_MESSAGES = 50;
+export const NO_TYPING = 'No typing while you drive. Use Talk or an alert.';
 
-/** Opens a conversation, starting from and adding to what is saved for reading offline. */
-function useConversation(threadId: string): Conversation {
-  const conversation = useMemo(
-    () => new Conversation(driver, threadId, queryClient.getQueryData<Message[]>(['conversation', threadId])),
-    [threadId],
-  );
-  useEffect(() => conversation.open(), [conversation]);
-  useEffect(
-    () =>
-      conversation.state.subscribe(({ messages, error }) =>
-        queryClient.setQueryData(
-          ['conversation', threadId],
-          isRefused(error) ? [] : messages.slice(-SAVED_MESSAGES),
-        ),
-      ),
-    [conversation, threadId],
-  );
-  return conversation;
+interface Props {
+  threadId: string;
+  /** Why there is no box to write in. */
+  readOnlyNote?: string;
 }
 
-/** A thread's messages, with the line to write in unless `readOnlyNote` says why not. */
-export function ThreadView({
-  threadId,
-  readOnlyNote,
-}: {
-  threadId: string;
-  readOnlyNote?: string;
-}): ReactNode {
+export function ThreadView(props: Props): ReactNode {
+  // What was saved for reading offline is there only once the cache has been read back.
+  return useIsRestoring() ? <Loading /> : <OpenThread key={props.threadId} {...props} />;
+}
+
+function OpenThread({ threadId, readOnlyNote }: Props): ReactNode {
   const conversation = useConversation(threadId);
+  const { thread, firstUnreadSeq } = useReading(conversation);
   const { messages, isLoaded, error } = useStore(conversation.state);
   const waiting = useOutboxItems('message').filter(
     (item) => item.threadId === threadId && !messages.some(({ id }) => id === item.id),
   );
-  const seq = messages.at(-1)?.seq;
-  const isFocused = useIsFocused();
-  useEffect(() => {
-    if (seq && isFocused)
-      driver.api.chat.markRead({ id: threadId, seq }).then(
-        () => refresh(queries.chat.key(), queries.notifications.key()),
-        () => {},
-      );
-  }, [threadId, seq, isFocused]);
-  const sendPhoto = async (): Promise<void> => {
-    for (const file of await pickMedia({ limit: MAX_POST_PHOTOS })) await conversation.send('', file);
+  const [chosen, setChosen] = useState<Message | null>(null);
+  const [replyToSeq, setReplyToSeq] = useState<number>();
+  const input = useRef<TextInput>(null);
+  useEffect(() => void (replyToSeq && input.current?.focus()), [replyToSeq]);
+  const sendText = async (body: string): Promise<void> => {
+    await conversation.send(body, { replyToSeq });
+    setReplyToSeq(undefined);
   };
-  const rows = [...messages, ...waiting].reverse();
-  if (isRefused(error)) return <ErrorState error={error} onRetry={() => conversation.catchUp()} />;
+  const sendPhotos = async (): Promise<void> => {
+    for (const image of await pickMedia({ limit: MAX_POST_PHOTOS })) {
+      await conversation.send('', { image, replyToSeq });
+      setReplyToSeq(undefined);
+    }
+  };
+
+  if (isRefused(error))
+    return (
+      <View style={[layout.fill, styles.bar]}>
+        <EmptyState icon="lock-outline" title="This chat is closed to you" message={describeError(error)} />
+        {waiting.map((item) => (
+          <WaitingBubble key={item.id} conversation={conversation} item={item} />
+        ))}
+      </View>
+    );
+  const note =
+    thread?.canWrite === false ? 'You left this convoy, so this is as far as you can read.' : readOnlyNote;
   return (
     <View style={layout.fill}>
-      {rows.length > 0 ? (
-        <FlatList
-          inverted
-          data={rows}
-          keyExtractor={({ id }) => id}
-          onEndReached={() => void conversation.loadOlder()}
-          renderItem={({ item }) =>
-            'seq' in item ? <Bubble message={item} /> : <WaitingBubble item={item} />
-          }
+      {messages.length + waiting.length > 0 ? (
+        <MessageList
+          {...{ conversation, waiting, firstUnreadSeq }}
+          isGroup={thread?.kind !== 'direct'}
+          onChoose={setChosen}
         />
       ) : isLoaded ? (
-        <EmptyState icon="message-outline" title="No messages yet" />
+        <EmptyState
+          icon="message-outline"
+          title="No messages yet"
+          message={note ? undefined : 'Write the first one.'}
+        />
       ) : error ? (
         <ErrorState error={error} onRetry={() => conversation.catchUp()} />
       ) : (
         <Loading />
       )}
       <View style={styles.bar}>
-        {readOnlyNote ? (
-          <Notice message={readOnlyNote} />
+        {!note && replyToSeq !== undefined && (
+          <View style={[layout.row, styles.reply]}>
+            <View style={layout.fill}>
+              <Quote conversation={conversation} seq={replyToSeq} />
+            </View>
+            <IconButton icon="close" label="Cancel the reply" onPress={() => setReplyToSeq(undefined)} />
+          </View>
+        )}
+        {note ? (
+          <Notice message={note} />
         ) : (
           <ComposeBar
             label="Message"
+            draftKey={threadId}
             schema={MessageBody}
+            inputRef={input}
             leading={
-              <IconButton icon="image-outline" label="Send a photo" onPress={() => attempt(sendPhoto())} />
+              <IconButton icon="image-outline" label="Send a photo" onPress={() => attempt(sendPhotos())} />
             }
-            onSend={(body) => conversation.send(body)}
+            onSend={sendText}
           />
         )}
       </View>
+      {chosen && (
+        <MessageMenu
+          message={chosen}
+          canModerate={thread?.canModerate ?? false}
+          onReply={note ? undefined : () => setReplyToSeq(chosen.seq)}
+          onDelete={() => attempt(conversation.delete(chosen))}
+          onClose={() => setChosen(null)}
+        />
+      )}
     </View>
   );
 }
 
-export function ThreadScreen(): ReactNode {
-  const { id } = useLocalSearchParams<{ id: string }>();
-  const thread = useQuery(queries.chat.get.queryOptions({ input: { id } })).data;
-  const isAtTheWheel = useIsAtTheWheel();
-  const mute = useMutation(
-    queries.chat.setMuted.mutationOptions({ onSuccess: () => refresh(queries.chat.key()) }),
-  );
-  const path = thread?.peer
-    ? (`/drivers/${thread.peer.id}` as const)
-    : (`/${thread?.kind === 'club' ? 'clubs' : 'convoys'}/${id}` as const);
-  const actions = thread && (
-    <>
-      <IconButton
-        icon={thread.isMuted ? 'bell-off-outline' : 'bell-outline'}
-        label={thread.isMuted ? 'Unmute' : 'Mute'}
-        onPress={() => mute.mutate({ id, isOn: !thread.isMuted })}
-      />
-      <IconButton
-        icon="information-outline"
-        label={`Open ${thread.title}`}
-        onPress={() => router.navigate(path)}
-      />
-    </>
-  );
-  return (
-    <Screen title={thread?.title ?? 'Chat'} body="list" actions={actions}>
-      <ThreadView
-        threadId={id}
-        readOnlyNote={
-          thread?.canWrite === false
-            ? 'You left this convoy, so this is as far as you can read.'
-            : isAtTheWheel
-              ? NO_TYPING
-              : undefined
-        }
-      />
-    </Screen>
-  );
-}
-
-export const NO_TYPING = 'No typing while you drive. Use Talk or an alert.';
-
-const styles = StyleSheet.create({ bar: { padding: SPACE.s } });
+const styles = StyleSheet.create({ bar: { padding: SPACE.s }, reply: { paddingLeft: SPACE.m } });

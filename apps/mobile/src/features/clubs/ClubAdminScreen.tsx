@@ -1,8 +1,14 @@
-import type { Club, ClubMember, ClubStatus, MemberAction } from '@convoy/contract';
-import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import {
+  type Club,
+  type ClubMember,
+  type ClubStatus,
+  isClubStaff,
+  type MemberAction,
+} from '@convoy/contract';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { byCursor, type Cursor, queries, shareScreen } from '@/data';
+import { queries } from '@/data';
 import { driver } from '@/driver';
 import {
   attempt,
@@ -13,8 +19,6 @@ import {
   layout,
   Menu,
   type MenuAction,
-  PagedList,
-  PersonRow,
   QueryView,
   Row,
   Screen,
@@ -22,14 +26,21 @@ import {
   TabStrip,
   toast,
 } from '@/ui';
+import { reloadClubs, shareInvite } from './actions';
 import { describeClub } from './ClubRow';
-import { reloadClubs } from './ClubScreen';
-import { CLUB_ROLE_WORDS, isStaff } from './ClubTabs';
+import { MemberList } from './MemberList';
 
 /** Those that cannot be taken back ask first. */
-const QUESTIONS: Partial<Record<MemberAction, (handle: string) => string>> = {
-  transfer: (handle) => `Make @${handle} the owner? You become an admin.`,
-  ban: (handle) => `Ban @${handle}? They cannot join again.`,
+const QUESTIONS: Partial<Record<MemberAction, (name: string) => { title: string; message: string }>> = {
+  transfer: (name) => ({ title: `Make ${name} the owner?`, message: 'You become an admin.' }),
+  remove: (name) => ({
+    title: `Remove ${name}?`,
+    message: 'They can join or ask again. The invite link changes.',
+  }),
+  ban: (name) => ({
+    title: `Ban ${name}?`,
+    message: 'They cannot join the club or its convoys until the ban is lifted.',
+  }),
 };
 
 function MemberControls({ club, member }: { club: Club; member: ClubMember }): ReactNode {
@@ -39,8 +50,8 @@ function MemberControls({ club, member }: { club: Club; member: ClubMember }): R
     label,
     isDestructive,
     onPress: () => {
-      const title = QUESTIONS[action]?.(person.handle);
-      void Promise.resolve(!title || confirm({ title, action: label, isDestructive })).then(
+      const question = QUESTIONS[action]?.(`@${person.handle}`);
+      void Promise.resolve(!question || confirm({ ...question, action: label, isDestructive })).then(
         (isSure) => isSure && manage.mutate({ id: club.id, userId, action }),
       );
     },
@@ -73,14 +84,8 @@ function MemberControls({ club, member }: { club: Club; member: ClubMember }): R
 }
 
 function Admin({ club }: { club: Club }): ReactNode {
-  const { id, name, inviteCode } = club;
+  const { id, name } = club;
   const [status, setStatus] = useState<ClubStatus>(club.pendingCount > 0 ? 'pending' : 'active');
-  const members = useInfiniteQuery(
-    queries.clubs.members.infiniteOptions({
-      ...byCursor,
-      input: (cursor: Cursor) => ({ id, status, cursor }),
-    }),
-  );
   const askToDelete = async (): Promise<void> => {
     if (
       !(await confirm({
@@ -95,13 +100,16 @@ function Admin({ club }: { club: Club }): ReactNode {
     router.dismissTo('/clubs');
     await reloadClubs();
   };
-  const changeInvite = (): void =>
-    attempt(
-      driver.api.clubs
-        .changeInvite({ id })
-        .then(reloadClubs)
-        .then(() => toast('The old link no longer lets anyone in.')),
-    );
+  const askToChangeInvite = async (): Promise<void> => {
+    const question = {
+      title: 'Make a new invite link?',
+      message: 'The old one will no longer skip the request.',
+    };
+    if (!(await confirm({ ...question, action: 'New link' }))) return;
+    await driver.api.clubs.changeInvite({ id });
+    await reloadClubs();
+    toast('The new link is ready to share.');
+  };
   const header = (
     <>
       <Section style={layout.padded} title={describeClub(club)}>
@@ -109,8 +117,14 @@ function Admin({ club }: { club: Club }): ReactNode {
           icon="link-variant"
           title="Share the invite link"
           subtitle="Whoever has it joins without a request."
-          trailing={<IconButton icon="refresh" label="Make a new invite link" onPress={changeInvite} />}
-          onPress={() => shareScreen(`Join ${name}:`, `/clubs/${id}?invite=${inviteCode}`)}
+          trailing={
+            <IconButton
+              icon="refresh"
+              label="Make a new invite link"
+              onPress={() => attempt(askToChangeInvite())}
+            />
+          }
+          onPress={() => shareInvite(club)}
         />
         <Row icon="pencil-outline" title="Edit details" onPress={() => router.push(`/clubs/${id}/edit`)} />
         {club.role === 'owner' && (
@@ -132,24 +146,10 @@ function Admin({ club }: { club: Club }): ReactNode {
     </>
   );
   return (
-    <PagedList
-      query={members}
-      keyOf={({ userId }) => userId}
-      extraData={club}
-      ListHeaderComponent={header}
-      empty={
-        <EmptyState
-          icon="account-check-outline"
-          title={status === 'pending' ? 'No requests waiting' : 'Nobody is banned'}
-        />
-      }
-      renderItem={({ item }) => (
-        <PersonRow
-          person={item.person}
-          subtitle={CLUB_ROLE_WORDS[item.role]}
-          trailing={<MemberControls club={club} member={item} />}
-        />
-      )}
+    <MemberList
+      key={status}
+      {...{ club, header, status }}
+      controlsOf={(member) => <MemberControls key={member.userId} club={club} member={member} />}
     />
   );
 }
@@ -161,7 +161,7 @@ export function ClubAdminScreen(): ReactNode {
     <Screen title="Club admin" body="list">
       <QueryView query={club}>
         {(data) =>
-          isStaff(data) ? (
+          isClubStaff(data.role) ? (
             <Admin club={data} />
           ) : (
             <EmptyState

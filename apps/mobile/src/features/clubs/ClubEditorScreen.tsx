@@ -11,6 +11,7 @@ import { Photo } from '@/features/media/Photo';
 import {
   Button,
   CheckRow,
+  confirm,
   Field,
   FormFailure,
   goBack,
@@ -26,12 +27,21 @@ import {
 
 export const BANNER_ASPECT = 2.4;
 
+const OPENING = {
+  title: 'Make this club public?',
+  message:
+    'Anyone will see its members and all its posts, and can join and read its whole chat. Waiting requests are approved.',
+  action: 'Make it public',
+  isDestructive: true,
+};
+
 function ClubEditor({ club }: { club?: Club }): ReactNode {
   const [bannerUrl, setBannerUrl] = useState(club?.bannerUrl ?? null);
   const form = useSchemaForm(
     ClubDetails,
     { name: club?.name ?? '', description: club?.description ?? '', isPrivate: club?.isPrivate ?? false },
     async (details) => {
+      if (club?.isPrivate && !details.isPrivate && !(await confirm(OPENING))) return;
       const { id } = await (club
         ? driver.api.clubs.update({ ...details, id: club.id })
         : driver.api.clubs.create(details));

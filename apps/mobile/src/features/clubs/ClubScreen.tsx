@@ -1,10 +1,12 @@
-import type { Club } from '@convoy/contract';
+import { type Club, isClubStaff } from '@convoy/contract';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { ScrollView, View } from 'react-native';
-import { queries, refresh, shareScreen, useRefreshOnFocus } from '@/data';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { queries, shareScreen, useRefreshOnFocus } from '@/data';
 import { driver } from '@/driver';
+import { formatUnread } from '@/features/chat/InboxScreen';
+import { LinkedText } from '@/features/chat/LinkedText';
 import { Photo } from '@/features/media/Photo';
 import { reportAction } from '@/features/safety/report';
 import {
@@ -18,22 +20,45 @@ import {
   Notice,
   QueryView,
   Screen,
+  SPACE,
   TabStrip,
   Text,
+  toast,
+  Touchable,
 } from '@/ui';
+import { reloadClubs, shareInvite } from './actions';
 import { BANNER_ASPECT } from './ClubEditorScreen';
 import { describeClub } from './ClubRow';
-import { ClubDrives, ClubEvents, ClubMembers, ClubPosts, isStaff } from './ClubTabs';
+import { ClubDrives, ClubEvents, ClubPosts } from './ClubTabs';
+import { MemberList } from './MemberList';
 
-const TABS = { posts: ClubPosts, events: ClubEvents, drives: ClubDrives, members: ClubMembers };
+const TABS = { posts: ClubPosts, events: ClubEvents, drives: ClubDrives, members: MemberList };
+const TAB_NAMES = Object.keys(TABS) as (keyof typeof TABS)[];
 
-export function reloadClubs(): Promise<void> {
-  return refresh(queries.clubs.key(), queries.posts.key(), queries.events.key(), queries.chat.key());
+function ChatButton({ clubId }: { clubId: string }): ReactNode {
+  const unreadCount = useQuery(queries.chat.get.queryOptions({ input: { id: clubId } })).data?.unreadCount;
+  return (
+    <Button
+      kind="secondary"
+      label={unreadCount ? `Chat · ${formatUnread(unreadCount)}` : 'Chat'}
+      style={styles.action}
+      onPress={() => router.push(`/threads/${clubId}`)}
+    />
+  );
 }
 
 function Membership({ club, inviteCode }: { club: Club; inviteCode?: string }): ReactNode {
   const { id, status, role } = club;
-  const join = useMutation(queries.clubs.join.mutationOptions({ onSuccess: reloadClubs }));
+  const join = useMutation(
+    queries.clubs.join.mutationOptions({
+      async onSuccess(joined) {
+        await reloadClubs();
+        if (!inviteCode) return;
+        router.setParams({ invite: undefined });
+        if (joined.status === 'pending') toast('That invite link has been replaced, so a request was sent.');
+      },
+    }),
+  );
   const withdraw = useMutation(queries.clubs.leave.mutationOptions({ onSuccess: reloadClubs }));
   if (status === 'banned') return <Notice tone="error" message="You are banned from this club." />;
   if (status === 'pending' && !inviteCode)
@@ -53,24 +78,19 @@ function Membership({ club, inviteCode }: { club: Club; inviteCode?: string }): 
       />
     );
   return (
-    <View style={layout.row}>
-      <Button
-        kind="secondary"
-        label="Chat"
-        style={layout.fill}
-        onPress={() => router.push(`/threads/${id}`)}
-      />
+    <View style={layout.wrap}>
+      <ChatButton clubId={id} />
       <Button
         kind="secondary"
         label="Ranking"
-        style={layout.fill}
+        style={styles.action}
         onPress={() => router.push({ pathname: '/leaderboards', params: { clubId: id } })}
       />
-      {isStaff(club) && (
+      {isClubStaff(club.role) && (
         <Button
           kind={club.pendingCount > 0 ? 'primary' : 'secondary'}
           label={club.pendingCount > 0 ? `Admin · ${club.pendingCount}` : 'Admin'}
-          style={layout.fill}
+          style={styles.action}
           onPress={() => router.push(`/clubs/${id}/admin`)}
         />
       )}
@@ -78,18 +98,38 @@ function Membership({ club, inviteCode }: { club: Club; inviteCode?: string }): 
   );
 }
 
-function ClubBody({ club, inviteCode }: { club: Club; inviteCode?: string }): ReactNode {
-  const [tab, setTab] = useState<keyof typeof TABS>('posts');
+/** Members have read it before, and a long one would push the tabs off their screen. */
+function Description({ text, isMember }: { text: string; isMember: boolean }): ReactNode {
+  const [isOpen, setOpen] = useState(false);
+  if (isOpen || !isMember || (text.length <= 160 && text.split('\n').length <= 4))
+    return <LinkedText>{text}</LinkedText>;
+  return (
+    <Touchable onPress={() => setOpen(true)}>
+      <Text numberOfLines={2}>{text}</Text>
+      <Text variant="labelLarge" color="primary">
+        Read more
+      </Text>
+    </Touchable>
+  );
+}
+
+function ClubBody({ club }: { club: Club }): ReactNode {
+  const { invite: inviteCode, tab: linkedTab } = useLocalSearchParams<{ invite?: string; tab?: string }>();
+  const [tab, setTab] = useState(TAB_NAMES.find((name) => name === linkedTab) ?? 'posts');
   const Tab = TABS[tab];
   const top = (
     <>
       {club.bannerUrl && <Photo url={club.bannerUrl} alt="" style={{ aspectRatio: BANNER_ASPECT }} />}
       <View style={[layout.padded, layout.stack]}>
-        <View>
+        <View style={styles.about}>
+          <Text variant="headlineLarge">{club.name}</Text>
           <Eyebrow>{describeClub(club)}</Eyebrow>
-          {club.description !== '' && <Text>{club.description}</Text>}
+          {club.description !== '' && <Description text={club.description} isMember={club.role !== null} />}
         </View>
         <Membership {...{ club, inviteCode }} />
+        {club.role === 'owner' && club.memberCount === 1 && (
+          <Button icon="share-variant" label="Invite your members" onPress={() => shareInvite(club)} />
+        )}
       </View>
     </>
   );
@@ -123,7 +163,7 @@ function ClubBody({ club, inviteCode }: { club: Club; inviteCode?: string }): Re
 }
 
 export function ClubScreen(): ReactNode {
-  const { id, invite } = useLocalSearchParams<{ id: string; invite?: string }>();
+  const { id } = useLocalSearchParams<{ id: string }>();
   const query = useQuery(queries.clubs.get.queryOptions({ input: { id } }));
   const club = query.data;
   useRefreshOnFocus(queries.clubs.key());
@@ -140,6 +180,12 @@ export function ClubScreen(): ReactNode {
           icon: 'share-variant',
           onPress: () => shareScreen(`${club.name}:`, `/clubs/${id}`),
         },
+        club.isPrivate &&
+          isClubStaff(club.role) && {
+            label: 'Share the invite link',
+            icon: 'link-variant',
+            onPress: () => shareInvite(club),
+          },
         club.role !== 'owner' && reportAction('club', id),
         club.role && {
           label: 'Leave',
@@ -151,8 +197,10 @@ export function ClubScreen(): ReactNode {
     />
   );
   return (
-    <Screen title={club?.name ?? 'Club'} body="list" actions={menu}>
-      <QueryView query={query}>{(data) => <ClubBody club={data} inviteCode={invite} />}</QueryView>
+    <Screen title="Club" body="list" actions={menu}>
+      <QueryView query={query}>{(data) => <ClubBody club={data} />}</QueryView>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ about: { gap: SPACE.xs }, action: { flexGrow: 1 } });

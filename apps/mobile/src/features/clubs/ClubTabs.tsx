@@ -1,52 +1,53 @@
-import type { Club, ClubConvoy, ClubRole } from '@convoy/contract';
+import { type AgendaQuery, type Club, type ClubConvoy, isClubStaff } from '@convoy/contract';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { byCursor, type Cursor, queries } from '@/data';
 import { describeConvoy } from '@/features/convoy/DriveTabScreen';
 import { EventRow } from '@/features/events/EventRow';
 import { WaitingPosts } from '@/features/feed/FeedScreen';
 import { PostList } from '@/features/feed/PostList';
-import { type Action, Button, EmptyState, layout, PagedList, PersonRow, Row } from '@/ui';
+import { type Action, Button, EmptyState, PagedList, Row, Segments, SPACE } from '@/ui';
 
 interface Props {
   club: Club;
   header: ReactElement;
 }
 
-export const CLUB_ROLE_WORDS: Record<ClubRole, string | undefined> = {
-  owner: 'Owner',
-  admin: 'Admin',
-  member: undefined,
-};
+type When = AgendaQuery['when'];
 
-export function isStaff({ role }: Club): boolean {
-  return role === 'owner' || role === 'admin';
-}
-
-function withAction(header: ReactElement, action: Action | false): ReactElement {
+/** What goes between the tabs and a list. */
+function Controls({
+  action,
+  period,
+}: {
+  action: Action | false;
+  period?: [When, (when: When) => void];
+}): ReactNode {
+  if (!action && !period) return null;
   return (
-    <>
-      {header}
-      {action && (
-        <View style={layout.padded}>
-          <Button kind="secondary" icon="plus" {...action} />
-        </View>
+    <View style={styles.controls}>
+      {period && (
+        <Segments
+          label="Period"
+          options={{ upcoming: 'Upcoming', past: 'Past' }}
+          value={period[0]}
+          onChange={period[1]}
+        />
       )}
-    </>
+      {action && period?.[0] !== 'past' && <Button kind="quiet" icon="plus" {...action} />}
+    </View>
   );
 }
 
-const pagesOf = ({
-  id,
-}: Club): typeof byCursor & { input: (cursor: Cursor) => { id: string; cursor: Cursor } } => ({
-  ...byCursor,
-  input: (cursor) => ({ id, cursor }),
-});
-
 export function ClubPosts({ club, header }: Props): ReactNode {
-  const posts = useInfiniteQuery(queries.posts.ofClub.infiniteOptions(pagesOf(club)));
+  const posts = useInfiniteQuery(
+    queries.posts.ofClub.infiniteOptions({
+      ...byCursor,
+      input: (cursor: Cursor) => ({ id: club.id, cursor }),
+    }),
+  );
   const create = club.role !== null && {
     label: 'Post to the club',
     onPress: () => router.push({ pathname: '/posts/new', params: { clubId: club.id } }),
@@ -56,7 +57,8 @@ export function ClubPosts({ club, header }: Props): ReactNode {
       query={posts}
       ListHeaderComponent={
         <>
-          {withAction(header, create)}
+          {header}
+          <Controls action={create} />
           <WaitingPosts clubId={club.id} />
         </>
       }
@@ -66,8 +68,14 @@ export function ClubPosts({ club, header }: Props): ReactNode {
 }
 
 export function ClubEvents({ club, header }: Props): ReactNode {
-  const events = useInfiniteQuery(queries.events.ofClub.infiniteOptions(pagesOf(club)));
-  const create = isStaff(club) && {
+  const [when, setWhen] = useState<When>('upcoming');
+  const events = useInfiniteQuery(
+    queries.events.ofClub.infiniteOptions({
+      ...byCursor,
+      input: (cursor: Cursor) => ({ id: club.id, when, cursor }),
+    }),
+  );
+  const create = isClubStaff(club.role) && {
     label: 'Create an event',
     onPress: () => router.push({ pathname: '/events/new', params: { clubId: club.id } }),
   };
@@ -75,8 +83,18 @@ export function ClubEvents({ club, header }: Props): ReactNode {
     <PagedList
       query={events}
       keyOf={({ id }) => id}
-      ListHeaderComponent={withAction(header, create)}
-      empty={<EmptyState icon="calendar-blank-outline" title="Nothing coming up" />}
+      ListHeaderComponent={
+        <>
+          {header}
+          <Controls action={create} period={[when, setWhen]} />
+        </>
+      }
+      empty={
+        <EmptyState
+          icon="calendar-blank-outline"
+          title={when === 'past' ? 'No past events' : 'Nothing coming up'}
+        />
+      }
       renderItem={({ item }) => <EventRow event={item} />}
     />
   );
@@ -111,8 +129,13 @@ function ClubConvoyRow({ convoy }: { convoy: ClubConvoy }): ReactNode {
 }
 
 export function ClubDrives({ club, header }: Props): ReactNode {
+  const [when, setWhen] = useState<When>('upcoming');
   const convoys = useInfiniteQuery(
-    queries.clubs.convoys.infiniteOptions({ ...pagesOf(club), enabled: club.role !== null }),
+    queries.clubs.convoys.infiniteOptions({
+      ...byCursor,
+      input: (cursor: Cursor) => ({ id: club.id, when, cursor }),
+      enabled: club.role !== null,
+    }),
   );
   if (!club.role)
     return (
@@ -122,29 +145,27 @@ export function ClubDrives({ club, header }: Props): ReactNode {
       </ScrollView>
     );
   const create = {
-    label: isStaff(club) ? 'Schedule a drive' : 'Start a club convoy',
+    label: isClubStaff(club.role) ? 'Schedule a drive' : 'Start a club convoy',
     onPress: () => router.push({ pathname: '/convoys/new', params: { clubId: club.id } }),
   };
   return (
     <PagedList
       query={convoys}
       keyOf={({ id }) => id}
-      ListHeaderComponent={withAction(header, create)}
-      empty={<EmptyState icon="steering" title="No drives yet" />}
+      ListHeaderComponent={
+        <>
+          {header}
+          <Controls action={create} period={[when, setWhen]} />
+        </>
+      }
+      empty={
+        <EmptyState icon="steering" title={when === 'past' ? 'No past drives' : 'No drive is planned'} />
+      }
       renderItem={({ item }) => <ClubConvoyRow convoy={item} />}
     />
   );
 }
 
-export function ClubMembers({ club, header }: Props): ReactNode {
-  const members = useInfiniteQuery(queries.clubs.members.infiniteOptions(pagesOf(club)));
-  return (
-    <PagedList
-      query={members}
-      keyOf={({ userId }) => userId}
-      ListHeaderComponent={header}
-      empty={<EmptyState icon="account-multiple-outline" title="No members to show" />}
-      renderItem={({ item }) => <PersonRow person={item.person} subtitle={CLUB_ROLE_WORDS[item.role]} />}
-    />
-  );
-}
+const styles = StyleSheet.create({
+  controls: { gap: SPACE.xs, paddingHorizontal: SPACE.l, paddingTop: SPACE.m, paddingBottom: SPACE.xs },
+});

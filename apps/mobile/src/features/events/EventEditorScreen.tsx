@@ -1,16 +1,13 @@
-import { toApiError } from '@convoy/client';
-import { EventDetails, type EventView, NamedPoint, type RoutePlan } from '@convoy/contract';
-import { DAY_MS, toWallClock } from '@convoy/core';
+import { type EventView, isClubStaff } from '@convoy/contract';
+import { nameTimeZone } from '@convoy/core';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
-import { z } from 'zod';
 import { shallow } from 'zustand/shallow';
 import { queries, refresh } from '@/data';
 import { driver } from '@/driver';
 import { ClubPicker, useOwnClubs } from '@/features/clubs/ClubRow';
-import { isStaff } from '@/features/clubs/ClubTabs';
 import { PlanField } from '@/features/navigation/CourseField';
 import { PlaceSearchField } from '@/features/navigation/PlaceSearchField';
 import {
@@ -31,58 +28,22 @@ import {
   useSchemaForm,
   type WallClock,
 } from '@/ui';
-import { EVENT_WORDS, zoneWords } from './EventRow';
+import { defaultsOf, EventForm, later, lengthMsOf, refuse, repeatOf } from './event-form';
+import { EVENT_WORDS } from './EventRow';
 
-const EventForm = EventDetails.pick({
-  title: true,
-  type: true,
-  description: true,
-  visibility: true,
-  clubId: true,
-}).extend({
-  place: NamedPoint.nullable().refine((place) => place !== null, 'Pick a place from the results'),
-  plan: z.custom<RoutePlan | null>(),
-  startsAt: z.custom<WallClock>(),
-  endsAt: z.custom<WallClock>(),
-});
-
-/** A fault that the form finds is shown as the server's would be, beside its field. */
-function refuse(field: string, message: string): never {
-  throw toApiError(400, { code: 'BAD_REQUEST', message, fields: { [field]: message } });
-}
-
-function defaultsOf(event: EventView | undefined, clubId: string | null): z.input<typeof EventForm> {
-  const day = toWallClock(Date.now() + DAY_MS, deviceTimeZone()).day;
-  if (!event)
-    return {
-      title: '',
-      type: 'meet',
-      description: '',
-      visibility: 'public',
-      clubId,
-      place: null,
-      plan: null,
-      startsAt: { day, time: '09:00' },
-      endsAt: { day, time: '12:00' },
-    };
-  const clockAt = (at: string): WallClock => toWallClock(Date.parse(at), event.timeZone);
-  return {
-    ...event,
-    place: { name: event.placeName, lat: event.lat, lon: event.lon },
-    startsAt: clockAt(event.startsAt),
-    endsAt: clockAt(event.endsAt),
-  };
-}
-
-function EventEditor({
-  event,
-  clubId: givenClubId = null,
-}: {
+interface Props {
+  /** The one being edited. */
   event?: EventView;
-  clubId?: string | null;
-}): ReactNode {
-  const clubs = useOwnClubs().filter(isStaff);
-  const [defaults] = useState(() => defaultsOf(event, givenClubId));
+  /** What a new one starts from. */
+  original?: EventView;
+  clubId?: string;
+}
+
+function EventEditor({ event, original, clubId: givenClubId }: Props): ReactNode {
+  const clubs = useOwnClubs().filter(({ role }) => isClubStaff(role));
+  const [defaults] = useState(() => (original ? repeatOf(original) : defaultsOf(event, givenClubId ?? null)));
+  const [id] = useState(() => event?.id ?? driver.ports.randomUuid());
+  const [lengthMs, setLengthMs] = useState(() => lengthMsOf(defaults.startsAt, defaults.endsAt));
   const form = useSchemaForm(EventForm, defaults, async ({ place, ...values }) => {
     if (!place) return;
     const { timeZone } = await driver.api.events.timeZoneAt(place);
@@ -102,25 +63,30 @@ function EventEditor({
       startsAt: new Date(startTs).toISOString(),
       endsAt: new Date(endTs).toISOString(),
     };
-    const { id } = await (event
-      ? driver.api.events.update({ ...details, id: event.id })
-      : driver.api.events.create(details));
+    await driver.api.events[event ? 'update' : 'create']({ ...details, id });
     await refresh(queries.events.key());
     if (event) goBack();
     else router.replace(`/events/${id}`);
   });
   const { control, setValue } = form;
   useDiscardGuard(hasUnsavedWork(form));
-  const [place, clubId, startsAt, endsAt] = useWatch({
+  const [place, clubId, startsAt, visibility] = useWatch({
     control,
-    name: ['place', 'clubId', 'startsAt', 'endsAt'],
+    name: ['place', 'clubId', 'startsAt', 'visibility'],
   });
   const zone = useQuery(
     queries.events.timeZoneAt.queryOptions({ input: place ? { lat: place.lat, lon: place.lon } : skipToken }),
   ).data?.timeZone;
+  const club = clubs.find((each) => each.id === clubId);
+  // As in a calendar, the end moves with the start.
   const setStart = (clock: WallClock): void => {
-    if (endsAt.day === startsAt.day) setValue('endsAt', { ...endsAt, day: clock.day });
+    const end = lengthMs === null ? null : later(clock, lengthMs);
+    if (end) setValue('endsAt', end, { shouldValidate: true });
     setValue('startsAt', clock, { shouldDirty: true, shouldValidate: true });
+  };
+  const setEnd = (clock: WallClock): void => {
+    setLengthMs(lengthMsOf(startsAt, clock));
+    setValue('endsAt', clock, { shouldDirty: true, shouldValidate: true });
   };
   return (
     <Screen
@@ -160,12 +126,12 @@ function EventEditor({
             label="End"
             value={field.value}
             error={fieldState.error?.message}
-            onChange={field.onChange}
+            onChange={setEnd}
           />
         )}
       />
       {zone && zone !== deviceTimeZone() && (
-        <Text variant="bodySmall" muted>{`These are in ${zoneWords(zone)}, where the event is.`}</Text>
+        <Text variant="bodySmall" muted>{`These are in ${nameTimeZone(zone)}, where the event is.`}</Text>
       )}
       <Controller
         control={control}
@@ -190,11 +156,11 @@ function EventEditor({
           <ClubPicker
             clubs={clubs}
             value={clubId}
-            onChange={(id) => setValue('clubId', id, { shouldDirty: true })}
+            onChange={(chosenId) => setValue('clubId', chosenId, { shouldDirty: true })}
           />
         </Section>
       )}
-      {clubId && (
+      {club && !club.isPrivate && (
         <Controller
           control={control}
           name="visibility"
@@ -208,16 +174,23 @@ function EventEditor({
           )}
         />
       )}
+      <Text variant="bodySmall" muted>
+        {club && (club.isPrivate || visibility === 'club')
+          ? `Only members of ${club.name} see this event.`
+          : 'Anyone can find this event on the map.'}
+        {event ? ' Those who are going are told of the change.' : club && ' The club is told when you save.'}
+      </Text>
     </Screen>
   );
 }
 
 export function EventEditorScreen(): ReactNode {
-  const { id, clubId } = useLocalSearchParams<{ id?: string; clubId?: string }>();
-  const event = useQuery(queries.events.get.queryOptions({ input: id ? { id } : skipToken }));
-  return id ? (
-    <QueryScreen title="Edit event" query={event}>
-      {(data) => <EventEditor event={data} />}
+  const { id, copyOf, clubId } = useLocalSearchParams<{ id?: string; copyOf?: string; clubId?: string }>();
+  const sourceId = id ?? copyOf;
+  const event = useQuery(queries.events.get.queryOptions({ input: sourceId ? { id: sourceId } : skipToken }));
+  return sourceId ? (
+    <QueryScreen title={id ? 'Edit event' : 'New event'} query={event}>
+      {(data) => (id ? <EventEditor event={data} /> : <EventEditor original={data} />)}
     </QueryScreen>
   ) : (
     <EventEditor clubId={clubId} />

@@ -1,5 +1,5 @@
 import type { EventCard, EventType } from '@convoy/contract';
-import { toWallClock } from '@convoy/core';
+import { nameTimeZone, toWallClock } from '@convoy/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -16,15 +16,12 @@ export function describeEventTime({ startsAt, endsAt, timeZone }: EventCard): st
       hour: '2-digit',
       minute: '2-digit',
       ...(withDay && { weekday: 'short', day: 'numeric', month: 'short' }),
+      ...(withDay && new Date(at).getFullYear() !== new Date().getFullYear() && { year: 'numeric' }),
     });
   const clockIn = (zone: string, at: string): WallClock => toWallClock(Date.parse(at), zone);
   const isOneDay = clockIn(timeZone, startsAt).day === clockIn(timeZone, endsAt).day;
   const isElsewhere = !shallow(clockIn(timeZone, startsAt), clockIn(deviceTimeZone(), startsAt));
-  return `${spell(startsAt, true)} – ${spell(endsAt, !isOneDay)}${isElsewhere ? ` ${zoneWords(timeZone)}` : ''}`;
-}
-
-export function zoneWords(timeZone: string): string {
-  return `${timeZone.split('/').at(-1)?.replace(/_/g, ' ')} time`;
+  return `${spell(startsAt, true)} – ${spell(endsAt, !isOneDay)}${isElsewhere ? ` ${nameTimeZone(timeZone)}` : ''}`;
 }
 
 export function EventRow({ event, onOpen }: { event: EventCard; onOpen?: () => void }): ReactNode {
@@ -34,15 +31,22 @@ export function EventRow({ event, onOpen }: { event: EventCard; onOpen?: () => v
   const date = (
     <View style={styles.date}>
       <Eyebrow>{part({ month: 'short' })}</Eyebrow>
-      <Text variant="headlineMedium" color={isGoing ? 'primary' : undefined}>
+      <Text
+        variant="headlineMedium"
+        color={cancelledAt ? 'error' : isGoing ? 'primary' : undefined}
+        style={cancelledAt !== null && styles.cancelled}
+      >
         {part({ day: 'numeric' })}
       </Text>
     </View>
   );
-  const subtitle = `${describeEventTime(event)}\n${[cancelledAt ? 'Cancelled' : EVENT_WORDS[type], placeName, `${goingCount} going`].join(' · ')}`;
+  const subtitle = `${describeEventTime(event)}\n${[cancelledAt ? 'Cancelled' : EVENT_WORDS[type], `${goingCount} going${isGoing ? ', with you' : ''}`, placeName].join(' · ')}`;
   return (
     <Row leading={date} {...{ title, subtitle }} onPress={() => (onOpen?.(), router.push(`/events/${id}`))} />
   );
 }
 
-const styles = StyleSheet.create({ date: { minWidth: 40, alignItems: 'center' } });
+const styles = StyleSheet.create({
+  date: { minWidth: 40, alignItems: 'center' },
+  cancelled: { textDecorationLine: 'line-through' },
+});

@@ -4,8 +4,18 @@ import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { byCursor, type Cursor, downloadDocument, queries, refresh, shareScreen, useUnits } from '@/data';
+import {
+  byCursor,
+  type Cursor,
+  downloadDocument,
+  queries,
+  refresh,
+  shareScreen,
+  useRefreshOnFocus,
+  useUnits,
+} from '@/data';
 import { driver } from '@/driver';
+import { LinkedText } from '@/features/chat/LinkedText';
 import { CourseMap } from '@/features/map/CourseMap';
 import { describeRoute } from '@/features/navigation/RoutePlanner';
 import { reportAction } from '@/features/safety/report';
@@ -29,9 +39,15 @@ import { describeEventTime, EVENT_WORDS } from './EventRow';
 
 const reload = (): Promise<void> => refresh(queries.events.key());
 
+const pathOf = ({ id, code, isMember }: NonNullable<EventView['convoy']>): string =>
+  isMember ? `/convoys/${id}` : `/join/${code}`;
+
 function Going({ id, count }: { id: string; count: number }): ReactNode {
   const going = useInfiniteQuery(
-    queries.events.going.infiniteOptions({ ...byCursor, input: (cursor: Cursor) => ({ id, cursor }) }),
+    queries.events.going.infiniteOptions({
+      ...byCursor,
+      input: (cursor: Cursor) => ({ id, cursor, limit: 50 }),
+    }),
   );
   const people = going.data?.pages.flatMap(({ items }) => items) ?? [];
   if (people.length === 0) return null;
@@ -74,10 +90,10 @@ function EventBody({ event }: { event: EventView }): ReactNode {
     mutationFn: () => driver.api.events.get({ id }),
     onSuccess: (latest) =>
       router.push(
-        latest.convoy ? `/join/${latest.convoy.code}` : { pathname: '/convoys/new', params: { eventId: id } },
+        latest.convoy ? pathOf(latest.convoy) : { pathname: '/convoys/new', params: { eventId: id } },
       ),
   });
-  const canChange = event.canEdit && !cancelledAt;
+  const canChange = event.canEdit && !cancelledAt && !isOver;
   const menu = (
     <Menu
       title={title}
@@ -91,6 +107,11 @@ function EventBody({ event }: { event: EventView }): ReactNode {
           label: 'Edit',
           icon: 'pencil-outline',
           onPress: () => router.push(`/events/${id}/edit`),
+        },
+        event.canEdit && {
+          label: 'Repeat on another date',
+          icon: 'calendar-sync-outline',
+          onPress: () => router.push({ pathname: '/events/new', params: { copyOf: id } }),
         },
         canChange && {
           label: 'Cancel the event',
@@ -162,12 +183,12 @@ function EventBody({ event }: { event: EventView }): ReactNode {
           <Row
             icon="steering"
             title={convoy.name}
-            subtitle="The organiser’s convoy"
-            onPress={() => router.push(`/join/${convoy.code}`)}
+            subtitle={convoy.isMember ? 'Your convoy to this event' : 'The organiser’s convoy'}
+            onPress={() => router.push(pathOf(convoy))}
           />
         )}
       </Section>
-      {event.description !== '' && <Text>{event.description}</Text>}
+      {event.description !== '' && <LinkedText>{event.description}</LinkedText>}
       <Going id={id} count={event.goingCount} />
     </Screen>
   );
@@ -176,6 +197,7 @@ function EventBody({ event }: { event: EventView }): ReactNode {
 export function EventScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useQuery(queries.events.get.queryOptions({ input: { id } }));
+  useRefreshOnFocus(queries.events.key());
   return (
     <QueryScreen title="Event" query={query}>
       {(event) => <EventBody event={event} />}

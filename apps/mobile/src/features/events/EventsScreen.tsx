@@ -1,5 +1,5 @@
 import { describeError } from '@convoy/client';
-import type { EventArea, EventCard, EventType } from '@convoy/contract';
+import { type EventArea, type EventCard, type EventType, MAX_EVENTS_IN_VIEW } from '@convoy/contract';
 import { type Bounds, HOUR_MS, wrapDeg } from '@convoy/core';
 import { FlashList } from '@shopify/flash-list';
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
@@ -45,6 +45,10 @@ export function toArea([west, south, east, north]: Bounds): EventArea {
   return { ...sides, south: Math.max(-90, down(south)), north: Math.min(90, up(north)) };
 }
 
+function weekdayOf({ startsAt, timeZone }: EventCard): string {
+  return new Date(startsAt).toLocaleDateString('en', { timeZone, weekday: 'short' });
+}
+
 function MyEvents(): ReactNode {
   const events = useInfiniteQuery(
     queries.events.mine.infiniteOptions({ ...byCursor, input: (cursor: Cursor) => ({ cursor }) }),
@@ -56,7 +60,8 @@ function MyEvents(): ReactNode {
       empty={
         <EmptyState
           icon="calendar-blank-outline"
-          title="You are going to nothing yet"
+          title="No plans yet"
+          message="Events that you organise or say yes to are listed here, however far ahead."
           actions={[createEvent]}
         />
       }
@@ -116,8 +121,8 @@ export function EventsScreen(): ReactNode {
             : pinFeature(
                 { lat, lon, name: properties.event.title },
                 {
-                  mark: EVENT_WORDS[properties.event.type].slice(0, 2),
-                  radius: 16,
+                  mark: weekdayOf(properties.event),
+                  radius: 19,
                   eventId: properties.event.id,
                 },
               ),
@@ -126,7 +131,12 @@ export function EventsScreen(): ReactNode {
   );
   const open = ({ eventId, clusterId }: Record<string, unknown>): void => {
     if (typeof clusterId === 'number')
-      setListed(clusters.getLeaves(clusterId, Infinity).map(({ properties }) => properties.event));
+      setListed(
+        clusters
+          .getLeaves(clusterId, Infinity)
+          .map(({ properties }) => properties.event)
+          .sort((a, b) => a.startsAt.localeCompare(b.startsAt)),
+      );
     else router.push(`/events/${String(eventId)}`);
   };
   const none = 'No events here in the next 14 days';
@@ -178,6 +188,11 @@ export function EventsScreen(): ReactNode {
             ) : (
               <Notice message={none} action={{ ...createEvent, label: 'Create' }} />
             )}
+          </View>
+        )}
+        {tab === 'map' && !query.error && events?.length === MAX_EVENTS_IN_VIEW && (
+          <View style={styles.note}>
+            <Notice message={`These are the soonest ${MAX_EVENTS_IN_VIEW}. Zoom in for the rest.`} />
           </View>
         )}
         {tab !== 'map' && (

@@ -57,7 +57,9 @@ export function PostScreen(): ReactNode {
     <Screen
       title="Post"
       body="list"
-      footer={post.data && <ComposeBar label="Comment" schema={NewComment.shape.body} onSend={send} />}
+      footer={
+        post.data && <ComposeBar label="Comment" draftKey={id} schema={NewComment.shape.body} onSend={send} />
+      }
     >
       <QueryView query={post}>
         {(data) => (

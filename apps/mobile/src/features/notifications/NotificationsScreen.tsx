@@ -7,11 +7,11 @@ import { driver } from '@/driver';
 import { attempt, EmptyState, formatAgo, IconButton, type IconName, PagedList, Row, Screen, Tag } from '@/ui';
 
 export const TOPIC_WORDS: Record<NotificationTopic, string> = {
-  convoyInvites: 'Convoy invites',
+  convoyInvites: 'Convoy invites and club drives',
   convoyStatus: 'Convoy started and ended',
   messages: 'Messages',
-  clubRequests: 'Club requests',
-  eventChanges: 'Changes to events',
+  clubRequests: 'Club requests and roles',
+  eventChanges: 'New and changed events',
   eventReminders: 'Event reminders',
 };
 
@@ -20,7 +20,7 @@ const ICONS: Record<NotificationTopic, IconName> = {
   convoyStatus: 'steering',
   messages: 'message-outline',
   clubRequests: 'shield-outline',
-  eventChanges: 'calendar-edit',
+  eventChanges: 'calendar-star',
   eventReminders: 'calendar-clock',
 };
 

@@ -51,10 +51,12 @@ test('“1”, an image and “3” sent offline arrive in that order, once each
   phone.network.setOnline(false);
   await conversation.send('1');
   await conversation.send('', {
-    name: phone.files.add(await taggedPhoto()),
-    kind: 'photo',
-    width: 4,
-    height: 3,
+    image: {
+      name: phone.files.add(await taggedPhoto()),
+      kind: 'photo',
+      width: 4,
+      height: 3,
+    },
   });
   await conversation.send('3');
   const { items } = driver.outbox.state.getState();
@@ -78,6 +80,7 @@ test('a convoy’s thread holds its alerts, outlasts End, and stops for someone 
   await leader.api.convoys.start({ id });
   await leader.api.convoys.sendAlert({ id, alertId: randomUUID(), kind: 'regroup' });
   await leaver.api.convoys.leave({ id });
+  const inboxAtLeaving = await leaver.api.chat.inbox({});
   await leader.api.convoys.end({ id });
   await say(leader, id, 'after');
   const read = async (user) => (await user.api.chat.messages({ id, after: 0 })).items.map(({ body }) => body);
@@ -87,6 +90,7 @@ test('a convoy’s thread holds its alerts, outlasts End, and stops for someone 
     preview: `@${leader.handle}: Regroup`,
     canWrite: false,
   });
+  expect(await leaver.api.chat.inbox({})).toEqual(inboxAtLeaving);
   await expect(say(leaver, id, 'me too')).rejects.toMatchObject(REFUSED);
   expect(await noticesOf(stayer)).toContainEqual(
     expect.objectContaining({

@@ -1,5 +1,5 @@
 import { MAX_UNREAD_COUNTED, type Page, type PageQuery, type Thread } from '@convoy/contract';
-import { and, desc, eq, getTableColumns, gt, ne, not, or, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, ne, not, or, sql, type SQL } from 'drizzle-orm';
 import type { z } from 'zod';
 import { maySeePerson, requireMaySeePerson } from '../../access/people';
 import { maySeeMessage, moderatesThread } from '../../access/threads';
@@ -36,6 +36,11 @@ export const threadPath = (threadId: string): string => `/threads/${threadId}`;
 const memberRow = (threadId: string, userId: string): SQL | undefined =>
   and(eq(threadMembers.threadId, threadId), eq(threadMembers.userId, userId));
 const lastSeqOf = (threadId: string): SQL => sql`(select last_seq from ${threads} where id = ${threadId})`;
+/** For someone who left, the thread stands still: what the others write later neither shows nor moves it. */
+const lastSeenActivity =
+  sql`(case when ${threadMembers.untilSeq} is null then ${threads.lastMessageAt} else coalesce(
+  (select created_at from ${messages} where thread_id = ${threads.id} and seq <= ${threadMembers.untilSeq} order by seq desc limit 1),
+  ${convoys.createdAt}) end)`.mapWith(threads.lastMessageAt);
 const unreadOf = (viewerId: string): SQL =>
   sql`select from ${messages} where ${messages.threadId} = ${threads.id} and ${messages.seq} > ${threadMembers.readSeq}
     and ${messages.senderId} <> ${viewerId} and ${maySeeMessage(viewerId)}`;
@@ -74,8 +79,11 @@ export class Threads {
   }
 
   async inbox(viewerId: string, query: PageQuery): Promise<Page<ThreadView>> {
-    const pager = pageByTime(query, [threads.lastMessageAt, threads.id]);
-    const isWorthListing = or(gt(threads.lastSeq, 0), eq(threads.kind, 'club'));
+    const pager = pageByTime(query, [lastSeenActivity, threads.id]);
+    const isWorthListing = or(
+      sql`coalesce(${threadMembers.untilSeq}, ${threads.lastSeq}) > 0`,
+      eq(threads.kind, 'club'),
+    );
     return pager.toPage(await this.find(viewerId, and(isWorthListing, pager.where), pager.limit), (row) => [
       row.lastMessageAt,
       row.id,
@@ -186,6 +194,8 @@ export class Threads {
     const rows = await this.deps.database.db
       .select({
         ...getTableColumns(threads),
+        lastMessageAt: lastSeenActivity,
+        readSeq: threadMembers.readSeq,
         isMuted: threadMembers.isMuted,
         canWrite: sql<boolean>`${threadMembers.untilSeq} is null`,
         canModerate: moderatesThread(viewerId),
@@ -206,7 +216,7 @@ export class Threads {
           condition,
         ),
       )
-      .orderBy(desc(threads.lastMessageAt), desc(threads.id))
+      .orderBy(desc(lastSeenActivity), desc(threads.id))
       .limit(limit);
     return rows.map((row) =>
       row.kind === 'direct' ? { ...row, refId: null } : { ...row, refId: row.id, peer: null },

@@ -1,16 +1,19 @@
+import type { ConvoyDetails } from '@convoy/contract';
 import { HOUR_MS } from '@convoy/core';
-import { and, eq, isNull, sql } from 'drizzle-orm';
-import { maySeeEvent } from '../../access/clubs';
+import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
+import { maySeeClubContent, maySeeEvent, runsEvent } from '../../access/clubs';
 import { maySeeAuthor } from '../../access/people';
 import type { Infrastructure } from '../../runtime/infrastructure';
 import type { Queue } from '../../runtime/jobs';
 import { clubMemberIds, clubMemberIdsSeeing } from '../clubs/member-lists';
+import type { ConvoyHooks } from '../convoys/hooks';
 import type { Notifications } from '../notifications/notifications';
 import { type EventRow, events, rsvps } from './tables';
 
 const REMINDER_LEAD_MS = HOUR_MS;
 
 interface Dependencies extends Pick<Infrastructure, 'database' | 'clock' | 'jobs'> {
+  convoyHooks: ConvoyHooks;
   notifications: Notifications;
 }
 
@@ -35,6 +38,7 @@ export class EventNotices {
     this.reminders = deps.jobs.define('remind-of-event', ({ id, startsAt }) =>
       this.remind(id, new Date(startsAt)),
     );
+    deps.convoyHooks.created.add(({ convoy }) => this.announceConvoy(convoy));
   }
 
   async created(event: EventRow): Promise<void> {
@@ -82,6 +86,28 @@ export class EventNotices {
     await this.tell(memberIds, event, 'Your club has a new event. Are you going?', creatorId);
   }
 
+  /** Told of the organiser's convoy, those who are going have no cause to make their own. */
+  private async announceConvoy({ eventId, leaderId, clubId }: ConvoyDetails): Promise<void> {
+    if (!eventId || !leaderId) return;
+    const { database, notifications } = this.deps;
+    const [event] = await database.db
+      .select()
+      .from(events)
+      .where(and(eq(events.id, eventId), runsEvent(leaderId), isNull(events.cancelledAt)));
+    if (!event) return;
+    const mayJoin = and(
+      maySeeAuthor(leaderId, rsvps.userId),
+      clubId ? maySeeClubContent(rsvps.userId, clubId) : undefined,
+    );
+    await notifications.send(await this.goingIds(event, mayJoin), {
+      topic: 'convoyInvites',
+      title: event.title,
+      body: 'There is now a convoy to this event.',
+      path: eventPath(eventId),
+      actorId: leaderId,
+    });
+  }
+
   private scheduleReminder({ id, startsAt }: EventRow): Promise<void> {
     return this.reminders.enqueue(
       { id, startsAt: startsAt.toISOString() },
@@ -124,12 +150,19 @@ export class EventNotices {
     });
   }
 
-  private async goingIds({ id, creatorId }: EventRow): Promise<string[]> {
+  private async goingIds({ id, creatorId }: EventRow, condition?: SQL): Promise<string[]> {
     const going = await this.deps.database.db
       .select({ userId: rsvps.userId })
       .from(rsvps)
       .innerJoin(events, eq(events.id, rsvps.eventId))
-      .where(and(eq(rsvps.eventId, id), maySeeEvent(rsvps.userId), maySeeAuthor(creatorId, rsvps.userId)));
+      .where(
+        and(
+          eq(rsvps.eventId, id),
+          maySeeEvent(rsvps.userId),
+          maySeeAuthor(creatorId, rsvps.userId),
+          condition,
+        ),
+      );
     return going.map(({ userId }) => userId);
   }
 }

@@ -50,10 +50,13 @@ test('“Convoy there” finds the organiser’s convoy, also once it is handed 
   const { organiser, loner, guest, late } = await signUpAll(server, 'organiser', 'loner', 'guest', 'late');
   const { id } = await organiser.api.events.create(newEvent());
   const offeredTo = async (user) => (await user.api.events.get({ id })).convoy;
+  await guest.api.events.setRsvp({ id, isOn: true });
   const own = await loner.api.convoys.create({ ...NEW_CONVOY, eventId: id });
   expect(await offeredTo(guest)).toBeNull();
+  expect(await noticesOf(guest)).toEqual([]);
   const { id: convoyId, code } = await organiser.api.convoys.create({ ...NEW_CONVOY, eventId: id });
   expect(await offeredTo(guest)).toMatchObject({ code, isMember: false });
+  expect(await noticesOf(guest)).toMatchObject([{ topic: 'convoyInvites', path: `/events/${id}` }]);
   expect(await offeredTo(loner)).toMatchObject({ id: own.id, isMember: true });
 
   await join(guest, code);

@@ -1,0 +1,71 @@
+import type { Message } from '@convoy/contract';
+import { type ReactNode, useState } from 'react';
+import { useUser } from '@/data';
+import { Photo } from '@/features/media/Photo';
+import { reportAction } from '@/features/safety/report';
+import { Button, formatMoment, layout, openProfile, Row, Sheet, Text } from '@/ui';
+
+interface Props {
+  message: Message;
+  canModerate: boolean;
+  /** Absent where the reader cannot write. */
+  onReply?: () => void;
+  onDelete: () => void;
+  onClose: () => void;
+}
+
+export function MessageMenu({ message, canModerate, onReply, onDelete, onClose }: Props): ReactNode {
+  const { id, sender, body, image, createdAt } = message;
+  const isOwn = useUser().id === sender.id;
+  // Asked in this sheet, because iOS cannot show the app's own question over the chat drawer.
+  const [isAsking, setAsking] = useState(false);
+  const closing = (action: () => void) => () => {
+    onClose();
+    action();
+  };
+  if (isAsking)
+    return (
+      <Sheet title="Delete this message for everyone?" isOpen onClose={onClose}>
+        <Button kind="danger" label="Delete message" onPress={closing(onDelete)} />
+        <Button kind="secondary" label="Cancel" onPress={onClose} />
+      </Sheet>
+    );
+  return (
+    <Sheet
+      title={`${isOwn ? 'You' : `@${sender.handle}`} · ${formatMoment(createdAt)}`}
+      body="rows"
+      isOpen
+      onClose={onClose}
+    >
+      {image && (
+        <Photo
+          url={image.url}
+          size="full"
+          alt={`Photo from @${sender.handle}`}
+          style={{ aspectRatio: image.width / image.height }}
+        />
+      )}
+      {body !== '' && (
+        <Text selectable style={layout.padded}>
+          {body}
+        </Text>
+      )}
+      {onReply && <Row icon="reply" title="Reply" trailing={null} onPress={closing(onReply)} />}
+      {!isOwn && (
+        <>
+          <Row icon="account-outline" title="View profile" onPress={closing(() => openProfile(sender.id))} />
+          <Row icon="flag-outline" title="Report" onPress={closing(reportAction('message', id).onPress)} />
+        </>
+      )}
+      {(isOwn || canModerate) && (
+        <Row
+          icon="delete-outline"
+          color="error"
+          title="Delete"
+          trailing={null}
+          onPress={() => setAsking(true)}
+        />
+      )}
+    </Sheet>
+  );
+}

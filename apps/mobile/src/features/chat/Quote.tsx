@@ -1,0 +1,39 @@
+import type { Conversation } from '@convoy/client';
+import { useQuery } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { SPACE, Text, useColors } from '@/ui';
+
+export const QUOTES_KEY = ['quote'];
+
+/** The message that another answers. */
+export function Quote({ conversation, seq }: { conversation: Conversation; seq: number }): ReactNode {
+  const loaded = useStore(conversation.state, ({ messages }) => messages.find((each) => each.seq === seq));
+  const isOlder = useStore(conversation.state, ({ messages }) => seq < (messages[0]?.seq ?? Infinity));
+  const fetched = useQuery({
+    queryKey: [...QUOTES_KEY, conversation.threadId, seq],
+    queryFn: () => conversation.fetchOne(seq),
+    enabled: isOlder,
+    meta: { isSaved: false },
+  }).data;
+  const message = isOlder ? fetched : (loaded ?? null);
+  return (
+    <View testID="quote" style={[styles.quote, { borderColor: useColors().outline }]}>
+      {message && (
+        <Text variant="labelMedium" muted numberOfLines={1}>
+          {`@${message.sender.handle}`}
+        </Text>
+      )}
+      <Text variant="bodySmall" muted numberOfLines={2}>
+        {message
+          ? message.body || 'Photo'
+          : message === null
+            ? 'This message is not available'
+            : 'An earlier message'}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ quote: { borderLeftWidth: 2, paddingLeft: SPACE.s, marginVertical: 2 } });

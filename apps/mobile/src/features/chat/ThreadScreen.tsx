@@ -1,0 +1,43 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { queries, refresh } from '@/data';
+import { useIsAtTheWheel } from '@/features/convoy/use-convoy';
+import { IconButton, Screen, toast } from '@/ui';
+import { NO_TYPING, ThreadView } from './ThreadView';
+
+export function ThreadScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const thread = useQuery(queries.chat.get.queryOptions({ input: { id } })).data;
+  const isAtTheWheel = useIsAtTheWheel();
+  const mute = useMutation(
+    queries.chat.setMuted.mutationOptions({
+      onSuccess(_reply, { isOn }) {
+        if (isOn) toast('Muted. This chat sends you no notifications.');
+        return refresh(queries.chat.key());
+      },
+    }),
+  );
+  const path = thread?.peer
+    ? (`/drivers/${thread.peer.id}` as const)
+    : (`/${thread?.kind === 'club' ? 'clubs' : 'convoys'}/${id}` as const);
+  const actions = thread && (
+    <>
+      <IconButton
+        icon={thread.isMuted ? 'bell-off-outline' : 'bell-outline'}
+        label={thread.isMuted ? 'Unmute' : 'Mute'}
+        onPress={() => mute.mutate({ id, isOn: !thread.isMuted })}
+      />
+      <IconButton
+        icon="information-outline"
+        label={`Open ${thread.title}`}
+        onPress={() => router.navigate(path)}
+      />
+    </>
+  );
+  return (
+    <Screen title={thread?.title ?? 'Chat'} body="list" actions={actions}>
+      <ThreadView threadId={id} readOnlyNote={isAtTheWheel ? NO_TYPING : undefined} />
+    </Screen>
+  );
+}

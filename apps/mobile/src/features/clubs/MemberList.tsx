@@ -1,0 +1,76 @@
+import type { Club, ClubMember, ClubRole, ClubStatus } from '@convoy/contract';
+import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { byCursor, type Cursor, queries } from '@/data';
+import { EmptyState, formatDay, Input, PagedList, PersonRow, SPACE, useDebounced } from '@/ui';
+
+/** Fewer than this are found by eye. */
+const SEARCHABLE_COUNT = 10;
+
+const ROLE_WORDS: Record<ClubRole, string> = { owner: 'Owner · ', admin: 'Admin · ', member: '' };
+const STATUS_WORDS: Record<ClubStatus, { since: string; none: string }> = {
+  active: { since: 'Joined', none: 'No members to show' },
+  pending: { since: 'Asked', none: 'No requests waiting' },
+  banned: { since: 'Banned', none: 'Nobody is banned' },
+};
+
+interface Props {
+  club: Club;
+  header: ReactElement;
+  /** Give the list this as its `key` too, so that one status's rows are never shown under another. */
+  status?: ClubStatus;
+  controlsOf?: (member: ClubMember) => ReactNode;
+}
+
+export function MemberList({ club, header, status = 'active', controlsOf }: Props): ReactNode {
+  const [text, setText] = useState('');
+  const q = useDebounced(text.trim());
+  const members = useInfiniteQuery(
+    queries.clubs.members.infiniteOptions({
+      ...byCursor,
+      input: (cursor: Cursor) => ({ id: club.id, status, q, cursor, limit: 50 }),
+      placeholderData: keepPreviousData,
+      meta: { isSaved: q === '' },
+    }),
+  );
+  const words = STATUS_WORDS[status];
+  return (
+    <PagedList
+      query={members}
+      keyOf={({ userId }) => userId}
+      extraData={club}
+      ListHeaderComponent={
+        <>
+          {header}
+          {status === 'active' && (club.memberCount >= SEARCHABLE_COUNT || text !== '') && (
+            <View style={styles.search}>
+              <Input
+                label="Search members"
+                isLabelHidden
+                placeholder="Search members"
+                icon="magnify"
+                autoCapitalize="none"
+                autoCorrect={false}
+                value={text}
+                onChangeText={setText}
+              />
+            </View>
+          )}
+        </>
+      }
+      empty={
+        <EmptyState icon="account-multiple-outline" title={q ? 'No member has that handle' : words.none} />
+      }
+      renderItem={({ item }) => (
+        <PersonRow
+          person={item.person}
+          subtitle={`${ROLE_WORDS[item.role]}${words.since} ${formatDay(item.since)}`}
+          trailing={controlsOf?.(item)}
+        />
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ search: { paddingHorizontal: SPACE.l, paddingVertical: SPACE.m } });
