@@ -89,3 +89,37 @@ test('feed: what was saved for offline goes when the server refuses it, and at s
   await page.clock.runFor(3000);
   expect(await saved()).toBe('');
 });
+
+test('feed: Back returns to the same place, by the app’s button or the browser’s', async ({ visit }) => {
+  const user = await signUp(serverUrl());
+  for (let number = 0; number < 15; number++) await postAs(user, { caption: `Post ${number}` });
+  const { page } = await visit('', { user });
+  await page.getByTestId('post').first().hover();
+  const oldest = page.getByRole('link', { name: 'Post 0' });
+  await expect(async () => {
+    await page.mouse.wheel(0, 5000);
+    await expect(oldest).toBeInViewport({ timeout: 500 });
+  }).toPass();
+  for (const back of [() => page.goBack(), () => button(page, 'Back').click()]) {
+    await oldest.click();
+    await expect(page.getByText('No comments yet.')).toBeVisible();
+    await back();
+    await expect(oldest).toBeInViewport();
+  }
+});
+
+test('garage: the browser’s Back asks before it drops what was typed', async ({ visit }) => {
+  const { page, context } = await visit('typist', { path: '/me' });
+  await button(page, 'Add a car').click();
+  await page.getByLabel('Make').fill('Lancia');
+  // `goBack` would wait for a navigation that is called off.
+  const devtools = await context.newCDPSession(page);
+  const { entries } = await devtools.send('Page.getNavigationHistory');
+  const pressBack = () => devtools.send('Page.navigateToHistoryEntry', { entryId: entries.at(-2).id });
+  await pressBack();
+  await button(page, 'Keep editing').click();
+  await expect(page.getByLabel('Make')).toHaveValue('Lancia');
+  await pressBack();
+  await button(page, 'Discard').click();
+  await expect(page).toHaveURL('/me');
+});

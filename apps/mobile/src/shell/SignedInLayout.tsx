@@ -1,5 +1,4 @@
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
-import { Stack } from 'expo-router';
 import { type ReactNode, use } from 'react';
 import { queryClient, UserContext } from '@/data';
 import { savedQueriesOf } from '@/data/saved-queries';
@@ -7,6 +6,7 @@ import { NewPasswordScreen } from '@/features/account/NewPasswordScreen';
 import { OnboardingScreen } from '@/features/account/OnboardingScreen';
 import { WelcomeScreen } from '@/features/account/WelcomeScreen';
 import { SharingBar } from '@/features/convoy/SharingBar';
+import { ScreenStack } from './ScreenStack';
 import { useAccountServices } from './use-account-services';
 
 /** Sign-in stands in for the screen that was asked for and leaves its address alone, so a link survives sign-up. */
@@ -26,7 +26,7 @@ function Screens(): ReactNode {
   useAccountServices();
   return (
     <>
-      <Stack screenOptions={{ headerShown: false }} />
+      <ScreenStack />
       <SharingBar />
     </>
   );

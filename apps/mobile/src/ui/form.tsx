@@ -1,8 +1,8 @@
 import { describeError, isApiError, isTemporary } from '@convoy/client';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from 'expo-router';
+import { useIsFocused, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import {
   type DefaultValues,
   type FieldPath,
@@ -11,7 +11,9 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import type { z } from 'zod';
+import { holdPage } from '@/platform/leaving';
 import { Notice } from './Notice';
+import { goBack } from './Screen';
 import { confirm } from './confirm';
 
 export interface Form<Values extends FieldValues, Output> extends UseFormReturn<Values, unknown, Output> {
@@ -60,6 +62,8 @@ export function hasUnsavedWork({
 /** Asks before Back throws away what was typed. */
 export function useDiscardGuard(isGuarded: boolean): void {
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  useEffect(() => (isGuarded && isFocused ? holdPage(goBack) : undefined), [isGuarded, isFocused]);
   usePreventRemove(isGuarded, ({ data }) => {
     void confirm({
       title: 'Discard your changes?',
