@@ -35,6 +35,7 @@ export class Outbox {
   /** The account whose items are shown and sent. Replacing it stops the sending in hand. */
   private owner: { userId: string; busyLanes: Set<string> } | null = null;
   private readonly listeners = new Set<(delivery: Delivery) => void>();
+  private readonly uploads = new Map<string, AbortController>();
   private lastChange: Promise<unknown> = Promise.resolve();
   private retryMs = FIRST_RETRY_MS;
   private cancelRetry: Unsubscribe | null = null;
@@ -84,6 +85,7 @@ export class Outbox {
   async discard(id: string): Promise<void> {
     const item = this.state.getState().items.find((each) => each.id === id);
     if (item && this.owner) await this.remove(this.owner.userId, item);
+    this.uploads.get(id)?.abort();
   }
 
   /** For an account that is deleted. */
@@ -145,10 +147,13 @@ export class Outbox {
       if (file.mediaId) continue;
       const onProgress = (fraction: number): void =>
         this.setAttempt(item.id, { status: 'sending', fraction: (index + fraction) / files.length });
-      files[index] = {
-        ...file,
-        mediaId: (await uploadMedia({ ports, session: { serverUrl, token } }, file.name, { onProgress })).id,
-      };
+      const upload = new AbortController();
+      this.uploads.set(item.id, upload);
+      const media = await uploadMedia({ ports, session: { serverUrl, token } }, file.name, {
+        onProgress,
+        signal: upload.signal,
+      }).finally(() => this.uploads.delete(item.id));
+      files[index] = { ...file, mediaId: media.id };
       await this.update(owner.userId, item.id, { files: [...files] });
     }
     if (!isStillWanted()) return;

@@ -22,17 +22,6 @@ export function OutboxStatus({ id, onEdit }: { id: string; onEdit?: () => void }
   const item = useStore(driver.outbox.state, ({ items }) => items.find((each) => each.id === id));
   const sending = useStore(driver.outbox.state, ({ attempts }) => attempts[id]);
   if (!item) return null;
-  if (sending?.status === 'sending') {
-    return (
-      <View>
-        <Text variant="labelMedium" muted>
-          Sending
-        </Text>
-        {item.files.length > 0 && <ProgressBar label="Upload" fraction={sending.fraction} />}
-      </View>
-    );
-  }
-  const failure = item.refusal ?? sending?.reason;
   const discard = async (): Promise<void> => {
     if (
       item.kind === 'message' ||
@@ -45,6 +34,27 @@ export function OutboxStatus({ id, onEdit }: { id: string; onEdit?: () => void }
     )
       await driver.outbox.discard(id);
   };
+  if (sending?.status === 'sending') {
+    return (
+      <View style={layout.row}>
+        <View style={{ flexGrow: 1 }}>
+          <Text variant="labelMedium" muted>
+            Sending
+          </Text>
+          {item.files.length > 0 && <ProgressBar label="Upload" fraction={sending.fraction} />}
+        </View>
+        {item.files.some(({ mediaId }) => !mediaId) && (
+          <Button
+            kind="quiet"
+            label="Stop"
+            accessibleName="Stop the upload"
+            onPress={() => attempt(discard())}
+          />
+        )}
+      </View>
+    );
+  }
+  const failure = item.refusal ?? sending?.reason;
   return (
     <View style={layout.wrap}>
       <Text variant="labelMedium" color={failure ? 'error' : 'tertiary'} style={layout.shrink}>

@@ -123,3 +123,18 @@ test('a post that another tab discarded is not sent', async () => {
   phone.network.setOnline(true);
   await expect.poll(() => captionsOf(user)).toEqual(['wanted']);
 });
+
+test('discarding a post stops its upload, and the next one goes', async () => {
+  const user = await server.signUp();
+  const { phone, driver } = await server.phoneOf(user);
+  const endless = vi
+    .spyOn(phone.files, 'upload')
+    .mockImplementation(
+      (_name, { signal }) => new Promise((_resolve, reject) => signal.addEventListener('abort', reject)),
+    );
+  const slow = queued({ caption: 'slow' }, [await photoOn(phone)]);
+  for (const item of [slow, queued({ caption: 'next' })]) await driver.outbox.add(item);
+  await expect.poll(() => endless.mock.calls).toHaveLength(1);
+  await driver.outbox.discard(slow.id);
+  await expect.poll(() => captionsOf(user)).toEqual(['next']);
+});
