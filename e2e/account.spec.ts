@@ -1,5 +1,6 @@
-import { signUp } from '../apps/server/test/accounts';
+import { signUp, TEST_PASSWORD } from '../apps/server/test/accounts';
 import { button, expect, mailedCodes, serverUrl, test } from './support/fixtures';
+import { convoyCommand } from './support/operator';
 
 const unique = (name) => `${name}_${Date.now().toString(36)}`;
 const driveTab = (page) => page.getByRole('tab', { name: 'Drive' });
@@ -78,4 +79,34 @@ test('account: Chromium offers to install the web app', async ({ playwright, lau
   await page.goto(serverUrl());
   await expect.poll(errors).toEqual([]);
   await context.close();
+});
+
+test('account: a reported driver is suspended by a moderator, and can still delete the account', async ({
+  page,
+  visit,
+}) => {
+  const troll = await signUp(serverUrl(), 'troll');
+  const moderator = await visit('moderator', { path: `/report?kind=user&targetId=${troll.id}` });
+  await moderator.page.getByLabel('Details').fill(`Sent by ${troll.handle}`);
+  await moderator.page.getByRole('radio', { name: 'Spam' }).click();
+  await button(moderator.page, 'Send report').click();
+  await expect(moderator.page.getByText('Reported.')).toBeVisible();
+  await convoyCommand('moderator', 'add', moderator.handle);
+  await moderator.page.goto('/settings/reports');
+  const report = moderator.page.getByTestId('report').filter({ hasText: `Spam: Sent by ${troll.handle}` });
+  await button(report, 'Suspend').click();
+  await button(moderator.page, 'Confirm').click();
+  await expect(report).toBeHidden();
+
+  await page.goto('/');
+  await page.getByRole('tab', { name: 'I have an account' }).click();
+  await page.getByLabel('Email').first().fill(troll.email);
+  await page.getByRole('textbox', { name: 'Password' }).fill(TEST_PASSWORD);
+  await button(page, 'Sign in').click();
+  await button(page, 'Delete this account').click();
+  await button(page, 'Send code').click();
+  await expect.poll(() => mailedCodes(troll.email)).toHaveLength(2);
+  await page.getByLabel('6-digit code').fill(mailedCodes(troll.email)[1]);
+  await button(page, 'Delete for good').click();
+  await expect(page.getByText('The account is deleted')).toBeVisible();
 });

@@ -116,6 +116,11 @@ export const authContract = {
     .route({ method: 'POST', path: '/auth/reset-password' })
     .input(PasswordReset)
     .output(Token),
+  /** For an account that cannot sign in, such as a suspended one. */
+  deleteAccount: publicEndpoint
+    .route({ method: 'POST', path: '/auth/delete-account' })
+    .input(CodeSignIn)
+    .output(Done),
   verifyEmail: post('/auth/verify-email').input(EmailVerification).output(Done),
   changePassword: post('/auth/password').input(PasswordChange).output(Done),
   signOut: post('/auth/sign-out').output(Done),

@@ -1,3 +1,4 @@
+import { isApiError } from '@convoy/client';
 import { CodeRequest, CodeSignIn, PasswordReset } from '@convoy/contract';
 import { type ReactNode, useState } from 'react';
 import { z } from 'zod';
@@ -5,22 +6,48 @@ import { driver } from '@/driver';
 import { Button, FormFailure, Screen, Text, toast, toastError, useSchemaForm } from '@/ui';
 import { CodeField, EmailField, NewPasswordField, TermsLine } from './fields';
 
+const WORDS = {
+  signIn: { title: 'Sign in with a code', action: 'Continue' },
+  reset: { title: 'Reset your password', action: 'Set password' },
+  delete: { title: 'Delete your account', action: 'Delete for good' },
+};
+
+export type CodePurpose = keyof typeof WORDS;
+
 interface Props {
-  purpose: 'signIn' | 'reset';
+  purpose: CodePurpose;
   email: string;
   onCancel: () => void;
+  onUseCode: (purpose: CodePurpose, email: string) => void;
 }
 
-/** Signing in, or resetting a password, with a code from an email. */
-export function CodeSteps({ purpose, email, onCancel }: Props): ReactNode {
+/** A suspended account cannot reach Settings, so its refused sign-in offers the deletion. */
+export function DeleteOffer({ failure, onPress }: { failure: unknown; onPress: () => void }): ReactNode {
+  return (
+    isApiError(failure) &&
+    failure.status === 403 && <Button kind="danger" label="Delete this account" onPress={onPress} />
+  );
+}
+
+/** Signing in, resetting a password or deleting an account, with a code from an email. */
+export function CodeSteps({ purpose, email, onCancel, onUseCode }: Props): ReactNode {
   const [sentTo, setSentTo] = useState<string | null>(null);
   const form = useSchemaForm(CodeRequest, { email }, async (values) => {
     await driver.api.auth.requestCode(values);
     setSentTo(values.email);
   });
-  if (sentTo) return <EnterCode purpose={purpose} email={sentTo} onCancel={() => setSentTo(null)} />;
+  if (sentTo)
+    return (
+      <EnterCode
+        purpose={purpose}
+        email={sentTo}
+        onUseCode={onUseCode}
+        onDeleted={onCancel}
+        onCancel={() => setSentTo(null)}
+      />
+    );
   return (
-    <Screen title={purpose === 'reset' ? 'Reset your password' : 'Sign in with a code'} onBack={onCancel}>
+    <Screen title={WORDS[purpose].title} onBack={onCancel}>
       <Text muted>We’ll email you a code that works once, for 10 minutes.</Text>
       <EmailField control={form.control} name="email" autoFocus onSubmitEditing={form.submit} />
       <FormFailure form={form} />
@@ -31,13 +58,24 @@ export function CodeSteps({ purpose, email, onCancel }: Props): ReactNode {
 
 const CodeOnly = CodeSignIn.extend({ password: z.string() });
 
-function EnterCode({ purpose, email, onCancel }: Props): ReactNode {
+function EnterCode({
+  purpose,
+  email,
+  onCancel,
+  onUseCode,
+  onDeleted,
+}: Props & { onDeleted: () => void }): ReactNode {
   const isReset = purpose === 'reset';
   const { auth } = driver.api;
   const form = useSchemaForm(
     (isReset ? PasswordReset : CodeOnly).omit({ email: true }),
     { code: '', password: '' },
     async ({ code, password }) => {
+      if (purpose === 'delete') {
+        await auth.deleteAccount({ email, code });
+        toast('The account is deleted');
+        return onDeleted();
+      }
       const { token } = await (isReset
         ? auth.resetPassword({ email, code, password })
         : auth.signInWithCode({ email, code }));
@@ -52,12 +90,14 @@ function EnterCode({ purpose, email, onCancel }: Props): ReactNode {
       <CodeField control={form.control} name="code" autoFocus onSubmitEditing={form.submit} />
       {isReset && <NewPasswordField control={form.control} name="password" onSubmitEditing={form.submit} />}
       <FormFailure form={form} />
+      <DeleteOffer failure={form.failure} onPress={() => onUseCode('delete', email)} />
       <Button
-        label={isReset ? 'Set password' : 'Continue'}
+        kind={purpose === 'delete' ? 'danger' : 'primary'}
+        label={WORDS[purpose].action}
         isBusy={form.formState.isSubmitting}
         onPress={form.submit}
       />
-      {!isReset && <TermsLine />}
+      {purpose === 'signIn' && <TermsLine />}
       <Button kind="quiet" label="Send a new code" onPress={resend} />
     </Screen>
   );

@@ -3,11 +3,12 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { driver } from '@/driver';
 import { Button, FormFailure, layout, useSchemaForm } from '@/ui';
+import { type CodePurpose, DeleteOffer } from './CodeSteps';
 import { EmailField, PasswordField, TermsLine } from './fields';
 
 interface Props {
   mode: 'signUp' | 'signIn';
-  onUseCode: (purpose: 'signIn' | 'reset', email: string) => void;
+  onUseCode: (purpose: CodePurpose, email: string) => void;
 }
 
 export function PasswordForm({ mode, onUseCode }: Props): ReactNode {
@@ -21,6 +22,7 @@ export function PasswordForm({ mode, onUseCode }: Props): ReactNode {
       <EmailField control={form.control} name="email" onSubmitEditing={() => form.setFocus('password')} />
       <PasswordField control={form.control} name="password" isNew={isNew} onSubmitEditing={form.submit} />
       <FormFailure form={form} />
+      <DeleteOffer failure={form.failure} onPress={() => onUseCode('delete', form.getValues('email'))} />
       <Button
         label={isNew ? 'Create account' : 'Sign in'}
         isBusy={form.formState.isSubmitting}

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { driver } from '@/driver';
 import { CAN_CHOOSE_SERVER } from '@/platform/server';
 import { Button, Screen, TabStrip } from '@/ui';
-import { CodeSteps } from './CodeSteps';
+import { type CodePurpose, CodeSteps } from './CodeSteps';
 import { PasswordForm } from './PasswordForm';
 import { ServerScreen } from './ServerScreen';
 import { WelcomeHero } from './WelcomeHero';
@@ -14,15 +14,24 @@ const TABS = { signUp: 'New here', signIn: 'I have an account' };
 export function WelcomeScreen(): ReactNode {
   const serverUrl = useStore(driver.session.state, (state) => state.serverUrl);
   const [tab, setTab] = useState<keyof typeof TABS>('signUp');
-  const [codeFlow, setCodeFlow] = useState<{ purpose: 'signIn' | 'reset'; email: string } | null>(null);
+  const [codeFlow, setCodeFlow] = useState<{ purpose: CodePurpose; email: string } | null>(null);
+  const startCodeFlow = (purpose: CodePurpose, email: string): void => setCodeFlow({ purpose, email });
 
   if (!serverUrl) return <ServerScreen isFirstRun />;
-  if (codeFlow) return <CodeSteps {...codeFlow} onCancel={() => setCodeFlow(null)} />;
+  if (codeFlow)
+    return (
+      <CodeSteps
+        key={codeFlow.purpose}
+        {...codeFlow}
+        onUseCode={startCodeFlow}
+        onCancel={() => setCodeFlow(null)}
+      />
+    );
   return (
     <Screen>
       <WelcomeHero />
       <TabStrip label="Account" options={TABS} value={tab} onChange={setTab} />
-      <PasswordForm mode={tab} onUseCode={(purpose, email) => setCodeFlow({ purpose, email })} />
+      <PasswordForm mode={tab} onUseCode={startCodeFlow} />
       {CAN_CHOOSE_SERVER && (
         <Button
           kind="quiet"

@@ -47,7 +47,7 @@ export function ModerationScreen(): ReactNode {
         ItemSeparatorComponent={Divider}
         empty={<EmptyState icon="shield-check-outline" title="No open reports" />}
         renderItem={({ item }) => (
-          <View style={[layout.padded, layout.stack]}>
+          <View testID="report" style={[layout.padded, layout.stack]}>
             <Eyebrow>{`${item.kind} by @${item.author?.handle} · ${formatAgo(item.createdAt)}`}</Eyebrow>
             <Text>{item.text}</Text>
             <Gallery media={item.media} alt="Reported photo" />

@@ -13,6 +13,7 @@ export default defineWalk({
     'POST /auth/code': { allowed: 'anyone', input: () => ({ email: newEmail() }) },
     'POST /auth/code/sign-in': { allowed: 'anyone', input: wrongCode, allowedStatus: 400 },
     'POST /auth/reset-password': { allowed: 'anyone', input: wrongCode, allowedStatus: 400 },
+    'POST /auth/delete-account': { allowed: 'anyone', input: wrongCode, allowedStatus: 400 },
     'POST /auth/verify-email': { allowed: 'signed in', input: wrongCode, allowedStatus: 400 },
     'POST /auth/password': { allowed: 'signed in', input: () => ({ password, currentPassword: password }) },
     'POST /auth/sign-out': { allowed: 'signed in', changesScene: true },

@@ -175,6 +175,17 @@ describe('the account', () => {
     await expect(server.signedOut.auth.signIn({ email, password })).rejects.toMatchObject({ status: 401 });
   });
 
+  test('a suspended account can still be deleted, with a mailed code', async () => {
+    const { id, email } = await verifiedUser();
+    await server.services.moderation.setSuspended(id, true);
+    const code = await mailedCode(email);
+    await expect(server.signedOut.auth.deleteAccount({ email, code: otherThan(code) })).rejects.toThrow(
+      /not the code/,
+    );
+    await server.signedOut.auth.deleteAccount({ email, code });
+    expect(await server.services.accounts.findByEmail(email)).toBeUndefined();
+  });
+
   test('the operator names a moderator while the server runs', async () => {
     const { api, handle } = await server.signUp();
     await runOperatorCommand(server.settings, 'setModerator', handle.toUpperCase(), 'add');

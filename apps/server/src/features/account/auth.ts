@@ -79,6 +79,13 @@ export class Auth {
     });
   }
 
+  async deleteAccount(email: string, code: string, address: string): Promise<void> {
+    await this.redeem(email, code, address);
+    const user = await this.deps.accounts.findByEmail(email);
+    if (!user) throw invalid('No account has this email', 'email');
+    await this.deps.accounts.delete(user.id);
+  }
+
   async verifyEmail({ userId }: Caller, code: string, address: string): Promise<void> {
     const { accounts, clock } = this.deps;
     await this.redeem((await accounts.get(userId)).email, code, address);

@@ -17,6 +17,9 @@ export const authRoutes = {
   resetPassword: anyone.auth.resetPassword.handler(({ input, context: { services, address } }) =>
     services.auth.resetPassword(input.email, input.code, input.password, address),
   ),
+  deleteAccount: anyone.auth.deleteAccount.handler(({ input, context: { services, address } }) =>
+    services.auth.deleteAccount(input.email, input.code, address),
+  ),
   verifyEmail: signedIn.auth.verifyEmail.handler(({ input, context: { services, caller, address } }) =>
     services.auth.verifyEmail(caller, input.code, address),
   ),
