@@ -153,7 +153,9 @@ test('screens: details with very long content', async ({ visit }) => {
   const { page, friend, club, car, post, event, thread, drive, lobby, invited } = await busyFriends(visit);
   await tour(page, 'long', {
     post: [`/posts/${post.id}`],
-    car: [`/garage/${car.id}`],
+    photo: [`/posts/${post.id}`, /^Open: /],
+    car: [`/cars/${car.id}`],
+    'car-editor': [`/garage/${car.id}`],
     driver: [`/drivers/${friend.id}`],
     follows: [`/drivers/${friend.id}/follows`],
     club: [`/clubs/${club.id}`],

@@ -1,6 +1,6 @@
 import { type ReactNode, type Ref, useState } from 'react';
 import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
-import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { FONT } from './fonts';
 import { Icon, type IconName } from './Icon';
 import { HAIRLINE, RADIUS, SPACE, TARGET } from './layout';
@@ -132,5 +132,11 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  multiline: { minHeight: 104, paddingVertical: SPACE.m, textAlignVertical: 'top' },
+  multiline: {
+    minHeight: 104,
+    maxHeight: 260,
+    paddingVertical: SPACE.m,
+    textAlignVertical: 'top',
+    ...Platform.select({ web: { fieldSizing: 'content' } }),
+  },
 });

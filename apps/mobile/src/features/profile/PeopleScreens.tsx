@@ -2,7 +2,7 @@ import type { ListedPerson } from '@convoy/contract';
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { byCursor, type Cursor, queries, useUser } from '@/data';
+import { byCursor, type Cursor, queries, shareScreen, useUser } from '@/data';
 import { EmptyState, Input, PagedList, PersonRow, QueryView, Screen, Section, useDebounced } from '@/ui';
 import { FollowButton } from './FollowButton';
 
@@ -17,6 +17,7 @@ function Listed({ person }: { person: ListedPerson }): ReactNode {
 
 export function FindDriversScreen(): ReactNode {
   const [text, setText] = useState('');
+  const { id, handle } = useUser();
   const q = useDebounced(text.trim());
   const found = useQuery(
     queries.people.search.queryOptions({
@@ -43,7 +44,10 @@ export function FindDriversScreen(): ReactNode {
             <EmptyState
               icon="account-search-outline"
               title={q ? 'No driver has that handle' : 'Nobody to suggest yet'}
-              message="Share your profile to bring your friends in."
+              message="Bring your friends in with a link."
+              actions={[
+                { label: 'Share your profile', onPress: () => shareScreen(`@${handle}:`, `/drivers/${id}`) },
+              ]}
             />
           ) : (
             <Section title={q ? undefined : 'Suggested'}>
