@@ -66,7 +66,7 @@ export async function simulateRun(route, seed, { script = () => {}, isDeadAt = (
     if (restedS > REST_S && stopsM.shift()) restedS = 0;
     for (const car of present) {
       const { body } = car;
-      const roomM = Math.min(...inLine.map(({ alongM }) => alongM - body.alongM).filter((gapM) => gapM > 0));
+      const roomM = (inLine[inLine.indexOf(body) - 1]?.alongM ?? Infinity) - body.alongM;
       const wantedMps = car.isInLine ? Math.min(car.wishMps, Math.max(0, roomM - 8) / car.headwayS) : 12;
       body.cruiseMps = car.isHeld || (car === leader && isAtStop) ? 0 : wantedMps;
       const fix = await body.tick();
@@ -174,11 +174,14 @@ describe.runIf(process.env.REAL_DATA_DIR)('on Andorra’s roads', () => {
       const [from, stop, to] = [0, 1, 2].flatMap(() => towns.splice(Math.floor(random() * towns.length), 1));
       const route = await server.services.router.route({ from, stops: [stop], to });
       const [brokenIndex, deadFromM] = [1 + Math.floor(24 * random()), 0.6 * route.distanceM];
+      // Clear of the stop, since a car that stands while the rest stand too is no incident.
+      const [stopM] = new RouteLine(route).stopsM;
+      const breakdownM = stopM < 3000 ? stopM + 1000 : 1000;
       let brokeAt;
       const told = await simulateRun(route, seed, {
         isDeadAt: (alongM) => alongM > deadFromM && alongM < deadFromM + Math.min(3000, route.distanceM / 5),
         script(second, cars) {
-          if (brokeAt || cars[brokenIndex].body.alongM < 1000) return;
+          if (brokeAt || cars[brokenIndex].body.alongM < breakdownM) return;
           Object.assign(cars[brokenIndex], { isHeld: true, isInLine: false });
           brokeAt = second;
         },

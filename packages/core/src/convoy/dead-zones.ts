@@ -20,18 +20,22 @@ export class DeadZones {
     for (const { userId, position } of cars) {
       const from = this.lastPositions.get(userId) ?? position;
       const durationMs = position.ts - from.ts;
-      if (durationMs > SIGNAL_LOST_AFTER_MS && !from.isStopped)
+      const drivenM = (from.remainingM ?? 0) - (position.remainingM ?? 0);
+      // A phone that got no further in that time was indoors, which says nothing of the road.
+      if (durationMs > SIGNAL_LOST_AFTER_MS && drivenM > SAME_PLACE_M / 2)
         this.silences = [...this.silences, { from, durationMs }].slice(-MAX_SILENCES);
       this.lastPositions.set(userId, position);
     }
   }
 
   explains(lastHeard: CarPosition, others: readonly CarPosition[], now: number): boolean {
-    if (lastHeard.isStopped) return false;
     const isHere = (point: LatLon): boolean => distanceM(point, lastHeard) <= SAME_PLACE_M;
     const durationsMs = this.silences.filter(({ from }) => isHere(from)).map(({ durationMs }) => durationMs);
     const silentMs = now - lastHeard.ts;
     if (durationsMs.length > 0) return silentMs <= SLOWER_BY * Math.max(...durationsMs);
-    return silentMs <= UNMEASURED_MS && others.some((other) => isOverdue(other, now) && isHere(other));
+    return (
+      silentMs <= UNMEASURED_MS &&
+      others.some((other) => !other.isStopped && isOverdue(other, now) && isHere(other))
+    );
   }
 }

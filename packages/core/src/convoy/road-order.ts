@@ -1,19 +1,30 @@
+import { clamp } from '../geometry';
 import { SECOND_MS } from '../time';
 import { MAX_AHEAD_S } from './glide';
 import type { CarPosition } from './position';
+
+/** A router times a farm track or a toll booth at less than walking pace, which would make a car's length a minute. */
+const SLOWEST_MPS = 5;
 
 export interface RunningCar {
   userId: string;
   position: CarPosition;
 }
 
-export interface PlacedCar extends RunningCar {
-  /** As they stand at the moment of the newest position of all. */
+/** As it stands at the moment of the newest position of all. */
+interface Place {
   remainingM: number;
   etaS: number;
+}
+
+export interface PlacedCar extends RunningCar, Place {
   /** To the car ahead; 0 for the first. */
   gapM: number;
   gapS: number;
+}
+
+export function secondsBetween(ahead: Place, behind: Place): number {
+  return clamp(behind.etaS - ahead.etaS, 0, (behind.remainingM - ahead.remainingM) / SLOWEST_MPS);
 }
 
 /** Front to back. Positions differ in age, so each car is carried on as far as its marker glides. */
@@ -30,6 +41,6 @@ export function roadOrder(cars: readonly RunningCar[]): PlacedCar[] {
     .sort((a, b) => a.remainingM - b.remainingM)
     .map((car, index, order) => {
       const ahead = order[index - 1] ?? car;
-      return { ...car, gapM: car.remainingM - ahead.remainingM, gapS: Math.max(0, car.etaS - ahead.etaS) };
+      return { ...car, gapM: car.remainingM - ahead.remainingM, gapS: secondsBetween(ahead, car) };
     });
 }

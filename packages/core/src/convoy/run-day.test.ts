@@ -59,6 +59,11 @@ test('cars keep their order and gaps, whichever reported last', () => {
   expect(order(positionAt(1000, 40_000, STANDING), positionAt(960, 0, STANDING))).toMatchObject(expected);
 });
 
+test('cars 50 m apart are seconds apart, however slow the router thinks their track', () => {
+  const cars = [positionAt(1000, 0), { ...positionAt(950, 0), etaS: 3000 }];
+  expect(roadOrder(cars.map((position) => ({ position })))[1].gapS).toBe(10);
+});
+
 test('a split closes when its cars are back, even if the last of them trails a little', () => {
   const drive = convoyOf(5);
   expect(drive(100, (index) => index >= 2 && STANDING)).toEqual([
@@ -100,8 +105,12 @@ test('a breakdown stays one incident when the sweep stops beside it and drives o
 
 test('cars that follow one another off the route are one incident, and following the leader is none', () => {
   const turnOff = (alongM) => alongM > 2200 && { asideM: 300 };
-  expect(convoyOf(8)(90, (index, alongM) => index >= 4 && turnOff(alongM))).toEqual([
+  const drive = convoyOf(8);
+  expect(drive(90, (index, alongM) => index >= 4 && turnOff(alongM))).toEqual([
     '@car4 and 3 more have left the route.',
+  ]);
+  expect(drive(60, (index, alongM) => index >= 4 && alongM < 3600 && turnOff(alongM))).toEqual([
+    '@car4 and 3 more are back with the convoy.',
   ]);
   expect(convoyOf(8)(90, (_index, alongM) => turnOff(alongM))).toEqual([]);
 });

@@ -2,12 +2,13 @@ import { cheapest } from '../navigation/route-line';
 import { SECOND_MS } from '../time';
 import type { Advice } from './advice';
 import { isOverdue } from './position';
-import { type PlacedCar, roadOrder, type RunningCar } from './road-order';
+import { type PlacedCar, roadOrder, type RunningCar, secondsBetween } from './road-order';
 
 /** A gap of a minute is a split; one of half that has closed. Cars four seconds apart never come near either. */
 export const SPLIT_S = 60;
 const CLOSED_S = 30;
 const HELD_MS = 30 * SECOND_MS;
+const LAST_BACK_AFTER_MS = 10 * SECOND_MS;
 
 interface Split {
   behindIds: string[];
@@ -21,6 +22,7 @@ export class SplitWatch {
   private readonly isWithGroup = new Map<string, boolean>();
   private orderIds: string[] = [];
   private splits: Split[] = [];
+  private readonly returned = { userIds: [] as string[], at: 0 };
 
   includes(userId: string): boolean {
     return this.isWithGroup.get(userId) === true;
@@ -40,10 +42,10 @@ export class SplitWatch {
 
   observe(cars: readonly RunningCar[], now: number): Advice[] {
     const heard = roadOrder(cars.filter(({ position }) => !isOverdue(position, now)));
-    const backIds = this.admit(heard);
+    const backIds = this.gather(this.admit(heard), now);
     const members = heard.filter(({ userId }) => this.includes(userId));
     this.arrange(members, cars);
-    const advice = this.observeGaps(new Map(members.map(({ userId, etaS }) => [userId, etaS])), now);
+    const advice = this.observeGaps(members, now);
     return backIds.length > 0 ? [{ kind: 'back', userIds: backIds }, ...advice] : advice;
   }
 
@@ -62,6 +64,14 @@ export class SplitWatch {
     return backIds.length < admittedIds.length ? backIds : [];
   }
 
+  /** Cars come back one behind another, and are named together once the last is in. */
+  private gather(backIds: string[], now: number): string[] {
+    const { returned } = this;
+    returned.userIds.push(...backIds);
+    if (backIds.length > 0) returned.at = now;
+    return now - returned.at >= LAST_BACK_AFTER_MS ? returned.userIds.splice(0) : [];
+  }
+
   /** A car that is not being heard, as in a tunnel, keeps the place that it had. */
   private arrange(heard: PlacedCar[], cars: readonly RunningCar[]): void {
     const before = this.orderIds.filter((userId) => cars.some((car) => car.userId === userId));
@@ -71,7 +81,7 @@ export class SplitWatch {
     });
   }
 
-  private observeGaps(etasS: Map<string, number>, now: number): Advice[] {
+  private observeGaps(heard: PlacedCar[], now: number): Advice[] {
     const { orderIds, splits: before } = this;
     const advice: Advice[] = [];
     const countLeftOf = (split: Split): number =>
@@ -88,9 +98,10 @@ export class SplitWatch {
           split.behindIds.slice(0, 3).includes(firstId) &&
           2 * behindIds.length > countLeftOf(split),
       );
-      const gapS = (etasS.get(firstId) ?? NaN) - (etasS.get(aheadId) ?? NaN);
+      const [ahead, first] = [aheadId, firstId].map((id) => heard.find(({ userId }) => userId === id));
       // With a car on either side unheard, the gap neither opens nor closes.
-      if (Number.isNaN(gapS)) return void (known && this.splits.push(known));
+      if (!ahead || !first) return void (known && this.splits.push(known));
+      const gapS = secondsBetween(ahead, first);
       if (gapS < (known?.isTold ? CLOSED_S : SPLIT_S)) return;
       const split = Object.assign(known ?? { since: now, isTold: false }, { behindIds });
       this.splits.push(split);
