@@ -1,8 +1,10 @@
 import type { ChannelState } from '@convoy/client';
-import { useLocalSearchParams } from 'expo-router';
+import { useQuery } from '@tanstack/react-query';
+import { Redirect, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
+import { queries } from '@/data';
 import { driver } from '@/driver';
 import { ConvoySummary } from '@/features/drive/SummaryScreen';
 import { EmptyState, goBack, Loading, Screen } from '@/ui';
@@ -22,9 +24,19 @@ export function useOpenConvoy(id: string): Pick<ChannelState, 'convoy' | 'closed
 export function ConvoyScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { convoy, closed } = useOpenConvoy(id);
+  const invites = useQuery(
+    queries.convoys.invites.queryOptions({
+      input: { limit: 100 },
+      enabled: closed === 'not-allowed',
+      gcTime: 0,
+      meta: { isSaved: false },
+    }),
+  );
+  const invite = closed === 'not-allowed' && invites.data?.items.find((each) => each.id === id);
+  if (invite) return <Redirect href={`/join/${invite.code}`} />;
   if (closed === 'left' || convoy?.state === 'ended' || convoy?.role === 'left')
     return <ConvoySummary id={id} known={convoy} />;
-  if (closed) {
+  if (closed && !invites.isLoading) {
     const title = closed === 'removed' ? 'You were removed from this convoy' : 'Not allowed';
     return (
       <Screen title={convoy?.name ?? 'Convoy'}>
@@ -37,7 +49,7 @@ export function ConvoyScreen(): ReactNode {
       </Screen>
     );
   }
-  if (!convoy) {
+  if (!convoy || closed) {
     return (
       <Screen title="Convoy">
         <ConnectionNotice />

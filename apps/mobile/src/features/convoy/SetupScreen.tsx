@@ -56,26 +56,33 @@ function SetupForm({ event, clubId: givenClubId }: { event?: EventView; clubId?:
   const defaults = {
     name: [...(event?.title ?? '')].slice(0, 60).join(''),
     course: { destination: event?.plan?.destination ?? venue, plan: event?.plan ?? null },
-    clubId: givenClubId ?? null,
+    clubId: givenClubId ?? event?.clubId ?? null,
     isOpenToClub: user.defaultVisibility === 'members_club',
     scheduledAt: null,
   };
-  const form = useSchemaForm(Setup, defaults, async ({ name, course, clubId, isOpenToClub, scheduledAt }) => {
-    const { name: destName, lat: destLat, lon: destLon } = course.destination;
-    const visibility = clubId && isOpenToClub ? 'members_club' : 'members';
-    const details = {
-      name,
-      destName,
-      destLat,
-      destLon,
-      plan: course.plan,
-      clubId,
-      visibility,
-      eventId: event?.id,
-      scheduledAt: clubId ? scheduledAt : null,
-    } as const;
-    router.replace(`/convoys/${(await driver.convoy.create(details)).id}`);
-  });
+  const form = useSchemaForm(
+    Setup,
+    defaults,
+    async ({ name, course, isOpenToClub, scheduledAt, ...chosen }) => {
+      // An event's club may be one that this driver is not in.
+      const clubId =
+        chosen.clubId === event?.clubId ? clubs.find(({ id }) => id === chosen.clubId)?.id : chosen.clubId;
+      const { name: destName, lat: destLat, lon: destLon } = course.destination;
+      const visibility = clubId && isOpenToClub ? 'members_club' : 'members';
+      const details = {
+        name,
+        destName,
+        destLat,
+        destLon,
+        plan: course.plan,
+        clubId,
+        visibility,
+        eventId: event?.id,
+        scheduledAt: clubId ? scheduledAt : null,
+      } as const;
+      router.replace(`/convoys/${(await driver.convoy.create(details)).id}`);
+    },
+  );
   const { control, setValue } = form;
   const [clubId, isOpenToClub, scheduledAt] = useWatch({
     control,
@@ -101,7 +108,7 @@ function SetupForm({ event, clubId: givenClubId }: { event?: EventView; clubId?:
       />
       {clubs.length > 0 && (
         <Section>
-          <ClubPicker clubs={clubs} value={clubId} onChange={(id) => setValue('clubId', id)} />
+          <ClubPicker clubs={clubs} value={club?.id ?? null} onChange={(id) => setValue('clubId', id)} />
           {club && (
             <CheckRow
               title="Members plus the club"
@@ -131,6 +138,12 @@ function SetupForm({ event, clubId: givenClubId }: { event?: EventView; clubId?:
         icon="eye-outline"
         message={`From Start until you leave or it ends, ${club && isOpenToClub ? `its members and ${club.name} see your location.` : 'its members see your location. Nobody else does.'}`}
       />
+      {event?.canEdit && (
+        <Notice
+          icon="calendar"
+          message={`Everyone who can see ${event.title} is offered this convoy, and can join it.`}
+        />
+      )}
       <FormFailure form={form} />
     </Screen>
   );

@@ -115,11 +115,11 @@ test('a message is pushed without its coordinates, and not at all from a muted t
 });
 
 test('a leader invites a whole club, and each member is told', async () => {
-  const { id, code, leader } = await lobbyOf(server, 0);
+  const { id, leader } = await lobbyOf(server, 0);
   const { ana, ben } = await signUpAll(server, 'ana', 'ben');
   await leader.api.clubs.inviteToConvoy({ id: (await clubOf(ana, [leader, ben])).id, convoyId: id });
   for (const user of [ana, ben])
-    expect(await noticesOf(user)).toMatchObject([{ topic: 'convoyInvites', path: `/join/${code}` }]);
+    expect(await noticesOf(user)).toMatchObject([{ topic: 'convoyInvites', path: `/convoys/${id}` }]);
 });
 
 test('sending an alert or a message does not mark what others wrote as read', async () => {

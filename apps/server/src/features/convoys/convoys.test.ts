@@ -210,8 +210,20 @@ test('an alert counts once, is history when late, and names no police where that
   ]);
 });
 
-test('a drive ends 12 hours after Start, and a lobby after 7 days', async () => {
+test('a drive ends 12 hours after Start, and a lobby after 7 days, counted from its event’s start', async () => {
   const [drive, lobby] = [await lobbyOf(server, 0), await lobbyOf(server, 0)];
+  const { leader } = lobby;
+  const inDays = (days) => new Date(server.clock.now().getTime() + days * DAY_MS).toISOString();
+  const event = await leader.api.events.create({
+    title: 'Meet',
+    type: 'meet',
+    placeName: 'Simplon',
+    lat: 46,
+    lon: 8,
+    startsAt: inDays(10),
+    endsAt: inDays(10.1),
+  });
+  const forEvent = { leader, ...(await leader.api.convoys.create({ ...NEW_CONVOY, eventId: event.id })) };
   const stateOf = async ({ id, leader }) => (await leader.api.convoys.get({ id })).state;
   await server.advanceClock(7 * DAY_MS - HOUR_MS);
   await drive.leader.api.convoys.start({ id: drive.id });
@@ -220,4 +232,7 @@ test('a drive ends 12 hours after Start, and a lobby after 7 days', async () => 
   expect(await stateOf(drive)).toBe('active');
   await server.advanceClock(10 * HOUR_MS);
   await expect.poll(() => stateOf(drive), { timeout: 30_000 }).toBe('ended');
+  expect(await stateOf(forEvent)).toBe('lobby');
+  await server.advanceClock(10 * DAY_MS);
+  await expect.poll(() => stateOf(forEvent), { timeout: 30_000 }).toBe('ended');
 });

@@ -34,7 +34,7 @@ export class ConvoyLifecycle {
 
   constructor(private readonly deps: Dependencies) {
     this.expiries = deps.jobs.define('expire-convoy', ({ convoyId, state }) =>
-      deps.rosters.change(convoyId, async (roster) => roster.details.state === state && this.finish(roster)),
+      deps.rosters.change(convoyId, async (roster) => roster.details.state === state && this.expire(roster)),
     );
   }
 
@@ -137,6 +137,20 @@ export class ConvoyLifecycle {
       memberIds: membersAboard(roster).map((each) => each.userId),
     });
     this.tellMembers(roster);
+  }
+
+  /** A lobby for an event counts its days from the event's start, which can be moved. */
+  private async expire(roster: Roster): Promise<void> {
+    const { database, clock, rosters } = this.deps;
+    const { id: convoyId, state, eventId } = roster.details;
+    const [event] =
+      state === 'lobby' && eventId
+        ? await database.db.select({ startsAt: events.startsAt }).from(events).where(eq(events.id, eventId))
+        : [];
+    const expiresAt = event && new Date(event.startsAt.getTime() + LOBBY_LIFE_MS);
+    if (!expiresAt || expiresAt <= clock.now()) return this.finish(roster);
+    await rosters.writeConvoy(convoyId, { expiresAt });
+    await this.expiries.enqueue({ convoyId, state }, { at: expiresAt });
   }
 
   private tellMembers({ members, details }: Roster): void {

@@ -12,7 +12,8 @@ export function notifyOfConvoys({ hooks, rosters }: ConvoyServices, notification
       topic: 'convoyInvites',
       title: convoy.name,
       body,
-      path: `/join/${roster.code}`,
+      // Not the join link, whose code may change before it is opened.
+      path: `/convoys/${convoy.id}`,
       actorId: inviterId,
     });
   });
