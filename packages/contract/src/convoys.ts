@@ -253,6 +253,10 @@ export const convoysContract = {
   plan: get('/convoys/{id}/plan')
     .input(ById)
     .output(z.object({ plan: RoutePlan.nullable() })),
+  /** The plan drawn on a street map, for printing. Null with no plan. */
+  sheetMap: get('/convoys/{id}/sheet-map')
+    .input(ById)
+    .output(z.object({ svg: z.string().nullable() })),
   changeCourse: put('/convoys/{id}/plan').input(CourseChange.extend(ById.shape)).output(Convoy),
   nameSweep: put('/convoys/{id}/sweep')
     .input(ById.extend({ userId: Id.nullable() }))

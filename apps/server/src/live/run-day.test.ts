@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { MINUTE_MS, RouteLine, travel } from '@convoy/core';
+import { escapeXml, MINUTE_MS, RouteLine, travel } from '@convoy/core';
 import { ISLAND_PLACES } from '@convoy/sim';
 import { expect, test, vi } from 'vitest';
 import { activeConvoyOf, lobbyOf, secondDeviceOf } from '../../test/convoys';
@@ -129,6 +129,14 @@ test('when the leader leaves everyone hears who leads, and a sweep who inherits 
     .poll(() => other.phone.spoken)
     .toEqual([expect.stringMatching(/^member.* now leads the convoy/)]);
   expect(heir.driver.convoy.channel(id).convoy.sweepId).toBeNull();
+});
+
+test('the route sheet’s map has the roads and towns around the plan, and a stop’s name stays text', async () => {
+  const { id, leader } = await plannedConvoy([{ ...ISLAND_PLACES.eastTown, name: '<b>Tea & cake' }]);
+  const { svg } = await leader.api.convoys.sheetMap({ id });
+  expect(svg).toMatch(/<path d="M[^"]+" stroke="#aaa"/);
+  expect(svg).toContain('>Sump Sands<');
+  expect(svg).toContain(`>${escapeXml('<b>Tea & cake')}<`);
 });
 
 test('a passenger shares and records nothing, is no car, and cannot be the sweep', async () => {

@@ -1,22 +1,32 @@
 import type { Convoy } from '@convoy/contract';
-import { skipToken, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { queries, serverUrlOf, useUnits } from '@/data';
+import { driver } from '@/driver';
 import { PrintablePage } from '@/platform/PrintablePage';
 import { QueryView, Screen } from '@/ui';
 import { routeSheetHtml } from './route-sheet';
-import { useCourse } from './use-convoy';
 
 function RouteSheet({ convoy }: { convoy: Convoy }): ReactNode {
   const units = useUnits();
-  const course = useCourse(convoy);
   const joinUrl = convoy.code && serverUrlOf(`/join/${convoy.code}`);
   const html = useQuery({
-    queryKey: ['route-sheet', convoy.id, convoy.revision, units, Boolean(course?.plan)],
-    queryFn: course
-      ? () => routeSheetHtml({ convoy, course, route: course.plan?.route ?? null, units, joinUrl })
-      : skipToken,
+    queryKey: ['route-sheet', convoy.id, convoy.revision, units],
+    async queryFn() {
+      const { id, destName: name, destLat: lat, destLon: lon } = convoy;
+      const [{ plan }, { svg }] = await Promise.all([
+        driver.api.convoys.plan({ id }),
+        driver.api.convoys.sheetMap({ id }),
+      ]);
+      return routeSheetHtml({
+        convoy,
+        course: { destination: { name, lat, lon }, plan },
+        units,
+        joinUrl,
+        mapSvg: svg,
+      });
+    },
     meta: { isSaved: false },
   });
   return <QueryView query={html}>{(page) => <PrintablePage title="Route sheet" html={page} />}</QueryView>;

@@ -66,6 +66,7 @@ export default defineWalk({
     'GET /convoys/{id}/positions': onConvoy([...ABOARD, 'watcher']),
     'POST /convoys/{id}/positions': onConvoy(ABOARD, () => ({ lat: 46, lon: 8, ts: Date.now() })),
     'GET /convoys/{id}/plan': onConvoy([...ABOARD, 'watcher']),
+    'GET /convoys/{id}/sheet-map': onConvoy([...ABOARD, 'watcher']),
     'PUT /convoys/{id}/plan': onConvoy(['leader'], () => ({
       destination: { name: 'Lake', lat: 46, lon: 8 },
       plan: null,

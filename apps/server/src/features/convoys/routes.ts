@@ -1,5 +1,6 @@
 import { wholeList } from '../../database/paging';
 import { signedIn } from '../../http/endpoints';
+import { drawSheetMap } from './sheet-map';
 import { toConvoy } from './views';
 
 const route = signedIn.convoys;
@@ -56,6 +57,10 @@ export const convoyRoutes = {
   plan: route.plan.handler(async ({ input, context: { services, caller } }) => ({
     plan: await services.convoys.plans.get(caller.userId, input.id),
   })),
+  sheetMap: route.sheetMap.handler(async ({ input, context: { services, caller } }) => {
+    const plan = await services.convoys.plans.get(caller.userId, input.id);
+    return { svg: plan && (await drawSheetMap(services.tiles, plan)) };
+  }),
   changeCourse: route.changeCourse.handler(async ({ input, context: { services, caller } }) =>
     toConvoy(await services.convoys.plans.change(caller.userId, input.id, input), caller),
   ),
