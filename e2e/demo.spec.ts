@@ -18,6 +18,7 @@ test('demo: it opens on eight simulated cars under way, one falling behind, with
     if (process.env.LONG_TESTS) {
       test.setTimeout(8 * MINUTE_MS);
       await expect(page.getByText(/Split behind @sim_m3: 2 cars/)).toBeVisible({ timeout: 3 * MINUTE_MS });
+      await expect(page.getByText('5 of 8 here')).toBeVisible({ timeout: 2 * MINUTE_MS });
       await expect(page.getByText('The split has closed')).toBeVisible({ timeout: 4 * MINUTE_MS });
     }
     await page.goto(demo.url);
