@@ -25,9 +25,7 @@ export function drawn(page, ...layers) {
 }
 
 export async function markerOf(viewer, member) {
-  return (await drawn(viewer.page, 'car-arrows', 'car-shapes')).find(({ label }) =>
-    label.startsWith(`@${member.handle}`),
-  );
+  return (await drawn(viewer.page, 'car-bodies')).find(({ label }) => label.startsWith(`@${member.handle}`));
 }
 
 export async function tapPin(page, isWanted) {

@@ -13,7 +13,7 @@ import type { Guidance } from '../navigation/guidance';
 import { type Marker, orderOf, runningCarsOf } from './markers';
 
 export interface News {
-  kind: Advice['kind'] | 'alert' | 'all-here' | 'roster';
+  kind: Advice['kind'] | 'alert' | 'all-here' | 'roster' | 'request';
   text: string;
 }
 

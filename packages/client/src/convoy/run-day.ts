@@ -103,7 +103,7 @@ export class RunDay {
         for (const alert of alerts)
           if (!before.alerts.includes(alert)) this.takeAlert(channel, lookout, alert);
         if (convoy && before.convoy)
-          for (const text of rosterNews(before.convoy, convoy, ownId)) this.tell({ kind: 'roster', text });
+          for (const news of rosterNews(before.convoy, convoy, ownId)) this.tell(news);
       }),
       live.on('heard', ({ alertId, userId }) => {
         const { receipt } = this.state.getState();

@@ -1,31 +1,42 @@
 import { carsOf, type ConvoyChannel, orderOf } from '@convoy/client';
 import type { Convoy, ConvoyMember } from '@convoy/contract';
-import { arrivalTimeOf, formatDuration, formatMeasure, measureApproach, type RouteLine } from '@convoy/core';
-import { Fragment, memo, type ReactNode, useEffect, useRef, useState } from 'react';
-import { ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
+import {
+  arrivalTimeOf,
+  formatDuration,
+  formatMeasure,
+  measureApproach,
+  type RouteLine,
+  SPLIT_S,
+} from '@convoy/core';
+import { memo, type ReactNode, useEffect, useRef, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useUnits, useUser } from '@/data';
 import { driver } from '@/driver';
-import { formatClock, Icon, layout, ProgressBar, SPACE, Text, useColors } from '@/ui';
+import { formatClock, HAIRLINE, Icon, layout, ProgressBar, RADIUS, SPACE, Text, useColors } from '@/ui';
+import { FONT } from '@/ui/fonts';
+import { ConvoyRail } from './ConvoyRail';
 import { describeMarker, MARKER_LOOK, roleWordOf } from './marker-look';
 
-const CARD_WIDTH = 96;
-const DOT = 12;
+const OWN_WIDTH = 54;
+const GAP_WIDTH = 44;
+const CARD_PADDING = 5;
 
-/** Only this card redraws when its car moves. */
-const CarCard = memo(function CarCard({
-  channel,
-  member,
-  role,
-}: {
+interface CardProps {
   channel: ConvoyChannel;
   member: ConvoyMember;
-  role: string;
-}): ReactNode {
+  /** Another car's role, or this one's place in the order. */
+  note: string;
+  /** A longer name is cut; a state's words may widen it. */
+  width: number;
+}
+
+/** Only this card redraws when its car moves. */
+const CarCard = memo(function CarCard({ channel, member, note, width }: CardProps): ReactNode {
   const [colors, units, user] = [useColors(), useUnits(), useUser()];
   const { userId, person } = member;
-  const card = useStore(
+  const { state, words, progress, arrival } = useStore(
     channel.markers,
     useShallow((markers) => {
       const marker = markers[userId];
@@ -39,148 +50,127 @@ const CarCard = memo(function CarCard({
     }),
   );
   const isSpeaking = useStore(driver.voice.state, ({ speakingUserIds }) => speakingUserIds.includes(userId));
-  const { icon, color } = MARKER_LOOK[card.state];
+  const { icon, color } = MARKER_LOOK[state];
   const isOwn = userId === user.id;
+  const ink = isOwn || isSpeaking ? 'primary' : color;
+  const details = isOwn
+    ? [note || words]
+    : [arrival, isSpeaking ? 'Speaking' : state === 'driving' ? note : words];
   return (
-    <View testID={`member-${person.handle}`} style={styles.card}>
+    <View
+      testID={`member-${person.handle}`}
+      style={[
+        styles.card,
+        {
+          minWidth: width,
+          backgroundColor: colors.surface,
+          borderColor: colors[isOwn ? 'primary' : 'outlineVariant'],
+        },
+      ]}
+    >
       <View style={styles.line}>
-        <Icon
-          name={isSpeaking ? 'volume-high' : icon}
-          size={16}
-          color={colors[isSpeaking || isOwn ? 'primary' : color]}
-        />
+        {!isOwn && (isSpeaking || state !== 'driving') && (
+          <Icon name={isSpeaking ? 'volume-high' : icon} size={16} color={colors[ink]} />
+        )}
         <Text
-          variant="titleSmall"
+          variant="headlineSmall"
           numberOfLines={1}
-          color={isOwn ? 'primary' : undefined}
-          style={layout.fill}
+          color={ink}
+          style={{ maxWidth: width - 2 * (CARD_PADDING + HAIRLINE) }}
         >
-          {isOwn ? 'You' : `@${person.handle}`}
+          {isOwn ? 'You' : person.handle}
         </Text>
       </View>
       <ProgressBar
         label={`Progress of @${person.handle}`}
-        fraction={card.progress}
-        color={card.state === 'lagging' ? 'tertiary' : isOwn ? 'primary' : 'secondary'}
+        fraction={progress}
+        color={state === 'lagging' ? 'tertiary' : isOwn ? 'primary' : 'secondary'}
       />
       <Text
-        variant="labelMedium"
-        color={card.state === 'lagging' ? 'tertiary' : 'onSurfaceVariant'}
+        color={state === 'lagging' ? 'tertiary' : 'onSurfaceVariant'}
         numberOfLines={1}
+        style={styles.detail}
       >
-        {[card.arrival, isSpeaking ? 'Speaking' : card.state === 'driving' ? role : card.words]
-          .filter(Boolean)
-          .join(' · ')}
+        {details.filter(Boolean).join(' ')}
       </Text>
     </View>
   );
 });
 
-/** Every car and stop along the route, from start to finish. */
-function Rail({ channel, planLine }: { channel: ConvoyChannel; planLine: RouteLine | null }): ReactNode {
-  const [colors, user] = [useColors(), useUser()];
-  const markers = useStore(channel.markers);
-  const cars = Object.entries(markers).flatMap(([userId, { position, state }]) =>
-    position?.remainingM == null ? [] : [{ userId, state, ...position, remainingM: position.remainingM }],
-  );
-  const [some] = cars;
-  const totalM = Math.max(
-    planLine?.lengthM ?? (some ? some.remainingM / Math.max(0.01, 1 - (some.progress ?? 0)) : 1),
-    ...cars.map((car) => car.remainingM),
-    1,
-  );
-  const at = (remainingM: number): ViewStyle => ({ left: `${100 * (1 - remainingM / totalM)}%` });
+const Gap = memo(function Gap({ gapS, length }: { gapS: number; length: string }): ReactNode {
   return (
-    <View aria-hidden style={styles.rail}>
-      <View style={[styles.road, { backgroundColor: colors.outlineVariant }]} />
-      {[...(planLine?.stopsM ?? []).map((stopM) => (planLine?.lengthM ?? 0) - stopM), 0].map(
-        (remainingM, index) => (
-          <View key={index} style={[styles.stop, at(remainingM), { backgroundColor: colors.secondary }]} />
-        ),
-      )}
-      {cars.map(({ userId, remainingM, state }) => (
-        <View
-          key={userId}
-          style={[
-            styles.dot,
-            at(remainingM),
-            {
-              borderColor: colors.surface,
-              backgroundColor: colors[userId === user.id ? 'primary' : MARKER_LOOK[state].color],
-            },
-            userId === user.id && styles.own,
-          ]}
-        />
-      ))}
+    <View style={styles.gap}>
+      <Text variant="headlineSmall" color={gapS >= SPLIT_S ? 'tertiary' : undefined}>
+        {formatDuration(gapS)}
+      </Text>
+      <Text muted style={[styles.detail, styles.length]}>
+        {length}
+      </Text>
     </View>
   );
-}
+});
 
-/** The cars in road order, front first, with the gap between each and the next. */
+/** The cars in road order, driving from left to right, with the gap between each and the next. */
 export function ConvoyStrip({ convoy, planLine }: { convoy: Convoy; planLine: RouteLine | null }): ReactNode {
   const [units, user] = [useUnits(), useUser()];
   const channel = driver.convoy.channel(convoy.id);
   const scroller = useRef<ScrollView>(null);
+  const [stripWidth, setStripWidth] = useState(0);
+  const [widths, setWidths] = useState<Record<string, number>>({});
   const isLive = useStore(channel.state, (state) => state.isLive);
-  const order = useStore(
-    channel.markers,
-    useShallow((markers) =>
-      orderOf(markers).map(
-        ({ userId, gapM, gapS }) => `${userId} ${Math.round(gapM / 100) * 100} ${Math.round(gapS / 5) * 5}`,
-      ),
-    ),
+  const order = orderOf(useStore(channel.markers));
+  const cars = carsOf(convoy)
+    .map((member) => {
+      const index = order.findIndex(({ userId }) => userId === member.userId);
+      return { member, placed: order[index], index: index < 0 ? order.length : index };
+    })
+    .sort((a, b) => b.index - a.index);
+  const ownIndex = cars.findIndex(({ member, placed }) => placed && member.userId === user.id);
+  // You stay in the middle, between the car behind and the car ahead. Without a car, the strip shows the front.
+  const x = (ownIndex < 0 ? cars : cars.slice(0, ownIndex)).reduce(
+    (total, { member }) => total + (widths[member.userId] ?? 0),
+    (OWN_WIDTH - stripWidth) / 2,
   );
-  const cars = carsOf(convoy);
-  const placed = order.flatMap((entry) => {
-    const [userId, gapM, gapS] = entry.split(' ');
-    const member = cars.find((each) => each.userId === userId);
-    return member ? [{ member, gapM: Number(gapM), gapS: Number(gapS) }] : [];
-  });
-  const rest = cars
-    .filter((member) => !placed.some((car) => car.member === member))
-    .map((member) => ({ member, gapM: null, gapS: 0 }));
-  const ownIndex = placed.findIndex(({ member }) => member.userId === user.id);
-  const [cardWidths, setCardWidths] = useState<Record<string, number>>({});
-  // Keeps the car ahead of you at the strip's edge, with you and the car behind after it.
-  const x = placed
-    .slice(0, Math.max(0, ownIndex - 1))
-    .reduce((total, { member }) => total + (cardWidths[member.userId] ?? CARD_WIDTH) + styles.gap.width, 0);
-  useEffect(() => scroller.current?.scrollTo({ x, animated: false }), [x]);
+  useEffect(() => scroller.current?.scrollTo({ x: Math.max(0, x), animated: false }), [x, cars.length]);
+  const neighbourWidth = Math.max(OWN_WIDTH, Math.floor((stripWidth - OWN_WIDTH) / 2) - GAP_WIDTH);
   return (
     <View testID="convoy-strip" style={!isLive && styles.stale}>
-      <Rail channel={channel} planLine={planLine} />
+      <ConvoyRail {...{ channel, planLine }} />
       <ScrollView
         ref={scroller}
         horizontal
         tabIndex={0}
-        aria-label="Cars in road order"
+        aria-label="Cars in road order, last first"
         showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.cars}
+        onLayout={({ nativeEvent }) => setStripWidth(nativeEvent.layout.width)}
       >
-        {[...placed, ...rest].map(({ member, gapM, gapS }, index) => (
-          <Fragment key={member.userId}>
-            {index > 0 && (
-              <View style={styles.gap}>
-                {gapM !== null && (
-                  <Text variant="labelSmall" muted style={styles.gapText}>
-                    {`${formatDuration(gapS)}\n${formatMeasure(measureApproach(gapM, units))}`.replace(
-                      / /g,
-                      '',
-                    )}
-                  </Text>
-                )}
-              </View>
-            )}
+        {cars.map(({ member, placed, index }) => {
+          const isOwn = member.userId === user.id;
+          const ownNote = placed ? `${index + 1}/${order.length}` : '';
+          return (
             <View
-              onLayout={({
-                nativeEvent: {
-                  layout: { width },
-                },
-              }) => setCardWidths((widths) => ({ ...widths, [member.userId]: width }))}
+              key={member.userId}
+              style={[styles.car, !placed && styles.unplaced]}
+              onLayout={({ nativeEvent }) => {
+                const { width } = nativeEvent.layout;
+                setWidths((before) => ({ ...before, [member.userId]: width }));
+              }}
             >
-              <CarCard channel={channel} member={member} role={roleWordOf(convoy, member)} />
+              <CarCard
+                {...{ channel, member }}
+                note={isOwn ? ownNote : roleWordOf(convoy, member)}
+                width={isOwn ? OWN_WIDTH : neighbourWidth}
+              />
+              {placed && index > 0 && (
+                <Gap
+                  gapS={Math.ceil(placed.gapS)}
+                  length={formatMeasure(measureApproach(placed.gapM, units))}
+                />
+              )}
             </View>
-          </Fragment>
-        ))}
+          );
+        })}
       </ScrollView>
     </View>
   );
@@ -188,20 +178,12 @@ export function ConvoyStrip({ convoy, planLine }: { convoy: Convoy; planLine: Ro
 
 const styles = StyleSheet.create({
   stale: { opacity: 0.5 },
-  card: { minWidth: CARD_WIDTH, maxWidth: 2 * CARD_WIDTH, gap: 3 },
-  line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
-  gap: { width: 40, justifyContent: 'center' },
-  gapText: { textAlign: 'center', letterSpacing: 0, fontSize: 11 },
-  rail: { height: 18, marginHorizontal: DOT / 2, marginBottom: 2, justifyContent: 'center' },
-  road: { height: 3 },
-  stop: { position: 'absolute', width: 3, height: 16 },
-  dot: {
-    position: 'absolute',
-    width: DOT,
-    height: DOT,
-    marginLeft: -DOT / 2,
-    borderRadius: DOT,
-    borderWidth: 1.5,
-  },
-  own: { zIndex: 1, transform: [{ scale: 1.3 }] },
+  cars: { flexGrow: 1, justifyContent: 'center' },
+  car: { flexDirection: 'row' },
+  unplaced: { paddingRight: SPACE.l },
+  card: { paddingHorizontal: CARD_PADDING, borderWidth: HAIRLINE, borderRadius: RADIUS },
+  line: { ...layout.row, gap: 2 },
+  detail: { fontFamily: FONT.condensed, fontSize: 18, lineHeight: 22 },
+  length: { fontSize: 16, lineHeight: 18 },
+  gap: { minWidth: GAP_WIDTH, alignItems: 'center', justifyContent: 'center', paddingHorizontal: 2 },
 });

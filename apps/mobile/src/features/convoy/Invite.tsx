@@ -22,6 +22,7 @@ import {
   Tag,
   useDebounced,
 } from '@/ui';
+import { useIsAtTheWheel } from './use-convoy';
 
 function InviteByName({ convoy }: { convoy: Convoy }): ReactNode {
   const user = useUser();
@@ -33,6 +34,7 @@ function InviteByName({ convoy }: { convoy: Convoy }): ReactNode {
   );
   const following = useQuery(queries.people.following.queryOptions({ input: { id: user.id, limit: 50 } }));
   const clubs = useOwnClubs();
+  const isAtTheWheel = useIsAtTheWheel();
   const invite = useMutation({
     mutationFn: ({ id, isClub }: { id: string; isClub?: boolean }) =>
       isClub
@@ -65,14 +67,16 @@ function InviteByName({ convoy }: { convoy: Convoy }): ReactNode {
           ))}
         </Section>
       )}
-      <Input
-        label="Find by handle"
-        icon="magnify"
-        autoCapitalize="none"
-        autoCorrect={false}
-        value={text}
-        onChangeText={setText}
-      />
+      {!isAtTheWheel && (
+        <Input
+          label="Find by handle"
+          icon="magnify"
+          autoCapitalize="none"
+          autoCorrect={false}
+          value={text}
+          onChangeText={setText}
+        />
+      )}
       <QueryView query={q ? found : following}>
         {({ items }) =>
           items.length > 0 && (

@@ -1,10 +1,12 @@
 import type { ConvoyChannel } from '@convoy/client';
 import type { Convoy } from '@convoy/contract';
 import type { LatLon } from '@convoy/core';
+import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { queries } from '@/data';
 import { driver } from '@/driver';
 import { NO_TYPING, ThreadView } from '@/features/chat/ThreadView';
 import { StorageNotice } from '@/features/drive/RecordScreen';
@@ -12,6 +14,7 @@ import { DriveLayout, MapButton } from '@/features/navigation/DriveLayout';
 import { Readings } from '@/features/navigation/Readings';
 import { DriveKey, MusicModeRow, MuteKey, TalkKey, VoiceNotice } from '@/features/voice/VoiceControls';
 import { formatClock, layout, Row, Section, Sheet, SPACE, Tag } from '@/ui';
+import { Admissions } from './Admissions';
 import { AlertSheet } from './AlertSheet';
 import { ConvoyStrip } from './ConvoyStrip';
 import { CourseEditor } from './CourseEditor';
@@ -20,7 +23,7 @@ import { Members } from './Members';
 import { OwnSettings } from './OwnSettings';
 import { RollCallCard } from './RollCallCard';
 import { SharingBadge } from './SharingBadge';
-import { AdmissionNotices, BlockedNotice, Bulletins, ConnectionNotice, SharingProblem } from './notices';
+import { BlockedNotice, Bulletins, ConnectionNotice, SharingProblem } from './notices';
 import { useCourse, useIsAtTheWheel, usePlanLine } from './use-convoy';
 
 type OpenSheet = 'alert' | 'chat' | 'convoy' | 'course' | LatLon | null;
@@ -31,6 +34,20 @@ export function GroupReadings({ channel }: { channel: ConvoyChannel }): ReactNod
       groupArrivalAt={useStore(channel.group, ({ arrivalAt }) =>
         arrivalAt === null ? null : formatClock(arrivalAt),
       )}
+    />
+  );
+}
+
+function ChatButton({ convoy, onPress }: { convoy: Convoy; onPress: () => void }): ReactNode {
+  const hasUnread = Boolean(
+    useQuery(queries.chat.get.queryOptions({ input: { id: convoy.id } })).data?.unreadCount,
+  );
+  return (
+    <MapButton
+      icon={hasUnread ? 'message-badge' : 'message-outline'}
+      color={hasUnread ? 'primary' : undefined}
+      label="Chat"
+      onPress={onPress}
     />
   );
 }
@@ -51,6 +68,7 @@ export function LiveView({ convoy }: { convoy: Convoy }): ReactNode {
   const [sheet, setSheet] = useState<OpenSheet>(null);
   const close = (): void => setSheet(null);
   const isMember = convoy.role === 'leader' || convoy.role === 'member';
+  const isSimulated = convoy.members.some(({ person }) => person.isSimulated);
   const notices = (
     <>
       <ConnectionNotice />
@@ -58,10 +76,10 @@ export function LiveView({ convoy }: { convoy: Convoy }): ReactNode {
       <StorageNotice />
       <VoiceNotice />
       <BlockedNotice convoy={convoy} />
-      <AdmissionNotices convoy={convoy} />
+      <Admissions convoy={convoy} />
       <Bulletins convoy={convoy} />
       <RollCallCard convoy={convoy} />
-      {convoy.members.some(({ person }) => person.isSimulated) && (
+      {isSimulated && (
         <View style={layout.row}>
           <Tag icon="robot-outline" label="Simulated drivers" color="onSurface" />
         </View>
@@ -70,7 +88,7 @@ export function LiveView({ convoy }: { convoy: Convoy }): ReactNode {
   );
   const ownTools = (
     <>
-      {isMember && <MapButton icon="message-outline" label="Chat" onPress={() => setSheet('chat')} />}
+      {isMember && <ChatButton convoy={convoy} onPress={() => setSheet('chat')} />}
       <MapButton icon="account-group-outline" label="Convoy" onPress={() => setSheet('convoy')} />
     </>
   );
@@ -109,6 +127,11 @@ export function LiveView({ convoy }: { convoy: Convoy }): ReactNode {
               subtitle="A landscape screen for the dash"
               onPress={() => (close(), router.push('/car'))}
             />
+            <Row
+              icon="printer-outline"
+              title="Route sheet"
+              onPress={() => (close(), router.push(`/convoys/${convoy.id}/sheet`))}
+            />
           </Section>
         )}
         <Members convoy={convoy} onAsk={close} />
@@ -133,6 +156,5 @@ function ChangeCourseRow({ onPress }: { onPress: () => void }): ReactNode {
 
 const styles = StyleSheet.create({
   stack: { gap: SPACE.s },
-
-  keys: { flexDirection: 'row', gap: SPACE.m },
+  keys: { flexDirection: 'row', gap: SPACE.xl },
 });

@@ -105,7 +105,9 @@ export function SharingBadge({ convoy, isBrief }: { convoy: Convoy; isBrief?: bo
   const isSharing = convoyId === convoy.id && status === 'sharing';
   const isPaused = convoyId === convoy.id && status === 'paused';
   const audience = [
-    listHandles(members, 1) || 'no member yet',
+    members[0]
+      ? `@${members[0].handle}${members.length > 1 ? ` +${members.length - 1}` : ''}`
+      : 'no member yet',
     convoy.watcherCount > 0 && `${convoy.watcherCount} in the club`,
     hasLink && 'your watch link',
   ]
@@ -158,8 +160,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACE.s,
     minHeight: TARGET.parked,
-    paddingLeft: SPACE.m,
+    paddingLeft: SPACE.s,
     paddingVertical: 2,
   },
-  action: { paddingHorizontal: SPACE.s, minWidth: TARGET.parked },
+  action: { paddingHorizontal: SPACE.xs, minWidth: TARGET.parked },
 });

@@ -2,15 +2,16 @@ import type { SharingStatus } from '@convoy/client';
 import { ALERT_WORDS, type Convoy, isAboard } from '@convoy/contract';
 import { MINUTE_MS, SECOND_MS } from '@convoy/core';
 import type { ComponentProps, ReactNode } from 'react';
-import { Linking, View } from 'react-native';
+import { Linking, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { driver } from '@/driver';
 import { CAN_TRACK_IN_BACKGROUND } from '@/platform/location';
-import { attempt, layout, Notice, RADIUS, Text, useColors, useNow } from '@/ui';
+import { attempt, Notice, RADIUS, SPACE, Text, Touchable, useColors, useNow } from '@/ui';
 import { askForBackground, askForLocation } from './actions';
 
 const BULLETIN_SHOWN_MS = 20 * SECOND_MS;
 const RECEIPT_SHOWN_MS = MINUTE_MS;
+const GOOD_NEWS = ['regrouped', 'back', 'all-here', 'roster'];
 
 export function ConnectionNotice(): ReactNode {
   const isReconnecting = useStore(driver.live.state, ({ status }) => status === 'reconnecting');
@@ -27,19 +28,6 @@ export function BlockedNotice({ convoy }: { convoy: Convoy }): ReactNode {
   ) : null;
 }
 
-export function AdmissionNotices({ convoy }: { convoy: Convoy }): ReactNode {
-  return convoy.members
-    .filter(({ status }) => status === 'waiting' && convoy.role === 'leader')
-    .map(({ userId, person }) => (
-      <Notice
-        key={userId}
-        icon="account-plus-outline"
-        title={`@${person.handle} asks to join`}
-        action={{ label: 'Let in', onPress: () => attempt(driver.convoy.admit(convoy.id, userId)) }}
-      />
-    ));
-}
-
 /** The latest alert or advice, and who has heard this driver's own alert. */
 export function Bulletins({ convoy }: { convoy: Convoy }): ReactNode {
   const now = useNow(2 * SECOND_MS);
@@ -51,20 +39,20 @@ export function Bulletins({ convoy }: { convoy: Convoy }): ReactNode {
   const listenerCount = convoy.members.filter(({ status }) => isAboard(status)).length - 1;
   return (
     <>
-      {bulletin && now - bulletin.at < BULLETIN_SHOWN_MS && (
-        <View
-          role="alert"
-          style={[
-            layout.padded,
-            {
-              borderRadius: RADIUS,
-              backgroundColor: colors[bulletin.kind === 'regrouped' ? 'secondary' : 'tertiary'],
-            },
-          ]}
-        >
-          <Text variant="headlineMedium" color="onPrimary">
-            {bulletin.text}
-          </Text>
+      {bulletin && bulletin.kind !== 'request' && now - bulletin.at < BULLETIN_SHOWN_MS && (
+        <View role="alert">
+          <Touchable
+            accessibilityHint="Dismisses it"
+            style={[
+              styles.bulletin,
+              { backgroundColor: colors[GOOD_NEWS.includes(bulletin.kind) ? 'secondary' : 'tertiary'] },
+            ]}
+            onPress={() => driver.runDay.state.setState({ bulletin: null })}
+          >
+            <Text variant="headlineSmall" color="onPrimary" numberOfLines={3}>
+              {bulletin.text}
+            </Text>
+          </Touchable>
         </View>
       )}
       {isWaiting && <Notice tone="warning" icon="bullhorn" title="Alert not sent yet" />}
@@ -119,3 +107,7 @@ export function SharingProblem({ convoy }: { convoy: Convoy }): ReactNode {
     convoy.role === 'watcher' ? undefined : notices[convoyId === convoy.id ? status : 'no-convoy'];
   return notice ? <Notice tone="warning" {...notice} /> : null;
 }
+
+const styles = StyleSheet.create({
+  bulletin: { borderRadius: RADIUS, paddingHorizontal: SPACE.m, paddingVertical: 10 },
+});

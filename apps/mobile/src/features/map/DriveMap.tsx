@@ -17,11 +17,11 @@ const REDUCED_MOTION_FRAME_MS = 1000;
 const TRACED_POINTS = 2000;
 const ARROW_SIZE = 48;
 /** The share of the free map that lies ahead of the car. */
-const AHEAD_SHARE = 0.84;
+const AHEAD_SHARE = 0.68;
 /** The map turns towards the car's heading at this share of the difference each second. */
 const TURN_RATE = 2.5;
 /** Closer in town, wider at speed. */
-const zoomFor = (speedMps: number): number => 15.6 - Math.min(1.4, speedMps / 20);
+const zoomFor = (speedMps: number): number => 16.6 - Math.min(2.2, speedMps / 12);
 
 export type CameraMode = 'follow' | 'overview' | 'free';
 
@@ -68,9 +68,9 @@ export function DriveMap({ channel, course, mode, padding, onGesture, onLongPres
   useEffect(() => {
     if (!map) return;
     let camera: { bearing: number; zoom: number } | null = null;
-    let [fittedCount, tracedCount, drawn] = [-1, 0, ''];
+    let [fittedCount, tracedCount, drawn, drawnAt] = [-1, 0, '', 0];
     const drawFrame = (): void => {
-      const now = Date.now();
+      const now = (drawnAt = Date.now());
       const own = scene.ownPose(now + (isFollowing ? frameMs : 0));
       const trace = channel || course ? null : driver.recorder.track;
       const cars = [...scene.others(now), ...(own && !isFollowing ? [carFeature(own, { icon: 'own' })] : [])];
@@ -119,7 +119,14 @@ export function DriveMap({ channel, course, mode, padding, onGesture, onLongPres
     };
     drawFrame();
     const timer = setInterval(drawFrame, frameMs);
-    return () => clearInterval(timer);
+    // A locked iPhone stops timers while CarPlay still shows this map, so there each fix draws a frame.
+    const stopListening = driver.guidance.state.subscribe(
+      () => Date.now() - drawnAt > 2 * frameMs && drawFrame(),
+    );
+    return () => {
+      clearInterval(timer);
+      stopListening();
+    };
   }, [
     map,
     scene,

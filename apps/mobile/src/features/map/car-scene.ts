@@ -23,6 +23,10 @@ const RANKS: Record<MarkerState, number> = {
   'not-sharing': 6,
 };
 
+const MAX_NAME_LENGTH = 13;
+const shorten = (handle: string): string =>
+  handle.length > MAX_NAME_LENGTH ? `${handle.slice(0, MAX_NAME_LENGTH - 1)}…` : handle;
+
 /** Works out where each car is drawn at any moment. It holds no React, so a position redraws no screen. */
 export class CarScene {
   private readonly glides = new Map<string, Glide>();
@@ -55,7 +59,7 @@ export class CarScene {
       return [
         carFeature(pose, {
           icon: state,
-          label: `@${person.handle}${detail && `\n${detail}`}`,
+          label: `@${shorten(person.handle)}${detail && `\n${detail}`}`,
           rank,
           tone,
           opacity: isLive ? 1 : 0.45,

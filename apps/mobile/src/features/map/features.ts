@@ -44,6 +44,17 @@ interface CarLook {
   opacity?: number;
 }
 
+/** The sprite that turns with the heading. Any state but driving also gets its own shape, as a badge. */
+const BODIES: Record<CarLook['icon'], string> = {
+  own: 'own',
+  driving: 'driving',
+  stopped: 'car',
+  arrived: 'car',
+  lagging: 'car-lagging',
+  'signal-lost': 'car-lost',
+  hazard: '',
+};
+
 export function carFeature(pose: LatLon & { heading: number | null }, look: CarLook): Feature {
   return pointFeature(pose, {
     label: '',
@@ -51,7 +62,8 @@ export function carFeature(pose: LatLon & { heading: number | null }, look: CarL
     tone: 'plain',
     opacity: 1,
     heading: pose.heading ?? 0,
-    isArrow: look.icon === 'own' || look.icon === 'driving',
+    body: BODIES[look.icon],
+    hasBadge: look.icon !== 'own' && look.icon !== 'driving',
     ...look,
   });
 }

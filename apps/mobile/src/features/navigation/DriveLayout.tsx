@@ -4,14 +4,14 @@ import { useIsFocused } from 'expo-router';
 import { type ComponentProps, type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useStore } from 'zustand';
-import { driver } from '@/driver';
 import { type CameraMode, DriveMap } from '@/features/map/DriveMap';
 import { useScreenAwake } from '@/platform/keep-awake';
 import { AtTheWheel, HAIRLINE, IconButton, layout, SPACE, TARGET, useColors } from '@/ui';
+import { SpeedPlate } from './Readings';
 import { TurnCard } from './TurnCard';
 
-const SIDE_WIDTH = 370;
+const SIDE_WIDTH = 360;
+const ABOVE_CREDIT = 20;
 
 interface Props {
   channel: ConvoyChannel | null;
@@ -63,7 +63,6 @@ export function DriveLayout({
   const { width, height } = useWindowDimensions();
   const [mode, setMode] = useState<CameraMode>('follow');
   const [covered, setCovered] = useState({ top: 0, bottom: 0 });
-  const areTurnsMuted = useStore(driver.announcer.state, (state) => state.areTurnsMuted);
   const isFocused = useIsFocused();
   useScreenAwake();
   const isWide = width > height;
@@ -99,7 +98,10 @@ export function DriveLayout({
             {badge}
           </View>
           <View style={styles.notices}>{notices}</View>
-          <View style={[styles.buttons, { top: covered.top }, isWide && { marginBottom: insets.bottom }]}>
+          <View style={[styles.corner, isWide && { marginBottom: insets.bottom }]}>
+            {course && <SpeedPlate />}
+          </View>
+          <View style={[styles.buttons, isWide && { paddingBottom: insets.bottom }]}>
             {mode === 'follow' ? (
               <MapButton
                 isCarSize={isCarSize}
@@ -114,13 +116,6 @@ export function DriveLayout({
                 label="Recentre"
                 color="primary"
                 onPress={() => setMode('follow')}
-              />
-            )}
-            {course && !isCarSize && (
-              <MapButton
-                icon={areTurnsMuted ? 'volume-off' : 'volume-high'}
-                label={areTurnsMuted ? 'Speak turns' : 'Silence turns'}
-                onPress={() => driver.announcer.state.setState({ areTurnsMuted: !areTurnsMuted })}
               />
             )}
             {tools}
@@ -152,12 +147,12 @@ const styles = StyleSheet.create({
   overMap: { flex: 1, minWidth: 0, paddingHorizontal: SPACE.s, pointerEvents: 'box-none' },
   top: { gap: SPACE.xs, paddingTop: SPACE.s, paddingBottom: SPACE.xs },
   notices: { gap: SPACE.xs, zIndex: 1, pointerEvents: 'box-none' },
+  corner: { position: 'absolute', left: SPACE.s, bottom: ABOVE_CREDIT, pointerEvents: 'none' },
   buttons: {
-    position: 'absolute',
-    left: SPACE.s,
-    right: SPACE.s,
-    bottom: SPACE.l + SPACE.xs,
-    // On a short screen they form a second column, and never cover the turn card.
+    flex: 1,
+    minHeight: 0,
+    marginBottom: ABOVE_CREDIT,
+    // Where notices leave too little height, they form a second column.
     flexWrap: 'wrap-reverse',
     justifyContent: 'flex-end',
     gap: SPACE.s,

@@ -5,32 +5,59 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useUnits } from '@/data';
 import { driver } from '@/driver';
-import { formatClock, SPACE, Stat } from '@/ui';
+import { formatClock, Panel, SPACE, Text } from '@/ui';
 
-/** Speed now, distance left and arrival time. `groupArrivalAt` is the last car's. */
+/** Distance left and arrival time. `groupArrivalAt` is the last car's. */
 export function Readings({ groupArrivalAt }: { groupArrivalAt?: string | null }): ReactNode {
   const units = useUnits();
-  const { speed, left, arrival } = useStore(
+  const { left, arrival } = useStore(
     driver.guidance.state,
     useShallow(({ position, remainingM, etaS }) => ({
-      speed: position && measureSpeed(position.speedMps ?? 0, units).value,
       left: remainingM === null ? null : measureDistance(remainingM, units).value,
       arrival: etaS === null || !position ? null : formatClock(position.ts + etaS * SECOND_MS),
     })),
   );
-  const reading = (label: string, value?: string | null): ReactNode =>
-    value ? <Stat variant="headlineLarge" label={label} value={value} /> : null;
-  if (!speed && !groupArrivalAt) return null;
+  const reading = (value: string | null | undefined, label: string): ReactNode =>
+    value ? (
+      <Text variant="headlineLarge">
+        {value}
+        <Text variant="labelMedium" muted>{` ${label}`}</Text>
+      </Text>
+    ) : null;
   return (
     <View style={styles.readings}>
-      {reading(measureSpeed(0, units).unit, speed)}
-      {reading(`${units} left`, left)}
-      {reading('Arrive', arrival)}
-      {reading('All there', groupArrivalAt)}
+      {reading(left, units)}
+      {reading(arrival, groupArrivalAt ? 'you' : 'arrival')}
+      {reading(groupArrivalAt, 'last car')}
     </View>
   );
 }
 
+export function SpeedPlate(): ReactNode {
+  const units = useUnits();
+  const speed = useStore(
+    driver.guidance.state,
+    useShallow(({ position }) => position && measureSpeed(position.speedMps ?? 0, units)),
+  );
+  return (
+    speed && (
+      <Panel style={styles.plate}>
+        <Text variant="headlineLarge">{speed.value}</Text>
+        <Text variant="labelSmall" muted>
+          {speed.unit}
+        </Text>
+      </Panel>
+    )
+  );
+}
+
 const styles = StyleSheet.create({
-  readings: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACE.m },
+  readings: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACE.s },
+  plate: {
+    minWidth: 56,
+    minHeight: 56,
+    alignItems: 'center',
+    alignSelf: 'flex-start',
+    paddingHorizontal: SPACE.xs,
+  },
 });

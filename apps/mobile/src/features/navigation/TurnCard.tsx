@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useUnits } from '@/data';
 import { driver } from '@/driver';
-import { Icon, type IconName, layout, Panel, SPACE, Text, useColors } from '@/ui';
+import { Icon, IconButton, type IconName, layout, Panel, RADIUS, SPACE, Text, useColors } from '@/ui';
 import { turnIcon, turnWords } from './turn-icon';
 
 /** The turn after is shown when it follows within this distance. */
@@ -49,13 +49,25 @@ function toCard(state: GuidanceState, units: Units): Card | null {
   return {
     icon: turnIcon(turn.step),
     ...measureApproach(turn.inM, units),
-    words: turnWords(turn.step),
+    words: turn.step.type === 'arrive' ? (state.nextStop ?? course.destination).name : turnWords(turn.step),
     ...then,
     note,
   };
 }
 
-/** The next turn, to be read in a glance. */
+function SpeechSwitch(): ReactNode {
+  const areTurnsMuted = useStore(driver.announcer.state, (state) => state.areTurnsMuted);
+  return (
+    <IconButton
+      icon={areTurnsMuted ? 'volume-off' : 'volume-high'}
+      label={areTurnsMuted ? 'Speak turns' : 'Silence turns'}
+      color={areTurnsMuted ? 'tertiary' : 'onSurfaceVariant'}
+      onPress={() => driver.announcer.state.setState({ areTurnsMuted: !areTurnsMuted })}
+    />
+  );
+}
+
+/** The next turn, to be read in a glance. Its height holds still from turn to turn, and so does the map under it. */
 export function TurnCard(): ReactNode {
   const [colors, units] = [useColors(), useUnits()];
   const card = useStore(
@@ -63,39 +75,48 @@ export function TurnCard(): ReactNode {
     useShallow((state) => toCard(state, units)),
   );
   if (!card) return null;
+  const words = (
+    <Text variant="headlineLarge" numberOfLines={1}>
+      {card.words}
+    </Text>
+  );
   return (
     <Panel testID="turn-card">
       <View style={styles.main}>
-        <Icon name={card.icon} size={68} color={colors.secondary} />
-        <View style={layout.fill}>
-          {card.value !== undefined && (
-            <Text variant="displayLarge">
-              {card.value}
-              {card.unit ? <Text variant="headlineMedium" muted>{` ${card.unit}`}</Text> : null}
-            </Text>
-          )}
-          <Text variant="headlineLarge" numberOfLines={1}>
-            {card.words}
-          </Text>
-        </View>
-      </View>
-      {(card.thenIcon || card.note) && (
-        <View style={[styles.after, { backgroundColor: colors.surfaceVariant }]}>
-          {card.note ? (
-            <Text variant="titleMedium" color="tertiary">
-              {card.note}
-            </Text>
-          ) : (
-            <>
-              <Text variant="headlineSmall" muted>
+        <View style={layout.row}>
+          <Icon name={card.icon} size={56} color={colors.secondary} />
+          <View style={layout.fill}>
+            {card.value === undefined ? (
+              words
+            ) : (
+              <Text variant="displayLarge" numberOfLines={1}>
+                {card.value}
+                {card.unit ? <Text variant="headlineMedium" muted>{` ${card.unit}`}</Text> : null}
+              </Text>
+            )}
+          </View>
+          {card.thenIcon && (
+            <View
+              accessible
+              role="img"
+              aria-label={`Then ${card.thenWords}`}
+              style={[styles.then, { backgroundColor: colors.surfaceVariant }]}
+            >
+              <Text variant="labelLarge" muted>
                 Then
               </Text>
-              {card.thenIcon && <Icon name={card.thenIcon} size={26} color={colors.onSurface} />}
-              <Text variant="headlineSmall" numberOfLines={1} style={layout.fill}>
-                {card.thenWords}
-              </Text>
-            </>
+              <Icon name={card.thenIcon} size={30} color={colors.onSurface} />
+            </View>
           )}
+          <SpeechSwitch />
+        </View>
+        {card.value !== undefined && words}
+      </View>
+      {card.note && (
+        <View style={[styles.note, { backgroundColor: colors.surfaceVariant }]}>
+          <Text variant="titleMedium" color="tertiary">
+            {card.note}
+          </Text>
         </View>
       )}
     </Panel>
@@ -103,18 +124,13 @@ export function TurnCard(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  main: {
+  main: { paddingLeft: SPACE.m, paddingVertical: SPACE.xs },
+  then: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACE.m,
-    paddingHorizontal: SPACE.m,
-    paddingVertical: SPACE.s,
-  },
-  after: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.s,
-    paddingHorizontal: SPACE.l,
+    paddingLeft: 6,
     paddingVertical: SPACE.xs,
+    borderRadius: RADIUS,
   },
+  note: { paddingHorizontal: SPACE.m, paddingVertical: SPACE.xs },
 });

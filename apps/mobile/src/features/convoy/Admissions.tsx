@@ -1,0 +1,28 @@
+import type { Convoy } from '@convoy/contract';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { driver } from '@/driver';
+import { attempt, Button, IconButton, layout, Panel, SPACE, Text } from '@/ui';
+import { askToRemove } from './actions';
+
+/** Asks the leader about those who joined after Start, one at a time so that a leaked code cannot cover the map. */
+export function Admissions({ convoy }: { convoy: Convoy }): ReactNode {
+  const [first, ...more] = convoy.members.filter(({ status }) => status === 'waiting');
+  if (!first || convoy.role !== 'leader') return null;
+  const name = `@${first.person.handle}`;
+  return (
+    <Panel role="alert" style={styles.request}>
+      <Text variant="titleMedium" style={layout.fill}>
+        {`${name} asks to join${more.length > 0 ? `, then ${more.length} more` : ''}`}
+      </Text>
+      <IconButton
+        icon="close"
+        label={`Turn ${name} away`}
+        onPress={() => attempt(askToRemove(convoy, first))}
+      />
+      <Button label="Let in" onPress={() => attempt(driver.convoy.admit(convoy.id, first.userId))} />
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({ request: { ...layout.row, padding: SPACE.xs, paddingLeft: SPACE.m } });
