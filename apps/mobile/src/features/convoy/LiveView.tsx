@@ -68,6 +68,9 @@ export function LiveView({ convoy }: { convoy: Convoy }): ReactNode {
   const [sheet, setSheet] = useState<OpenSheet>(null);
   const close = (): void => setSheet(null);
   const isMember = convoy.role === 'leader' || convoy.role === 'member';
+  const unplannedStop = useStore(driver.guidance.state, ({ nextStop }) =>
+    nextStop?.isUnplanned ? nextStop.name : null,
+  );
   const isSimulated = convoy.members.some(({ person }) => person.isSimulated);
   const notices = (
     <>
@@ -119,6 +122,14 @@ export function LiveView({ convoy }: { convoy: Convoy }): ReactNode {
       <Sheet title={convoy.name} isOpen={sheet === 'convoy'} onClose={close}>
         {isMember && (
           <Section>
+            {unplannedStop !== null && (
+              <Row
+                icon="map-marker-off"
+                title={`Skip ${unplannedStop}`}
+                trailing={null}
+                onPress={() => (close(), driver.guidance.skipStop())}
+              />
+            )}
             <MusicModeRow />
             {convoy.role === 'leader' && <ChangeCourseRow onPress={() => setSheet('course')} />}
             <Row

@@ -6,8 +6,9 @@ import { useStore } from 'zustand';
 import { driver } from '@/driver';
 import { Avatar, formatClock, Icon, layout, Panel, Row, Sheet, SPACE, Text, Touchable } from '@/ui';
 import { MARKER_LOOK } from './marker-look';
+import { useIsAtTheWheel } from './use-convoy';
 
-const NAMED_AT_A_GLANCE = 2;
+const NAMED_AT_A_GLANCE = 3;
 const REASON_WORDS = {
   'not-sharing': MARKER_LOOK['not-sharing'].word,
   'signal-lost': MARKER_LOOK['signal-lost'].word,
@@ -18,10 +19,11 @@ const REASON_WORDS = {
 const describeAbsence = (absence: Absence): string =>
   absence.reason === 'due' ? formatClock(absence.dueAt) : REASON_WORDS[absence.reason];
 
-/** Counts the cars at the stop or finish where this one is, and names the missing. A tap lists them all. */
+/** Counts the cars at the stop or finish where this one is, and once it has stopped names the missing. A tap lists them all. */
 export function RollCallCard({ convoy }: { convoy: Convoy }): ReactNode {
   const rollCall = useStore(driver.runDay.state, (state) => state.rollCall);
   const isOwnConvoy = useStore(driver.convoy.sharing, ({ convoyId }) => convoyId === convoy.id);
+  const isAtTheWheel = useIsAtTheWheel();
   const [isOpen, setOpen] = useState(false);
   if (!rollCall || !isOwnConvoy) return null;
   const { checkpoint, hereCount } = rollCall;
@@ -44,7 +46,9 @@ export function RollCallCard({ convoy }: { convoy: Convoy }): ReactNode {
           </Text>
           <Icon name={missing.length > 0 ? 'chevron-right' : 'check-all'} />
         </View>
-        {missing.length > 0 && <Text variant="titleMedium">{`Missing: ${named.join(', ')}${more}`}</Text>}
+        {missing.length > 0 && !isAtTheWheel && (
+          <Text variant="titleMedium">{`Missing: ${named.join(', ')}${more}`}</Text>
+        )}
       </Touchable>
       <Sheet
         title={`Missing at ${checkpoint.name}`}

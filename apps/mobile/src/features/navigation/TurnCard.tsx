@@ -76,7 +76,7 @@ export function TurnCard(): ReactNode {
   );
   if (!card) return null;
   const words = (
-    <Text variant="headlineLarge" numberOfLines={1}>
+    <Text variant="headlineLarge" numberOfLines={1} style={styles.words}>
       {card.words}
     </Text>
   );
@@ -125,6 +125,8 @@ export function TurnCard(): ReactNode {
 
 const styles = StyleSheet.create({
   main: { paddingLeft: SPACE.m, paddingVertical: SPACE.xs },
+  // Cutting a line short also clips its descenders, at the usual height.
+  words: { lineHeight: 40, marginTop: -SPACE.xs },
   then: {
     flexDirection: 'row',
     alignItems: 'center',
