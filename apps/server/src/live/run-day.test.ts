@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { escapeXml, MINUTE_MS, RouteLine, travel } from '@convoy/core';
-import { ISLAND_PLACES } from '@convoy/sim';
+import { ISLAND_PLACES, islandPoint } from '@convoy/sim';
 import { expect, test, vi } from 'vitest';
 import { activeConvoyOf, lobbyOf, secondDeviceOf } from '../../test/convoys';
 import { fixesOf } from '../../test/drives';
@@ -132,7 +132,10 @@ test('when the leader leaves everyone hears who leads, and a sweep who inherits 
 });
 
 test('the route sheet’s map has the roads and towns around the plan, and a stop’s name stays text', async () => {
-  const { id, leader } = await plannedConvoy([{ ...ISLAND_PLACES.eastTown, name: '<b>Tea & cake' }]);
+  const { id, leader } = await plannedConvoy([
+    { ...islandPoint(4500, 2600), name: '<b>Tea & cake' },
+    ISLAND_PLACES.southTown,
+  ]);
   const { svg } = await leader.api.convoys.sheetMap({ id });
   expect(svg).toMatch(/<path d="M[^"]+" stroke="#aaa"/);
   expect(svg).toContain('>Sump Sands<');
