@@ -79,9 +79,9 @@ class OsmWriter {
     );
   }
 
-  toXml(relations: string): string {
+  toXml(): string {
     const head = '<?xml version="1.0" encoding="UTF-8"?>\n<osm version="0.6" generator="Test Island">';
-    return [head, ...this.nodes, ...this.ways, relations, '</osm>'].join('\n');
+    return [head, ...this.nodes, ...this.ways, '</osm>'].join('\n');
   }
 }
 
@@ -275,13 +275,9 @@ export function testIslandOsm(): string {
   const osm = new OsmWriter();
   addRoads(osm);
   addPlaces(osm);
-  const shore = osm.way(
+  osm.way(
     range(0, 360, 2).map((angle) => coast(angle % 360, 1.12 + 0.2 * Math.exp(-(((angle - 48) / 9) ** 2)))),
-    {},
+    { natural: 'coastline' },
   );
-  const horizon = osm.way(circle([0, 0], 22_000), {});
-  const members = `<member type="way" ref="${horizon}" role="outer"/><member type="way" ref="${shore}" role="inner"/>`;
-  return osm.toXml(
-    `<relation id="1" version="1">${members}${tagsXml({ type: 'multipolygon', natural: 'water' })}</relation>`,
-  );
+  return osm.toXml();
 }

@@ -2,7 +2,7 @@ import { readdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { MAX_ROUTE_FILE_BYTES, MAX_ROUTE_FILE_POINTS } from '@convoy/contract';
 import { encodePolyline, tileAt, toGpx } from '@convoy/core';
-import { ISLAND_PLACES, testIslandOsm } from '@convoy/sim';
+import { ISLAND_PLACES, islandPoint, testIslandOsm } from '@convoy/sim';
 import { VectorTile } from '@mapbox/vector-tile';
 import { strToU8, zipSync } from 'fflate';
 import { PbfReader } from 'pbf';
@@ -10,6 +10,7 @@ import { describe, expect, test } from 'vitest';
 import { useIslandServer } from '../../test/regions';
 import { scratchDir } from '../../test/test-server';
 import { addRegion } from './regions/add-region';
+import { ringContains } from './regions/multipolygon';
 import { regionsDirOf } from './regions/regions';
 import { readRouteFile } from './route-files/read-route-file';
 
@@ -26,6 +27,17 @@ test('the map names a region’s streets, and the world’s towns elsewhere', as
   expect(await namesInTile('streets', harbour, 14, 'transportation_name')).toContain('High Street');
   expect(await namesInTile('world', { lat: 48.85, lon: 2.35 }, 5, 'towns')).toContain('Paris');
   expect((await server.request('GET', '/maps/streets/3/8/0')).status).toBe(404);
+});
+
+test('the sea is drawn beyond the coast, and not inland', async () => {
+  expect(await namesInTile('streets', islandPoint(-12_000, 0), 14, 'water')).toHaveLength(1);
+  const response = await server.request('GET', `/maps/streets/9/${tileAt(harbour, 9).join('/')}`);
+  const { water } = new VectorTile(new PbfReader(new Uint8Array(await response.arrayBuffer()))).layers;
+  const sea = Array.from({ length: water.length }, (_, index) => water.feature(index)).find(
+    ({ properties }) => properties.class === 'ocean',
+  );
+  const rings = sea.toGeoJSON(...tileAt(harbour, 9), 9).geometry.coordinates;
+  expect(rings.map((ring) => ringContains(ring, [harbour.lon, harbour.lat]))).toEqual([true, true]);
 });
 
 test('a broken extract leaves the regions alone, and a good one is used with no restart', async () => {

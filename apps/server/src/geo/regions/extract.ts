@@ -3,11 +3,20 @@ import { type Bounds, boundsOf, type LatLon } from '@convoy/core';
 import type { Feature, Geometry, Position } from 'geojson';
 import { OperatorError } from '../../runtime/errors';
 import type { IndexedPlace } from '../search/place-index';
-import { areaProperties, lineProperties, type MapProperties, pointProperties, roadOf } from './map-schema';
+import { worldTowns } from '../search/world-towns';
+import {
+  areaProperties,
+  lineProperties,
+  type MapProperties,
+  pointProperties,
+  roadOf,
+  SEA,
+} from './map-schema';
 import { joinRings, ringContains } from './multipolygon';
 import { NodeStore } from './node-store';
 import { readOsm, type Tags } from './osm-file';
 import { PlaceCollector } from './place-collector';
+import { seaAround } from './sea';
 
 export type MapFeature = Feature<Geometry, MapProperties>;
 
@@ -28,6 +37,7 @@ export async function readExtract(
   const places = new PlaceCollector();
   const features: MapFeature[] = [];
   const wayRefs = new Map<number, number[]>();
+  const coastWays: Position[][] = [];
   let corners: LatLon[] = [];
   const draw = (geometry: Geometry, properties: MapProperties | null): void =>
     void (withMap && properties && features.push({ type: 'Feature', geometry, properties }));
@@ -38,6 +48,7 @@ export async function readExtract(
     const [lon, lat] = coordinates[coordinates.length >> 1] ?? [];
     if (coordinates.length < 2 || lon === undefined || lat === undefined) return;
     places.add({ lat, lon }, tags);
+    if (withMap && tags.natural === 'coastline') coastWays.push(coordinates);
     for (const properties of lineProperties(tags)) draw({ type: 'LineString', coordinates }, properties);
     if (refs[0] === refs.at(-1) && coordinates.length === refs.length)
       draw({ type: 'Polygon', coordinates: [coordinates] }, areaProperties(tags));
@@ -90,5 +101,9 @@ export async function readExtract(
     onProgress,
   );
   if (corners.length === 0) throw new OperatorError(`${basename(file)} holds no roads. It may be cut off.`);
-  return { bounds: boundsOf(corners), features, places: places.finish() };
+  const [bounds, found] = [boundsOf(corners), places.finish()];
+  const streets = found.filter(({ kind }) => kind === 'street');
+  for (const coordinates of seaAround(coastWays, bounds, streets, worldTowns()))
+    draw({ type: 'Polygon', coordinates }, SEA);
+  return { bounds, features, places: found };
 }

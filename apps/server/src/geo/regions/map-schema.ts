@@ -9,6 +9,8 @@ export interface MapProperties extends Record<string, string | number | undefine
   minZoom: number;
 }
 
+export const SEA: MapProperties = { layer: 'water', minZoom: 7, class: 'ocean' };
+
 const ROADS: Record<string, [roadClass: string, minZoom: number]> = {
   motorway: ['motorway', 6],
   trunk: ['trunk', 7],

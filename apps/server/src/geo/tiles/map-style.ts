@@ -90,7 +90,7 @@ export function mapStyle(theme: MapTheme, mapsUrl: string): object {
       },
       fill('land', 'world/land', colors.land, { maxzoom: OUTLINE_FADE[1] }),
       fill('lakes', 'world/lakes', colors.water, { maxzoom: OUTLINE_FADE[1] }),
-      layer('world-borders', 'line', 'world/boundaries', { maxzoom: OUTLINE_FADE[1], paint: border }),
+      layer('world-borders', 'line', 'world/boundaries', { maxzoom: OUTLINE_FADE[0], paint: border }),
       fill('woods', 'streets/landcover', colors.wood, { filter: ofClass('wood') }),
       fill('water', 'streets/water', colors.water),
       layer('rivers', 'line', 'streets/waterway', {
@@ -98,7 +98,7 @@ export function mapStyle(theme: MapTheme, mapsUrl: string): object {
       }),
       fill('buildings', 'streets/building', colors.building),
       layer('borders', 'line', 'streets/boundary', {
-        minzoom: OUTLINE_FADE[1],
+        minzoom: OUTLINE_FADE[0],
         filter: ['==', ['get', 'admin_level'], 2],
         paint: border,
       }),
