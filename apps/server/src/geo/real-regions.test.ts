@@ -2,7 +2,7 @@ import { readdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { RouteLine, wrapDeg } from '@convoy/core';
 import { driveRoute } from '@convoy/sim';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { seededRandom } from '../../test/regions';
 import { copyOfFreshDataDir, scratchDir, useTestServer } from '../../test/test-server';
 import { addRegion } from './regions/add-region';
@@ -40,6 +40,9 @@ describe.runIf(DATA)('real extracts', () => {
   test('a reroute to a place behind never starts backwards, and rarely holds a U-turn', async () => {
     const [andorra] = await server.services.regions.all();
     const count = 500;
+    // The search for a way round has a time limit, which would make the tally depend on the machine.
+    const stopwatch = vi.spyOn(performance, 'now').mockReturnValue(0);
+    onTestFinished(() => stopwatch.mockRestore());
     const tally = { ours: { backwards: 0, uTurns: 0 }, plain: { backwards: 0, uTurns: 0 } };
     for await (const { from, line } of randomRoutes(count, 1)) {
       const car = line.at(line.lengthM / 2);
@@ -72,13 +75,16 @@ describe.runIf(DATA)('real extracts', () => {
     expect(faults).toEqual([]);
   });
 
-  test('search finds Andorra’s places as people type them', async () => {
+  test('search finds real places as people type them', async () => {
     const { api } = await server.signUp();
     const first = async (q) => (await api.geo.searchPlaces({ q, lat: 42.5, lon: 1.52 })).items[0];
     expect((await first('pas de la casa')).name).toMatch(/Pas de la Casa/);
     expect((await first('SANT JULIA')).name).toBe('Sant Julià de Lòria');
     expect((await first('Ordnio')).name).toBe('Ordino');
     expect((await first('fuel')).kind).toBe('fuel');
+    expect(await first('Carrer Major, AD300 Ordino')).toMatchObject({ name: 'Carrer Major', area: 'Ordino' });
+    expect((await first('barcelona')).area).toBe('Spain');
+    expect((await first('300 N 2nd St, Harrisburg, PA 17101')).name).toBe('North 2nd Street');
   });
 
   test('an extract with no country boundary still drives on the right', async () => {
