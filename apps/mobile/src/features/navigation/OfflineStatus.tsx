@@ -2,7 +2,7 @@ import { courseKeyOf } from '@convoy/client';
 import type { Convoy } from '@convoy/contract';
 import { RouteLine } from '@convoy/core';
 import { useQuery } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useStore } from 'zustand';
 import { driver } from '@/driver';
 import { useMapStyleUrl } from '@/features/map/MapView';
@@ -15,6 +15,7 @@ export function OfflineStatus({ convoy }: { convoy: Convoy }): ReactNode {
   const key = courseKeyOf(convoy);
   const hasCourse = useStore(driver.course.state, ({ saved }) => saved?.key === key);
   const access = useStore(driver.convoy.sharing, (sharing) => sharing.access);
+  const [fraction, setFraction] = useState(0);
   const download = useQuery({
     queryKey: ['offline-course', key, styleUrl, access],
     enabled: hasCourse,
@@ -26,11 +27,12 @@ export function OfflineStatus({ convoy }: { convoy: Convoy }): ReactNode {
       const { plan, spare } = driver.course.state.getState().saved?.course ?? {};
       const route = plan?.route ?? spare;
       // A direct line can cross a continent, and says nothing of where the road goes.
-      if (route && (route.kind === 'road' || plan)) await keepMapAlong(new RouteLine(route), styleUrl);
-      return Boolean(route);
+      if (route && (route.kind === 'road' || plan?.isTrack))
+        await keepMapAlong(new RouteLine(route), styleUrl, setFraction);
+      return route?.kind ?? null;
     },
   });
-  if (download.error)
+  if (download.error && !download.isFetching)
     return (
       <Row
         icon="cloud-alert"
@@ -39,13 +41,13 @@ export function OfflineStatus({ convoy }: { convoy: Convoy }): ReactNode {
         onPress={() => void download.refetch()}
       />
     );
-  if (download.data === false)
+  if (download.data === null)
     return (
       <Row
         icon="cloud-outline"
         title="Not ready offline"
-        subtitle="Allow location to download your own route."
-        onPress={() => attempt(driver.convoy.requestLocation('foreground'))}
+        subtitle="Your route starts where you are. Tap to use your location."
+        onPress={() => attempt(driver.convoy.requestLocation('foreground').then(() => download.refetch()))}
       />
     );
   return download.data ? (
@@ -53,9 +55,17 @@ export function OfflineStatus({ convoy }: { convoy: Convoy }): ReactNode {
       icon="cloud-check-outline"
       color="secondary"
       title="Ready offline"
-      subtitle="Route, turns and map are on this phone."
+      subtitle={
+        download.data === 'road'
+          ? 'Route, turns and map are on this phone.'
+          : 'The line is on this phone. There is no road data here, so it has no turns.'
+      }
     />
   ) : (
-    <Row icon="cloud-download-outline" title="Downloading the route" />
+    <Row
+      icon="cloud-download-outline"
+      title="Downloading the route"
+      subtitle={`${Math.floor(100 * fraction)}%`}
+    />
   );
 }

@@ -33,11 +33,19 @@ function addressesAlong(line: RouteLine, styleUrl: string): string[] {
   return [...paths].map((path) => `${maps}/${path}`);
 }
 
-/** Keeps the map along a route in the browser, in place of the last route's. */
-export async function keepMapAlong(line: RouteLine, styleUrl: string): Promise<void> {
+/** Keeps the map along a route in the browser. The last route's is dropped only once this one's is whole. */
+export async function keepMapAlong(
+  line: RouteLine,
+  styleUrl: string,
+  onProgress: (fraction: number) => void,
+): Promise<void> {
   const cache = await caches.open(CACHE);
   const wanted = new Set(addressesAlong(line, styleUrl));
-  for (const { url } of await cache.keys()) if (!wanted.delete(url)) await cache.delete(url);
+  const unwanted = (await cache.keys()).filter(({ url }) => !wanted.delete(url));
   const missing = [...wanted];
-  while (missing.length > 0) await cache.addAll(missing.splice(0, AT_ONCE));
+  while (missing.length > 0) {
+    await cache.addAll(missing.splice(0, AT_ONCE));
+    onProgress(1 - missing.length / wanted.size);
+  }
+  for (const request of unwanted) await cache.delete(request);
 }
