@@ -61,8 +61,11 @@ test('navigation: a planned loop with two stops is driven, offline for its middl
   await choosePlace(page, 'Add the meeting point', 'port pin', harbour.name);
   await choosePlace(page, 'Add a place', 'north tap', northTown.name);
   await choosePlace(page, 'Add a place', 'camshaft', summit.name);
+  await button(page, `Move ${summit.name} earlier`).click();
   await page.getByRole('switch', { name: 'Make it a loop' }).click();
   await button(page, 'Save').click();
+  await expect(page.getByLabel('Route name')).toHaveValue(`Loop from ${harbour.name} by ${summit.name}`);
+  await button(page, 'Save route').click();
   await button(page, 'Use this route').click();
   await expect(page.getByText(/km · .* · 2 stops/)).toBeVisible();
   await button(page, 'Create convoy').click();
@@ -95,10 +98,11 @@ test('navigation: a planned loop with two stops is driven, offline for its middl
   expect((await visitor.api.savedRoutes.list({})).items).toHaveLength(1);
 });
 
-test('navigation: a file with two lines asks which, and the track gains turns', async ({ visit }) => {
+test('navigation: the planner takes a file’s line or places, a pin and a saved route', async ({ visit }) => {
   const visitor = await visit('lead', { path: '/convoys/new' });
   const { page } = visitor;
-  const { route } = await planOf(visitor, southTown, [], eastTown);
+  const plan = await planOf(visitor, southTown, [], eastTown);
+  const { route } = plan;
   const gpx = toGpx('Coast', decodePolyline(route.polyline)).replace(
     '</gpx>',
     '<rte><name>Other</name><rtept lat="46" lon="8"/><rtept lat="47" lon="8"/></rte></gpx>',
@@ -114,8 +118,21 @@ test('navigation: a file with two lines asks which, and the track gains turns', 
   await chooseFiles(page, 'Import a file', file(gpx));
   await button(page, /^Coast/).click();
   await expect(
-    page.getByText(new RegExp(`^${formatDistance(route.distanceM, 'km').slice(0, 2)}.* min$`)),
+    page.getByText(new RegExp(`^${formatDistance(route.distanceM, 'km').slice(0, 2)}.* min$`)).last(),
   ).toBeVisible();
+  await expect(page.getByText(/no road data/i)).toBeHidden();
+  await button(page, 'Remove line').click();
   await page.getByTestId('map').click({ delay: 900 });
   await expect(page.getByText(/^Pin at/)).toBeVisible();
+
+  await chooseFiles(page, 'Import a file', file(toGpx('Sights', [], [northTown, summit])));
+  await button(page, /^Use its 2 places as stops/).click();
+  await expect(button(page, `Remove ${summit.name}`)).toBeVisible();
+  await visitor.api.savedRoutes.save({ name: 'South coast', plan });
+  await button(page, 'Saved routes').click();
+  await button(page, /^South coast/).click();
+  await expect(button(page, `Remove ${southTown.name}`)).toBeVisible();
+  await button(page, 'Close').click();
+  await button(page, 'Keep the route').click();
+  await expect(page.getByText(`${southTown.name} to ${eastTown.name}`)).toBeVisible();
 });

@@ -10,6 +10,7 @@ export { carsOf } from './convoy/run-day';
 export type { FinishedDrive } from './drive/recorder';
 export { courseKeyOf } from './navigation/convoy-course';
 export type { GuidanceState } from './navigation/guidance';
+export * from './navigation/plan-draft';
 export { Course } from './navigation/trip';
 export { KeptFile, type OutboxItem } from './outbox/items';
 export { Transmitter } from './voice/transmitter';

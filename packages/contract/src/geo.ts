@@ -19,6 +19,7 @@ import {
 
 export const ROUTE_TIMEOUT_MS = 8000;
 export const MAX_STOPS = 25;
+export const MAX_ROUTE_NAME_CHARACTERS = 80;
 
 export const NamedPoint = Point.extend({ name: requiredText('Place name', 200) });
 export type NamedPoint = z.output<typeof NamedPoint>;
@@ -105,6 +106,8 @@ export const RoutePlan = z.object({
   destination: NamedPoint,
   avoidMotorways: z.boolean(),
   avoidTolls: z.boolean(),
+  /** The line came from a file, and cannot be found again from the stops. */
+  isTrack: z.boolean().optional(),
   route: RouteSchema.extend({ polyline: FollowablePolyline }).refine(
     (route) => !JSON.stringify(route.steps).includes('\\u0000'),
     'A step holds a character that cannot be stored',
@@ -134,7 +137,7 @@ export const savedRoutesContract = {
   list: get('/saved-routes').input(PageQuery).output(pageOf(SavedRoute)),
   get: get('/saved-routes/{id}').input(ById).output(RoutePlan),
   save: post('/saved-routes')
-    .input(z.object({ name: requiredText('Route name', 80), plan: RoutePlan }))
+    .input(z.object({ name: requiredText('Route name', MAX_ROUTE_NAME_CHARACTERS), plan: RoutePlan }))
     .output(SavedRoute),
   delete: remove('/saved-routes/{id}').input(ById).output(Done),
 };

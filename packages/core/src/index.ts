@@ -8,6 +8,7 @@ export * from './navigation/instructions';
 export * from './navigation/joining';
 export * from './navigation/navigator';
 export * from './navigation/route-line';
+export * from './navigation/with-stops';
 export * from './thin-path';
 export * from './geometry';
 export * from './fix';

@@ -7,7 +7,8 @@ import { useUnits } from '@/data';
 import { CourseMap } from '@/features/map/CourseMap';
 import { IconButton, layout, plural, Row, Section } from '@/ui';
 import { PlaceSearchField } from './PlaceSearchField';
-import { describeRoute, RoutePlanner } from './RoutePlanner';
+import { nameOf } from './RouteKeeping';
+import { caveatOf, describeRoute, RoutePlanner } from './RoutePlanner';
 
 export interface CourseDraft {
   destination: NamedPoint | null;
@@ -65,10 +66,16 @@ export function PlanField({
       <Section>
         <Row
           icon="map-marker-path"
-          title={plan ? `${plan.start.name} to ${plan.destination.name}` : 'Plan the route'}
+          title={plan ? nameOf(plan) : 'Plan the route'}
           subtitle={
             plan
-              ? `${describeRoute(plan.route, units)} · ${plural(plan.stops.length, 'stop')}`
+              ? [
+                  describeRoute(plan.route, units),
+                  plural(plan.stops.length, 'stop'),
+                  caveatOf(plan.route, units),
+                ]
+                  .filter(Boolean)
+                  .join(' · ')
               : 'Stops, a loop, a GPX file or a saved route'
           }
           trailing={

@@ -1,10 +1,22 @@
+import { describeError } from '@convoy/client';
 import type { NamedPoint, Place } from '@convoy/contract';
 import { formatDistance, type LatLon } from '@convoy/core';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { queries, useUnits } from '@/data';
-import { IconButton, type IconName, Input, layout, QueryView, Row, Section, Text, useDebounced } from '@/ui';
+import {
+  IconButton,
+  type IconName,
+  Input,
+  isRefused,
+  layout,
+  QueryView,
+  Row,
+  Section,
+  Text,
+  useDebounced,
+} from '@/ui';
 import { useNearby } from './near';
 import { useRecentPlaces } from './recent-places';
 
@@ -55,10 +67,20 @@ interface SearchProps {
   near?: LatLon | null;
   /** Leaves out everything but towns. */
   isForTowns?: boolean;
+  /** Where room is short: recents and results show only while it is open, which a tap on the field asks for. */
+  compact?: { isOpen: boolean; open: () => void; close: () => void };
   onChoose: (place: NamedPoint) => void;
 }
 
-export function PlaceSearch({ label, error, autoFocus, near, isForTowns, onChoose }: SearchProps): ReactNode {
+export function PlaceSearch({
+  label,
+  error,
+  autoFocus,
+  near,
+  isForTowns,
+  compact,
+  onChoose,
+}: SearchProps): ReactNode {
   const [text, setText] = useState('');
   const q = useDebounced(text.trim());
   const nearby = useNearby();
@@ -86,9 +108,29 @@ export function PlaceSearch({ label, error, autoFocus, near, isForTowns, onChoos
         autoCorrect={false}
         placeholder={isForTowns ? 'Your town' : 'Town, address, fuel or coordinates'}
         value={text}
-        onChangeText={setText}
+        returnKeyType="search"
+        onFocus={compact?.open}
+        onChangeText={(typed) => {
+          setText(typed);
+          compact?.open();
+        }}
+        trailing={
+          (compact?.isOpen || text !== '') && (
+            <IconButton
+              icon="close-circle"
+              label="Stop searching"
+              color="onSurfaceVariant"
+              onPress={() => {
+                setText('');
+                compact?.close();
+              }}
+            />
+          )
+        }
       />
-      {isSearching ? (
+      {compact?.isOpen === false ? null : isSearching && isRefused(places.error) ? (
+        <Text muted>{describeError(places.error)}</Text>
+      ) : isSearching ? (
         <QueryView query={places}>
           {({ items }) => (
             <PlaceRows

@@ -1,44 +1,52 @@
-import { describeError, isTemporary } from '@convoy/client';
-import { MAX_STOPS, type NamedPoint, ROUTE_TIMEOUT_MS, type RoutePlan } from '@convoy/contract';
+import {
+  describeError,
+  isTemporary,
+  needsStart,
+  outlineOf,
+  type PlanDraft,
+  refusalOf,
+  toDraft,
+  withPlace,
+  withPoints,
+} from '@convoy/client';
+import { type NamedPoint, ROUTE_TIMEOUT_MS, type RoutePlan } from '@convoy/contract';
 import {
   boundsOf,
   decodePolyline,
-  distanceM,
   formatCoordinates,
   formatDistance,
   formatDuration,
   MINUTE_MS,
   type Route,
-  toGpx,
   type Units,
 } from '@convoy/core';
-import { skipToken, useMutation, useQuery } from '@tanstack/react-query';
+import { skipToken, useQuery } from '@tanstack/react-query';
 import { type ReactNode, useMemo, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { queries, refresh, useUnits } from '@/data';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { queries, useUnits } from '@/data';
 import { MapView } from '@/features/map/MapView';
 import { coursePins, lineFeature, pinFeature } from '@/features/map/features';
-import { saveDocument } from '@/platform/documents';
 import {
-  attempt,
+  ActionSheet,
   Button,
   CheckRow,
+  HAIRLINE,
   IconButton,
   layout,
-  moved,
   Notice,
-  Row,
   Section,
   Sheet,
   SPACE,
   Text,
   toast,
+  useColors,
 } from '@/ui';
 import { AlongRoute } from './AlongRoute';
 import { PlaceSearch } from './PlaceSearchField';
+import { RouteKeeping } from './RouteKeeping';
 import { RouteSources } from './RouteSources';
+import { StopList } from './StopList';
 import { useHomeBounds } from './near';
-import { type Draft, maxPointsOf, outlineOf, toDraft, withPoint } from './planner-state';
 
 interface Props {
   plan: RoutePlan | null;
@@ -47,32 +55,35 @@ interface Props {
   onClose: () => void;
 }
 
-export function describeRoute({ distanceM: lengthM, durationS, kind }: Route, units: Units): string {
-  return `${formatDistance(lengthM, units)} · ${formatDuration(durationS)}${kind === 'direct' ? ' · no road data here' : ''}`;
+const OPTIONS = { isLoop: 'Make it a loop', avoidMotorways: 'Avoid motorways', avoidTolls: 'Avoid tolls' };
+const CLEAR_OF_BUTTON = { top: 28, right: 72, bottom: 40, left: 56 };
+const ON_THE_WAY = { fuel: 'Fuel on the way', cafe: 'Coffee on the way' };
+
+export function describeRoute({ distanceM, durationS }: Route, units: Units): string {
+  return `${formatDistance(distanceM, units)} · ${formatDuration(durationS)}`;
 }
 
-function nameOf({ start, stops, destination }: Omit<RoutePlan, 'route'>): string {
-  const isLoop = distanceM(start, destination) < 1;
-  return (
-    isLoop
-      ? `Loop from ${start.name}${stops[0] ? ` by ${stops[0].name}` : ''}`
-      : `${start.name} to ${destination.name}`
-  ).slice(0, 80);
+/** Says where a route will have no turns, or is null. */
+export function caveatOf({ kind, steps }: Route, units: Units): string | null {
+  const drawnM = steps.reduce((totalM, step) => totalM + (step.isDrawn ? step.distanceM : 0), 0);
+  if (kind === 'direct') return 'No road data here, so no turns';
+  return drawnM >= 500 ? `${formatDistance(drawnM, units)} of it has no road data` : null;
 }
 
 /** Plans the way: a meeting point, stops in order, and a finish or a loop. */
-export function RoutePlanner({ plan: initial, destination, onDone, onClose }: Props): ReactNode {
-  const units = useUnits();
-  const homeBounds = useHomeBounds();
-  const [draft, setDraft] = useState(() => toDraft(initial, destination));
-  const [along, setAlong] = useState<'fuel' | 'cafe' | null>(null);
-  const { points, fixedRoute } = draft;
+export function RoutePlanner({ plan: given, destination, onDone, onClose }: Props): ReactNode {
+  const [units, colors, homeBounds] = [useUnits(), useColors(), useHomeBounds()];
+  const [opened] = useState(() => toDraft(given, destination));
+  // A pin leaves the view where its owner put it.
+  const [{ draft, keepsView }, setEdit] = useState({ draft: opened, keepsView: false });
+  const [mode, setMode] = useState<'list' | 'map' | 'search'>('list');
+  const [sheet, setSheet] = useState<'fuel' | 'cafe' | 'leave' | null>(null);
+  const { points, fixedRoute, isTrack } = draft;
   const outline = useMemo(() => outlineOf(draft), [draft]);
-  const input =
-    outline && !fixedRoute ? { ...outline, from: outline.start, to: outline.destination } : skipToken;
   const computed = useQuery(
     queries.geo.route.queryOptions({
-      input,
+      input:
+        outline && !fixedRoute ? { ...outline, from: outline.start, to: outline.destination } : skipToken,
       context: { timeoutMs: ROUTE_TIMEOUT_MS },
       staleTime: MINUTE_MS,
       retry: false,
@@ -83,158 +94,172 @@ export function RoutePlanner({ plan: initial, destination, onDone, onClose }: Pr
   const plan = outline && route ? { ...outline, route } : null;
   const drawing = useMemo(() => {
     const path = route ? decodePolyline(route.polyline) : [];
-    const pins = outline
-      ? coursePins({ destination: outline.destination, plan: outline })
-      : points.map((point) => pinFeature(point));
     return {
       lines: route ? [lineFeature(path, 'route')] : [],
-      pins,
+      pins: outline
+        ? coursePins({ destination: outline.destination, plan: outline })
+        : points.map((point) => pinFeature(point)),
       fit: points.length > 0 ? boundsOf([...points, ...path]) : null,
     };
   }, [route, outline, points]);
-  const save = useMutation(
-    queries.savedRoutes.save.mutationOptions({
-      onSuccess: () => (toast('Route saved'), refresh(queries.savedRoutes.key())),
-    }),
-  );
 
-  const change = (changes: Partial<Draft>): void => setDraft({ ...draft, ...changes, fixedRoute: null });
-  const needsStart = points.length === 1 && points[0] === destination && !draft.isLoop;
-  const add = (place: NamedPoint): void => {
-    setAlong(null);
-    if (points.length >= maxPointsOf(draft)) toast(`A route can have at most ${MAX_STOPS} stops`);
-    else setDraft(withPoint(draft, place, needsStart));
+  const setDraft = (next: PlanDraft): void => setEdit({ draft: next, keepsView: false });
+  const stopSearching = (): void => {
+    Keyboard.dismiss();
+    setMode('list');
   };
-  const roleOf = (index: number): string =>
-    needsStart || (index > 0 && index === points.length - 1 && !draft.isLoop)
-      ? 'Finish'
-      : index === 0
-        ? 'Meeting point'
-        : `Stop ${index}`;
+  const add = (place: NamedPoint, source: 'search' | 'pin' | 'route'): void => {
+    setSheet(null);
+    if (source === 'search') stopSearching();
+    const refusal = refusalOf(draft, place);
+    if (refusal) return toast(refusal);
+    setEdit({
+      draft: withPlace(draft, place, source === 'search' ? undefined : route),
+      keepsView: source === 'pin',
+    });
+  };
+  const close = (): void => {
+    if (mode !== 'list') stopSearching();
+    else if (draft !== opened && outline) setSheet('leave');
+    else onClose();
+  };
+  const caveat = route && caveatOf(route, units);
+  const ground = { backgroundColor: colors.background };
 
   return (
-    <Sheet title="Plan the route" body="list" isOpen onClose={onClose}>
-      <MapView
-        {...drawing}
-        fit={drawing.fit ?? homeBounds}
-        style={styles.map}
-        onLongPress={(point) => add({ ...point, name: `Pin at ${formatCoordinates(point)}` })}
-      />
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[layout.padded, layout.stack]}>
-        <PlaceSearch
-          label={needsStart || points.length === 0 ? 'Add the meeting point' : 'Add a place'}
-          near={points.at(-1)}
-          onChoose={add}
-        />
-        <Text variant="bodySmall" muted>
-          Or press and hold the map to drop a pin.
-        </Text>
-        {points.length > 0 && (
-          <Section>
-            {points.map((point, index) => (
-              <Row
-                key={index}
-                title={point.name}
-                subtitle={roleOf(index)}
-                trailing={
-                  <View style={styles.order}>
-                    <IconButton
-                      icon="arrow-up"
-                      label={`Move ${point.name} earlier`}
-                      isDisabled={index === 0}
-                      onPress={() => change({ points: moved(points, index, index - 1) })}
+    <Sheet title="Plan the route" body="list" isOpen onClose={close}>
+      <View style={layout.fill}>
+        <View aria-hidden={mode === 'search'} style={mode === 'map' ? layout.fill : styles.map}>
+          <MapView
+            {...drawing}
+            fit={keepsView ? null : (drawing.fit ?? homeBounds)}
+            padding={CLEAR_OF_BUTTON}
+            style={layout.fill}
+            onLongPress={(point) => add({ ...point, name: `Pin at ${formatCoordinates(point)}` }, 'pin')}
+          />
+          <IconButton
+            icon={mode === 'map' ? 'arrow-collapse' : 'arrow-expand'}
+            label={mode === 'map' ? 'Show the stops' : 'Enlarge the map'}
+            style={[styles.resize, ground]}
+            onPress={() => setMode(mode === 'map' ? 'list' : 'map')}
+          />
+        </View>
+        {mode !== 'map' && (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            style={mode === 'search' && [StyleSheet.absoluteFill, ground]}
+            contentContainerStyle={[layout.padded, layout.stack]}
+          >
+            <PlaceSearch
+              label={needsStart(draft) ? 'Add the meeting point' : 'Add a place'}
+              near={points.at(-1)}
+              compact={{ isOpen: mode === 'search', open: () => setMode('search'), close: stopSearching }}
+              onChoose={(place) => add(place, 'search')}
+            />
+            {mode === 'list' && (
+              <>
+                {!outline && (
+                  <Text variant="bodySmall" muted>
+                    Or press and hold the map to drop a pin.
+                  </Text>
+                )}
+                <StopList {...{ draft, route }} onChange={(next) => setDraft(withPoints(draft, next))} />
+                {outline && (
+                  <View style={layout.wrap}>
+                    <Button
+                      kind="secondary"
+                      icon="gas-station"
+                      label="Fuel"
+                      style={styles.grow}
+                      onPress={() => setSheet('fuel')}
                     />
-                    <IconButton
-                      icon="arrow-down"
-                      label={`Move ${point.name} later`}
-                      isDisabled={index === points.length - 1}
-                      onPress={() => change({ points: moved(points, index, index + 1) })}
-                    />
-                    <IconButton
-                      icon="close"
-                      label={`Remove ${point.name}`}
-                      onPress={() => change({ points: points.filter((_, other) => other !== index) })}
+                    <Button
+                      kind="secondary"
+                      icon="coffee"
+                      label="Coffee"
+                      style={styles.grow}
+                      onPress={() => setSheet('cafe')}
                     />
                   </View>
-                }
-              />
-            ))}
-          </Section>
+                )}
+                {isTrack && (
+                  <Notice
+                    message="Everyone follows this line from your file. Stops can be added along it."
+                    action={{
+                      label: 'Remove line',
+                      onPress: () => setDraft({ ...draft, isTrack: false, fixedRoute: null }),
+                    }}
+                  />
+                )}
+                {!isTrack && points.length > 0 && (
+                  <Section>
+                    {(['isLoop', 'avoidMotorways', 'avoidTolls'] as const).map((option) => (
+                      <CheckRow
+                        key={option}
+                        title={OPTIONS[option]}
+                        isOn={draft[option]}
+                        onChange={(isOn) => setDraft({ ...draft, [option]: isOn, fixedRoute: null })}
+                      />
+                    ))}
+                  </Section>
+                )}
+                {plan && <RouteKeeping plan={plan} />}
+                <RouteSources onDraft={setDraft} />
+              </>
+            )}
+          </ScrollView>
         )}
-        {route && (
-          <View style={layout.wrap}>
-            <Button
-              kind="secondary"
-              icon="gas-station"
-              label="Fuel on the way"
-              onPress={() => setAlong('fuel')}
-            />
-            <Button kind="secondary" icon="coffee" label="Coffee" onPress={() => setAlong('cafe')} />
-          </View>
-        )}
-        {route && along && <AlongRoute polyline={route.polyline} kind={along} onChoose={add} />}
-        <Section>
-          <CheckRow title="Make it a loop" isOn={draft.isLoop} onChange={(isLoop) => change({ isLoop })} />
-          <CheckRow
-            title="Avoid motorways"
-            isOn={draft.avoidMotorways}
-            onChange={(avoidMotorways) => change({ avoidMotorways })}
-          />
-          <CheckRow
-            title="Avoid tolls"
-            isOn={draft.avoidTolls}
-            onChange={(avoidTolls) => change({ avoidTolls })}
-          />
-        </Section>
-        <RouteSources onDraft={setDraft} />
-        {plan && (
-          <View style={layout.wrap}>
-            <Button
-              kind="secondary"
-              icon="content-save-outline"
-              label="Save"
-              isBusy={save.isPending}
-              onPress={() => save.mutate({ name: nameOf(plan), plan })}
-            />
-            <Button
-              kind="secondary"
-              icon="export-variant"
-              label="Export GPX"
-              onPress={() =>
-                attempt(
-                  saveDocument(
-                    'route.gpx',
-                    'application/gpx+xml',
-                    toGpx(nameOf(plan), decodePolyline(plan.route.polyline), points),
-                  ),
-                )
-              }
-            />
-          </View>
-        )}
-      </ScrollView>
-      <View style={[layout.padded, styles.footer]}>
-        {computed.error && !fixedRoute && (
-          <Notice
-            tone="error"
-            message={isTemporary(computed.error) ? 'Route unavailable' : describeError(computed.error)}
-            action={{ label: 'Retry', onPress: () => void computed.refetch() }}
-          />
-        )}
-        {route && <Text variant="headlineSmall">{describeRoute(route, units)}</Text>}
-        <Button
-          label="Use this route"
-          isDisabled={!plan}
-          isBusy={computed.isFetching}
-          onPress={() => plan && onDone(plan)}
-        />
       </View>
+      {mode !== 'search' && outline && (
+        <View style={[styles.footer, { borderColor: colors.outlineVariant }]}>
+          {computed.error && !route ? (
+            <Notice
+              tone="error"
+              message={isTemporary(computed.error) ? 'Route unavailable' : describeError(computed.error)}
+              action={{ label: 'Retry', onPress: () => void computed.refetch() }}
+            />
+          ) : (
+            <View style={layout.row}>
+              <View style={layout.fill}>
+                <Text variant="headlineSmall">{route ? describeRoute(route, units) : 'Finding the way'}</Text>
+                {caveat && (
+                  <Text variant="bodySmall" color="tertiary">
+                    {caveat}
+                  </Text>
+                )}
+              </View>
+              <Button
+                label="Use this route"
+                isBusy={!plan}
+                style={styles.use}
+                onPress={() => plan && onDone(plan)}
+              />
+            </View>
+          )}
+        </View>
+      )}
+      {route && (sheet === 'fuel' || sheet === 'cafe') && (
+        <Sheet title={ON_THE_WAY[sheet]} isOpen onClose={() => setSheet(null)}>
+          <AlongRoute polyline={route.polyline} kind={sheet} onChoose={(place) => add(place, 'route')} />
+        </Sheet>
+      )}
+      <ActionSheet
+        title="Leave the planner?"
+        isOpen={sheet === 'leave'}
+        onClose={() => setSheet(null)}
+        actions={[
+          plan && { label: 'Keep the route', icon: 'check', onPress: () => onDone(plan) },
+          { label: 'Discard the changes', icon: 'delete-outline', isDestructive: true, onPress: onClose },
+        ]}
+      />
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
-  map: { height: '30%' },
-  order: { flexDirection: 'row', marginRight: -SPACE.m },
-  footer: { gap: SPACE.s, paddingTop: SPACE.s },
+  map: { height: '42%' },
+  resize: { position: 'absolute', top: SPACE.s, right: SPACE.s },
+  grow: { flexGrow: 1, flexBasis: 130 },
+  footer: { paddingHorizontal: SPACE.l, paddingVertical: SPACE.m, borderTopWidth: HAIRLINE },
+  use: { maxWidth: '55%' },
 });

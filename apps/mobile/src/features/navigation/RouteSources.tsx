@@ -1,14 +1,13 @@
-import { toApiError } from '@convoy/client';
+import { draftOfTrack, type PlanDraft, toApiError, toDraft } from '@convoy/client';
 import { API_PREFIX, MAX_STOPS, RouteFile } from '@convoy/contract';
 import { decodePolyline, encodePolyline, formatDistance, pathLengthM, thinPath } from '@convoy/core';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { authorization, queries, refresh, serverUrlOf, useUnits } from '@/data';
 import { driver } from '@/driver';
 import { uploadDocument } from '@/platform/documents';
-import { Button, EmptyState, IconButton, layout, QueryView, Row, Sheet } from '@/ui';
-import { type Draft, toDraft } from './planner-state';
+import { Button, EmptyState, IconButton, layout, plural, QueryView, Row, Sheet } from '@/ui';
 
 async function chooseRouteFile(): Promise<RouteFile | null> {
   const reply = await uploadDocument(serverUrlOf(`${API_PREFIX}/routes/import`), authorization());
@@ -16,41 +15,41 @@ async function chooseRouteFile(): Promise<RouteFile | null> {
   return reply && RouteFile.parse(JSON.parse(reply.body));
 }
 
-async function draftFromLine({ name, polyline }: RouteFile['lines'][number]): Promise<Draft> {
+async function draftFromLine(
+  { name, polyline }: RouteFile['lines'][number],
+  places: RouteFile['places'],
+): Promise<PlanDraft> {
   const path = decodePolyline(polyline);
   // A dense recording is thinned to fit one request.
   const route = await driver.api.geo.match({
     polyline: encodePolyline(thinPath(path, Math.max(10, pathLengthM(path) / 50_000))),
   });
-  const ends = [...path.slice(0, 1), ...path.slice(-1)].map((point, index) => ({
-    ...point,
-    name: `${index === 0 ? 'Start' : 'End'} of ${name}`,
-  }));
-  return { ...toDraft(null, null), points: ends, fixedRoute: route };
+  return draftOfTrack(name, route, places);
 }
 
 /** Fills the planner from a GPX, KML or KMZ file, or from a saved route. */
-export function RouteSources({ onDraft }: { onDraft: (draft: Draft) => void }): ReactNode {
+export function RouteSources({ onDraft }: { onDraft: (draft: PlanDraft) => void }): ReactNode {
   const units = useUnits();
   const [file, setFile] = useState<RouteFile | null>(null);
   const [isListing, setListing] = useState(false);
+  const [deletingId, setDeletingId] = useState<string | null>(null);
   const saved = useQuery(
     queries.savedRoutes.list.queryOptions({ input: { limit: 100 }, enabled: isListing }),
   );
   const load = useMutation({
-    mutationFn: (make: () => Promise<Draft | null>) => make(),
+    mutationFn: (make: () => Promise<PlanDraft | null>) => make(),
     onMutate: () => (setFile(null), setListing(false)),
     onSuccess: (draft) => draft && onDraft(draft),
   });
   const forget = useMutation(
     queries.savedRoutes.delete.mutationOptions({ onSuccess: () => refresh(queries.savedRoutes.key()) }),
   );
-  const importFile = async (): Promise<Draft | null> => {
+  const importFile = async (): Promise<PlanDraft | null> => {
     const chosen = await chooseRouteFile();
     const [line, another] = chosen?.lines ?? [];
     if (chosen && !line && chosen.places.length === 0)
       throw new Error('That file holds no route, track or place.');
-    if (line && !another) return draftFromLine(line);
+    if (line && !another) return draftFromLine(line, chosen?.places ?? []);
     setFile(chosen);
     return null;
   };
@@ -61,6 +60,7 @@ export function RouteSources({ onDraft }: { onDraft: (draft: Draft) => void }): 
         kind="secondary"
         icon="file-upload-outline"
         label="Import a file"
+        style={styles.grow}
         isBusy={load.isPending}
         onPress={() => load.mutate(importFile)}
       />
@@ -68,6 +68,7 @@ export function RouteSources({ onDraft }: { onDraft: (draft: Draft) => void }): 
         kind="secondary"
         icon="bookmark-outline"
         label="Saved routes"
+        style={styles.grow}
         onPress={() => setListing(true)}
       />
       <Sheet
@@ -82,15 +83,15 @@ export function RouteSources({ onDraft }: { onDraft: (draft: Draft) => void }): 
             icon="vector-polyline"
             title={line.name}
             subtitle={formatDistance(line.distanceM, units)}
-            onPress={() => load.mutate(() => draftFromLine(line))}
+            onPress={() => load.mutate(() => draftFromLine(line, file.places))}
           />
         ))}
         {places.length > 0 && (
           <Row
             icon="map-marker-multiple-outline"
-            title={`Use ${places.length < (file?.places.length ?? 0) ? 'its first' : 'its'} ${places.length} places as stops`}
+            title={`Use ${places.length < (file?.places.length ?? 0) ? 'its first' : 'its'} ${plural(places.length, 'place')} as stops`}
             subtitle={places.map(({ name }) => name).join(', ')}
-            onPress={() => load.mutate(async () => ({ ...toDraft(null, null), points: places }))}
+            onPress={() => load.mutate(async () => ({ ...toDraft(null), points: places }))}
           />
         )}
       </Sheet>
@@ -110,15 +111,22 @@ export function RouteSources({ onDraft }: { onDraft: (draft: Draft) => void }): 
                   title={name}
                   subtitle={formatDistance(lengthM, units)}
                   trailing={
-                    <IconButton
-                      icon="delete-outline"
-                      label={`Delete ${name}`}
-                      onPress={() => forget.mutate({ id })}
-                    />
+                    id === deletingId ? (
+                      <Button
+                        kind="danger"
+                        label="Delete"
+                        isBusy={forget.isPending}
+                        onPress={() => forget.mutate({ id })}
+                      />
+                    ) : (
+                      <IconButton
+                        icon="delete-outline"
+                        label={`Delete ${name}`}
+                        onPress={() => setDeletingId(id)}
+                      />
+                    )
                   }
-                  onPress={() =>
-                    load.mutate(async () => toDraft(await driver.api.savedRoutes.get({ id }), null))
-                  }
+                  onPress={() => load.mutate(async () => toDraft(await driver.api.savedRoutes.get({ id })))}
                 />
               ))
             )
@@ -128,3 +136,5 @@ export function RouteSources({ onDraft }: { onDraft: (draft: Draft) => void }): 
     </View>
   );
 }
+
+const styles = StyleSheet.create({ grow: { flexGrow: 1, flexBasis: 130 } });

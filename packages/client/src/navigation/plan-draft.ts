@@ -1,0 +1,127 @@
+import { MAX_STOPS, type NamedPoint, type RoutePlan } from '@convoy/contract';
+import {
+  cheapest,
+  countUpTo,
+  distanceM,
+  type LatLon,
+  type LineMatch,
+  type Route,
+  RouteLine,
+  withStopsAt,
+} from '@convoy/core';
+
+/** A place this close to a line is on it. */
+export const ON_THE_LINE_M = 250;
+/** A pin within this share of a route's length from it is a place on the way. */
+const ON_THE_WAY_SHARE = 0.15;
+
+/** A plan while it is being made. The first point is the start and, unless it is a loop, the last is the finish. */
+export interface PlanDraft {
+  points: NamedPoint[];
+  /** The finish has been chosen, so what is added goes before it. */
+  hasFinish: boolean;
+  isLoop: boolean;
+  avoidMotorways: boolean;
+  avoidTolls: boolean;
+  /** A route that came whole, from a file or a saved plan. */
+  fixedRoute: Route | null;
+  /** A line from a file stays as it is, and stops are marked on it. Any other route is found again at each change. */
+  isTrack: boolean;
+}
+
+export function toDraft(plan: RoutePlan | null, destination: NamedPoint | null = null): PlanDraft {
+  const isTrack = plan?.isTrack ?? false;
+  const isLoop = plan !== null && !isTrack && distanceM(plan.start, plan.destination) < 1;
+  const finish = isLoop ? null : (plan?.destination ?? destination);
+  return {
+    points: [...(plan ? [plan.start, ...plan.stops] : []), ...(finish ? [finish] : [])],
+    hasFinish: finish !== null,
+    isLoop,
+    avoidMotorways: plan?.avoidMotorways ?? false,
+    avoidTolls: plan?.avoidTolls ?? false,
+    fixedRoute: plan?.route ?? null,
+    isTrack,
+  };
+}
+
+export function outlineOf(draft: PlanDraft): Omit<RoutePlan, 'route'> | null {
+  const { points, isLoop, avoidMotorways, avoidTolls, isTrack } = draft;
+  const [start, ...stops] = points;
+  const destination = isLoop ? start : stops.pop();
+  return start && destination && points.length >= 2
+    ? { start, stops, destination, avoidMotorways, avoidTolls, isTrack }
+    : null;
+}
+
+export function needsStart({ points, hasFinish }: PlanDraft): boolean {
+  return points.length <= Number(hasFinish);
+}
+
+function nearestOn(line: RouteLine, point: LatLon): LineMatch {
+  // Of two passes along one road, the first.
+  const match = cheapest(
+    line.matchesBetween(point, 0, line.lengthM),
+    ({ offM, alongM }) => offM + alongM / 1e5,
+  );
+  return match ?? { alongM: 0, offM: Infinity, heading: 0 };
+}
+
+export function withPoints(draft: PlanDraft, points: NamedPoint[]): PlanDraft {
+  if (!draft.isTrack || !draft.fixedRoute) {
+    const hasFinish = draft.hasFinish && points.at(-1) === draft.points.at(-1);
+    return { ...draft, points, hasFinish, fixedRoute: null };
+  }
+  const line = new RouteLine(draft.fixedRoute);
+  const stops = points
+    .slice(1, -1)
+    .map((stop) => ({ stop, alongM: nearestOn(line, stop).alongM }))
+    .sort((a, b) => a.alongM - b.alongM);
+  return {
+    ...draft,
+    points: [...points.slice(0, 1), ...stops.map(({ stop }) => stop), ...points.slice(-1)],
+    fixedRoute: withStopsAt(
+      line,
+      stops.map(({ alongM }) => alongM),
+    ),
+  };
+}
+
+/** Why a place cannot be added, or null if it can. */
+export function refusalOf(draft: PlanDraft, place: NamedPoint): string | null {
+  const { points, isLoop, isTrack, fixedRoute } = draft;
+  if (points.length >= MAX_STOPS + (isLoop ? 1 : 2)) return `A route can have at most ${MAX_STOPS} stops`;
+  return isTrack && fixedRoute && nearestOn(new RouteLine(fixedRoute), place).offM > ON_THE_LINE_M
+    ? `${place.name} is not on the imported line`
+    : null;
+}
+
+/** Places go in the order given. With `route`, one that lies on its way goes where it is passed. */
+export function withPlace(draft: PlanDraft, place: NamedPoint, route?: Route): PlanDraft {
+  const { points, hasFinish, isLoop } = draft;
+  let index = needsStart(draft) ? 0 : points.length - Number(hasFinish && !isLoop);
+  if (route && !draft.isTrack) {
+    const line = new RouteLine(route);
+    const { alongM, offM } = nearestOn(line, place);
+    if (offM <= ON_THE_WAY_SHARE * line.lengthM && alongM < line.lengthM)
+      index = 1 + countUpTo(line.stopsM, alongM);
+  }
+  return withPoints(draft, [...points.slice(0, index), place, ...points.slice(index)]);
+}
+
+/** An imported line. The file's own places name its ends and, unless there are too many, are its stops. */
+export function draftOfTrack(name: string, route: Route, places: NamedPoint[]): PlanDraft {
+  const line = new RouteLine(route);
+  const endAt = (alongM: number, word: string): NamedPoint => {
+    const { lat, lon } = line.at(alongM);
+    const there = places.find((place) => distanceM(place, { lat, lon }) <= ON_THE_LINE_M);
+    return { lat, lon, name: there?.name ?? `${word} of ${name}` };
+  };
+  const [start, finish] = [endAt(0, 'Start'), endAt(line.lengthM, 'End')];
+  const stops = (places.length > MAX_STOPS + 2 ? [] : places).filter(
+    (place) =>
+      Math.min(distanceM(place, start), distanceM(place, finish)) > ON_THE_LINE_M &&
+      nearestOn(line, place).offM <= ON_THE_LINE_M,
+  );
+  const track = { ...toDraft(null, finish), fixedRoute: route, isTrack: true };
+  return withPoints(track, [start, ...stops.slice(0, MAX_STOPS), finish]);
+}
