@@ -79,6 +79,22 @@ test('a wild first fix after a tunnel is taken back', () => {
   expect(measureDrive(fixes).stats).toMatchObject({ distanceM: 12_000, topSpeedMps: expect.closeTo(20) });
 });
 
+test('a tunnel is bridged also when the receiver repeats its mouth all the way through', () => {
+  const fixes = steady(400, 20);
+  for (const fix of fixes.slice(100, 250)) fix.lat = fixes[100].lat;
+  expect(measureDrive(fixes).stats).toMatchObject({ distanceM: 8000, topSpeedMps: expect.closeTo(20) });
+});
+
+test.each([1, 30])(
+  'a parked phone that hops 300 m and back, with a fix every %s s, has not moved',
+  (everyS) => {
+    const fixes = Array.from({ length: 450 }, (_, index) =>
+      fixAt(index * everyS, travel(START, 90, index % 100 < 80 ? 0 : 300), { accuracyM: 20, speedMps: 0 }),
+    );
+    expect(measureDrive(fixes).stats.distanceM).toBe(0);
+  },
+);
+
 test('a fix of unknown accuracy is dropped', () => {
   expect(measureDrive(steady(100, 20, { accuracyM: null })).stats.distanceM).toBe(0);
 });

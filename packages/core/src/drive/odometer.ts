@@ -97,7 +97,11 @@ export class Odometer {
       this.speedometer.restartAt(fix);
       return this.accept(trail, fallback, fix);
     }
-    return isInReach(last, fix) ? 'jump' : this.restartAt(fix);
+    if (isInReach(last, fix)) return 'jump';
+    if (trail.lengthM === 0 || !isInReach(trail.end, fix)) return this.restartAt(fix);
+    // Some receivers go on giving a tunnel's mouth as their place until they are out of it.
+    this.speedometer.restartAt(fix);
+    return this.accept(trail, trail.end, fix);
   }
 
   private accept(trail: Trail, last: Fix, fix: Fix): FixVerdict {

@@ -9,6 +9,10 @@ export function xpForDistance(lengthM: number): number {
   return Math.round(lengthM / METRES_PER_XP);
 }
 
+export function distanceForXp(xp: number): number {
+  return xp * METRES_PER_XP;
+}
+
 /** Whether a track came within 500 m of each place, in this order. */
 export function visitsInOrder(track: readonly LatLon[], places: readonly LatLon[]): boolean {
   let visited = 0;

@@ -9,6 +9,8 @@ const DRIVING_MPS = 2.5;
 const DRIFT_M = 50;
 /** Further than any receiver wanders, so a car that gets here has moved, however slowly. */
 const BEYOND_DRIFT_M = 150;
+/** A phone that places itself by Wi-Fi can hop this far and back. */
+const LONGEST_HOP_M = 1000;
 const SHORTEST_TENTATIVE_LEG_M = 10;
 /** Fixes further apart than this say nothing of each other's speed. */
 const CONSECUTIVE_S = 10;
@@ -46,6 +48,8 @@ export class Trail {
   private anchorBefore: Anchor | null = null;
   /** The way out from a stop, which counts only once the car has surely left. Each is further out than the last. */
   private tentative: Fix[] = [];
+  /** The stop that the last leg left in a single hop. */
+  private hoppedFrom: Fix | null = null;
 
   constructor(readonly start: Fix) {
     this.anchor = { fix: start, heading: null, lengthM: 0, mark: { fix: start, lengthM: 0 } };
@@ -56,6 +60,10 @@ export class Trail {
     return this.anchor.lengthM;
   }
 
+  get end(): Fix {
+    return this.anchor.fix;
+  }
+
   /** Where `takeBack` would leave the trail. */
   get fallback(): Fix | undefined {
     return this.anchorBefore?.fix;
@@ -63,6 +71,7 @@ export class Trail {
 
   /** Whether `fix`, which follows `last`, added distance. */
   follow(last: Fix, fix: Fix): boolean {
+    if (this.hoppedFrom && distanceM(this.hoppedFrom, fix) < DRIFT_M) this.takeBack();
     return (this.anchor.heading !== null && this.rollOn(last, fix)) || this.pullAway(last, fix);
   }
 
@@ -75,6 +84,7 @@ export class Trail {
   takeBack(): void {
     if (!this.anchorBefore) return;
     this.points.pop();
+    this.hoppedFrom = null;
     [this.anchor, this.anchorBefore, this.tentative] = [this.anchorBefore, null, []];
   }
 
@@ -101,6 +111,11 @@ export class Trail {
     const { tentative } = this;
     const stop = this.anchor.fix;
     const outM = distanceM(stop, fix);
+    if (Math.min(outM, distanceM(last, fix)) >= BEYOND_DRIFT_M && outM <= LONGEST_HOP_M) {
+      this.extend(fix, outM);
+      this.hoppedFrom = stop;
+      return true;
+    }
     const noiseM = noiseBetweenM(stop, fix);
     const leastLegM = Math.max(SHORTEST_TENTATIVE_LEG_M, noiseM);
     const fromEnd = (count: number): Fix => tentative[tentative.length - count] ?? stop;
@@ -128,6 +143,7 @@ export class Trail {
   private moveTo(anchor: Anchor): void {
     const { ts, lat, lon } = anchor.fix;
     [this.anchorBefore, this.anchor, this.tentative] = [this.anchor, anchor, []];
+    this.hoppedFrom = null;
     this.points.push({ ts, lat, lon });
   }
 }
