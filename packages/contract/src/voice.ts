@@ -11,6 +11,8 @@ export const MAX_SPEAKERS = 20;
 export const MAX_FORWARDED_SPEAKERS = 4;
 /** A listener sends the text frame `ack` after this many frames, and the server waits for it before sending many more. */
 export const FRAMES_PER_ACK = 16;
+/** Closes a socket whose session has opened another, as a second browser tab does. */
+export const VOICE_REPLACED_CODE = 4409;
 
 export const voiceContract = {
   token: post('/convoys/{id}/voice-token')

@@ -4,6 +4,7 @@ import {
   VOICE_FIELD,
   VOICE_FRAME_BYTES,
   VOICE_PATH,
+  VOICE_REPLACED_CODE,
 } from '@convoy/contract';
 import { Adpcm, JitterBuffer, MINUTE_MS, SECOND_MS, VOICE_FRAME_MS } from '@convoy/core';
 import { shallow } from 'zustand/shallow';
@@ -24,7 +25,8 @@ const LONGEST_PRESS_MS = MINUTE_MS;
 const CONNECT_TIMEOUT_MS = 8 * SECOND_MS;
 
 export interface VoiceState {
-  status: 'off' | 'connecting' | 'live' | 'unavailable';
+  /** `elsewhere` is in another tab of this browser. */
+  status: 'off' | 'connecting' | 'live' | 'unavailable' | 'elsewhere';
   /** Unmuted, the microphone is hands-free. Every drive starts muted. */
   isMuted: boolean;
   isPressed: boolean;
@@ -219,7 +221,11 @@ export class Voice {
     this.receivedCount = 0;
     this.socket = ports.openSocket(session.serverUrl.replace(/^http/, 'ws') + VOICE_PATH, {
       onOpen: () => this.socket?.send(reply.token),
-      onClose: fail,
+      onClose: (code) => {
+        if (code !== VOICE_REPLACED_CODE) return fail();
+        this.disconnect();
+        this.set({ status: 'elsewhere', isMuted: true });
+      },
       onMessage: (data) => {
         if (typeof data !== 'string') return this.receive(data);
         this.cancelRetry?.();

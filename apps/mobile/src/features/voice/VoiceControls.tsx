@@ -43,8 +43,14 @@ export function DriveKey({ icon, label, ground, style, ...props }: KeyProps): Re
   );
 }
 
+const TALK_GROUNDS = { Talk: undefined, Wait: 'tertiary', 'On air': 'secondary' } as const;
+
 export function TalkKey(): ReactNode {
-  const isPressed = useStore(driver.voice.state, (state) => state.isPressed);
+  const { id } = useUser();
+  // A press sends nothing until the microphone is open, nor while the phone itself speaks.
+  const label = useStore(driver.voice.state, ({ isPressed, speakingUserIds }) =>
+    !isPressed ? 'Talk' : speakingUserIds.includes(id) ? 'On air' : 'Wait',
+  );
   useEffect(() => {
     // No release comes once the app has lost focus.
     const release = (): void => driver.voice.setPressed(false);
@@ -54,10 +60,12 @@ export function TalkKey(): ReactNode {
   return (
     <DriveKey
       icon="radio-handheld"
-      label="Talk"
-      ground={isPressed ? 'secondary' : undefined}
+      label={label}
+      aria-label="Talk"
+      ground={TALK_GROUNDS[label]}
       onPressIn={() => driver.voice.setPressed(true)}
       onPressOut={() => driver.voice.setPressed(false)}
+      onPress={() => toast('Hold Talk while you speak.')}
       onLongPress={() => {}}
     />
   );
@@ -107,10 +115,27 @@ export function MusicModeRow(): ReactNode {
 }
 
 export function VoiceNotice(): ReactNode {
-  const problem = useStore(driver.voice.state, ({ status, hasMicrophoneFailed }) =>
-    status === 'unavailable' ? 'channel' : hasMicrophoneFailed ? 'microphone' : null,
+  const problem = useStore(
+    driver.voice.state,
+    ({ status, hasMicrophoneFailed, isOutputBlocked, speakingUserIds }) =>
+      status === 'unavailable'
+        ? 'channel'
+        : hasMicrophoneFailed
+          ? 'microphone'
+          : isOutputBlocked && speakingUserIds.length > 0
+            ? 'output'
+            : null,
   );
   const isOffline = useStore(driver.live.state, ({ status }) => status === 'reconnecting');
+  const isElsewhere = useStore(driver.voice.state, ({ status }) => status === 'elsewhere');
+  if (isElsewhere)
+    return (
+      <Notice
+        icon="volume-off"
+        message="Voice has moved to another tab."
+        action={{ label: 'Use here', onPress: () => driver.voice.reconnect() }}
+      />
+    );
   if (problem === 'microphone')
     return (
       <Notice
@@ -118,7 +143,12 @@ export function VoiceNotice(): ReactNode {
         icon="microphone-off"
         title="The microphone did not open"
         message="Allow it in your settings. You can still listen."
+        action={{ label: 'OK', onPress: () => driver.voice.setMuted(true) }}
       />
+    );
+  if (problem === 'output')
+    return (
+      <Notice tone="warning" icon="volume-off" title="Someone is speaking" message="Tap anywhere to hear." />
     );
   return problem && !isOffline ? (
     <Notice

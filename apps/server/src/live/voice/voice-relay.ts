@@ -7,6 +7,7 @@ import {
   VOICE_FIELD,
   VOICE_FRAME_BYTES,
   VOICE_PATH,
+  VOICE_REPLACED_CODE,
 } from '@convoy/contract';
 import { MINUTE_MS, SECOND_MS, VOICE_FRAME_MS } from '@convoy/core';
 import { and, eq, gt } from 'drizzle-orm';
@@ -98,7 +99,8 @@ export class VoiceRelay implements SocketPath {
     const { convoyId } = grant;
     const room = this.rooms.get(convoyId) ?? new VoiceRoom(bus, convoyId);
     this.rooms.set(convoyId, room);
-    for (const other of room.members) if (other.caller.sessionId === grant.sessionId) room.cut(other);
+    for (const other of room.members)
+      if (other.caller.sessionId === grant.sessionId) room.cut(other, VOICE_REPLACED_CODE);
     // In the room before anything is read, so that no removal or sign-out falls between. With no seat it is deaf and mute.
     const member: VoiceMember = {
       caller: { userId: grant.userId, sessionId: grant.sessionId },
@@ -120,7 +122,8 @@ export class VoiceRelay implements SocketPath {
       this.rooms.delete(convoyId);
     });
     socket.on('message', (frame: Buffer, isBinary) => {
-      if (++activity.count > MAX_FRAMES_PER_BEAT || member.seat < 0) return;
+      // Never an acknowledgement: losing those would leave its sender deaf.
+      if ((++activity.count > MAX_FRAMES_PER_BEAT && isBinary) || member.seat < 0) return;
       if (!isBinary) member.unacknowledged = Math.max(0, member.unacknowledged - FRAMES_PER_ACK);
       else if (frame.length !== VOICE_FRAME_BYTES || frame[VOICE_FIELD.codec] !== CODEC_IMA_ADPCM)
         socket.close(CLOSE_CODES.badFrame, 'Bad frame');

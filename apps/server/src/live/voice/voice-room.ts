@@ -61,10 +61,10 @@ export class VoiceRoom {
     }
   }
 
-  cut(member: VoiceMember): void {
+  cut(member: VoiceMember, code: number = CLOSE_CODES.unauthenticated): void {
     member.seat = -1;
     this.members.delete(member);
-    member.socket.close(CLOSE_CODES.unauthenticated, 'Not allowed');
+    member.socket.close(code);
   }
 
   close(): void {

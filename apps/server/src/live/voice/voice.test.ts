@@ -151,6 +151,62 @@ test('a stalled listener is sent a bounded backlog, delays nobody, and is live a
     .toBeGreaterThan(4 * FRAMES_PER_ACK);
 });
 
+test('a speaker whose backlog is over the limit can still hear', async () => {
+  const { id, leader, members } = await activeConvoyOf(server);
+  const [speaker, flooder] = await Promise.all([leader, ...members].map((user) => rawVoice(user, id)));
+  flooder.socket.on(
+    'message',
+    () => flooder.frames.length % FRAMES_PER_ACK === 0 && flooder.socket.send('ack'),
+  );
+  const [frame] = new Transmitter().encode(tone(0.5), VOICE_RATE_HZ, 'open', 0);
+  for (let sent = 0; sent < 3000; sent++) flooder.socket.send(frame);
+  for (let round = 1; round <= 6; round++) {
+    for (let sent = 0; sent < FRAMES_PER_ACK; sent++) speaker.socket.send(frame);
+    await expect.poll(() => flooder.frames).toHaveLength(round * FRAMES_PER_ACK);
+    flooder.socket.ping();
+    await once(flooder.socket, 'pong');
+  }
+});
+
+test('a second tab takes voice over, and the first waits to be asked before taking it back', async () => {
+  const { id, leader } = await activeConvoyOf(server);
+  const [first, second] = [await inVoice(leader, id), await inVoice(leader, id)];
+  const statuses = () => [first, second].map(({ voice }) => voice.state.getState().status);
+  await expect.poll(statuses).toEqual(['elsewhere', 'live']);
+  first.voice.reconnect();
+  await expect.poll(statuses).toEqual(['live', 'elsewhere']);
+});
+
+test('with no echo cancellation, hands-free waits while another is played, and Talk does not', async () => {
+  const { id, leader, members } = await activeConvoyOf(server);
+  const [ana, ben] = await Promise.all([leader, ...members].map((user) => inVoice(user, id)));
+  const isSending = () => ben.voice.state.getState().speakingUserIds.includes(members[0].id);
+  ben.audio.cancelsEcho = false;
+  ben.voice.setMuted(false);
+  await press(ana);
+  await speak(ben, 3, 0.001);
+  const outcomes = [];
+  vi.spyOn(ben.audio, 'play').mockImplementationOnce(() => {
+    for (const isPressed of [false, true]) {
+      ben.voice.setPressed(isPressed);
+      ben.audio.hear(tone(0.5), VOICE_RATE_HZ);
+      outcomes.push(isSending());
+    }
+  });
+  await speak(ana, 1);
+  await expect.poll(() => outcomes).toEqual([false, true]);
+});
+
+test('a microphone that fails to open is closed again and reported', async () => {
+  const { id, leader } = await activeConvoyOf(server);
+  const { audio, voice } = await inVoice(leader, id);
+  vi.spyOn(audio, 'openMicrophone').mockRejectedValueOnce(new Error('Not allowed'));
+  const close = vi.spyOn(audio, 'closeMicrophone');
+  voice.setMuted(false);
+  await expect.poll(() => close.mock.calls).toHaveLength(1);
+  expect(voice.state.getState()).toMatchObject({ hasMicrophoneFailed: true, isMuted: true });
+});
+
 test('of many speakers the four loudest are passed on, the leader always among them', () => {
   const floor = new Floor();
   floor.leaderSeat = 25;
