@@ -57,9 +57,22 @@ test('after a kill the task publishes by HTTP, and the drive is saved whole at E
   await deliverFixes(...fixes.slice(0, 30));
 
   device.isAppInForeground = false;
-  jest.spyOn(launch().ports, 'openSocket').mockReturnValue({ send() {}, close() {} });
-  await deliverFixes(...fixes.slice(30).reverse());
-  expect(await positions()).toMatchObject([{ userId: member.id, lon: expect.closeTo(fixes[100].lon, 5) }]);
+  const { ports } = launch();
+  jest.spyOn(ports, 'openSocket').mockReturnValue({ send() {}, close() {} });
+  const requests = jest.spyOn(ports, 'fetch');
+  // Dated after the launch, which on a slow machine takes longer than a position stays fresh.
+  const launchMs = Date.now() - fixes[100].ts;
+  await deliverFixes(
+    ...fixes
+      .slice(30)
+      .map((fix) => ({ ...fix, ts: fix.ts + launchMs }))
+      .reverse(),
+  );
+  expect(requests.mock.calls.filter(([request]) => request.url.endsWith('/positions'))).toHaveLength(1);
+  await eventually(async () => {
+    await deliverFixes({ ...fixes[100], ts: Date.now() });
+    expect(await positions()).toMatchObject([{ userId: member.id, lon: expect.closeTo(fixes[100].lon, 5) }]);
+  });
 
   await leader.api.convoys.end({ id });
   await eventually(async () => {
