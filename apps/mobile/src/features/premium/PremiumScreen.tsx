@@ -1,12 +1,58 @@
 import { FREE_CAR_LIMIT, type Store } from '@convoy/contract';
 import { useMutation, useQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { queries, refresh, useUser } from '@/data';
 import { driver } from '@/driver';
-import { buy, priceOf, restorePurchases, STORE } from '@/platform/purchases';
-import { Button, formatDay, Notice, QueryView, Row, Screen, Section, Text } from '@/ui';
+import { buy, manageSubscription, priceOf, restorePurchases, STORE } from '@/platform/purchases';
+import {
+  attempt,
+  Button,
+  Eyebrow,
+  formatDay,
+  Icon,
+  type IconName,
+  layout,
+  Notice,
+  Panel,
+  QueryView,
+  Screen,
+  SPACE,
+  Text,
+  useColors,
+} from '@/ui';
 
-function Offer({ store, productId }: { store: Store; productId: string }): ReactNode {
+const FREE = [
+  'Convoys, with voice, chat and alerts',
+  'Navigation and route planning',
+  'Drives, XP and leaderboards',
+  'The feed, clubs and events',
+];
+
+function Perk({ icon, title, children }: { icon: IconName; title: string; children: string }): ReactNode {
+  return (
+    <Panel style={styles.perk}>
+      <Icon name={icon} size={40} color={useColors().primary} />
+      <View style={layout.fill}>
+        <Text variant="headlineSmall">{title}</Text>
+        <Text variant="bodyMedium" muted>
+          {children}
+        </Text>
+      </View>
+    </Panel>
+  );
+}
+
+function Offer({
+  store,
+  productId,
+  isPaid,
+}: {
+  store: Store;
+  productId: string;
+  isPaid: boolean;
+}): ReactNode {
   const user = useUser();
   const price = useQuery({
     queryKey: ['premium-price', productId],
@@ -31,15 +77,25 @@ function Offer({ store, productId }: { store: Store; productId: string }): React
           )}
         </QueryView>
       )}
-      <Button
-        kind="secondary"
-        label="Restore purchases"
-        isDisabled={act.isPending}
-        onPress={() => act.mutate(() => restorePurchases(productId, verify))}
-      />
+      {isPaid && (
+        <Button
+          kind="secondary"
+          label="Manage subscription"
+          onPress={() => attempt(manageSubscription(productId))}
+        />
+      )}
       <Text variant="bodySmall" muted>
-        It renews until you cancel it in your store account. If it lapses, every car stays.
+        It renews until you cancel it in your store account.
       </Text>
+      <View style={layout.wrap}>
+        <Button
+          kind="quiet"
+          label="Restore purchases"
+          isDisabled={act.isPending}
+          onPress={() => act.mutate(() => restorePurchases(productId, verify))}
+        />
+        <Button kind="quiet" label="Terms" onPress={() => router.push('/terms')} />
+      </View>
     </>
   );
 }
@@ -49,19 +105,13 @@ export function PremiumScreen(): ReactNode {
   useEffect(() => void driver.session.refreshUser().catch(() => {}), []);
   return (
     <Screen title="Premium">
-      <Section>
-        <Row
-          icon="garage-variant"
-          title={`More than ${FREE_CAR_LIMIT} cars`}
-          subtitle="Room in the garage for the whole fleet."
-        />
-        <Row
-          icon="music"
-          title="Music mode"
-          subtitle="Your music plays on. Turns and alerts speak over it, and Talk still works."
-        />
-      </Section>
-      <Text muted>Everything else is free, and stays free.</Text>
+      <Text variant="displayMedium">A bigger garage, and your own soundtrack</Text>
+      <Perk icon="garage-variant" title={`More than ${FREE_CAR_LIMIT} cars`}>
+        Room for the whole fleet. If Premium lapses, every car stays.
+      </Perk>
+      <Perk icon="music" title="Music mode">
+        Your music plays in place of the chatter. Turns and alerts speak over it, and Talk still works.
+      </Perk>
       <QueryView query={status}>
         {({ isPremium, expiresAt, stores, productId }) => (
           <>
@@ -73,11 +123,10 @@ export function PremiumScreen(): ReactNode {
               />
             )}
             {STORE && stores.includes(STORE) ? (
-              <Offer store={STORE} productId={productId} />
+              <Offer store={STORE} productId={productId} isPaid={expiresAt !== null} />
             ) : (
               !isPremium && (
                 <Notice
-                  tone="warning"
                   message={
                     stores.length > 0 && !STORE
                       ? 'Premium is bought in the phone app, and then works here too.'
@@ -89,6 +138,20 @@ export function PremiumScreen(): ReactNode {
           </>
         )}
       </QueryView>
+      <View style={styles.free}>
+        <Eyebrow>Free for everyone</Eyebrow>
+        {FREE.map((line) => (
+          <View key={line} style={layout.row}>
+            <Icon name="check" size={20} />
+            <Text style={layout.fill}>{line}</Text>
+          </View>
+        ))}
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  perk: { flexDirection: 'row', alignItems: 'center', gap: SPACE.l, padding: SPACE.l },
+  free: { gap: SPACE.s },
+});
