@@ -1,8 +1,12 @@
+import { render } from '@testing-library/react-native';
+import { createElement } from 'react';
 import { carPresenter, driver } from '@/driver';
+import { CarMap } from '@/features/car/CarMap';
 import { connectCarTemplates } from '@/platform/car/templates';
 import { onBackgroundLaunch } from '@/platform/location';
 import { FakeCar } from './fakes/car';
 import { deliverFixes, device } from './fakes/location';
+import { mapContents } from './fakes/map';
 import { eventually, fixAt, HARBOUR, newUser, TO_GASKET_BAY } from './support/people';
 
 onBackgroundLaunch(() => driver.start());
@@ -14,7 +18,7 @@ async function plugIn(user) {
   await driver.start();
   if (user) await driver.session.begin(user.token);
   const car = new FakeCar();
-  connectCarTemplates(car.library, carPresenter, () => null);
+  connectCarTemplates(car.library, carPresenter, CarMap);
   car.listeners.get('didConnect')();
   await eventually(() => expect(car.map).toBeDefined());
   const press = (title) => car.map.headerActions.android.find((action) => action.title === title).onPress();
@@ -41,6 +45,10 @@ test('signed out, it says what to do', async () => {
 
 test('with no screen opened, a place picked in the car starts guidance, and the car can stop it', async () => {
   const { car, search, fix } = await plugIn(await newUser());
+  await eventually(() => expect(device.watcher).not.toBeNull());
+  await deliverFixes(fixAt(HARBOUR));
+  expect(driver.guidance.state.getState().position).toMatchObject(HARBOUR);
+  expect(driver.recorder.state.getState().recording).toBeNull();
   await search('gasket b', 'Gasket Bay');
   await fix();
   await eventually(() => expect(car.maneuvers).toHaveLength(2));
@@ -54,6 +62,7 @@ test('with no screen opened, a place picked in the car starts guidance, and the 
   await eventually(() => expect([car.trip, device.registered]).toEqual([null, null]));
   expect(car.alerts).toEqual([]);
   car.listeners.get('didDisconnect')();
+  await eventually(() => expect(device.watcher).toBeNull());
 });
 
 test('it finds the convoy under way, shows who is near, trades alerts, and lets the leader change the destination', async () => {
@@ -70,6 +79,16 @@ test('it finds the convoy under way, shows who is near, trades alerts, and lets 
       expect(car.estimates.tripText.text).toMatch(new RegExp(`^1 of 2 · @${member.handle} .* behind`))
     ),
   );
+
+  // The car's map is a React root of its own, with none of the phone's providers above it.
+  const map = render(createElement(car.map.component, { window: { width: 800 } }));
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  await eventually(() =>
+    expect(mapContents.sources.cars).toMatchObject([
+      { properties: { label: expect.stringContaining(member.handle) } },
+    ]),
+  );
+  map.unmount();
 
   await member.api.convoys.sendAlert({ id, alertId: driver.ports.randomUuid(), kind: 'fuel' });
   await eventually(() => expect(car.alerts).toEqual([`Fuel stop · @${member.handle}`]));

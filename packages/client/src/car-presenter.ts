@@ -3,7 +3,6 @@ import {
   encodePolyline,
   formatDistance,
   formatDuration,
-  type LatLon,
   type PlacedCar,
   SECOND_MS,
   type Turn,
@@ -13,6 +12,7 @@ import { createStore } from 'zustand/vanilla';
 import { orderOf } from './convoy/markers';
 import type { Bulletin } from './convoy/run-day';
 import type { SharingStatus } from './convoy/sharing';
+import { followFreely } from './drive/free-drive';
 import type { Driver } from './driver';
 import type { Course } from './navigation/trip';
 import type { Unsubscribe } from './ports';
@@ -61,7 +61,6 @@ export class CarPresenter {
     isGuiding: true,
     problem: null,
   }));
-  private located: LatLon | null = null;
 
   constructor(private readonly driver: Driver) {}
 
@@ -105,11 +104,15 @@ export class CarPresenter {
       driver.live.on('convoys-changed', look),
       driver.live.on('welcome', look),
     ];
-    // A car lets location start on a phone that is in a pocket.
+    const begin = (): Promise<void> => {
+      if (isConnected) stops.push(followFreely(driver));
+      look();
+      // A car lets location start on a phone that is in a pocket.
+      return driver.recheckLocation();
+    };
     driver
       .start()
-      .then(look)
-      .then(() => driver.recheckLocation())
+      .then(begin)
       .catch(() => {});
     update();
     return () => {
@@ -118,12 +121,6 @@ export class CarPresenter {
       this.setGuiding(true);
       for (const stop of stops) stop();
     };
-  }
-
-  /** Call when a search opens, so that it is made from where the car is. */
-  async locate(): Promise<void> {
-    const { guidance, tracking } = this.driver;
-    this.located = guidance.state.getState().position ?? (await tracking.locate().catch(() => null));
   }
 
   async search(q: string): Promise<CarPlace[]> {
@@ -141,7 +138,6 @@ export class CarPresenter {
       const { items } = await api.geo.placesAlong({ polyline, kind });
       if (items.length > 0) return this.offer(items, 'ahead', stopAt);
     }
-    await this.locate();
     const q = kind === 'fuel' ? 'fuel' : 'coffee';
     return course || this.state.getState().convoy
       ? this.offer(await this.findNearby(q), 'away', stopAt)
@@ -199,7 +195,7 @@ export class CarPresenter {
 
   private async findNearby(q: string): Promise<Place[]> {
     const { api, guidance, session } = this.driver;
-    const position = guidance.state.getState().position ?? this.located;
+    const { position } = guidance.state.getState();
     const rounded = (degrees?: number | null): number | undefined =>
       degrees == null ? undefined : Number(degrees.toFixed(2));
     const near = {
@@ -210,7 +206,7 @@ export class CarPresenter {
   }
 
   private offer(places: Place[], suffix: string, choose: (place: NamedPoint) => Promise<void>): CarPlace[] {
-    const { units } = this.state.getState();
+    const units = this.driver.session.user?.units ?? 'km';
     return places.slice(0, MAX_PLACES).map(({ name, lat, lon, area, distanceM }) => ({
       ...{ name, lat, lon },
       detail: [distanceM !== null && `${formatDistance(distanceM, units)} ${suffix}`, area]

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { formatDistance, formatDuration, measureSpeed } from './units';
+import { formatDistance, formatDuration, formatStopwatch, measureSpeed } from './units';
 
 test.each([
   [5200, 'km', '5.2 km'],
@@ -18,4 +18,14 @@ test.each([
 test('speed follows the units', () => {
   expect(measureSpeed(25, 'km')).toEqual({ value: '90', unit: 'km/h' });
   expect(measureSpeed(25, 'mi')).toEqual({ value: '56', unit: 'mph' });
+});
+
+test('a stopwatch gains its hours when it has one', () => {
+  expect([0, 59.9, 247, 3600, 36_247].map(formatStopwatch)).toEqual([
+    '0:00',
+    '0:59',
+    '4:07',
+    '1:00:00',
+    '10:04:07',
+  ]);
 });

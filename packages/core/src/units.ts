@@ -38,6 +38,13 @@ export function formatDuration(durationS: number): string {
   return minutes % 60 === 0 ? `${hours} h` : `${hours} h ${minutes % 60} min`;
 }
 
+/** `4:07`, or from an hour on `1:04:07`. */
+export function formatStopwatch(durationS: number): string {
+  const [hours, minutes, seconds] = [durationS / 3600, (durationS / 60) % 60, durationS % 60].map(Math.floor);
+  const twoDigits = (count?: number): string => String(count).padStart(2, '0');
+  return `${hours ? `${hours}:${twoDigits(minutes)}` : minutes}:${twoDigits(seconds)}`;
+}
+
 export function formatCoordinates({ lat, lon }: LatLon): string {
   return `${Number(lat.toFixed(5))}, ${Number(lon.toFixed(5))}`;
 }

@@ -9,11 +9,11 @@ import { ConvoyStrip } from '@/features/convoy/ConvoyStrip';
 import { GroupReadings } from '@/features/convoy/LiveView';
 import { SharingBadge } from '@/features/convoy/SharingBadge';
 import { Bulletins, ConnectionNotice, SharingProblem } from '@/features/convoy/notices';
-import { SoloBadge } from '@/features/drive/RecordScreen';
+import { SoloBadge, stopDrive, StorageNotice } from '@/features/drive/RecordScreen';
+import { GpsNotice, LiveFigures } from '@/features/drive/SoloParts';
 import { DriveLayout, MapButton } from '@/features/navigation/DriveLayout';
-import { Readings } from '@/features/navigation/Readings';
-import { DriveKey, TalkKey, VoiceNotice } from '@/features/voice/VoiceControls';
-import { attempt, goBack, SPACE } from '@/ui';
+import { DriveKey, MuteKey, TalkKey, VoiceNotice } from '@/features/voice/VoiceControls';
+import { attempt, goBack, SPACE, Text } from '@/ui';
 import { CarSearch } from './CarSearch';
 
 function CarStrip({ convoy }: { convoy: Convoy }): ReactNode {
@@ -34,9 +34,12 @@ export function CarScreen(): ReactNode {
   const isSolo = useStore(driver.solo.state, ({ isActive }) => isActive);
   const [sheet, setSheet] = useState<'search' | 'alert' | null>(null);
   useEffect(() => carPresenter.connect(), []);
+  const search = { icon: 'magnify', label: 'Search', onPress: () => setSheet('search') } as const;
   const notices = (
     <>
       <ConnectionNotice />
+      <StorageNotice />
+      {isSolo && <GpsNotice />}
       {convoy && <SharingProblem convoy={convoy} />}
       {convoy && <VoiceNotice />}
       {convoy && <Bulletins convoy={convoy} />}
@@ -48,23 +51,43 @@ export function CarScreen(): ReactNode {
       {...{ course, notices }}
       badge={convoy ? <SharingBadge convoy={convoy} /> : isSolo && <SoloBadge />}
       isCarSize
-      tools={<MapButton isCarSize icon="close" label="Close the car display" onPress={goBack} />}
+      tools={
+        <>
+          {convoy && <MapButton isCarSize {...search} />}
+          <MapButton isCarSize icon="close" label="Close the car display" onPress={goBack} />
+        </>
+      }
     >
-      <View style={styles.stack}>
-        {convoy ? <CarStrip convoy={convoy} /> : isSolo && <Readings />}
-        <View style={styles.keys}>
-          <DriveKey
-            icon="magnify"
-            label="Search"
-            ground={course ? undefined : 'primary'}
-            onPress={() => setSheet('search')}
-          />
-          {convoy && (
-            <DriveKey icon="bullhorn" label="Alert" ground="primary" onPress={() => setSheet('alert')} />
-          )}
-          {convoy && <TalkKey />}
-          {isSolo && <DriveKey icon="stop" label="Stop" onPress={() => attempt(carPresenter.stop())} />}
+      {!convoy && !course && (
+        <View>
+          <Text variant="displayMedium">{isSolo ? 'Recording' : 'Where to?'}</Text>
+          <Text variant="headlineSmall" muted>
+            {isSolo ? 'Search for directions.' : 'Your convoy shows here once it starts.'}
+          </Text>
         </View>
+      )}
+      <View style={styles.stack}>
+        {convoy ? <CarStrip convoy={convoy} /> : isSolo && <LiveFigures />}
+        {convoy ? (
+          <View style={styles.keys}>
+            <TalkKey />
+            <DriveKey icon="bullhorn" label="Alert" ground="primary" onPress={() => setSheet('alert')} />
+            <MuteKey />
+          </View>
+        ) : (
+          <View style={styles.keys}>
+            <DriveKey {...search} ground={course ? undefined : 'primary'} />
+            {isSolo ? (
+              <DriveKey icon="stop" label="Stop" onPress={() => attempt(stopDrive())} />
+            ) : (
+              <DriveKey
+                icon="record-circle-outline"
+                label="Record"
+                onPress={() => attempt(driver.solo.start(course))}
+              />
+            )}
+          </View>
+        )}
       </View>
       {sheet === 'search' && <CarSearch onClose={() => setSheet(null)} />}
       {sheet === 'alert' && convoy && <AlertSheet convoy={convoy} onClose={() => setSheet(null)} />}

@@ -1,6 +1,6 @@
 import type { CarPlace } from '@convoy/client';
 import { useQuery } from '@tanstack/react-query';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { carPresenter } from '@/driver';
 import { useIsAtTheWheel } from '@/features/convoy/use-convoy';
@@ -40,7 +40,6 @@ export function CarSearch({ onClose }: { onClose: () => void }): ReactNode {
     gcTime: 0,
     meta: { isSaved: false },
   });
-  useEffect(() => void carPresenter.locate(), []);
   const list = (places: CarPlace[], title?: string): ReactNode => (
     <Section title={title}>
       {places.map(({ name, lat, lon, detail, choose }) => (

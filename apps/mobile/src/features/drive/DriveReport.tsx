@@ -16,16 +16,17 @@ import {
   MIN_DRIVE_S,
   xpForDistance,
 } from '@convoy/core';
-import { router } from 'expo-router';
 import { type ReactNode, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { downloadDocument, queries, refresh, useUnits } from '@/data';
 import { driver } from '@/driver';
 import { MapView } from '@/features/map/MapView';
 import { lineFeature, pinFeature } from '@/features/map/features';
 import { OutboxStatus } from '@/features/outbox/OutboxStatus';
-import { attempt, Button, confirm, Menu, Notice, RADIUS, SPACE, Stat, Text } from '@/ui';
+import { attempt, confirm, Menu, Notice, RADIUS, SPACE, Stat, Text } from '@/ui';
 import { XpBar } from './XpBar';
+
+const MAP_SHARE = 0.33;
 
 function Figures({
   path,
@@ -37,30 +38,42 @@ function Figures({
   earnedXp: number;
 }): ReactNode {
   const units = useUnits();
+  const { height } = useWindowDimensions();
   const drawing = useMemo(
     () => ({
       lines: [lineFeature(path, 'trace')],
-      pins: path.slice(-1).map((end) => pinFeature(end)),
+      pins: [...path.slice(0, 1), ...path.slice(-1)].map((end, index) =>
+        pinFeature(end, { isMain: index > 0 }),
+      ),
       fit: boundsOf(path),
     }),
     [path],
   );
   return (
     <>
-      <MapView {...drawing} isInteractive={false} style={styles.map} />
+      <MapView {...drawing} isInteractive={false} style={[styles.map, { height: height * MAP_SHARE }]} />
       <View style={styles.stats}>
         <View style={styles.stat}>
           <Stat label="Distance" variant="displayLarge" {...measureDistance(stats.distanceM, units)} />
         </View>
         <View style={styles.stat}>
-          <Stat label="Earned" variant="displayLarge" color="primary" value={`+${earnedXp}`} unit="XP" />
+          <Stat
+            label="Earned"
+            variant="displayLarge"
+            color="primary"
+            value={`+${earnedXp.toLocaleString('en')}`}
+            unit="XP"
+          />
         </View>
-        <View style={styles.stat}>
-          <Stat label="Duration" value={formatDuration(stats.durationS)} />
-        </View>
-        <View style={styles.stat}>
-          <Stat label="Top speed" {...measureSpeed(stats.topSpeedMps, units)} />
-        </View>
+      </View>
+      <View style={[styles.stats, styles.lesser]}>
+        <Stat label="Duration" variant="headlineLarge" value={formatDuration(stats.durationS)} />
+        <Stat
+          label="Average"
+          variant="headlineLarge"
+          {...measureSpeed(stats.distanceM / stats.durationS, units)}
+        />
+        <Stat label="Top speed" variant="headlineLarge" {...measureSpeed(stats.topSpeedMps, units)} />
       </View>
     </>
   );
@@ -76,11 +89,6 @@ export function SavedReport({ drive }: { drive: Drive }): ReactNode {
         <Text muted>{`Includes ${CONVOY_BONUS_XP} XP for completing the convoy.`}</Text>
       )}
       <XpBar fromXp={drive.xpBefore} xp={drive.xpBefore + drive.xpEarned} />
-      <Button
-        icon="share-outline"
-        label="Post this drive"
-        onPress={() => router.push({ pathname: '/posts/new', params: { driveId: drive.id } })}
-      />
     </>
   );
 }
@@ -144,7 +152,8 @@ export function DriveMenu({ drive, onDeleted }: { drive: Drive; onDeleted: () =>
 }
 
 const styles = StyleSheet.create({
-  map: { height: 250, borderRadius: RADIUS },
+  map: { minHeight: 180, borderRadius: RADIUS },
   stats: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACE.m },
+  lesser: { justifyContent: 'space-between', columnGap: SPACE.m },
   stat: { flexGrow: 1, flexBasis: '50%' },
 });

@@ -1,14 +1,62 @@
-import { formatDistance, formatDuration } from '@convoy/core';
+import type { DriveCard } from '@convoy/contract';
+import { decodePolyline, formatDistance, formatDuration, measureDistance } from '@convoy/core';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { byCursor, type Cursor, queries, useUnits } from '@/data';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Polyline } from 'react-native-svg';
+import { byCursor, type Cursor, queries, useUnits, useUser } from '@/data';
+import { fitToBox } from '@/features/map/fit-to-box';
 import { OutboxStatus, useOutboxItems } from '@/features/outbox/OutboxStatus';
-import { EmptyState, formatClock, formatDay, layout, PagedList, Row, Screen, Text } from '@/ui';
+import { EmptyState, layout, PagedList, Panel, Screen, SPACE, Stat, Text, Touchable, useColors } from '@/ui';
+import { nameOf, startOf } from './words';
+
+const OUTLINE_SIZE = 64;
+
+function Outline({ polyline }: { polyline: string }): ReactNode {
+  const path = decodePolyline(polyline);
+  return (
+    <Panel aria-hidden>
+      <Svg width={OUTLINE_SIZE} height={OUTLINE_SIZE}>
+        <Polyline
+          points={path.map(fitToBox(path, OUTLINE_SIZE, OUTLINE_SIZE, SPACE.s)).join(' ')}
+          stroke={useColors().primary}
+          strokeWidth={2}
+          strokeLinejoin="round"
+          fill="none"
+        />
+      </Svg>
+    </Panel>
+  );
+}
+
+function DriveRow({ drive }: { drive: DriveCard }): ReactNode {
+  const units = useUnits();
+  return (
+    <Touchable style={styles.drive} onPress={() => router.push(`/drives/${drive.id}`)}>
+      <Outline polyline={drive.outline} />
+      <View style={layout.fill}>
+        <View style={styles.line}>
+          <Text variant="titleMedium" numberOfLines={2} style={layout.shrink}>
+            {nameOf(drive)}
+          </Text>
+          <Text variant="headlineSmall">{formatDistance(drive.distanceM, units)}</Text>
+        </View>
+        <View style={styles.line}>
+          <Text
+            variant="bodySmall"
+            muted
+            style={layout.shrink}
+          >{`${startOf(drive)} · ${formatDuration(drive.durationS)}`}</Text>
+          <Text variant="bodySmall" muted>{`+${drive.xpEarned.toLocaleString('en')} XP`}</Text>
+        </View>
+      </View>
+    </Touchable>
+  );
+}
 
 export function HistoryScreen(): ReactNode {
-  const units = useUnits();
+  const { units, totalDistanceM, xp } = useUser();
   const drives = useInfiniteQuery(
     queries.drives.list.infiniteOptions({ ...byCursor, input: (cursor: Cursor) => ({ cursor }) }),
   );
@@ -20,11 +68,17 @@ export function HistoryScreen(): ReactNode {
         keyOf={({ id }) => id}
         ListHeaderComponent={
           <>
+            {totalDistanceM > 0 && (
+              <Panel style={[styles.line, styles.panel]}>
+                <Stat label="All your drives" {...measureDistance(totalDistanceM, units)} />
+                <Stat label="Earned" color="primary" value={xp.toLocaleString('en')} unit="XP" />
+              </Panel>
+            )}
             {waiting.map((item) => (
-              <View key={item.id} style={layout.padded}>
+              <Panel key={item.id} style={styles.panel}>
                 <Text variant="titleMedium">{`A drive of ${formatDistance(item.distanceM, units)}`}</Text>
                 <OutboxStatus id={item.id} />
-              </View>
+              </Panel>
             ))}
           </>
         }
@@ -36,15 +90,26 @@ export function HistoryScreen(): ReactNode {
             actions={[{ label: 'Drive solo', onPress: () => router.push('/drives/record') }]}
           />
         }
-        renderItem={({ item }) => (
-          <Row
-            icon={item.convoyId ? 'account-group-outline' : 'steering'}
-            title={`${formatDistance(item.distanceM, units)} · ${item.convoyName ?? 'Solo'}`}
-            subtitle={`${formatDay(item.startedAt)}, ${formatClock(item.startedAt)} · ${formatDuration(item.durationS)} · +${item.xpEarned} XP`}
-            onPress={() => router.push(`/drives/${item.id}`)}
-          />
-        )}
+        renderItem={({ item }) => <DriveRow drive={item} />}
       />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  panel: { marginHorizontal: SPACE.l, marginBottom: SPACE.s, padding: SPACE.l },
+  drive: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.m,
+    paddingHorizontal: SPACE.l,
+    paddingVertical: SPACE.s,
+  },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: SPACE.s,
+  },
+});

@@ -1,46 +1,99 @@
-import type { LeaderboardQuery, LeaderboardRow } from '@convoy/contract';
+import type { Leaderboard, LeaderboardQuery, LeaderboardRow } from '@convoy/contract';
 import { DAILY_CAP_M, formatDistance } from '@convoy/core';
 import { FlashList } from '@shopify/flash-list';
 import { useQuery } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { queries, useUnits, useUser } from '@/data';
+import { queries, useUser } from '@/data';
 import { ClubPicker, useOwnClubs } from '@/features/clubs/ClubRow';
 import {
   Avatar,
+  Button,
   EmptyState,
   layout,
   openProfile,
   Panel,
+  ProgressBar,
   QueryView,
-  Row,
   Screen,
   Segments,
   SPACE,
   TabStrip,
   Text,
+  Touchable,
 } from '@/ui';
 
-function RankRow({ row, isOwn }: { row: LeaderboardRow; isOwn: boolean }): ReactNode {
-  const units = useUnits();
-  const { userId, handle, avatarUrl } = row;
-  return (
-    <Row
-      leading={
-        <View style={layout.row}>
-          <Text variant="headlineSmall" color={isOwn ? 'primary' : 'onSurfaceVariant'} style={styles.rank}>
-            {row.rank}
-          </Text>
-          <Avatar person={{ handle: handle ?? '–', avatarUrl }} />
+const PODIUM_RANKS = 3;
+
+interface RankProps {
+  row: Omit<LeaderboardRow, 'rank'> & { rank: number | null };
+  /** The first place's distance, against which each bar is drawn. */
+  bestM?: number;
+  note?: string;
+}
+
+function RankRow({ row, bestM, note }: RankProps): ReactNode {
+  const { id, units } = useUser();
+  const { rank, userId, handle, avatarUrl, level, distanceM } = row;
+  const name = handle ? `@${handle}` : 'A driver';
+  const ownColor = userId === id ? 'primary' : undefined;
+  const isOnPodium = rank !== null && rank <= PODIUM_RANKS;
+  const content = (
+    <>
+      <Text
+        variant={isOnPodium ? 'headlineLarge' : 'headlineSmall'}
+        color={ownColor ?? (isOnPodium ? 'onSurface' : 'onSurfaceVariant')}
+        style={styles.rank}
+      >
+        {rank?.toLocaleString('en') ?? '–'}
+      </Text>
+      <Avatar person={{ handle: handle ?? '–', avatarUrl }} />
+      <View style={layout.fill}>
+        <View style={styles.line}>
+          <View style={styles.name}>
+            <Text variant="titleMedium" color={ownColor} numberOfLines={1}>
+              {name}
+            </Text>
+            {level !== null && (
+              <Text variant="bodySmall" muted>
+                {note ?? `Level ${level}`}
+              </Text>
+            )}
+          </View>
+          <Text variant="headlineSmall">{formatDistance(distanceM, units)}</Text>
         </View>
-      }
-      title={handle ? `@${handle}` : 'A driver'}
-      color={isOwn ? 'primary' : undefined}
-      subtitle={row.level ? `Level ${row.level}` : undefined}
-      trailing={<Text variant="headlineSmall">{formatDistance(row.distanceM, units)}</Text>}
-      onPress={userId ? () => openProfile(userId) : undefined}
-    />
+        {bestM !== undefined && (
+          <View aria-hidden style={styles.bar}>
+            <ProgressBar
+              label={name}
+              fraction={distanceM / bestM}
+              color={ownColor ?? (isOnPodium ? 'secondary' : 'outline')}
+            />
+          </View>
+        )}
+      </View>
+    </>
+  );
+  return userId ? (
+    <Touchable style={styles.row} onPress={() => openProfile(userId)}>
+      {content}
+    </Touchable>
+  ) : (
+    <View style={styles.row}>{content}</View>
+  );
+}
+
+function OwnRank({ items, own }: Leaderboard): ReactNode {
+  const user = useUser();
+  const next = own && own.rank <= items.length + 1 ? items[own.rank - 2] : undefined;
+  const note = !own
+    ? 'Drive to get a rank'
+    : next && `${formatDistance(next.distanceM - own.distanceM, user.units)} behind no. ${next.rank}`;
+  return (
+    <Panel testID="own-rank" style={styles.own}>
+      <RankRow row={own ?? { ...user, userId: user.id, rank: null, distanceM: 0 }} note={note} />
+    </Panel>
   );
 }
 
@@ -57,7 +110,14 @@ export function LeaderboardScreen(): ReactNode {
       input: { scope, period, clubId: scope === 'club' ? clubId : undefined },
     }),
   );
-  const own = board.data?.own;
+  const rules = [
+    `Up to ${formatDistance(DAILY_CAP_M, user.units)} a day counts.`,
+    period === 'week' && 'Weeks start on Monday.',
+    scope === 'friends' && 'Friends are drivers who follow you back.',
+  ]
+    .filter(Boolean)
+    .join(' ');
+  const findDrivers = { label: 'Find drivers', onPress: () => router.push('/drivers') };
   const empty =
     scope === 'club' && !clubId ? (
       <EmptyState
@@ -69,7 +129,11 @@ export function LeaderboardScreen(): ReactNode {
       <EmptyState
         icon="podium"
         title="No distance yet"
-        message={`Up to ${formatDistance(DAILY_CAP_M, user.units)} a day counts. Friends are drivers who follow you back.`}
+        message={rules}
+        actions={[
+          { label: 'Drive solo', onPress: () => router.push('/drives/record') },
+          ...(scope === 'friends' ? [findDrivers] : []),
+        ]}
       />
     );
   return (
@@ -99,19 +163,36 @@ export function LeaderboardScreen(): ReactNode {
             ) : (
               <FlashList
                 data={items}
-                renderItem={({ item }) => <RankRow row={item} isOwn={item.userId === user.id} />}
+                renderItem={({ item }) => <RankRow row={item} bestM={items[0]?.distanceM} />}
+                ListFooterComponent={
+                  <View style={[layout.padded, layout.stack]}>
+                    <Text variant="bodySmall" muted style={layout.centredText}>
+                      {rules}
+                    </Text>
+                    {scope === 'friends' && <Button kind="secondary" {...findDrivers} />}
+                  </View>
+                }
               />
             )
           }
         </QueryView>
       </View>
-      {own && (
-        <Panel testID="own-rank" style={styles.own}>
-          <RankRow row={own} isOwn />
-        </Panel>
-      )}
+      {board.data && <OwnRank {...board.data} />}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ rank: { minWidth: 28, textAlign: 'center' }, own: { margin: SPACE.s } });
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.m,
+    paddingHorizontal: SPACE.l,
+    paddingVertical: SPACE.s,
+  },
+  rank: { minWidth: 24, textAlign: 'center' },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.s },
+  name: { flex: 1, minWidth: 110 },
+  bar: { marginTop: SPACE.xs },
+  own: { margin: SPACE.s },
+});

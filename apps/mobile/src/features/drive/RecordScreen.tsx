@@ -1,19 +1,20 @@
 import { describeError } from '@convoy/client';
-import { formatDuration, measureDistance, measureSpeed, SECOND_MS } from '@convoy/core';
+import { distanceForXp, formatDistance, levelForXp, xpForLevel } from '@convoy/core';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { useUnits } from '@/data';
+import { useUser } from '@/data';
 import { driver } from '@/driver';
+import { CarSearch } from '@/features/car/CarSearch';
 import { Badge, WatchLinkControls } from '@/features/convoy/SharingBadge';
 import { confirmBackgroundUse } from '@/features/convoy/actions';
 import { type CourseDraft, CourseField } from '@/features/navigation/CourseField';
-import { DriveLayout } from '@/features/navigation/DriveLayout';
-import { Readings } from '@/features/navigation/Readings';
+import { DriveLayout, MapButton } from '@/features/navigation/DriveLayout';
 import { CAN_TRACK_IN_BACKGROUND } from '@/platform/location';
-import { attempt, Button, Notice, Screen, Sheet, SPACE, Stat, Text, useNow } from '@/ui';
+import { attempt, Button, Notice, Row, Screen, Section, Sheet, SPACE, Text } from '@/ui';
+import { GpsNotice, LiveFigures } from './SoloParts';
 
 export function StorageNotice(): ReactNode {
   const isFull = useStore(driver.recorder.state, (state) => state.isStorageFull);
@@ -30,7 +31,7 @@ async function askForSoloBackground(): Promise<void> {
   if (await confirmBackgroundUse()) await driver.solo.requestBackground();
 }
 
-async function stopDrive(): Promise<void> {
+export async function stopDrive(): Promise<void> {
   const { recording } = driver.recorder.state.getState();
   await driver.solo.stop();
   if (recording) router.replace(`/drives/${recording.id}`);
@@ -50,29 +51,14 @@ export function SoloBadge(): ReactNode {
   );
 }
 
-function LiveFigures(): ReactNode {
-  const units = useUnits();
-  const { distanceM: lengthM, speedMps, recording } = useStore(driver.recorder.state);
-  const hasCourse = useStore(driver.guidance.state, ({ course }) => course !== null);
-  const elapsedS = Math.max(0, useNow(SECOND_MS) - (recording?.startedAt ?? 0)) / SECOND_MS;
-  return (
-    <View style={styles.stack}>
-      <View style={styles.figures}>
-        <Stat label="Distance" variant="displayMedium" {...measureDistance(lengthM, units)} />
-        <Stat label="Time" variant="displayMedium" value={recording ? formatDuration(elapsedS) : '–'} />
-        {!hasCourse && <Stat label="Speed" variant="displayMedium" {...measureSpeed(speedMps, units)} />}
-      </View>
-      {hasCourse && <Readings />}
-    </View>
-  );
-}
-
 function SoloView(): ReactNode {
   const course = useStore(driver.guidance.state, (state) => state.course);
   const isForegroundOnly = useStore(driver.solo.state, ({ access }) => access === 'foreground');
+  const [isSearching, setSearching] = useState(false);
   const notices = (
     <>
       <StorageNotice />
+      <GpsNotice />
       {isForegroundOnly && CAN_TRACK_IN_BACKGROUND && (
         <Notice
           tone="warning"
@@ -82,18 +68,26 @@ function SoloView(): ReactNode {
       )}
     </>
   );
+  const tools = (
+    <>
+      <MapButton icon="magnify" label="Search" onPress={() => setSearching(true)} />
+      <MapButton icon="chevron-down" label="Hide the map" onPress={() => router.dismissTo('/drive')} />
+    </>
+  );
   return (
-    <DriveLayout channel={null} badge={<SoloBadge />} {...{ course, notices }}>
+    <DriveLayout channel={null} badge={<SoloBadge />} {...{ course, notices, tools }}>
       <View style={styles.stack}>
         <LiveFigures />
         <Button isLarge kind="danger" icon="stop" label="Stop" onPress={() => attempt(stopDrive())} />
       </View>
+      {isSearching && <CarSearch onClose={() => setSearching(false)} />}
     </DriveLayout>
   );
 }
 
 export function RecordScreen(): ReactNode {
   const isActive = useStore(driver.solo.state, (state) => state.isActive);
+  const { xp, units } = useUser();
   const [draft, setDraft] = useState<CourseDraft>({ destination: null, plan: null });
   const start = useMutation({
     async mutationFn() {
@@ -104,6 +98,7 @@ export function RecordScreen(): ReactNode {
     onError: () => {},
   });
   if (isActive) return <SoloView />;
+  const nextLevel = levelForXp(xp) + 1;
   return (
     <Screen
       title="Drive solo"
@@ -118,16 +113,29 @@ export function RecordScreen(): ReactNode {
       }
     >
       {start.error && <Notice tone="error" message={describeError(start.error)} />}
-      <Text muted>
-        Your distance earns XP. Nobody sees where you are unless you make a watch link. Add a destination if
-        you want directions.
-      </Text>
+      <Text muted>Just drive, or add a destination for directions.</Text>
       <CourseField value={draft} onChange={setDraft} />
+      <Section>
+        <Row
+          icon="chevron-double-up"
+          title={`${formatDistance(distanceForXp(xpForLevel(nextLevel) - xp), units)} to level ${nextLevel}`}
+          subtitle="Distance earns XP. Speed never does."
+        />
+        <Row
+          icon="eye-off-outline"
+          title="Private"
+          subtitle="Nobody sees where you are, unless you make a watch link."
+        />
+        <Row
+          icon="signal-off"
+          title="Needs no signal"
+          subtitle="The drive is kept on this phone until it can be sent."
+        />
+      </Section>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   stack: { gap: SPACE.s },
-  figures: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACE.m },
 });

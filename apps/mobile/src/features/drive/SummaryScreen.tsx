@@ -2,7 +2,7 @@ import type { Convoy } from '@convoy/contract';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { queries } from '@/data';
 import { driver } from '@/driver';
@@ -12,8 +12,8 @@ import {
   attempt,
   Button,
   carName,
-  formatDay,
   goBack,
+  layout,
   Notice,
   PersonRow,
   QueryView,
@@ -23,8 +23,25 @@ import {
   Text,
 } from '@/ui';
 import { DriveMenu, SavedReport, UnsentReport } from './DriveReport';
+import { nameOf, startOf } from './words';
 
-const toFeed = (): void => router.dismissTo('/');
+function Actions({ driveId, isJustOver }: { driveId: string | undefined; isJustOver: boolean }): ReactNode {
+  return (
+    <View style={layout.wrap}>
+      {isJustOver && (
+        <Button kind="secondary" label="Done" style={styles.action} onPress={() => router.dismissTo('/')} />
+      )}
+      {driveId && (
+        <Button
+          icon="share-outline"
+          label="Post this drive"
+          style={styles.action}
+          onPress={() => router.push({ pathname: '/posts/new', params: { driveId } })}
+        />
+      )}
+    </View>
+  );
+}
 
 export function DriveScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -38,10 +55,16 @@ export function DriveScreen(): ReactNode {
   const drive = query.data;
   return (
     <Screen
-      title={finished || !drive ? 'Summary' : (drive.convoyName ?? formatDay(drive.startedAt))}
+      title="Summary"
       actions={drive && <DriveMenu drive={drive} onDeleted={goBack} />}
-      footer={finished && <Button kind="secondary" label="Done" onPress={toFeed} />}
+      footer={(finished ?? drive) && <Actions driveId={drive?.id} isJustOver={finished !== null} />}
     >
+      {drive && (
+        <View>
+          <Text variant="headlineLarge">{nameOf(drive)}</Text>
+          <Text muted>{startOf(drive)}</Text>
+        </View>
+      )}
       {finished && !drive ? (
         <UnsentReport finished={finished} />
       ) : (
@@ -51,8 +74,7 @@ export function DriveScreen(): ReactNode {
         <Section>
           <Row
             icon="account-group-outline"
-            title={drive.convoyName ?? 'Convoy'}
-            subtitle="Members and chat"
+            title="Members and chat"
             onPress={() => router.push(`/convoys/${drive.convoyId}`)}
           />
         </Section>
@@ -113,7 +135,7 @@ export function ConvoySummary({ id, known }: { id: string; known: Convoy | null 
     <Screen
       title="Summary"
       actions={drive && <DriveMenu drive={drive} onDeleted={goBack} />}
-      footer={<Button kind="secondary" label="Done" onPress={toFeed} />}
+      footer={<Actions driveId={isQueued ? undefined : drive?.id} isJustOver />}
     >
       {isPrivate && isFocused && <PrivateGuidance />}
       <View>
@@ -158,3 +180,5 @@ export function ConvoySummary({ id, known }: { id: string; known: Convoy | null 
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ action: { flexGrow: 1, maxWidth: '100%' } });

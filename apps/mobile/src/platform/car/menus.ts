@@ -61,7 +61,6 @@ export class CarMenus {
       onSearchTextChanged: onText,
       onSearchTextSubmitted: onText,
     });
-    void presenter.locate();
     await template.push();
     if (spoken) onText(spoken);
   }

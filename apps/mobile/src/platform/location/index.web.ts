@@ -21,14 +21,16 @@ export const locationSource: LocationSource = {
     const { state } = await navigator.permissions.query({ name: 'geolocation' });
     return state === 'prompt' && answer ? answer : ACCESS[state];
   },
-  requestAccess: () =>
-    new Promise((resolve) =>
-      navigator.geolocation.getCurrentPosition(
-        () => resolve((answer = 'foreground')),
-        (error) => resolve((answer = error.code === error.PERMISSION_DENIED ? 'denied' : 'foreground')),
-        { timeout: 10_000 },
-      ),
-    ),
+  requestAccess: async () =>
+    (await locationSource.access()) === 'foreground'
+      ? 'foreground'
+      : new Promise((resolve) =>
+          navigator.geolocation.getCurrentPosition(
+            () => resolve((answer = 'foreground')),
+            (error) => resolve((answer = error.code === error.PERMISSION_DENIED ? 'denied' : 'foreground')),
+            { timeout: 10_000 },
+          ),
+        ),
   async start(onFixes) {
     stopWatching();
     let latest: GeolocationCoordinates | null = null;
@@ -37,18 +39,28 @@ export const locationSource: LocationSource = {
       const { latitude: lat, longitude: lon, accuracy: accuracyM, speed: speedMps, heading } = latest;
       void onFixes([{ ts: Date.now(), lat, lon, accuracyM, speedMps, heading }]);
     };
-    const watchId = navigator.geolocation.watchPosition(
-      ({ coords }) => {
-        latest = coords;
-        deliver();
-      },
-      () => (latest = null),
-      { enableHighAccuracy: true },
-    );
+    const watch = (): number =>
+      navigator.geolocation.watchPosition(
+        ({ coords }) => {
+          latest = coords;
+          deliver();
+        },
+        () => (latest = null),
+        { enableHighAccuracy: true },
+      );
+    let watchId = watch();
+    // A hidden page hears nothing, so where it last was is no longer where it is.
+    const watchAfresh = (): void => {
+      latest = null;
+      navigator.geolocation.clearWatch(watchId);
+      watchId = watch();
+    };
+    document.addEventListener('visibilitychange', watchAfresh);
     // A browser reports only changes, so a parked car's fix is repeated. A moving car that goes quiet has lost signal.
     const timer = setInterval(() => !document.hidden && (latest?.speed ?? 0) < 1 && deliver(), POLL_MS);
     stopWatching = () => {
       navigator.geolocation.clearWatch(watchId);
+      document.removeEventListener('visibilitychange', watchAfresh);
       clearInterval(timer);
     };
   },

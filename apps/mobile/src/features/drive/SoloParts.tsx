@@ -1,0 +1,50 @@
+import { formatStopwatch, measureDistance, measureSpeed, SECOND_MS } from '@convoy/core';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { useUnits } from '@/data';
+import { driver } from '@/driver';
+import { Readings } from '@/features/navigation/Readings';
+import { Notice, SPACE, Stat, useNow } from '@/ui';
+
+const GPS_LOST_MS = 10 * SECOND_MS;
+
+function useIsGpsLost(): boolean {
+  const since = useStore(driver.recorder.state, ({ fixedAt, recording }) => fixedAt ?? recording?.startedAt);
+  return useNow(SECOND_MS) - (since ?? Infinity) > GPS_LOST_MS;
+}
+
+export function GpsNotice(): ReactNode {
+  const isLost = useIsGpsLost();
+  const isAllowed = useStore(
+    driver.solo.state,
+    ({ access }) => access !== 'denied' && access !== 'approximate',
+  );
+  if (!isAllowed)
+    return <Notice tone="error" title="Not recording" message="Allow precise location in your settings." />;
+  return isLost ? <Notice tone="warning" icon="crosshairs-off" title="Waiting for GPS" /> : null;
+}
+
+export function LiveFigures(): ReactNode {
+  const units = useUnits();
+  const { distanceM: lengthM, speedMps, recording } = useStore(driver.recorder.state);
+  const hasCourse = useStore(driver.guidance.state, ({ course }) => course !== null);
+  const now = useNow(SECOND_MS);
+  const time = formatStopwatch(Math.max(0, now - (recording?.startedAt ?? now)) / SECOND_MS);
+  const speed = measureSpeed(speedMps, units);
+  const isLost = useIsGpsLost();
+  return (
+    <>
+      <View style={styles.figures}>
+        <Stat label="Distance" variant="displayMedium" {...measureDistance(lengthM, units)} />
+        <Stat label="Time" variant="displayMedium" value={time} />
+        {!hasCourse && <Stat label={speed.unit} variant="displayMedium" value={isLost ? '–' : speed.value} />}
+      </View>
+      {hasCourse && <Readings />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  figures: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACE.m },
+});
