@@ -95,6 +95,17 @@ test.each([1, 30])(
   },
 );
 
+test('a speed that stays stuck through an hour parked adds under 500 m', () => {
+  const fixes = steady(4000, 8, { speedMps: 8 });
+  fixes.slice(401).forEach((fix, index) => (fix.lat = fixes[400].lat + (index % 2) / 100_000));
+  expect(measureDrive(fixes).stats.distanceM).toBeLessThan(3700);
+});
+
+test('a drive of two fixes has its average as its top speed', () => {
+  const { stats } = measureDrive([fixAt(0, START), fixAt(150, travel(START, 0, 3000))]);
+  expect(stats.topSpeedMps).toBeCloseTo(20);
+});
+
 test('a fix of unknown accuracy is dropped', () => {
   expect(measureDrive(steady(100, 20, { accuracyM: null })).stats.distanceM).toBe(0);
 });

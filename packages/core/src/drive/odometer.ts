@@ -65,10 +65,12 @@ export class Odometer {
   get stats(): DriveStats {
     const lengthM = this.trail?.lengthM ?? 0;
     const { startTs, endTs } = this.span;
+    const durationS = (endTs - startTs) / SECOND_MS;
     return {
       distanceM: Math.round(lengthM),
-      durationS: Math.round((endTs - startTs) / SECOND_MS),
-      topSpeedMps: lengthM > 0 ? this.speedometer.topMps : 0,
+      durationS: Math.round(durationS),
+      // With too few fixes for a sustained speed, the average is the least that it can have been.
+      topSpeedMps: lengthM > 0 ? this.speedometer.topMps || Math.min(MAX_SPEED_MPS, lengthM / durationS) : 0,
     };
   }
 

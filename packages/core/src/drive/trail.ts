@@ -11,6 +11,8 @@ const DRIFT_M = 50;
 const BEYOND_DRIFT_M = 150;
 /** A phone that places itself by Wi-Fi can hop this far and back. */
 const LONGEST_HOP_M = 1000;
+/** A reported speed that adds up to this while the car gets nowhere is stuck, and positions take over. */
+const LONGEST_CIRCLING_M = 3 * BEYOND_DRIFT_M;
 const SHORTEST_TENTATIVE_LEG_M = 10;
 /** Fixes further apart than this say nothing of each other's speed. */
 const CONSECUTIVE_S = 10;
@@ -94,7 +96,8 @@ export class Trail {
     const noiseM = noiseBetweenM(anchor.fix, fix);
     const elapsedS = secondsBetween(anchor.fix, fix);
     const reportedM = reportedStepM(last, fix);
-    if (reportedM > 0 && anchor.fix === last) {
+    const isGettingSomewhere = anchor.lengthM - anchor.mark.lengthM < LONGEST_CIRCLING_M;
+    if (reportedM > 0 && anchor.fix === last && isGettingSomewhere) {
       // Over a step shorter than the noise, positions zigzag and the reported speed is the better measure.
       this.extend(fix, reportedM < noiseM ? reportedM : stepM);
       return true;
