@@ -1,5 +1,6 @@
 import { render } from '@testing-library/react-native';
 import { createElement } from 'react';
+import { queryClient } from '@/data';
 import { carPresenter, driver } from '@/driver';
 import { CarMap } from '@/features/car/CarMap';
 import { connectCarTemplates } from '@/platform/car/templates';
@@ -11,6 +12,8 @@ import { eventually, fixAt, HARBOUR, newUser, TO_GASKET_BAY } from './support/pe
 
 onBackgroundLaunch(() => driver.start());
 afterAll(() => driver.dispose());
+// A finite lifetime would leave a timer running after the test.
+queryClient.setDefaultOptions({ queries: { gcTime: Infinity } });
 // The phone stays in a pocket throughout.
 device.isAppInForeground = false;
 
