@@ -38,6 +38,12 @@ async function driveInConvoy() {
   return { id, leader, member, driver, positions };
 }
 
+/** Gives a count of the positions sent by HTTP from now on. */
+function countPositions() {
+  const { calls } = jest.spyOn(globalThis, 'fetch').mockClear().mock;
+  return () => calls.filter(([{ method, url }]) => method === 'POST' && url.endsWith('/positions')).length;
+}
+
 afterEach(async () => {
   device.isBackgroundAllowed = true;
   await running.session.signOut();
@@ -57,9 +63,8 @@ test('after a kill the task publishes by HTTP, and the drive is saved whole at E
   await deliverFixes(...fixes.slice(0, 30));
 
   device.isAppInForeground = false;
-  const { ports } = launch();
-  jest.spyOn(ports, 'openSocket').mockReturnValue({ send() {}, close() {} });
-  const requests = jest.spyOn(ports, 'fetch');
+  jest.spyOn(launch().ports, 'openSocket').mockReturnValue({ send() {}, close() {} });
+  const sentCount = countPositions();
   // Dated after the launch, which on a slow machine takes longer than a position stays fresh.
   const launchMs = Date.now() - fixes[100].ts;
   await deliverFixes(
@@ -68,7 +73,7 @@ test('after a kill the task publishes by HTTP, and the drive is saved whole at E
       .map((fix) => ({ ...fix, ts: fix.ts + launchMs }))
       .reverse(),
   );
-  expect(requests.mock.calls.filter(([request]) => request.url.endsWith('/positions'))).toHaveLength(1);
+  expect(sentCount()).toBe(1);
   await eventually(async () => {
     await deliverFixes({ ...fixes[100], ts: Date.now() });
     expect(await positions()).toMatchObject([{ userId: member.id, lon: expect.closeTo(fixes[100].lon, 5) }]);
@@ -93,10 +98,11 @@ test.each(['Leave', 'sign-out'])(
     expect(device.registered).toBeNull();
 
     device.registered = registration;
-    const requests = jest.spyOn(launch().ports, 'fetch');
+    launch();
+    const sentCount = countPositions();
     await deliverFixes(fixAt(HARBOUR));
     expect(device.registered).toBeNull();
-    expect(requests.mock.calls.filter(([request]) => request.url.includes('positions'))).toEqual([]);
+    expect(sentCount()).toBe(0);
     expect(await positions()).toEqual([]);
   },
 );
