@@ -8,6 +8,7 @@ import { Messages } from './features/chat/messages';
 import { Threads } from './features/chat/threads';
 import { ClubDrives } from './features/clubs/club-drives';
 import { Clubs } from './features/clubs/clubs';
+import { lockClubsThenConvoysOf } from './features/clubs/lock-order';
 import { ClubMembership } from './features/clubs/membership';
 import { createConvoyServices } from './features/convoys/convoy-services';
 import { notifyOfConvoys } from './features/convoys/notices';
@@ -48,6 +49,7 @@ export function createServices(infrastructure: Infrastructure) {
   const postal = new PostalTables(infrastructure.settings.DATA_DIR);
   const sessions = new Sessions(infrastructure);
   const accounts = new Accounts({ ...infrastructure, postal, sessions });
+  accounts.deleting.add(({ userId }) => lockClubsThenConvoysOf(infrastructure.database, userId));
   const auth = new Auth({ ...infrastructure, accounts, sessions, codes: new OneTimeCodes(infrastructure) });
   const dataExport = new DataExport({ accounts });
   const devices = new Devices({ ...infrastructure, sessions });

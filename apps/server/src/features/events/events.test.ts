@@ -143,6 +143,32 @@ test('a club’s event outlasts its organiser’s account, and guests hear of an
   expect(await wordsTo(guest)).toEqual(['This event is cancelled.', 'This event is cancelled.']);
 });
 
+test('a convoy on its way to an event stops neither its club nor its organiser from being deleted, and goes on', async () => {
+  const { owner, member } = await signUpAll(server, 'owner', 'member');
+  const { id: clubId } = await clubOf(owner, [member]);
+  const convoyTo = async (event, more) => {
+    const { id, code } = await owner.api.convoys.create({
+      ...NEW_CONVOY,
+      ...more,
+      eventId: (await owner.api.events.create(event)).id,
+    });
+    await join(member, code);
+    return id;
+  };
+  const ids = [
+    await convoyTo(newEvent({ clubId }), { clubId, visibility: 'members_club' }),
+    await convoyTo(newEvent()),
+  ];
+  await owner.api.clubs.delete({ id: clubId });
+  await owner.api.account.delete();
+  for (const id of ids)
+    expect(await member.api.convoys.get({ id })).toMatchObject({
+      state: 'lobby',
+      role: 'leader',
+      eventId: null,
+    });
+});
+
 test('everyone whose yes was taken hears last of the cancellation, whatever coincides with it', async () => {
   const organiser = await server.signUp();
   const guests = await Promise.all(Array.from({ length: 5 }, () => server.signUp()));

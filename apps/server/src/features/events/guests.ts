@@ -30,7 +30,7 @@ export class EventGuests {
       for (const event of await this.upcoming(eq(events.clubId, club.id)))
         await this.turnAwayOutsiders(event);
     });
-    clubs.deleting.add(({ clubId }) => this.callOff(eq(events.clubId, clubId)));
+    clubs.deleting.add(({ clubId }) => this.deleteEvents(eq(events.clubId, clubId)));
     accounts.deleting.add(async ({ userId }) => {
       // A club's events are the club's, and outlast the admin who entered them.
       await database.db
@@ -39,7 +39,7 @@ export class EventGuests {
           creatorId: sql`(select user_id from ${clubMembers} owner where owner.club_id = ${events}.club_id and role = 'owner')`,
         })
         .where(and(eq(events.creatorId, userId), isNotNull(events.clubId)));
-      await this.callOff(eq(events.creatorId, userId));
+      await this.deleteEvents(eq(events.creatorId, userId));
     });
   }
 
@@ -61,9 +61,10 @@ export class EventGuests {
     return dropped.map(({ userId }) => userId);
   }
 
-  /** For events that are about to be deleted. */
-  private async callOff(condition: SQL): Promise<void> {
+  private async deleteEvents(condition: SQL): Promise<void> {
     for (const event of await this.upcoming(condition)) await this.deps.eventNotices.cancelled(event);
+    // Left to the cascade, Postgres would refuse a convoy that loses its club or leader and its event in one statement.
+    await this.deps.database.db.delete(events).where(condition);
   }
 
   private upcoming(condition: SQL | undefined): Promise<EventRow[]> {
