@@ -9,7 +9,7 @@ import { Icon, layout, SPACE, Text, useColors } from '@/ui';
 import { MARKER_LOOK } from './marker-look';
 
 const DOT = 10;
-const ROOM_FOR_DOTS = 140;
+const ROOM_FOR_DOTS = 150;
 /** Lengths are drawn on a log scale from about this one, so that a gap of 80 m shows beside 100 km of road. */
 const CAR_GAP_M = 60;
 
@@ -83,6 +83,7 @@ export function ConvoyRail({
           <View
             style={{
               height: 3,
+              minWidth: isBehindSplit ? 2 * DOT : 1,
               flexGrow: Math.log1p((remainingM - (marks[index + 1]?.remainingM ?? 0)) / CAR_GAP_M),
               backgroundColor: colors[isBehindSplit ? 'tertiary' : 'outlineVariant'],
             }}
@@ -95,7 +96,13 @@ export function ConvoyRail({
 }
 
 const styles = StyleSheet.create({
-  rail: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', minHeight: 24 },
+  rail: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    minHeight: 22,
+    marginBottom: SPACE.xs,
+  },
   dot: { borderRadius: DOT, flexShrink: 1 },
   own: { width: 1.5 * DOT, height: 1.5 * DOT, flexShrink: 0 },
   whole: { flexShrink: 0 },
@@ -103,7 +110,9 @@ const styles = StyleSheet.create({
   nextStop: {
     flexDirection: 'row',
     gap: SPACE.xs,
-    maxWidth: '38%',
+    flexShrink: 100,
+    maxWidth: '55%',
+    minWidth: 72,
     paddingHorizontal: 6,
     paddingVertical: 1,
     borderRadius: 4,

@@ -132,7 +132,10 @@ export function ConvoyStrip({ convoy, planLine }: { convoy: Convoy; planLine: Ro
     (OWN_WIDTH - stripWidth) / 2,
   );
   useEffect(() => scroller.current?.scrollTo({ x: Math.max(0, x), animated: false }), [x, cars.length]);
-  const neighbourWidth = Math.max(OWN_WIDTH, Math.floor((stripWidth - OWN_WIDTH) / 2) - GAP_WIDTH);
+  const neighbourWidth = Math.max(
+    OWN_WIDTH,
+    Math.floor((stripWidth - OWN_WIDTH) / (cars.length === 2 && ownIndex >= 0 ? 1 : 2)) - GAP_WIDTH,
+  );
   return (
     <View testID="convoy-strip" style={!isLive && styles.stale}>
       <ConvoyRail {...{ channel, planLine }} />

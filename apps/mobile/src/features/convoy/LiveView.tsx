@@ -2,7 +2,7 @@ import type { ConvoyChannel } from '@convoy/client';
 import type { Convoy } from '@convoy/contract';
 import type { LatLon } from '@convoy/core';
 import { useQuery } from '@tanstack/react-query';
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -54,8 +54,10 @@ function ChatButton({ convoy, onPress }: { convoy: Convoy; onPress: () => void }
 
 function ChatDrawer({ convoy, onClose }: { convoy: Convoy; onClose: () => void }): ReactNode {
   const isAtTheWheel = useIsAtTheWheel();
+  // A sheet would stay on top of the screen that a message's link opens.
+  const isFocused = useIsFocused();
   return (
-    <Sheet title="Chat" body="list" isOpen onClose={onClose}>
+    <Sheet title="Chat" body="list" isOpen={isFocused} onClose={onClose}>
       <ThreadView threadId={convoy.id} readOnlyNote={isAtTheWheel ? NO_TYPING : undefined} />
     </Sheet>
   );

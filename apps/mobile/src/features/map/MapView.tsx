@@ -48,6 +48,8 @@ export function MapView({
   const [map, setMap] = useState<MapHandle | null>(null);
   const coverage = useQuery(queries.geo.coverage.queryOptions({ staleTime: MINUTE_MS })).data;
   const fictional = coverage?.regions.find(({ isFictional }) => isFictional);
+  const hasOnlyFiction = coverage?.regions.every(({ isFictional }) => isFictional);
+  const credit = coverage?.attribution ?? '© OpenStreetMap contributors';
   const showAll = useEffectEvent(() => fit && map?.fit(withRoom(fit), padding));
   const fitKey = fit?.join();
   useEffect(() => map?.draw('route', lines), [map, lines]);
@@ -64,9 +66,7 @@ export function MapView({
       />
       <View style={[styles.credit, { backgroundColor: colors.background }, creditStyle]}>
         <Text muted allowFontScaling={false} style={styles.creditText}>
-          {fictional
-            ? `${fictional.name} is fictional · GeoNames`
-            : (coverage?.attribution ?? '© OpenStreetMap contributors')}
+          {fictional ? `${fictional.name} is fictional · ${hasOnlyFiction ? 'GeoNames' : credit}` : credit}
         </Text>
       </View>
     </View>
