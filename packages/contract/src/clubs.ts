@@ -61,6 +61,8 @@ export const ClubMember = z.object({
   person: Person,
   role: z.enum(CLUB_ROLES),
   status: z.enum(CLUB_STATUSES),
+  /** The first in their garage, as "1994 Mazda MX-5". */
+  carName: z.string().nullable(),
   /** When they joined, asked or were banned. */
   since: Timestamp,
 });

@@ -33,7 +33,7 @@ export function useAccountServices(): void {
       ),
       live.on('message', () => reload(queries.chat.key())),
       live.on('message-deleted', () => reload(queries.chat.key(), QUOTES_KEY)),
-      live.on('notifications-changed', () => reload(queries.notifications.key())),
+      live.on('notifications-changed', () => reload(queries.notifications.key(), queries.events.get.key())),
       live.on('club-changed', () => reload(queries.clubs.key(), queries.events.key(), queries.chat.key())),
       live.on('convoys-changed', () =>
         reload(queries.convoys.mine.key(), queries.convoys.invites.key(), queries.clubs.convoys.key()),

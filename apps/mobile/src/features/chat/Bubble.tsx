@@ -4,6 +4,7 @@ import { clamp } from '@convoy/core';
 import { memo, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useUser } from '@/data';
+import { openViewer } from '@/features/media/open-viewer';
 import { KeptPhoto, Photo } from '@/features/media/Photo';
 import { OutboxStatus } from '@/features/outbox/OutboxStatus';
 import { Avatar, formatClock, HAIRLINE, Icon, layout, RADIUS, SPACE, Text, Touchable, useColors } from '@/ui';
@@ -79,7 +80,15 @@ export const Bubble = memo(function Bubble({
           </Text>
         )}
         {replyToSeq ? <Quote conversation={conversation} seq={replyToSeq} /> : null}
-        {image && <Photo url={image.url} alt={`Photo from @${sender.handle}`} style={shapeOf(image)} />}
+        {image && (
+          <Touchable
+            aria-label={`Open the photo from @${sender.handle}`}
+            onPress={() => openViewer([image.url])}
+            onLongPress={choose}
+          >
+            <Photo url={image.url} alt={`Photo from @${sender.handle}`} style={shapeOf(image)} />
+          </Touchable>
+        )}
         <View style={styles.words}>
           <View style={styles.body}>{body !== '' && <LinkedText>{body}</LinkedText>}</View>
           <Touchable

@@ -1,7 +1,6 @@
 import type { Message } from '@convoy/contract';
 import { type ReactNode, useState } from 'react';
 import { useUser } from '@/data';
-import { Photo } from '@/features/media/Photo';
 import { reportAction } from '@/features/safety/report';
 import { Button, formatMoment, layout, openProfile, Row, Sheet, Text } from '@/ui';
 
@@ -15,7 +14,7 @@ interface Props {
 }
 
 export function MessageMenu({ message, canModerate, onReply, onDelete, onClose }: Props): ReactNode {
-  const { id, sender, body, image, createdAt } = message;
+  const { id, sender, body, createdAt } = message;
   const isOwn = useUser().id === sender.id;
   // Asked in this sheet, because iOS cannot show the app's own question over the chat drawer.
   const [isAsking, setAsking] = useState(false);
@@ -37,14 +36,6 @@ export function MessageMenu({ message, canModerate, onReply, onDelete, onClose }
       isOpen
       onClose={onClose}
     >
-      {image && (
-        <Photo
-          url={image.url}
-          size="full"
-          alt={`Photo from @${sender.handle}`}
-          style={{ aspectRatio: image.width / image.height }}
-        />
-      )}
       {body !== '' && (
         <Text selectable style={layout.padded}>
           {body}

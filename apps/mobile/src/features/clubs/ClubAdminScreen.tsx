@@ -83,23 +83,20 @@ function MemberControls({ club, member }: { club: Club; member: ClubMember }): R
   );
 }
 
-function Admin({ club }: { club: Club }): ReactNode {
-  const { id, name } = club;
-  const [status, setStatus] = useState<ClubStatus>(club.pendingCount > 0 ? 'pending' : 'active');
-  const askToDelete = async (): Promise<void> => {
-    if (
-      !(await confirm({
-        title: `Delete ${name}?`,
-        message: 'Its posts, events and chat are deleted for everyone.',
-        action: 'Delete club',
-        isDestructive: true,
-      }))
-    )
-      return;
-    await driver.api.clubs.delete({ id });
-    router.dismissTo('/clubs');
-    await reloadClubs();
+async function askToDelete({ id, name }: Club): Promise<void> {
+  const question = {
+    title: `Delete ${name}?`,
+    message: 'Its posts, events and chat are deleted for everyone.',
   };
+  if (!(await confirm({ ...question, action: 'Delete club', isDestructive: true }))) return;
+  await driver.api.clubs.delete({ id });
+  router.dismissTo('/clubs');
+  await reloadClubs();
+}
+
+function Admin({ club }: { club: Club }): ReactNode {
+  const { id } = club;
+  const [status, setStatus] = useState<ClubStatus>(club.pendingCount > 0 ? 'pending' : 'active');
   const askToChangeInvite = async (): Promise<void> => {
     const question = {
       title: 'Make a new invite link?',
@@ -127,15 +124,6 @@ function Admin({ club }: { club: Club }): ReactNode {
           onPress={() => shareInvite(club)}
         />
         <Row icon="pencil-outline" title="Edit details" onPress={() => router.push(`/clubs/${id}/edit`)} />
-        {club.role === 'owner' && (
-          <Row
-            icon="delete-outline"
-            color="error"
-            title="Delete the club"
-            trailing={null}
-            onPress={() => attempt(askToDelete())}
-          />
-        )}
       </Section>
       <TabStrip
         label="People"
@@ -157,8 +145,22 @@ function Admin({ club }: { club: Club }): ReactNode {
 export function ClubAdminScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const club = useQuery(queries.clubs.get.queryOptions({ input: { id } }));
+  const owned = club.data?.role === 'owner' && club.data;
+  const menu = owned && (
+    <Menu
+      title={owned.name}
+      actions={[
+        {
+          label: 'Delete the club',
+          icon: 'delete-outline',
+          isDestructive: true,
+          onPress: () => attempt(askToDelete(owned)),
+        },
+      ]}
+    />
+  );
   return (
-    <Screen title="Club admin" body="list">
+    <Screen title="Club admin" body="list" actions={menu}>
       <QueryView query={club}>
         {(data) =>
           isClubStaff(data.role) ? (

@@ -40,7 +40,11 @@ export function ClubRow({ club }: { club: Club }): ReactNode {
     <Row
       leading={badge}
       title={club.name}
-      subtitle={describeClub(club) + note}
+      subtitle={
+        describeClub(club) +
+        note +
+        (club.role || !club.description ? '' : `\n${club.description.replace(/\s+/g, ' ')}`)
+      }
       onPress={() => router.push(`/clubs/${club.id}`)}
     />
   );

@@ -8,7 +8,7 @@ import { describeConvoy } from '@/features/convoy/DriveTabScreen';
 import { EventRow } from '@/features/events/EventRow';
 import { WaitingPosts } from '@/features/feed/FeedScreen';
 import { PostList } from '@/features/feed/PostList';
-import { type Action, Button, EmptyState, PagedList, Row, Segments, SPACE } from '@/ui';
+import { type Action, Button, EmptyState, layout, PagedList, Row, Segments, SPACE } from '@/ui';
 
 interface Props {
   club: Club;
@@ -17,26 +17,34 @@ interface Props {
 
 type When = AgendaQuery['when'];
 
-/** What goes between the tabs and a list. */
-function Controls({
-  action,
-  period,
+function Period({
+  when,
+  onChange,
+  create,
 }: {
-  action: Action | false;
-  period?: [When, (when: When) => void];
+  when: When;
+  onChange: (when: When) => void;
+  create: Action | false;
 }): ReactNode {
-  if (!action && !period) return null;
   return (
-    <View style={styles.controls}>
-      {period && (
+    <View style={[layout.wrap, styles.controls]}>
+      <View style={styles.period}>
         <Segments
           label="Period"
           options={{ upcoming: 'Upcoming', past: 'Past' }}
-          value={period[0]}
-          onChange={period[1]}
+          value={when}
+          onChange={onChange}
+        />
+      </View>
+      {create && (
+        <Button
+          kind="secondary"
+          icon="plus"
+          label="New"
+          accessibleName={create.label}
+          onPress={create.onPress}
         />
       )}
-      {action && period?.[0] !== 'past' && <Button kind="quiet" icon="plus" {...action} />}
     </View>
   );
 }
@@ -58,7 +66,11 @@ export function ClubPosts({ club, header }: Props): ReactNode {
       ListHeaderComponent={
         <>
           {header}
-          <Controls action={create} />
+          {create && (
+            <View style={styles.controls}>
+              <Button kind="secondary" icon="plus" {...create} />
+            </View>
+          )}
           <WaitingPosts clubId={club.id} />
         </>
       }
@@ -86,7 +98,7 @@ export function ClubEvents({ club, header }: Props): ReactNode {
       ListHeaderComponent={
         <>
           {header}
-          <Controls action={create} period={[when, setWhen]} />
+          <Period when={when} create={create} onChange={setWhen} />
         </>
       }
       empty={
@@ -155,7 +167,7 @@ export function ClubDrives({ club, header }: Props): ReactNode {
       ListHeaderComponent={
         <>
           {header}
-          <Controls action={create} period={[when, setWhen]} />
+          <Period when={when} create={create} onChange={setWhen} />
         </>
       }
       empty={
@@ -167,5 +179,6 @@ export function ClubDrives({ club, header }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  controls: { gap: SPACE.xs, paddingHorizontal: SPACE.l, paddingTop: SPACE.m, paddingBottom: SPACE.xs },
+  controls: { paddingHorizontal: SPACE.l, paddingVertical: SPACE.m },
+  period: { flexGrow: 1 },
 });

@@ -3,12 +3,12 @@ import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { byCursor, type Cursor, queries } from '@/data';
-import { EmptyState, formatDay, Input, PagedList, PersonRow, SPACE, useDebounced } from '@/ui';
+import { EmptyState, formatDay, IconButton, Input, PagedList, PersonRow, SPACE, useDebounced } from '@/ui';
 
 /** Fewer than this are found by eye. */
 const SEARCHABLE_COUNT = 10;
 
-const ROLE_WORDS: Record<ClubRole, string> = { owner: 'Owner · ', admin: 'Admin · ', member: '' };
+const ROLE_WORDS: Record<ClubRole, string> = { owner: 'Owner', admin: 'Admin', member: '' };
 const STATUS_WORDS: Record<ClubStatus, { since: string; none: string }> = {
   active: { since: 'Joined', none: 'No members to show' },
   pending: { since: 'Asked', none: 'No requests waiting' },
@@ -42,7 +42,8 @@ export function MemberList({ club, header, status = 'active', controlsOf }: Prop
       extraData={club}
       ListHeaderComponent={
         <>
-          {header}
+          {/* It would leave the results under the keyboard. */}
+          {text === '' && header}
           {status === 'active' && (club.memberCount >= SEARCHABLE_COUNT || text !== '') && (
             <View style={styles.search}>
               <Input
@@ -53,6 +54,11 @@ export function MemberList({ club, header, status = 'active', controlsOf }: Prop
                 autoCapitalize="none"
                 autoCorrect={false}
                 value={text}
+                trailing={
+                  text !== '' && (
+                    <IconButton icon="close" label="Clear the search" onPress={() => setText('')} />
+                  )
+                }
                 onChangeText={setText}
               />
             </View>
@@ -65,7 +71,9 @@ export function MemberList({ club, header, status = 'active', controlsOf }: Prop
       renderItem={({ item }) => (
         <PersonRow
           person={item.person}
-          subtitle={`${ROLE_WORDS[item.role]}${words.since} ${formatDay(item.since)}`}
+          subtitle={[ROLE_WORDS[item.role], item.carName, `${words.since} ${formatDay(item.since)}`]
+            .filter(Boolean)
+            .join(' · ')}
           trailing={controlsOf?.(item)}
         />
       )}

@@ -151,7 +151,7 @@ function EventBody({ event }: { event: EventView }): ReactNode {
       <CourseMap
         destination={plan?.destination ?? { name: event.placeName, lat: event.lat, lon: event.lon }}
         plan={plan}
-        height={180}
+        height={160}
       />
       <Section>
         <Row
@@ -170,15 +170,6 @@ function EventBody({ event }: { event: EventView }): ReactNode {
           title={event.placeName}
           subtitle={plan ? describeRoute(plan.route, units) : undefined}
         />
-        {event.clubName && (
-          <Row
-            icon="shield-outline"
-            title={event.clubName}
-            subtitle={event.visibility === 'club' ? 'Members only' : 'Club'}
-            onPress={() => router.push(`/clubs/${event.clubId}`)}
-          />
-        )}
-        <PersonRow person={organiser} subtitle="Organiser" />
         {convoy && (
           <Row
             icon="steering"
@@ -189,6 +180,17 @@ function EventBody({ event }: { event: EventView }): ReactNode {
         )}
       </Section>
       {event.description !== '' && <LinkedText>{event.description}</LinkedText>}
+      <Section>
+        {event.clubName && (
+          <Row
+            icon="shield-outline"
+            title={event.clubName}
+            subtitle={event.visibility === 'club' ? 'Members only' : 'Club'}
+            onPress={() => router.push(`/clubs/${event.clubId}`)}
+          />
+        )}
+        <PersonRow person={organiser} subtitle="Organiser" />
+      </Section>
       <Going id={id} count={event.goingCount} />
     </Screen>
   );

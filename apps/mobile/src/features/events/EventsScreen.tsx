@@ -1,17 +1,16 @@
 import { describeError } from '@convoy/client';
-import { type EventArea, type EventCard, type EventType, MAX_EVENTS_IN_VIEW } from '@convoy/contract';
-import { type Bounds, HOUR_MS, wrapDeg } from '@convoy/core';
+import { type EventCard, type EventType, MAX_EVENTS_IN_VIEW } from '@convoy/contract';
+import { HOUR_MS } from '@convoy/core';
 import { FlashList } from '@shopify/flash-list';
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Supercluster from 'supercluster';
 import { byCursor, type Cursor, queries, useRefreshOnFocus } from '@/data';
 import { InboxButtons } from '@/features/chat/InboxScreen';
 import { MapView } from '@/features/map/MapView';
-import { pinFeature } from '@/features/map/features';
 import { useHomeBounds } from '@/features/navigation/near';
+import { type MapHandle, MAX_FIT_ZOOM } from '@/platform/map/types';
 import {
   EmptyState,
   IconButton,
@@ -27,27 +26,13 @@ import {
   TabStrip,
   useColors,
 } from '@/ui';
+import { toArea, useEventPins } from './event-pins';
 import { EVENT_WORDS, EventRow } from './EventRow';
 
-/** Events at one place stay one pin however far the map is zoomed. */
-const CLUSTERING = { radius: 48, maxZoom: 24 };
+/** A tap on a larger cluster zooms in, unless its events are at one place. */
+const MAX_LISTED_CLUSTER = 6;
 
 const createEvent = { label: 'Create an event', onPress: () => router.push('/events/new') };
-
-/** A map reports longitudes past 180 when it is dragged across that meridian. Edges are rounded outwards. */
-export function toArea([west, south, east, north]: Bounds): EventArea {
-  const [down, up] = [
-    (value: number) => Math.floor(value * 100) / 100,
-    (value: number) => Math.ceil(value * 100) / 100,
-  ];
-  const sides =
-    east - west >= 359 ? { west: -180, east: 180 } : { west: wrapDeg(down(west)), east: wrapDeg(up(east)) };
-  return { ...sides, south: Math.max(-90, down(south)), north: Math.min(90, up(north)) };
-}
-
-function weekdayOf({ startsAt, timeZone }: EventCard): string {
-  return new Date(startsAt).toLocaleDateString('en', { timeZone, weekday: 'short' });
-}
 
 function MyEvents(): ReactNode {
   const events = useInfiniteQuery(
@@ -77,6 +62,7 @@ export function EventsScreen(): ReactNode {
   const [type, setType] = useState<EventType | 'all'>('all');
   const [view, setView] = useState({ bounds: homeBounds, zoom: 8 });
   const [isMoved, setMoved] = useState(false);
+  const [map, setMap] = useState<MapHandle | null>(null);
   const [listed, setListed] = useState<EventCard[] | null>(null);
   const query = useQuery(
     queries.events.inArea.queryOptions({
@@ -87,57 +73,13 @@ export function EventsScreen(): ReactNode {
   );
   useRefreshOnFocus(queries.events.key());
   const events = query.data?.items;
-  const clusters = useMemo(
-    () =>
-      new Supercluster<{ event: EventCard }>(CLUSTERING).load(
-        (events ?? []).map((event) => ({
-          type: 'Feature',
-          geometry: { type: 'Point', coordinates: [event.lon, event.lat] },
-          properties: { event },
-        })),
-      ),
-    [events],
-  );
-  const zoom = Math.floor(view.zoom);
-  const pins = useMemo(
-    () =>
-      clusters.getClusters([-180, -90, 180, 90], zoom).map(
-        ({
-          geometry: {
-            coordinates: [lon = 0, lat = 0],
-          },
-          properties,
-        }) =>
-          'cluster' in properties
-            ? pinFeature(
-                { lat, lon },
-                {
-                  mark: String(properties.point_count),
-                  radius: 20,
-                  isMain: true,
-                  clusterId: properties.cluster_id,
-                },
-              )
-            : pinFeature(
-                { lat, lon, name: properties.event.title },
-                {
-                  mark: weekdayOf(properties.event),
-                  radius: 19,
-                  eventId: properties.event.id,
-                },
-              ),
-      ),
-    [clusters, zoom],
-  );
+  const { pins, eventsIn, zoomThatSplits } = useEventPins(events, Math.floor(view.zoom));
   const open = ({ eventId, clusterId }: Record<string, unknown>): void => {
-    if (typeof clusterId === 'number')
-      setListed(
-        clusters
-          .getLeaves(clusterId, Infinity)
-          .map(({ properties }) => properties.event)
-          .sort((a, b) => a.startsAt.localeCompare(b.startsAt)),
-      );
-    else router.push(`/events/${String(eventId)}`);
+    if (typeof clusterId !== 'number') return router.push(`/events/${String(eventId)}`);
+    const [inside, zoom] = [eventsIn(clusterId), zoomThatSplits(clusterId)];
+    if (!inside[0] || inside.length <= MAX_LISTED_CLUSTER || zoom > MAX_FIT_ZOOM) return setListed(inside);
+    setMoved(true);
+    map?.look({ center: inside[0], zoom, durationMs: 200 });
   };
   const none = 'No events here in the next 14 days';
   return (
@@ -175,7 +117,16 @@ export function EventsScreen(): ReactNode {
             onGesture={() => setMoved(true)}
             onSettle={(next) => tab === 'map' && setView(next)}
             onPressPin={open}
+            onReady={setMap}
           />
+          {isMoved && tab === 'map' && (
+            <IconButton
+              icon="crosshairs-gps"
+              label="Back to my area"
+              style={[styles.recentre, { backgroundColor: colors.surfaceVariant }]}
+              onPress={() => setMoved(false)}
+            />
+          )}
         </View>
         {tab === 'map' && (query.error || events?.length === 0) && (
           <View style={styles.note}>
@@ -237,5 +188,6 @@ export function EventsScreen(): ReactNode {
 const styles = StyleSheet.create({
   filter: { padding: SPACE.s },
   note: { position: 'absolute', top: SPACE.s, left: SPACE.s, right: SPACE.s },
+  recentre: { position: 'absolute', right: SPACE.m, bottom: SPACE.xl },
   hidden: { display: 'none' },
 });

@@ -2,9 +2,21 @@ import type { NotificationTopic, PushData } from '@convoy/contract';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { byCursor, type Cursor, queries, refresh } from '@/data';
 import { driver } from '@/driver';
-import { attempt, EmptyState, formatAgo, IconButton, type IconName, PagedList, Row, Screen, Tag } from '@/ui';
+import {
+  attempt,
+  EmptyState,
+  formatAgo,
+  IconButton,
+  type IconName,
+  PagedList,
+  Row,
+  Screen,
+  Tag,
+  Text,
+} from '@/ui';
 
 export const TOPIC_WORDS: Record<NotificationTopic, string> = {
   convoyInvites: 'Convoy invites and club drives',
@@ -61,8 +73,15 @@ export function NotificationsScreen(): ReactNode {
           <Row
             icon={ICONS[topic]}
             title={title}
-            subtitle={`${body} · ${formatAgo(createdAt)}`}
-            trailing={isRead ? null : <Tag label="New" color="primary" />}
+            subtitle={body}
+            trailing={
+              <View style={styles.status}>
+                <Text variant="bodySmall" muted>
+                  {formatAgo(createdAt)}
+                </Text>
+                {!isRead && <Tag label="New" color="primary" />}
+              </View>
+            }
             onPress={() => openNotification({ notificationId: id, path })}
           />
         )}
@@ -70,3 +89,5 @@ export function NotificationsScreen(): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ status: { alignItems: 'flex-end', gap: 2 } });

@@ -2,7 +2,7 @@ import { DAY_MS } from '@convoy/core';
 import { expect, test } from 'vitest';
 import { join, NEW_CONVOY } from '../../../test/convoys';
 import { noticesOf } from '../../../test/notices';
-import { clubOf, newEvent, REFUSED, say, signUpAll } from '../../../test/social';
+import { clubOf, NEW_CAR, newEvent, REFUSED, say, signUpAll } from '../../../test/social';
 import { useTestServer } from '../../../test/test-server';
 import { TestSocket } from '../../../test/test-socket';
 
@@ -144,13 +144,16 @@ test('members come owner first, then admins, then by handle, and can be searched
   const { zoe, yan, Bob, amy, cat } = await signUpAll(server, 'zoe', 'yan', 'Bob', 'amy', 'cat');
   const { id } = await clubOf(zoe, [cat, Bob, yan, amy]);
   await zoe.api.clubs.manage({ id, userId: yan.id, action: 'promote' });
+  await Bob.api.garage.create(NEW_CAR);
   const first = await amy.api.clubs.members({ id, limit: 3 });
   const second = await amy.api.clubs.members({ id, limit: 3, cursor: first.nextCursor });
   expect([...first.items, ...second.items].map(({ userId }) => userId)).toEqual(
     [zoe, yan, amy, Bob, cat].map((user) => user.id),
   );
   expect(second.nextCursor).toBeNull();
-  expect((await amy.api.clubs.members({ id, q: ' @bob' })).items).toMatchObject([{ userId: Bob.id }]);
+  expect((await amy.api.clubs.members({ id, q: ' @bob' })).items).toMatchObject([
+    { userId: Bob.id, carName: '1994 Mazda MX-5' },
+  ]);
 });
 
 test('drives under way come first and then the soonest, past ones apart, and a scheduled one is announced', async () => {
@@ -191,4 +194,16 @@ test('deleting a club amid joins, messages and edits fails none of them with a s
     expect(results.filter(({ reason }) => reason?.status >= 500)).toEqual([]);
     await expect(owner.api.clubs.get({ id })).rejects.toMatchObject({ status: 404 });
   }
+});
+
+test('accounts in a club’s convoy are deleted while others leave the club, and none is refused', async () => {
+  const owner = await server.signUp();
+  const drivers = await Promise.all(Array.from({ length: 6 }, () => server.signUp()));
+  const { id } = await clubOf(owner, drivers);
+  const { code } = await owner.api.convoys.create({ ...NEW_CONVOY, clubId: id, visibility: 'members_club' });
+  for (const driver of drivers) await join(driver, code);
+  await Promise.all(
+    drivers.map(({ api }, index) => (index % 2 ? api.clubs.leave({ id }) : api.account.delete())),
+  );
+  expect(await owner.api.clubs.get({ id })).toMatchObject({ memberCount: 1 });
 });

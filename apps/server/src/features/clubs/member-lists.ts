@@ -7,6 +7,7 @@ import type { Database } from '../../database/database';
 import { escapeLike } from '../../database/queries';
 import { personColumns } from '../account/people';
 import { users } from '../account/tables';
+import { cars } from '../garage/tables';
 import { clubMembers } from './tables';
 
 /** Handles are unique, so this also serves as the cursor. */
@@ -26,6 +27,10 @@ export async function listClubMembers(
       ...getTableColumns(clubMembers),
       since: clubMembers.createdAt,
       person: personColumns,
+      carName: sql<
+        string | null
+      >`(select concat_ws(' ', ${cars.year}, ${cars.make}, ${cars.model}) from ${cars}
+        where ${cars.ownerId} = ${users.id} and ${maySeePerson(viewerId)} order by ${cars.createdAt} limit 1)`,
       placeInList,
     })
     .from(clubMembers)

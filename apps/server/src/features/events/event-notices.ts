@@ -3,9 +3,11 @@ import { HOUR_MS } from '@convoy/core';
 import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import { maySeeClubContent, maySeeEvent, runsEvent } from '../../access/clubs';
 import { maySeeAuthor } from '../../access/people';
+import { onlyRow } from '../../database/queries';
 import type { Infrastructure } from '../../runtime/infrastructure';
 import type { Queue } from '../../runtime/jobs';
 import { clubMemberIds, clubMemberIdsSeeing } from '../clubs/member-lists';
+import { clubs } from '../clubs/tables';
 import type { ConvoyHooks } from '../convoys/hooks';
 import type { Notifications } from '../notifications/notifications';
 import { type EventRow, events, rsvps } from './tables';
@@ -82,8 +84,10 @@ export class EventNotices {
   private async announceToClub(event: EventRow): Promise<void> {
     const { clubId, creatorId } = event;
     if (!clubId) return;
-    const memberIds = await clubMemberIdsSeeing(this.deps.database, clubId, creatorId);
-    await this.tell(memberIds, event, 'Your club has a new event. Are you going?', creatorId);
+    const { database } = this.deps;
+    const { name } = onlyRow(await database.db.select().from(clubs).where(eq(clubs.id, clubId)));
+    const memberIds = await clubMemberIdsSeeing(database, clubId, creatorId);
+    await this.tell(memberIds, event, `${name} has a new event. Are you going?`, creatorId);
   }
 
   /** Told of the organiser's convoy, those who are going have no cause to make their own. */
