@@ -126,9 +126,9 @@ export class ClubDrives {
 
   /** An invitation to the whole club would still let them in among moving cars without the leader's say. */
   private async withdrawInvites(clubId: string, userId: string): Promise<void> {
-    const { database, invites, notifications } = this.deps;
+    const { database, invites } = this.deps;
     const invitedTo = await database.db
-      .select({ id: convoys.id, code: convoys.code })
+      .select({ id: convoys.id })
       .from(convoyInvites)
       .innerJoin(convoys, eq(convoys.id, convoyInvites.convoyId))
       .where(
@@ -137,9 +137,6 @@ export class ClubDrives {
           or(eq(convoys.clubId, clubId), isClubMember(convoys.leaderId, clubId)),
         ),
       );
-    for (const { id, code } of invitedTo) {
-      await invites.withdraw(userId, id);
-      await notifications.withdraw(`/join/${code}`, [userId]);
-    }
+    for (const { id } of invitedTo) await invites.withdraw(userId, id);
   }
 }

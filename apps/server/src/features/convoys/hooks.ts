@@ -16,6 +16,8 @@ export class ConvoyHooks {
   /** `startedAt` is null for a lobby that was called off or expired. */
   readonly ended = new Hook<AboutConvoy & { memberIds: string[] }>();
   readonly invited = new Hook<AboutConvoy & { inviterId: string; userIds: string[] }>();
+  /** Declined, or taken back. */
+  readonly uninvited = new Hook<{ convoyId: string; userId: string }>();
   /** Runs once for each alert. A late one is history only, and was not sent to the channel. */
   readonly alerted = new Hook<AboutConvoy & { alert: Omit<Alert, 'place' | 'stop'>; isLate: boolean }>();
 }

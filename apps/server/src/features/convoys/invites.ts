@@ -57,7 +57,11 @@ export class ConvoyInvites {
   }
 
   async withdraw(userId: string, convoyId: string): Promise<void> {
-    await this.deps.database.db.delete(convoyInvites).where(inviteOf(userId, convoyId));
+    const { database, hooks } = this.deps;
+    await database.transaction(async () => {
+      await database.db.delete(convoyInvites).where(inviteOf(userId, convoyId));
+      await hooks.uninvited.run({ convoyId, userId });
+    });
   }
 
   /** A code may have leaked, so on its own it never reveals moving cars. */

@@ -3,6 +3,9 @@ import type { Notifications } from '../notifications/notifications';
 import type { ConvoyServices } from './convoy-services';
 import { memberOf } from './roster';
 
+// Not the join link, whose code may change before it is opened.
+const convoyPath = (convoyId: string): string => `/convoys/${convoyId}`;
+
 /** Tells people of invitations, Start and End. Destinations are not named, since one may be coordinates. */
 export function notifyOfConvoys({ hooks, rosters }: ConvoyServices, notifications: Notifications): void {
   hooks.invited.add(async ({ convoy, inviterId, userIds }) => {
@@ -12,17 +15,19 @@ export function notifyOfConvoys({ hooks, rosters }: ConvoyServices, notification
       topic: 'convoyInvites',
       title: convoy.name,
       body,
-      // Not the join link, whose code may change before it is opened.
-      path: `/convoys/${convoy.id}`,
+      path: convoyPath(convoy.id),
       actorId: inviterId,
     });
   });
+  hooks.uninvited.add(({ convoyId, userId }) =>
+    notifications.withdraw(convoyPath(convoyId), [userId], { topic: 'convoyInvites' }),
+  );
   const tell = ({ id, name, leaderId }: ConvoyDetails, memberIds: string[], body: string): Promise<void> =>
     notifications.send(memberIds, {
       topic: 'convoyStatus',
       title: name,
       body,
-      path: `/convoys/${id}`,
+      path: convoyPath(id),
       actorId: leaderId ?? undefined,
     });
   hooks.started.add(({ convoy, memberIds }) =>
