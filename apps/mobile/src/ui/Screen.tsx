@@ -58,6 +58,8 @@ export function Screen({
         )}
         {body === 'scroll' ? (
           <ScrollView
+            // A page may hold no control by which a keyboard could scroll it.
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[layout.column, styles.content]}
           >

@@ -19,8 +19,7 @@ export function TermsScreen(): ReactNode {
   return (
     <Screen title="Terms of use">
       {Object.entries(TERMS).map(([title, text]) => (
-        // Focusable, since the page has no control by which a keyboard could scroll it.
-        <View key={title} tabIndex={0}>
+        <View key={title}>
           <Text role="heading" variant="headlineSmall">
             {title}
           </Text>

@@ -153,7 +153,7 @@ export function DriveMenu({ drive, onDeleted }: { drive: Drive; onDeleted: () =>
 
 const styles = StyleSheet.create({
   map: { minHeight: 180, borderRadius: RADIUS },
-  stats: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACE.m },
-  lesser: { justifyContent: 'space-between', columnGap: SPACE.m },
-  stat: { flexGrow: 1, flexBasis: '50%' },
+  stats: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.m },
+  lesser: { justifyContent: 'space-between' },
+  stat: { flexGrow: 1, maxWidth: '100%' },
 });
