@@ -3,7 +3,7 @@ import { expect } from 'vitest';
 import { apiAs, TEST_PASSWORD } from './accounts';
 import { TestServer } from './test-server';
 
-/** A backup made by release 0.1.0. It is never regenerated: every later release must open it. */
+/** A backup made by 0.1.0 at migration 0001. It is never regenerated: every later release must open it. */
 export const RELEASE_BACKUP = fileURLToPath(new URL('./fixtures/0.1.0.tar.gz', import.meta.url));
 
 export async function expectReleaseData(environment: Record<string, string>): Promise<void> {

@@ -32,7 +32,10 @@ export function RollCallCard({ convoy }: { convoy: Convoy }): ReactNode {
     return member ? [{ person: member.person, words: describeAbsence(absence) }] : [];
   });
   const count = `${hereCount} of ${hereCount + missing.length} here`;
-  const named = missing.slice(0, NAMED_AT_A_GLANCE).map(({ person, words }) => `@${person.handle} ${words}`);
+  // A line breaks between cars, and never inside a time.
+  const named = missing
+    .slice(0, NAMED_AT_A_GLANCE)
+    .map(({ person, words }) => `@${person.handle} ${words}`.replaceAll(' ', '\u00a0'));
   const more = missing.length > named.length ? ` and ${missing.length - named.length} more` : '';
   return (
     <Panel testID="roll-call">
