@@ -137,7 +137,7 @@ test('run day: strip, roll call, receipt, watch link and route sheet', async ({ 
   );
   const rollCall = leader.page.getByTestId('roll-call');
   await expect(rollCall).toContainText(
-    new RegExp(`1 of 2 here.*Camshaft Pass.*@${member.handle} \\d+:\\d+`, 's'),
+    new RegExp(`1 of 2 here.*Camshaft Pass.*@${member.handle}\u00a0\\d+:\\d+`, 's'),
   );
   await member.moveTo(line.at(summitM - 60));
   await expect(rollCall).toContainText('2 of 2 here');
