@@ -3,7 +3,8 @@ import { stampDataDir } from './database/migrations';
 import { answerOperatorCommands } from './operator/channel';
 import { sweepStagingDirs } from './operator/staging';
 import { lockFolder } from './runtime/folder-lock';
-import { type Clock, type Infrastructure, openInfrastructure, systemClock } from './runtime/infrastructure';
+import { type Clock, systemClock } from './runtime/clock';
+import { type Infrastructure, openInfrastructure } from './infrastructure';
 import type { Settings } from './runtime/settings';
 import { createServices, type Services } from './services';
 

@@ -1,9 +1,9 @@
 import type { AddressInfo } from 'node:net';
 import type { FastifyInstance } from 'fastify';
 import { type Application, openApplication } from './application';
-import { createHttpServer, type HttpOptions } from './http/http-server';
+import { createHttpServer, type HttpOptions } from './http-server';
 import { OperatorError } from './runtime/errors';
-import type { Clock } from './runtime/infrastructure';
+import type { Clock } from './runtime/clock';
 import type { Settings } from './runtime/settings';
 
 export interface RunningServer extends Application {

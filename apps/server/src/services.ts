@@ -37,9 +37,9 @@ import { createGeoServices } from './geo/geo-services';
 import { PostalTables } from './geo/postal/postal-tables';
 import { Devices } from './live/devices';
 import { Gateway } from './live/gateway';
-import { keepInSync } from './live/resync';
-import { VoiceRelay } from './live/voice/voice-relay';
-import type { Infrastructure } from './runtime/infrastructure';
+import { keepInSync } from './features/convoys/rooms/resync';
+import { VoiceRelay } from './features/voice/voice-relay';
+import type { Infrastructure } from './infrastructure';
 
 export type Services = ReturnType<typeof createServices>;
 

@@ -18,7 +18,7 @@ import { spawnServer } from '../test/server-process';
 import { say } from '../test/social';
 import { copyOfFreshDataDir, useTestServer } from '../test/test-server';
 import { TestSocket } from '../test/test-socket';
-import { MAX_REQUESTS_PER_MINUTE } from './http/http-server';
+import { MAX_REQUESTS_PER_MINUTE } from './http-server';
 import { readSettings } from './runtime/settings';
 
 test('kill -9 during writes and uploads loses nothing acknowledged, and a convoy carries on by itself', async () => {

@@ -2,9 +2,9 @@ import { eq, sql } from 'drizzle-orm';
 import { beforeAll, expect, test } from 'vitest';
 import { useTestServer } from '../../test/test-server';
 import { onlyRow } from '../database/queries';
-import { users } from '../features/account/tables';
-import { clubMembers, clubs } from '../features/clubs/tables';
-import { events } from '../features/events/tables';
+import { users } from '../tables/account';
+import { clubMembers, clubs } from '../tables/clubs';
+import { events } from '../tables/events';
 import { clubRoleOf, isClubMember, maySeeClubContent, maySeeEvent, requireClubAdmin } from './clubs';
 
 const server = useTestServer();

@@ -2,8 +2,8 @@ import { type ClubRole, isClubStaff, type MemberAction } from '@convoy/contract'
 import { and, eq, lte, ne, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { alias, QueryBuilder } from 'drizzle-orm/pg-core';
 import type { Database } from '../database/database';
-import { clubMembers, clubs } from '../features/clubs/tables';
-import { events } from '../features/events/tables';
+import { clubMembers, clubs } from '../tables/clubs';
+import { events } from '../tables/events';
 import { notAllowed } from '../runtime/errors';
 
 /** An id, or a column of the surrounding query that holds one. */

@@ -1,5 +1,5 @@
 import { type ClosedReason, type ConvoyRole, isAboard } from '@convoy/contract';
-import { memberOf, type Roster, type RosterMember } from '../features/convoys/roster';
+import { memberOf, type Roster, type RosterMember } from './roster';
 import { notAllowed } from '../runtime/errors';
 
 /** Null for strangers, and for those who were removed or were never let in. */

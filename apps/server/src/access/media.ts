@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import type { Database } from '../database/database';
-import type { AUDIENCE_KINDS, MediaRow } from '../features/media/tables';
+import type { AUDIENCE_KINDS, MediaRow } from '../tables/media';
 import { maySeeClubContent } from './clubs';
 
 export type AudienceKind = (typeof AUDIENCE_KINDS)[number];

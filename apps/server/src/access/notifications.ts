@@ -1,6 +1,6 @@
 import { notInArray, sql } from 'drizzle-orm';
-import { notifications } from '../features/notifications/tables';
-import { blocks } from '../features/people/tables';
+import { notifications } from '../tables/notifications';
+import { blocks } from '../tables/people';
 
 const { userId, actorId, topic } = notifications;
 

@@ -1,7 +1,7 @@
 import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Database } from '../database/database';
-import { users } from '../features/account/tables';
-import { blocks, follows } from '../features/people/tables';
+import { users } from '../tables/account';
+import { blocks, follows } from '../tables/people';
 import { notAllowed } from '../runtime/errors';
 
 /** Everyone whom this person has blocked or is blocked by, as a subquery. */

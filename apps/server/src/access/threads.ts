@@ -1,6 +1,6 @@
 import { sql, type SQL } from 'drizzle-orm';
-import { messages, threadMembers, threads } from '../features/chat/tables';
-import { convoys } from '../features/convoys/tables';
+import { messages, threadMembers, threads } from '../tables/chat';
+import { convoys } from '../tables/convoys';
 import { runsClub } from './clubs';
 import { maySeeAuthor } from './people';
 

@@ -1,5 +1,5 @@
 import type { MapCoverage } from '@convoy/contract';
-import type { Infrastructure } from '../runtime/infrastructure';
+import type { Infrastructure } from '../infrastructure';
 import { Regions } from './regions/regions';
 import { RoadRouter } from './routing/road-router';
 import { PlaceSearch } from './search/place-search';

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@convoy/core';
 import { os } from '@orpc/server';
 import { wholeList } from '../database/paging';
-import type { Caller } from '../features/account/sessions';
+import type { Caller } from '../access/caller';
 import { anyone, type RequestContext, signedIn } from '../http/endpoints';
 import type { Limit } from '../throttle/throttle';
 

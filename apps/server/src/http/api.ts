@@ -1,8 +1,9 @@
 import { setImmediate } from 'node:timers/promises';
-import { API_PREFIX, contract, MAX_DRIVE_BYTES } from '@convoy/contract';
+import { API_PREFIX, type Contract, contract, MAX_DRIVE_BYTES } from '@convoy/contract';
 import { normalizeIP } from '@fastify/rate-limit';
 import { OpenAPIGenerator } from '@orpc/openapi';
 import { OpenAPIHandler } from '@orpc/openapi/fastify';
+import type { Router } from '@orpc/server';
 import {
   experimental_ZodSmartCoercionPlugin as SmartCoercionPlugin,
   ZodToJsonSchemaConverter,
@@ -11,7 +12,6 @@ import type { FastifyInstance, FastifyRequest, RouteHandlerMethod } from 'fastif
 import type { Application } from '../application';
 import { bearerTokenOf, type RequestContext, requireCaller } from './endpoints';
 import { toErrorBody, toRefusal } from './refusals';
-import { router } from './router';
 
 function describeApi(): Promise<object> {
   return new OpenAPIGenerator({ schemaConverters: [new ZodToJsonSchemaConverter()] }).generate(contract, {
@@ -25,6 +25,7 @@ function describeApi(): Promise<object> {
 export async function serveApi(
   http: FastifyInstance,
   { services, infrastructure }: Application,
+  router: Router<Contract, RequestContext>,
 ): Promise<void> {
   const handlerWith = (...plugins: SmartCoercionPlugin<RequestContext>[]): RouteHandlerMethod => {
     const handler = new OpenAPIHandler(router, {

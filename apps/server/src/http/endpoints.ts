@@ -1,7 +1,7 @@
 import { contract } from '@convoy/contract';
 import { implement } from '@orpc/server';
 import type { FastifyRequest } from 'fastify';
-import type { Caller } from '../features/account/sessions';
+import type { Caller } from '../access/caller';
 import { unauthenticated } from '../runtime/errors';
 import type { Services } from '../services';
 

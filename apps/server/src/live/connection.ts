@@ -1,7 +1,7 @@
 import type { Duplex } from 'node:stream';
 import { CLOSE_CODES, type ServerFrame } from '@convoy/contract';
 import { WebSocket } from 'ws';
-import type { Caller } from '../features/account/sessions';
+import type { Caller } from '../access/caller';
 
 /** Per heartbeat: 40 a second, where a phone sends one every 3 s. */
 const MAX_FRAMES_PER_BEAT = 600;

@@ -1,6 +1,7 @@
 import { CLOSE_CODES, type UserEvent } from '@convoy/contract';
-import type { Caller, Sessions } from '../features/account/sessions';
-import type { Infrastructure } from '../runtime/infrastructure';
+import type { Caller } from '../access/caller';
+import type { Sessions } from '../features/account/sessions';
+import type { Infrastructure } from '../infrastructure';
 import type { Connection } from './connection';
 
 const MAX_SOCKETS_PER_ACCOUNT = 16;

@@ -11,8 +11,8 @@ import {
   POS_HEADER_BYTES,
 } from '@convoy/contract';
 import type { WebSocket } from 'ws';
-import type { Caller } from '../features/account/sessions';
-import type { Infrastructure } from '../runtime/infrastructure';
+import type { Caller } from '../access/caller';
+import type { Infrastructure } from '../infrastructure';
 import { Connection } from './connection';
 import type { Devices } from './devices';
 import type { SocketPath } from './socket-paths';

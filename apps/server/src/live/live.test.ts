@@ -7,8 +7,8 @@ import { describe, expect, onTestFinished, test } from 'vitest';
 import { activeConvoyOf, join, lobbyOf, NEW_CONVOY, secondDeviceOf } from '../../test/convoys';
 import { useTestServer } from '../../test/test-server';
 import { TestSocket } from '../../test/test-socket';
-import { clubMembers, clubs } from '../features/clubs/tables';
-import { Rooms } from './convoy/rooms';
+import { clubMembers, clubs } from '../tables/clubs';
+import { Rooms } from '../features/convoys/rooms/rooms';
 
 const server = useTestServer();
 const listen = (user, id) => TestSocket.inConvoy(server.url, user.token, id);

@@ -7,8 +7,8 @@ import { z } from 'zod';
 import type { Application } from '../application';
 import type { Database } from '../database/database';
 import { migrations } from '../database/migrations';
-import { users } from '../features/account/tables';
-import { media } from '../features/media/tables';
+import { users } from '../tables/account';
+import { media } from '../tables/media';
 import { OperatorError } from '../runtime/errors';
 import { makeStagingDir } from './staging';
 

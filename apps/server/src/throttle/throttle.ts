@@ -3,10 +3,10 @@ import { eq, lt, sql } from 'drizzle-orm';
 import type { Database } from '../database/database';
 import { onlyRow } from '../database/queries';
 import { tooMany } from '../runtime/errors';
-import type { Clock } from '../runtime/infrastructure';
-import type { Jobs } from '../runtime/jobs';
+import type { Clock } from '../runtime/clock';
+import type { Jobs } from '../database/jobs';
 import { hashToken } from '../runtime/secrets';
-import { throttleWindows } from './tables';
+import { throttleWindows } from '../tables/throttle';
 
 export interface Limit {
   name: string;

@@ -24,7 +24,7 @@ import { fixesOf } from '../../../test/drives';
 import { useTestServer } from '../../../test/test-server';
 import { TestSocket } from '../../../test/test-socket';
 import { readRouteFile, RouteFileError } from '../../geo/route-files/read-route-file';
-import { MAX_JSON_BYTES } from '../../http/http-server';
+import { MAX_JSON_BYTES } from '../../http-server';
 import { sendInput } from './walk';
 const server = useTestServer();
 const walks = Object.entries(import.meta.glob('./*.cases.ts', { eager: true, import: 'default' }));

@@ -7,9 +7,9 @@ import { onlyRow, violates } from '../../database/queries';
 import type { PostalTables } from '../../geo/postal/postal-tables';
 import { conflict, invalid, notFound } from '../../runtime/errors';
 import { Hook } from '../../runtime/hook';
-import type { Infrastructure } from '../../runtime/infrastructure';
+import type { Infrastructure } from '../../infrastructure';
 import type { Sessions } from './sessions';
-import { oneTimeCodes, UNIQUE_EMAIL, UNIQUE_HANDLE, type UserRow, users } from './tables';
+import { oneTimeCodes, UNIQUE_EMAIL, UNIQUE_HANDLE, type UserRow, users } from '../../tables/account';
 
 interface Dependencies extends Pick<Infrastructure, 'database' | 'clock'> {
   postal: PostalTables;

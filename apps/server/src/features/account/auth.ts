@@ -1,12 +1,13 @@
 import { HOUR_MS, MINUTE_MS } from '@convoy/core';
 import { hash, verify } from '@node-rs/argon2';
 import { invalid, notAllowed, unauthenticated } from '../../runtime/errors';
-import type { Infrastructure } from '../../runtime/infrastructure';
+import type { Infrastructure } from '../../infrastructure';
 import type { Allowance, Limit } from '../../throttle/throttle';
 import type { Accounts } from './accounts';
 import type { OneTimeCodes } from './one-time-codes';
-import type { Caller, Sessions } from './sessions';
-import type { UserRow } from './tables';
+import type { Caller } from '../../access/caller';
+import type { Sessions } from './sessions';
+import type { UserRow } from '../../tables/account';
 
 // The limits per network address leave room for a whole club behind one carrier's address.
 const MAILS_PER_ADDRESS: Limit = { name: 'mails-per-address', max: 1000, windowMs: HOUR_MS };

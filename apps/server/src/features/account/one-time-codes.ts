@@ -3,9 +3,9 @@ import { HOUR_MS, MINUTE_MS } from '@convoy/core';
 import { hash, verify } from '@node-rs/argon2';
 import { and, eq, gt, lt, sql } from 'drizzle-orm';
 import { invalid } from '../../runtime/errors';
-import type { Infrastructure } from '../../runtime/infrastructure';
+import type { Infrastructure } from '../../infrastructure';
 import type { Limit } from '../../throttle/throttle';
-import { oneTimeCodes } from './tables';
+import { oneTimeCodes } from '../../tables/account';
 
 const LIFETIME_MINUTES = 10;
 const MAX_TRIES = 5;

@@ -3,7 +3,7 @@ import { levelForXp } from '@convoy/core';
 import { eq, sql } from 'drizzle-orm';
 import type { Database } from '../../database/database';
 import { notFound } from '../../runtime/errors';
-import { type UserRow, users } from './tables';
+import { type UserRow, users } from '../../tables/account';
 
 /** Selects a `Person` from a query that joins `users`: `select({ author: personColumns })`. */
 export const personColumns = {

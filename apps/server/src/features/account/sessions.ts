@@ -1,17 +1,12 @@
 import { DAY_MS } from '@convoy/core';
 import { and, eq, lt, ne, type SQL } from 'drizzle-orm';
+import type { Caller } from '../../access/caller';
 import { Hook } from '../../runtime/hook';
-import type { Infrastructure } from '../../runtime/infrastructure';
+import type { Infrastructure } from '../../infrastructure';
 import { hashToken, newToken } from '../../runtime/secrets';
-import { sessions } from './tables';
+import { sessions } from '../../tables/account';
 
 const MAX_IDLE_MS = 180 * DAY_MS;
-
-/** Who is asking, and from which of their devices. */
-export interface Caller {
-  userId: string;
-  sessionId: string;
-}
 
 export class Sessions {
   /** Runs for each session that ends, for any reason, so that whatever it holds open can be cut. */

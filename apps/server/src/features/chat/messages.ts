@@ -7,15 +7,15 @@ import { maySeeMessage } from '../../access/threads';
 import { onlyRow } from '../../database/queries';
 import type { Devices } from '../../live/devices';
 import { conflict, invalid, notAllowed } from '../../runtime/errors';
-import type { Infrastructure } from '../../runtime/infrastructure';
+import type { Infrastructure } from '../../infrastructure';
 import type { Limit } from '../../throttle/throttle';
 import type { DataExport } from '../account/data-export';
 import { personColumns } from '../account/people';
-import { users } from '../account/tables';
+import { users } from '../../tables/account';
 import type { ConvoyHooks } from '../convoys/hooks';
 import type { MediaLibrary } from '../media/media-library';
 import type { Notifications } from '../notifications/notifications';
-import { messages, threadMembers, threads } from './tables';
+import { messages, threadMembers, threads } from '../../tables/chat';
 import { threadPath, type Threads } from './threads';
 
 const MESSAGES_PER_ACCOUNT: Limit = { name: 'messages-per-account', max: 240, windowMs: MINUTE_MS };

@@ -6,19 +6,19 @@ import { maySeeMessage, moderatesThread } from '../../access/threads';
 import { pageByTime } from '../../database/paging';
 import { onlyRow } from '../../database/queries';
 import { invalid, notAllowed } from '../../runtime/errors';
-import type { Infrastructure } from '../../runtime/infrastructure';
+import type { Infrastructure } from '../../infrastructure';
 import type { Accounts } from '../account/accounts';
 import { personColumns } from '../account/people';
-import { users } from '../account/tables';
+import { users } from '../../tables/account';
 import type { Clubs } from '../clubs/clubs';
 import { clubMemberIds } from '../clubs/member-lists';
 import type { ClubMembership } from '../clubs/membership';
-import { clubs } from '../clubs/tables';
+import { clubs } from '../../tables/clubs';
 import type { ConvoyHooks } from '../convoys/hooks';
-import { convoys } from '../convoys/tables';
+import { convoys } from '../../tables/convoys';
 import type { MediaLibrary } from '../media/media-library';
 import type { Notifications } from '../notifications/notifications';
-import { messages, threadMembers, threads } from './tables';
+import { messages, threadMembers, threads } from '../../tables/chat';
 
 interface Dependencies extends Pick<Infrastructure, 'database' | 'clock'> {
   accounts: Accounts;

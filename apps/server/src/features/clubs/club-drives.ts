@@ -4,17 +4,17 @@ import { isClubMember, requireClubMember } from '../../access/clubs';
 import { maySeePerson } from '../../access/people';
 import { pageByTime, wholeList } from '../../database/paging';
 import { notAllowed } from '../../runtime/errors';
-import type { Infrastructure } from '../../runtime/infrastructure';
-import { users } from '../account/tables';
+import type { Infrastructure } from '../../infrastructure';
+import { users } from '../../tables/account';
 import type { ConvoyHooks } from '../convoys/hooks';
 import type { ConvoyInvites } from '../convoys/invites';
 import { cardColumns, toCard } from '../convoys/lists';
-import { convoyInvites, convoyMembers, convoys } from '../convoys/tables';
+import { convoyInvites, convoyMembers, convoys } from '../../tables/convoys';
 import type { Notifications } from '../notifications/notifications';
 import type { Clubs } from './clubs';
 import { clubMemberIds, clubMemberIdsSeeing } from './member-lists';
 import type { ClubMembership } from './membership';
-import { clubMembers, clubs } from './tables';
+import { clubMembers, clubs } from '../../tables/clubs';
 
 const MAX_UPCOMING_DRIVES = 100;
 

@@ -9,12 +9,12 @@ import { escapeLike, onlyRow } from '../../database/queries';
 import type { Devices } from '../../live/devices';
 import { invalid, notAllowed, notFound } from '../../runtime/errors';
 import { Hook } from '../../runtime/hook';
-import type { Infrastructure } from '../../runtime/infrastructure';
+import type { Infrastructure } from '../../infrastructure';
 import type { Limit } from '../../throttle/throttle';
 import type { Rosters } from '../convoys/rosters';
 import type { MediaLibrary } from '../media/media-library';
 import { clubApplicantIds, clubMemberIds } from './member-lists';
-import { clubMembers, type ClubRow, clubs } from './tables';
+import { clubMembers, type ClubRow, clubs } from '../../tables/clubs';
 
 const CLUBS_PER_ACCOUNT: Limit = { name: 'clubs-per-account', max: 20, windowMs: DAY_MS };
 const MAX_CLUBS_LISTED = 200;

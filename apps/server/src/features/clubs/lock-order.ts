@@ -1,7 +1,7 @@
 import { and, eq, inArray, ne, or } from 'drizzle-orm';
 import type { Database } from '../../database/database';
-import { convoyMembers, convoys } from '../convoys/tables';
-import { clubMembers, clubs } from './tables';
+import { convoyMembers, convoys } from '../../tables/convoys';
+import { clubMembers, clubs } from '../../tables/clubs';
 
 /**
  * A change to a club holds the club and then its convoys. Deleting an account changes many of both, so it takes

@@ -6,9 +6,9 @@ import { maySeeAuthor, maySeePerson } from '../../access/people';
 import type { Database } from '../../database/database';
 import { escapeLike } from '../../database/queries';
 import { personColumns } from '../account/people';
-import { users } from '../account/tables';
-import { cars } from '../garage/tables';
-import { clubMembers } from './tables';
+import { users } from '../../tables/account';
+import { cars } from '../../tables/garage';
+import { clubMembers } from '../../tables/clubs';
 
 /** Handles are unique, so this also serves as the cursor. */
 const placeInList = sql<string>`((case ${clubMembers.role} when 'owner' then '0' when 'admin' then '1' else '2' end

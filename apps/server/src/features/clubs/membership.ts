@@ -5,7 +5,7 @@ import type { z } from 'zod';
 import { requireClubAdmin, requireMayManage } from '../../access/clubs';
 import { conflict, notAllowed } from '../../runtime/errors';
 import { Hook } from '../../runtime/hook';
-import type { Infrastructure } from '../../runtime/infrastructure';
+import type { Infrastructure } from '../../infrastructure';
 import type { Limit } from '../../throttle/throttle';
 import type { Accounts } from '../account/accounts';
 import type { DataExport } from '../account/data-export';
@@ -13,7 +13,7 @@ import type { Rosters } from '../convoys/rosters';
 import type { Notifications } from '../notifications/notifications';
 import type { Clubs, ClubView } from './clubs';
 import { clubApplicantIds, clubMemberIds, clubStaffIds, listClubMembers } from './member-lists';
-import { type ClubMemberRow, clubMembers, type ClubRow, clubs } from './tables';
+import { type ClubMemberRow, clubMembers, type ClubRow, clubs } from '../../tables/clubs';
 
 const JOINS_PER_ACCOUNT: Limit = { name: 'club-joins-per-account', max: 60, windowMs: HOUR_MS };
 

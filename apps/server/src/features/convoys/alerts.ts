@@ -2,13 +2,13 @@ import type { AlertKind, NewAlert } from '@convoy/contract';
 import { DAY_MS, type LatLon, MINUTE_MS, SECOND_MS } from '@convoy/core';
 import timeZoneAt from '@photostructure/tz-lookup';
 import { isSharing, requireAboard } from '../../access/convoys';
-import { publishToRooms } from '../../live/convoy/bus-messages';
-import type { Rooms } from '../../live/convoy/rooms';
-import type { Infrastructure } from '../../runtime/infrastructure';
+import { publishToRooms } from './rooms/bus-messages';
+import type { Rooms } from './rooms/rooms';
+import type { Infrastructure } from '../../infrastructure';
 import type { Limit } from '../../throttle/throttle';
 import type { ConvoyHooks } from './hooks';
 import type { Rosters } from './rosters';
-import { convoyAlerts } from './tables';
+import { convoyAlerts } from '../../tables/convoys';
 
 const LATE_AFTER_MS = 2 * MINUTE_MS;
 const PROMPT_WITHIN_MS = 5 * SECOND_MS;

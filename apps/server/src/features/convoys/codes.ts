@@ -3,9 +3,9 @@ import { CONVOY_CODE_LENGTH } from '@convoy/contract';
 import { MINUTE_MS } from '@convoy/core';
 import { eq } from 'drizzle-orm';
 import { notFound, type Refusal } from '../../runtime/errors';
-import type { Infrastructure } from '../../runtime/infrastructure';
+import type { Infrastructure } from '../../infrastructure';
 import type { Limit } from '../../throttle/throttle';
-import { convoys } from './tables';
+import { convoys } from '../../tables/convoys';
 
 /** No 0, O, 1, I or L. */
 const ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';

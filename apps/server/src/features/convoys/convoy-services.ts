@@ -1,7 +1,7 @@
-import { LiveConvoys } from '../../live/convoy/live-convoys';
-import { Rooms } from '../../live/convoy/rooms';
+import { LiveConvoys } from './rooms/live-convoys';
+import { Rooms } from './rooms/rooms';
 import type { Devices } from '../../live/devices';
-import type { Infrastructure } from '../../runtime/infrastructure';
+import type { Infrastructure } from '../../infrastructure';
 import type { Accounts } from '../account/accounts';
 import type { DataExport } from '../account/data-export';
 import type { Sessions } from '../account/sessions';

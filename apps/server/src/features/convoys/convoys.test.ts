@@ -4,9 +4,9 @@ import { describe, expect, test } from 'vitest';
 import { activeConvoyOf, join, lobbyOf, NEW_CONVOY } from '../../../test/convoys';
 import { useTestServer } from '../../../test/test-server';
 import { TestSocket } from '../../../test/test-socket';
-import { users } from '../account/tables';
-import { cars } from '../garage/tables';
-import { convoyMembers } from './tables';
+import { users } from '../../tables/account';
+import { cars } from '../../tables/garage';
+import { convoyMembers } from '../../tables/convoys';
 
 const server = useTestServer();
 const refused = (promise, status) => expect(promise).rejects.toMatchObject({ status });

@@ -2,12 +2,13 @@ import { and, eq } from 'drizzle-orm';
 import { requireAboard } from '../../access/convoys';
 import { violates } from '../../database/queries';
 import { conflict, unauthenticated } from '../../runtime/errors';
-import type { Infrastructure } from '../../runtime/infrastructure';
-import type { Caller, Sessions } from '../account/sessions';
-import { sessions as sessionRows } from '../account/tables';
-import { memberOf, type Roster } from './roster';
+import type { Infrastructure } from '../../infrastructure';
+import type { Caller } from '../../access/caller';
+import type { Sessions } from '../account/sessions';
+import { sessions as sessionRows } from '../../tables/account';
+import { memberOf, type Roster } from '../../access/roster';
 import type { Rosters } from './rosters';
-import { convoyMembers, ONE_DRIVE_PER_ACCOUNT } from './tables';
+import { convoyMembers, ONE_DRIVE_PER_ACCOUNT } from '../../tables/convoys';
 
 interface Dependencies extends Pick<Infrastructure, 'database'> {
   rosters: Rosters;

@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 import type { Database } from '../../database/database';
-import { convoyAlerts, convoyMembers, convoys } from './tables';
+import { convoyAlerts, convoyMembers, convoys } from '../../tables/convoys';
 
 /** An account's own part in convoys. There are no positions, because none is stored. */
 export async function exportConvoys({ db }: Database, userId: string): Promise<object> {

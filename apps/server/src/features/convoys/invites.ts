@@ -4,13 +4,13 @@ import { and, eq, inArray, type SQL } from 'drizzle-orm';
 import { blockedWith, requireLeader } from '../../access/convoys';
 import type { Devices } from '../../live/devices';
 import { notAllowed } from '../../runtime/errors';
-import type { Infrastructure } from '../../runtime/infrastructure';
+import type { Infrastructure } from '../../infrastructure';
 import type { Limit } from '../../throttle/throttle';
-import { users } from '../account/tables';
+import { users } from '../../tables/account';
 import type { ConvoyHooks } from './hooks';
-import { requireNotEnded, type Roster } from './roster';
+import { requireNotEnded, type Roster } from '../../access/roster';
 import type { Rosters } from './rosters';
-import { convoyInvites } from './tables';
+import { convoyInvites } from '../../tables/convoys';
 
 const INVITES_PER_ACCOUNT: Limit = { name: 'convoy-invites-per-account', max: 200, windowMs: HOUR_MS };
 

@@ -4,16 +4,22 @@ import { requireAboard, requireLeader, requireMayJoin } from '../../access/convo
 import { onlyRow } from '../../database/queries';
 import type { Devices } from '../../live/devices';
 import { conflict, invalid, notAllowed, notFound } from '../../runtime/errors';
-import type { Infrastructure } from '../../runtime/infrastructure';
+import type { Infrastructure } from '../../infrastructure';
 import type { Accounts } from '../account/accounts';
 import { requireOwnCar } from '../garage/garage';
 import { type ConvoyCodes, unknownCode } from './codes';
 import type { ConvoyHooks } from './hooks';
 import type { ConvoyInvites } from './invites';
 import type { ConvoyLifecycle } from './lifecycle';
-import { memberOf, membersAboard, requireNotEnded, type Roster, type RosterMember } from './roster';
+import {
+  memberOf,
+  membersAboard,
+  requireNotEnded,
+  type Roster,
+  type RosterMember,
+} from '../../access/roster';
 import type { Rosters } from './rosters';
-import { convoyMembers, convoys } from './tables';
+import { convoyMembers, convoys } from '../../tables/convoys';
 
 /** Everyone who ever joined stays on the roster, which is read at each change. */
 const MAX_SEATS = 10 * MAX_CONVOY_MEMBERS;

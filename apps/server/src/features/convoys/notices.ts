@@ -1,7 +1,7 @@
 import type { ConvoyDetails } from '@convoy/contract';
 import type { Notifications } from '../notifications/notifications';
 import type { ConvoyServices } from './convoy-services';
-import { memberOf } from './roster';
+import { memberOf } from '../../access/roster';
 
 // Not the join link, whose code may change before it is opened.
 const convoyPath = (convoyId: string): string => `/convoys/${convoyId}`;

@@ -1,10 +1,10 @@
 import type { CourseChange, RoutePlan } from '@convoy/contract';
 import { eq } from 'drizzle-orm';
 import { requireLeader, requireMaySeePositions } from '../../access/convoys';
-import type { Infrastructure } from '../../runtime/infrastructure';
-import { requireNotEnded, type Roster } from './roster';
+import type { Infrastructure } from '../../infrastructure';
+import { requireNotEnded, type Roster } from '../../access/roster';
 import type { Rosters } from './rosters';
-import { convoyPlans } from './tables';
+import { convoyPlans } from '../../tables/convoys';
 
 /** A convoy's destination and the route planned to it. */
 export class ConvoyPlans {

@@ -1,15 +1,15 @@
 import { and, eq, inArray, lte, ne, sql, type SQL } from 'drizzle-orm';
-import { publishToRooms } from '../../live/convoy/bus-messages';
+import { publishToRooms } from './rooms/bus-messages';
 import { notAllowed } from '../../runtime/errors';
 import { Hook } from '../../runtime/hook';
-import type { Infrastructure } from '../../runtime/infrastructure';
+import type { Infrastructure } from '../../infrastructure';
 import { personColumns } from '../account/people';
-import { users } from '../account/tables';
-import { clubMembers, clubs } from '../clubs/tables';
+import { users } from '../../tables/account';
+import { clubMembers, clubs } from '../../tables/clubs';
 import { carLabelColumns } from '../garage/garage';
-import { cars } from '../garage/tables';
-import type { Roster, RosterMember } from './roster';
-import { type ConvoyMemberRow, convoyMembers, type ConvoyRow, convoys } from './tables';
+import { cars } from '../../tables/garage';
+import type { Roster, RosterMember } from '../../access/roster';
+import { type ConvoyMemberRow, convoyMembers, type ConvoyRow, convoys } from '../../tables/convoys';
 import { toDetails } from './views';
 
 function isMemberRow(convoyId: string, userId: string): SQL | undefined {

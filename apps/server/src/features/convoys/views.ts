@@ -7,9 +7,9 @@ import {
   visibleTo,
   watchersOf,
 } from '../../access/convoys';
-import type { Caller } from '../account/sessions';
-import { memberOf, type Roster, type RosterMember } from './roster';
-import type { ConvoyRow } from './tables';
+import type { Caller } from '../../access/caller';
+import { memberOf, type Roster, type RosterMember } from '../../access/roster';
+import type { ConvoyRow } from '../../tables/convoys';
 
 export function toDetails(convoy: ConvoyRow, clubName: string | null): ConvoyDetails {
   const { id, leaderId, name, destName, destLat, destLon, visibility, clubId, eventId, state } = convoy;

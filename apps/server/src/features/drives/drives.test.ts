@@ -10,7 +10,7 @@ import { planOf } from '../../../test/plans';
 import { clubOf, signUpAll } from '../../../test/social';
 import { useTestServer } from '../../../test/test-server';
 import { readRouteFile } from '../../geo/route-files/read-route-file';
-import { leaderboardEntries } from './tables';
+import { leaderboardEntries } from '../../tables/drives';
 
 const server = useTestServer();
 const ownDistance = async (user, period) =>

@@ -22,19 +22,19 @@ import { and, eq, getTableColumns, gt, inArray, lt, ne, sql } from 'drizzle-orm'
 import type { z } from 'zod';
 import { pageByTime } from '../../database/paging';
 import { conflict, notAllowed } from '../../runtime/errors';
-import type { Infrastructure } from '../../runtime/infrastructure';
+import type { Infrastructure } from '../../infrastructure';
 import type { Limit } from '../../throttle/throttle';
 import type { DataExport } from '../account/data-export';
 import { lockUser } from '../account/people';
-import { users } from '../account/tables';
+import { users } from '../../tables/account';
 import type { ConvoyPlans } from '../convoys/plans';
-import { memberOf } from '../convoys/roster';
+import { memberOf } from '../../access/roster';
 import type { Rosters } from '../convoys/rosters';
-import { convoys } from '../convoys/tables';
+import { convoys } from '../../tables/convoys';
 import { splitByDay } from './calendar';
 import { withoutMisdated } from './dating';
 import type { Leaderboards } from './leaderboards';
-import { type DriveRow, drives, driveUploads } from './tables';
+import { type DriveRow, drives, driveUploads } from '../../tables/drives';
 
 /** Two phones' recordings of one convoy are one drive when they overlap or are at most this far apart. */
 const HANDOVER_MS = 10 * MINUTE_MS;

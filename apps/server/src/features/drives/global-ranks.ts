@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@convoy/core';
 import { and, count, eq, gt, lt, sql } from 'drizzle-orm';
-import type { Infrastructure } from '../../runtime/infrastructure';
-import { leaderboardEntries as entries } from './tables';
+import type { Infrastructure } from '../../infrastructure';
+import { leaderboardEntries as entries } from '../../tables/drives';
 
 const EXACT_RANKS = 2000;
 const BAND_M = 1000;

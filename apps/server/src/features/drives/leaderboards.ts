@@ -4,13 +4,13 @@ import { and, desc, eq, gt, inArray, sql, type SQL } from 'drizzle-orm';
 import { requireClubMember } from '../../access/clubs';
 import { friendsOf, maySeePerson } from '../../access/people';
 import { onlyRow } from '../../database/queries';
-import type { Infrastructure } from '../../runtime/infrastructure';
+import type { Infrastructure } from '../../infrastructure';
 import { personColumns } from '../account/people';
-import { users } from '../account/tables';
-import { clubMembers } from '../clubs/tables';
+import { users } from '../../tables/account';
+import { clubMembers } from '../../tables/clubs';
 import { calendarOf, periodsOf } from './calendar';
 import { GlobalRanks } from './global-ranks';
-import { drivenDays, leaderboardEntries } from './tables';
+import { drivenDays, leaderboardEntries } from '../../tables/drives';
 
 const entries = leaderboardEntries;
 

@@ -4,8 +4,8 @@ import { alias } from 'drizzle-orm/pg-core';
 import { maySeeClubContent, runsEvent } from '../../access/clubs';
 import { maySeeAuthor } from '../../access/people';
 import type { Database } from '../../database/database';
-import { convoyMembers, convoys } from '../convoys/tables';
-import { events } from './tables';
+import { convoyMembers, convoys } from '../../tables/convoys';
+import { events } from '../../tables/events';
 
 const founder = alias(convoyMembers, 'founder');
 const viewer = alias(convoyMembers, 'viewer');

@@ -15,12 +15,12 @@ import { maySeeEvent, requireMaySeeClubContent, runsEvent } from '../../access/c
 import { maySeePerson } from '../../access/people';
 import { pageByTime } from '../../database/paging';
 import { notAllowed } from '../../runtime/errors';
-import type { Infrastructure } from '../../runtime/infrastructure';
+import type { Infrastructure } from '../../infrastructure';
 import { personColumns } from '../account/people';
-import { users } from '../account/tables';
-import { clubs } from '../clubs/tables';
+import { users } from '../../tables/account';
+import { clubs } from '../../tables/clubs';
 import { findConvoyTo } from './event-convoy';
-import { type EventRow, events, rsvps } from './tables';
+import { type EventRow, events, rsvps } from '../../tables/events';
 
 type Card = z.input<typeof EventCard>;
 

@@ -4,13 +4,13 @@ import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import { maySeeClubContent, maySeeEvent, runsEvent } from '../../access/clubs';
 import { maySeeAuthor } from '../../access/people';
 import { onlyRow } from '../../database/queries';
-import type { Infrastructure } from '../../runtime/infrastructure';
-import type { Queue } from '../../runtime/jobs';
+import type { Infrastructure } from '../../infrastructure';
+import type { Queue } from '../../database/jobs';
 import { clubMemberIds, clubMemberIdsSeeing } from '../clubs/member-lists';
-import { clubs } from '../clubs/tables';
+import { clubs } from '../../tables/clubs';
 import type { ConvoyHooks } from '../convoys/hooks';
 import type { Notifications } from '../notifications/notifications';
-import { type EventRow, events, rsvps } from './tables';
+import { type EventRow, events, rsvps } from '../../tables/events';
 
 const REMINDER_LEAD_MS = HOUR_MS;
 

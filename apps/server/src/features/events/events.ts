@@ -7,14 +7,14 @@ import type { z } from 'zod';
 import { requireClubAdmin } from '../../access/clubs';
 import { onlyRow } from '../../database/queries';
 import { conflict, invalid, notAllowed } from '../../runtime/errors';
-import type { Infrastructure } from '../../runtime/infrastructure';
+import type { Infrastructure } from '../../infrastructure';
 import type { Limit } from '../../throttle/throttle';
 import type { DataExport } from '../account/data-export';
 import type { Clubs } from '../clubs/clubs';
 import type { EventLists } from './event-lists';
 import type { EventNotices } from './event-notices';
 import type { EventGuests } from './guests';
-import { type EventRow, events, rsvps } from './tables';
+import { type EventRow, events, rsvps } from '../../tables/events';
 
 const EVENT_CHANGES_PER_ACCOUNT: Limit = { name: 'event-changes-per-account', max: 100, windowMs: HOUR_MS };
 

@@ -1,12 +1,12 @@
 import { and, eq, gt, isNotNull, isNull, not, sql, type SQL } from 'drizzle-orm';
 import { maySeeEvent } from '../../access/clubs';
-import type { Infrastructure } from '../../runtime/infrastructure';
+import type { Infrastructure } from '../../infrastructure';
 import type { Accounts } from '../account/accounts';
 import type { Clubs } from '../clubs/clubs';
 import type { ClubMembership } from '../clubs/membership';
-import { clubMembers } from '../clubs/tables';
+import { clubMembers } from '../../tables/clubs';
 import type { EventNotices } from './event-notices';
-import { type EventRow, events, rsvps } from './tables';
+import { type EventRow, events, rsvps } from '../../tables/events';
 
 interface Dependencies extends Pick<Infrastructure, 'database' | 'clock'> {
   accounts: Accounts;

@@ -1,5 +1,5 @@
 import { SECOND_MS } from '@convoy/core';
-import type { EventRow } from './tables';
+import type { EventRow } from '../../tables/events';
 
 const MAX_LINE_BYTES = 74;
 

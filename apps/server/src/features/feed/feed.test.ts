@@ -20,7 +20,7 @@ import {
   tablesHolding,
 } from '../../../test/social';
 import { useTestServer } from '../../../test/test-server';
-import { posts } from './tables';
+import { posts } from '../../tables/feed';
 
 const server = useTestServer();
 const captionsOf = async (user, scope) =>

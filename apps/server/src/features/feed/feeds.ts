@@ -5,17 +5,17 @@ import { maySeeClubContent, requireMaySeeClubContent } from '../../access/clubs'
 import { maySeeAuthor, maySeePerson, requireMaySeePerson } from '../../access/people';
 import { pageByTime, wholeList } from '../../database/paging';
 import { notAllowed, notFound } from '../../runtime/errors';
-import type { Infrastructure } from '../../runtime/infrastructure';
+import type { Infrastructure } from '../../infrastructure';
 import type { Accounts } from '../account/accounts';
 import { personColumns } from '../account/people';
-import { users } from '../account/tables';
-import { clubs } from '../clubs/tables';
+import { users } from '../../tables/account';
+import { clubs } from '../../tables/clubs';
 import { carLabelColumns } from '../garage/garage';
-import { cars } from '../garage/tables';
+import { cars } from '../../tables/garage';
 import type { MediaLibrary } from '../media/media-library';
-import { follows } from '../people/tables';
+import { follows } from '../../tables/people';
 import { cellsAround, isLocalTo } from './local-area';
-import { comments, posts, reactions } from './tables';
+import { comments, posts, reactions } from '../../tables/feed';
 
 export type PostView = z.input<typeof Post>;
 

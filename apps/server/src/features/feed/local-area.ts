@@ -1,7 +1,7 @@
 import { LOCAL_FEED_M } from '@convoy/contract';
 import { type LatLon, METRES_PER_DEGREE, RADIANS_PER_DEGREE, wrapDeg } from '@convoy/core';
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import { posts } from './tables';
+import { posts } from '../../tables/feed';
 
 const CELL_DEG = 0.5;
 const COLUMNS = 360 / CELL_DEG;

@@ -11,11 +11,11 @@ import {
 } from '@convoy/core';
 import { eq } from 'drizzle-orm';
 import { invalid } from '../../runtime/errors';
-import type { Infrastructure } from '../../runtime/infrastructure';
+import type { Infrastructure } from '../../infrastructure';
 import type { DataExport } from '../account/data-export';
 import { lockUser } from '../account/people';
 import { type Drives, trackOf } from '../drives/drives';
-import { hiddenZones } from './tables';
+import { hiddenZones } from '../../tables/feed';
 
 /** A circle of this radius, centred up to 500 m from a drive's end, hides between 0.5 and 1.5 km around it. */
 const ZONE_RADIUS_M = 1000;

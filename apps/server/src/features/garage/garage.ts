@@ -5,11 +5,11 @@ import type { z } from 'zod';
 import { requireMaySeePerson } from '../../access/people';
 import type { Database } from '../../database/database';
 import { notAllowed, notFound } from '../../runtime/errors';
-import type { Infrastructure } from '../../runtime/infrastructure';
+import type { Infrastructure } from '../../infrastructure';
 import type { DataExport } from '../account/data-export';
 import { lockUser } from '../account/people';
 import type { MediaLibrary } from '../media/media-library';
-import { cars } from './tables';
+import { cars } from '../../tables/garage';
 
 /** With premium. */
 const MAX_CARS = 200;

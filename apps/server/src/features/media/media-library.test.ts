@@ -7,7 +7,7 @@ import { expect, test } from 'vitest';
 import type { TestUser } from '../../../test/accounts';
 import { taggedClip, upload } from '../../../test/media';
 import { useTestServer } from '../../../test/test-server';
-import { clubMembers, clubs } from '../clubs/tables';
+import { clubMembers, clubs } from '../../tables/clubs';
 import { type Claim, UNCLAIMED_LIFETIME_MS } from './media-library';
 
 const server = useTestServer();

@@ -3,12 +3,12 @@ import { DAY_MS } from '@convoy/core';
 import { and, eq, inArray, isNull, lt, notInArray, or, type SQL, sql } from 'drizzle-orm';
 import type { AudienceKind } from '../../access/media';
 import { invalid } from '../../runtime/errors';
-import type { Infrastructure } from '../../runtime/infrastructure';
-import type { Queue } from '../../runtime/jobs';
+import type { Infrastructure } from '../../infrastructure';
+import type { Queue } from '../../database/jobs';
 import type { Accounts } from '../account/accounts';
 import type { DataExport } from '../account/data-export';
 import type { MediaFiles } from './media-files';
-import { media, type MediaRow, type OWNER_KINDS } from './tables';
+import { media, type MediaRow, type OWNER_KINDS } from '../../tables/media';
 
 export const MEDIA_PATH = `${API_PREFIX}/media`;
 export const UNCLAIMED_LIFETIME_MS = 7 * DAY_MS;

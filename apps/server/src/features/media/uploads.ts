@@ -9,11 +9,11 @@ import pLimit from 'p-limit';
 import { onlyRow } from '../../database/queries';
 import { requireDiskRoom } from '../../runtime/disk';
 import { tooLarge } from '../../runtime/errors';
-import type { Infrastructure } from '../../runtime/infrastructure';
+import type { Infrastructure } from '../../infrastructure';
 import { convert } from './convert/convert';
 import type { MediaFiles } from './media-files';
 import { toMedia } from './media-library';
-import { media } from './tables';
+import { media } from '../../tables/media';
 
 const UPLOADS_PER_ACCOUNT = { name: 'uploads', max: 300, windowMs: HOUR_MS };
 /** sharp borrows from Node's pool of four threads, which file reads need too. */

@@ -5,15 +5,15 @@ import type { z } from 'zod';
 import type { MediaAccess } from '../../access/media';
 import { pageByTime } from '../../database/paging';
 import { notAllowed, notFound } from '../../runtime/errors';
-import type { Infrastructure } from '../../runtime/infrastructure';
+import type { Infrastructure } from '../../infrastructure';
 import type { Limit } from '../../throttle/throttle';
 import type { DataExport } from '../account/data-export';
 import { personColumns } from '../account/people';
 import type { Sessions } from '../account/sessions';
-import { users } from '../account/tables';
+import { users } from '../../tables/account';
 import type { MediaLibrary } from '../media/media-library';
 import { type Reportable, type ReportableServices, reportablesOf } from './reportables';
-import { reports } from './tables';
+import { reports } from '../../tables/moderation';
 
 const REPORTS_PER_ACCOUNT: Limit = { name: 'reports-per-account', max: 60, windowMs: HOUR_MS };
 

@@ -4,9 +4,9 @@ import type { z } from 'zod';
 import { pageByTime } from '../../database/paging';
 import { onlyRow } from '../../database/queries';
 import { conflict, notAllowed } from '../../runtime/errors';
-import type { Infrastructure } from '../../runtime/infrastructure';
+import type { Infrastructure } from '../../infrastructure';
 import type { DataExport } from '../account/data-export';
-import { savedRoutes } from './tables';
+import { savedRoutes } from '../../tables/navigation';
 
 const MAX_SAVED_ROUTES = 500;
 

@@ -3,10 +3,10 @@ import { DAY_MS, HOUR_MS } from '@convoy/core';
 import { and, eq, not, notExists, sql } from 'drizzle-orm';
 import type { ExpoPushMessage } from 'expo-server-sdk';
 import { isNoticeUnblocked } from '../../access/notifications';
-import type { Infrastructure } from '../../runtime/infrastructure';
-import { sessions } from '../account/tables';
+import type { Infrastructure } from '../../infrastructure';
+import { sessions } from '../../tables/account';
 import { hidePlaces } from './hide-places';
-import { notifications, pushTokens, silencedTopics } from './tables';
+import { notifications, pushTokens, silencedTopics } from '../../tables/notifications';
 
 /** How long a push is worth delivering: "starts in 1 hour" must not reach a phone the next day. */
 const LIFETIME_MS: Record<NotificationTopic, number> = {

@@ -12,11 +12,11 @@ import type { z } from 'zod';
 import { isNoticeUnblocked } from '../../access/notifications';
 import { pageByTime } from '../../database/paging';
 import type { Devices } from '../../live/devices';
-import type { Infrastructure } from '../../runtime/infrastructure';
-import { users } from '../account/tables';
+import type { Infrastructure } from '../../infrastructure';
+import { users } from '../../tables/account';
 import type { Pushes } from './pushes';
 import { shorten } from './shorten';
-import { notifications, silencedTopics } from './tables';
+import { notifications, silencedTopics } from '../../tables/notifications';
 
 const KEPT_MS = 90 * DAY_MS;
 // Together they leave room for the rest of a push within Expo's 4,096 bytes.

@@ -1,6 +1,6 @@
 import { and, eq, ne } from 'drizzle-orm';
-import type { Infrastructure } from '../../runtime/infrastructure';
-import { pushTokens } from './tables';
+import type { Infrastructure } from '../../infrastructure';
+import { pushTokens } from '../../tables/notifications';
 
 export class PushTokens {
   constructor(private readonly deps: Pick<Infrastructure, 'database'>) {}

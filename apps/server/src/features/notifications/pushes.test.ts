@@ -6,7 +6,7 @@ import { apiAs, TEST_PASSWORD, type TestUser } from '../../../test/accounts';
 import { newPushToken, pushService } from '../../../test/push-service';
 import { useTestServer } from '../../../test/test-server';
 import type { Notice } from './notifications';
-import { pushTokens } from './tables';
+import { pushTokens } from '../../tables/notifications';
 
 const server = useTestServer({ EXPO_ACCESS_TOKEN: 'test-access-token', LOG_LEVEL: 'silent' });
 

@@ -2,8 +2,8 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { DAY_MS, MINUTE_MS } from '@convoy/core';
 import { Expo, type ExpoPushErrorReceipt, type ExpoPushTicket } from 'expo-server-sdk';
 import { z } from 'zod';
-import type { Infrastructure } from '../../runtime/infrastructure';
-import type { Queue } from '../../runtime/jobs';
+import type { Infrastructure } from '../../infrastructure';
+import type { Queue } from '../../database/jobs';
 import { type Delivery, findDuePushes, type Push } from './due-pushes';
 import type { PushTokens } from './push-tokens';
 

@@ -12,16 +12,16 @@ import { maySeeAuthor, maySeePerson, requireMaySeePerson } from '../../access/pe
 import { pageByTime } from '../../database/paging';
 import { escapeLike, onlyRow } from '../../database/queries';
 import { invalid } from '../../runtime/errors';
-import type { Infrastructure } from '../../runtime/infrastructure';
+import type { Infrastructure } from '../../infrastructure';
 import type { Limit } from '../../throttle/throttle';
 import type { Accounts } from '../account/accounts';
 import type { DataExport } from '../account/data-export';
 import { lockUser, personColumns } from '../account/people';
-import { users } from '../account/tables';
-import { clubMembers } from '../clubs/tables';
+import { users } from '../../tables/account';
+import { clubMembers } from '../../tables/clubs';
 import type { Rosters } from '../convoys/rosters';
 import type { MediaLibrary } from '../media/media-library';
-import { blocks, follows } from './tables';
+import { blocks, follows } from '../../tables/people';
 
 const MAX_SUGGESTIONS = 30;
 const FOLLOWS_PER_ACCOUNT: Limit = { name: 'follows-per-account', max: 500, windowMs: HOUR_MS };

@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import type { androidpublisher_v3 } from '@googleapis/androidpublisher';
 import { z } from 'zod';
 import { invalid, unavailable } from '../../runtime/errors';
-import type { Infrastructure } from '../../runtime/infrastructure';
+import type { Infrastructure } from '../../infrastructure';
 import type { Entitlement } from './premium';
 
 const TIMEOUT_MS = 10_000;

@@ -4,15 +4,15 @@ import { and, desc, eq, gt, isNull, lt, or } from 'drizzle-orm';
 import type { z } from 'zod';
 import type { Devices } from '../../live/devices';
 import { conflict, invalid, notAllowed } from '../../runtime/errors';
-import type { Infrastructure } from '../../runtime/infrastructure';
-import type { Queue } from '../../runtime/jobs';
+import type { Infrastructure } from '../../infrastructure';
+import type { Queue } from '../../database/jobs';
 import type { Limit } from '../../throttle/throttle';
 import type { DataExport } from '../account/data-export';
 import { lockUser } from '../account/people';
-import { users } from '../account/tables';
+import { users } from '../../tables/account';
 import { AppleStore } from './apple';
 import { GoogleStore, purchaseTokenIn } from './google';
-import { subscriptions } from './tables';
+import { subscriptions } from '../../tables/premium';
 
 const CHECKS_PER_ACCOUNT: Limit = { name: 'purchase-checks', max: 30, windowMs: HOUR_MS };
 

@@ -1,7 +1,7 @@
 import { ROUTE_TIMEOUT_MS, type RouteRequest } from '@convoy/contract';
 import { decodePolyline, directRoute, drawnRoute, type LatLon, type Route, thinPath } from '@convoy/core';
 import { unavailable } from '../../runtime/errors';
-import type { Infrastructure } from '../../runtime/infrastructure';
+import type { Infrastructure } from '../../infrastructure';
 import type { Regions } from '../regions/regions';
 import { TrackMatcher } from './match-track';
 import { RouteSearch } from './route-search';

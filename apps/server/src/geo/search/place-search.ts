@@ -1,7 +1,7 @@
 import type { Place, PlaceQuery } from '@convoy/contract';
 import { formatCoordinates } from '@convoy/core';
 import { invalid, unavailable } from '../../runtime/errors';
-import type { Infrastructure } from '../../runtime/infrastructure';
+import type { Infrastructure } from '../../infrastructure';
 import { lookUp } from '../lookup-thread';
 import { isLink, parseCoordinates } from './coordinates';
 import { searchPhoton } from './photon';

@@ -7,7 +7,7 @@ import { PbfReader } from 'pbf';
 import vtPbf from 'vt-pbf';
 import { z } from 'zod';
 import { unavailable } from '../../runtime/errors';
-import type { Infrastructure } from '../../runtime/infrastructure';
+import type { Infrastructure } from '../../infrastructure';
 import { lookUp } from '../lookup-thread';
 import type { Regions } from '../regions/regions';
 import { tileFileOf } from '../regions/write-tiles';

@@ -1,0 +1,178 @@
+import { randomUUID } from 'node:crypto';
+import {
+  type Alert,
+  type ClosedReason,
+  convoyChannel,
+  convoyTag,
+  decodePositions,
+  type LivePosition,
+  POS_FRAME_TYPE,
+} from '@convoy/contract';
+import { MINUTE_MS } from '@convoy/core';
+import type { Roster } from '../../../access/roster';
+import type { Infrastructure } from '../../../infrastructure';
+import { convoyTopic, publishToRooms, type RoomMessage } from './bus-messages';
+import type { Listener } from './listener';
+import { Presence } from './presence';
+import { positionsPayloadBytes, positionsWireFrame, REPORT_SEAT_AT, type Seat } from './seat';
+import { Seats } from './seats';
+
+/** At Start every phone claims its drive at once, so snapshots are gathered up. Access changes never wait. */
+const SNAPSHOT_DELAY_MS = 50;
+/** A phone that comes out of a dead zone is sent recent alerts, for the hazards and stops ahead, and its own receipts. */
+const ALERTS_KEPT_MS = 30 * MINUTE_MS;
+const MAX_ALERTS_KEPT = 20;
+
+/** One convoy on one node. Everything reaches it by the bus, so the rooms on all nodes agree. */
+export class Room {
+  readonly convoyId: string;
+  readonly tag: number;
+  readonly channel: string;
+  readonly seats: Seats;
+  usedAt: number;
+  private readonly now = (): number => this.deps.clock.now().getTime();
+  private readonly id = randomUUID();
+  private readonly topic: string;
+  private readonly listeners = new Set<Listener>();
+  private readonly presence = new Presence();
+  private alerts: { alert: Alert; heardBy: Set<string> }[] = [];
+  private owesState = false;
+  private snapshotTimer: NodeJS.Timeout | null = null;
+
+  constructor(
+    private readonly deps: Pick<Infrastructure, 'bus' | 'clock'>,
+    public roster: Roster,
+  ) {
+    this.convoyId = roster.details.id;
+    this.tag = convoyTag(this.convoyId);
+    this.topic = convoyTopic(this.convoyId);
+    this.channel = convoyChannel(this.convoyId);
+    this.usedAt = this.now();
+    this.seats = new Seats(this.now, (seats) => this.sendPositions(seats, this.listeners));
+    this.seats.match(roster);
+  }
+
+  get isEmpty(): boolean {
+    return this.listeners.size === 0;
+  }
+
+  askOtherNodes(): void {
+    publishToRooms(this.deps.bus, this.convoyId, { type: 'opened', roomId: this.id });
+  }
+
+  add(listener: Listener): ClosedReason | null {
+    const refusal = listener.review();
+    if (refusal) return refusal;
+    this.listeners.add(listener);
+    listener.connection.subscribe(listener);
+    this.announcePresence();
+    this.sendSnapshot([listener]);
+    for (const { alert, heardBy } of this.alerts) {
+      if (this.now() - Date.parse(alert.sentAt) >= ALERTS_KEPT_MS) continue;
+      listener.sendAlert(alert);
+      for (const userId of heardBy) listener.sendHeard(alert, userId);
+    }
+    return null;
+  }
+
+  remove(listener: Listener): void {
+    this.listeners.delete(listener);
+    this.usedAt = this.now();
+    this.announcePresence();
+  }
+
+  publishReport(seat: Seat, report: Buffer): void {
+    report.writeUInt16BE(seat.number, REPORT_SEAT_AT);
+    this.deps.bus.publish(this.topic, report);
+  }
+
+  positionsOf(userIds: Set<string>): LivePosition[] {
+    const now = this.now();
+    const seats = this.seats.located().filter((seat) => userIds.has(seat.userId));
+    const payload = positionsWireFrame(this.tag, seats, now).subarray(-positionsPayloadBytes(seats));
+    const entries = decodePositions(payload, now)?.entries ?? [];
+    return seats.flatMap(({ userId }, index) => {
+      const position = entries[index]?.position;
+      return position ? [{ ...position, userId, convoyId: this.convoyId }] : [];
+    });
+  }
+
+  announcePresence(): void {
+    const userIds = [...this.listeners].filter((each) => each.isAboard).map((each) => each.caller.userId);
+    publishToRooms(this.deps.bus, this.convoyId, { type: 'presence', roomId: this.id, userIds });
+  }
+
+  hear(data: Buffer): void {
+    if (data[0] === POS_FRAME_TYPE) return this.seats.take(data);
+    const message = JSON.parse(data.toString()) as RoomMessage;
+    switch (message.type) {
+      case 'roster':
+        return this.apply(message.roster);
+      case 'alert':
+        this.alerts = [...this.alerts, { alert: message.alert, heardBy: new Set<string>() }].slice(
+          -MAX_ALERTS_KEPT,
+        );
+        return this.listeners.forEach((listener) => listener.sendAlert(message.alert));
+      case 'heard':
+        return this.tellSenderHeard(message.alertId, message.userId);
+      case 'presence':
+        if (this.presence.hear(message.roomId, message.userIds, this.now())) this.owe('presence');
+        return;
+      case 'opened':
+        if (message.roomId === this.id) return;
+        for (const seat of this.seats.located()) this.publishReport(seat, seat.toReport(this.now()));
+        return this.announcePresence();
+    }
+  }
+
+  close(): void {
+    this.seats.close();
+    if (this.snapshotTimer) clearTimeout(this.snapshotTimer);
+  }
+
+  apply(roster: Roster): void {
+    if (roster.revision <= this.roster.revision) return;
+    this.roster = roster;
+    this.seats.match(roster);
+    if (roster.details.state === 'ended') this.alerts = [];
+    for (const listener of this.listeners) {
+      const reason = listener.review();
+      if (!reason) continue;
+      listener.connection.unsubscribe(listener.channel);
+      listener.connection.send({ type: 'closed', channel: listener.channel, reason });
+    }
+    this.announcePresence();
+    this.owe('state');
+  }
+
+  private tellSenderHeard(alertId: string, userId: string): void {
+    const kept = this.alerts.find(({ alert }) => alert.id === alertId);
+    if (!kept) return;
+    kept.heardBy.add(userId);
+    for (const listener of this.listeners) listener.sendHeard(kept.alert, userId);
+  }
+
+  private owe(what: 'state' | 'presence'): void {
+    this.owesState ||= what === 'state';
+    this.snapshotTimer ??= setTimeout(() => {
+      if (this.owesState) this.sendSnapshot(this.listeners);
+      else for (const listener of this.listeners) listener.sendPresence(this.presence.userIds);
+      this.owesState = false;
+      this.snapshotTimer = null;
+    }, SNAPSHOT_DELAY_MS).unref();
+  }
+
+  private sendSnapshot(listeners: Iterable<Listener>): void {
+    for (const listener of listeners) {
+      listener.sendState();
+      listener.sendPresence(this.presence.userIds);
+    }
+    this.sendPositions(this.seats.located(), listeners);
+  }
+
+  private sendPositions(seats: Seat[], listeners: Iterable<Listener>): void {
+    const now = this.now();
+    const frame = positionsWireFrame(this.tag, seats, now);
+    for (const listener of listeners) listener.sendPositions(seats, frame, now);
+  }
+}

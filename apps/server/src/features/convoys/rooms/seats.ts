@@ -1,0 +1,71 @@
+import { MOVING_INTERVAL_MS } from '@convoy/core';
+import { isSharing } from '../../../access/convoys';
+import type { Roster } from '../../../access/roster';
+import { REPORT_SEAT_AT, Seat } from './seat';
+
+const MAX_WAIT_MS = 1000;
+/** A car heard this recently is expected in the next slot. */
+const EXPECTED_WITHIN_MS = MOVING_INTERVAL_MS + MAX_WAIT_MS;
+
+/** A convoy's positions. They go out together once every moving car has reported, or 1 s after the first. */
+export class Seats {
+  private byNumber = new Map<number, Seat>();
+  private unsent: Seat[] = [];
+  private expectedCount = 0;
+  private timer: NodeJS.Timeout | null = null;
+
+  constructor(
+    private readonly now: () => number,
+    private readonly send: (seats: Seat[]) => void,
+  ) {}
+
+  /** Drops the position of anyone who no longer shares, or who shares from another device. */
+  match(roster: Roster): void {
+    const previous = this.byNumber;
+    this.byNumber = new Map();
+    for (const member of roster.members) {
+      if (!member.driveSessionId || !isSharing(roster, member)) continue;
+      const seat = previous.get(member.seat);
+      const isSameDevice = seat?.sessionId === member.driveSessionId;
+      this.byNumber.set(
+        member.seat,
+        isSameDevice ? seat : new Seat(member.userId, member.seat, member.driveSessionId),
+      );
+    }
+    this.unsent = this.unsent.filter((seat) => this.byNumber.get(seat.number) === seat);
+  }
+
+  heldBy(sessionId: string): Seat | null {
+    return [...this.byNumber.values()].find((seat) => seat.sessionId === sessionId) ?? null;
+  }
+
+  located(): Seat[] {
+    return [...this.byNumber.values()].filter((seat) => seat.hasPosition);
+  }
+
+  take(report: Buffer): void {
+    const seat = this.byNumber.get(report.readUInt16BE(REPORT_SEAT_AT));
+    if (!seat?.take(report, this.now()) || seat.isUnsent) return;
+    seat.isUnsent = true;
+    const unsentCount = this.unsent.push(seat);
+    if (unsentCount >= this.expectedCount) this.flush();
+    else if (unsentCount === 1)
+      this.timer = this.timer?.refresh() ?? setTimeout(() => this.flush(), MAX_WAIT_MS).unref();
+  }
+
+  close(): void {
+    if (this.timer) clearTimeout(this.timer);
+  }
+
+  private flush(): void {
+    if (this.unsent.length === 0) return;
+    this.send(this.unsent);
+    this.unsent.length = 0;
+    const expectedSince = this.now() - EXPECTED_WITHIN_MS;
+    this.expectedCount = 0;
+    for (const seat of this.byNumber.values()) {
+      seat.isUnsent = false;
+      if (!seat.isStopped && seat.heardAt >= expectedSince) this.expectedCount++;
+    }
+  }
+}

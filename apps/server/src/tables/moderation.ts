@@ -1,0 +1,23 @@
+import { REPORT_KINDS } from '@convoy/contract';
+import { index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { instant } from '../database/columns';
+import { ownedByUser } from './account';
+
+export const reports = pgTable(
+  'reports',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    reporterId: ownedByUser(),
+    authorId: ownedByUser(),
+    kind: text({ enum: REPORT_KINDS }).notNull(),
+    targetId: uuid().notNull(),
+    reason: text().notNull(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    uniqueIndex().on(table.targetId, table.reporterId),
+    index().on(table.createdAt, table.id),
+    index().on(table.reporterId),
+    index().on(table.authorId),
+  ],
+);
