@@ -19,10 +19,17 @@ function withFirstPages(query: SavedQuery): SavedQuery {
     pages && pageParams
       ? { pages: pages.slice(0, MAX_SAVED_PAGES), pageParams: pageParams.slice(0, MAX_SAVED_PAGES) }
       : query.state.data;
-  // What was last loaded is worth keeping even when the latest reload failed.
+  // What was last loaded is worth keeping even when the latest reload failed. Saving lags, so it is never fresh.
   return {
     ...query,
-    state: { ...query.state, data, status: 'success', error: null, fetchFailureReason: null },
+    state: {
+      ...query.state,
+      data,
+      status: 'success',
+      error: null,
+      fetchFailureReason: null,
+      isInvalidated: true,
+    },
   };
 }
 
