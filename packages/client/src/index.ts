@@ -16,6 +16,7 @@ export { KeptFile, type OutboxItem } from './outbox/items';
 export { Transmitter } from './voice/transmitter';
 export * from './live/live-socket';
 export * from './live/socket-port';
+export * from './phone-log';
 export * from './ports';
 export * from './session';
 export * from './stored-value';

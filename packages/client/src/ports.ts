@@ -1,5 +1,6 @@
 import type { Fix } from '@convoy/core';
 import type { OpenSocket } from './live/socket-port';
+import type { PhoneLog } from './phone-log';
 
 export type Unsubscribe = () => void;
 
@@ -29,8 +30,11 @@ export interface Network {
   watch(listener: (isOnline: boolean) => void): Unsubscribe;
 }
 
-/** `approximate` fixes are kilometres off; `foreground` ones stop when the app leaves the screen. */
-export type LocationAccess = 'undetermined' | 'denied' | 'approximate' | 'foreground' | 'background';
+/**
+ * `off` is the phone's own Location switch. `approximate` fixes are kilometres off, and `foreground` ones stop when
+ * the app leaves the screen.
+ */
+export type LocationAccess = 'undetermined' | 'denied' | 'off' | 'approximate' | 'foreground' | 'background';
 
 /** `background` goes on with the screen off, where the driver has allowed that. */
 export type LocationScope = 'foreground' | 'background';
@@ -78,6 +82,7 @@ export interface AudioDevice {
 /** Everything that a driver needs from the device that it runs on. */
 export interface Ports {
   clock: Clock;
+  log: PhoneLog;
   storage: KeyValueStorage;
   secureStorage: KeyValueStorage;
   files: Files;

@@ -1,9 +1,10 @@
+import pLimit from 'p-limit';
 import type { z } from 'zod';
 import type { KeyValueStorage } from './ports';
 
 /** One JSON value under one key. Calls take effect in the order that they were made. */
 export class StoredValue<Value> {
-  private lastCall: Promise<unknown> = Promise.resolve();
+  private readonly inTurn = pLimit(1);
 
   constructor(
     private readonly storage: KeyValueStorage,
@@ -25,11 +26,5 @@ export class StoredValue<Value> {
 
   remove(): Promise<void> {
     return this.inTurn(() => this.storage.removeItem(this.key));
-  }
-
-  private inTurn<Result>(call: () => Promise<Result>): Promise<Result> {
-    const result = this.lastCall.then(call, call);
-    this.lastCall = result;
-    return result;
   }
 }

@@ -7,6 +7,7 @@ import {
   type LocationSource,
   type Network,
   type OpenSocket,
+  PhoneLog,
   type Ports,
   systemClock,
   type Unsubscribe,
@@ -21,12 +22,15 @@ const MAX_VALUE_LENGTH = 2_000_000;
 
 export class MemoryStorage implements KeyValueStorage {
   readonly values = new Map<string, string>();
+  /** Set it to stand for a full disk. */
+  refusesWrite: (key: string) => boolean = () => false;
 
   async getItem(key: string): Promise<string | null> {
     return this.values.get(key) ?? null;
   }
 
   async setItem(key: string, value: string): Promise<void> {
+    if (this.refusesWrite(key)) throw new Error('The disk is full');
     if (value.length > MAX_VALUE_LENGTH) throw new Error(`The value for ${key} is too big to store`);
     this.values.set(key, value);
   }
@@ -96,12 +100,15 @@ export class SimulatedPhone implements Ports {
   /** All that it has said aloud. */
   readonly spoken: string[] = [];
   readonly speak = async (text: string): Promise<void> => void this.spoken.push(text);
+  readonly log: PhoneLog;
   private running: Driver | null = null;
 
   constructor(
     readonly serverUrl: string,
     readonly clock: Clock = systemClock,
-  ) {}
+  ) {
+    this.log = new PhoneLog(this.storage, clock);
+  }
 
   readonly fetch = (request: Request): Promise<Response> =>
     this.network.isOnline ? fetch(request) : Promise.reject(new TypeError('Network request failed'));

@@ -2,6 +2,7 @@ import { adaptWebSocket, type Ports, systemClock } from '@convoy/client';
 import { randomUUID } from 'expo-crypto';
 import { audio } from './audio';
 import { locationSource } from './location';
+import { log } from './log';
 import { files } from './media/files';
 import { network } from './network';
 import { secureStorage } from './secure-storage';
@@ -10,6 +11,7 @@ import { storage } from './storage';
 
 export const devicePorts: Ports = {
   clock: systemClock,
+  log,
   storage,
   secureStorage,
   files,

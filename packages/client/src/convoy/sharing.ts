@@ -12,6 +12,7 @@ export type SharingStatus =
   | 'other-device'
   | 'needs-permission'
   | 'denied'
+  | 'off'
   | 'approximate'
   /** The phone would not start its GPS, as Android does for an app in the background. */
   | 'location-failed'
@@ -44,7 +45,7 @@ export function sharingStatusOf(convoy: Convoy, circumstances: Circumstances): S
   if (isHeldElsewhere) return 'other-device';
   if (isPaused) return 'paused';
   if (access === 'undetermined') return 'needs-permission';
-  if (access === 'denied') return 'denied';
+  if (access === 'denied' || access === 'off') return access;
   if (access === 'approximate' || hasCoarseFixes) return 'approximate';
   return hasLocationFailed ? 'location-failed' : 'sharing';
 }

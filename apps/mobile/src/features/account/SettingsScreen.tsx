@@ -19,6 +19,7 @@ import {
   Section,
   Segments,
 } from '@/ui';
+import { ErrorLogRow } from './ErrorLogRow';
 import { PasswordSheet, VerifySheet } from './account-sheets';
 
 function NotificationSettings(): ReactNode {
@@ -132,6 +133,7 @@ export function SettingsScreen(): ReactNode {
           <Row icon="shield-check-outline" title="Reports" onPress={() => router.push('/settings/reports')} />
         )}
         <Row icon="download-outline" title="Export my data" onPress={() => attempt(exportData())} />
+        <ErrorLogRow />
         <Row icon="file-document-outline" title="Terms of use" onPress={() => router.push('/terms')} />
       </Section>
       <Button
