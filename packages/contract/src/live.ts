@@ -34,7 +34,7 @@ export type ClientFrame = z.output<typeof ClientFrame>;
 export const UserEvent = z.discriminatedUnion('type', [
   z.object({ type: z.literal('message'), message: Message }),
   z.object({ type: z.literal('message-deleted'), threadId: Id, seq: z.int() }),
-  z.object({ type: z.literal('notifications-changed') }),
+  z.object({ type: z.literal('notifications-changed'), unreadCount: z.int() }),
   /** The account's place in a club, or the club's requests or drives, have changed. */
   z.object({ type: z.literal('club-changed'), clubId: Id }),
   z.object({ type: z.literal('account-changed') }),

@@ -9,6 +9,7 @@ export const NOTIFICATION_TOPICS = [
   'clubRequests',
   'eventChanges',
   'eventReminders',
+  'moderation',
 ] as const;
 export const NotificationTopic = z.enum(NOTIFICATION_TOPICS);
 export type NotificationTopic = z.output<typeof NotificationTopic>;

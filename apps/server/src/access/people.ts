@@ -5,12 +5,12 @@ import { blocks, follows } from '../tables/people';
 import { notAllowed } from '../runtime/errors';
 
 /** Everyone whom this person has blocked or is blocked by, as a subquery. */
-export function blockedIdsOf(userId: string): SQL {
+export function blockedIdsOf(userId: string | SQLWrapper): SQL {
   return sql`select blocked_id from ${blocks} where blocker_id = ${userId} union all select blocker_id from ${blocks} where blocked_id = ${userId}`;
 }
 
 /** A block hides both people from each other, and a suspension hides one from everyone. */
-export function maySeeAuthor(viewerId: string, authorId: SQLWrapper): SQL<boolean> {
+export function maySeeAuthor(viewerId: string | SQLWrapper, authorId: SQLWrapper): SQL<boolean> {
   return sql`(${authorId} not in (${blockedIdsOf(viewerId)} union all select id from ${users} where suspended_at is not null))`;
 }
 

@@ -1,3 +1,4 @@
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import pg from 'pg';
 
 /** For statements that always return one row, such as an insert. */
@@ -29,4 +30,9 @@ export function violates(error: unknown, constraint: string): boolean {
 /** Makes a user's text match literally inside a LIKE pattern. */
 export function escapeLike(text: string): string {
   return text.replace(/[\\%_]/g, '\\$&');
+}
+
+/** As one parameter, however many ids there are. */
+export function isAnyOf(column: SQLWrapper, ids: string[]): SQL<boolean> {
+  return sql`${column} = any(${sql.param(ids)}::uuid[])`;
 }

@@ -1,25 +1,27 @@
 import { NOTIFICATION_TOPICS } from '@convoy/contract';
 import { sql } from 'drizzle-orm';
-import { boolean, index, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, jsonb, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../database/columns';
 import { ownedByUser, sessions, users } from './account';
+import type { NoticeKind } from './notice-kinds';
 
+/** A notice is data. Its words are made when it is read or pushed. */
 export const notifications = pgTable(
   'notifications',
   {
     id: uuid().primaryKey().defaultRandom(),
     userId: ownedByUser(),
-    /** The words name or quote this person, so they go when that account does. */
+    /** It names or quotes this person, so it goes when that account does. */
     actorId: uuid().references(() => users.id, { onDelete: 'cascade' }),
     topic: text({ enum: NOTIFICATION_TOPICS }).notNull(),
-    title: text().notNull(),
-    body: text().notNull(),
-    path: text().notNull(),
+    kind: text().$type<NoticeKind>().notNull(),
+    subjectId: uuid().notNull(),
+    facts: jsonb().notNull().default({}),
     isRead: boolean().notNull(),
     createdAt: instant().notNull(),
   },
   (table) => [
-    uniqueIndex().on(table.userId, table.topic, table.path),
+    uniqueIndex().on(table.subjectId, table.userId, table.kind),
     index().on(table.userId, table.createdAt, table.id),
     index('notifications_unread_index')
       .on(table.userId)
@@ -27,6 +29,9 @@ export const notifications = pgTable(
     index().on(table.actorId),
   ],
 );
+
+/** The message that a notice quotes, within its thread. */
+export const quotedSeq = sql<number>`(${notifications.facts} ->> 'seq')::int`;
 
 /** Every topic is on until it has a row here. */
 export const silencedTopics = pgTable(
@@ -44,3 +49,5 @@ export const pushTokens = pgTable('push_tokens', {
     .references(() => sessions.id, { onDelete: 'cascade' }),
   token: text().notNull().unique(),
 });
+
+export type PushTokenRow = typeof pushTokens.$inferSelect;

@@ -96,7 +96,11 @@ async function askToDelete({ id, name }: Club): Promise<void> {
 
 function Admin({ club }: { club: Club }): ReactNode {
   const { id } = club;
-  const [status, setStatus] = useState<ClubStatus>(club.pendingCount > 0 ? 'pending' : 'active');
+  // A request's notice names the tab, since the club may come from the cache, from before that request.
+  const { tab } = useLocalSearchParams<{ tab?: string }>();
+  const [status, setStatus] = useState<ClubStatus>(
+    tab === 'requests' || club.pendingCount > 0 ? 'pending' : 'active',
+  );
   const askToChangeInvite = async (): Promise<void> => {
     const question = {
       title: 'Make a new invite link?',

@@ -25,6 +25,7 @@ export const TOPIC_WORDS: Record<NotificationTopic, string> = {
   clubRequests: 'Club requests and roles',
   eventChanges: 'New and changed events',
   eventReminders: 'Event reminders',
+  moderation: 'Removals by a moderator',
 };
 
 const ICONS: Record<NotificationTopic, IconName> = {
@@ -34,6 +35,7 @@ const ICONS: Record<NotificationTopic, IconName> = {
   clubRequests: 'shield-outline',
   eventChanges: 'calendar-star',
   eventReminders: 'calendar-clock',
+  moderation: 'shield-check-outline',
 };
 
 const reload = (): Promise<void> => refresh(queries.notifications.key());

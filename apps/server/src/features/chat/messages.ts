@@ -1,6 +1,6 @@
 import { ALERT_WORDS, type Message, type MessageQuery, type NewMessage, type Page } from '@convoy/contract';
 import { MINUTE_MS } from '@convoy/core';
-import { and, asc, desc, eq, getTableColumns, gt, isNull, lt, ne, sql, type SQL } from 'drizzle-orm';
+import { and, asc, desc, eq, getTableColumns, gt, isNull, lt, sql, type SQL } from 'drizzle-orm';
 import type { MediaAccess } from '../../access/media';
 import { maySeeAuthor } from '../../access/people';
 import { maySeeMessage } from '../../access/threads';
@@ -16,7 +16,7 @@ import type { ConvoyHooks } from '../convoys/hooks';
 import type { MediaLibrary } from '../media/media-library';
 import type { Notifications } from '../notifications/notifications';
 import { messages, threadMembers, threads } from '../../tables/chat';
-import { threadPath, type Threads } from './threads';
+import type { Threads } from './threads';
 
 const MESSAGES_PER_ACCOUNT: Limit = { name: 'messages-per-account', max: 240, windowMs: MINUTE_MS };
 
@@ -113,15 +113,10 @@ export class Messages {
         replyToSeq,
         createdAt: clock.now(),
       });
-      const [from, words] = [`@${message.sender.handle}`, body || 'Photo'];
-      const notice =
-        thread.kind === 'direct'
-          ? { title: from, body: words }
-          : { title: thread.title, body: `${from}: ${words}` };
       await notifications.send(listeningIds, {
-        ...notice,
-        topic: 'messages',
-        path: threadPath(threadId),
+        kind: 'message',
+        subjectId: threadId,
+        facts: { seq: message.seq },
         actorId: senderId,
       });
       return message;
@@ -145,25 +140,14 @@ export class Messages {
     return database.transaction(async () => {
       const [message] = await db.select().from(messages).where(eq(messages.id, id));
       if (!message) return;
-      const { threadId, senderId, seq } = message;
+      const { threadId, seq } = message;
       await allThreads.lock(threadId);
       await media.release('message', [id]);
       await db.delete(messages).where(eq(messages.id, id));
       const members = await db.select().from(threadMembers).where(eq(threadMembers.threadId, threadId));
       const memberIds = members.map(({ userId }) => userId);
       for (const userId of memberIds) devices.sendToUser(userId, { type: 'message-deleted', threadId, seq });
-      // A notice quotes its sender's newest message, so one of theirs that came later has replaced this one's.
-      const laterCount = await db.$count(
-        messages,
-        and(
-          eq(messages.threadId, threadId),
-          gt(messages.seq, seq),
-          eq(messages.senderId, senderId),
-          ne(messages.kind, 'alert'),
-        ),
-      );
-      if (laterCount === 0)
-        await notifications.withdraw(threadPath(threadId), memberIds, { actorId: senderId });
+      await notifications.review({ subjectId: threadId });
     });
   }
 

@@ -1,5 +1,4 @@
 import { signedIn } from '../../http/endpoints';
-import { threadPath } from './threads';
 
 const route = signedIn.chat;
 
@@ -18,7 +17,7 @@ export const chatRoutes = {
   ),
   markRead: route.markRead.handler(async ({ input, context: { services, caller } }) => {
     await services.threads.markRead(caller.userId, input.id, input.seq);
-    await services.notifications.markReadAt(caller.userId, threadPath(input.id));
+    await services.notifications.markReadAbout(caller.userId, 'message', input.id);
   }),
   setMuted: route.setMuted.handler(({ input, context: { services, caller } }) =>
     services.threads.setMuted(caller.userId, input.id, input.isOn),

@@ -11,13 +11,11 @@ import type { Accounts } from '../account/accounts';
 import { personColumns } from '../account/people';
 import { users } from '../../tables/account';
 import type { Clubs } from '../clubs/clubs';
-import { clubMemberIds } from '../clubs/member-lists';
 import type { ClubMembership } from '../clubs/membership';
 import { clubs } from '../../tables/clubs';
 import type { ConvoyHooks } from '../convoys/hooks';
 import { convoys } from '../../tables/convoys';
 import type { MediaLibrary } from '../media/media-library';
-import type { Notifications } from '../notifications/notifications';
 import { messages, threadMembers, threads } from '../../tables/chat';
 
 interface Dependencies extends Pick<Infrastructure, 'database' | 'clock'> {
@@ -26,12 +24,9 @@ interface Dependencies extends Pick<Infrastructure, 'database' | 'clock'> {
   clubMembership: ClubMembership;
   convoyHooks: ConvoyHooks;
   media: MediaLibrary;
-  notifications: Notifications;
 }
 
 export type ThreadView = z.input<typeof Thread>;
-
-export const threadPath = (threadId: string): string => `/threads/${threadId}`;
 
 const memberRow = (threadId: string, userId: string): SQL | undefined =>
   and(eq(threadMembers.threadId, threadId), eq(threadMembers.userId, userId));
@@ -54,7 +49,7 @@ const previewFor = (viewerId: string): SQL<string> =>
 /** Threads and who is in them, kept in step with convoys and clubs. */
 export class Threads {
   constructor(private readonly deps: Dependencies) {
-    const { database, clock, accounts, clubs, clubMembership, convoyHooks, notifications } = deps;
+    const { database, clock, accounts, clubs, clubMembership, convoyHooks } = deps;
     const { db } = database;
     const open = (id: string, kind: 'convoy' | 'club'): Promise<unknown> =>
       db.insert(threads).values({ id, kind, lastMessageAt: clock.now() }).onConflictDoNothing();
@@ -69,10 +64,7 @@ export class Threads {
     clubMembership.changed.add(({ clubId, userId, isMember }) =>
       isMember ? this.add(clubId, userId) : this.drop(clubId, userId),
     );
-    clubs.deleting.add(async ({ clubId }) => {
-      await this.removeWhere(eq(threads.id, clubId));
-      await notifications.withdraw(threadPath(clubId), await clubMemberIds(database, clubId));
-    });
+    clubs.deleting.add(({ clubId }) => this.removeWhere(eq(threads.id, clubId)));
     accounts.deleting.add(({ userId }) =>
       this.removeWhere(or(eq(threads.firstUserId, userId), eq(threads.secondUserId, userId))),
     );
@@ -157,10 +149,9 @@ export class Threads {
   }
 
   private async drop(threadId: string, userId: string): Promise<void> {
-    const { database, notifications } = this.deps;
+    const { database } = this.deps;
     await this.lock(threadId);
     await database.db.delete(threadMembers).where(memberRow(threadId, userId));
-    await notifications.withdraw(threadPath(threadId), [userId]);
   }
 
   private async closeFor(threadId: string, userId: string): Promise<void> {

@@ -18,8 +18,6 @@ import { clubMembers, clubs } from '../../tables/clubs';
 
 const MAX_UPCOMING_DRIVES = 100;
 
-const drivesPath = (clubId: string): string => `/clubs/${clubId}?tab=drives`;
-
 interface Dependencies extends Pick<Infrastructure, 'database'> {
   clubMembership: ClubMembership;
   clubs: Clubs;
@@ -31,16 +29,13 @@ interface Dependencies extends Pick<Infrastructure, 'database'> {
 /** Where clubs and convoys meet. */
 export class ClubDrives {
   constructor(private readonly deps: Dependencies) {
-    const { database, clubMembership, convoyHooks, notifications } = deps;
+    const { database, clubMembership, convoyHooks } = deps;
     convoyHooks.created.add(({ convoy }) => this.announce(convoy));
     convoyHooks.joined.add(({ convoy, userId }) => this.requireNotBanned(convoy, userId));
     for (const hook of [convoyHooks.created, convoyHooks.started, convoyHooks.ended])
       hook.add(async ({ convoy: { clubId } }: { convoy: ConvoyDetails }) => {
         if (clubId) deps.clubs.refreshFor(await clubMemberIds(database, clubId), clubId);
       });
-    clubMembership.changed.add(
-      ({ clubId, userId, isMember }) => isMember || notifications.withdraw(drivesPath(clubId), [userId]),
-    );
     clubMembership.expelled.add(({ clubId, userId }) => this.withdrawInvites(clubId, userId));
   }
 
@@ -101,14 +96,12 @@ export class ClubDrives {
   }
 
   /** Only admins can schedule, so no member can buzz the whole club this way. */
-  private async announce({ name, clubId, clubName, leaderId, scheduledAt }: ConvoyDetails): Promise<void> {
+  private async announce({ id, clubId, leaderId, scheduledAt }: ConvoyDetails): Promise<void> {
     if (!clubId || !leaderId || !scheduledAt) return;
     const { database, notifications } = this.deps;
     await notifications.send(await clubMemberIdsSeeing(database, clubId, leaderId), {
-      topic: 'convoyInvites',
-      title: name,
-      body: `${clubName} has scheduled this drive.`,
-      path: drivesPath(clubId),
+      kind: 'convoy-scheduled',
+      subjectId: id,
       actorId: leaderId,
     });
   }

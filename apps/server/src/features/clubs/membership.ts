@@ -42,10 +42,10 @@ const STANDING_WORDS: Record<Standing, string> = {
   banned: 'That driver is banned',
   outside: 'That driver is no longer in this club, or asking to join',
 };
-const ROLE_NEWS: Record<ClubRole, string> = {
-  owner: 'You are now the owner.',
-  admin: 'You are now an admin.',
-  member: 'You are no longer an admin.',
+const PARTING_NEWS: Partial<Record<MemberAction, 'club-declined' | 'club-removed' | 'club-banned'>> = {
+  decline: 'club-declined',
+  remove: 'club-removed',
+  ban: 'club-banned',
 };
 
 interface Dependencies extends Pick<Infrastructure, 'database' | 'clock' | 'throttle'> {
@@ -58,8 +58,6 @@ interface Dependencies extends Pick<Infrastructure, 'database' | 'clock' | 'thro
 
 const memberRow = (clubId: string, userId: string): SQL | undefined =>
   and(eq(clubMembers.clubId, clubId), eq(clubMembers.userId, userId));
-const homePath = (clubId: string): string => `/clubs/${clubId}`;
-const adminPath = (clubId: string): string => `/clubs/${clubId}/admin`;
 
 /** Who is in a club, and in what role. */
 export class ClubMembership {
@@ -69,7 +67,7 @@ export class ClubMembership {
   readonly expelled = new Hook<{ clubId: string; userId: string }>();
 
   constructor(private readonly deps: Dependencies) {
-    const { database, notifications } = deps;
+    const { database } = deps;
     const membershipsOf = (userId: string): Promise<ClubMemberRow[]> =>
       database.db
         .select()
@@ -84,10 +82,7 @@ export class ClubMembership {
       if (club.isPrivate) return;
       for (const userId of await clubApplicantIds(database, club.id)) await this.approve(club, userId);
     });
-    deps.clubs.deleting.add(async ({ clubId }) => {
-      const memberIds = await clubMemberIds(database, clubId);
-      for (const path of [homePath(clubId), adminPath(clubId)]) await notifications.withdraw(path, memberIds);
-    });
+    deps.clubs.deleting.add(({ clubId }) => this.tellOfDeletion(clubId));
   }
 
   list(viewerId: string, query: MemberQuery): Promise<Page<z.input<typeof ClubMember>>> {
@@ -95,7 +90,7 @@ export class ClubMembership {
   }
 
   async join(userId: string, clubId: string, inviteCode?: string): Promise<ClubView> {
-    const { database, accounts, throttle, notifications } = this.deps;
+    const { database, throttle, notifications } = this.deps;
     await throttle.spend([JOINS_PER_ACCOUNT, userId]);
     await this.deps.clubs.change(clubId, async (club) => {
       const status = (await this.find(clubId, userId))?.status;
@@ -104,13 +99,9 @@ export class ClubMembership {
       if (status === 'active' || (status === 'pending' && !isOpen)) return;
       await this.setStanding(clubId, userId, isOpen ? 'active' : 'pending');
       if (isOpen) return;
-      const otherCount = (await clubApplicantIds(database, clubId)).length - 1;
       await notifications.send(await clubStaffIds(database, clubId), {
-        topic: 'clubRequests',
-        title: club.name,
-        body: `@${(await accounts.get(userId)).handle} ${otherCount > 0 ? `and ${otherCount} more ask` : 'asks'} to join.`,
-        path: adminPath(clubId),
-        actorId: userId,
+        kind: 'club-requested',
+        subjectId: clubId,
       });
     });
     return this.deps.clubs.get(userId, clubId);
@@ -128,7 +119,7 @@ export class ClubMembership {
 
   /** Repeating an action changes nothing. */
   manage(actorId: string, clubId: string, userId: string, action: MemberAction): Promise<void> {
-    const { database, accounts } = this.deps;
+    const { database, accounts, notifications } = this.deps;
     return this.deps.clubs.change(clubId, async (club) => {
       const actorRole = await requireClubAdmin(database, actorId, clubId);
       await accounts.get(userId);
@@ -145,6 +136,10 @@ export class ClubMembership {
         return this.appoint(club, userId, newRole);
       }
       await this.setStanding(clubId, userId, to);
+      const kind = PARTING_NEWS[action];
+      // Banning a stranger must be no way to send them a notice.
+      if (kind && standing !== 'outside')
+        await notifications.send([userId], { kind, subjectId: clubId, facts: { name: club.name } });
       if (action !== 'remove' && action !== 'ban') return;
       // They may hold the invite link, which would let them, or a second account, straight back in.
       if (standing === 'active') await this.deps.clubs.changeInvite(actorId, clubId);
@@ -166,21 +161,24 @@ export class ClubMembership {
 
   private async approve(club: ClubRow, userId: string): Promise<void> {
     await this.setStanding(club.id, userId, 'active');
-    await this.tell(club, userId, 'Your request was approved.');
+    await this.deps.notifications.send([userId], { kind: 'club-approved', subjectId: club.id });
   }
 
   private async appoint(club: ClubRow, userId: string, role: ClubRole): Promise<void> {
     await this.setRole(club.id, userId, role);
-    if (role === 'member') await this.deps.notifications.withdraw(adminPath(club.id), [userId]);
-    await this.tell(club, userId, ROLE_NEWS[role]);
+    await this.deps.notifications.send([userId], { kind: 'club-role', subjectId: club.id, facts: { role } });
   }
 
-  private tell({ id, name }: ClubRow, userId: string, body: string): Promise<void> {
-    return this.deps.notifications.send([userId], {
-      topic: 'clubRequests',
-      title: name,
-      body,
-      path: homePath(id),
+  /** Its owner either deleted it, or hears from the moderator who did. */
+  private tellOfDeletion(clubId: string): Promise<void> {
+    const { database, notifications } = this.deps;
+    return this.deps.clubs.change(clubId, async ({ name }) => {
+      const rows = await database.db.select().from(clubMembers).where(eq(clubMembers.clubId, clubId));
+      const told = rows.filter(({ role, status }) => role !== 'owner' && status !== 'banned');
+      await notifications.send(
+        told.map(({ userId }) => userId),
+        { kind: 'club-deleted', subjectId: clubId, facts: { name } },
+      );
     });
   }
 
@@ -189,8 +187,10 @@ export class ClubMembership {
   }
 
   private async setRole(clubId: string, userId: string, role: ClubRole): Promise<void> {
-    const { database } = this.deps;
+    const { database, notifications } = this.deps;
     await database.db.update(clubMembers).set({ role }).where(memberRow(clubId, userId));
+    await notifications.withdraw(['club-role'], clubId, [userId]);
+    await notifications.review({ subjectId: clubId, userIds: [userId] });
     this.deps.clubs.refreshFor([userId, ...(await clubStaffIds(database, clubId))], clubId);
   }
 
@@ -208,17 +208,16 @@ export class ClubMembership {
       });
     const staffIds = await clubStaffIds(database, clubId);
     this.deps.clubs.refreshFor([userId, ...staffIds], clubId);
-    if (earlier?.status === 'pending' && (await clubApplicantIds(database, clubId)).length === 0)
-      await notifications.withdraw(adminPath(clubId), staffIds);
+    await notifications.withdraw(Object.values(PARTING_NEWS), clubId, [userId]);
+    if (earlier?.status === 'pending') await notifications.review({ subjectId: clubId, userIds: staffIds });
     if (isMember === (earlier?.status === 'active')) return;
 
     await database.db
       .update(clubs)
       .set({ memberCount: sql`${clubs.memberCount} + ${isMember ? 1 : -1}` })
       .where(eq(clubs.id, clubId));
-    if (!isMember)
-      for (const path of [homePath(clubId), adminPath(clubId)]) await notifications.withdraw(path, [userId]);
     await this.changed.run({ clubId, userId, isMember });
     await rosters.refreshConvoysOfClub(clubId);
+    if (!isMember) await notifications.review({ userIds: [userId] });
   }
 }

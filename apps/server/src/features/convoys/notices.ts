@@ -1,43 +1,35 @@
 import type { ConvoyDetails } from '@convoy/contract';
 import type { Notifications } from '../notifications/notifications';
 import type { ConvoyServices } from './convoy-services';
-import { memberOf } from '../../access/roster';
 
-// Not the join link, whose code may change before it is opened.
-const convoyPath = (convoyId: string): string => `/convoys/${convoyId}`;
+const byLeader = ({ id, leaderId }: ConvoyDetails): { subjectId: string; actorId?: string } => ({
+  subjectId: id,
+  actorId: leaderId ?? undefined,
+});
 
-/** Tells people of invitations, Start and End. Destinations are not named, since one may be coordinates. */
-export function notifyOfConvoys({ hooks, rosters }: ConvoyServices, notifications: Notifications): void {
-  hooks.invited.add(async ({ convoy, inviterId, userIds }) => {
-    const roster = await rosters.get(convoy.id);
-    const body = `@${memberOf(roster, inviterId)?.person.handle} invites you to drive.`;
-    await notifications.send(userIds, {
-      topic: 'convoyInvites',
-      title: convoy.name,
-      body,
-      path: convoyPath(convoy.id),
-      actorId: inviterId,
-    });
-  });
+/** Tells people of invitations, Start, End and their own removal. */
+export function notifyOfConvoys({ hooks }: ConvoyServices, notifications: Notifications): void {
+  hooks.invited.add(({ convoy, inviterId, userIds }) =>
+    notifications.send(userIds, { kind: 'convoy-invited', subjectId: convoy.id, actorId: inviterId }),
+  );
   hooks.uninvited.add(({ convoyId, userId }) =>
-    notifications.withdraw(convoyPath(convoyId), [userId], { topic: 'convoyInvites' }),
+    notifications.review({ subjectId: convoyId, userIds: [userId] }),
   );
-  const tell = ({ id, name, leaderId }: ConvoyDetails, memberIds: string[], body: string): Promise<void> =>
-    notifications.send(memberIds, {
-      topic: 'convoyStatus',
-      title: name,
-      body,
-      path: convoyPath(id),
-      actorId: leaderId ?? undefined,
-    });
+  for (const hook of [hooks.joined, hooks.left])
+    hook.add(({ convoy, userId }: { convoy: ConvoyDetails; userId: string }) =>
+      notifications.review({ subjectId: convoy.id, userIds: [userId] }),
+    );
+  hooks.left.add(async ({ convoy: { id, name }, userId, wasRemoved }) => {
+    if (wasRemoved)
+      await notifications.send([userId], { kind: 'convoy-removed', subjectId: id, facts: { name } });
+  });
   hooks.started.add(({ convoy, memberIds }) =>
-    tell(convoy, memberIds, 'The convoy has started. Open it to share your location.'),
+    notifications.send(memberIds, { kind: 'convoy-started', ...byLeader(convoy) }),
   );
-  hooks.ended.add(({ convoy, memberIds }) =>
-    tell(
-      convoy,
-      memberIds,
-      convoy.startedAt ? 'The convoy has ended, and sharing has stopped.' : 'The convoy was called off.',
-    ),
-  );
+  hooks.ended.add(async ({ convoy, memberIds }) => {
+    await notifications.review({ subjectId: convoy.id });
+    await notifications.withdraw(['convoy-started'], convoy.id);
+    const kind = convoy.startedAt ? 'convoy-ended' : 'convoy-called-off';
+    await notifications.send(memberIds, { kind, ...byLeader(convoy) });
+  });
 }

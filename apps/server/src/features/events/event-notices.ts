@@ -1,13 +1,12 @@
 import type { ConvoyDetails } from '@convoy/contract';
 import { HOUR_MS } from '@convoy/core';
-import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, ne, sql, type SQL } from 'drizzle-orm';
 import { maySeeClubContent, maySeeEvent, runsEvent } from '../../access/clubs';
 import { maySeeAuthor } from '../../access/people';
-import { onlyRow } from '../../database/queries';
 import type { Infrastructure } from '../../infrastructure';
 import type { Queue } from '../../database/jobs';
-import { clubMemberIds, clubMemberIdsSeeing } from '../clubs/member-lists';
-import { clubs } from '../../tables/clubs';
+import { clubMemberIdsSeeing } from '../clubs/member-lists';
+import type { NoticeKind } from '../../tables/notice-kinds';
 import type { ConvoyHooks } from '../convoys/hooks';
 import type { Notifications } from '../notifications/notifications';
 import { type EventRow, events, rsvps } from '../../tables/events';
@@ -19,18 +18,7 @@ interface Dependencies extends Pick<Infrastructure, 'database' | 'clock' | 'jobs
   notifications: Notifications;
 }
 
-const eventPath = (id: string): string => `/events/${id}`;
-
-function describeStart({ startsAt, timeZone }: EventRow): string {
-  return startsAt.toLocaleString('en-GB', {
-    timeZone,
-    weekday: 'short',
-    day: 'numeric',
-    month: 'short',
-    hour: '2-digit',
-    minute: '2-digit',
-  });
-}
+const NEWS_OF_A_COMING_EVENT: NoticeKind[] = ['event-announced', 'event-changed', 'event-reminder'];
 
 /** What people are told about an event, its reminder included. */
 export class EventNotices {
@@ -49,49 +37,52 @@ export class EventNotices {
   }
 
   async changed(before: EventRow, event: EventRow, actorId: string): Promise<void> {
-    const goingIds = await this.goingIds(event);
+    const { notifications } = this.deps;
     const isRetimed = event.startsAt.getTime() !== before.startsAt.getTime();
     const isMoved = event.lat !== before.lat || event.lon !== before.lon;
     if (isRetimed) {
       await this.scheduleReminder(event);
-      await this.deps.notifications.withdraw(eventPath(event.id), goingIds, { topic: 'eventReminders' });
+      await notifications.withdraw(['event-reminder'], event.id);
     }
-    if (event.clubId !== before.clubId) await this.announceToClub(event);
-    // Each gives the start, since it may replace an unread notice of a new one.
-    const body = isRetimed
-      ? `Now starts ${describeStart(event)}${isMoved ? ', at a new place' : ''}.`
-      : `The ${isMoved ? 'place has' : 'details have'} changed. It starts ${describeStart(event)}.`;
-    await this.tell(goingIds, event, body, actorId);
+    if (event.visibility === 'public') await notifications.withdraw(['event-closed'], event.id);
+    if (event.clubId !== before.clubId) {
+      await notifications.withdraw(['event-announced'], event.id);
+      await this.announceToClub(event);
+    }
+    // With no actor, so that the news outlasts the account of the admin who made the change.
+    await notifications.send(await this.goingIds(event, ne(rsvps.userId, actorId)), {
+      kind: 'event-changed',
+      subjectId: event.id,
+      facts: { ...(isRetimed && { isRetimed }), ...(isMoved && { isMoved }) },
+    });
   }
 
   async cancelled(event: EventRow, actorId?: string): Promise<void> {
-    const goingIds = await this.goingIds(event);
-    const memberIds = event.clubId ? await clubMemberIds(this.deps.database, event.clubId) : [];
-    await this.withdraw(event, [...goingIds, ...memberIds]);
-    await this.tell(goingIds, event, 'This event is cancelled.', actorId);
+    const { notifications } = this.deps;
+    const otherIds = await this.goingIds(event, actorId ? ne(rsvps.userId, actorId) : undefined);
+    await notifications.withdraw(NEWS_OF_A_COMING_EVENT, event.id);
+    await notifications.send(otherIds, {
+      kind: 'event-cancelled',
+      subjectId: event.id,
+      facts: { name: event.title },
+    });
   }
 
-  async closedTo(userIds: string[], event: EventRow): Promise<void> {
-    await this.withdraw(event, userIds);
-    await this.tell(userIds, event, 'This event is now for club members only.');
+  async closedTo(userIds: string[], { id, title }: EventRow): Promise<void> {
+    const { notifications } = this.deps;
+    await notifications.review({ subjectId: id });
+    await notifications.send(userIds, { kind: 'event-closed', subjectId: id, facts: { name: title } });
   }
 
-  withdraw({ id }: Pick<EventRow, 'id'>, userIds: string[]): Promise<void> {
-    return this.deps.notifications.withdraw(eventPath(id), userIds);
-  }
-
-  /** It names no time, since only those who say yes hear of a change. */
-  private async announceToClub(event: EventRow): Promise<void> {
-    const { clubId, creatorId } = event;
+  private async announceToClub({ id, clubId, creatorId }: EventRow): Promise<void> {
     if (!clubId) return;
-    const { database } = this.deps;
-    const { name } = onlyRow(await database.db.select().from(clubs).where(eq(clubs.id, clubId)));
+    const { database, notifications } = this.deps;
     const memberIds = await clubMemberIdsSeeing(database, clubId, creatorId);
-    await this.tell(memberIds, event, `${name} has a new event. Are you going?`, creatorId);
+    await notifications.send(memberIds, { kind: 'event-announced', subjectId: id, actorId: creatorId });
   }
 
   /** Told of the organiser's convoy, those who are going have no cause to make their own. */
-  private async announceConvoy({ eventId, leaderId, clubId }: ConvoyDetails): Promise<void> {
+  private async announceConvoy({ id, eventId, leaderId, clubId }: ConvoyDetails): Promise<void> {
     if (!eventId || !leaderId) return;
     const { database, notifications } = this.deps;
     const [event] = await database.db
@@ -104,10 +95,8 @@ export class EventNotices {
       clubId ? maySeeClubContent(rsvps.userId, clubId) : undefined,
     );
     await notifications.send(await this.goingIds(event, mayJoin), {
-      topic: 'convoyInvites',
-      title: event.title,
-      body: 'There is now a convoy to this event.',
-      path: eventPath(eventId),
+      kind: 'convoy-to-event',
+      subjectId: id,
       actorId: leaderId,
     });
   }
@@ -136,21 +125,9 @@ export class EventNotices {
         .returning();
       if (event && startsAt > clock.now())
         await notifications.send(await this.goingIds(event), {
-          topic: 'eventReminders',
-          title: event.title,
-          body: `Starts ${describeStart(event)}.`,
-          path: eventPath(id),
+          kind: 'event-reminder',
+          subjectId: id,
         });
-    });
-  }
-
-  private tell(userIds: string[], { id, title }: EventRow, body: string, actorId?: string): Promise<void> {
-    return this.deps.notifications.send(userIds, {
-      topic: 'eventChanges',
-      title,
-      body,
-      path: eventPath(id),
-      actorId,
     });
   }
 

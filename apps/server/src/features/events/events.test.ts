@@ -122,7 +122,7 @@ test('whoever can no longer see an event leaves its guest list, and is told if i
   expect(await wordsTo(guest)).toHaveLength(2);
   await owner.api.clubs.manage({ id: clubId, userId: member.id, action: 'remove' });
   expect(await counts()).toEqual([1, 1]);
-  expect(await noticesOf(member)).toEqual([]);
+  expect(await noticesOf(member)).toMatchObject([{ body: 'You were removed from this club.' }]);
 
   const { id } = await owner.api.events.create(newEvent({ clubId, visibility: 'public' }));
   await owner.api.clubs.update({ id: clubId, name, isPrivate: false });
@@ -237,7 +237,7 @@ test('a Denver event keeps its zone, and its one reminder follows an edited time
   expect(await noticesOf(guest, 'eventReminders')).toEqual([]);
   await advanceTo('14:00:01');
   expect(await noticesOf(guest, 'eventReminders')).toMatchObject([{ path: `/events/${id}` }]);
-  expect(sent.mock.calls.filter(([, { topic }]) => topic === 'eventReminders')).toHaveLength(1);
+  expect(sent.mock.calls.filter(([, { kind }]) => kind === 'event-reminder')).toHaveLength(1);
 
   await advanceTo('15:30');
   expect(await organiser.api.events.update({ ...details('09:00'), id, title: 'Running' })).toMatchObject({

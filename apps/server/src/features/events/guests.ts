@@ -18,12 +18,11 @@ interface Dependencies extends Pick<Infrastructure, 'database' | 'clock'> {
 /** Keeps guest lists true, and guests told, as clubs change and accounts go. */
 export class EventGuests {
   constructor(private readonly deps: Dependencies) {
-    const { database, accounts, clubs, clubMembership, eventNotices } = deps;
+    const { database, accounts, clubs, clubMembership } = deps;
     clubMembership.changed.add(async ({ clubId, userId, isMember }) => {
       if (isMember) return;
       for (const event of await this.upcoming(and(eq(events.clubId, clubId), not(maySeeEvent(userId))))) {
         await this.dropOutsiders(event);
-        await eventNotices.withdraw(event, [userId]);
       }
     });
     clubs.privacyChanged.add(async ({ club }) => {

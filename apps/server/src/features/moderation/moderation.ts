@@ -12,6 +12,7 @@ import { personColumns } from '../account/people';
 import type { Sessions } from '../account/sessions';
 import { users } from '../../tables/account';
 import type { MediaLibrary } from '../media/media-library';
+import type { Notifications } from '../notifications/notifications';
 import { type Reportable, type ReportableServices, reportablesOf } from './reportables';
 import { reports } from '../../tables/moderation';
 
@@ -21,6 +22,7 @@ interface Dependencies extends ReportableServices, Pick<Infrastructure, 'throttl
   dataExport: DataExport;
   media: MediaLibrary;
   mediaAccess: MediaAccess;
+  notifications: Notifications;
   sessions: Sessions;
 }
 
@@ -91,7 +93,7 @@ export class Moderation {
       await database.db
         .delete(reports)
         .where(and(eq(reports.kind, report.kind), eq(reports.targetId, report.targetId)));
-      if (verdict !== 'dismiss') await this.reportables[report.kind].remove(report.targetId);
+      if (verdict !== 'dismiss') await this.takeDown(report.kind, report.targetId);
       if (verdict === 'suspend') await this.setSuspended(report.authorId, true);
     });
   }
@@ -101,6 +103,17 @@ export class Moderation {
     return database.transaction(async () => {
       await accounts.write(userId, { suspendedAt: isSuspended ? clock.now() : null });
       if (isSuspended) await sessions.endAllOf(userId);
+    });
+  }
+
+  /** Tells its author, unless they had deleted it themselves. */
+  private async takeDown(kind: ReportKind, id: string): Promise<void> {
+    const authorIds = (await this.targets(kind, [id])).map((target) => target.author_id);
+    await this.reportables[kind].remove(id);
+    await this.deps.notifications.send(authorIds, {
+      kind: 'content-removed',
+      subjectId: id,
+      facts: { target: kind },
     });
   }
 

@@ -2,14 +2,14 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import type { TestUser } from '../../../test/accounts';
 import { useTestServer } from '../../../test/test-server';
-import type { Notice } from './notifications';
+import type { Notice } from '../../tables/notice-kinds';
 
 const server = useTestServer();
 
 function notify(users: TestUser[], notice: Partial<Notice> = {}) {
   return server.services.notifications.send(
     users.map(({ id }) => id),
-    { topic: 'messages', title: 'Sunday run', body: 'Hello', path: `/threads/${randomUUID()}`, ...notice },
+    { kind: 'club-deleted', subjectId: randomUUID(), facts: { name: 'Alpine Drivers' }, ...notice },
   );
 }
 
@@ -18,13 +18,13 @@ const unreadOf = async (user: TestUser) => (await user.api.notifications.countUn
 
 test('the list pages newest first, and only its owner reads or marks it', async () => {
   const [owner, other] = [await server.signUp(), await server.signUp()];
-  for (const body of ['1', '2', '3']) {
-    await notify([owner], { body });
+  for (const name of ['1', '2', '3']) {
+    await notify([owner], { facts: { name } });
     await server.advanceClock(1000);
   }
   const first = await owner.api.notifications.list({ limit: 2 });
   const second = await owner.api.notifications.list({ limit: 2, cursor: first.nextCursor! });
-  expect([...first.items, ...second.items].map(({ body }) => body)).toEqual(['3', '2', '1']);
+  expect([...first.items, ...second.items].map(({ title }) => title)).toEqual(['3', '2', '1']);
   expect(second.nextCursor).toBeNull();
   expect(await listOf(other)).toEqual([]);
   await expect(server.signedOut.notifications.list({})).rejects.toMatchObject({ status: 401 });
@@ -39,12 +39,13 @@ test('the list pages newest first, and only its owner reads or marks it', async 
   expect(await unreadOf(owner)).toBe(0);
 });
 
-test('a later notice about the same screen replaces the earlier one and is unread again', async () => {
+test('a later notice about the same subject replaces the earlier one and is unread again', async () => {
   const user = await server.signUp();
-  await notify([user], { path: '/threads/a', body: 'First' });
+  const subjectId = randomUUID();
+  await notify([user], { subjectId, facts: { name: 'First' } });
   await user.api.notifications.markAllRead();
-  await notify([user, user], { path: '/threads/a', body: 'Second' });
-  expect(await listOf(user)).toMatchObject([{ body: 'Second', isRead: false }]);
+  await notify([user, user], { subjectId, facts: { name: 'Second' } });
+  expect(await listOf(user)).toMatchObject([{ title: 'Second', isRead: false }]);
 });
 
 test('whoever caused a notice is not told, and it goes with their account', async () => {
@@ -59,13 +60,13 @@ test('whoever caused a notice is not told, and it goes with their account', asyn
 test('a topic that is switched off is listed without counting as unread', async () => {
   const user = await server.signUp();
   expect(Object.values(await user.api.notifications.toggles())).not.toContain(false);
-  expect(await user.api.notifications.setToggle({ topic: 'messages', isOn: false })).toMatchObject({
-    messages: false,
+  expect(await user.api.notifications.setToggle({ topic: 'clubRequests', isOn: false })).toMatchObject({
+    clubRequests: false,
     convoyInvites: true,
   });
   await notify([user]);
   expect(await listOf(user)).toMatchObject([{ isRead: true }]);
-  await user.api.notifications.setToggle({ topic: 'messages', isOn: true });
+  await user.api.notifications.setToggle({ topic: 'clubRequests', isOn: true });
   await notify([user]);
   expect(await unreadOf(user)).toBe(1);
 });

@@ -1,10 +1,11 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import type { PushData } from '@convoy/contract';
 import { DAY_MS, MINUTE_MS } from '@convoy/core';
-import { Expo, type ExpoPushErrorReceipt, type ExpoPushTicket } from 'expo-server-sdk';
+import { Expo, type ExpoPushErrorReceipt, type ExpoPushMessage, type ExpoPushTicket } from 'expo-server-sdk';
 import { z } from 'zod';
 import type { Infrastructure } from '../../infrastructure';
 import type { Queue } from '../../database/jobs';
-import { type Delivery, findDuePushes, type Push } from './due-pushes';
+import { type Delivery, findDuePushes, findRecipients, type Push } from './due-pushes';
 import type { PushTokens } from './push-tokens';
 
 const MAX_PUSHES_PER_SECOND = 600;
@@ -51,7 +52,9 @@ export class Pushes {
   }
 
   async queue(notificationIds: string[]): Promise<void> {
-    const deliveries = (await findDuePushes(this.deps, notificationIds)).map(({ delivery }) => delivery);
+    const deliveries = (await findRecipients(this.deps.database, notificationIds)).map(
+      ({ delivery }) => delivery,
+    );
     while (deliveries.length > 0) {
       await this.sends.enqueue({
         deliveries: deliveries.splice(0, Expo.pushNotificationChunkSizeLimit),
@@ -62,16 +65,12 @@ export class Pushes {
 
   private async send({ deliveries, resends }: SendJob): Promise<void> {
     const { clock, database } = this.deps;
-    const wanted = new Set(deliveries.map(keyOf));
-    const notificationIds = deliveries.map(({ notificationId }) => notificationId);
-    const due = (await findDuePushes(this.deps, notificationIds)).filter(({ delivery }) =>
-      wanted.has(keyOf(delivery)),
-    );
+    const due = await findDuePushes(this.deps, deliveries);
     if (due.length === 0) return;
 
     let answers: ExpoPushTicket[];
     try {
-      answers = await inTime(this.expo.sendPushNotificationsAsync(due.map(({ message }) => message)));
+      answers = await inTime(this.expo.sendPushNotificationsAsync(due.map(toExpoMessage)));
     } catch (error) {
       const tokensByProject = MixedProjects.safeParse(error).data?.details;
       if (!tokensByProject) throw error;
@@ -94,7 +93,7 @@ export class Pushes {
     return this.deps.database.transaction(async () => {
       for (const tokens of tokenGroups) {
         const deliveries = pushes
-          .filter(({ message }) => tokens.includes(message.to))
+          .filter(({ device }) => tokens.includes(device.token))
           .map(({ delivery }) => delivery);
         await this.sends.enqueue({ deliveries, resends });
       }
@@ -141,8 +140,17 @@ export class Pushes {
   }
 }
 
-function keyOf({ notificationId, tokenId }: Delivery): string {
-  return `${notificationId} ${tokenId}`;
+function toExpoMessage({ delivery, device, topic, title, body, path, ttlS }: Push): ExpoPushMessage {
+  const data: PushData = { notificationId: delivery.notificationId, path };
+  return {
+    ...{ to: device.token, title, body, data },
+    // As in the list, a busy thread is one entry on the phone: Android replaces by tag, and iOS by collapse id.
+    ...(topic === 'messages' && { tag: path, collapseId: path }),
+    channelId: topic,
+    ttl: ttlS,
+    sound: 'default',
+    priority: 'high',
+  };
 }
 
 /** The SDK sets no deadline, and one request that hangs would hold up every push behind it. */
