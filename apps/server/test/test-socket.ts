@@ -1,11 +1,13 @@
 import { once } from 'node:events';
 import {
+  type Convoy,
   convoyChannel,
   decodePositions,
   encodeReport,
   LIVE_PATH,
   PositionReport,
   type ServerFrame,
+  withChanges,
 } from '@convoy/contract';
 import type { CarPosition } from '@convoy/core';
 import { WebSocket } from 'ws';
@@ -43,6 +45,26 @@ export class TestSocket {
     const socket = await TestSocket.open(serverUrl, token);
     await socket.subscribe(convoyChannel(convoyId));
     return socket;
+  }
+
+  /** The last `state`, with every change since. */
+  get convoy(): Convoy | null {
+    let convoy: Convoy | null = null;
+    for (const frame of this.frames) {
+      if (frame.type === 'state') convoy = frame.convoy;
+      if (frame.type === 'state-changed' && convoy) convoy = withChanges(convoy, frame.changes);
+    }
+    return convoy;
+  }
+
+  get onlineUserIds(): string[] {
+    let userIds: string[] = [];
+    for (const frame of this.frames) {
+      if (frame.type === 'presence') userIds = frame.userIds;
+      if (frame.type === 'presence-changed')
+        userIds = [...userIds.filter((userId) => !frame.went.includes(userId)), ...frame.came];
+    }
+    return userIds;
   }
 
   get latitudes(): number[] {

@@ -1,3 +1,4 @@
+import { VISITS } from '@convoy/core';
 import { z } from 'zod';
 import { Person, Visibility } from './account';
 import {
@@ -17,7 +18,7 @@ import {
   requiredText,
 } from './common';
 import { CarLabel } from './garage';
-import { NamedPoint, RoutePlan } from './geo';
+import { MAX_STOPS, NamedPoint, RoutePlan } from './geo';
 
 export const MAX_CONVOY_MEMBERS = 100;
 export const CONVOY_CODE_LENGTH = 6;
@@ -32,6 +33,8 @@ export type ConvoyRole = (typeof CONVOY_ROLES)[number];
 
 export const ALERT_KINDS = ['fuel', 'police', 'pull-over', 'regroup', 'hazard', 'breakdown'] as const;
 export type AlertKind = (typeof ALERT_KINDS)[number];
+export const STOP_KINDS = ['regroup', 'fuel'] as const satisfies AlertKind[];
+export type StopKind = (typeof STOP_KINDS)[number];
 export const ALERT_WORDS: Record<AlertKind, string> = {
   fuel: 'Fuel stop',
   police: 'Police ahead',
@@ -55,6 +58,23 @@ export const ConvoyCode = z
 
 const IsoTime = z.iso.datetime();
 
+/** Where the leader has told everyone to stop. Moving it makes a new one. */
+export const CalledStop = NamedPoint.extend({
+  /** That of the alert that called it. */
+  id: Id,
+  kind: z.enum(STOP_KINDS),
+  calledById: Id,
+  calledAt: IsoTime,
+});
+export type CalledStop = z.output<typeof CalledStop>;
+
+/**
+ * A car's answers to roll calls, by stop. The called stop goes by its id, a planned one by `{planRevision}:{index}`,
+ * and the finish by `{planRevision}:finish`.
+ */
+export const Visits = z.record(z.string().regex(/^([\da-f-]{36}|\d{1,9}:(\d{1,3}|finish))$/), z.enum(VISITS));
+export type Visits = z.output<typeof Visits>;
+
 export const ConvoyMember = z.object({
   userId: Id,
   person: Person,
@@ -72,6 +92,8 @@ export const ConvoyMember = z.object({
   isBlocked: z.boolean(),
   /** Whether the viewer gets this member's position. */
   isVisible: z.boolean(),
+  /** Empty for a viewer who may not have this member's position. */
+  visits: Visits,
   joinedAt: IsoTime,
   leftAt: IsoTime.nullable(),
 });
@@ -112,6 +134,7 @@ export const Convoy = ConvoyDetails.extend({
   /** Which of the viewer's devices shares their position. */
   drive: z.enum(['free', 'this-device', 'other-device']),
   members: z.array(ConvoyMember),
+  calledStop: CalledStop.nullable(),
   /** How many club members outside the convoy may see the viewer. */
   watcherCount: z.int(),
 });
@@ -134,6 +157,8 @@ export const Audience = z.object({ members: z.array(Person), watchers: z.array(P
 export type Audience = z.output<typeof Audience>;
 
 export const NewConvoy = z.object({
+  /** Makes a retry give the same convoy. */
+  id: Id.optional(),
   name: requiredText('Convoy name', 60),
   destName: requiredText('Destination', 200),
   destLat: Lat,
@@ -202,7 +227,7 @@ export type LivePosition = z.output<typeof LivePosition>;
 export const NewAlert = z.object({
   alertId: Id,
   kind: z.enum(ALERT_KINDS),
-  /** Where to stop, for "Fuel stop" and "Regroup". From the leader, it becomes everyone's next stop. */
+  /** Where to stop, for "Fuel stop" and "Regroup". From the leader, it becomes the convoy's `calledStop`. */
   stop: NamedPoint.nullish(),
   /** Where the sender was on tapping it. It is ignored unless they are sharing their position. */
   place: Point.nullish(),
@@ -225,6 +250,8 @@ export type Alert = z.output<typeof Alert>;
 export const CourseChange = z.object({ destination: NamedPoint, plan: RoutePlan.nullable() });
 export type CourseChange = z.output<typeof CourseChange>;
 
+/** The planned stops, the called one and the finish. */
+const MAX_VISITS = MAX_STOPS + 2;
 const ByMember = ById.extend({ userId: Id });
 const MyConvoysQuery = PageQuery.extend({ scope: z.enum(['open', 'past']).default('open') });
 export type MyConvoysQuery = z.output<typeof MyConvoysQuery>;
@@ -239,7 +266,10 @@ export const convoysContract = {
   join: post('/convoys/join').input(JoinConvoy).output(Convoy),
   start: post('/convoys/{id}/start').input(ById).output(Convoy),
   end: post('/convoys/{id}/end').input(ById).output(Convoy),
-  leave: post('/convoys/{id}/leave').input(ById).output(Done),
+  /** A leader's `heirId` leads next if still aboard; otherwise the earliest driver does. */
+  leave: post('/convoys/{id}/leave')
+    .input(ById.extend({ heirId: Id.nullish() }))
+    .output(Done),
   changeCode: post('/convoys/{id}/code').input(ById).output(Convoy),
   admit: post('/convoys/{id}/members/{userId}/admit').input(ByMember).output(Convoy),
   remove: post('/convoys/{id}/members/{userId}/remove').input(ByMember).output(Convoy),
@@ -263,6 +293,20 @@ export const convoysContract = {
     .output(Convoy),
   confirmAlert: post('/convoys/{id}/alerts/{alertId}/heard')
     .input(ById.extend({ alertId: Id }))
+    .output(Done),
+  /** Does nothing once that stop is no longer the called one. */
+  cancelStop: remove('/convoys/{id}/called-stop/{stopId}')
+    .input(ById.extend({ stopId: Id }))
+    .output(Convoy),
+  answerRollCall: put('/convoys/{id}/me/visits')
+    .input(
+      ById.extend({
+        visits: Visits.refine(
+          (visits) => Object.keys(visits).length <= MAX_VISITS,
+          'That is more stops than a convoy has',
+        ),
+      }),
+    )
     .output(Done),
   takeOver: post('/convoys/{id}/take-over').input(ById).output(Convoy),
   sendPosition: post('/convoys/{id}/positions').input(PositionReport.extend(ById.shape)).output(Done),

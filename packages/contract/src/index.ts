@@ -2,6 +2,7 @@ export * from './account';
 export * from './api';
 export * from './clubs';
 export * from './common';
+export * from './convoy-changes';
 export * from './convoys';
 export * from './events';
 export * from './garage';

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { Message } from './chat';
 import { Id } from './common';
-import { Alert, Convoy } from './convoys';
+import { ConvoyChanges } from './convoy-changes';
+import { Alert, Convoy, NewAlert } from './convoys';
 
 export const LIVE_PATH = '/api/v1/live';
 export const HEARTBEAT_MS = 15_000;
@@ -27,6 +28,9 @@ export const ClientFrame = z.discriminatedUnion('type', [
   z.object({ type: z.literal('pong') }),
   z.object({ type: z.literal('subscribe'), channel }),
   z.object({ type: z.literal('unsubscribe'), channel }),
+  /** The quick way to send an alert. It gets no answer, so the same alert also goes by HTTP, and counts once. */
+  z.object({ type: z.literal('alert'), channel, alert: NewAlert }),
+  z.object({ type: z.literal('heard'), channel, alertId: Id }),
 ]);
 export type ClientFrame = z.output<typeof ClientFrame>;
 
@@ -43,7 +47,8 @@ export const UserEvent = z.discriminatedUnion('type', [
 ]);
 export type UserEvent = z.output<typeof UserEvent>;
 
-export const CLOSED_REASONS = ['left', 'removed', 'not-allowed', 'too-many'] as const;
+/** `ended` is for someone who was never let in. */
+export const CLOSED_REASONS = ['left', 'removed', 'ended', 'not-allowed', 'too-many'] as const;
 export type ClosedReason = (typeof CLOSED_REASONS)[number];
 
 export const ServerFrame = z.discriminatedUnion('type', [
@@ -52,7 +57,9 @@ export const ServerFrame = z.discriminatedUnion('type', [
   z.object({ type: z.literal('closed'), channel, reason: z.enum(CLOSED_REASONS) }),
   /** Slots open whenever the server's clock, modulo 3 s, equals `slotPhaseMs`. */
   z.object({ type: z.literal('state'), channel, convoy: Convoy, slotPhaseMs: z.number() }),
+  z.object({ type: z.literal('state-changed'), channel, changes: ConvoyChanges }),
   z.object({ type: z.literal('presence'), channel, userIds: z.array(Id) }),
+  z.object({ type: z.literal('presence-changed'), channel, came: z.array(Id), went: z.array(Id) }),
   z.object({ type: z.literal('alert'), channel, alert: Alert }),
   /** To an alert's sender, as each member's phone plays it. */
   z.object({ type: z.literal('heard'), channel, alertId: Id, userId: Id }),

@@ -58,7 +58,8 @@ export function visibleTo(roster: Roster, viewerId: string): Set<string> {
 }
 
 export function channelRefusal(roster: Roster, userId: string): ClosedReason | null {
-  const status = memberOf(roster, userId)?.status;
+  const { status, wasAdmitted } = memberOf(roster, userId) ?? {};
+  if (status === 'left' && !wasAdmitted && roster.details.state === 'ended') return 'ended';
   if (status === 'left' || status === 'removed') return status;
   return roleIn(roster, userId) ? null : 'not-allowed';
 }

@@ -1,4 +1,4 @@
-import { type ConvoyDetails, type ConvoyMember, isAboard } from '@convoy/contract';
+import { type CalledStop, type ConvoyDetails, type ConvoyMember, isAboard } from '@convoy/contract';
 import { conflict } from '../runtime/errors';
 
 export interface RosterMember extends Omit<ConvoyMember, 'isBlocked' | 'isVisible'> {
@@ -11,6 +11,7 @@ export interface Roster {
   details: ConvoyDetails;
   revision: number;
   code: string | null;
+  calledStop: CalledStop | null;
   /** Everyone who ever joined, earliest first. */
   members: RosterMember[];
   /** Where the convoy is open to its club: those who were in it before Start and never joined the convoy. */

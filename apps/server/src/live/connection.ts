@@ -1,5 +1,5 @@
 import type { Duplex } from 'node:stream';
-import { CLOSE_CODES, type ServerFrame } from '@convoy/contract';
+import { type ClientFrame, CLOSE_CODES, type ServerFrame } from '@convoy/contract';
 import { WebSocket } from 'ws';
 import type { Caller } from '../access/caller';
 
@@ -23,12 +23,15 @@ export function allocateWireFrame(payloadBytes: number): Buffer {
   return frame;
 }
 
+export type ChannelFrame = Extract<ClientFrame, { type: 'alert' | 'heard' }>;
+
 /** One socket's place in one channel. */
 export interface Subscription {
   readonly channel: string;
   /** Binary frames that carry this tag go to `receive`. */
   readonly tag: number;
   receive(frame: Buffer): void;
+  hear(frame: ChannelFrame): void;
   end(): void;
 }
 

@@ -10,6 +10,7 @@ import {
   MAX_CLIENT_FRAME_BYTES,
   POS_HEADER_BYTES,
 } from '@convoy/contract';
+import pLimit, { type LimitFunction } from 'p-limit';
 import type { WebSocket } from 'ws';
 import type { Caller } from '../access/caller';
 import type { Infrastructure } from '../infrastructure';
@@ -42,7 +43,8 @@ export class Gateway implements SocketPath {
   readonly path = LIVE_PATH;
   readonly maxFrameBytes = MAX_CLIENT_FRAME_BYTES;
   private readonly connections = new Set<Connection>();
-  private readonly lastTurns = new Map<Connection, Promise<void>>();
+  /** Only for sockets with a frame in hand, since a queue for each idle one would cost more than the socket. */
+  private readonly turns = new Map<Connection, LimitFunction>();
 
   constructor(private readonly deps: Dependencies) {
     const heartbeat = setInterval(() => this.beat(), HEARTBEAT_MS).unref();
@@ -74,15 +76,17 @@ export class Gateway implements SocketPath {
 
   /** Text frames take turns, so that an unsubscribe cannot overtake its subscribe. */
   private async takeTurn(connection: Connection, data: Buffer): Promise<void> {
-    const turn = (this.lastTurns.get(connection) ?? Promise.resolve())
-      .then(() => this.handle(connection, parseFrame(data)))
-      .catch((err: unknown) => {
+    const inTurn = this.turns.get(connection) ?? pLimit(1);
+    this.turns.set(connection, inTurn);
+    await inTurn(async () => {
+      try {
+        await this.handle(connection, parseFrame(data));
+      } catch (err) {
         this.deps.log.error({ err }, 'socket frame failed');
         connection.close(CLOSE_CODES.serverError, 'Server error');
-      });
-    this.lastTurns.set(connection, turn);
-    await turn;
-    if (this.lastTurns.get(connection) === turn) this.lastTurns.delete(connection);
+      }
+      if (inTurn.pendingCount === 0) this.turns.delete(connection);
+    });
   }
 
   sessionsInUse(): Caller[] {
@@ -119,6 +123,8 @@ export class Gateway implements SocketPath {
       await this.deps.devices.signIn(connection, frame.token);
       return connection.send({ type: 'welcome', serverTime: this.deps.clock.now().getTime() });
     }
+    if (frame.type === 'alert' || frame.type === 'heard')
+      connection.subscriptions.find(({ channel }) => channel === frame.channel)?.hear(frame);
     if (frame.type === 'unsubscribe') connection.unsubscribe(frame.channel);
     if (frame.type === 'subscribe') {
       const reason = await this.subscribe(connection, caller, frame.channel);

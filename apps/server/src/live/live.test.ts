@@ -166,9 +166,7 @@ describe('positions', () => {
     await going.settle();
     expect(staying.latitudes).not.toContain(46.2);
     expect(going.latitudes).not.toContain(46.3);
-    await expect
-      .poll(() => staying.frames.findLast(({ type }) => type === 'presence').userIds)
-      .toEqual([leader.id]);
+    await expect.poll(() => staying.onlineUserIds).toEqual([leader.id]);
   });
 });
 

@@ -1,4 +1,12 @@
-import { ALERT_KINDS, CONVOY_STATES, MEMBER_STATUSES, type RoutePlan, VISIBILITIES } from '@convoy/contract';
+import {
+  ALERT_KINDS,
+  type CalledStop,
+  CONVOY_STATES,
+  MEMBER_STATUSES,
+  type RoutePlan,
+  VISIBILITIES,
+  type Visits,
+} from '@convoy/contract';
 import { sql } from 'drizzle-orm';
 import {
   boolean,
@@ -37,6 +45,7 @@ export const convoys = pgTable(
     sweepId: uuid().references(() => users.id, { onDelete: 'set null' }),
     planRevision: integer().notNull().default(0),
     hasPlan: boolean().notNull().default(false),
+    calledStop: jsonb().$type<CalledStop>(),
     state: text({ enum: CONVOY_STATES }).notNull().default('lobby'),
     revision: integer().notNull().default(0),
     seatsGiven: integer().notNull().default(0),
@@ -77,6 +86,8 @@ export const convoyMembers = pgTable(
     isPaused: boolean().notNull().default(false),
     isPassenger: boolean().notNull().default(false),
     visibility: text({ enum: VISIBILITIES }).notNull(),
+    /** Emptied on leaving and at End. */
+    visits: jsonb().$type<Visits>().notNull().default({}),
     /** The device that holds the drive. */
     driveSessionId: uuid(),
     joinedAt: instant().notNull(),

@@ -6,6 +6,7 @@ import {
   convoyTag,
   decodePositions,
   type ServerFrameOf,
+  withChanges,
 } from '@convoy/contract';
 import { type CarPosition, SECOND_MS } from '@convoy/core';
 import { createStore } from 'zustand/vanilla';
@@ -45,6 +46,8 @@ export class ConvoyChannel {
   slotPhaseMs = 0;
 
   private readonly name: string;
+  /** The socket's own copy, which its changes build on. The reply to an action may be newer. */
+  private streamed: Convoy | null = null;
   private holds = 0;
   private stops: Unsubscribe[] = [];
   private stopAgeing: Unsubscribe | null = null;
@@ -119,7 +122,9 @@ export class ConvoyChannel {
 
   private open(): void {
     const { socket, state } = this;
-    const on = <Type extends 'state' | 'presence' | 'alert' | 'closed'>(
+    const on = <
+      Type extends 'state' | 'state-changed' | 'presence' | 'presence-changed' | 'alert' | 'closed',
+    >(
       type: Type,
       listener: (frame: ServerFrameOf<Type>) => void,
     ): Unsubscribe =>
@@ -132,10 +137,18 @@ export class ConvoyChannel {
       socket.onBinary((frame) => this.receivePositions(frame)),
       on('state', ({ convoy, slotPhaseMs }) => {
         this.slotPhaseMs = slotPhaseMs;
-        this.apply(convoy);
+        this.apply((this.streamed = convoy));
         state.setState({ isLive: true });
       }),
+      on('state-changed', ({ changes }) => {
+        if (this.streamed) this.apply((this.streamed = withChanges(this.streamed, changes)));
+      }),
       on('presence', ({ userIds }) => state.setState({ onlineUserIds: userIds })),
+      on('presence-changed', ({ came, went }) =>
+        state.setState(({ onlineUserIds }) => ({
+          onlineUserIds: [...onlineUserIds.filter((userId) => !went.includes(userId)), ...came],
+        })),
+      ),
       on('alert', ({ alert }) =>
         state.setState(({ alerts }) =>
           alerts.some(({ id }) => id === alert.id) ? {} : { alerts: [...alerts, alert].slice(-MAX_ALERTS) },

@@ -112,6 +112,11 @@ export class Convoys {
     return this.show(await this.api.changeCourse({ id, ...change }));
   }
 
+  /** For everyone. To call or move a stop, the leader sends an alert that has one. */
+  async cancelStop(id: string, stopId: string): Promise<Convoy> {
+    return this.show(await this.api.cancelStop({ id, stopId }));
+  }
+
   async nameSweep(id: string, userId: string | null): Promise<Convoy> {
     return this.show(await this.api.nameSweep({ id, userId }));
   }

@@ -3,6 +3,10 @@ import { SECOND_MS } from '../time';
 import { arrivalTimeOf, ARRIVED_WITHIN_M, isFresh } from './markers';
 import type { CarPosition } from './position';
 
+/** A car is `here` once it has stopped at a stop, and has `gone-on` once it has driven away or past. */
+export const VISITS = ['here', 'gone-on'] as const;
+export type Visit = (typeof VISITS)[number];
+
 export const AT_STOP_WITHIN_M = 300;
 /** The way out of a car park can be this much longer than the plan from the stop. */
 const PARKED_DETOUR_M = 3000;

@@ -74,6 +74,8 @@ export default defineWalk({
     'PUT /convoys/{id}/sweep': onConvoy(['leader'], ({ roles }) => ({ userId: roles.member.id })),
     'POST /convoys/{id}/voice-token': onConvoy(ABOARD),
     'POST /convoys/{id}/alerts/{alertId}/heard': onConvoy(ABOARD, () => ({ alertId: randomUUID() })),
+    'DELETE /convoys/{id}/called-stop/{stopId}': onConvoy(['leader'], () => ({ stopId: randomUUID() })),
+    'PUT /convoys/{id}/me/visits': onConvoy(ABOARD, () => ({ visits: { '0:finish': 'here' } })),
     'POST /convoys/{id}/take-over': onConvoy(ABOARD),
     'POST /convoys/{id}/alerts': onConvoy(ABOARD, () => ({ alertId: randomUUID(), kind: 'fuel' })),
     'PATCH /convoys/{id}/me': onConvoy([...ABOARD, 'waiting'], () => ({ isReady: true })),

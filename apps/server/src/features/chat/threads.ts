@@ -54,6 +54,10 @@ export class Threads {
     const open = (id: string, kind: 'convoy' | 'club'): Promise<unknown> =>
       db.insert(threads).values({ id, kind, lastMessageAt: clock.now() }).onConflictDoNothing();
 
+    // A convoy's maker chooses its id, which is refused here if it is already a thread's.
+    convoyHooks.created.add(({ convoy }) =>
+      db.insert(threads).values({ id: convoy.id, kind: 'convoy', lastMessageAt: clock.now() }),
+    );
     convoyHooks.joined.add(({ convoy, userId }) =>
       open(convoy.id, 'convoy').then(() => this.add(convoy.id, userId)),
     );

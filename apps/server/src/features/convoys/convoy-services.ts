@@ -16,6 +16,7 @@ import { ConvoyLists } from './lists';
 import { ConvoyMembership } from './membership';
 import { ConvoyPlans } from './plans';
 import { Rosters } from './rosters';
+import { ConvoyStops } from './stops';
 
 interface Dependencies extends Infrastructure {
   accounts: Accounts;
@@ -36,6 +37,8 @@ export function createConvoyServices(outside: Dependencies) {
   const invites = new ConvoyInvites(deps);
   const holds = new DriveHolds(deps);
   const rooms = new Rooms(deps);
+  const stops = new ConvoyStops(deps);
+  const alerts = new ConvoyAlerts({ ...deps, rooms, stops });
   return {
     hooks,
     rosters,
@@ -45,7 +48,8 @@ export function createConvoyServices(outside: Dependencies) {
     plans: new ConvoyPlans(deps),
     membership: new ConvoyMembership({ ...deps, invites, lifecycle }),
     lists: new ConvoyLists({ ...deps, invites }),
-    alerts: new ConvoyAlerts({ ...deps, rooms }),
-    live: new LiveConvoys({ ...deps, rooms, holds }),
+    stops,
+    alerts,
+    live: new LiveConvoys({ ...deps, rooms, holds, alerts }),
   };
 }

@@ -5,17 +5,18 @@ import { maySeeEvent, requireClubAdmin, requireClubMember } from '../../access/c
 import { requireLeader } from '../../access/convoys';
 import { onlyRow } from '../../database/queries';
 import type { Devices } from '../../live/devices';
-import { invalid, notAllowed } from '../../runtime/errors';
+import { conflict, invalid, notAllowed } from '../../runtime/errors';
 import type { Infrastructure } from '../../infrastructure';
 import type { Queue } from '../../database/jobs';
 import type { Limit } from '../../throttle/throttle';
 import { events } from '../../tables/events';
 import type { ConvoyCodes } from './codes';
 import type { ConvoyHooks } from './hooks';
-import { membersAboard, requireNotEnded, type Roster } from '../../access/roster';
+import { memberOf, membersAboard, requireNotEnded, type Roster } from '../../access/roster';
 import type { Rosters } from './rosters';
 import { convoyInvites, convoyMembers, convoyPlans, convoys } from '../../tables/convoys';
 
+const FOUNDER_SEAT = 1;
 const LOBBY_LIFE_MS = 7 * DAY_MS;
 const DRIVE_LIFE_MS = 12 * HOUR_MS;
 const MAX_SCHEDULED_AHEAD_MS = 366 * DAY_MS;
@@ -40,6 +41,9 @@ export class ConvoyLifecycle {
 
   async create(leaderId: string, input: NewConvoy): Promise<Roster> {
     const { database, clock, throttle, codes, rosters, hooks } = this.deps;
+    const earlier = input.id ? await rosters.find(input.id) : null;
+    if (earlier && memberOf(earlier, leaderId)?.seat === FOUNDER_SEAT) return earlier;
+    if (earlier) throw conflict('That id belongs to another convoy');
     const now = clock.now();
     const scheduledAt = input.scheduledAt ? new Date(input.scheduledAt) : null;
     await this.checkNew(leaderId, input, scheduledAt);
@@ -64,7 +68,7 @@ export class ConvoyLifecycle {
       await database.db.insert(convoyMembers).values({
         convoyId,
         userId: leaderId,
-        seat: 1,
+        seat: FOUNDER_SEAT,
         status: 'joined',
         wasAdmitted: true,
         visibility,
@@ -121,7 +125,8 @@ export class ConvoyLifecycle {
     const convoyId = before.details.id;
     const endedAt = clock.now();
     const ofConvoy = eq(convoyMembers.convoyId, convoyId);
-    await rosters.writeConvoy(convoyId, { state: 'ended', endedAt, code: null });
+    await rosters.writeConvoy(convoyId, { state: 'ended', endedAt, code: null, calledStop: null });
+    await database.db.update(convoyMembers).set({ visits: {} }).where(ofConvoy);
     await database.db
       .update(convoyMembers)
       .set({ status: 'joined', driveSessionId: null })

@@ -42,6 +42,16 @@ function requireRoom(roster: Roster): void {
 
 const isPresent = ({ status }: RosterMember): boolean => isAboard(status) || status === 'waiting';
 
+/** Who would lead after this member: their choice, else the earliest to join, drivers before passengers. */
+function heirOf(roster: Roster, leaving: RosterMember, chosenId?: string | null): RosterMember | undefined {
+  const others = membersAboard(roster).filter((other) => other !== leaving);
+  return (
+    others.find(({ userId }) => userId === chosenId) ??
+    others.find(({ isPassenger }) => !isPassenger) ??
+    others[0]
+  );
+}
+
 /** Who is in a convoy: joining, being let in, leaving and being removed. */
 export class ConvoyMembership {
   constructor(private readonly deps: Dependencies) {
@@ -106,14 +116,14 @@ export class ConvoyMembership {
   }
 
   /** Safe to repeat, since a phone that left with no signal cannot know what has happened since. */
-  async leave(userId: string, convoyId: string): Promise<void> {
+  async leave(userId: string, convoyId: string, heirId?: string | null): Promise<void> {
     const { rosters, lifecycle } = this.deps;
     await rosters.change(convoyId, async (roster) => {
       const member = memberOf(roster, userId);
       if (!member) throw notAllowed('you are not in this convoy');
       if (!isPresent(member) || roster.details.state === 'ended') return;
       await this.part(roster, member, 'left');
-      const [heir] = membersAboard(roster).filter((other) => other !== member);
+      const heir = heirOf(roster, member, heirId);
       const { leaderId, sweepId } = roster.details;
       if (!heir) await lifecycle.finish(roster);
       else if (leaderId === userId)
@@ -172,7 +182,13 @@ export class ConvoyMembership {
     const { rosters, hooks, clock } = this.deps;
     const { userId } = member;
     const leftAt = member.leftAt ? new Date(member.leftAt) : clock.now();
-    await rosters.writeMember(details.id, userId, { status, leftAt, isReady: false, driveSessionId: null });
+    await rosters.writeMember(details.id, userId, {
+      status,
+      leftAt,
+      isReady: false,
+      visits: {},
+      driveSessionId: null,
+    });
     if (details.sweepId === userId) await rosters.writeConvoy(details.id, { sweepId: null });
     if (isAboard(member.status))
       await hooks.left.run({ convoy: details, userId, wasRemoved: status === 'removed' });

@@ -38,6 +38,7 @@ export class ConvoyPlans {
         destLon,
         planRevision,
         hasPlan: plan !== null,
+        calledStop: null,
       });
     });
   }

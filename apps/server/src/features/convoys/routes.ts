@@ -28,7 +28,7 @@ export const convoyRoutes = {
     toConvoy(await services.convoys.lifecycle.end(caller.userId, input.id), caller),
   ),
   leave: route.leave.handler(({ input, context: { services, caller } }) =>
-    services.convoys.membership.leave(caller.userId, input.id),
+    services.convoys.membership.leave(caller.userId, input.id, input.heirId),
   ),
   changeCode: route.changeCode.handler(async ({ input, context: { services, caller } }) =>
     toConvoy(await services.convoys.lifecycle.changeCode(caller.userId, input.id), caller),
@@ -69,6 +69,12 @@ export const convoyRoutes = {
   ),
   confirmAlert: route.confirmAlert.handler(({ input, context: { services, caller } }) =>
     services.convoys.alerts.confirm(caller.userId, input.id, input.alertId),
+  ),
+  cancelStop: route.cancelStop.handler(async ({ input, context: { services, caller } }) =>
+    toConvoy(await services.convoys.stops.cancel(caller.userId, input.id, input.stopId), caller),
+  ),
+  answerRollCall: route.answerRollCall.handler(({ input, context: { services, caller } }) =>
+    services.convoys.stops.answerRollCall(caller, input.id, input.visits),
   ),
   takeOver: route.takeOver.handler(async ({ input, context: { services, caller } }) =>
     toConvoy(await services.convoys.holds.takeOver(caller, input.id), caller),

@@ -49,11 +49,15 @@ export function toConvoy(roster: Roster, { userId: viewerId, sessionId }: Caller
   const own = memberOf(roster, viewerId);
   const blocked = blockedWith(roster, viewerId);
   const visible = visibleTo(roster, viewerId);
+  const open = new Set(membersOpenTo(roster, viewerId));
+  // A leader may call a stop where they stand, which a watcher who cannot see them must not learn.
+  const watchesCaller = [...open].some(({ userId }) => userId === roster.calledStop?.calledById);
   const holder = own?.driveSessionId;
   return {
     ...roster.details,
     revision: roster.revision,
     code: isAboardRole(role) ? roster.code : null,
+    calledStop: isAboardRole(role) || watchesCaller ? roster.calledStop : null,
     role,
     drive: holder ? (holder === sessionId ? 'this-device' : 'other-device') : 'free',
     watcherCount: own && isAboardRole(role) ? watchersOf(roster, own).length : 0,
@@ -71,6 +75,7 @@ export function toConvoy(roster: Roster, { userId: viewerId, sessionId }: Caller
       visibility: member.visibility,
       isBlocked: blocked.has(member.userId),
       isVisible: visible.has(member.userId),
+      visits: open.has(member) ? member.visits : {},
       joinedAt: member.joinedAt,
       leftAt: member.leftAt,
     })),

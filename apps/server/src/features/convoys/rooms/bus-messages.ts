@@ -5,7 +5,7 @@ import type { Bus } from '../../../runtime/bus';
 /** What the nodes tell each other about a convoy, besides phones' binary reports, which pass as they came. */
 export type RoomMessage =
   | { type: 'roster'; roster: Roster }
-  | { type: 'alert'; alert: Alert }
+  | { type: 'alert'; alert: Alert; isCall: boolean }
   | { type: 'heard'; alertId: string; userId: string }
   | { type: 'presence'; roomId: string; userIds: string[] }
   /** A node has opened the convoy, and asks the others for what they know. */

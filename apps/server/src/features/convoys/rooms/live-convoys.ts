@@ -6,25 +6,26 @@ import {
   visibleTo,
 } from '../../../access/convoys';
 import type { Caller } from '../../../access/caller';
+import type { ConvoyAlerts } from '../alerts';
 import type { DriveHolds } from '../drive-holds';
 import type { Roster } from '../../../access/roster';
-import { conflict, notAllowed } from '../../../runtime/errors';
+import { conflict } from '../../../runtime/errors';
 import type { Log } from '../../../runtime/log';
-import type { Connection } from '../../../live/connection';
+import type { ChannelFrame, Connection } from '../../../live/connection';
 import type { ChannelKind } from '../../../live/gateway';
-import { Listener } from './listener';
+import { Listener, type ListenerHandlers } from './listener';
 import type { Room } from './room';
 import type { Rooms } from './rooms';
 
 /** Positions in and out, by the channel `convoy:{id}` and by HTTP. */
-export class LiveConvoys implements ChannelKind {
-  constructor(private readonly deps: { rooms: Rooms; holds: DriveHolds; log: Log }) {}
+export class LiveConvoys implements ChannelKind, ListenerHandlers {
+  constructor(private readonly deps: { rooms: Rooms; holds: DriveHolds; alerts: ConvoyAlerts; log: Log }) {}
 
   async subscribe(connection: Connection, caller: Caller, convoyId: string): Promise<ClosedReason | null> {
     const room = await this.deps.rooms.open(convoyId);
     if (!room || !connection.isOpen) return 'not-allowed';
     if (connection.subscriptions.some(({ tag }) => tag === room.tag)) return 'too-many';
-    return room.add(new Listener(room, connection, caller, this.onFirstReport));
+    return room.add(new Listener(room, connection, caller, this));
   }
 
   rostersInUse(): Roster[] {
@@ -32,7 +33,7 @@ export class LiveConvoys implements ChannelKind {
   }
 
   async report(caller: Caller, convoyId: string, report: PositionReport): Promise<void> {
-    const room = await this.openOrRefuse(convoyId);
+    const room = await this.deps.rooms.require(convoyId);
     requireMaySendPosition(room.roster, caller.userId);
     if (!(await this.claimAndPublish(room, caller, Buffer.from(encodeReport(convoyId, report))))) {
       throw conflict('Another of your devices is sharing your location. Take over to share from this one.');
@@ -40,24 +41,28 @@ export class LiveConvoys implements ChannelKind {
   }
 
   async positions({ userId }: Caller, convoyId: string): Promise<LivePosition[]> {
-    const room = await this.openOrRefuse(convoyId);
+    const room = await this.deps.rooms.require(convoyId);
     requireMaySeePositions(room.roster, userId);
     return room.positionsOf(visibleTo(room.roster, userId));
   }
 
   /** One member's position, for a link that they made. The caller has checked the link. */
   async sightingOf(convoyId: string, userId: string): Promise<{ destName: string; position?: LivePosition }> {
-    const room = await this.openOrRefuse(convoyId);
+    const room = await this.deps.rooms.require(convoyId);
     return { destName: room.roster.details.destName, position: room.positionsOf(new Set([userId]))[0] };
   }
 
-  private async openOrRefuse(convoyId: string): Promise<Room> {
-    const room = await this.deps.rooms.open(convoyId);
-    if (!room) throw notAllowed('you are not in this convoy');
-    return room;
+  onFrame({ room, caller }: Listener, frame: ChannelFrame): void {
+    const { alerts, log } = this.deps;
+    const done =
+      frame.type === 'alert'
+        ? alerts.send(caller.userId, room.convoyId, frame.alert)
+        : alerts.confirm(caller.userId, room.convoyId, frame.alertId);
+    // The same alert comes by HTTP, which tells its sender of a refusal.
+    done.catch((err: unknown) => log.warn({ err }, 'an alert by socket failed'));
   }
 
-  private readonly onFirstReport = (listener: Listener, report: Buffer): void => {
+  onFirstReport(listener: Listener, report: Buffer): void {
     const { room, caller, connection, channel } = listener;
     if (listener.isClaiming || !maySendPosition(room.roster, caller.userId)) return;
     listener.isClaiming = true;
@@ -65,7 +70,7 @@ export class LiveConvoys implements ChannelKind {
       .then((isHolder) => isHolder || connection.send({ type: 'drive-held', channel }))
       .catch((err: unknown) => this.deps.log.warn({ err }, 'claiming a drive failed'))
       .finally(() => (listener.isClaiming = false));
-  };
+  }
 
   /** False when another device holds the account's drive. */
   private async claimAndPublish(room: Room, caller: Caller, report: Buffer): Promise<boolean> {

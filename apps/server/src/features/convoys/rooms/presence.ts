@@ -14,8 +14,9 @@ export class Presence {
     for (const [id, { heardAt }] of this.rooms) {
       if (now - heardAt > FORGET_AFTER_MS) this.rooms.delete(id);
     }
-    const previous = this.userIds;
-    this.userIds = [...new Set([...this.rooms.values()].flatMap((room) => room.userIds))].sort();
-    return this.userIds.join() !== previous.join();
+    const whole = [...new Set([...this.rooms.values()].flatMap((room) => room.userIds))].sort();
+    const hasChanged = whole.join() !== this.userIds.join();
+    if (hasChanged) this.userIds = whole;
+    return hasChanged;
   }
 }

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import {
-  type Alert,
   type ClosedReason,
   convoyChannel,
   convoyTag,
@@ -8,20 +7,18 @@ import {
   type LivePosition,
   POS_FRAME_TYPE,
 } from '@convoy/contract';
-import { MINUTE_MS } from '@convoy/core';
 import type { Roster } from '../../../access/roster';
 import type { Infrastructure } from '../../../infrastructure';
 import { convoyTopic, publishToRooms, type RoomMessage } from './bus-messages';
+import { reusingMembersOf } from './changes';
 import type { Listener } from './listener';
 import { Presence } from './presence';
+import { RecentAlerts } from './recent-alerts';
 import { positionsPayloadBytes, positionsWireFrame, REPORT_SEAT_AT, type Seat } from './seat';
 import { Seats } from './seats';
 
-/** At Start every phone claims its drive at once, so snapshots are gathered up. Access changes never wait. */
-const SNAPSHOT_DELAY_MS = 50;
-/** A phone that comes out of a dead zone is sent recent alerts, for the hazards and stops ahead, and its own receipts. */
-const ALERTS_KEPT_MS = 30 * MINUTE_MS;
-const MAX_ALERTS_KEPT = 20;
+/** At Start every phone claims its drive at once, so changes are gathered up. A change of access never waits. */
+const GATHER_CHANGES_MS = 50;
 
 /** One convoy on one node. Everything reaches it by the bus, so the rooms on all nodes agree. */
 export class Room {
@@ -29,15 +26,14 @@ export class Room {
   readonly tag: number;
   readonly channel: string;
   readonly seats: Seats;
+  readonly alerts: RecentAlerts;
   usedAt: number;
   private readonly now = (): number => this.deps.clock.now().getTime();
   private readonly id = randomUUID();
   private readonly topic: string;
   private readonly listeners = new Set<Listener>();
   private readonly presence = new Presence();
-  private alerts: { alert: Alert; heardBy: Set<string> }[] = [];
-  private owesState = false;
-  private snapshotTimer: NodeJS.Timeout | null = null;
+  private changesTimer: NodeJS.Timeout | null = null;
 
   constructor(
     private readonly deps: Pick<Infrastructure, 'bus' | 'clock'>,
@@ -50,6 +46,7 @@ export class Room {
     this.usedAt = this.now();
     this.seats = new Seats(this.now, (seats) => this.sendPositions(seats, this.listeners));
     this.seats.match(roster);
+    this.alerts = new RecentAlerts(this.now);
   }
 
   get isEmpty(): boolean {
@@ -66,11 +63,11 @@ export class Room {
     this.listeners.add(listener);
     listener.connection.subscribe(listener);
     this.announcePresence();
-    this.sendSnapshot([listener]);
-    for (const { alert, heardBy } of this.alerts) {
-      if (this.now() - Date.parse(alert.sentAt) >= ALERTS_KEPT_MS) continue;
+    listener.sendState(this.presence.userIds);
+    this.sendPositions(this.seats.located(), [listener]);
+    for (const { alert, heardByIds } of this.alerts.toRepeat(this.roster.calledStop?.id)) {
       listener.sendAlert(alert);
-      for (const userId of heardBy) listener.sendHeard(alert, userId);
+      for (const userId of heardByIds) listener.sendHeard(alert, userId);
     }
     return null;
   }
@@ -109,14 +106,13 @@ export class Room {
       case 'roster':
         return this.apply(message.roster);
       case 'alert':
-        this.alerts = [...this.alerts, { alert: message.alert, heardBy: new Set<string>() }].slice(
-          -MAX_ALERTS_KEPT,
-        );
+        if (this.alerts.find(message.alert.id)) return;
+        this.alerts.add(message.alert, message.isCall);
         return this.listeners.forEach((listener) => listener.sendAlert(message.alert));
       case 'heard':
         return this.tellSenderHeard(message.alertId, message.userId);
       case 'presence':
-        if (this.presence.hear(message.roomId, message.userIds, this.now())) this.owe('presence');
+        if (this.presence.hear(message.roomId, message.userIds, this.now())) this.sendChangesSoon();
         return;
       case 'opened':
         if (message.roomId === this.id) return;
@@ -127,14 +123,14 @@ export class Room {
 
   close(): void {
     this.seats.close();
-    if (this.snapshotTimer) clearTimeout(this.snapshotTimer);
+    if (this.changesTimer) clearTimeout(this.changesTimer);
   }
 
   apply(roster: Roster): void {
     if (roster.revision <= this.roster.revision) return;
-    this.roster = roster;
+    this.roster = reusingMembersOf(this.roster, roster);
     this.seats.match(roster);
-    if (roster.details.state === 'ended') this.alerts = [];
+    if (roster.details.state === 'ended') this.alerts.clear();
     for (const listener of this.listeners) {
       const reason = listener.review();
       if (!reason) continue;
@@ -142,32 +138,21 @@ export class Room {
       listener.connection.send({ type: 'closed', channel: listener.channel, reason });
     }
     this.announcePresence();
-    this.owe('state');
+    this.sendChangesSoon();
   }
 
   private tellSenderHeard(alertId: string, userId: string): void {
-    const kept = this.alerts.find(({ alert }) => alert.id === alertId);
-    if (!kept) return;
-    kept.heardBy.add(userId);
+    const kept = this.alerts.find(alertId);
+    if (!kept || kept.heardByIds.has(userId)) return;
+    kept.heardByIds.add(userId);
     for (const listener of this.listeners) listener.sendHeard(kept.alert, userId);
   }
 
-  private owe(what: 'state' | 'presence'): void {
-    this.owesState ||= what === 'state';
-    this.snapshotTimer ??= setTimeout(() => {
-      if (this.owesState) this.sendSnapshot(this.listeners);
-      else for (const listener of this.listeners) listener.sendPresence(this.presence.userIds);
-      this.owesState = false;
-      this.snapshotTimer = null;
-    }, SNAPSHOT_DELAY_MS).unref();
-  }
-
-  private sendSnapshot(listeners: Iterable<Listener>): void {
-    for (const listener of listeners) {
-      listener.sendState();
-      listener.sendPresence(this.presence.userIds);
-    }
-    this.sendPositions(this.seats.located(), listeners);
+  private sendChangesSoon(): void {
+    this.changesTimer ??= setTimeout(() => {
+      this.changesTimer = null;
+      for (const listener of this.listeners) listener.sendChanges(this.presence.userIds, this.now());
+    }, GATHER_CHANGES_MS).unref();
   }
 
   private sendPositions(seats: Seat[], listeners: Iterable<Listener>): void {

@@ -3,6 +3,7 @@ import { MINUTE_MS } from '@convoy/core';
 import type { Roster } from '../../../access/roster';
 import type { Rosters } from '../rosters';
 import type { Infrastructure } from '../../../infrastructure';
+import { notAllowed } from '../../../runtime/errors';
 import { convoyTopic } from './bus-messages';
 import { Room } from './room';
 
@@ -32,6 +33,13 @@ export class Rooms {
     this.opening.set(convoyId, opening);
     const room = await opening;
     if (room) room.usedAt = this.deps.clock.now().getTime();
+    return room;
+  }
+
+  /** A convoy that does not exist is refused like any other that the caller is not in. */
+  async require(convoyId: string): Promise<Room> {
+    const room = await this.open(convoyId);
+    if (!room) throw notAllowed('you are not in this convoy');
     return room;
   }
 
