@@ -8,6 +8,8 @@ const SERVER_URL = process.env.EXPO_PUBLIC_SERVER_URL;
 const LINK_HOSTS = SERVER_URL?.startsWith('https:') ? [new URL(SERVER_URL).hostname] : [];
 
 const HAS_CARPLAY = process.env.CARPLAY === '1';
+// Android gets pushes only through Firebase.
+const GOOGLE_SERVICES_FILE = process.env.GOOGLE_SERVICES_FILE || undefined;
 const CAMERA_USE = 'The camera scans the QR code of a convoy or a server.';
 const MICROPHONE_USE = 'The microphone carries your voice to your convoy. Nothing is recorded.';
 
@@ -27,6 +29,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APP_ID,
+    googleServicesFile: GOOGLE_SERVICES_FILE,
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: BACKGROUND },
     // Backups would copy recorded drives and the queue off the phone.
     allowBackup: false,
@@ -39,6 +42,7 @@ const config: ExpoConfig = {
   },
   extra: {
     hasCarPlay: HAS_CARPLAY,
+    hasFirebase: GOOGLE_SERVICES_FILE !== undefined,
     ...(process.env.EAS_PROJECT_ID && { eas: { projectId: process.env.EAS_PROJECT_ID } }),
   },
   web: { output: 'single', favicon: './public/icon-192.png' },
@@ -55,6 +59,7 @@ const config: ExpoConfig = {
           'Guidance, recording and your convoy go on with the screen off, until the drive ends.',
         locationAlwaysPermission: false,
         isIosBackgroundLocationEnabled: true,
+        // Asked for only by those who want Android Auto to start sharing from a pocket.
         isAndroidBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
       },
@@ -90,7 +95,11 @@ const config: ExpoConfig = {
     'expo-video',
     '@maplibre/maplibre-react-native',
     './plugins/with-storage-size.ts',
-    ...(HAS_CARPLAY ? ['./plugins/with-carplay.ts'] : []),
+    './plugins/with-no-backup.ts',
+    // iOS 27 ends an app that has no scenes at launch. CarPlay declares its own, and the two ways exclude each other.
+    HAS_CARPLAY
+      ? './plugins/with-carplay.ts'
+      : ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: BACKGROUND }],
     ['expo-camera', { cameraPermission: CAMERA_USE, microphonePermission: MICROPHONE_USE }],
