@@ -1,13 +1,14 @@
 import * as DocumentPicker from 'expo-document-picker';
 import { File, Paths, UploadType } from 'expo-file-system';
 import * as Sharing from 'expo-sharing';
+import { openSystemSheet } from '@/ui/system-sheet';
 
 /** Offers a file to whichever app the user chooses. */
 export async function saveDocument(name: string, mimeType: string, content: string): Promise<void> {
   const file = new File(Paths.cache, name);
   file.create({ overwrite: true });
   file.write(content);
-  await Sharing.shareAsync(file.uri, { mimeType });
+  await openSystemSheet(() => Sharing.shareAsync(file.uri, { mimeType }));
 }
 
 /** Lets the user choose a file and posts it as the multipart field `file`. Null if they choose none. */
@@ -16,7 +17,7 @@ export async function uploadDocument(
   headers: Record<string, string>,
 ): Promise<{ status: number; body: string } | null> {
   // GPX and KML have no type that both systems know, so nothing is filtered out.
-  const [asset] = (await DocumentPicker.getDocumentAsync()).assets ?? [];
+  const [asset] = (await openSystemSheet(DocumentPicker.getDocumentAsync)).assets ?? [];
   return asset
     ? new File(asset.uri).upload(url, { uploadType: UploadType.MULTIPART, fieldName: 'file', headers })
     : null;

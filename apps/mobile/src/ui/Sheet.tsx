@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { type Action, IconButton } from './Button';
 import { HAIRLINE, layout, RADIUS, SPACE } from './layout';
 import { Row } from './Row';
+import { SheetLayer } from './SheetLayer';
 import { AtTheWheel, Text } from './Text';
 import { useColors } from './theme';
 import { ToastHost } from './toast';
@@ -28,14 +29,7 @@ export function Sheet({ title, isOpen, onClose, body = 'padded', children }: She
     paddingBottom: insets.bottom,
   };
   return (
-    <Modal
-      transparent
-      aria-label={title}
-      onRequestClose={onClose}
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-    >
+    <SheetLayer {...{ title, onClose }}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.backdrop, { backgroundColor: colors.backdrop }]}
@@ -62,9 +56,9 @@ export function Sheet({ title, isOpen, onClose, body = 'padded', children }: She
           </AtTheWheel>
         </View>
       </KeyboardAvoidingView>
-      {/* A modal covers the app's own toast. */}
+      {/* A sheet covers the app's own toast. */}
       <ToastHost isInSheet />
-    </Modal>
+    </SheetLayer>
   );
 }
 

@@ -17,7 +17,7 @@ interface Question {
 
 const useQuestion = create<(Question & { resolve: (isConfirmed: boolean) => void }) | null>(() => null);
 
-/** Asks a yes-or-no question. Close any open sheet first: iOS shows one modal at a time. */
+/** Asks a yes-or-no question. */
 export function confirm(question: Question): Promise<boolean> {
   useQuestion.getState()?.resolve(false);
   return new Promise((resolve) => useQuestion.setState({ ...question, resolve }, true));

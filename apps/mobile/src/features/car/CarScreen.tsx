@@ -1,6 +1,6 @@
 import type { Convoy } from '@convoy/contract';
 import { type ReactNode, useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { carPresenter, driver } from '@/driver';
@@ -13,7 +13,7 @@ import { SoloBadge, stopDrive, StorageNotice } from '@/features/drive/RecordScre
 import { GpsNotice, LiveFigures } from '@/features/drive/SoloParts';
 import { DriveLayout, MapButton } from '@/features/navigation/DriveLayout';
 import { DriveKey, MuteKey, TalkKey, VoiceNotice } from '@/features/voice/VoiceControls';
-import { attempt, goBack, SPACE, Text } from '@/ui';
+import { attempt, goBack, Text } from '@/ui';
 import { CarSearch } from './CarSearch';
 
 function CarStrip({ convoy }: { convoy: Convoy }): ReactNode {
@@ -45,10 +45,30 @@ export function CarScreen(): ReactNode {
       {convoy && <Bulletins convoy={convoy} />}
     </>
   );
+  const keys = convoy ? (
+          <>
+            <TalkKey />
+            <DriveKey icon="bullhorn" label="Alert" ground="primary" onPress={() => setSheet('alert')} />
+            <MuteKey />
+          </>
+        ) : (
+          <>
+            <DriveKey {...search} ground={course ? undefined : 'primary'} />
+            {isSolo ? (
+              <DriveKey icon="stop" label="Stop" onPress={() => attempt(stopDrive())} />
+            ) : (
+              <DriveKey
+                icon="record-circle-outline"
+                label="Record"
+                onPress={() => attempt(driver.solo.start(course))}
+              />
+            )}
+          </>
+        );
   return (
     <DriveLayout
       channel={convoy && driver.convoy.channel(convoy.id)}
-      {...{ course, notices }}
+      {...{ course, notices, keys }}
       badge={convoy ? <SharingBadge convoy={convoy} /> : isSolo && <SoloBadge />}
       isCarSize
       tools={
@@ -66,36 +86,9 @@ export function CarScreen(): ReactNode {
           </Text>
         </View>
       )}
-      <View style={styles.stack}>
-        {convoy ? <CarStrip convoy={convoy} /> : isSolo && <LiveFigures />}
-        {convoy ? (
-          <View style={styles.keys}>
-            <TalkKey />
-            <DriveKey icon="bullhorn" label="Alert" ground="primary" onPress={() => setSheet('alert')} />
-            <MuteKey />
-          </View>
-        ) : (
-          <View style={styles.keys}>
-            <DriveKey {...search} ground={course ? undefined : 'primary'} />
-            {isSolo ? (
-              <DriveKey icon="stop" label="Stop" onPress={() => attempt(stopDrive())} />
-            ) : (
-              <DriveKey
-                icon="record-circle-outline"
-                label="Record"
-                onPress={() => attempt(driver.solo.start(course))}
-              />
-            )}
-          </View>
-        )}
-      </View>
+      {convoy ? <CarStrip convoy={convoy} /> : isSolo && <LiveFigures />}
       {sheet === 'search' && <CarSearch onClose={() => setSheet(null)} />}
       {sheet === 'alert' && convoy && <AlertSheet convoy={convoy} onClose={() => setSheet(null)} />}
     </DriveLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  stack: { gap: SPACE.s },
-  keys: { flexDirection: 'row', gap: SPACE.xl },
-});

@@ -4,7 +4,7 @@ import type { LatLon } from '@convoy/core';
 import { useQuery } from '@tanstack/react-query';
 import { router, useIsFocused } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { queries } from '@/data';
 import { driver } from '@/driver';
@@ -13,7 +13,7 @@ import { StorageNotice } from '@/features/drive/RecordScreen';
 import { DriveLayout, MapButton } from '@/features/navigation/DriveLayout';
 import { Readings } from '@/features/navigation/Readings';
 import { DriveKey, MusicModeRow, MuteKey, TalkKey, VoiceNotice } from '@/features/voice/VoiceControls';
-import { formatClock, layout, Row, Section, Sheet, SPACE, Tag } from '@/ui';
+import { formatClock, layout, Row, Section, Sheet, Tag } from '@/ui';
 import { Admissions } from './Admissions';
 import { AlertSheet } from './AlertSheet';
 import { ConvoyStrip } from './ConvoyStrip';
@@ -97,25 +97,23 @@ export function LiveView({ convoy }: { convoy: Convoy }): ReactNode {
       <MapButton icon="account-group-outline" label="Convoy" onPress={() => setSheet('convoy')} />
     </>
   );
+  const keys = isMember && (
+    <>
+      <TalkKey />
+      <DriveKey icon="bullhorn" label="Alert" ground="primary" onPress={() => setSheet('alert')} />
+      <MuteKey />
+    </>
+  );
   return (
     <DriveLayout
-      {...{ channel, course, notices }}
+      {...{ channel, course, notices, keys }}
       tools={ownTools}
       badge={<SharingBadge convoy={convoy} />}
       onLongPress={isMember ? setSheet : undefined}
     >
-      <View style={styles.stack}>
-        <View>
-          <GroupReadings channel={channel} />
-          <ConvoyStrip {...{ convoy, planLine }} />
-        </View>
-        {isMember && (
-          <View style={styles.keys}>
-            <TalkKey />
-            <DriveKey icon="bullhorn" label="Alert" ground="primary" onPress={() => setSheet('alert')} />
-            <MuteKey />
-          </View>
-        )}
+      <View>
+        <GroupReadings channel={channel} />
+        <ConvoyStrip {...{ convoy, planLine }} />
       </View>
       {sheet === 'alert' && <AlertSheet convoy={convoy} onClose={close} />}
       {sheet && typeof sheet === 'object' && <AlertSheet convoy={convoy} pin={sheet} onClose={close} />}
@@ -166,8 +164,3 @@ function ChangeCourseRow({ onPress }: { onPress: () => void }): ReactNode {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  stack: { gap: SPACE.s },
-  keys: { flexDirection: 'row', gap: SPACE.xl },
-});

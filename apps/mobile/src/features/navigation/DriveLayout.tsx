@@ -23,8 +23,10 @@ interface Props {
   tools?: ReactNode;
   isCarSize?: boolean;
   onLongPress?: (point: LatLon) => void;
-  /** The panel of readings and controls. */
+  /** The panel of readings, which scrolls if it must. */
   children: ReactNode;
+  /** Below the panel and never scrolled: on iOS the least scroll or bounce ends a press of Talk. */
+  keys?: ReactNode;
 }
 
 export function MapButton({
@@ -57,6 +59,7 @@ export function DriveLayout({
   isCarSize,
   onLongPress,
   children,
+  keys,
 }: Props): ReactNode {
   const insets = useSafeAreaInsets();
   const colors = useColors();
@@ -136,6 +139,7 @@ export function DriveLayout({
             {isWide && <TurnCard />}
             {children}
           </ScrollView>
+          {keys ? <View style={styles.keys}>{keys}</View> : null}
         </View>
       </View>
     </AtTheWheel>
@@ -165,4 +169,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.m,
     paddingVertical: SPACE.s,
   },
+  keys: { flexDirection: 'row', gap: SPACE.xl, paddingHorizontal: SPACE.m, paddingBottom: SPACE.s },
 });

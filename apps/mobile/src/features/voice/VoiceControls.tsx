@@ -63,6 +63,9 @@ export function TalkKey(): ReactNode {
       label={label}
       aria-label="Talk"
       ground={TALK_GROUNDS[label]}
+      // A thumb slides about on a rough road.
+      cancelable={false}
+      pressRetentionOffset={TARGET.driving}
       onPressIn={() => driver.voice.setPressed(true)}
       onPressOut={() => driver.voice.setPressed(false)}
       onPress={() => toast('Hold Talk while you speak.')}

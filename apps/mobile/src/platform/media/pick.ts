@@ -2,6 +2,7 @@ import type { KeptFile } from '@convoy/client';
 import { MAX_CLIP_BYTES, MAX_CLIP_S, MAX_PHOTO_BYTES } from '@convoy/contract';
 import { randomUUID } from 'expo-crypto';
 import * as ImagePicker from 'expo-image-picker';
+import { openSystemSheet } from '@/ui/system-sheet';
 import { clipSecondsOf, compressClip } from './clips';
 import { bytesOf, files, keepFile, keptFileUri } from './files';
 import type { Crop, Size } from './framing';
@@ -44,12 +45,12 @@ async function keepPicked(asset: ImagePicker.ImagePickerAsset): Promise<KeptFile
  * this device cannot read, such as HEIC in most browsers, is kept as it is, with a size of 0.
  */
 export async function pickMedia({ limit, allowsClip }: PickOptions): Promise<KeptFile[]> {
-  const { assets } = await ImagePicker.launchImageLibraryAsync({
+  const { assets } = await openSystemSheet(() => ImagePicker.launchImageLibraryAsync({
     mediaTypes: allowsClip ? ['images', 'videos'] : ['images'],
     allowsMultipleSelection: limit > 1,
     selectionLimit: limit,
     orderedSelection: true,
-  });
+  }));
   if (!assets) return [];
   if (assets.length > limit) throw new Error(`There is room for ${limit} more. Choose fewer.`);
   if (assets.some(({ type }) => type === 'video')) {
