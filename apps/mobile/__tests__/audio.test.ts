@@ -15,6 +15,7 @@ test('a turn is spoken in an active session that ducks music, and the music is t
   await speak('Turn left', 'turn');
   expect(whileSpeaking).toMatchObject({
     isSessionActive: true,
+    isMusicLowered: true,
     options: { iosCategory: 'playback', iosOptions: ['mixWithOthers', 'duckOthers'] },
     observing: Platform.OS === 'android' && 'gainTransientMayDuck',
   });
@@ -24,7 +25,25 @@ test('a turn is spoken in an active session that ducks music, and the music is t
 test('a spoken turn leaves the session of an open microphone active', async () => {
   await open(true);
   await speak('Turn left', 'turn');
-  expect(sound).toMatchObject({ isSessionActive: true, options: { iosCategory: 'playAndRecord' } });
+  expect(sound).toMatchObject({
+    isSessionActive: true,
+    recorder: 'recording',
+    // Without voice processing, `voiceChat` would turn all playback down.
+    options: { iosCategory: 'playAndRecord', iosMode: 'default' },
+  });
+});
+
+test('music is lowered for a turn, and given back, while the convoy’s voices hold the session', async () => {
+  audio.outputTimeS();
+  await new Promise(setImmediate);
+  let whileSpeaking;
+  Speech.speak.mockImplementationOnce((_text, { onDone }) => ((whileSpeaking = { ...sound }), onDone()));
+  await speak('Turn left', 'turn');
+  expect(whileSpeaking).toMatchObject({ isMusicLowered: true, isOutputRunning: true });
+  expect(sound).toMatchObject({ isMusicLowered: false, isOutputRunning: true });
+  audio.closeOutput();
+  await new Promise(setImmediate);
+  expect(sound.isSessionActive).toBe(false);
 });
 
 test('Talk asks for the microphone once, and never takes the car’s Bluetooth one', async () => {

@@ -1,7 +1,7 @@
 import { travel } from '@convoy/core';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as SecureStore from 'expo-secure-store';
-import { deliverFixes, device } from './fakes/location';
+import { deliverFixes, device, killApp, setOnScreen } from './fakes/location';
 import { eventually, fixAt, HARBOUR, newUser, TO_GASKET_BAY } from './support/people';
 
 // The phone's storage outlives each launch.
@@ -11,6 +11,7 @@ let running;
 /** Loads the app's code afresh with no screen, as the system does for a location update. */
 function launch() {
   running?.dispose();
+  killApp();
   jest.resetModules();
   jest.doMock('@react-native-async-storage/async-storage', () => mockStorage);
   jest.doMock('expo-secure-store', () => mockKeychain);
@@ -24,11 +25,12 @@ function launch() {
   return (running = require('@/driver').driver);
 }
 
-async function driveInConvoy() {
-  Object.assign(device, { isAppInForeground: true, registered: null, watcher: null });
+async function driveInConvoy(level = 'background') {
+  setOnScreen(true);
   const [leader, member] = [await newUser(), await newUser()];
   const { id, code } = await leader.api.convoys.create(TO_GASKET_BAY);
   const driver = launch();
+  await driver.ports.location.requestAccess(level);
   await driver.start();
   await driver.session.begin(member.token);
   await driver.convoy.join(code);
@@ -45,9 +47,9 @@ function countPositions() {
 }
 
 afterEach(async () => {
-  device.isBackgroundAllowed = true;
   await running.session.signOut();
   running.dispose();
+  await mockStorage.clear();
 });
 
 test('after a kill the task publishes by HTTP, and the drive is saved whole at End', async () => {
@@ -62,7 +64,9 @@ test('after a kill the task publishes by HTTP, and the drive is saved whole at E
   );
   await deliverFixes(...fixes.slice(0, 30));
 
-  device.isAppInForeground = false;
+  // Only then does Android start a killed app for a fix.
+  device.isAlwaysAllowed = true;
+  setOnScreen(false);
   jest.spyOn(launch().ports, 'openSocket').mockReturnValue({ send() {}, close() {} });
   const sentCount = countPositions();
   // Dated after the launch, which on a slow machine takes longer than a position stays fresh.
@@ -116,13 +120,11 @@ test('a keychain that cannot be read is no sign-out: the task stays, and works n
   await eventually(async () => expect(await positions()).toHaveLength(1));
 });
 
-test('without background permission it shares from the foreground, and moves over once allowed', async () => {
-  device.isBackgroundAllowed = false;
-  const { driver, positions } = await driveInConvoy();
+test('without a yes to the locked screen it shares from the foreground, and moves over after one', async () => {
+  const { driver, positions } = await driveInConvoy('foreground');
   expect(driver.convoy.sharing.getState()).toMatchObject({ status: 'sharing', access: 'foreground' });
   await deliverFixes(fixAt(HARBOUR));
   await eventually(async () => expect(await positions()).toHaveLength(1));
-  device.isBackgroundAllowed = true;
   await driver.convoy.requestLocation('background');
   expect(device).toMatchObject({ watcher: null, registered: expect.anything() });
 });

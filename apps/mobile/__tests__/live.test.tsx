@@ -16,7 +16,6 @@ jest.mock('expo-router', () => ({
 }));
 
 test('Convoy Live draws the route and the other car on the native map, speaks alerts, and explains foreground sharing', async () => {
-  device.isBackgroundAllowed = false;
   const [leader, member] = [await newUser(), await newUser()];
   const { id, code } = await leader.api.convoys.create(TO_GASKET_BAY);
   await member.api.convoys.join({ code, consent: true });
@@ -27,6 +26,9 @@ test('Convoy Live draws the route and the other car on the native map, speaks al
   // From here the screen follows a real server and real timers, which no `act` can enclose.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   expect(await screen.findByText('Sharing works only while the app is open.')).toBeTruthy();
+
+  // On iOS a scroll or a bounce around Talk would end the press.
+  for (let view = screen.getByLabelText('Talk'); view; view = view.parent) expect(view.type).not.toBe('RCTScrollView');
 
   await waitFor(() => expect(device.watcher).not.toBeNull());
   await act(() => deliverFixes(fixAt(HARBOUR)));

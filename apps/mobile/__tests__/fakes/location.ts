@@ -1,75 +1,62 @@
 import type { Fix } from '@convoy/core';
 import type * as Location from 'expo-location';
 import type * as TaskManager from 'expo-task-manager';
+import { type AppState, type AppStateStatus, Platform } from 'react-native';
+import { LocationService, toLocation } from './location-service';
 
-interface Device {
-  isBackgroundAllowed: boolean;
-  isAppInForeground: boolean;
-  registered: Location.LocationTaskOptions | null;
-  watcher: Location.LocationCallback | null;
+interface System {
+  device: LocationService;
   task: TaskManager.TaskManagerTaskExecutor | null;
+  appStateListeners: Set<(state: AppStateStatus) => void>;
 }
 
 /** What the operating system holds. It is global so that it outlives the app's modules, as it does a killed app. */
-export const device = ((globalThis as { locationDevice?: Device }).locationDevice ??= {
-  isBackgroundAllowed: true,
-  isAppInForeground: true,
-  registered: null,
-  watcher: null,
+const system = ((globalThis as { fakeSystem?: System }).fakeSystem ??= {
+  device: new LocationService(Platform.OS),
   task: null,
+  appStateListeners: new Set(),
 });
 
-const permission = async (granted: boolean): Promise<Location.LocationPermissionResponse> => ({
-  granted,
-  status: (granted ? 'granted' : 'denied') as Location.PermissionStatus,
-  canAskAgain: true,
-  expires: 'never',
-});
+export const { device } = system;
 
 export const location: Partial<typeof Location> = {
-  getForegroundPermissionsAsync: () => permission(true),
-  // Android answers only once the app is on screen.
-  requestForegroundPermissionsAsync: () =>
-    device.isAppInForeground ? permission(true) : new Promise(() => {}),
-  getBackgroundPermissionsAsync: () => permission(device.isBackgroundAllowed),
-  requestBackgroundPermissionsAsync: () => permission(device.isBackgroundAllowed),
-  hasStartedLocationUpdatesAsync: async () => device.registered !== null,
-  async startLocationUpdatesAsync(_name, options = {}) {
-    if (!device.isAppInForeground && options.foregroundService)
-      throw new Error('Foreground service cannot be started when the application is in the background');
-    device.registered = options;
-  },
-  async stopLocationUpdatesAsync() {
-    if (!device.registered) throw new Error('Task not found');
-    device.registered = null;
-  },
+  ...device.calls,
   async watchPositionAsync(_options, callback) {
-    device.watcher = callback;
-    return { remove: () => void (device.watcher = null) };
+    device.watch(callback);
+    return { remove: () => device.watch(null) };
   },
 };
 
 export const taskManager: Pick<typeof TaskManager, 'defineTask'> = {
-  defineTask: (_name, task) => void (device.task = task as TaskManager.TaskManagerTaskExecutor),
+  defineTask: (_name, task) => void (system.task = task as TaskManager.TaskManagerTaskExecutor),
 };
 
-/** Hands fixes to the app as the system would: to the watcher if there is one, and otherwise to the task. */
+export const appState: Pick<typeof AppState, 'currentState' | 'addEventListener'> = {
+  get currentState() {
+    return device.isAppOnScreen ? 'active' : 'background';
+  },
+  addEventListener(type, listener) {
+    if (type === 'change') system.appStateListeners.add(listener);
+    return { remove: () => void system.appStateListeners.delete(listener) };
+  },
+};
+
+export function setOnScreen(isOnScreen: boolean): void {
+  device.setOnScreen(isOnScreen);
+  for (const listener of system.appStateListeners) listener(appState.currentState);
+}
+
+export function killApp(): void {
+  device.killApp();
+  system.appStateListeners.clear();
+}
+
+/** Hands fixes to the app as the system would, which may be not at all. */
 export async function deliverFixes(...fixes: Fix[]): Promise<void> {
-  const locations = fixes.map(({ ts, lat, lon, accuracyM, speedMps, heading }): Location.LocationObject => ({
-    timestamp: ts,
-    coords: {
-      latitude: lat,
-      longitude: lon,
-      accuracy: accuracyM,
-      speed: speedMps,
-      heading,
-      altitude: null,
-      altitudeAccuracy: null,
-    },
-  }));
-  if (device.watcher) locations.forEach(device.watcher);
-  else if (device.registered)
-    await device.task?.({
+  const locations = fixes.map(toLocation);
+  if (device.isWatcherFed) for (const each of locations) device.watcher?.(each);
+  if (device.isTaskFed)
+    await system.task?.({
       data: { locations },
       error: null,
       executionInfo: { eventId: '1', taskName: 'convoy-location' },

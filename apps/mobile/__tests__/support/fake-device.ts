@@ -61,4 +61,8 @@ jest.mock('@maplibre/maplibre-react-native', () => require('../fakes/map').mapli
 jest.mock('react-native-compressor', (): { Video: Pick<typeof Compressor.Video, 'compress'> } => ({
   Video: { compress: async (uri) => uri },
 }));
-jest.mock('expo-video', () => ({}));
+jest.mock('expo-video', () => require('../fakes/video').video);
+jest.mock('react-native/Libraries/AppState/AppState', () => ({
+  __esModule: true,
+  default: require('../fakes/location').appState,
+}));

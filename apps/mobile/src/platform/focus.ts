@@ -9,3 +9,12 @@ export function onFocusLost(listener: () => void): () => void {
   );
   return () => subscriptions.forEach((subscription) => subscription.remove());
 }
+
+/** Calls back on each return from elsewhere, such as the system's settings or Android's quick switches. */
+export function onFocusGained(listener: () => void): () => void {
+  const subscriptions = [
+    AppState.addEventListener('change', (state) => state === 'active' && listener()),
+    ...(Platform.OS === 'android' ? [AppState.addEventListener('focus', () => listener())] : []),
+  ];
+  return () => subscriptions.forEach((subscription) => subscription.remove());
+}

@@ -1,19 +1,11 @@
-import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { useEffect, useId } from 'react';
-import { AppState } from 'react-native';
+import { useKeepAwake } from 'expo-keep-awake';
 
-/** A browser or a low battery may refuse, and the drive then goes on without it. */
 export function useScreenAwake(): void {
-  // Its own tag, so that closing one driving screen leaves the one under it awake.
-  const tag = useId();
-  useEffect(() => {
-    const hold = (): void => void activateKeepAwakeAsync(tag).catch(() => {});
-    hold();
-    // A browser lets go whenever the page is hidden.
-    const subscription = AppState.addEventListener('change', (state) => state === 'active' && hold());
-    return () => {
-      subscription.remove();
-      deactivateKeepAwake(tag).catch(() => {});
-    };
-  }, [tag]);
+  // Android rejects letting go once the activity is gone, when there is nothing left to hold.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+}
+
+/** A phone app is never refused. */
+export function useMayScreenSleep(): boolean {
+  return false;
 }

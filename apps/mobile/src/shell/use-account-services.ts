@@ -1,11 +1,11 @@
 import type { QueryKey } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 import { queries, queryClient, refresh } from '@/data';
 import { driver } from '@/driver';
 import { QUOTES_KEY } from '@/features/chat/Quote';
 import { usePushes } from '@/features/notifications/use-pushes';
 import { settlePurchases } from '@/features/premium/settle-purchases';
+import { onFocusGained } from '@/platform/focus';
 import { attempt } from '@/ui';
 
 /** What runs for as long as someone is signed in: pushes, and reloading whatever the server says has changed. */
@@ -16,12 +16,8 @@ export function useAccountServices(): void {
     const reload = (...keys: QueryKey[]): void => void refresh(...keys);
     // Most often there is none to settle. Restore, on the Premium screen, shows any failure.
     settlePurchases().catch(() => {});
-    const foreground = AppState.addEventListener(
-      'change',
-      (state) => state === 'active' && attempt(driver.recheckLocation()),
-    );
     const stops = [
-      () => foreground.remove(),
+      onFocusGained(() => attempt(driver.recheckLocation())),
       live.on('welcome', () =>
         reload(
           queries.chat.key(),

@@ -3,6 +3,7 @@ import { clamp } from '@convoy/core';
 import { useVideoPlayer, VideoView } from 'expo-video';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useMayPlayClips } from '@/platform/audio';
 import { Icon, layout, SPACE, Tag, useColors } from '@/ui';
 import { openViewer } from './open-viewer';
 import { OverPhotoButton, PhotoArrows } from './OverPhotoButton';
@@ -32,17 +33,18 @@ function LoopingClip({ url, isMuted }: { url: string; isMuted: boolean }): React
 
 function Clip({ url, isInView }: { url: string; isInView: boolean }): ReactNode {
   const [isMuted, setMuted] = useState(true);
+  const isPlaying = useMayPlayClips() && isInView;
   return (
     <>
       <Icon name="play-circle-outline" size={48} />
-      {isInView && <LoopingClip url={url} isMuted={isMuted} />}
+      {isPlaying && <LoopingClip url={url} isMuted={isMuted} />}
       <Pressable
         role="button"
         aria-label="Open the clip"
         style={StyleSheet.absoluteFill}
         onPress={() => openViewer([url])}
       />
-      {isInView && (
+      {isPlaying && (
         <OverPhotoButton
           icon={isMuted ? 'volume-off' : 'volume-high'}
           label={isMuted ? 'Turn sound on' : 'Turn sound off'}

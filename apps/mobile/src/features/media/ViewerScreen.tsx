@@ -6,6 +6,7 @@ import { useVideoPlayer, VideoView } from 'expo-video';
 import { type ReactNode, useEffect, useState } from 'react';
 import { Animated, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { useMayPlayClips } from '@/platform/audio';
 import { useKeys } from '@/platform/keys';
 import { EmptyState, goBack, layout, SPACE, Tag, useColors } from '@/ui';
 import { viewableUrls } from './open-viewer';
@@ -70,6 +71,7 @@ export function ViewerScreen(): ReactNode {
   const urls = viewableUrls(String(params.urls));
   const [index, setIndex] = useState(Number(params.at) || 0);
   const url = urls[index];
+  const mayPlayClips = useMayPlayClips();
   const step = (by: number): void => setIndex((now) => clamp(now + by, 0, urls.length - 1));
   useKeys({ ArrowLeft: () => step(-1), ArrowRight: () => step(1), Escape: goBack });
   return (
@@ -78,7 +80,7 @@ export function ViewerScreen(): ReactNode {
       {!url ? (
         <EmptyState icon="image-off-outline" title="There is no photo here" />
       ) : url.endsWith('.mp4') ? (
-        <WholeClip url={url} />
+        mayPlayClips ? <WholeClip url={url} /> : <EmptyState icon="microphone" title="Mute your microphone to play this clip" />
       ) : (
         <ZoomablePhoto key={url} url={url} alt={`Photo ${index + 1} of ${urls.length}`} onStep={step} />
       )}

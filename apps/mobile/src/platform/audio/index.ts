@@ -7,36 +7,51 @@ import {
   AudioRecorder,
   RecordingNotificationManager,
 } from 'react-native-audio-api';
+import { useStore } from 'zustand';
+import { log } from '../log';
 import { createOutput } from './output';
-import { changeSession } from './session';
+import { changeSession, isOutputHeld, sessionUses } from './session';
+
+const ACCESS = { Granted: 'granted', Denied: 'denied', Undetermined: 'prompt' } as const;
 
 let capture: { recorder: AudioRecorder; subscription: { remove(): void } } | null = null;
+let output: AudioContext | null = null;
 
-/** Lowers other apps' music while a turn or an alert is spoken. The system refuses during a call. */
-export function setDucking(isDucking: boolean): Promise<void> {
-  return changeSession({ isDucking }).catch(() => {});
+export async function microphoneAccess(): Promise<PermissionState> {
+  return ACCESS[await AudioManager.checkRecordingPermissions()];
 }
 
-async function isMicrophoneAllowed(): Promise<boolean> {
+export async function requestMicrophone(): Promise<boolean> {
   // Asking takes Android's focus even when the answer is known, which would end a press of Talk.
   return (
-    (await AudioManager.checkRecordingPermissions()) === 'Granted' ||
-    (await AudioManager.requestRecordingPermissions()) === 'Granted'
+    (await microphoneAccess()) === 'granted' || (await AudioManager.requestRecordingPermissions()) === 'Granted'
   );
 }
 
+/** On iOS any clip, even a muted one, takes the audio session from an open microphone. */
+export function useMayPlayClips(): boolean {
+  return useStore(sessionUses, ({ microphone }) => Platform.OS !== 'ios' || microphone === 'closed');
+}
+
 export const audio: AudioDevice = {
-  ...createOutput(
-    () => {
-      changeSession({ isPlaying: true }).catch(() => {});
-      return new AudioContext({ sampleRate: VOICE_RATE_HZ });
+  ...createOutput({
+    open() {
+      output = new AudioContext({ sampleRate: VOICE_RATE_HZ });
+      changeSession({ output }).catch(log.failure('play voices'));
+      return output;
     },
-    () => changeSession({ isPlaying: false }),
-  ),
+    async close() {
+      const closing = output?.close();
+      output = null;
+      await closing;
+      await changeSession({ output });
+    },
+    isHeld: isOutputHeld,
+  }),
   cancelsEcho: false,
 
   async openMicrophone(onSamples, { isHandsFree, onStopped }) {
-    if (!(await isMicrophoneAllowed())) throw new Error('The microphone is not allowed');
+    if (!(await requestMicrophone())) throw new Error('The microphone is not allowed');
     const recorder = new AudioRecorder();
     const subscription =
       Platform.OS === 'android'

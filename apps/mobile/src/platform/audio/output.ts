@@ -1,5 +1,6 @@
 import type { AudioDevice } from '@convoy/client';
 import { VOICE_RATE_HZ } from '@convoy/core';
+import { log } from '../log';
 
 /** What the browser's Web Audio and the phone's library of the same shape have in common. */
 interface Context<Buffer, Destination> {
@@ -13,7 +14,13 @@ interface Context<Buffer, Destination> {
     start(atS: number): void;
   };
   resume(): Promise<unknown>;
+}
+
+interface Speaker<Buffer, Destination> {
+  open(): Context<Buffer, Destination>;
   close(): Promise<unknown>;
+  /** Whether it is paused for a moment, and must not be resumed. What is played meanwhile waits. */
+  isHeld?(): boolean;
 }
 
 /** Plays voice through an audio graph, which mixes whatever overlaps. */
@@ -21,16 +28,15 @@ export function createOutput<
   Buffer extends { copyToChannel(samples: Float32Array<ArrayBuffer>, channel: number): void },
   Destination,
 >(
-  openContext: () => Context<Buffer, Destination>,
-  onClosed?: () => unknown,
+  speaker: Speaker<Buffer, Destination>,
 ): Pick<AudioDevice, 'outputTimeS' | 'play' | 'closeOutput'> {
   let context: Context<Buffer, Destination> | null = null;
   return {
     outputTimeS() {
-      context ??= openContext();
-      if (context.state === 'running') return context.currentTime;
+      context ??= speaker.open();
+      if (context.state === 'running' || speaker.isHeld?.()) return context.currentTime;
       // A browser plays nothing before the first tap, and a phone nothing during a call.
-      context.resume().catch(() => {});
+      context.resume().catch(log.failure('play voices'));
       return null;
     },
     play(samples, atS) {
@@ -44,10 +50,7 @@ export function createOutput<
       source.start(Math.round(atS * VOICE_RATE_HZ) / VOICE_RATE_HZ);
     },
     closeOutput() {
-      context
-        ?.close()
-        .then(() => context ?? onClosed?.())
-        .catch(() => {});
+      if (context) speaker.close().catch(log.failure('stop playing voices'));
       context = null;
     },
   };

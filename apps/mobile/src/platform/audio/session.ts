@@ -1,14 +1,21 @@
+import pLimit from 'p-limit';
 import { Platform } from 'react-native';
 import { AudioManager, type IOSOption } from 'react-native-audio-api';
+import { createStore } from 'zustand/vanilla';
 
 interface Uses {
   microphone: 'closed' | 'push-to-talk' | 'hands-free';
-  isPlaying: boolean;
+  /** Where others' voices are playing. */
+  output: { suspend(): Promise<void>; resume(): Promise<void> } | null;
   isDucking: boolean;
 }
 
-let uses: Uses = { microphone: 'closed', isPlaying: false, isDucking: false };
-let lastChange: Promise<void> = Promise.resolve();
+export const sessionUses = createStore<Uses>(() => ({ microphone: 'closed', output: null, isDucking: false }));
+
+const inTurn = pLimit(1);
+/** iOS lowers music when a ducking session becomes active, and gives it back only when that session ends. */
+let activation: { isDucking: boolean } | null = null;
+let isReactivating = false;
 
 const ROUTES: Record<Uses['microphone'], IOSOption[]> = {
   closed: [],
@@ -20,7 +27,8 @@ const ROUTES: Record<Uses['microphone'], IOSOption[]> = {
 function configure({ microphone, isDucking }: Uses): void {
   AudioManager.setAudioSessionOptions({
     iosCategory: microphone === 'closed' ? 'playback' : 'playAndRecord',
-    iosMode: microphone === 'hands-free' ? 'voiceChat' : 'default',
+    // `voiceChat` expects voice processing, which the library lacks, and without it turns all playback down.
+    iosMode: 'default',
     iosOptions: ['mixWithOthers', ...(isDucking ? (['duckOthers'] as const) : []), ...ROUTES[microphone]],
   });
   // On Android this call takes the audio focus. On iOS it only asks to be told when a phone call has ended.
@@ -29,15 +37,39 @@ function configure({ microphone, isDucking }: Uses): void {
   );
 }
 
-/** The options reach iOS only in an active session, and without them a locked or silenced phone says nothing. */
-function activate(): Promise<void> {
-  return AudioManager.setAudioSessionActivity(
-    uses.microphone !== 'closed' || uses.isPlaying || uses.isDucking,
-  );
+async function setActive(isActive: boolean): Promise<void> {
+  const { isDucking } = sessionUses.getState();
+  await AudioManager.setAudioSessionActivity(isActive);
+  activation = isActive ? (activation ?? { isDucking }) : null;
 }
+
+async function reactivate(output: Uses['output']): Promise<void> {
+  isReactivating = true;
+  try {
+    // iOS refuses to end a session that is playing.
+    await output?.suspend();
+    await setActive(false);
+    await setActive(true);
+    await sessionUses.getState().output?.resume();
+  } finally {
+    isReactivating = false;
+  }
+}
+
+function settle(): Promise<void> {
+  const { microphone, output, isDucking } = sessionUses.getState();
+  const isWanted = microphone !== 'closed' || output !== null || isDucking;
+  const isStale = Platform.OS === 'ios' && activation !== null && activation.isDucking !== isDucking;
+  // Ending the session would stop an open microphone, which a locked phone may not be let to open again.
+  return isWanted && isStale && microphone === 'closed' ? reactivate(output) : setActive(isWanted);
+}
+
+/** True for the moment in which the session has paused the output, and will itself resume it. */
+export const isOutputHeld = (): boolean => isReactivating;
 
 /** Sets up the phone's one audio session for all that uses it: the microphone, others' voices and spoken turns. */
 export function changeSession(changes: Partial<Uses>): Promise<void> {
-  configure((uses = { ...uses, ...changes }));
-  return (lastChange = lastChange.then(activate, activate));
+  sessionUses.setState(changes);
+  configure(sessionUses.getState());
+  return inTurn(settle);
 }

@@ -1,8 +1,19 @@
-import type { LocationSource } from '@convoy/client';
+import type { LocationScope, LocationSource } from '@convoy/client';
 import type { Fix } from '@convoy/core';
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
-import { AppState } from 'react-native';
+import pLimit from 'p-limit';
+import { AppState, Platform } from 'react-native';
+import { log } from '../log';
+import {
+  forbidWhenLocked,
+  isAlwaysAllowed,
+  isAppOnScreen,
+  locationAccess,
+  requestLocationAccess,
+} from './access';
+
+export { isAlwaysAllowed, requestAlways } from './access';
 
 export const LOCATION_TASK = 'convoy-location';
 export const CAN_TRACK_IN_BACKGROUND: boolean = true;
@@ -14,37 +25,48 @@ const EVERY_SECOND = {
   timeInterval: 1000,
 };
 
+const inTurn = pLimit(1);
 let isInCar = false;
-let listener: ((fixes: Fix[]) => Promise<void>) | null = null;
-/** On the foreground's fixes, or while the task runs, on the app coming to the screen. */
-let watching: { remove(): void } | null = null;
+let wanted: { onFixes: (fixes: Fix[]) => Promise<void>; scope: LocationScope } | null = null;
+let watcher: { remove(): void } | null = null;
+let appStateSubscription: { remove(): void } | null = null;
 
 function toFix({ timestamp: ts, coords }: Location.LocationObject): Fix {
   const { latitude: lat, longitude: lon, accuracy: accuracyM, speed: speedMps, heading } = coords;
   return { ts, lat, lon, accuracyM, speedMps, heading };
 }
 
-function startTask(): Promise<void> {
-  const foregroundService = {
-    notificationTitle: 'Drive under way',
-    notificationBody: 'Your location is in use until you leave or the drive ends.',
-  };
-  const start = (more: Location.LocationTaskOptions): Promise<void> =>
-    Location.startLocationUpdatesAsync(LOCATION_TASK, {
-      ...EVERY_SECOND,
-      activityType: Location.ActivityType.AutomotiveNavigation,
-      showsBackgroundLocationIndicator: true,
-      pausesUpdatesAutomatically: false,
-      ...more,
-    });
-  // Android refuses a foreground service unless the app is on screen. While it guides, Android Auto has its own.
-  return start({ foregroundService }).catch((error: unknown) =>
-    isInCar ? start({}) : Promise.reject(error),
-  );
+function serviceNotice(scope: LocationScope): Location.LocationTaskServiceOptions {
+  return scope === 'background'
+    ? {
+        notificationTitle: 'Drive under way',
+        notificationBody: 'Your location is in use until you leave or the drive ends.',
+      }
+    : {
+        notificationTitle: 'Connected to your car',
+        notificationBody: 'Your location is in use for the car’s map. It is not shared or recorded.',
+      };
 }
 
-export function setInCar(isConnected: boolean): void {
-  isInCar = isConnected;
+function registerTask(more: Location.LocationTaskOptions = {}): Promise<void> {
+  return Location.startLocationUpdatesAsync(LOCATION_TASK, {
+    ...EVERY_SECOND,
+    activityType: Location.ActivityType.AutomotiveNavigation,
+    showsBackgroundLocationIndicator: true,
+    pausesUpdatesAutomatically: false,
+    ...more,
+  });
+}
+
+/** False where Android lets no task start: from a pocket, without "all the time". */
+async function runTask(scope: LocationScope): Promise<boolean> {
+  // Also when it counts as started: a task restored after a kill has no service, and one that met the switch off no fixes.
+  if (isAppOnScreen() || Platform.OS === 'ios') await registerTask({ foregroundService: serviceNotice(scope) });
+  else if (await Location.hasStartedLocationUpdatesAsync(LOCATION_TASK)) return true;
+  // With no service of its own it gets a few fixes an hour, unless Android Auto's is running.
+  else if (isInCar && (await isAlwaysAllowed())) await registerTask();
+  else return false;
+  return true;
 }
 
 async function stopTask(): Promise<void> {
@@ -52,9 +74,40 @@ async function stopTask(): Promise<void> {
     await Location.stopLocationUpdatesAsync(LOCATION_TASK);
 }
 
-function stopWatch(): void {
-  watching?.remove();
-  watching = null;
+/** Makes the system's location service match what is wanted. */
+async function settle(): Promise<void> {
+  watcher?.remove();
+  watcher = null;
+  if (!wanted) return stopTask();
+  const { scope } = wanted;
+  const access = await locationAccess();
+  // Android would start the task without complaint, and never deliver a fix.
+  if (access === 'off') throw new Error('Location is switched off on this phone.');
+  const mustOutlastScreen = isInCar || (scope === 'background' && access === 'background');
+  if (mustOutlastScreen && (await runTask(scope))) return;
+  if (mustOutlastScreen && !isInCar) throw new Error('Location can start only while the app is open.');
+  await stopTask();
+  if (isAppOnScreen() || isInCar)
+    watcher = await Location.watchPositionAsync(
+      { ...EVERY_SECOND, mayShowUserSettingsDialog: false },
+      (location) => void wanted?.onFixes([toFix(location)]),
+    );
+}
+
+function review(): void {
+  if (wanted) inTurn(settle).catch(log.failure('restart location'));
+}
+
+/** A car's display shows the app while the phone's own screen does not. */
+export function setInCar(isConnected: boolean): void {
+  isInCar = isConnected;
+  review();
+}
+
+/** Takes back the driver's yes to "Keep sharing with the screen locked?". */
+export async function stopTrackingWhenLocked(): Promise<void> {
+  await forbidWhenLocked();
+  review();
 }
 
 /** Defines the location task. `restore` reads the stored session and drive, and starts tracking if they call for it. */
@@ -63,52 +116,37 @@ export function onBackgroundLaunch(restore: () => Promise<void>): void {
     // A rejection here, as from storage on a locked phone, leaves the task in place to try again.
     await restore();
     // A registration outlives the drive that made it if the app was killed at the wrong moment.
-    if (!listener) await stopTask();
+    if (!wanted) await inTurn(settle);
+    else if (error) log.note('get a fix', error);
     // Awaited, since Android runs JavaScript in the background only until this returns.
-    else if (!error) await listener(data.locations.map(toFix));
+    else await wanted.onFixes(data.locations.map(toFix));
   });
 }
 
 export const locationSource: LocationSource = {
-  async access() {
-    const { status, ios, android } = await Location.getForegroundPermissionsAsync();
-    if (status !== Location.PermissionStatus.GRANTED)
-      return status === Location.PermissionStatus.DENIED ? 'denied' : 'undetermined';
-    if (ios?.accuracy === 'reduced' || android?.accuracy === 'coarse') return 'approximate';
-    return (await Location.getBackgroundPermissionsAsync()).granted ? 'background' : 'foreground';
-  },
+  access: locationAccess,
+  requestAccess: requestLocationAccess,
 
-  async requestAccess(level) {
-    const access = await locationSource.access();
-    // Android answers a request only once the app is on screen, which from a car's display may be never.
-    if (access === level || access === 'background') return access;
-    await (level === 'background'
-      ? Location.requestBackgroundPermissionsAsync()
-      : Location.requestForegroundPermissionsAsync());
-    return locationSource.access();
-  },
-
-  async start(onFixes, scope) {
-    listener = onFixes;
-    stopWatch();
-    if (scope !== 'background' || (await locationSource.access()) !== 'background') {
-      await stopTask();
-      watching = await Location.watchPositionAsync(
-        EVERY_SECOND,
-        (location) => void listener?.([toFix(location)]),
-      );
-    } else {
-      // Registering again from the background would drop the service that a running task has.
-      if (!(await Location.hasStartedLocationUpdatesAsync(LOCATION_TASK))) await startTask();
-      watching = AppState.addEventListener('change', (state) => {
-        if (state === 'active') startTask().catch(() => {});
-      });
+  async start(onFixes, scope = 'foreground') {
+    const before = wanted;
+    const asked = (wanted = { onFixes, scope });
+    // A service can start only on screen, and the library ends every watcher on leaving it.
+    appStateSubscription ??= AppState.addEventListener('change', (state) => {
+      if (state === 'active' || (state === 'background' && watcher)) review();
+    });
+    try {
+      await inTurn(settle);
+    } catch (error) {
+      // Nobody stops what failed to start, so it must not start by itself later.
+      if (wanted === asked) wanted = before;
+      throw error;
     }
   },
 
-  async stop() {
-    listener = null;
-    stopWatch();
-    await stopTask();
+  stop() {
+    wanted = null;
+    appStateSubscription?.remove();
+    appStateSubscription = null;
+    return inTurn(settle);
   },
 };
