@@ -71,7 +71,13 @@ describe.each(Object.keys(eas.build))('the %s profile', (name) => {
 
   test('declares background location, voice and links', () => {
     const { plist, entitlements, manifest, gradleProperties } = project;
-    for (const key of ['LocationWhenInUse', 'LocationAlwaysAndWhenInUse', 'Microphone', 'PhotoLibrary', 'Camera'])
+    for (const key of [
+      'LocationWhenInUse',
+      'LocationAlwaysAndWhenInUse',
+      'Microphone',
+      'PhotoLibrary',
+      'Camera',
+    ])
       expect(plist).toContain(`NS${key}UsageDescription`);
     for (const mode of ['location', 'audio'])
       expect(/UIBackgroundModes<\/key>(.*?)<\/array>/s.exec(plist)[1]).toContain(`<string>${mode}</string>`);

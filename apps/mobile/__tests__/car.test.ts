@@ -62,7 +62,9 @@ test('with no screen opened, a place picked in the car starts guidance, and the 
   });
   expect(car.estimates.distanceRemaining).toEqual({ unit: 'kilometers', value: expect.closeTo(12, -1) });
   car.map.onStopNavigation();
-  await eventually(() => expect([car.trip, driver.recorder.state.getState().recording]).toEqual([null, null]));
+  await eventually(() =>
+    expect([car.trip, driver.recorder.state.getState().recording]).toEqual([null, null]),
+  );
   expect(car.alerts).toEqual([]);
   car.listeners.get('didDisconnect')();
   await eventually(() => expect(device.registered).toBeNull());

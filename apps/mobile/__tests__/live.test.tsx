@@ -28,7 +28,8 @@ test('Convoy Live draws the route and the other car on the native map, speaks al
   expect(await screen.findByText('Sharing works only while the app is open.')).toBeTruthy();
 
   // On iOS a scroll or a bounce around Talk would end the press.
-  for (let view = screen.getByLabelText('Talk'); view; view = view.parent) expect(view.type).not.toBe('RCTScrollView');
+  for (let view = screen.getByLabelText('Talk'); view; view = view.parent)
+    expect(view.type).not.toBe('RCTScrollView');
 
   await waitFor(() => expect(device.watcher).not.toBeNull());
   await act(() => deliverFixes(fixAt(HARBOUR)));

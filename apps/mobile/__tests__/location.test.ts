@@ -63,12 +63,15 @@ test('a task that outlived a kill gets its foreground service back when the app 
   expect(await doFixesArrive()).toBe(true);
 });
 
-test.each(['before', 'after'])('a car’s idle map follows a phone that was locked %s it was plugged in', async (when) => {
-  setOnScreen(when === 'after');
-  setInCar(true);
-  await locationSource.start(onFixes, 'foreground');
-  setOnScreen(false);
-  expect(await doFixesArrive()).toBe(true);
-  setInCar(false);
-  expect(await doFixesArrive()).toBe(false);
-});
+test.each(['before', 'after'])(
+  'a car’s idle map follows a phone that was locked %s it was plugged in',
+  async (when) => {
+    setOnScreen(when === 'after');
+    setInCar(true);
+    await locationSource.start(onFixes, 'foreground');
+    setOnScreen(false);
+    expect(await doFixesArrive()).toBe(true);
+    setInCar(false);
+    expect(await doFixesArrive()).toBe(false);
+  },
+);

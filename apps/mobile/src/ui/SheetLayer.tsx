@@ -10,7 +10,13 @@ export interface SheetLayerProps {
 /** Puts a sheet above the whole app. */
 export function SheetLayer({ title, onClose, children }: SheetLayerProps): ReactNode {
   return (
-    <Modal transparent aria-label={title} onRequestClose={onClose} statusBarTranslucent navigationBarTranslucent>
+    <Modal
+      transparent
+      aria-label={title}
+      onRequestClose={onClose}
+      statusBarTranslucent
+      navigationBarTranslucent
+    >
       {children}
     </Modal>
   );

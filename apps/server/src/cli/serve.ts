@@ -4,7 +4,7 @@ import type { Application } from '../application';
 import { HAS_VALHALLA, NO_VALHALLA } from '../geo/regions/valhalla';
 import { readSettings } from '../runtime/settings';
 import { startServer } from '../server';
-import { lanAddresses, lanCertificate } from './lan';
+import { AUTHORITY_PATH, lanAddresses, lanOptions } from './lan';
 import { closeOnSignal } from './signals';
 
 const PUBLIC_MAPS = {
@@ -34,8 +34,7 @@ async function serve({ lan, publicMaps }: { lan?: boolean; publicMaps?: boolean 
     ...(lan && { HOST: '0.0.0.0' }),
   });
   const addresses = lan ? lanAddresses() : [];
-  const tls = lan ? await lanCertificate(settings.DATA_DIR, addresses) : undefined;
-  const server = await startServer(settings, { tls });
+  const server = await startServer(settings, lan ? await lanOptions(settings.DATA_DIR, addresses) : {});
   closeOnSignal(server.close);
 
   console.log(`\nCar Convoy Social is running at ${settings.PUBLIC_URL ?? server.url}`);
@@ -43,6 +42,9 @@ async function serve({ lan, publicMaps }: { lan?: boolean; publicMaps?: boolean 
     const url = `https://${address}:${server.port}`;
     console.log(`\nOn a phone on this network, open ${url} and accept the certificate:`);
     console.log(await QRCode.toString(url, { type: 'terminal', small: true }));
+    console.log(
+      `For an iPhone, or to open the app with no signal, also install and trust ${url}${AUTHORITY_PATH}`,
+    );
   }
   if (lan && addresses.length === 0) console.log('This machine is on no network that a phone could reach.');
   console.log(publicMaps ? PUBLIC_MAPS_WARNING : await describeMaps(server));

@@ -46,25 +46,25 @@ export function CarScreen(): ReactNode {
     </>
   );
   const keys = convoy ? (
-          <>
-            <TalkKey />
-            <DriveKey icon="bullhorn" label="Alert" ground="primary" onPress={() => setSheet('alert')} />
-            <MuteKey />
-          </>
-        ) : (
-          <>
-            <DriveKey {...search} ground={course ? undefined : 'primary'} />
-            {isSolo ? (
-              <DriveKey icon="stop" label="Stop" onPress={() => attempt(stopDrive())} />
-            ) : (
-              <DriveKey
-                icon="record-circle-outline"
-                label="Record"
-                onPress={() => attempt(driver.solo.start(course))}
-              />
-            )}
-          </>
-        );
+    <>
+      <TalkKey />
+      <DriveKey icon="bullhorn" label="Alert" ground="primary" onPress={() => setSheet('alert')} />
+      <MuteKey />
+    </>
+  ) : (
+    <>
+      <DriveKey {...search} ground={course ? undefined : 'primary'} />
+      {isSolo ? (
+        <DriveKey icon="stop" label="Stop" onPress={() => attempt(stopDrive())} />
+      ) : (
+        <DriveKey
+          icon="record-circle-outline"
+          label="Record"
+          onPress={() => attempt(driver.solo.start(course))}
+        />
+      )}
+    </>
+  );
   return (
     <DriveLayout
       channel={convoy && driver.convoy.channel(convoy.id)}

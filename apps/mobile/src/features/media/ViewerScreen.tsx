@@ -80,7 +80,11 @@ export function ViewerScreen(): ReactNode {
       {!url ? (
         <EmptyState icon="image-off-outline" title="There is no photo here" />
       ) : url.endsWith('.mp4') ? (
-        mayPlayClips ? <WholeClip url={url} /> : <EmptyState icon="microphone" title="Mute your microphone to play this clip" />
+        mayPlayClips ? (
+          <WholeClip url={url} />
+        ) : (
+          <EmptyState icon="microphone" title="Mute your microphone to play this clip" />
+        )
       ) : (
         <ZoomablePhoto key={url} url={url} alt={`Photo ${index + 1} of ${urls.length}`} onStep={step} />
       )}

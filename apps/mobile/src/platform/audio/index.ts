@@ -24,7 +24,8 @@ export async function microphoneAccess(): Promise<PermissionState> {
 export async function requestMicrophone(): Promise<boolean> {
   // Asking takes Android's focus even when the answer is known, which would end a press of Talk.
   return (
-    (await microphoneAccess()) === 'granted' || (await AudioManager.requestRecordingPermissions()) === 'Granted'
+    (await microphoneAccess()) === 'granted' ||
+    (await AudioManager.requestRecordingPermissions()) === 'Granted'
   );
 }
 

@@ -27,9 +27,7 @@ interface Speaker<Buffer, Destination> {
 export function createOutput<
   Buffer extends { copyToChannel(samples: Float32Array<ArrayBuffer>, channel: number): void },
   Destination,
->(
-  speaker: Speaker<Buffer, Destination>,
-): Pick<AudioDevice, 'outputTimeS' | 'play' | 'closeOutput'> {
+>(speaker: Speaker<Buffer, Destination>): Pick<AudioDevice, 'outputTimeS' | 'play' | 'closeOutput'> {
   let context: Context<Buffer, Destination> | null = null;
   return {
     outputTimeS() {

@@ -10,7 +10,11 @@ interface Uses {
   isDucking: boolean;
 }
 
-export const sessionUses = createStore<Uses>(() => ({ microphone: 'closed', output: null, isDucking: false }));
+export const sessionUses = createStore<Uses>(() => ({
+  microphone: 'closed',
+  output: null,
+  isDucking: false,
+}));
 
 const inTurn = pLimit(1);
 /** iOS lowers music when a ducking session becomes active, and gives it back only when that session ends. */

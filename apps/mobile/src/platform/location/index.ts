@@ -61,7 +61,8 @@ function registerTask(more: Location.LocationTaskOptions = {}): Promise<void> {
 /** False where Android lets no task start: from a pocket, without "all the time". */
 async function runTask(scope: LocationScope): Promise<boolean> {
   // Also when it counts as started: a task restored after a kill has no service, and one that met the switch off no fixes.
-  if (isAppOnScreen() || Platform.OS === 'ios') await registerTask({ foregroundService: serviceNotice(scope) });
+  if (isAppOnScreen() || Platform.OS === 'ios')
+    await registerTask({ foregroundService: serviceNotice(scope) });
   else if (await Location.hasStartedLocationUpdatesAsync(LOCATION_TASK)) return true;
   // With no service of its own it gets a few fixes an hour, unless Android Auto's is running.
   else if (isInCar && (await isAlwaysAllowed())) await registerTask();

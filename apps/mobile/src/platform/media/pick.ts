@@ -45,12 +45,14 @@ async function keepPicked(asset: ImagePicker.ImagePickerAsset): Promise<KeptFile
  * this device cannot read, such as HEIC in most browsers, is kept as it is, with a size of 0.
  */
 export async function pickMedia({ limit, allowsClip }: PickOptions): Promise<KeptFile[]> {
-  const { assets } = await openSystemSheet(() => ImagePicker.launchImageLibraryAsync({
-    mediaTypes: allowsClip ? ['images', 'videos'] : ['images'],
-    allowsMultipleSelection: limit > 1,
-    selectionLimit: limit,
-    orderedSelection: true,
-  }));
+  const { assets } = await openSystemSheet(() =>
+    ImagePicker.launchImageLibraryAsync({
+      mediaTypes: allowsClip ? ['images', 'videos'] : ['images'],
+      allowsMultipleSelection: limit > 1,
+      selectionLimit: limit,
+      orderedSelection: true,
+    }),
+  );
   if (!assets) return [];
   if (assets.length > limit) throw new Error(`There is room for ${limit} more. Choose fewer.`);
   if (assets.some(({ type }) => type === 'video')) {
