@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { CHROMIUM_FLAGS } from './scripts/chromium';
+import { CHROMIUM_FLAGS, findHeadlessShell } from './scripts/chromium';
 
 export default defineConfig({
   testDir: 'e2e',
@@ -15,8 +15,10 @@ export default defineConfig({
     timezoneId: 'Europe/London',
     // Filling the offline cache is slow, so only tests of it turn it on.
     serviceWorkers: 'block',
+    // With no GPU, a map that glides takes a whole core. Tests of motion turn it back on.
+    reducedMotion: 'reduce',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: process.env.CHROMIUM_PATH, args: CHROMIUM_FLAGS },
+    launchOptions: { executablePath: findHeadlessShell() ?? process.env.CHROMIUM_PATH, args: CHROMIUM_FLAGS },
   },
 });

@@ -19,6 +19,8 @@ export default defineConfig({
             : ['**/cluster.test.ts'],
           globalSetup: 'apps/server/test/global-setup.ts',
           setupFiles: 'apps/server/test/file-setup.ts',
+          // Loading the server's libraries takes longer than most files' tests, so files share a worker's.
+          isolate: false,
           testTimeout,
           hookTimeout: 120_000,
           expect: { poll: { timeout: 10_000 } },

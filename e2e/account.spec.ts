@@ -69,8 +69,11 @@ test('account: an unreachable server shows an error with Retry', async ({ page, 
 });
 
 test('account: Chromium offers to install the web app', async ({ playwright, launchOptions }) => {
-  // A private window, which the other tests use, can install nothing.
-  const context = await playwright.chromium.launchPersistentContext('', launchOptions);
+  // Only the whole browser can install an app, and not from a private window.
+  const context = await playwright.chromium.launchPersistentContext('', {
+    ...launchOptions,
+    executablePath: process.env.CHROMIUM_PATH,
+  });
   const page = await context.newPage();
   const devtools = await context.newCDPSession(page);
   const errors = async () => (await devtools.send('Page.getInstallabilityErrors')).installabilityErrors;

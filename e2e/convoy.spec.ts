@@ -45,7 +45,7 @@ test('convoy: after Start the leader turns a stranger away, and an invitation ou
 });
 
 test('acceptance 4: a member’s marker moves on the leader’s map within 5 s', async ({ visit }) => {
-  const { leader, member, line } = await underWay(visit, { memberM: 4050 });
+  const { leader, member, line } = await underWay(visit, { memberM: 4050, reducedMotion: 'no-preference' });
   await expect.poll(() => markerOf(leader, member)).toBeDefined();
   await expect(leader.page.getByTestId('turn-card')).toContainText(/km|m/);
   const before = await markerOf(leader, member);

@@ -1,7 +1,7 @@
 import { writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { CHROMIUM_FLAGS } from '../scripts/chromium';
+import { CHROMIUM_FLAGS, findHeadlessShell } from '../scripts/chromium';
 import { button, expect, test } from './support/fixtures';
 import { convoyCommand } from './support/operator';
 import { rowOf, underWay } from './support/scenes';
@@ -42,7 +42,7 @@ function writeSpeech() {
 
 test.use({
   launchOptions: {
-    executablePath: process.env.CHROMIUM_PATH,
+    executablePath: findHeadlessShell() ?? process.env.CHROMIUM_PATH,
     args: [
       ...CHROMIUM_FLAGS,
       '--use-fake-ui-for-media-stream',

@@ -1,16 +1,16 @@
 import { appendFileSync } from 'node:fs';
-import { mkdir, mkdtemp, rm } from 'node:fs/promises';
+import { cp, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { addTestIsland } from '../../apps/server/src/demo/demo';
+import { preparedDatabase, preparedIsland } from '../../apps/server/test/prepared-data';
 import { spawnServer } from '../../apps/server/test/server-process';
 
 export default async function startServer() {
   const folder = await mkdtemp(join(tmpdir(), 'convoy-e2e-'));
   const dataDir = join(folder, 'data');
   const terminal = join(folder, 'terminal.txt');
-  await mkdir(dataDir);
-  await addTestIsland(dataDir);
+  for (const part of await Promise.all([preparedDatabase(), preparedIsland()]))
+    await cp(part, dataDir, { recursive: true });
   const server = await spawnServer(['serve'], { DATA_DIR: dataDir }, (text) =>
     appendFileSync(terminal, text),
   );

@@ -1,4 +1,8 @@
+import { afterAll, vi } from 'vitest';
 import { pushService } from './push-service';
 
 // Expo's SDK reads this once, when it is imported. Set before every test file, it keeps them all off the real service.
-process.env.EXPO_BASE_URL = await pushService.open();
+process.env.EXPO_BASE_URL ??= await pushService.open();
+
+// The worker goes on to another file.
+afterAll(() => void vi.restoreAllMocks());

@@ -6,6 +6,7 @@ const { join } = require('node:path');
 module.exports = async () => {
   const script = join(__dirname, 'server.mts');
   const server = spawn(process.execPath, ['--import', 'tsx', script], {
+    cwd: join(__dirname, '../../../..'),
     stdio: ['ignore', 'inherit', 'inherit', 'ipc'],
   });
   const [url] = await Promise.race([once(server, 'message'), once(server, 'exit').then(() => [])]);
