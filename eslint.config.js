@@ -3,7 +3,7 @@ import expo from 'eslint-config-expo/flat.js';
 import typescript from 'typescript-eslint';
 
 const TESTS = ['**/*.test.{ts,tsx}', 'e2e/**', 'apps/mobile/__tests__/**'];
-const WORKSPACES = ['core', 'contract', 'client', 'sim', 'server', 'mobile'];
+const WORKSPACES = ['core', 'words', 'contract', 'client', 'sim', 'server', 'mobile'];
 
 const NO_NODE = { group: ['node:*'], message: 'This code also runs on phones.' };
 const NO_REACT = { group: ['react', 'react-*', 'expo', 'expo-*'], message: 'This code has no screen.' };
@@ -65,13 +65,14 @@ export default defineConfig(
   { files: ['apps/mobile/**/*.js', ...TESTS], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   { files: ['apps/mobile/**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   boundary('packages/core/**', [], NO_NODE, NO_REACT),
-  boundary('packages/contract/**', ['core'], NO_NODE, NO_REACT),
-  boundary('packages/client/**', ['core', 'contract'], NO_NODE, NO_REACT),
-  boundary('packages/sim/**', ['core', 'contract', 'client'], NO_REACT),
-  boundary('apps/server/src/**', ['core', 'contract']),
-  boundary('apps/server/src/demo/**', ['core', 'contract', 'sim']),
-  boundary('apps/mobile/{app,src}/**', ['core', 'contract', 'client'], NO_NODE, NO_DEVICE),
-  boundary('apps/mobile/src/platform/**', ['core', 'contract', 'client'], NO_NODE),
+  boundary('packages/words/**', ['core'], NO_NODE, NO_REACT),
+  boundary('packages/contract/**', ['core', 'words'], NO_NODE, NO_REACT),
+  boundary('packages/client/**', ['core', 'words', 'contract'], NO_NODE, NO_REACT),
+  boundary('packages/sim/**', ['core', 'words', 'contract', 'client'], NO_REACT),
+  boundary('apps/server/src/**', ['core', 'words', 'contract']),
+  boundary('apps/server/src/demo/**', ['core', 'words', 'contract', 'sim']),
+  boundary('apps/mobile/{app,src}/**', ['core', 'words', 'contract', 'client'], NO_NODE, NO_DEVICE),
+  boundary('apps/mobile/src/platform/**', ['core', 'words', 'contract', 'client'], NO_NODE),
   {
     files: ['packages/core/**'],
     ignores: TESTS,

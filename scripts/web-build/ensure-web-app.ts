@@ -12,7 +12,8 @@ const RELOADER = `setInterval(async () => (await (await fetch('/${BUILD_ID_FILE}
 
 export const WEB_SOURCES = [
   ...['app', 'src', 'web', 'public', 'index.ts', 'app.config.ts'].map((name) => join(MOBILE_DIR, name)),
-  ...['core', 'contract', 'client'].map((name) => `packages/${name}/src`),
+  ...['core', 'words', 'contract', 'client'].map((name) => `packages/${name}/src`),
+  'packages/words/catalogues',
   'scripts/web-build',
   'package-lock.json',
 ];

@@ -1,3 +1,4 @@
+import { t } from '@convoy/words';
 import type { ErrorBoundaryProps } from 'expo-router';
 import type { ReactNode } from 'react';
 import { PaperProvider, Surface } from 'react-native-paper';
@@ -10,9 +11,9 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
       <Surface style={layout.fill}>
         <EmptyState
           icon="car-wrench"
-          title="This screen broke down"
+          title={t('This screen broke down')}
           message={error.message}
-          actions={[{ label: 'Retry', onPress: () => void retry() }]}
+          actions={[{ label: t('Retry'), onPress: () => void retry() }]}
         />
       </Surface>
     </PaperProvider>

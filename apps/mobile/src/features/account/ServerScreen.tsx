@@ -1,4 +1,5 @@
 import { checkServer, ServerAddress } from '@convoy/client';
+import { t } from '@convoy/words';
 import { type ReactNode, useState } from 'react';
 import { z } from 'zod';
 import { driver } from '@/driver';
@@ -19,14 +20,14 @@ export function ServerScreen({ isFirstRun }: { isFirstRun?: boolean }): ReactNod
     form.setValue('address', text);
   };
   return (
-    <Screen title="Your club’s server" onBack={isFirstRun ? null : goBack}>
+    <Screen title={t('Your club’s server')} onBack={isFirstRun ? null : goBack}>
       <Text muted>
-        Your account and your location go to this server and nowhere else. Changing it signs you out.
+        {t('Your account and your location go to this server and nowhere else. Changing it signs you out.')}
       </Text>
       <Field
         control={form.control}
         name="address"
-        label="Server address"
+        label={t('Server address')}
         placeholder="convoy.example.org"
         inputMode="url"
         autoCapitalize="none"
@@ -34,16 +35,16 @@ export function ServerScreen({ isFirstRun }: { isFirstRun?: boolean }): ReactNod
         onSubmitEditing={form.submit}
       />
       <FormFailure form={form} />
-      <Button label="Connect" isBusy={form.formState.isSubmitting} onPress={form.submit} />
+      <Button label={t('Connect')} isBusy={form.formState.isSubmitting} onPress={form.submit} />
       {CAN_SCAN && (
         <Button
           kind="secondary"
           icon="qrcode-scan"
-          label="Scan its QR code"
+          label={t('Scan its QR code')}
           onPress={() => setScanning(true)}
         />
       )}
-      <Sheet title="Scan the server’s code" isOpen={isScanning} onClose={() => setScanning(false)}>
+      <Sheet title={t('Scan the server’s code')} isOpen={isScanning} onClose={() => setScanning(false)}>
         <QrScanner onScan={takeScan} />
       </Sheet>
     </Screen>

@@ -1,3 +1,4 @@
+import { t } from '@convoy/words';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Screen, Text } from '@/ui';
@@ -17,7 +18,7 @@ const TERMS = {
 
 export function TermsScreen(): ReactNode {
   return (
-    <Screen title="Terms of use">
+    <Screen title={t('Terms of use')}>
       {Object.entries(TERMS).map(([title, text]) => (
         <View key={title}>
           <Text role="heading" variant="headlineSmall">

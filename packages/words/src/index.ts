@@ -1,0 +1,3 @@
+export * from './formats';
+export * from './languages';
+export * from './reader';
