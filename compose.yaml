@@ -1,4 +1,5 @@
 # Put DOMAIN, POSTGRES_PASSWORD (letters and digits) and SMTP_URL in a file named .env, then: docker compose up -d
+# Any other setting of the server can go in that file too.
 services:
   proxy:
     image: caddy:2
@@ -9,12 +10,13 @@ services:
 
   convoy:
     build: .
+    env_file: [{ path: .env, required: false }]
     environment:
       PUBLIC_URL: https://${DOMAIN:?}
       TRUST_PROXY: '1'
       DATABASE_URL: postgres://convoy:${POSTGRES_PASSWORD:?}@postgres/convoy
       VALKEY_URL: redis://valkey
-      SMTP_URL: ${SMTP_URL:-}
+      SMTP_URL: ${SMTP_URL:?without mail, sign-in codes would be written to the log}
     volumes: ['data:/data']
     depends_on:
       postgres: { condition: service_healthy }

@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { ISLAND_PLACES, islandPoint } from '@convoy/sim';
+import { strFromU8, unzipSync } from 'fflate';
 import { signUp } from '../apps/server/test/accounts';
 import { taggedPhoto } from '../apps/server/test/media';
 import { clubOf, newEvent, postAs } from '../apps/server/test/social';
@@ -190,7 +191,8 @@ test('settings: units, export and deleting the account', async ({ visit }) => {
   await expect.poll(async () => (await api.account.get()).units).toBe('mi');
   const download = page.waitForEvent('download');
   await button(page, 'Export my data').click();
-  expect(JSON.parse(readFileSync(await (await download).path(), 'utf8')).account.email).toBe(email);
+  const exported = unzipSync(readFileSync(await (await download).path()));
+  expect(JSON.parse(strFromU8(exported['account.json'])).account.email).toBe(email);
   await button(page, /^Premium/).click();
   await expect(page.getByText('This server has no store set up')).toBeVisible();
   await button(page, 'Back').click();

@@ -1,5 +1,6 @@
 import { mkdir } from 'node:fs/promises';
 import { stampDataDir } from './database/migrations';
+import { addExportParts } from './export-parts';
 import { answerOperatorCommands } from './operator/channel';
 import { sweepStagingDirs } from './operator/staging';
 import { lockFolder } from './runtime/folder-lock';
@@ -29,11 +30,13 @@ export async function openApplication(settings: Settings, clock: Clock = systemC
     onClose(() => lock?.release());
     const infrastructure = await openInfrastructure(settings, clock, onClose);
     const services = createServices(infrastructure);
+    addExportParts(services, infrastructure.database);
     infrastructure.jobs.every('sweep-staging', '27 * * * *', () =>
       sweepStagingDirs(settings.DATA_DIR, clock.now()),
     );
     await infrastructure.jobs.open();
     onClose(() => infrastructure.jobs.stop());
+    await services.postedDrives.checkStoredTraces();
     const application = { infrastructure, services, close };
     lock?.onConnection((socket) => void answerOperatorCommands(socket, application));
     return application;

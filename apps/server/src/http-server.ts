@@ -4,6 +4,7 @@ import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import Fastify, { type FastifyInstance } from 'fastify';
 import type { Application } from './application';
+import { serveExport } from './features/account/http';
 import { serveDriveFiles } from './features/drives/routes';
 import { serveEventFiles } from './features/events/routes';
 import { serveMedia } from './features/media/http';
@@ -93,6 +94,7 @@ export async function createHttpServer(
   await serveApi(http, application, router);
   await serveRouteImport(http, application);
   serveMaps(http, application);
+  serveExport(http, application);
   serveDriveFiles(http, application);
   serveEventFiles(http, application);
   serveLinkAssociations(http, settings);

@@ -1,5 +1,3 @@
-import type { Contract } from '@convoy/contract';
-import type { Router } from '@orpc/server';
 import { accountRoutes, authRoutes } from './features/account/routes';
 import { chatRoutes } from './features/chat/routes';
 import { clubRoutes } from './features/clubs/routes';
@@ -17,9 +15,9 @@ import { watchRoutes } from './features/watch/routes';
 import { postalRoutes } from './geo/postal/routes';
 import { geoRoutes } from './geo/routes';
 import { voiceRoutes } from './features/voice/routes';
-import type { RequestContext } from './http/endpoints';
+import type { ApiRouter } from './http/endpoints';
 
-export const router: Router<Contract, RequestContext> = {
+export const router: ApiRouter = {
   account: accountRoutes,
   auth: authRoutes,
   notifications: notificationRoutes,

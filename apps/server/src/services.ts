@@ -2,12 +2,14 @@ import { MediaAccess } from './access/media';
 import { Accounts } from './features/account/accounts';
 import { Auth } from './features/account/auth';
 import { DataExport } from './features/account/data-export';
+import { ExportLinks } from './features/account/export-links';
 import { OneTimeCodes } from './features/account/one-time-codes';
 import { Sessions } from './features/account/sessions';
 import { Messages } from './features/chat/messages';
 import { Threads } from './features/chat/threads';
 import { ClubDrives } from './features/clubs/club-drives';
 import { Clubs } from './features/clubs/clubs';
+import { tieConvoysToClubs } from './features/clubs/convoy-places';
 import { lockClubsThenConvoysOf } from './features/clubs/lock-order';
 import { ClubMembership } from './features/clubs/membership';
 import { createConvoyServices } from './features/convoys/convoy-services';
@@ -64,7 +66,7 @@ export function createServices(infrastructure: Infrastructure) {
 
   const convoys = createConvoyServices(base);
   notifyOfConvoys(convoys, notifications);
-  const { rosters, plans, invites, hooks: convoyHooks } = convoys;
+  const { rosters, plans, hooks: convoyHooks } = convoys;
   const gateway = new Gateway({ ...base, channels: new Map([['convoy', convoys.live]]) });
   const voice = new VoiceRelay({ ...base, rosters });
   if (infrastructure.settings.DATABASE_URL)
@@ -82,6 +84,7 @@ export function createServices(infrastructure: Infrastructure) {
   const garage = new Garage(social);
   const clubs = new Clubs(social);
   const clubMembership = new ClubMembership({ ...social, clubs });
+  tieConvoysToClubs({ ...base, clubs, clubMembership, convoys });
   const feeds = new Feeds(social);
   const postedDrives = new PostedDrives({ ...base, drives });
   const posts = new Posts({ ...social, clubs, feeds, postedDrives });
@@ -98,10 +101,11 @@ export function createServices(infrastructure: Infrastructure) {
     ...{ gateway, drives, leaderboards, clubMembership, postedDrives, threads },
     ...reportable,
     ...createGeoServices(infrastructure),
-    clubDrives: new ClubDrives({ ...social, clubs, clubMembership, invites }),
+    clubDrives: new ClubDrives({ ...social, clubs, convoys }),
     events: new Events({ ...social, clubs, eventGuests, eventLists, eventNotices }),
     moderation: new Moderation({ ...social, ...reportable, eventNotices }),
     voice,
+    exportLinks: new ExportLinks(base),
     premium: new Premium(base),
     throttle: infrastructure.throttle,
     savedRoutes: new SavedRoutes(base),

@@ -126,9 +126,13 @@ export const authContract = {
   signOut: post('/auth/sign-out').output(Done),
 };
 
+export const EXPORT_FILE_NAME = 'car-convoy-social.zip';
+
 export const accountContract = {
   get: get('/me').output(User),
   update: patch('/me').input(AccountChanges).output(User),
   export: get('/me/export').output(z.record(z.string(), z.unknown())),
+  /** A path that gives the export as a zip with no header, if its download begins within a minute. */
+  exportLink: post('/me/export-link').output(z.object({ url: z.string() })),
   delete: remove('/me').output(Done),
 };

@@ -118,6 +118,10 @@ export const clubsContract = {
     .input(ById.extend({ userId: Id, action: MemberAction }))
     .output(Done),
   convoys: get('/clubs/{id}/convoys').input(AgendaQuery).output(pageOf(ClubConvoy)),
+  /** For the club's owner and admins. */
+  endConvoy: post('/clubs/{id}/convoys/{convoyId}/end')
+    .input(ById.extend({ convoyId: Id }))
+    .output(Done),
   inviteToConvoy: post('/clubs/{id}/convoy-invites')
     .input(ById.extend({ convoyId: Id }))
     .output(Done),

@@ -26,6 +26,7 @@ export const Timestamp = z
 export const Lat = z.number().min(-90).max(90);
 export const Lon = z.number().min(-180).max(180);
 export const Point = z.object({ lat: Lat, lon: Lon });
+export const EncodedPath = z.string().describe('An encoded polyline of precision 6');
 /** The reply of an action that has nothing to report: the handler returns nothing, and `{}` is sent. */
 export const Done = z
   .void()
@@ -58,7 +59,8 @@ export function optionalText(label: string, maxCharacters: number): z.ZodString 
       (text) =>
         text.length <= maxCharacters * MAX_CODE_UNITS_PER_CHARACTER && countCharacters(text) <= maxCharacters,
       `${label} can be at most ${maxCharacters.toLocaleString('en')} characters`,
-    );
+    )
+    .meta({ maxLength: maxCharacters });
 }
 
 export function requiredText(label: string, maxCharacters: number): z.ZodString {

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { ById, Done, get, Id, pageOf, PageQuery, post, remove, Timestamp } from './common';
+import { ById, Done, EncodedPath, get, Id, pageOf, PageQuery, post, remove, Timestamp } from './common';
 
 /** 24 hours at one fix a second. */
 export const MAX_DRIVE_FIXES = 86_400;
@@ -44,11 +44,11 @@ export const DriveCard = z.object({
   /** The account's XP just before this drive was added. */
   xpBefore: z.int(),
   /** A polyline of the path in a few points. */
-  outline: z.string(),
+  outline: EncodedPath,
 });
 export type DriveCard = z.output<typeof DriveCard>;
 
-export const Drive = DriveCard.omit({ outline: true }).extend({ path: z.string() });
+export const Drive = DriveCard.omit({ outline: true }).extend({ path: EncodedPath });
 export type Drive = z.output<typeof Drive>;
 
 export const LEADERBOARD_SCOPES = ['friends', 'club', 'global'] as const;

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import {
   ById,
   Done,
+  EncodedPath,
   get,
   Id,
   Lat,
@@ -62,10 +63,10 @@ export const MAX_ROUTE_M = 5_000_000;
 export const MAX_ROUTE_FILE_BYTES = 20_000_000;
 export const MAX_ROUTE_FILE_POINTS = 200_000;
 
-export const Polyline = z
-  .string()
-  .max(MAX_POLYLINE_CHARACTERS, 'That route is too long')
-  .regex(/^[?-~]*$/, 'That is not a polyline');
+export const Polyline = EncodedPath.max(MAX_POLYLINE_CHARACTERS, 'That route is too long').regex(
+  /^[?-~]*$/,
+  'That is not a polyline',
+);
 
 /** A polyline that came from outside, and that phones will have to follow. */
 const FollowablePolyline = Polyline.refine((encoded) => {
@@ -81,7 +82,7 @@ export const RouteSchema = z.object({
   kind: z.enum(['road', 'direct']),
   distanceM: z.number().nonnegative(),
   durationS: z.number().nonnegative(),
-  polyline: z.string(),
+  polyline: EncodedPath,
   steps: z.array(
     z.object({
       type: z.enum(STEP_TYPES),
@@ -120,7 +121,7 @@ export type SavedRoute = z.output<typeof SavedRoute>;
 
 /** What a GPX, KML or KMZ file holds. */
 export const RouteFile = z.object({
-  lines: z.array(z.object({ name: z.string(), distanceM: z.number(), polyline: z.string() })),
+  lines: z.array(z.object({ name: z.string(), distanceM: z.number(), polyline: EncodedPath })),
   places: z.array(Point.extend({ name: z.string() })),
 });
 export type RouteFile = z.output<typeof RouteFile>;

@@ -3,6 +3,7 @@ import { Person } from './account';
 import {
   ById,
   Done,
+  EncodedPath,
   get,
   Id,
   optionalText,
@@ -40,7 +41,7 @@ export const NewPost = PostDetails.extend({
 export type NewPost = z.output<typeof NewPost>;
 
 /** What is left of a drive once its ends are hidden. */
-export const PostedDrive = z.object({ polylines: z.array(z.string()), distanceM: z.int() });
+export const PostedDrive = z.object({ polylines: z.array(EncodedPath), distanceM: z.int() });
 export type PostedDrive = z.output<typeof PostedDrive>;
 
 export const Post = z.object({

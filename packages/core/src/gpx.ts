@@ -7,21 +7,22 @@ export function escapeXml(text: string): string {
     .replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
 }
 
-export function toGpx(
+/** A GPX file a line at a time, so that a long one can be streamed. */
+export function* gpxLines(
   name: string,
   track: readonly (LatLon & { ts?: number })[],
   places: readonly (LatLon & { name: string })[] = [],
-): string {
+): Iterable<string> {
   const at = ({ lat, lon }: LatLon): string => `lat="${lat.toFixed(6)}" lon="${lon.toFixed(6)}"`;
-  return [
-    '<?xml version="1.0" encoding="UTF-8"?>',
-    '<gpx version="1.1" creator="Car Convoy Social" xmlns="http://www.topografix.com/GPX/1/1">',
-    ...places.map((place) => `<wpt ${at(place)}><name>${escapeXml(place.name)}</name></wpt>`),
-    `<trk><name>${escapeXml(name)}</name><trkseg>`,
-    ...track.map(
-      (point) =>
-        `<trkpt ${at(point)}>${point.ts ? `<time>${new Date(point.ts).toISOString()}</time>` : ''}</trkpt>`,
-    ),
-    '</trkseg></trk></gpx>\n',
-  ].join('\n');
+  yield '<?xml version="1.0" encoding="UTF-8"?>\n';
+  yield '<gpx version="1.1" creator="Car Convoy Social" xmlns="http://www.topografix.com/GPX/1/1">\n';
+  for (const place of places) yield `<wpt ${at(place)}><name>${escapeXml(place.name)}</name></wpt>\n`;
+  yield `<trk><name>${escapeXml(name)}</name><trkseg>\n`;
+  for (const point of track)
+    yield `<trkpt ${at(point)}>${point.ts ? `<time>${new Date(point.ts).toISOString()}</time>` : ''}</trkpt>\n`;
+  yield '</trkseg></trk></gpx>\n';
+}
+
+export function toGpx(...content: Parameters<typeof gpxLines>): string {
+  return [...gpxLines(...content)].join('');
 }

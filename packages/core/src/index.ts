@@ -18,6 +18,7 @@ export * from './route';
 export * from './time';
 export * from './units';
 export * from './gpx';
+export * from './hidden-zones';
 export * from './convoy/advice';
 export * from './convoy/formation';
 export * from './convoy/hazards';

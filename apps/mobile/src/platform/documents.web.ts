@@ -3,8 +3,12 @@ import * as DocumentPicker from 'expo-document-picker';
 
 export async function saveDocument(name: string, mimeType: string, content: string): Promise<void> {
   const href = URL.createObjectURL(new Blob([content], { type: mimeType }));
-  Object.assign(document.createElement('a'), { href, download: name }).click();
+  await saveDocumentAt(href, name, mimeType);
   setTimeout(() => URL.revokeObjectURL(href), MINUTE_MS);
+}
+
+export async function saveDocumentAt(href: string, name: string, mimeType: string): Promise<void> {
+  Object.assign(document.createElement('a'), { href, download: name, type: mimeType }).click();
 }
 
 export async function uploadDocument(

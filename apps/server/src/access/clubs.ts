@@ -2,7 +2,7 @@ import { type ClubRole, isClubStaff, type MemberAction } from '@convoy/contract'
 import { and, eq, lte, ne, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { alias, QueryBuilder } from 'drizzle-orm/pg-core';
 import type { Database } from '../database/database';
-import { clubMembers, clubs } from '../tables/clubs';
+import { clubMembers, type ClubRow, clubs } from '../tables/clubs';
 import { events } from '../tables/events';
 import { notAllowed } from '../runtime/errors';
 
@@ -80,6 +80,30 @@ export async function requireClubAdmin(
   const role = await requireClubMember(database, userId, clubId);
   if (!isClubStaff(role)) throw notAllowed('only the club’s owner and admins can do that');
   return role;
+}
+
+export async function requireNotBanned({ db }: Database, userId: string, clubId: string): Promise<void> {
+  const isBan = and(
+    eq(clubMembers.clubId, clubId),
+    eq(clubMembers.userId, userId),
+    eq(clubMembers.status, 'banned'),
+  );
+  if ((await db.$count(clubMembers, isBan)) > 0) throw notAllowed('you are banned from this club');
+}
+
+/** Anyone else has to ask. */
+export function mayJoinAtOnce({ isPrivate, inviteCode }: ClubRow, shownCode: string | undefined): boolean {
+  return !isPrivate || shownCode === inviteCode;
+}
+
+export async function requireMayEndClubConvoy(
+  database: Database,
+  userId: string,
+  clubId: string,
+  convoy: { clubId: string | null },
+): Promise<void> {
+  await requireClubAdmin(database, userId, clubId);
+  if (convoy.clubId !== clubId) throw notAllowed('that convoy is not this club’s');
 }
 
 export async function requireMaySeeClubContent(

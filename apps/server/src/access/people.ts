@@ -4,6 +4,9 @@ import { users } from '../tables/account';
 import { blocks, follows } from '../tables/people';
 import { notAllowed } from '../runtime/errors';
 
+/** Stands for any outsider, or a viewer who is signed out: it is a member of nothing. */
+export const NOBODY = '00000000-0000-0000-0000-000000000000';
+
 /** Everyone whom this person has blocked or is blocked by, as a subquery. */
 export function blockedIdsOf(userId: string | SQLWrapper): SQL {
   return sql`select blocked_id from ${blocks} where blocker_id = ${userId} union all select blocker_id from ${blocks} where blocked_id = ${userId}`;
@@ -12,6 +15,11 @@ export function blockedIdsOf(userId: string | SQLWrapper): SQL {
 /** A block hides both people from each other, and a suspension hides one from everyone. */
 export function maySeeAuthor(viewerId: string | SQLWrapper, authorId: SQLWrapper): SQL<boolean> {
   return sql`(${authorId} not in (${blockedIdsOf(viewerId)} union all select id from ${users} where suspended_at is not null))`;
+}
+
+export function haveBlock(oneId: SQLWrapper, otherId: string | SQLWrapper): SQL<boolean> {
+  return sql`exists (select from ${blocks}
+    where (blocker_id = ${oneId} and blocked_id = ${otherId}) or (blocker_id = ${otherId} and blocked_id = ${oneId}))`;
 }
 
 /** For a query that joins `users`. */

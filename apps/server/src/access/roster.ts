@@ -1,8 +1,10 @@
 import { type CalledStop, type ConvoyDetails, type ConvoyMember, isAboard } from '@convoy/contract';
 import { conflict } from '../runtime/errors';
+import type { AsLeft } from '../tables/convoys';
 
 export interface RosterMember extends Omit<ConvoyMember, 'isBlocked' | 'isVisible'> {
   wasAdmitted: boolean;
+  asLeft: AsLeft | null;
   driveSessionId: string | null;
 }
 

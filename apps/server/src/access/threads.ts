@@ -4,10 +4,15 @@ import { convoys } from '../tables/convoys';
 import { runsClub } from './clubs';
 import { maySeeAuthor } from './people';
 
-/** For a query on `messages`: the viewer is in its thread, had not left by then, and has no block with its sender. */
+/** For a query on `messages`: the viewer is in its thread, and had not left by then. They can report it even after a block. */
+export function wasSentTo(viewerId: string): SQL<boolean> {
+  return sql`exists (select from ${threadMembers} reader where reader.thread_id = ${messages}.thread_id and reader.user_id = ${viewerId}
+    and (reader.until_seq is null or ${messages}.seq <= reader.until_seq))`;
+}
+
+/** For a query on `messages`. */
 export function maySeeMessage(viewerId: string): SQL<boolean> {
-  return sql`(exists (select from ${threadMembers} reader where reader.thread_id = ${messages}.thread_id and reader.user_id = ${viewerId}
-    and (reader.until_seq is null or ${messages}.seq <= reader.until_seq)) and ${maySeeAuthor(viewerId, sql`${messages}.sender_id`)})`;
+  return sql`(${wasSentTo(viewerId)} and ${maySeeAuthor(viewerId, sql`${messages}.sender_id`)})`;
 }
 
 /** For a query on `threads`: a club's owner and admins, and a convoy's leader. */

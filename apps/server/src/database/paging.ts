@@ -1,5 +1,6 @@
 import { Id, type Page, type PageQuery } from '@convoy/contract';
-import { asc, desc, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, asc, desc, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import type { PgSelect } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
 import { invalid } from '../runtime/errors';
 
@@ -37,4 +38,27 @@ export function pageByTime(
 
 export function wholeList<Item>(items: Item[]): Page<Item> {
   return { items, nextCursor: null };
+}
+
+/** Reads a list of any length a few rows at a time, oldest first. `page` narrows a query to the next of them. */
+export async function* everyRow<Row extends { id: string; createdAt: Date }>(
+  columns: [createdAt: SQLWrapper, id: SQLWrapper],
+  limit: number,
+  read: (
+    page: <Query extends PgSelect>(query: Query, condition: SQL | undefined) => Query,
+  ) => PromiseLike<Row[]>,
+): AsyncIterable<Row> {
+  let cursor: string | undefined;
+  do {
+    const pager = pageByTime({ limit, cursor }, columns, 'oldest first');
+    const rows = await read((query, condition) =>
+      query
+        .where(and(condition, pager.where))
+        .orderBy(...pager.orderBy)
+        .limit(pager.limit),
+    );
+    const { items, nextCursor } = pager.toPage(rows, (row) => [row.createdAt, row.id]);
+    yield* items;
+    cursor = nextCursor ?? undefined;
+  } while (cursor);
 }

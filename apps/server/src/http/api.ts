@@ -1,31 +1,18 @@
 import { setImmediate } from 'node:timers/promises';
-import { API_PREFIX, type Contract, contract, MAX_DRIVE_BYTES } from '@convoy/contract';
+import { API_PREFIX, MAX_DRIVE_BYTES } from '@convoy/contract';
 import { normalizeIP } from '@fastify/rate-limit';
-import { OpenAPIGenerator } from '@orpc/openapi';
 import { OpenAPIHandler } from '@orpc/openapi/fastify';
-import type { Router } from '@orpc/server';
-import {
-  experimental_ZodSmartCoercionPlugin as SmartCoercionPlugin,
-  ZodToJsonSchemaConverter,
-} from '@orpc/zod/zod4';
+import { experimental_ZodSmartCoercionPlugin as SmartCoercionPlugin } from '@orpc/zod/zod4';
 import type { FastifyInstance, FastifyRequest, RouteHandlerMethod } from 'fastify';
 import type { Application } from '../application';
-import { bearerTokenOf, type RequestContext, requireCaller } from './endpoints';
+import { describeApi } from './description';
+import { type ApiRouter, bearerTokenOf, type RequestContext, requireCaller } from './endpoints';
 import { toErrorBody, toRefusal } from './refusals';
-
-function describeApi(): Promise<object> {
-  return new OpenAPIGenerator({ schemaConverters: [new ZodToJsonSchemaConverter()] }).generate(contract, {
-    info: { title: 'Car Convoy Social', version: '1' },
-    servers: [{ url: API_PREFIX }],
-    security: [{ session: [] }],
-    components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
-  });
-}
 
 export async function serveApi(
   http: FastifyInstance,
   { services, infrastructure }: Application,
-  router: Router<Contract, RequestContext>,
+  router: ApiRouter,
 ): Promise<void> {
   const handlerWith = (...plugins: SmartCoercionPlugin<RequestContext>[]): RouteHandlerMethod => {
     const handler = new OpenAPIHandler(router, {

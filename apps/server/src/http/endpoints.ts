@@ -1,5 +1,5 @@
-import { contract } from '@convoy/contract';
-import { implement } from '@orpc/server';
+import { contract, type Contract } from '@convoy/contract';
+import { implement, type Router } from '@orpc/server';
 import type { FastifyRequest } from 'fastify';
 import type { Caller } from '../access/caller';
 import { unauthenticated } from '../runtime/errors';
@@ -11,6 +11,12 @@ export interface RequestContext {
   /** The caller's network address, for limits on guessing. For IPv6 it is their whole /64. */
   address: string;
 }
+
+/** Implements the contract, all but the export, which is streamed. */
+export type ApiRouter = Router<
+  Omit<Contract, 'account'> & { account: Omit<Contract['account'], 'export'> },
+  RequestContext
+>;
 
 export function bearerTokenOf({ headers }: Pick<FastifyRequest, 'headers'>): string | undefined {
   return /^Bearer +(\S+)$/i.exec(headers.authorization ?? '')?.[1];

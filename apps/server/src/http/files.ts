@@ -1,8 +1,11 @@
+import type { Readable } from 'node:stream';
 import { API_PREFIX, Id } from '@convoy/contract';
 import type { MultipartFile } from '@fastify/multipart';
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import type { Application } from '../application';
 import { invalid } from '../runtime/errors';
-import type { Services } from '../services';
+import type { Log } from '../runtime/log';
+import { streamText } from '../runtime/streams';
 import { bearerTokenOf, requireCaller } from './endpoints';
 
 export async function requireFilePart(request: FastifyRequest): Promise<MultipartFile> {
@@ -11,21 +14,36 @@ export async function requireFilePart(request: FastifyRequest): Promise<Multipar
   return part;
 }
 
-/** Serves a file made from one thing that the caller owns or may see, at a path that holds `:id`. */
+interface Download {
+  /** With a name, a browser saves it. */
+  name?: string;
+  type: string;
+  content: Readable;
+}
+
+export function sendStream(reply: FastifyReply, log: Log, { name, type, content }: Download): FastifyReply {
+  // Once it has begun, all that its reader learns of a failure is that the connection broke.
+  content.on('error', (err) => log.error({ err }, 'a download failed'));
+  if (name) void reply.header('content-disposition', `attachment; filename="${name}"`);
+  return reply.type(type).header('cache-control', 'no-store').send(content);
+}
+
+/** Serves a text file made from one thing that the caller owns or may see, at a path that holds `:id`. */
 export function serveDownload(
   http: FastifyInstance,
-  services: Services,
+  { services, infrastructure }: Application,
   path: string,
-  make: (userId: string, id: string) => Promise<{ name: string; type: string; content: string }>,
+  make: (userId: string, id: string) => Promise<{ name: string; type: string; content: Iterable<string> }>,
 ): void {
   http.get<{ Params: { id: string } }>(API_PREFIX + path, async (request, reply) => {
     const { userId } = await requireCaller(services, bearerTokenOf(request));
     const id = Id.safeParse(request.params.id).data;
     if (!id) throw invalid('That is not an id', 'id');
     const { name, type, content } = await make(userId, id);
-    return reply
-      .type(`${type}; charset=utf-8`)
-      .headers({ 'cache-control': 'no-store', 'content-disposition': `attachment; filename="${name}"` })
-      .send(content);
+    return sendStream(reply, infrastructure.log, {
+      name,
+      type: `${type}; charset=utf-8`,
+      content: streamText(content),
+    });
   });
 }

@@ -1,7 +1,6 @@
 import { createReadStream, existsSync } from 'node:fs';
 import { cp, readFile, rm } from 'node:fs/promises';
 import { basename, join } from 'node:path';
-import { createInterface } from 'node:readline';
 import { Writable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { createGunzip } from 'node:zlib';
@@ -17,7 +16,7 @@ import type { Settings } from '../runtime/settings';
 import { BackupManifest, JOB_COLUMNS } from './backup';
 import { makeStagingDir } from './staging';
 
-const BATCH_CHARACTERS = 2_000_000;
+const BATCH_BYTES = 1_000_000;
 
 async function unpack(file: string, folder: string): Promise<z.output<typeof BackupManifest>> {
   if (!existsSync(file)) throw new OperatorError(`There is no file at ${file}.`);
@@ -46,14 +45,14 @@ async function unpack(file: string, folder: string): Promise<z.output<typeof Bac
 
 /** Runs `statement` with the file's rows as a JSON array in `$1`, a few thousand at a time. */
 async function load({ pool }: Database, file: string, statement: string): Promise<void> {
-  let [batch, characters]: [string[], number] = [[], 0];
-  for await (const line of createInterface({ input: createReadStream(file) })) {
-    batch.push(line);
-    if ((characters += line.length) < BATCH_CHARACTERS) continue;
-    await pool.query(statement, [`[${batch.join()}]`]);
-    [batch, characters] = [[], 0];
+  let unfinished = '';
+  for await (const text of createReadStream(file, { encoding: 'utf8', highWaterMark: BATCH_BYTES })) {
+    // Only a line feed ends a row. `readline` would also split at U+2028, which JSON leaves as it is.
+    const rows = (unfinished + text).split('\n');
+    unfinished = rows.pop() ?? '';
+    await pool.query(statement, [`[${rows.join()}]`]);
   }
-  await pool.query(statement, [`[${batch.join()}]`]);
+  if (unfinished) throw new OperatorError(`The backup’s ${basename(file)} is cut off. Nothing was changed.`);
 }
 
 /** Replaces the database and media with a backup's, or changes nothing. An older backup is migrated as it loads. */

@@ -1,5 +1,5 @@
 import { createTransport } from 'nodemailer';
-import { unavailable } from './errors';
+import { invalid, type Refusal, unavailable } from './errors';
 import type { Log } from './log';
 import type { Settings } from './settings';
 
@@ -21,10 +21,25 @@ const terminalMailer: Mailer = {
   },
 };
 
+interface SmtpFailure {
+  command?: string;
+  responseCode?: number;
+}
+
+/** A reply in the 500s is final, so trying again would not help. */
+function explain({ command, responseCode = 0 }: SmtpFailure): Refusal {
+  if (responseCode < 500) return unavailable('The email could not be sent. Try again in a few minutes.');
+  return command === 'RCPT TO'
+    ? invalid('The mail server refused that address. Check how it is spelled.', 'email')
+    : unavailable('Email is not working here. Tell whoever runs this server.');
+}
+
 export function createMailer({ SMTP_URL, MAIL_FROM, PUBLIC_URL }: Settings, log: Log): Mailer {
   if (!SMTP_URL) return terminalMailer;
   const transport = createTransport({
     url: SMTP_URL,
+    // Otherwise anyone on the path could strip STARTTLS from the greeting, and be sent the password.
+    requireTLS: new URL(SMTP_URL).username !== '',
     connectionTimeout: SMTP_TIMEOUT_MS,
     greetingTimeout: SMTP_TIMEOUT_MS,
     socketTimeout: SMTP_TIMEOUT_MS,
@@ -37,7 +52,7 @@ export function createMailer({ SMTP_URL, MAIL_FROM, PUBLIC_URL }: Settings, log:
         await transport.sendMail({ ...mail, from });
       } catch (err) {
         log.error({ err }, 'mail could not be sent');
-        throw unavailable('The email could not be sent. Try again in a few minutes.');
+        throw explain(err as SmtpFailure);
       }
     },
   };

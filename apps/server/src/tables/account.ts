@@ -83,3 +83,12 @@ export const oneTimeCodes = pgTable('one_time_codes', {
   tries: integer().notNull(),
   expiresAt: instant().notNull(),
 });
+
+/** One at a time for each device, and it dies with that device's session. */
+export const exportLinks = pgTable('export_links', {
+  sessionId: uuid()
+    .primaryKey()
+    .references(() => sessions.id, { onDelete: 'cascade' }),
+  tokenHash: text().notNull().unique(),
+  expiresAt: instant().notNull(),
+});

@@ -72,6 +72,13 @@ export function partOfConvoy() {
     .references(() => convoys.id, { onDelete: 'cascade' });
 }
 
+/** What can change about a convoy, as it stood when a member went. It names people by seat, to outlast their accounts. */
+export interface AsLeft {
+  course: Pick<ConvoyRow, 'destName' | 'destLat' | 'destLon' | 'planRevision' | 'hasPlan'>;
+  seats: Record<'leaderId' | 'sweepId', number | null>;
+  memberCount: number;
+}
+
 export const convoyMembers = pgTable(
   'convoy_members',
   {
@@ -92,6 +99,8 @@ export const convoyMembers = pgTable(
     driveSessionId: uuid(),
     joinedAt: instant().notNull(),
     leftAt: instant(),
+    /** Null while they are in the convoy, or waiting to be let in. */
+    asLeft: jsonb().$type<AsLeft>(),
   },
   (table) => [
     primaryKey({ columns: [table.convoyId, table.userId] }),

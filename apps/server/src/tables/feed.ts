@@ -1,5 +1,16 @@
 import type { PostedDrive } from '@convoy/contract';
-import { doublePrecision, index, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  doublePrecision,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { instant } from '../database/columns';
 import { ownedByUser } from './account';
 import { clubs } from './clubs';
@@ -19,6 +30,8 @@ export const posts = pgTable(
     /** The square of the world that holds it, by which the local feed is indexed. */
     cell: integer(),
     drive: jsonb().$type<PostedDrive>(),
+    /** Set by a migration, on traces that may run through their author's hidden zones. */
+    isTraceUnchecked: boolean().notNull().default(false),
     createdAt: instant().notNull(),
   },
   (table) => [
@@ -26,6 +39,9 @@ export const posts = pgTable(
     index().on(table.clubId, table.createdAt, table.id),
     index().on(table.cell, table.createdAt, table.id),
     index().on(table.carId),
+    index('posts_unchecked_traces')
+      .on(table.authorId)
+      .where(sql`${table.isTraceUnchecked}`),
   ],
 );
 

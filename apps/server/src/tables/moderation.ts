@@ -1,4 +1,5 @@
 import { REPORT_KINDS } from '@convoy/contract';
+import { sql } from 'drizzle-orm';
 import { index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../database/columns';
 import { ownedByUser } from './account';
@@ -15,7 +16,13 @@ export const reports = pgTable(
     createdAt: instant().notNull(),
   },
   (table) => [
-    uniqueIndex().on(table.targetId, table.reporterId),
+    // A retry counts once, and another reason is another report.
+    uniqueIndex('reports_each_reason_once').on(
+      table.targetId,
+      table.kind,
+      table.reporterId,
+      sql`md5(${table.reason})`,
+    ),
     index().on(table.createdAt, table.id),
     index().on(table.reporterId),
     index().on(table.authorId),

@@ -6,7 +6,6 @@ import { queries, queryClient, useUser } from '@/data';
 import { driver } from '@/driver';
 import { discardPostDraft } from '@/features/feed/ComposerScreen';
 import { TOPIC_WORDS } from '@/features/notifications/NotificationsScreen';
-import { saveDocument } from '@/platform/documents';
 import {
   attempt,
   Button,
@@ -20,6 +19,7 @@ import {
   Segments,
 } from '@/ui';
 import { ErrorLogRow } from './ErrorLogRow';
+import { ExportRow } from './ExportRow';
 import { PasswordSheet, VerifySheet } from './account-sheets';
 
 function NotificationSettings(): ReactNode {
@@ -45,14 +45,6 @@ function NotificationSettings(): ReactNode {
         </Section>
       )}
     </QueryView>
-  );
-}
-
-async function exportData(): Promise<void> {
-  await saveDocument(
-    'car-convoy-social.json',
-    'application/json',
-    JSON.stringify(await driver.api.account.export(), null, 2),
   );
 }
 
@@ -132,7 +124,7 @@ export function SettingsScreen(): ReactNode {
         {user.isModerator && (
           <Row icon="shield-check-outline" title="Reports" onPress={() => router.push('/settings/reports')} />
         )}
-        <Row icon="download-outline" title="Export my data" onPress={() => attempt(exportData())} />
+        <ExportRow />
         <ErrorLogRow />
         <Row icon="file-document-outline" title="Terms of use" onPress={() => router.push('/terms')} />
       </Section>

@@ -35,11 +35,12 @@ const QUESTIONS: Partial<Record<MemberAction, (name: string) => { title: string;
   transfer: (name) => ({ title: `Make ${name} the owner?`, message: 'You become an admin.' }),
   remove: (name) => ({
     title: `Remove ${name}?`,
-    message: 'They can join or ask again. The invite link changes.',
+    message:
+      'They are also removed from the club’s convoys, and can join the club or ask again. The invite link changes, and so do a private club’s convoy codes.',
   }),
   ban: (name) => ({
     title: `Ban ${name}?`,
-    message: 'They cannot join the club or its convoys until the ban is lifted.',
+    message: 'They are removed from the club and its convoys, and cannot come back until the ban is lifted.',
   }),
 };
 

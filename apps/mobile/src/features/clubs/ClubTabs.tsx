@@ -1,3 +1,4 @@
+import { driver } from '@/driver';
 import { type AgendaQuery, type Club, type ClubConvoy, isClubStaff } from '@convoy/contract';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
@@ -8,7 +9,20 @@ import { describeConvoy } from '@/features/convoy/DriveTabScreen';
 import { EventRow } from '@/features/events/EventRow';
 import { WaitingPosts } from '@/features/feed/FeedScreen';
 import { PostList } from '@/features/feed/PostList';
-import { type Action, Button, EmptyState, layout, PagedList, Row, Segments, SPACE } from '@/ui';
+import {
+  type Action,
+  attempt,
+  Button,
+  confirm,
+  EmptyState,
+  layout,
+  Menu,
+  PagedList,
+  Row,
+  Segments,
+  SPACE,
+} from '@/ui';
+import { reloadClubs } from './actions';
 
 interface Props {
   club: Club;
@@ -112,22 +126,48 @@ export function ClubEvents({ club, header }: Props): ReactNode {
   );
 }
 
-function ClubConvoyRow({ convoy }: { convoy: ClubConvoy }): ReactNode {
+async function askToEnd(clubId: string, { id: convoyId, name, state }: ClubConvoy): Promise<void> {
+  const message =
+    state === 'active'
+      ? 'Its cars may still be on the road. They will stop seeing and hearing each other.'
+      : 'It is called off for everyone who has joined.';
+  if (await confirm({ title: `End ${name}?`, message, action: 'End convoy', isDestructive: true }))
+    await driver.api.clubs.endConvoy({ id: clubId, convoyId }).then(reloadClubs);
+}
+
+function ClubConvoyRow({ club, convoy }: { club: Club; convoy: ClubConvoy }): ReactNode {
   const { id, name, code, state, isMember, canWatch } = convoy;
   const open = (): void => router.push(`/convoys/${id}`);
-  const trailing = isMember ? undefined : (
-    <>
-      {canWatch && <Button kind="secondary" label="Watch" accessibleName={`Watch ${name}`} onPress={open} />}
-      {code && (
-        <Button
-          kind="secondary"
-          label="Join"
-          accessibleName={`Join ${name}`}
-          onPress={() => router.push(`/join/${code}`)}
-        />
-      )}
-    </>
-  );
+  const canEnd = isClubStaff(club.role) && state !== 'ended';
+  const trailing =
+    isMember && !canEnd ? undefined : (
+      <>
+        {canWatch && (
+          <Button kind="secondary" label="Watch" accessibleName={`Watch ${name}`} onPress={open} />
+        )}
+        {code && !isMember && (
+          <Button
+            kind="secondary"
+            label="Join"
+            accessibleName={`Join ${name}`}
+            onPress={() => router.push(`/join/${code}`)}
+          />
+        )}
+        {canEnd && (
+          <Menu
+            title={name}
+            actions={[
+              {
+                label: 'End convoy',
+                icon: 'flag-checkered',
+                isDestructive: true,
+                onPress: () => attempt(askToEnd(club.id, convoy)),
+              },
+            ]}
+          />
+        )}
+      </>
+    );
   return (
     <Row
       icon={state === 'active' ? 'navigation' : state === 'lobby' ? 'clock-outline' : 'flag-checkered'}
@@ -173,7 +213,7 @@ export function ClubDrives({ club, header }: Props): ReactNode {
       empty={
         <EmptyState icon="steering" title={when === 'past' ? 'No past drives' : 'No drive is planned'} />
       }
-      renderItem={({ item }) => <ClubConvoyRow convoy={item} />}
+      renderItem={({ item }) => <ClubConvoyRow club={club} convoy={item} />}
     />
   );
 }

@@ -19,6 +19,8 @@ export default defineWalk({
     'POST /auth/sign-out': { allowed: 'signed in', changesScene: true },
     'GET /me': { allowed: 'signed in' },
     'GET /me/export': { allowed: 'signed in' },
+    'GET /me/export.zip': { allowed: 'signed in' },
+    'POST /me/export-link': { allowed: 'signed in' },
     'PATCH /me': { allowed: 'signed in', input: () => ({ units: 'mi' }) },
     'DELETE /me': { allowed: 'signed in', changesScene: true },
   },

@@ -181,6 +181,13 @@ export default defineWalk({
     'PUT /clubs/{id}': on('club', STAFF, { name: 'Renamed', isPrivate: true }),
     'POST /clubs/{id}/invite-code': on('club', STAFF),
     'POST /clubs/{id}/convoy-invites': on('club', OWNER, ({ ids }) => ({ convoyId: ids.convoy })),
+    'POST /clubs/{id}/convoys/{convoyId}/end': {
+      allowed: STAFF,
+      input: async ({ ids, roles }) => ({
+        id: ids.club,
+        convoyId: (await roles.member.api.convoys.create({ ...NEW_CONVOY, clubId: ids.club })).id,
+      }),
+    },
     'POST /clubs/{id}/members/{userId}': on('club', STAFF, ({ roles }) => ({
       userId: roles.member.id,
       action: 'approve',

@@ -56,6 +56,28 @@ test('every route and channel has a case, and every case a route', () => {
   expect([...walked].sort()).toEqual([...new Set(served)].sort());
 });
 
+test('the API’s description has every route, with text lengths and the polylines’ precision', async () => {
+  const { paths } = await (await server.request('GET', '/openapi.json')).json();
+  const described = Object.entries(paths).flatMap(([path, methods]) =>
+    Object.keys(methods).map((method) => `${method.toUpperCase()} ${path}`),
+  );
+  // A map's style leads to its own files, and the sockets have a page of the manual.
+  const isApart = (route) => /^GET \/(\/|maps\/|live$|voice$|openapi.json$)/.test(route);
+  expect(rawRoutes().filter((route) => !isApart(route) && !described.includes(route))).toEqual([]);
+
+  const fieldsOf = ({ content }) => content['application/json'].schema.properties;
+  expect(fieldsOf(paths['/posts'].post.requestBody).caption.maxLength).toBe(2000);
+  expect(fieldsOf(paths['/convoys'].post.requestBody).name.maxLength).toBe(60);
+  const polylines = [];
+  JSON.stringify(
+    paths,
+    (name, value) => (/^(polylines?|outline)$/.test(name) && polylines.push(value), value),
+  );
+  polylines.push(fieldsOf(paths['/drives/{id}'].get.responses[200]).path);
+  expect(polylines.filter((schema) => !JSON.stringify(schema).includes('precision 6'))).toEqual([]);
+  expect(paths['/auth/sign-in'].post.security).toEqual([]);
+});
+
 describe.each(walks)('%s', (_file, walk) => {
   let scene;
 

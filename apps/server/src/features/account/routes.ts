@@ -38,8 +38,8 @@ export const accountRoutes = {
   update: signedIn.account.update.handler(({ input, context: { services, caller } }) =>
     services.accounts.update(caller.userId, input).then(toUser),
   ),
-  export: signedIn.account.export.handler(({ context: { services, caller } }) =>
-    services.dataExport.collect(caller.userId),
+  exportLink: signedIn.account.exportLink.handler(({ context: { services, caller } }) =>
+    services.exportLinks.create(caller),
   ),
   delete: signedIn.account.delete.handler(({ context: { services, caller } }) =>
     services.accounts.delete(caller.userId),

@@ -9,7 +9,6 @@ import type { Devices } from '../../live/devices';
 import { conflict, invalid, notAllowed } from '../../runtime/errors';
 import type { Infrastructure } from '../../infrastructure';
 import type { Limit } from '../../throttle/throttle';
-import type { DataExport } from '../account/data-export';
 import { personColumns } from '../account/people';
 import { users } from '../../tables/account';
 import type { ConvoyHooks } from '../convoys/hooks';
@@ -22,7 +21,6 @@ const MESSAGES_PER_ACCOUNT: Limit = { name: 'messages-per-account', max: 240, wi
 
 interface Dependencies extends Pick<Infrastructure, 'database' | 'clock' | 'throttle'> {
   convoyHooks: ConvoyHooks;
-  dataExport: DataExport;
   devices: Devices;
   media: MediaLibrary;
   mediaAccess: MediaAccess;
@@ -35,9 +33,6 @@ type Draft = Omit<typeof messages.$inferInsert, 'seq'>;
 export class Messages {
   constructor(private readonly deps: Dependencies) {
     const { db } = deps.database;
-    deps.dataExport.add('messages', (userId) =>
-      db.select().from(messages).where(eq(messages.senderId, userId)),
-    );
     deps.mediaAccess.define(
       'thread',
       async (viewerId, _threadId, { ownerId }) =>

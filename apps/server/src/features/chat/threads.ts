@@ -17,6 +17,7 @@ import type { ConvoyHooks } from '../convoys/hooks';
 import { convoys } from '../../tables/convoys';
 import type { MediaLibrary } from '../media/media-library';
 import { messages, threadMembers, threads } from '../../tables/chat';
+import { peerIdOf, threadTitle } from './titles';
 
 interface Dependencies extends Pick<Infrastructure, 'database' | 'clock'> {
   accounts: Accounts;
@@ -185,7 +186,6 @@ export class Threads {
   }
 
   private async find(viewerId: string, condition: SQL | undefined, limit: number): Promise<ThreadView[]> {
-    const peerId = sql`case when ${threads.firstUserId} = ${viewerId} then ${threads.secondUserId} else ${threads.firstUserId} end`;
     const rows = await this.deps.database.db
       .select({
         ...getTableColumns(threads),
@@ -194,14 +194,14 @@ export class Threads {
         isMuted: threadMembers.isMuted,
         canWrite: sql<boolean>`${threadMembers.untilSeq} is null`,
         canModerate: moderatesThread(viewerId),
-        title: sql<string>`coalesce('@' || ${users.handle}, ${clubs.name}, ${convoys.name}, '')`,
+        title: threadTitle,
         peer: personColumns,
         unreadCount: sql<number>`(select count(*)::int from (${unreadOf(viewerId)} limit ${MAX_UNREAD_COUNTED}) unread)`,
         preview: previewFor(viewerId),
       })
       .from(threadMembers)
       .innerJoin(threads, eq(threads.id, threadMembers.threadId))
-      .leftJoin(users, eq(users.id, peerId))
+      .leftJoin(users, eq(users.id, peerIdOf(viewerId)))
       .leftJoin(clubs, eq(clubs.id, threads.id))
       .leftJoin(convoys, eq(convoys.id, threads.id))
       .where(

@@ -2,13 +2,12 @@ import type { ClubMember, ClubRole, ClubStatus, MemberAction, MemberQuery, Page 
 import { HOUR_MS } from '@convoy/core';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { z } from 'zod';
-import { requireClubAdmin, requireMayManage } from '../../access/clubs';
-import { conflict, notAllowed } from '../../runtime/errors';
+import { mayJoinAtOnce, requireClubAdmin, requireMayManage, requireNotBanned } from '../../access/clubs';
+import { conflict } from '../../runtime/errors';
 import { Hook } from '../../runtime/hook';
 import type { Infrastructure } from '../../infrastructure';
 import type { Limit } from '../../throttle/throttle';
 import type { Accounts } from '../account/accounts';
-import type { DataExport } from '../account/data-export';
 import type { Rosters } from '../convoys/rosters';
 import type { Notifications } from '../notifications/notifications';
 import type { Clubs, ClubView } from './clubs';
@@ -51,7 +50,6 @@ const PARTING_NEWS: Partial<Record<MemberAction, 'club-declined' | 'club-removed
 interface Dependencies extends Pick<Infrastructure, 'database' | 'clock' | 'throttle'> {
   accounts: Accounts;
   clubs: Clubs;
-  dataExport: DataExport;
   notifications: Notifications;
   rosters: Rosters;
 }
@@ -63,8 +61,8 @@ const memberRow = (clubId: string, userId: string): SQL | undefined =>
 export class ClubMembership {
   /** Runs inside the transaction when someone becomes, or stops being, an active member. */
   readonly changed = new Hook<{ clubId: string; userId: string; isMember: boolean }>();
-  /** Follows a removal or a ban. */
-  readonly expelled = new Hook<{ clubId: string; userId: string }>();
+  /** Runs just before a removal or a ban. */
+  readonly expelled = new Hook<{ clubId: string; userId: string; wasApplicant: boolean }>();
 
   constructor(private readonly deps: Dependencies) {
     const { database } = deps;
@@ -74,7 +72,6 @@ export class ClubMembership {
         .from(clubMembers)
         .where(eq(clubMembers.userId, userId))
         .orderBy(clubMembers.clubId);
-    deps.dataExport.add('clubs', membershipsOf);
     deps.accounts.deleting.add(async ({ userId }) => {
       for (const { clubId } of await membershipsOf(userId)) await this.depart(clubId, userId);
     });
@@ -94,8 +91,8 @@ export class ClubMembership {
     await throttle.spend([JOINS_PER_ACCOUNT, userId]);
     await this.deps.clubs.change(clubId, async (club) => {
       const status = (await this.find(clubId, userId))?.status;
-      if (status === 'banned') throw notAllowed('you are banned from this club');
-      const isOpen = !club.isPrivate || inviteCode === club.inviteCode;
+      await requireNotBanned(database, userId, clubId);
+      const isOpen = mayJoinAtOnce(club, inviteCode);
       if (status === 'active' || (status === 'pending' && !isOpen)) return;
       await this.setStanding(clubId, userId, isOpen ? 'active' : 'pending');
       if (isOpen) return;
@@ -135,15 +132,15 @@ export class ClubMembership {
         if (newRole === 'owner') await this.setRole(clubId, actorId, 'admin');
         return this.appoint(club, userId, newRole);
       }
+      const isExpulsion = action === 'remove' || action === 'ban';
+      if (isExpulsion) await this.expelled.run({ clubId, userId, wasApplicant: standing === 'pending' });
       await this.setStanding(clubId, userId, to);
       const kind = PARTING_NEWS[action];
       // Banning a stranger must be no way to send them a notice.
       if (kind && standing !== 'outside')
         await notifications.send([userId], { kind, subjectId: clubId, facts: { name: club.name } });
-      if (action !== 'remove' && action !== 'ban') return;
       // They may hold the invite link, which would let them, or a second account, straight back in.
-      if (standing === 'active') await this.deps.clubs.changeInvite(actorId, clubId);
-      await this.expelled.run({ clubId, userId });
+      if (isExpulsion && standing === 'active') await this.deps.clubs.changeInvite(actorId, clubId);
     });
   }
 

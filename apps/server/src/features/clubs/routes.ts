@@ -40,6 +40,9 @@ export const clubRoutes = {
   convoys: route.convoys.handler(({ input, context: { services, caller } }) =>
     services.clubDrives.list(caller.userId, input),
   ),
+  endConvoy: route.endConvoy.handler(({ input, context: { services, caller } }) =>
+    services.clubDrives.end(caller.userId, input.id, input.convoyId),
+  ),
   inviteToConvoy: route.inviteToConvoy.handler(({ input, context: { services, caller } }) =>
     services.clubDrives.inviteAll(caller.userId, input.id, input.convoyId),
   ),

@@ -3,12 +3,10 @@ import { Rooms } from './rooms/rooms';
 import type { Devices } from '../../live/devices';
 import type { Infrastructure } from '../../infrastructure';
 import type { Accounts } from '../account/accounts';
-import type { DataExport } from '../account/data-export';
 import type { Sessions } from '../account/sessions';
 import { ConvoyAlerts } from './alerts';
 import { ConvoyCodes } from './codes';
 import { DriveHolds } from './drive-holds';
-import { exportConvoys } from './export';
 import { ConvoyHooks } from './hooks';
 import { ConvoyInvites } from './invites';
 import { ConvoyLifecycle } from './lifecycle';
@@ -22,14 +20,12 @@ interface Dependencies extends Infrastructure {
   accounts: Accounts;
   sessions: Sessions;
   devices: Devices;
-  dataExport: DataExport;
 }
 
 export type ConvoyServices = ReturnType<typeof createConvoyServices>;
 
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- `ConvoyServices` is derived from it
 export function createConvoyServices(outside: Dependencies) {
-  outside.dataExport.add('convoys', (userId) => exportConvoys(outside.database, userId));
   const hooks = new ConvoyHooks();
   const rosters = new Rosters(outside);
   const deps = { ...outside, hooks, rosters, codes: new ConvoyCodes(outside) };

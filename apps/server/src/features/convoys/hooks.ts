@@ -9,6 +9,8 @@ interface AboutConvoy {
 export class ConvoyHooks {
   /** Followed by `joined` for the leader. */
   readonly created = new Hook<AboutConvoy>();
+  /** Before a code shows or opens its convoy. A listener that throws turns its holder away. */
+  readonly codeUsed = new Hook<AboutConvoy & { userId: string }>();
   /** Someone who joins after Start counts from when they are let in. */
   readonly joined = new Hook<AboutConvoy & { userId: string }>();
   readonly left = new Hook<AboutConvoy & { userId: string; wasRemoved: boolean }>();

@@ -119,6 +119,15 @@ export class ConvoyLifecycle {
     });
   }
 
+  /** With no checks. */
+  async replaceCode(convoyId: string): Promise<void> {
+    const { rosters, codes } = this.deps;
+    await rosters.change(
+      convoyId,
+      async ({ code }) => code && rosters.writeConvoy(convoyId, { code: await codes.unused() }),
+    );
+  }
+
   /** Ends a convoy with no checks. For use inside `rosters.change`. */
   async finish(before: Roster): Promise<void> {
     const { database, clock, rosters, hooks } = this.deps;

@@ -12,6 +12,7 @@ import {
 } from '@convoy/contract';
 import { and, eq, inArray, ne, notExists, or, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
+import { holderSeen } from '../../access/as-left';
 import { membersOpenTo, requireAboard, requireMayJoin, watchersOf } from '../../access/convoys';
 import { pageByTime } from '../../database/paging';
 import type { Infrastructure } from '../../infrastructure';
@@ -19,10 +20,11 @@ import { personColumns } from '../account/people';
 import { users } from '../../tables/account';
 import { clubs } from '../../tables/clubs';
 import type { ConvoyCodes } from './codes';
+import type { ConvoyHooks } from './hooks';
 import type { ConvoyInvites } from './invites';
 import { memberOf, membersAboard } from '../../access/roster';
 import type { Rosters } from './rosters';
-import { convoyInvites, convoyMembers, type ConvoyRow, convoys } from '../../tables/convoys';
+import { type AsLeft, convoyInvites, convoyMembers, type ConvoyRow, convoys } from '../../tables/convoys';
 import { toDetails } from './views';
 
 const counted = alias(convoyMembers, 'counted');
@@ -47,9 +49,26 @@ export function toCard({ convoy, clubName, leader, memberCount }: CardRow): Conv
   return { ...toDetails(convoy, clubName), leader: convoy.leaderId ? leader : null, memberCount };
 }
 
+/** For a query that also joins the viewer's row of `convoyMembers`, and `users` on `holderSeen('leaderId')`. */
+export const seenCardColumns = {
+  ...cardColumns,
+  asLeft: convoyMembers.asLeft,
+  leaderId: holderSeen('leaderId'),
+  sweepId: holderSeen('sweepId'),
+};
+
+export function toSeenCard(
+  row: CardRow & Pick<ConvoyRow, 'leaderId' | 'sweepId'> & { asLeft: AsLeft | null },
+): ConvoyCard {
+  const { asLeft, leaderId, sweepId } = row;
+  const convoy = { ...row.convoy, ...asLeft?.course, leaderId, sweepId };
+  return toCard({ ...row, convoy, memberCount: asLeft?.memberCount ?? row.memberCount });
+}
+
 interface Dependencies extends Pick<Infrastructure, 'database'> {
   rosters: Rosters;
   codes: ConvoyCodes;
+  hooks: ConvoyHooks;
   invites: ConvoyInvites;
 }
 
@@ -58,9 +77,10 @@ export class ConvoyLists {
   constructor(private readonly deps: Dependencies) {}
 
   async preview(userId: string, code: string, address: string): Promise<ConvoyPreview> {
-    const { rosters, codes, invites } = this.deps;
+    const { rosters, codes, hooks, invites } = this.deps;
     const roster = await rosters.get(await codes.resolve(code, userId, address));
     requireMayJoin(roster, userId);
+    await hooks.codeUsed.run({ convoy: roster.details, userId });
     const isMember = isAboard(memberOf(roster, userId)?.status ?? 'left');
     return {
       ...roster.details,
@@ -80,16 +100,16 @@ export class ConvoyLists {
         ? and(ne(convoys.state, 'ended'), inArray(status, ['waiting', 'joined', 'sharing']))
         : and(wasAdmitted, or(eq(status, 'left'), and(eq(convoys.state, 'ended'), eq(status, 'joined'))));
     const rows = await this.deps.database.db
-      .select({ ...cardColumns, status, joinedAt })
+      .select({ ...seenCardColumns, status, joinedAt })
       .from(convoyMembers)
       .innerJoin(convoys, eq(convoys.id, convoyId))
       .leftJoin(clubs, eq(clubs.id, convoys.clubId))
-      .leftJoin(users, eq(users.id, convoys.leaderId))
+      .leftJoin(users, eq(users.id, holderSeen('leaderId')))
       .where(and(eq(convoyMembers.userId, userId), isInScope, pager.where))
       .orderBy(...pager.orderBy)
       .limit(pager.limit);
     const page = pager.toPage(rows, (row) => [row.joinedAt, row.convoy.id]);
-    return { ...page, items: page.items.map((row) => ({ ...toCard(row), status: row.status })) };
+    return { ...page, items: page.items.map((row) => ({ ...toSeenCard(row), status: row.status })) };
   }
 
   /** Those not yet taken up, and not from a leader who is now blocked. */

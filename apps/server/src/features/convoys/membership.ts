@@ -1,5 +1,6 @@
 import { isAboard, type JoinConvoy, MAX_CONVOY_MEMBERS, type MemberChanges } from '@convoy/contract';
 import { eq, sql } from 'drizzle-orm';
+import { asLeftNow } from '../../access/as-left';
 import { requireAboard, requireLeader, requireMayJoin } from '../../access/convoys';
 import { onlyRow } from '../../database/queries';
 import type { Devices } from '../../live/devices';
@@ -73,6 +74,7 @@ export class ConvoyMembership {
       requireMayJoin(roster, userId);
       const earlier = memberOf(roster, userId);
       if (earlier && isAboard(earlier.status)) return;
+      await hooks.codeUsed.run({ convoy: roster.details, userId });
       requireRoom(roster);
       const mustWait = await invites.needsAdmission(roster, userId);
       const columns = {
@@ -81,6 +83,7 @@ export class ConvoyMembership {
         visibility: visibility ?? defaultVisibility,
         isReady: false,
         isPaused: false,
+        asLeft: null,
         // Until they are let in again, someone who left is owed nothing newer than their leaving.
         ...(!mustWait && { leftAt: null }),
         joinedAt: clock.now(),
@@ -117,36 +120,31 @@ export class ConvoyMembership {
 
   /** Safe to repeat, since a phone that left with no signal cannot know what has happened since. */
   async leave(userId: string, convoyId: string, heirId?: string | null): Promise<void> {
-    const { rosters, lifecycle } = this.deps;
-    await rosters.change(convoyId, async (roster) => {
+    await this.deps.rosters.change(convoyId, async (roster) => {
       const member = memberOf(roster, userId);
       if (!member) throw notAllowed('you are not in this convoy');
       if (!isPresent(member) || roster.details.state === 'ended') return;
-      await this.part(roster, member, 'left');
-      const heir = heirOf(roster, member, heirId);
-      const { leaderId, sweepId } = roster.details;
-      if (!heir) await lifecycle.finish(roster);
-      else if (leaderId === userId)
-        await rosters.writeConvoy(convoyId, {
-          leaderId: heir.userId,
-          ...(sweepId === heir.userId && { sweepId: null }),
-        });
+      await this.part(roster, member, 'left', heirId);
     });
   }
 
   /** Also turns away someone who is waiting. */
   remove(leaderId: string, convoyId: string, userId: string): Promise<Roster> {
-    const { rosters, codes, invites } = this.deps;
-    return rosters.change(convoyId, async (roster) => {
+    return this.deps.rosters.change(convoyId, async (roster) => {
       requireLeader(roster, leaderId);
       requireNotEnded(roster);
       if (userId === leaderId) throw invalid('Use Leave to hand the convoy on');
       const member = memberOf(roster, userId);
       if (!member) throw notFound('That driver is not in this convoy');
-      if (member.status === 'removed') return;
-      await this.part(roster, member, 'removed');
-      await invites.withdraw(userId, convoyId);
-      await rosters.writeConvoy(convoyId, { code: await codes.unused() });
+      await this.throwOut(roster, member);
+    });
+  }
+
+  /** Removes someone with no checks, even the leader. Nothing happens to one who never joined. */
+  async expel(userId: string, convoyId: string): Promise<void> {
+    await this.deps.rosters.change(convoyId, async (roster) => {
+      const member = memberOf(roster, userId);
+      if (member && roster.details.state !== 'ended') await this.throwOut(roster, member);
     });
   }
 
@@ -178,21 +176,41 @@ export class ConvoyMembership {
     });
   }
 
-  private async part({ details }: Roster, member: RosterMember, status: 'left' | 'removed'): Promise<void> {
-    const { rosters, hooks, clock } = this.deps;
-    const { userId } = member;
+  private async throwOut(roster: Roster, member: RosterMember): Promise<void> {
+    const { rosters, codes, invites } = this.deps;
+    if (member.status === 'removed') return;
+    await invites.withdraw(member.userId, roster.details.id);
+    await rosters.writeConvoy(roster.details.id, { code: await codes.unused() });
+    await this.part(roster, member, 'removed');
+  }
+
+  /** The lead passes on, and a convoy ends with its last member. */
+  private async part(
+    roster: Roster,
+    member: RosterMember,
+    status: 'left' | 'removed',
+    heirId?: string | null,
+  ): Promise<void> {
+    const { rosters, hooks, clock, lifecycle } = this.deps;
+    const [{ details }, { userId }] = [roster, member];
+    const heir = heirOf(roster, member, heirId);
+    const leaderId = heir && details.leaderId === userId ? heir.userId : details.leaderId;
+    const sweepId = [userId, leaderId].includes(details.sweepId) ? null : details.sweepId;
+    const asLeft = member.asLeft ?? asLeftNow({ ...roster, details: { ...details, leaderId, sweepId } });
     const leftAt = member.leftAt ? new Date(member.leftAt) : clock.now();
     await rosters.writeMember(details.id, userId, {
       status,
       leftAt,
+      asLeft,
       isReady: false,
       visits: {},
       driveSessionId: null,
     });
-    if (details.sweepId === userId) await rosters.writeConvoy(details.id, { sweepId: null });
+    await rosters.writeConvoy(details.id, { leaderId, sweepId });
     if (isAboard(member.status))
       await hooks.left.run({ convoy: details, userId, wasRemoved: status === 'removed' });
     this.tell(userId, details.id);
+    if (!heir) await lifecycle.finish(roster);
   }
 
   private async nextSeat(convoyId: string): Promise<number> {

@@ -144,6 +144,7 @@ export class Rosters {
       car,
       joinedAt: member.joinedAt.toISOString(),
       leftAt: member.leftAt?.toISOString() ?? null,
+      asLeft: member.asLeft,
     }));
   }
 

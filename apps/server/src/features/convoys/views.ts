@@ -1,4 +1,5 @@
 import type { Convoy, ConvoyDetails, ConvoyRole } from '@convoy/contract';
+import { rosterSeenBy } from '../../access/as-left';
 import {
   blockedWith,
   isAboardRole,
@@ -44,7 +45,8 @@ function membersListedFor(roster: Roster, viewerId: string, role: ConvoyRole): R
 }
 
 /** The roster cut down to what this caller may know. Refuses anyone with no role in it. */
-export function toConvoy(roster: Roster, { userId: viewerId, sessionId }: Caller): Convoy {
+export function toConvoy(current: Roster, { userId: viewerId, sessionId }: Caller): Convoy {
+  const roster = rosterSeenBy(current, viewerId);
   const role = requireRole(roster, viewerId);
   const own = memberOf(roster, viewerId);
   const blocked = blockedWith(roster, viewerId);

@@ -24,7 +24,6 @@ import { pageByTime } from '../../database/paging';
 import { conflict, notAllowed } from '../../runtime/errors';
 import type { Infrastructure } from '../../infrastructure';
 import type { Limit } from '../../throttle/throttle';
-import type { DataExport } from '../account/data-export';
 import { lockUser } from '../account/people';
 import { users } from '../../tables/account';
 import type { ConvoyPlans } from '../convoys/plans';
@@ -42,7 +41,6 @@ const OUTLINE_POINTS = 60;
 const DRIVES_PER_ACCOUNT: Limit = { name: 'drives-per-account', max: 300, windowMs: HOUR_MS };
 
 interface Dependencies extends Pick<Infrastructure, 'database' | 'clock' | 'throttle'> {
-  dataExport: DataExport;
   leaderboards: Leaderboards;
   rosters: Rosters;
   plans: ConvoyPlans;
@@ -66,11 +64,7 @@ function fixesOutside(drive: DriveRow, { startTs, endTs }: Odometer['span']): Fi
 
 /** Recomputes each drive from its fixes, and keeps XP, total distance and leaderboards in step with them. */
 export class Drives {
-  constructor(private readonly deps: Dependencies) {
-    deps.dataExport.add('drives', (userId) =>
-      deps.database.db.select().from(drives).where(eq(drives.userId, userId)),
-    );
-  }
+  constructor(private readonly deps: Dependencies) {}
 
   /** Null for a drive too short to keep. */
   async upload(userId: string, { id, convoyId, fixes }: NewDrive): Promise<DriveView | null> {

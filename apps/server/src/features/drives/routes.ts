@@ -1,9 +1,8 @@
-import { toGpx } from '@convoy/core';
 import type { FastifyInstance } from 'fastify';
 import type { Application } from '../../application';
 import { signedIn } from '../../http/endpoints';
 import { serveDownload } from '../../http/files';
-import { trackOf } from './drives';
+import { dayOf, gpxOf } from './export';
 
 const route = signedIn.drives;
 
@@ -25,10 +24,9 @@ export const driveRoutes = {
   ),
 };
 
-export function serveDriveFiles(http: FastifyInstance, { services }: Application): void {
-  serveDownload(http, services, '/drives/:id/gpx', async (userId, id) => {
-    const drive = await services.drives.get(userId, id);
-    const name = `drive-${drive.startedAt.toISOString().slice(0, 10)}.gpx`;
-    return { name, type: 'application/gpx+xml', content: toGpx(drive.convoyName ?? 'Drive', trackOf(drive)) };
+export function serveDriveFiles(http: FastifyInstance, application: Application): void {
+  serveDownload(http, application, '/drives/:id/gpx', async (userId, id) => {
+    const drive = await application.services.drives.get(userId, id);
+    return { name: `drive-${dayOf(drive)}.gpx`, type: 'application/gpx+xml', content: gpxOf(drive) };
   });
 }

@@ -1,8 +1,7 @@
 import type { EventView } from '@convoy/contract';
 import { and, desc, eq, inArray, ne, or, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
-import { maySeeClubContent, runsEvent } from '../../access/clubs';
-import { maySeeAuthor } from '../../access/people';
+import { isEventConvoyOfferedTo } from '../../access/convoy-offers';
 import type { Database } from '../../database/database';
 import { convoyMembers, convoys } from '../../tables/convoys';
 import { events } from '../../tables/events';
@@ -12,7 +11,7 @@ const viewer = alias(convoyMembers, 'viewer');
 
 /**
  * Where "Convoy there" leads. Whose convoy it is goes by who made it, and not by who leads it now: the organiser's
- * stays on offer when they hand it on, and a guest's is never opened to strangers.
+ * stays on offer when they hand it on.
  */
 export async function findConvoyTo(
   { db }: Database,
@@ -20,12 +19,7 @@ export async function findConvoyTo(
   viewerId: string,
 ): Promise<EventView['convoy']> {
   const isMember = sql<boolean>`coalesce(${inArray(viewer.status, ['joined', 'sharing'])}, false)`;
-  const isOnOffer = and(
-    runsEvent(founder.userId),
-    sql`${viewer.status} is distinct from 'removed'`,
-    maySeeAuthor(viewerId, convoys.leaderId),
-    maySeeClubContent(viewerId, convoys.clubId),
-  );
+  const isOnOffer = isEventConvoyOfferedTo(viewerId, viewer.status, founder.userId);
   const [convoy] = await db
     .select({ id: convoys.id, name: convoys.name, code: sql<string>`${convoys.code}`, isMember })
     .from(convoys)

@@ -11,7 +11,8 @@ import {
 } from '@convoy/contract';
 import { and, asc, between, eq, getTableColumns, gt, gte, isNull, lte, or, sql, type SQL } from 'drizzle-orm';
 import type { z } from 'zod';
-import { maySeeEvent, requireMaySeeClubContent, runsEvent } from '../../access/clubs';
+import { requireMaySeeClubContent, runsEvent } from '../../access/clubs';
+import { isEventShownTo } from '../../access/events';
 import { maySeePerson } from '../../access/people';
 import { pageByTime } from '../../database/paging';
 import { notAllowed } from '../../runtime/errors';
@@ -39,11 +40,6 @@ const cardColumns = {
   visibility: events.visibility,
   cancelledAt: events.cancelledAt,
 };
-
-/** For a query that joins the organiser. Blocking a club's other admins does not put an event beyond them. */
-function isShownTo(viewerId: string): SQL | undefined {
-  return and(maySeeEvent(viewerId), or(maySeePerson(viewerId), runsEvent(viewerId)));
-}
 
 /** Reading events. */
 export class EventLists {
@@ -88,7 +84,7 @@ export class EventLists {
       .from(events)
       .innerJoin(users, eq(users.id, events.creatorId))
       .leftJoin(clubs, eq(clubs.id, events.clubId))
-      .where(and(eq(events.id, id), isShownTo(viewerId)));
+      .where(and(eq(events.id, id), isEventShownTo(viewerId)));
     if (!event) throw notAllowed('you cannot see this event, or it was deleted');
     return { ...event, convoy: await findConvoyTo(database, id, viewerId) };
   }
@@ -130,7 +126,7 @@ export class EventLists {
       .select({ ...cardColumns, ...this.rsvpColumns(viewerId) })
       .from(events)
       .innerJoin(users, eq(users.id, events.creatorId))
-      .where(and(condition, isShownTo(viewerId)))
+      .where(and(condition, isEventShownTo(viewerId)))
       .orderBy(...order)
       .limit(limit);
   }

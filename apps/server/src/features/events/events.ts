@@ -9,7 +9,6 @@ import { onlyRow } from '../../database/queries';
 import { conflict, invalid, notAllowed } from '../../runtime/errors';
 import type { Infrastructure } from '../../infrastructure';
 import type { Limit } from '../../throttle/throttle';
-import type { DataExport } from '../account/data-export';
 import type { Clubs } from '../clubs/clubs';
 import type { EventLists } from './event-lists';
 import type { EventNotices } from './event-notices';
@@ -20,7 +19,6 @@ const EVENT_CHANGES_PER_ACCOUNT: Limit = { name: 'event-changes-per-account', ma
 
 interface Dependencies extends Pick<Infrastructure, 'database' | 'clock' | 'throttle'> {
   clubs: Clubs;
-  dataExport: DataExport;
   eventGuests: EventGuests;
   eventLists: EventLists;
   eventNotices: EventNotices;
@@ -31,11 +29,7 @@ type Columns = Omit<typeof events.$inferInsert, 'creatorId' | 'createdAt' | 'upd
 
 /** Creating, changing and answering events. */
 export class Events {
-  constructor(private readonly deps: Dependencies) {
-    const { db } = deps.database;
-    deps.dataExport.add('events', (userId) => db.select().from(events).where(eq(events.creatorId, userId)));
-    deps.dataExport.add('rsvps', (userId) => db.select().from(rsvps).where(eq(rsvps.userId, userId)));
-  }
+  constructor(private readonly deps: Dependencies) {}
 
   async create(creatorId: string, { id, ...details }: EventDetails & { id?: string }): Promise<View> {
     const { database, clock, throttle, eventNotices } = this.deps;

@@ -39,10 +39,10 @@ export const eventRoutes = {
   timeZoneAt: route.timeZoneAt.handler(({ input }) => ({ timeZone: timeZoneAt(input.lat, input.lon) })),
 };
 
-export function serveEventFiles(http: FastifyInstance, { services }: Application): void {
-  serveDownload(http, services, '/events/:id/ics', async (userId, id) => ({
+export function serveEventFiles(http: FastifyInstance, application: Application): void {
+  serveDownload(http, application, '/events/:id/ics', async (userId, id) => ({
     name: 'event.ics',
     type: 'text/calendar',
-    content: toIcs(await services.eventLists.get(userId, id)),
+    content: [toIcs(await application.services.eventLists.get(userId, id))],
   }));
 }

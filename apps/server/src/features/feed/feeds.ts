@@ -1,8 +1,9 @@
 import type { Page, PageQuery, Post } from '@convoy/contract';
 import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import type { z } from 'zod';
-import { maySeeClubContent, requireMaySeeClubContent } from '../../access/clubs';
-import { maySeeAuthor, maySeePerson, requireMaySeePerson } from '../../access/people';
+import { requireMaySeeClubContent } from '../../access/clubs';
+import { requireMaySeePerson } from '../../access/people';
+import { maySeePost, maySeeResponse } from '../../access/posts';
 import { pageByTime, wholeList } from '../../database/paging';
 import { notAllowed, notFound } from '../../runtime/errors';
 import type { Infrastructure } from '../../infrastructure';
@@ -23,9 +24,6 @@ interface Dependencies extends Pick<Infrastructure, 'database'> {
   accounts: Accounts;
   media: MediaLibrary;
 }
-
-const maySeePost = (viewerId: string): SQL | undefined =>
-  and(maySeePerson(viewerId), maySeeClubContent(viewerId, posts.clubId));
 
 /** Reads posts, each page in two queries. */
 export class Feeds {
@@ -86,7 +84,7 @@ export class Feeds {
     const pager = pageByTime(query, [posts.createdAt, posts.id]);
     const pageIds = sql`select newest.id from (${keys}) source(key) cross join lateral (
         select ${posts.id}, ${posts.createdAt} from ${posts}
-        where ${and(isOfSource, pager.where, maySeeAuthor(viewerId, posts.authorId), maySeeClubContent(viewerId, posts.clubId))}
+        where ${and(isOfSource, pager.where, maySeePost(viewerId))}
         order by ${sql.join(pager.orderBy, sql`, `)} limit ${pager.limit}
       ) newest order by newest.created_at desc, newest.id desc limit ${pager.limit}`;
     return pager.toPage(await this.find(viewerId, sql`${posts.id} = any(array(${pageIds}))`), (post) => [
@@ -106,11 +104,11 @@ export class Feeds {
         clubName: clubs.name,
         reactionCount: database.db.$count(
           reactions,
-          and(eq(reactions.postId, id), maySeeAuthor(viewerId, reactions.userId)),
+          and(eq(reactions.postId, id), maySeeResponse(viewerId, reactions.userId, authorId)),
         ),
         commentCount: database.db.$count(
           comments,
-          and(eq(comments.postId, id), maySeeAuthor(viewerId, comments.authorId)),
+          and(eq(comments.postId, id), maySeeResponse(viewerId, comments.authorId, authorId)),
         ),
         hasReacted: sql<boolean>`exists (select from ${reactions} where post_id = ${id} and user_id = ${viewerId})`,
       })

@@ -7,16 +7,15 @@ import {
   type PostComment,
 } from '@convoy/contract';
 import { HOUR_MS } from '@convoy/core';
-import { and, eq, getTableColumns, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, or, type SQL } from 'drizzle-orm';
 import type { z } from 'zod';
-import { requireClubAdmin, requireClubMember } from '../../access/clubs';
-import { maySeePerson } from '../../access/people';
+import { requireClubMember } from '../../access/clubs';
+import { mayDeleteComment, maySeeResponse, requireMayDeletePost } from '../../access/posts';
 import { pageByTime } from '../../database/paging';
 import { conflict, invalid, notAllowed, notFound } from '../../runtime/errors';
 import type { Infrastructure } from '../../infrastructure';
 import type { Limit } from '../../throttle/throttle';
 import type { Accounts } from '../account/accounts';
-import type { DataExport } from '../account/data-export';
 import { lockUser, personColumns } from '../account/people';
 import { users } from '../../tables/account';
 import type { Clubs } from '../clubs/clubs';
@@ -34,7 +33,6 @@ const COMMENTS_PER_ACCOUNT: Limit = { name: 'comments-per-account', max: 300, wi
 interface Dependencies extends Pick<Infrastructure, 'database' | 'clock' | 'throttle'> {
   accounts: Accounts;
   clubs: Clubs;
-  dataExport: DataExport;
   feeds: Feeds;
   media: MediaLibrary;
   postedDrives: PostedDrives;
@@ -43,15 +41,7 @@ interface Dependencies extends Pick<Infrastructure, 'database' | 'clock' | 'thro
 /** Writing posts, reactions and comments. */
 export class Posts {
   constructor(private readonly deps: Dependencies) {
-    const { db } = deps.database;
     deps.clubs.deleting.add(({ clubId }) => this.removeWhere(eq(posts.clubId, clubId)));
-    deps.dataExport.add('posts', (userId) => db.select().from(posts).where(eq(posts.authorId, userId)));
-    deps.dataExport.add('comments', (userId) =>
-      db.select().from(comments).where(eq(comments.authorId, userId)),
-    );
-    deps.dataExport.add('reactions', (userId) =>
-      db.select().from(reactions).where(eq(reactions.userId, userId)),
-    );
   }
 
   async create(
@@ -90,15 +80,11 @@ export class Posts {
     return feeds.get(authorId, id);
   }
 
-  /** Its author may, and so may the admins of its club. */
   async delete(userId: string, id: string): Promise<void> {
     const { database } = this.deps;
     const [post] = await database.db.select().from(posts).where(eq(posts.id, id));
     if (!post) throw notFound('This post was deleted');
-    if (post.authorId !== userId) {
-      if (!post.clubId) throw notAllowed('that post is not yours');
-      await requireClubAdmin(database, userId, post.clubId);
-    }
+    await requireMayDeletePost(database, userId, post);
     await this.removeWhere(eq(posts.id, id));
   }
 
@@ -134,13 +120,15 @@ export class Posts {
     query: PageQuery,
   ): Promise<Page<z.input<typeof PostComment>>> {
     const { database, feeds } = this.deps;
-    await feeds.get(viewerId, postId);
+    const { authorId } = await feeds.get(viewerId, postId);
     const pager = pageByTime(query, [comments.createdAt, comments.id], 'oldest first');
     const rows = await database.db
       .select({ ...getTableColumns(comments), author: personColumns })
       .from(comments)
       .innerJoin(users, eq(users.id, comments.authorId))
-      .where(and(eq(comments.postId, postId), maySeePerson(viewerId), pager.where))
+      .where(
+        and(eq(comments.postId, postId), maySeeResponse(viewerId, comments.authorId, authorId), pager.where),
+      )
       .orderBy(...pager.orderBy)
       .limit(pager.limit);
     return pager.toPage(rows, (row) => [row.createdAt, row.id]);
@@ -156,13 +144,11 @@ export class Posts {
       .onConflictDoNothing();
   }
 
-  /** Its author may, and so may the post's. */
   async deleteComment(userId: string, id: string): Promise<void> {
     const { db } = this.deps.database;
-    const isUnderOwnPost = sql`exists (select from ${posts} where ${posts}.id = ${comments}.post_id and ${posts}.author_id = ${userId})`;
     const removed = await db
       .delete(comments)
-      .where(and(eq(comments.id, id), or(eq(comments.authorId, userId), isUnderOwnPost)))
+      .where(and(eq(comments.id, id), mayDeleteComment(userId)))
       .returning();
     if (removed.length === 0) throw notAllowed('that comment is not yours');
   }

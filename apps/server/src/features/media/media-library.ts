@@ -6,7 +6,6 @@ import { invalid } from '../../runtime/errors';
 import type { Infrastructure } from '../../infrastructure';
 import type { Queue } from '../../database/jobs';
 import type { Accounts } from '../account/accounts';
-import type { DataExport } from '../account/data-export';
 import type { MediaFiles } from './media-files';
 import { media, type MediaRow, type OWNER_KINDS } from '../../tables/media';
 
@@ -28,7 +27,6 @@ export interface Claim {
 
 interface Dependencies extends Pick<Infrastructure, 'database' | 'clock' | 'jobs'> {
   accounts: Accounts;
-  dataExport: DataExport;
   files: MediaFiles;
 }
 
@@ -51,16 +49,13 @@ export class MediaLibrary {
   private readonly removals: Queue<{ ids: string[] }>;
 
   constructor(private readonly deps: Dependencies) {
-    const { database, jobs, files, accounts, dataExport } = deps;
+    const { jobs, files, accounts } = deps;
     this.removals = jobs.define('remove-media-files', async ({ ids }) => {
       for (const id of ids) await files.remove(id);
     });
     jobs.every('sweep-media', '41 * * * *', () => this.sweep());
     accounts.deleting.add(({ userId }) =>
       this.removeWhere(and(eq(media.uploaderId, userId), sql`${media.ownerKind} is distinct from 'club'`)),
-    );
-    dataExport.add('media', async (userId) =>
-      (await database.db.select().from(media).where(eq(media.uploaderId, userId))).map(toMedia),
     );
   }
 

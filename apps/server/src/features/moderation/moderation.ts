@@ -3,11 +3,11 @@ import { HOUR_MS } from '@convoy/core';
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import type { z } from 'zod';
 import type { MediaAccess } from '../../access/media';
+import { isModerator, maySeeReport, requireMayRule, requireModerator } from '../../access/moderation';
 import { pageByTime } from '../../database/paging';
-import { notAllowed, notFound } from '../../runtime/errors';
+import { notFound } from '../../runtime/errors';
 import type { Infrastructure } from '../../infrastructure';
 import type { Limit } from '../../throttle/throttle';
-import type { DataExport } from '../account/data-export';
 import { personColumns } from '../account/people';
 import type { Sessions } from '../account/sessions';
 import { users } from '../../tables/account';
@@ -19,7 +19,6 @@ import { reports } from '../../tables/moderation';
 const REPORTS_PER_ACCOUNT: Limit = { name: 'reports-per-account', max: 60, windowMs: HOUR_MS };
 
 interface Dependencies extends ReportableServices, Pick<Infrastructure, 'throttle'> {
-  dataExport: DataExport;
   media: MediaLibrary;
   mediaAccess: MediaAccess;
   notifications: Notifications;
@@ -33,13 +32,10 @@ export class Moderation {
     this.reportables = reportablesOf(deps);
     // A moderator sees private media only while a report about it is open.
     deps.mediaAccess.addException(async (viewerId, { ownerKind, ownerId }) => {
-      if (!ownerId || !(await deps.accounts.get(viewerId)).isModerator) return false;
+      if (!ownerId || !(await isModerator(deps.database, viewerId))) return false;
       const open = await deps.database.db.select().from(reports).where(eq(reports.targetId, ownerId));
       return open.some(({ kind }) => this.reportables[kind].mediaOwner === ownerKind);
     });
-    deps.dataExport.add('reports', (userId) =>
-      deps.database.db.select().from(reports).where(eq(reports.reporterId, userId)),
-    );
   }
 
   async report(reporterId: string, { kind, targetId, reason }: NewReport): Promise<void> {
@@ -56,13 +52,13 @@ export class Moderation {
 
   async list(moderatorId: string, query: PageQuery): Promise<Page<z.input<typeof Report>>> {
     const { database, media } = this.deps;
-    await this.requireModerator(moderatorId);
+    await requireModerator(database, moderatorId);
     const pager = pageByTime(query, [reports.createdAt, reports.id], 'oldest first');
     const rows = await database.db
       .select({ ...getTableColumns(reports), author: personColumns })
       .from(reports)
       .innerJoin(users, eq(users.id, reports.authorId))
-      .where(pager.where)
+      .where(and(maySeeReport(moderatorId), pager.where))
       .orderBy(...pager.orderBy)
       .limit(pager.limit);
     const contents = new Map<string, { text: string; media: Media[] }>();
@@ -71,13 +67,13 @@ export class Moderation {
       const { mediaOwner } = this.reportables[kind];
       const mediaOf = mediaOwner && (await media.heldBy(mediaOwner, ids));
       for (const { id, text } of await this.targets(kind, ids))
-        contents.set(id, { text, media: mediaOf?.(id) ?? [] });
+        contents.set(kind + id, { text, media: mediaOf?.(id) ?? [] });
     }
     const items = rows.map((row) => ({
       ...row,
       text: '(deleted since)',
       media: [],
-      ...contents.get(row.targetId),
+      ...contents.get(row.kind + row.targetId),
     }));
     return pager.toPage(items, (row) => [row.createdAt, row.id]);
   }
@@ -85,10 +81,12 @@ export class Moderation {
   /** Closes every report about the same thing. */
   async resolve(moderatorId: string, id: string, verdict: Verdict): Promise<void> {
     const { database } = this.deps;
-    await this.requireModerator(moderatorId);
+    await requireModerator(database, moderatorId);
     await database.transaction(async () => {
       const [report] = await database.db.select().from(reports).where(eq(reports.id, id));
       if (!report) throw notFound('Another moderator has dealt with this report');
+      const [target] = await this.targets(report.kind, [report.targetId]);
+      requireMayRule(moderatorId, [report.authorId, target?.author_id]);
       // Clients choose ids, so a comment can have the id of a post.
       await database.db
         .delete(reports)
@@ -99,10 +97,14 @@ export class Moderation {
   }
 
   setSuspended(userId: string, isSuspended: boolean): Promise<void> {
-    const { database, clock, accounts, sessions } = this.deps;
+    const { database, clock, accounts, convoys, sessions } = this.deps;
     return database.transaction(async () => {
       await accounts.write(userId, { suspendedAt: isSuspended ? clock.now() : null });
-      if (isSuspended) await sessions.endAllOf(userId);
+      if (!isSuspended) return;
+      // A leader who cannot sign in could neither start nor end their convoy.
+      for (const id of await convoys.rosters.openConvoyIdsOf([userId]))
+        await convoys.membership.leave(userId, id);
+      await sessions.endAllOf(userId);
     });
   }
 
@@ -123,9 +125,5 @@ export class Moderation {
   ): Promise<{ id: string; author_id: string; text: string }[]> {
     const query = sql`select * from (${this.reportables[kind].source}) target where id = any(${sql.param(ids)}::uuid[])`;
     return (await this.deps.database.db.execute<{ id: string; author_id: string; text: string }>(query)).rows;
-  }
-
-  private async requireModerator(userId: string): Promise<void> {
-    if (!(await this.deps.accounts.get(userId)).isModerator) throw notAllowed('only moderators see reports');
   }
 }

@@ -1,7 +1,7 @@
 import type { ReportKind } from '@convoy/contract';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { requireRole } from '../../access/convoys';
-import { maySeeMessage } from '../../access/threads';
+import { wasSentTo } from '../../access/threads';
 import { notAllowed } from '../../runtime/errors';
 import type { Infrastructure } from '../../infrastructure';
 import { type Accounts, placeholderHandle } from '../account/accounts';
@@ -78,7 +78,7 @@ export function reportablesOf(services: ReportableServices): Record<ReportKind, 
       source: sql`select id, sender_id as author_id, body as text from ${messages}`,
       mediaOwner: 'message',
       async requireVisible(viewerId, id) {
-        if ((await db.$count(messages, and(eq(messages.id, id), maySeeMessage(viewerId)))) === 0)
+        if ((await db.$count(messages, and(eq(messages.id, id), wasSentTo(viewerId)))) === 0)
           throw notAllowed();
       },
       remove: (id) => services.messages.remove(id),

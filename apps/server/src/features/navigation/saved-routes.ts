@@ -5,7 +5,6 @@ import { pageByTime } from '../../database/paging';
 import { onlyRow } from '../../database/queries';
 import { conflict, notAllowed } from '../../runtime/errors';
 import type { Infrastructure } from '../../infrastructure';
-import type { DataExport } from '../account/data-export';
 import { savedRoutes } from '../../tables/navigation';
 
 const MAX_SAVED_ROUTES = 500;
@@ -21,13 +20,7 @@ const ownRoute = (userId: string, id: string): SQL | undefined =>
 
 /** Routes that a driver planned and kept for another day. */
 export class SavedRoutes {
-  constructor(
-    private readonly deps: Pick<Infrastructure, 'database' | 'clock'> & { dataExport: DataExport },
-  ) {
-    deps.dataExport.add('savedRoutes', (userId) =>
-      deps.database.db.select().from(savedRoutes).where(eq(savedRoutes.userId, userId)),
-    );
-  }
+  constructor(private readonly deps: Pick<Infrastructure, 'database' | 'clock'>) {}
 
   async list(userId: string, query: PageQuery): Promise<Page<z.input<typeof SavedRoute>>> {
     const pager = pageByTime(query, [savedRoutes.createdAt, savedRoutes.id]);

@@ -15,7 +15,6 @@ import { invalid } from '../../runtime/errors';
 import type { Infrastructure } from '../../infrastructure';
 import type { Limit } from '../../throttle/throttle';
 import type { Accounts } from '../account/accounts';
-import type { DataExport } from '../account/data-export';
 import { lockUser, personColumns } from '../account/people';
 import { users } from '../../tables/account';
 import { clubMembers } from '../../tables/clubs';
@@ -28,7 +27,6 @@ const FOLLOWS_PER_ACCOUNT: Limit = { name: 'follows-per-account', max: 500, wind
 
 interface Dependencies extends Pick<Infrastructure, 'database' | 'clock' | 'throttle'> {
   accounts: Accounts;
-  dataExport: DataExport;
   media: MediaLibrary;
   rosters: Rosters;
 }
@@ -53,10 +51,6 @@ export class People {
         .where(or(inArray(blocks.blockerId, userIds), inArray(blocks.blockedId, userIds)));
       for (const { blockerId, blockedId } of rows) found.push([blockerId, blockedId]);
     });
-    deps.dataExport.add('follows', (userId) =>
-      db.select().from(follows).where(eq(follows.followerId, userId)),
-    );
-    deps.dataExport.add('blocks', (userId) => db.select().from(blocks).where(eq(blocks.blockerId, userId)));
   }
 
   async profile(viewerId: string, userId: string): Promise<Profile> {
