@@ -5,7 +5,8 @@ export default {
   forbidden: [
     {
       name: 'folders-depend-one-way',
-      comment: 'Move what both need into the lower folder, or let the higher one attach by a hook: see docs/architecture.md.',
+      comment:
+        'Move what both need into the lower folder, or let the higher one attach by a hook: see docs/architecture.md.',
       severity: 'error',
       scope: 'folder',
       // The parts of geo all read and write a region's files, and count as one folder.
@@ -14,7 +15,8 @@ export default {
     },
     {
       name: 'wiring-is-on-top',
-      comment: 'The files at the root of the server import every folder, so a folder may take only their types.',
+      comment:
+        'The files at the root of the server import every folder, so a folder may take only their types.',
       severity: 'error',
       from: { path: '^apps/server/src/[^/]+/', pathNot: '^apps/server/src/(cli|demo|operator)/' },
       to: { path: SERVER_WIRING, dependencyTypesNot: ['type-only'] },

@@ -6,6 +6,7 @@ import { SimulatedPhone } from '@convoy/sim';
 import { afterAll, beforeAll, inject } from 'vitest';
 import type { ServedRoute } from '../src/http-server';
 import type { Infrastructure } from '../src/infrastructure';
+import { systemClock } from '../src/runtime/clock';
 import { readSettings, type Settings } from '../src/runtime/settings';
 import { type RunningServer, startServer } from '../src/server';
 import type { Services } from '../src/services';
@@ -33,7 +34,7 @@ export class TestServer {
   readonly routes: ServedRoute[] = [];
   private clockOffsetMs = 0;
   private readonly phones: SimulatedPhone[] = [];
-  readonly clock = { now: (): Date => new Date(Date.now() + this.clockOffsetMs) };
+  readonly clock = { ...systemClock, now: (): Date => new Date(Date.now() + this.clockOffsetMs) };
 
   get url(): string {
     return `http://127.0.0.1:${this.running.port}`;

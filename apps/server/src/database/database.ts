@@ -64,6 +64,12 @@ export class Database {
     return database;
   }
 
+  /** Whether any query or transaction is under way, or waiting for its turn. */
+  get isBusy(): boolean {
+    const { totalCount, idleCount, waitingCount } = this.connections;
+    return totalCount > idleCount || waitingCount > 0;
+  }
+
   /** A nested call joins the outer one. Do nothing slow inside: on the embedded database everyone else waits. */
   async transaction<Result>(work: () => Promise<Result>): Promise<Result> {
     if (this.current()) return work();

@@ -14,6 +14,7 @@ import pLimit, { type LimitFunction } from 'p-limit';
 import type { WebSocket } from 'ws';
 import type { Caller } from '../access/caller';
 import type { Infrastructure } from '../infrastructure';
+import { every } from '../runtime/clock';
 import { Connection } from './connection';
 import type { Devices } from './devices';
 import type { SocketPath } from './socket-paths';
@@ -47,8 +48,7 @@ export class Gateway implements SocketPath {
   private readonly turns = new Map<Connection, LimitFunction>();
 
   constructor(private readonly deps: Dependencies) {
-    const heartbeat = setInterval(() => this.beat(), HEARTBEAT_MS).unref();
-    deps.onClose(() => clearInterval(heartbeat));
+    deps.onClose(every(deps.clock, HEARTBEAT_MS, () => this.beat()));
   }
 
   get channelKinds(): string[] {

@@ -33,7 +33,7 @@ export class Room {
   private readonly topic: string;
   private readonly listeners = new Set<Listener>();
   private readonly presence = new Presence();
-  private changesTimer: NodeJS.Timeout | null = null;
+  private cancelChanges: (() => void) | null = null;
 
   constructor(
     private readonly deps: Pick<Infrastructure, 'bus' | 'clock'>,
@@ -44,7 +44,7 @@ export class Room {
     this.topic = convoyTopic(this.convoyId);
     this.channel = convoyChannel(this.convoyId);
     this.usedAt = this.now();
-    this.seats = new Seats(this.now, (seats) => this.sendPositions(seats, this.listeners));
+    this.seats = new Seats(deps.clock, (seats) => this.sendPositions(seats, this.listeners));
     this.seats.match(roster);
     this.alerts = new RecentAlerts(this.now);
   }
@@ -123,7 +123,7 @@ export class Room {
 
   close(): void {
     this.seats.close();
-    if (this.changesTimer) clearTimeout(this.changesTimer);
+    this.cancelChanges?.();
   }
 
   apply(roster: Roster): void {
@@ -149,10 +149,10 @@ export class Room {
   }
 
   private sendChangesSoon(): void {
-    this.changesTimer ??= setTimeout(() => {
-      this.changesTimer = null;
+    this.cancelChanges ??= this.deps.clock.after(GATHER_CHANGES_MS, () => {
+      this.cancelChanges = null;
       for (const listener of this.listeners) listener.sendChanges(this.presence.userIds, this.now());
-    }, GATHER_CHANGES_MS).unref();
+    });
   }
 
   private sendPositions(seats: Seat[], listeners: Iterable<Listener>): void {

@@ -3,6 +3,7 @@ import { MINUTE_MS } from '@convoy/core';
 import type { Roster } from '../../../access/roster';
 import type { Rosters } from '../rosters';
 import type { Infrastructure } from '../../../infrastructure';
+import { every } from '../../../runtime/clock';
 import { notAllowed } from '../../../runtime/errors';
 import { convoyTopic } from './bus-messages';
 import { Room } from './room';
@@ -20,9 +21,9 @@ export class Rooms {
   private readonly opened = new Map<Room, () => void>();
 
   constructor(private readonly deps: Dependencies) {
-    const sweeper = setInterval(() => this.sweep(), HEARTBEAT_MS).unref();
+    const stopSweeping = every(deps.clock, HEARTBEAT_MS, () => this.sweep());
     deps.onClose(() => {
-      clearInterval(sweeper);
+      stopSweeping();
       for (const room of this.opened.keys()) this.close(room);
     });
   }

@@ -1,6 +1,7 @@
 import { MOVING_INTERVAL_MS } from '@convoy/core';
 import { isSharing } from '../../../access/convoys';
 import type { Roster } from '../../../access/roster';
+import type { Clock } from '../../../runtime/clock';
 import { REPORT_SEAT_AT, Seat } from './seat';
 
 const MAX_WAIT_MS = 1000;
@@ -12,10 +13,10 @@ export class Seats {
   private byNumber = new Map<number, Seat>();
   private unsent: Seat[] = [];
   private expectedCount = 0;
-  private timer: NodeJS.Timeout | null = null;
+  private cancelWait: (() => void) | null = null;
 
   constructor(
-    private readonly now: () => number,
+    private readonly clock: Clock,
     private readonly send: (seats: Seat[]) => void,
   ) {}
 
@@ -45,23 +46,23 @@ export class Seats {
 
   take(report: Buffer): void {
     const seat = this.byNumber.get(report.readUInt16BE(REPORT_SEAT_AT));
-    if (!seat?.take(report, this.now()) || seat.isUnsent) return;
+    if (!seat?.take(report, this.clock.now().getTime()) || seat.isUnsent) return;
     seat.isUnsent = true;
     const unsentCount = this.unsent.push(seat);
     if (unsentCount >= this.expectedCount) this.flush();
-    else if (unsentCount === 1)
-      this.timer = this.timer?.refresh() ?? setTimeout(() => this.flush(), MAX_WAIT_MS).unref();
+    else if (unsentCount === 1) this.cancelWait = this.clock.after(MAX_WAIT_MS, () => this.flush());
   }
 
   close(): void {
-    if (this.timer) clearTimeout(this.timer);
+    this.cancelWait?.();
   }
 
   private flush(): void {
+    this.cancelWait?.();
     if (this.unsent.length === 0) return;
     this.send(this.unsent);
     this.unsent.length = 0;
-    const expectedSince = this.now() - EXPECTED_WITHIN_MS;
+    const expectedSince = this.clock.now().getTime() - EXPECTED_WITHIN_MS;
     this.expectedCount = 0;
     for (const seat of this.byNumber.values()) {
       seat.isUnsent = false;
