@@ -2,17 +2,7 @@ import { signUp } from '../apps/server/test/accounts';
 import { NEW_CAR, postAs } from '../apps/server/test/social';
 import { button, expect, serverUrl, test } from './support/fixtures';
 import { chooseFiles, photoFile, shown, tab } from './support/scenes';
-
-/** Moves one finger along each `[fromX, fromY, toX, toY]`, all at once. */
-async function touch(page, ...paths) {
-  const devtools = await page.context().newCDPSession(page);
-  const send = (type, touchPoints) => devtools.send('Input.dispatchTouchEvent', { type, touchPoints });
-  const at = (share) =>
-    paths.map(([x, y, toX, toY], id) => ({ id, x: x + (toX - x) * share, y: y + (toY - y) * share }));
-  await send('touchStart', at(0));
-  for (const share of [0.25, 0.5, 0.75, 1]) await send('touchMove', at(share));
-  await send('touchEnd', []);
-}
+import { touch } from './support/touch';
 
 test('feed: a car’s page holds its posts, whose photos open whole, zoom and swipe', async ({ visit }) => {
   const user = await signUp(serverUrl());
@@ -103,7 +93,11 @@ test('feed: Back returns to the same place, by the app’s button or the browser
   for (const back of [() => page.goBack(), () => button(page, 'Back').click()]) {
     await oldest.click();
     await expect(page.getByText('No comments yet.')).toBeVisible();
+    for (const caption of ['New', 'Newer']) await postAs(user, { caption });
+    const caughtUp = page.waitForResponse(/\/feed\?/);
     await back();
+    const [newest] = (await (await caughtUp).json()).items;
+    await page.waitForFunction((id) => localStorage.queries.includes(id), newest.id);
     await expect(oldest).toBeInViewport();
   }
 });

@@ -1,4 +1,6 @@
 import sharp from 'sharp';
+import { signUp } from '../apps/server/test/accounts';
+import { postAs } from '../apps/server/test/social';
 import { button, expect, serverUrl, test } from './support/fixtures';
 import { chooseFiles } from './support/scenes';
 
@@ -67,8 +69,14 @@ test('media: a post cannot go while its photo is still being prepared', async ({
   await expect(page.getByTestId('post').getByRole('img')).toHaveJSProperty('naturalHeight', 800);
 });
 
-test('media: a clip from the composer plays muted in the feed', async ({ visit }) => {
-  const { page } = await visit('clip', { path: '/posts/new' });
+test('media: a clip from the composer goes as H.264 with a poster, and plays muted in the open feed', async ({
+  visit,
+}) => {
+  const user = await signUp(serverUrl());
+  await postAs(user);
+  const { page } = await visit('', { user });
+  await expect(page.getByTestId('post')).toBeVisible();
+  await button(page, 'New post').click();
   const bytes = await page.evaluate(async () => {
     const canvas = Object.assign(document.createElement('canvas'), { width: 320, height: 240 });
     const recorder = new MediaRecorder(canvas.captureStream(), { mimeType: 'video/webm;codecs=vp8' });
@@ -102,4 +110,25 @@ test('media: a clip from the composer plays muted in the feed', async ({ visit }
       })),
     )
     .toEqual({ isPlaying: true, muted: true, videoWidth: 320 });
+  await expect(page.locator('img[src$="poster.jpg"]').first()).toHaveJSProperty('naturalWidth', 320);
+  const [{ url }] = (await user.api.posts.ofUser({ id: user.id })).items[0].media;
+  expect(await (await fetch(serverUrl() + url)).text()).toContain('avcC');
+});
+
+test('media: a clip whose picture this browser cannot decode says so', async ({ visit }) => {
+  const { page } = await visit('hevc', { path: '/posts/new' });
+  const canPlay = await page.evaluate(() =>
+    document.createElement('video').canPlayType('video/mp4; codecs="hvc1.1.6.L93.B0"'),
+  );
+  test.skip(
+    !process.env.REAL_DATA_DIR || canPlay !== '',
+    'It needs a real HEVC clip, and a browser with no decoder for it',
+  );
+  await chooseFiles(
+    page,
+    'Add photos or a clip',
+    `${process.env.REAL_DATA_DIR}/media/samsung-hevc-portrait.mp4`,
+  );
+  await button(page, 'Post').click();
+  await expect(page.getByTestId('post')).toContainText('can’t show this clip’s video format');
 });

@@ -1,4 +1,5 @@
 import { MediaAccess } from './access/media';
+import { AccessVersions } from './features/account/access-versions';
 import { Accounts } from './features/account/accounts';
 import { Auth } from './features/account/auth';
 import { DataExport } from './features/account/data-export';
@@ -11,6 +12,7 @@ import { ClubDrives } from './features/clubs/club-drives';
 import { Clubs } from './features/clubs/clubs';
 import { tieConvoysToClubs } from './features/clubs/convoy-places';
 import { lockClubsThenConvoysOf } from './features/clubs/lock-order';
+import { clubMemberIds } from './features/clubs/member-lists';
 import { ClubMembership } from './features/clubs/membership';
 import { createConvoyServices } from './features/convoys/convoy-services';
 import { notifyOfConvoys } from './features/convoys/notices';
@@ -79,12 +81,16 @@ export function createServices(infrastructure: Infrastructure) {
   const leaderboards = new Leaderboards(base);
   const drives = new Drives({ ...base, leaderboards, plans, rosters });
 
-  const social = { ...base, convoyHooks, media, mediaAccess, notifications, rosters };
+  const accessVersions = new AccessVersions(base);
+  const social = { ...base, accessVersions, convoyHooks, media, mediaAccess, notifications, rosters };
   const people = new People(social);
   const garage = new Garage(social);
   const clubs = new Clubs(social);
   const clubMembership = new ClubMembership({ ...social, clubs });
   tieConvoysToClubs({ ...base, clubs, clubMembership, convoys });
+  convoyHooks.left.add(({ userId, wasRemoved }) => wasRemoved && accessVersions.raise([userId]));
+  clubMembership.changed.add(({ userId, isMember }) => isMember || accessVersions.raise([userId]));
+  clubs.deleting.add(async ({ clubId }) => accessVersions.raise(await clubMemberIds(base.database, clubId)));
   const feeds = new Feeds(social);
   const postedDrives = new PostedDrives({ ...base, drives });
   const posts = new Posts({ ...social, clubs, feeds, postedDrives });

@@ -31,7 +31,7 @@ export function frameOf(...units: Buffer[]): Buffer {
 
 /** A real container, turned a quarter and tagged with a location, around frames of a second each. */
 export async function clipOf(
-  codec: 'vp8' | 'avc' | 'hevc',
+  codec: 'vp8' | 'avc' | 'hevc' | 'prores',
   decoderConfig: { codec: string; description?: Uint8Array },
   frames: Uint8Array[],
 ): Promise<Buffer> {

@@ -1,8 +1,9 @@
 import type { Message, Page } from '@convoy/contract';
 import { SECOND_MS } from '@convoy/core';
+import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import type { Driver } from './driver';
-import { isTemporary } from './errors';
+import { isRefused, isTemporary } from './errors';
 import type { KeptFile } from './outbox/items';
 import type { Unsubscribe } from './ports';
 
@@ -19,6 +20,16 @@ export interface ConversationState {
   error: unknown;
 }
 
+export function holdsAllAfter({ messages, hasOlder }: ConversationState, seq: number): boolean {
+  return !hasOlder || (messages[0]?.seq ?? Infinity) <= seq + 1;
+}
+
+interface MessageDetails {
+  image?: KeptFile;
+  replyToSeq?: number;
+  threadTitle?: string;
+}
+
 /** One thread as a screen shows it. Pushed messages are only a hint to order: any gap is filled from the cursor. */
 export class Conversation {
   readonly state;
@@ -26,13 +37,13 @@ export class Conversation {
   private cursor: number | null = null;
   /** Remembered, so that a page which was already on its way cannot bring one back. */
   private readonly deletedSeqs = new Set<number>();
-  private lastLoad: Promise<void> = Promise.resolve();
+  private readonly loads = pLimit(1);
   private cancelRetry: Unsubscribe | null = null;
   private isOpen = false;
 
   /** `saved` is shown until the server answers. */
   constructor(
-    private readonly driver: Pick<Driver, 'api' | 'live' | 'outbox' | 'ports'>,
+    private readonly driver: Pick<Driver, 'api' | 'live' | 'outbox' | 'ports' | 'session'>,
     readonly threadId: string,
     saved: Message[] = [],
   ) {
@@ -45,7 +56,7 @@ export class Conversation {
   }
 
   open(): Unsubscribe {
-    const { live, outbox } = this.driver;
+    const { live, outbox, session } = this.driver;
     // The reader may have been removed, or let back in.
     const recheck = (id: string): void => void (id === this.threadId && this.catchUp());
     const stops = [
@@ -54,6 +65,7 @@ export class Conversation {
       live.on('message-deleted', ({ threadId, seq }) => threadId === this.threadId && this.forget(seq)),
       live.on('club-changed', ({ clubId }) => recheck(clubId)),
       live.on('convoys-changed', ({ convoyId }) => recheck(convoyId)),
+      session.onAccessChanged(() => void this.inTurn(() => this.startOver())),
       outbox.onDelivered((delivery) => {
         if (delivery.kind !== 'message' || delivery.message.threadId !== this.threadId) return;
         // It is leaving the outbox, so it is shown even while a gap before it is being filled.
@@ -70,14 +82,14 @@ export class Conversation {
     };
   }
 
-  send(body: string, { image, replyToSeq }: { image?: KeptFile; replyToSeq?: number } = {}): Promise<void> {
+  send(body: string, { image, ...details }: MessageDetails = {}): Promise<void> {
     const { outbox, ports } = this.driver;
     return outbox.add({
       id: ports.randomUuid(),
       kind: 'message',
       threadId: this.threadId,
       body,
-      replyToSeq,
+      ...details,
       files: image ? [image] : [],
     });
   }
@@ -85,12 +97,6 @@ export class Conversation {
   async delete({ id, seq }: Message): Promise<void> {
     await this.driver.api.chat.deleteMessage({ id: this.threadId, messageId: id });
     this.forget(seq);
-  }
-
-  /** For a quote of one that is not loaded. Null if it was deleted or is not the reader's to see. */
-  async fetchOne(seq: number): Promise<Message | null> {
-    const { items } = await this.driver.api.chat.messages({ id: this.threadId, after: seq - 1, limit: 1 });
-    return items.find((message) => message.seq === seq) ?? null;
   }
 
   async loadOlder(): Promise<void> {
@@ -109,8 +115,22 @@ export class Conversation {
     });
   }
 
+  /** Loads everything that follows a message. Rejects if some of it could not be fetched. */
+  async loadAllAfter(seq: number): Promise<void> {
+    while (!holdsAllAfter(this.state.getState(), seq)) {
+      await this.loadOlder();
+      const { error } = this.state.getState();
+      if (error) throw error;
+    }
+  }
+
   catchUp(): Promise<void> {
     return this.inTurn(() => this.readOn(RECHECKED_MESSAGES));
+  }
+
+  private startOver(): Promise<void> {
+    this.cursor = null;
+    return this.readOn(0);
   }
 
   /** Fetches all that follows the cursor, starting `overlap` messages before it. */
@@ -161,15 +181,15 @@ export class Conversation {
   }
 
   private inTurn(load: () => Promise<unknown>): Promise<void> {
-    this.lastLoad = this.lastLoad.then(load).then(
+    return this.loads(load).then(
       () => this.state.setState({ error: null }),
       (error: unknown) => {
-        this.state.setState({ error });
+        if (isRefused(error)) this.cursor = null;
+        this.state.setState({ error, ...(isRefused(error) && { messages: [], hasOlder: false }) });
         this.cancelRetry?.();
         if (this.isOpen && isTemporary(error))
           this.cancelRetry = this.driver.ports.clock.after(RETRY_MS, () => void this.catchUp());
       },
     );
-    return this.lastLoad;
   }
 }

@@ -21,6 +21,11 @@ export function isTemporary(error: unknown): boolean {
   return error.status >= 500 || error.status === 408 || error.status === 429;
 }
 
+/** The server's word that the thing is gone, forbidden or wrong, as against a lost signal. */
+export function isRefused(error: unknown): boolean {
+  return isApiError(error) && !isTemporary(error);
+}
+
 /** A sentence to show a person. */
 export function describeError(error: unknown): string {
   return error instanceof Error && error.message ? error.message : 'Something went wrong. Try again.';

@@ -90,6 +90,13 @@ export class Session {
     return () => this.signOutSteps.delete(step);
   }
 
+  /** When the account turns out to have been blocked or removed from something, or to have done so itself. */
+  onAccessChanged(listener: () => void): Unsubscribe {
+    return this.state.subscribe(({ signedIn: now }, { signedIn: before }) => {
+      if (now && before && now.user.accessVersion > before.user.accessVersion) listener();
+    });
+  }
+
   /** Takes effect on the phone at once; the server is told now or when the network returns. */
   async signOut(): Promise<void> {
     const { signedIn, serverUrl, unrevoked } = this.state.getState();

@@ -21,17 +21,35 @@ function parseJson(text: string): unknown {
   }
 }
 
+interface Sender {
+  ports: Pick<Ports, 'files' | 'clock'>;
+  session: Pick<Session, 'serverUrl' | 'token'>;
+}
+
+/** The name that a still from a clip is kept under. It is sent and removed with the clip. */
+export function posterNameOf(clipName: string): string {
+  return `${clipName}.poster.jpg`;
+}
+
 /** Sends a kept file as the signed-in account. It fails as an API call does, so `isTemporary` applies. */
 export async function uploadMedia(
-  {
-    ports: { files, clock },
-    session,
-  }: { ports: Pick<Ports, 'files' | 'clock'>; session: Pick<Session, 'serverUrl' | 'token'> },
-  name: string,
-  { onProgress, signal }: UploadOptions = {},
-): Promise<Media> {
   // Read before any wait, so that the file cannot go out under an account that signs in meanwhile.
-  const { serverUrl, token } = session;
+  { ports, session: { serverUrl, token } }: Sender,
+  name: string,
+  options: UploadOptions = {},
+): Promise<Media> {
+  const sender = { ports, session: { serverUrl, token } };
+  if (!(await ports.files.exists(posterNameOf(name)))) return sendFile(sender, name, '/media', options);
+  const poster = await sendFile(sender, posterNameOf(name), '/media', { signal: options.signal });
+  return sendFile(sender, name, `/media?posterId=${poster.id}`, options);
+}
+
+async function sendFile(
+  { ports: { files, clock }, session: { serverUrl, token } }: Sender,
+  name: string,
+  path: string,
+  { onProgress, signal }: UploadOptions,
+): Promise<Media> {
   if (!(await files.exists(name)))
     throw new Error('A photo or clip is no longer on this device. Add it again.');
 
@@ -42,7 +60,7 @@ export async function uploadMedia(
   let stopWaiting: Unsubscribe = clock.after(UPLOAD_STALL_MS, cancel);
   const { status, body } = await files
     .upload(name, {
-      url: `${serverUrl}${API_PREFIX}/media`,
+      url: `${serverUrl}${API_PREFIX}${path}`,
       headers: { authorization: `Bearer ${token}` },
       signal: abort.signal,
       onProgress(fraction) {

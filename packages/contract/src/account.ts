@@ -72,6 +72,8 @@ export const User = Person.extend({
   defaultVisibility: Visibility,
   isPremium: z.boolean(),
   isModerator: z.boolean(),
+  /** Rises when a block or a removal changes what the account may see, so that a device drops what it saved. */
+  accessVersion: z.int().default(0),
   createdAt: Timestamp,
 });
 export type User = z.output<typeof User>;

@@ -25,6 +25,7 @@ const Seq = z
   .max(2 ** 31 - 1);
 
 export const MAX_UNREAD_COUNTED = 100;
+export const PREVIEW_CHARACTERS = 120;
 
 export const MessageBody = optionalText('Message', 4000);
 export const NewMessage = z.object({
@@ -62,6 +63,10 @@ export const Thread = z.object({
   peer: Person.nullable(),
   /** The newest message's first words, after its sender's name where that is not plain. */
   preview: z.string(),
+  /** The newest that the viewer may see, with only the start of its body. */
+  lastMessage: Message.pick({ seq: true, senderId: true, kind: true, body: true })
+    .extend({ senderHandle: z.string() })
+    .nullable(),
   /** The viewer has read up to this message. */
   readSeq: z.int(),
   unreadCount: z.int(),
@@ -72,6 +77,10 @@ export const Thread = z.object({
   lastMessageAt: Timestamp,
 });
 export type Thread = z.output<typeof Thread>;
+
+/** The threads that are not muted and hold something unread, each with the newest such message. */
+export const UnreadThreads = z.object({ count: z.int(), newestSeqs: z.record(z.string(), z.int()) });
+export type UnreadThreads = z.output<typeof UnreadThreads>;
 
 /** Newest first. With `after`, those that follow it, oldest first. `nextCursor` continues in the same direction. */
 export const MessageQuery = ById.extend({
@@ -86,7 +95,7 @@ export type MessageQuery = z.output<typeof MessageQuery>;
 
 export const chatContract = {
   inbox: get('/threads').input(PageQuery).output(pageOf(Thread)),
-  countUnread: get('/me/unread-threads').output(z.object({ count: z.int() })),
+  countUnread: get('/me/unread-threads').output(UnreadThreads),
   openDirect: post('/users/{id}/thread').input(ById).output(Thread),
   get: get('/threads/{id}').input(ById).output(Thread),
   messages: get('/threads/{id}/messages').input(MessageQuery).output(pageOf(Message)),

@@ -18,9 +18,9 @@ export const publicEndpoint = oc.$meta<EndpointMeta>({ isPublic: true });
 
 export const Id = z.uuid().toLowerCase();
 export const ById = z.object({ id: Id });
-/** A `Date` on the server, ISO 8601 on the wire and in the client. */
-export const Timestamp = z
-  .date()
+/** A `Date` on the server, ISO 8601 on the wire and in the client. It reads both, so a saved answer can be checked. */
+export const Timestamp = z.coerce
+  .date<Date>()
   .transform((date) => date.toISOString())
   .pipe(z.iso.datetime());
 export const Lat = z.number().min(-90).max(90);

@@ -36,7 +36,9 @@ export type ClientFrame = z.output<typeof ClientFrame>;
 
 /** What the server tells every connected device of one account. A feature adds its own here. */
 export const UserEvent = z.discriminatedUnion('type', [
-  z.object({ type: z.literal('message'), message: Message }),
+  /** `isNews` is false for the account's own message, one that it has read, and one in a thread that it muted. */
+  z.object({ type: z.literal('message'), message: Message, isNews: z.boolean() }),
+  z.object({ type: z.literal('thread-read'), threadId: Id, seq: z.int() }),
   z.object({ type: z.literal('message-deleted'), threadId: Id, seq: z.int() }),
   z.object({ type: z.literal('notifications-changed'), unreadCount: z.int() }),
   /** The account's place in a club, or the club's requests or drives, have changed. */

@@ -16,6 +16,8 @@ export const Media = z.object({
   kind: z.enum(MEDIA_KINDS),
   width: z.int(),
   height: z.int(),
+  /** A still from a clip, if its sender gave one. */
+  posterUrl: z.string().nullable().default(null),
 });
 export type Media = z.output<typeof Media>;
 

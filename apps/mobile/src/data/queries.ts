@@ -6,10 +6,9 @@ import {
   MutationCache,
   onlineManager,
   QueryClient,
+  type QueryFilters,
   type QueryKey,
 } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
-import { useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
 import { driver } from '@/driver';
 import { toastError } from '@/ui/toast';
@@ -37,18 +36,20 @@ export const queryClient = new QueryClient({
   }),
 });
 
-/** Reloads what a change has outdated: `refresh(queries.clubs.key())`. */
-export async function refresh(...keys: QueryKey[]): Promise<void> {
-  await Promise.all(keys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
+/** Asks again for what is mounted, and marks the rest as outdated. */
+export async function reload(filters: QueryFilters): Promise<void> {
+  // The library lets a first load run on, although it may have been answered before the change.
+  const firstLoads = queryClient
+    .getQueryCache()
+    .findAll({ ...filters, fetchStatus: 'fetching' })
+    .filter(({ state }) => state.data === undefined);
+  await queryClient.invalidateQueries(filters);
+  await queryClient.invalidateQueries({ predicate: (query) => firstLoads.includes(query) });
 }
 
-/** For a tab or a list that stays mounted while other screens change what it shows. */
-export function useRefreshOnFocus(queryKey: QueryKey): void {
-  const isFocused = useIsFocused();
-  const reload = useEffectEvent(() =>
-    queryClient.refetchQueries({ queryKey, type: 'active', stale: true }, { cancelRefetch: false }),
-  );
-  useEffect(() => void (isFocused && reload()), [isFocused]);
+/** Reloads what the user's own change has outdated, on covered screens too: `refresh(queries.clubs.key())`. */
+export async function refresh(...keys: QueryKey[]): Promise<void> {
+  await Promise.all(keys.map((queryKey) => reload({ queryKey })));
 }
 
 onlineManager.setEventListener((setOnline) =>

@@ -1,40 +1,33 @@
+import { notifyManager } from '@tanstack/react-query';
+import pLimit from 'p-limit';
 import { create } from 'zustand';
 import { driver } from '@/driver';
 import { toastError } from '@/ui/toast';
 
-/** What this driver has tapped, laid over every list that holds the thing. Only that thing's row redraws. */
-const useWanted = create<Record<string, boolean | undefined>>(() => ({}));
-const confirmed = new Map<string, boolean>();
-let lastSend: Promise<unknown> = Promise.resolve();
+/** Taps that the server has not answered yet, laid over every list that holds the thing. */
+const useTaps = create<Record<string, { isOn: boolean } | undefined>>(() => ({}));
+/** Quick taps must reach the server in order. */
+const inTurn = pLimit(1);
 
-/** For when the server has changed them by itself, as a block ends follows. */
-export function forgetToggles(): void {
-  confirmed.clear();
-  useWanted.setState({}, true);
-}
-
-driver.session.onSignOut(async () => forgetToggles());
-
-/** A switch that shows at once on every screen, and goes back if the server does not take it. */
+/**
+ * A switch that shows at once on every screen, and goes back if the server does not take it.
+ * `send` writes what the server took into the cache, where the next answer replaces it.
+ */
 export function useToggle(
   key: string,
   wasOn: boolean,
   send: (isOn: boolean) => Promise<unknown>,
 ): [isOn: boolean, toggle: () => void] {
-  const isOn = useWanted((wanted) => wanted[key]) ?? wasOn;
+  const isOn = useTaps((taps) => taps[key]?.isOn) ?? wasOn;
   const toggle = (): void => {
     const { token } = driver.session;
-    useWanted.setState({ [key]: !isOn });
-    // In turn, so that quick taps reach the server in order.
-    lastSend = lastSend
-      .then(async () => {
-        if (token !== driver.session.token) return;
-        await send(!isOn);
-        confirmed.set(key, !isOn);
-      })
-      .catch(toastError);
-    const sent = lastSend;
-    void sent.then(() => sent === lastSend && useWanted.setState(Object.fromEntries(confirmed), true));
+    const tap = { isOn: !isOn };
+    const lift = (): void => void (useTaps.getState()[key] === tap && useTaps.setState({ [key]: undefined }));
+    useTaps.setState({ [key]: tap });
+    void inTurn(async () => token === driver.session.token && send(tap.isOn))
+      .catch(toastError)
+      // Screens hear of the cache's change a moment late.
+      .then(() => notifyManager.schedule(lift));
   };
   return [isOn, toggle];
 }

@@ -1,51 +1,58 @@
 import type { Page } from '@convoy/contract';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
+import type { InfiniteData, UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
 import { type ReactElement, type ReactNode, type Ref, useMemo, useState } from 'react';
-import { PullToRefresh } from '@/platform/PullToRefresh';
+import { itemsOf } from '@/data/cached-items';
 import { ErrorState, Loading } from './EmptyState';
-import { isRefused, QueryView } from './QueryView';
-import { useColors } from './theme';
+import { LastSeen, Pull } from './freshness';
+import { QueryView } from './QueryView';
 
-interface Props<Item> extends Omit<FlashListProps<Item>, 'data' | 'keyExtractor'> {
-  query: UseInfiniteQueryResult<InfiniteData<Page<Item>, unknown>, unknown>;
-  keyOf: (item: Item) => string;
-  empty: ReactElement;
+/** Scrolled less than this, the reader is at the top and sees new rows arrive. */
+const AT_TOP_DP = 100;
+
+type Pages<Item> = UseInfiniteQueryResult<InfiniteData<Page<Item>, unknown>, unknown>;
+
+interface Props<Item> extends Omit<FlashListProps<Item>, 'data' | 'keyExtractor' | 'onScroll'> {
+  query: Pages<Item> | UseQueryResult<Pick<Page<Item>, 'items'>, unknown>;
+  keyOf: (item: Item, index: number) => string;
+  empty: ReactElement | null;
   ref?: Ref<FlashListRef<Item>>;
 }
 
-/** An endless list with pull to refresh and its loading, failed and empty states. Use it in `<Screen body="list">`. */
-export function PagedList<Item>({ query, keyOf, empty, ...props }: Props<Item>): ReactNode {
-  const { data, error } = query;
-  const { primary } = useColors();
-  const [isRefreshing, setRefreshing] = useState(false);
-  const items = useMemo(
-    () => (data && !isRefused(error) ? data.pages.flatMap((page) => page.items) : []),
-    [data, error],
-  );
+async function loadMore(query: Pages<unknown>): Promise<void> {
+  // Asking during a refresh would only join it.
+  if (query.isRefetching) await query.refetch({ cancelRefetch: false });
+  if (query.hasNextPage) await query.fetchNextPage({ cancelRefetch: false });
+}
 
-  const refresh = (): void => {
-    setRefreshing(true);
-    void query.refetch().finally(() => setRefreshing(false));
-  };
-  const failedFooter = query.isFetchNextPageError ? (
-    <ErrorState error={error} onRetry={query.fetchNextPage} />
-  ) : null;
+function NextPage({ query }: { query: Pages<unknown> }): ReactNode {
+  if (query.isFetchingNextPage) return <Loading />;
+  return query.isFetchNextPageError && <ErrorState error={query.error} onRetry={query.fetchNextPage} />;
+}
+
+/** A list of one page or many, with pull to refresh and its loading, failed and empty states. Use it in `<Screen body="list">`. */
+export function PagedList<Item>({ query, keyOf, empty, ...props }: Props<Item>): ReactNode {
+  const items = useMemo(() => itemsOf(query.data), [query.data]);
+  const [isAtTop, setAtTop] = useState(true);
   return (
-    <FlashList
-      data={items}
-      keyExtractor={keyOf}
-      keyboardShouldPersistTaps="handled"
-      // Otherwise a new first row is inserted above the top of the screen, out of sight.
-      maintainVisibleContentPosition={{ disabled: true }}
-      refreshControl={
-        <PullToRefresh refreshing={isRefreshing} onRefresh={refresh} tintColor={primary} colors={[primary]} />
-      }
-      onEndReachedThreshold={1}
-      onEndReached={() => void (query.hasNextPage && query.fetchNextPage({ cancelRefetch: false }))}
-      ListEmptyComponent={<QueryView query={query}>{() => empty}</QueryView>}
-      ListFooterComponent={query.isFetchingNextPage ? <Loading /> : failedFooter}
-      {...props}
-    />
+    <>
+      <LastSeen query={query} />
+      <FlashList
+        data={items}
+        keyExtractor={keyOf}
+        keyboardShouldPersistTaps="handled"
+        // Further down, rows that arrive above must not move the one being read.
+        maintainVisibleContentPosition={{ disabled: isAtTop }}
+        onScroll={({ nativeEvent }) => setAtTop(nativeEvent.contentOffset.y < AT_TOP_DP)}
+        refreshControl={<Pull />}
+        ListEmptyComponent={<QueryView<unknown> query={query}>{() => empty}</QueryView>}
+        {...('fetchNextPage' in query && {
+          onEndReachedThreshold: 1,
+          onEndReached: () => void loadMore(query),
+          ListFooterComponent: <NextPage query={query} />,
+        })}
+        {...props}
+      />
+    </>
   );
 }

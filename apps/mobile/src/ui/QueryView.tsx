@@ -1,4 +1,3 @@
-import { isApiError, isTemporary } from '@convoy/client';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { ErrorState, Loading } from './EmptyState';
@@ -9,20 +8,17 @@ interface Props<Data> {
   children: (data: Data) => ReactNode;
 }
 
-/** Saved data outlasts a lost signal, but not the server's word that it is gone or forbidden. */
-export function isRefused(error: unknown): boolean {
-  return isApiError(error) && !isTemporary(error);
-}
+export { isRefused } from '@convoy/client';
 
 /** Shows a query's data, or that it is loading, or its error with Retry. */
 export function QueryView<Data>({ query, children }: Props<Data>): ReactNode {
-  if (query.data !== undefined && !isRefused(query.error)) return children(query.data);
+  if (query.data !== undefined) return children(query.data);
   return query.error ? <ErrorState error={query.error} onRetry={query.refetch} /> : <Loading />;
 }
 
 /** For a screen that is built from its data: until that is there, a bare one says why not. */
 export function QueryScreen<Data>({ title, query, children }: Props<Data> & { title: string }): ReactNode {
-  if (query.data !== undefined && !isRefused(query.error)) return children(query.data);
+  if (query.data !== undefined) return children(query.data);
   return (
     <Screen title={title}>
       <QueryView query={query}>{children}</QueryView>

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { type Edge, SafeAreaView } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
+import { LastSeen, Pull, type ShownQuery } from './freshness';
 import { HAIRLINE, layout, SPACE } from './layout';
 import { Text } from './Text';
 import { useColors } from './theme';
@@ -18,6 +19,8 @@ interface Props {
   actions?: ReactNode;
   /** `scroll` pads and spaces its children; `list` leaves scrolling to them; `full` also drops the width limit. */
   body?: 'scroll' | 'list' | 'full';
+  /** What a scrolling body mainly shows from the server. With it, the screen can be pulled to refresh. */
+  query?: ShownQuery;
   /** Stays in view under the content and above the keyboard: the place for the main action. */
   footer?: ReactNode;
   children: ReactNode;
@@ -34,6 +37,7 @@ export function Screen({
   onBack = isTab ? null : goBack,
   actions,
   body = 'scroll',
+  query,
   footer,
   children,
 }: Props): ReactNode {
@@ -56,12 +60,14 @@ export function Screen({
             {actions}
           </View>
         )}
+        {query && <LastSeen query={query} />}
         {body === 'scroll' ? (
           <ScrollView
             // A page may hold no control by which a keyboard could scroll it.
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[layout.column, styles.content]}
+            refreshControl={query && <Pull />}
           >
             {children}
           </ScrollView>

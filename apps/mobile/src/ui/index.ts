@@ -6,6 +6,7 @@ export * from './EmptyState';
 export * from './Field';
 export { FONT } from './fonts';
 export * from './form';
+export * from './freshness';
 export * from './Icon';
 export * from './layout';
 export * from './Notice';

@@ -42,6 +42,7 @@ export const users = pgTable(
     isPremium: boolean().notNull().default(false),
     isModerator: boolean().notNull().default(false),
     isSimulated: boolean().notNull().default(false),
+    accessVersion: integer().notNull().default(0),
     suspendedAt: instant(),
     createdAt: instant().notNull(),
   },

@@ -1,6 +1,6 @@
 import { MEDIA_KINDS } from '@convoy/contract';
 import { isNull } from 'drizzle-orm';
-import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../database/columns';
 import { users } from './account';
 
@@ -16,6 +16,7 @@ export const media = pgTable(
     kind: text({ enum: MEDIA_KINDS }).notNull(),
     width: integer().notNull(),
     height: integer().notNull(),
+    hasPoster: boolean().notNull().default(false),
     /** Null until something claims the upload. */
     ownerKind: text({ enum: OWNER_KINDS }),
     ownerId: uuid(),

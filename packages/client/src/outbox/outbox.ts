@@ -1,4 +1,5 @@
 import { MINUTE_MS, SECOND_MS } from '@convoy/core';
+import pLimit from 'p-limit';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import { createApi } from '../api';
@@ -8,7 +9,7 @@ import type { Ports, Unsubscribe } from '../ports';
 import type { Session } from '../session';
 import { StoredValue } from '../stored-value';
 import { uploadMedia } from '../upload';
-import { deliver, type Delivery, laneOf, OutboxItem } from './items';
+import { deliver, type Delivery, laneOf, OutboxItem, withdrawalOf } from './items';
 
 const FIRST_RETRY_MS = 2 * SECOND_MS;
 const LONGEST_RETRY_MS = MINUTE_MS;
@@ -36,7 +37,7 @@ export class Outbox {
   private owner: { userId: string; busyLanes: Set<string> } | null = null;
   private readonly listeners = new Set<(delivery: Delivery) => void>();
   private readonly uploads = new Map<string, AbortController>();
-  private lastChange: Promise<unknown> = Promise.resolve();
+  private readonly inTurn = pLimit(1);
   private retryMs = FIRST_RETRY_MS;
   private cancelRetry: Unsubscribe | null = null;
 
@@ -82,10 +83,12 @@ export class Outbox {
     this.send();
   }
 
+  /** If it did reach the server, it is deleted there too. */
   async discard(id: string): Promise<void> {
     const item = this.state.getState().items.find((each) => each.id === id);
-    if (item && this.owner) await this.remove(this.owner.userId, item);
+    if (item && this.owner) await this.remove(this.owner.userId, item, withdrawalOf(item));
     this.uploads.get(id)?.abort();
+    this.send();
   }
 
   /** For an account that is deleted. */
@@ -162,9 +165,13 @@ export class Outbox {
     await this.remove(owner.userId, item);
   }
 
-  private async remove(userId: string, { id, kind, files }: OutboxItem): Promise<void> {
+  private async remove(
+    userId: string,
+    { id, kind, files }: OutboxItem,
+    instead: OutboxItem[] = [],
+  ): Promise<void> {
     const { ports } = this.deps;
-    await this.change(userId, (items) => items.filter((item) => item.id !== id));
+    await this.change(userId, (items) => items.flatMap((item) => (item.id === id ? instead : item)));
     await Promise.allSettled([
       ...files.map(({ name }) => ports.files.remove(name)),
       kind === 'drive' && new FixChunks(ports.storage, id).remove(),
@@ -183,17 +190,14 @@ export class Outbox {
 
   /** Storage is changed first, so that what is shown as queued is never lost. */
   private change(userId: string, edit: (items: OutboxItem[]) => OutboxItem[]): Promise<OutboxItem[]> {
-    const step = async (): Promise<OutboxItem[]> => {
+    return this.inTurn(async () => {
       const stored = new StoredValue(this.deps.ports.storage, `outbox:${userId}`, z.array(OutboxItem));
       const before = (await stored.read()) ?? [];
       const items = edit(before);
       if (items !== before) await (items.length > 0 ? stored.write(items) : stored.remove());
       if (userId === this.owner?.userId) this.state.setState({ items });
       return items;
-    };
-    const result = this.lastChange.then(step, step);
-    this.lastChange = result;
-    return result;
+    });
   }
 
   private setAttempt(id: string, attempt: Attempt | undefined): void {

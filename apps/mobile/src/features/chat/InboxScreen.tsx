@@ -1,11 +1,13 @@
 import { MAX_UNREAD_COUNTED, type Thread } from '@convoy/contract';
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
-import { byCursor, type Cursor, queries, queryClient } from '@/data';
+import { byCursor, type Cursor, queries, useFreshPages, useUser } from '@/data';
+import { useOutboxItems } from '@/features/outbox/OutboxStatus';
 import {
   Avatar,
+  type ColorRole,
   EmptyState,
   formatAgo,
   Icon,
@@ -19,6 +21,7 @@ import {
   Touchable,
   useColors,
 } from '@/ui';
+import { UnsentMessage } from './UnsentMessage';
 
 const PICTURE_SIZE = 48;
 
@@ -26,21 +29,10 @@ export function formatUnread(count: number): string {
   return count < MAX_UNREAD_COUNTED ? String(count) : `${MAX_UNREAD_COUNTED - 1}+`;
 }
 
-function Count({
-  count,
-  isQuiet,
-  style,
-}: {
-  count: number;
-  isQuiet?: boolean;
-  style?: ViewStyle;
-}): ReactNode {
+function Count({ count, color, style }: { count: number; color: ColorRole; style?: ViewStyle }): ReactNode {
   const colors = useColors();
   return (
-    <View
-      aria-hidden
-      style={[styles.count, { backgroundColor: isQuiet ? colors.outline : colors.primary }, style]}
-    >
+    <View aria-hidden style={[styles.count, { backgroundColor: colors[color] }, style]}>
       <Text variant="labelSmall" color="onPrimary" allowFontScaling={false}>
         {formatUnread(count)}
       </Text>
@@ -50,47 +42,50 @@ function Count({
 
 function CountedButton({
   count = 0,
-  label,
+  color = 'primary',
   ...button
-}: ComponentProps<typeof IconButton> & { count?: number }): ReactNode {
+}: ComponentProps<typeof IconButton> & { count?: number; color?: ColorRole }): ReactNode {
   return (
     <View>
-      <IconButton {...button} label={count > 0 ? `${label}, ${count} unread` : label} />
-      {count > 0 && <Count count={count} style={styles.onButton} />}
+      <IconButton {...button} />
+      {count > 0 && <Count count={count} color={color} style={styles.onButton} />}
     </View>
   );
 }
 
 /** For a tab's header. */
 export function InboxButtons(): ReactNode {
-  const threads = useQuery(queries.chat.countUnread.queryOptions()).data;
-  const notifications = useQuery(queries.notifications.countUnread.queryOptions()).data;
+  const threadCount = useQuery(queries.chat.countUnread.queryOptions()).data?.count;
+  const noticeCount = useQuery(queries.notifications.countUnread.queryOptions()).data?.count;
+  const refusedCount = useOutboxItems('message').filter(({ refusal }) => refusal).length;
+  const messages =
+    refusedCount > 0
+      ? ({ label: `Messages, ${refusedCount} not sent`, count: refusedCount, color: 'error' } as const)
+      : { label: threadCount ? `Messages, ${threadCount} unread` : 'Messages', count: threadCount };
   return (
     <>
       <CountedButton
         icon="bell-outline"
-        label="Notifications"
-        count={notifications?.count}
+        label={noticeCount ? `Notifications, ${noticeCount} unread` : 'Notifications'}
+        count={noticeCount}
         onPress={() => router.push('/notifications')}
       />
-      <CountedButton
-        icon="message-outline"
-        label="Messages"
-        count={threads?.count}
-        onPress={() => router.push('/threads')}
-      />
+      <CountedButton icon="message-outline" {...messages} onPress={() => router.push('/threads')} />
     </>
   );
 }
 
+function previewOf({ kind, lastMessage }: Thread, userId: string): string {
+  if (!lastMessage) return 'No messages yet';
+  const words = lastMessage.body.replace(/\s+/g, ' ') || 'Photo';
+  if (lastMessage.senderId === userId) return `You: ${words}`;
+  return kind === 'direct' ? words : `@${lastMessage.senderHandle}: ${words}`;
+}
+
 function ThreadRow({ thread }: { thread: Thread }): ReactNode {
-  const { id, kind, title, peer, preview, unreadCount, isMuted, lastMessageAt } = thread;
+  const { id, kind, title, peer, unreadCount, isMuted, lastMessageAt } = thread;
   const colors = useColors();
-  const open = (): void => {
-    // So that the thread opens with its title, signal or not.
-    queryClient.setQueryData(queries.chat.get.queryKey({ input: { id } }), thread);
-    router.push(`/threads/${id}`);
-  };
+  const preview = previewOf(thread, useUser().id);
   const spoken = [
     title,
     unreadCount > 0 && `${unreadCount} unread`,
@@ -99,7 +94,11 @@ function ThreadRow({ thread }: { thread: Thread }): ReactNode {
     formatAgo(lastMessageAt),
   ];
   return (
-    <Touchable aria-label={spoken.filter(Boolean).join(', ')} style={styles.row} onPress={open}>
+    <Touchable
+      aria-label={spoken.filter(Boolean).join(', ')}
+      style={styles.row}
+      onPress={() => router.push(`/threads/${id}`)}
+    >
       {peer ? (
         <Avatar person={peer} size={PICTURE_SIZE} />
       ) : (
@@ -118,10 +117,10 @@ function ThreadRow({ thread }: { thread: Thread }): ReactNode {
         </View>
         <View style={layout.row}>
           <Text variant="bodyMedium" muted={unreadCount === 0} numberOfLines={1} style={layout.fill}>
-            {preview.replace(/\s+/g, ' ') || 'No messages yet'}
+            {preview}
           </Text>
           {isMuted && <Icon name="bell-off-outline" size={18} />}
-          {unreadCount > 0 && <Count count={unreadCount} isQuiet={isMuted} />}
+          {unreadCount > 0 && <Count count={unreadCount} color={isMuted ? 'outline' : 'primary'} />}
         </View>
       </View>
     </Touchable>
@@ -129,9 +128,10 @@ function ThreadRow({ thread }: { thread: Thread }): ReactNode {
 }
 
 export function InboxScreen(): ReactNode {
-  const threads = useInfiniteQuery(
+  const threads = useFreshPages(
     queries.chat.inbox.infiniteOptions({ ...byCursor, input: (cursor: Cursor) => ({ cursor }) }),
   );
+  const unsent = useOutboxItems('message');
   return (
     <Screen
       title="Messages"
@@ -147,13 +147,22 @@ export function InboxScreen(): ReactNode {
       <PagedList
         query={threads}
         keyOf={({ id }) => id}
+        ListHeaderComponent={
+          <>
+            {unsent.map((item) => (
+              <UnsentMessage key={item.id} item={item} />
+            ))}
+          </>
+        }
         empty={
-          <EmptyState
-            icon="message-outline"
-            title="No conversations yet"
-            message="Message a driver from their profile. Clubs and convoys have their own chat."
-            actions={[{ label: 'Find drivers', onPress: () => router.push('/drivers') }]}
-          />
+          unsent.length > 0 ? null : (
+            <EmptyState
+              icon="message-outline"
+              title="No conversations yet"
+              message="Message a driver from their profile. Clubs and convoys have their own chat."
+              actions={[{ label: 'Find drivers', onPress: () => router.push('/drivers') }]}
+            />
+          )
         }
         renderItem={({ item }) => <ThreadRow thread={item} />}
       />

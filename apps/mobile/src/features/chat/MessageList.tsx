@@ -16,6 +16,8 @@ import {
   useColors,
 } from '@/ui';
 import { Bubble, WaitingBubble } from './Bubble';
+import type { Unread } from './use-conversation';
+import { useUnreadJump } from './use-unread-jump';
 
 /** A sender is named again after this long a pause. */
 const RUN_GAP_MS = 5 * MINUTE_MS;
@@ -56,13 +58,14 @@ interface Props {
   conversation: Conversation;
   waiting: Waiting[];
   isGroup: boolean;
-  firstUnreadSeq: number | undefined;
+  unread: Unread | undefined;
   onChoose: (message: Message) => void;
 }
 
 /** A thread from its newest message upwards. Older ones load as the reader nears them. */
-export function MessageList({ conversation, waiting, isGroup, firstUnreadSeq, onChoose }: Props): ReactNode {
+export function MessageList({ conversation, waiting, isGroup, unread, onChoose }: Props): ReactNode {
   const colors = useColors();
+  const overList = { backgroundColor: colors.surface, borderColor: colors.outline, borderWidth: HAIRLINE };
   const { messages, hasOlder } = useStore(conversation.state);
   const list = useRef<FlatList<Message | Waiting>>(null);
   const [isAway, setAway] = useState(false);
@@ -72,9 +75,10 @@ export function MessageList({ conversation, waiting, isGroup, firstUnreadSeq, on
   useEffect(() => void (lastWrittenId && showNewest()), [lastWrittenId]);
 
   const rows = [...messages, ...waiting].reverse();
+  const { jump, listProps } = useUnreadJump(conversation, list, rows, unread);
   const draw = (message: Message, earlier: Message | undefined): ReactNode => {
     const startsDay = !earlier || dayOf(earlier.createdAt) !== dayOf(message.createdAt);
-    const startsUnread = message.seq === firstUnreadSeq;
+    const startsUnread = message.seq === unread?.firstSeq;
     const startsRun = startsDay || startsUnread || !continuesRun(message, earlier);
     return (
       <>
@@ -93,6 +97,7 @@ export function MessageList({ conversation, waiting, isGroup, firstUnreadSeq, on
     <View style={layout.fill}>
       <FlatList
         ref={list}
+        {...listProps}
         testID="messages"
         inverted
         data={rows}
@@ -123,11 +128,20 @@ export function MessageList({ conversation, waiting, isGroup, firstUnreadSeq, on
           </View>
         )}
       />
+      {jump && (
+        <Button
+          kind="secondary"
+          icon="chevron-double-up"
+          label="Go to the first unread"
+          style={[styles.toUnread, overList]}
+          {...jump}
+        />
+      )}
       {isAway && (
         <IconButton
           icon="chevron-double-down"
           label="Go to the newest message"
-          style={[styles.toNewest, { backgroundColor: colors.surface, borderColor: colors.outline }]}
+          style={[styles.toNewest, overList]}
           onPress={showNewest}
         />
       )}
@@ -138,5 +152,6 @@ export function MessageList({ conversation, waiting, isGroup, firstUnreadSeq, on
 const styles = StyleSheet.create({
   rule: { paddingHorizontal: SPACE.l, paddingTop: SPACE.l },
   line: { flex: 1, height: HAIRLINE },
-  toNewest: { position: 'absolute', right: SPACE.s, bottom: SPACE.s, borderWidth: HAIRLINE },
+  toUnread: { position: 'absolute', top: SPACE.s, alignSelf: 'center' },
+  toNewest: { position: 'absolute', right: SPACE.s, bottom: SPACE.s },
 });

@@ -1,14 +1,16 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { queries, refresh } from '@/data';
+import { queries, refresh, startingFromList, useFresh } from '@/data';
 import { useIsAtTheWheel } from '@/features/convoy/use-convoy';
 import { IconButton, Screen, toast } from '@/ui';
 import { NO_TYPING, ThreadView } from './ThreadView';
 
 export function ThreadScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const thread = useQuery(queries.chat.get.queryOptions({ input: { id } })).data;
+  const thread = useFresh(
+    startingFromList(queries.chat.get.queryOptions({ input: { id } }), id, queries.chat.inbox.key()),
+  ).data;
   const isAtTheWheel = useIsAtTheWheel();
   const mute = useMutation(
     queries.chat.setMuted.mutationOptions({

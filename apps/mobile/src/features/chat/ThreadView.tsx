@@ -1,4 +1,4 @@
-import { describeError } from '@convoy/client';
+import { describeError, isRefused } from '@convoy/client';
 import { MAX_POST_PHOTOS, type Message, MessageBody } from '@convoy/contract';
 import { useIsRestoring } from '@tanstack/react-query';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
@@ -12,7 +12,6 @@ import {
   EmptyState,
   ErrorState,
   IconButton,
-  isRefused,
   layout,
   Loading,
   Notice,
@@ -39,7 +38,7 @@ export function ThreadView(props: Props): ReactNode {
 
 function OpenThread({ threadId, readOnlyNote }: Props): ReactNode {
   const conversation = useConversation(threadId);
-  const { thread, firstUnreadSeq } = useReading(conversation);
+  const { thread, unread } = useReading(conversation);
   const { messages, isLoaded, error } = useStore(conversation.state);
   const waiting = useOutboxItems('message').filter(
     (item) => item.threadId === threadId && !messages.some(({ id }) => id === item.id),
@@ -49,12 +48,12 @@ function OpenThread({ threadId, readOnlyNote }: Props): ReactNode {
   const input = useRef<TextInput>(null);
   useEffect(() => void (replyToSeq && input.current?.focus()), [replyToSeq]);
   const sendText = async (body: string): Promise<void> => {
-    await conversation.send(body, { replyToSeq });
+    await conversation.send(body, { replyToSeq, threadTitle: thread?.title });
     setReplyToSeq(undefined);
   };
   const sendPhotos = async (): Promise<void> => {
     for (const image of await pickMedia({ limit: MAX_POST_PHOTOS })) {
-      await conversation.send('', { image, replyToSeq });
+      await conversation.send('', { image, replyToSeq, threadTitle: thread?.title });
       setReplyToSeq(undefined);
     }
   };
@@ -74,7 +73,7 @@ function OpenThread({ threadId, readOnlyNote }: Props): ReactNode {
     <View style={layout.fill}>
       {messages.length + waiting.length > 0 ? (
         <MessageList
-          {...{ conversation, waiting, firstUnreadSeq }}
+          {...{ conversation, waiting, unread }}
           isGroup={thread?.kind !== 'direct'}
           onChoose={setChosen}
         />

@@ -5,10 +5,10 @@ import {
   isClubStaff,
   type MemberAction,
 } from '@convoy/contract';
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { queries } from '@/data';
+import { queries, useFresh } from '@/data';
 import { driver } from '@/driver';
 import {
   attempt,
@@ -149,7 +149,7 @@ function Admin({ club }: { club: Club }): ReactNode {
 
 export function ClubAdminScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const club = useQuery(queries.clubs.get.queryOptions({ input: { id } }));
+  const club = useFresh(queries.clubs.get.queryOptions({ input: { id } }));
   const owned = club.data?.role === 'owner' && club.data;
   const menu = owned && (
     <Menu

@@ -8,13 +8,10 @@ import { queries, useUser } from '@/data';
 import { Photo } from '@/features/media/Photo';
 import { Icon, Picker, plural, RADIUS, Row, useColors } from '@/ui';
 
-const NO_CLUBS: Club[] = [];
-
-export function useOwnClubs(): Club[] {
-  return (
-    useQuery(queries.clubs.ofUser.queryOptions({ input: { id: useUser().id }, staleTime: MINUTE_MS })).data
-      ?.items ?? NO_CLUBS
-  );
+/** Undefined until they are loaded, which is not the same as none. */
+export function useOwnClubs(): Club[] | undefined {
+  return useQuery(queries.clubs.ofUser.queryOptions({ input: { id: useUser().id }, staleTime: MINUTE_MS }))
+    .data?.items;
 }
 
 export function describeClub({ memberCount, isPrivate }: Club): string {

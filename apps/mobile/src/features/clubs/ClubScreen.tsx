@@ -1,9 +1,9 @@
 import { type Club, isClubStaff } from '@convoy/contract';
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { queries, shareScreen, useRefreshOnFocus } from '@/data';
+import { queries, shareScreen, startingFromList, useFresh } from '@/data';
 import { driver } from '@/driver';
 import { formatUnread } from '@/features/chat/InboxScreen';
 import { LinkedText } from '@/features/chat/LinkedText';
@@ -18,6 +18,7 @@ import {
   layout,
   Menu,
   Notice,
+  Pull,
   QueryView,
   Screen,
   SPACE,
@@ -36,7 +37,7 @@ const TABS = { posts: ClubPosts, events: ClubEvents, drives: ClubDrives, members
 const TAB_NAMES = Object.keys(TABS) as (keyof typeof TABS)[];
 
 function ChatButton({ clubId }: { clubId: string }): ReactNode {
-  const unreadCount = useQuery(queries.chat.get.queryOptions({ input: { id: clubId } })).data?.unreadCount;
+  const unreadCount = useFresh(queries.chat.get.queryOptions({ input: { id: clubId } })).data?.unreadCount;
   return (
     <Button
       kind="secondary"
@@ -135,7 +136,7 @@ function ClubBody({ club }: { club: Club }): ReactNode {
   );
   if (club.isPrivate && !club.role)
     return (
-      <ScrollView>
+      <ScrollView refreshControl={<Pull />}>
         {top}
         <EmptyState
           icon="lock-outline"
@@ -164,9 +165,15 @@ function ClubBody({ club }: { club: Club }): ReactNode {
 
 export function ClubScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useQuery(queries.clubs.get.queryOptions({ input: { id } }));
+  const query = useFresh(
+    startingFromList(
+      queries.clubs.get.queryOptions({ input: { id } }),
+      id,
+      queries.clubs.ofUser.key(),
+      queries.clubs.search.key(),
+    ),
+  );
   const club = query.data;
-  useRefreshOnFocus(queries.clubs.key());
   const askToLeave = async (): Promise<void> => {
     if (await confirm({ title: `Leave ${club?.name}?`, action: 'Leave club', isDestructive: true }))
       await driver.api.clubs.leave({ id }).then(reloadClubs);

@@ -1,13 +1,11 @@
 import { driver } from '@/driver';
 import { type AgendaQuery, type Club, type ClubConvoy, isClubStaff } from '@convoy/contract';
-import { useInfiniteQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { byCursor, type Cursor, queries } from '@/data';
+import { byCursor, type Cursor, queries, useFreshPages } from '@/data';
 import { describeConvoy } from '@/features/convoy/DriveTabScreen';
 import { EventRow } from '@/features/events/EventRow';
-import { WaitingPosts } from '@/features/feed/FeedScreen';
 import { PostList } from '@/features/feed/PostList';
 import {
   type Action,
@@ -18,6 +16,7 @@ import {
   layout,
   Menu,
   PagedList,
+  Pull,
   Row,
   Segments,
   SPACE,
@@ -64,7 +63,7 @@ function Period({
 }
 
 export function ClubPosts({ club, header }: Props): ReactNode {
-  const posts = useInfiniteQuery(
+  const posts = useFreshPages(
     queries.posts.ofClub.infiniteOptions({
       ...byCursor,
       input: (cursor: Cursor) => ({ id: club.id, cursor }),
@@ -77,7 +76,8 @@ export function ClubPosts({ club, header }: Props): ReactNode {
   return (
     <PostList
       query={posts}
-      ListHeaderComponent={
+      wouldList={({ clubId }) => clubId === club.id}
+      header={
         <>
           {header}
           {create && (
@@ -85,7 +85,6 @@ export function ClubPosts({ club, header }: Props): ReactNode {
               <Button kind="secondary" icon="plus" {...create} />
             </View>
           )}
-          <WaitingPosts clubId={club.id} />
         </>
       }
       empty={<EmptyState icon="image-multiple-outline" title="No posts yet" />}
@@ -95,7 +94,7 @@ export function ClubPosts({ club, header }: Props): ReactNode {
 
 export function ClubEvents({ club, header }: Props): ReactNode {
   const [when, setWhen] = useState<When>('upcoming');
-  const events = useInfiniteQuery(
+  const events = useFreshPages(
     queries.events.ofClub.infiniteOptions({
       ...byCursor,
       input: (cursor: Cursor) => ({ id: club.id, when, cursor }),
@@ -182,7 +181,7 @@ function ClubConvoyRow({ club, convoy }: { club: Club; convoy: ClubConvoy }): Re
 
 export function ClubDrives({ club, header }: Props): ReactNode {
   const [when, setWhen] = useState<When>('upcoming');
-  const convoys = useInfiniteQuery(
+  const convoys = useFreshPages(
     queries.clubs.convoys.infiniteOptions({
       ...byCursor,
       input: (cursor: Cursor) => ({ id: club.id, when, cursor }),
@@ -191,7 +190,7 @@ export function ClubDrives({ club, header }: Props): ReactNode {
   );
   if (!club.role)
     return (
-      <ScrollView>
+      <ScrollView refreshControl={<Pull />}>
         {header}
         <EmptyState icon="lock-outline" title="Drives are for members" />
       </ScrollView>

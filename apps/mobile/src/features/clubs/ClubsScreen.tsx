@@ -1,8 +1,8 @@
-import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { keepPreviousData } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { byCursor, type Cursor, queries, useRefreshOnFocus } from '@/data';
+import { byCursor, type Cursor, itemsOf, queries, useFresh, useFreshPages, useUser } from '@/data';
 import { InboxButtons } from '@/features/chat/InboxScreen';
 import {
   EmptyState,
@@ -16,22 +16,21 @@ import {
   SPACE,
   useDebounced,
 } from '@/ui';
-import { ClubRow, useOwnClubs } from './ClubRow';
+import { ClubRow } from './ClubRow';
 
 const createClub = { label: 'Create a club', onPress: () => router.push('/clubs/new') };
 
 export function ClubsScreen(): ReactNode {
-  const own = useOwnClubs();
+  const own = itemsOf(useFresh(queries.clubs.ofUser.queryOptions({ input: { id: useUser().id } })).data);
   const [text, setText] = useState('');
   const q = useDebounced(text.trim());
-  const clubs = useInfiniteQuery(
+  const clubs = useFreshPages(
     queries.clubs.search.infiniteOptions({
       ...byCursor,
       input: (cursor: Cursor) => ({ q, cursor }),
       placeholderData: keepPreviousData,
     }),
   );
-  useRefreshOnFocus(queries.clubs.key());
   const header = !q && (
     <View style={[layout.stack, styles.inset]}>
       {own.length > 0 && (

@@ -1,8 +1,8 @@
 import type { Club, ClubMember, ClubRole, ClubStatus } from '@convoy/contract';
-import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { keepPreviousData } from '@tanstack/react-query';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { byCursor, type Cursor, queries } from '@/data';
+import { byCursor, type Cursor, queries, useFreshPages } from '@/data';
 import { EmptyState, formatDay, IconButton, Input, PagedList, PersonRow, SPACE, useDebounced } from '@/ui';
 
 /** Fewer than this are found by eye. */
@@ -26,7 +26,7 @@ interface Props {
 export function MemberList({ club, header, status = 'active', controlsOf }: Props): ReactNode {
   const [text, setText] = useState('');
   const q = useDebounced(text.trim());
-  const members = useInfiniteQuery(
+  const members = useFreshPages(
     queries.clubs.members.infiniteOptions({
       ...byCursor,
       input: (cursor: Cursor) => ({ id: club.id, status, q, cursor, limit: 50 }),

@@ -1,10 +1,10 @@
 import type { ConvoyCard } from '@convoy/contract';
 import { formatDistance } from '@convoy/core';
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { queries, refresh, useRefreshOnFocus, useUser } from '@/data';
+import { queries, refresh, useFresh, useUser } from '@/data';
 import { InboxButtons } from '@/features/chat/InboxScreen';
 import { XpBar } from '@/features/drive/XpBar';
 import {
@@ -35,10 +35,10 @@ export function describeConvoy({ state, destName, scheduledAt, endedAt, memberCo
 
 export function DriveTabScreen(): ReactNode {
   const user = useUser();
-  const convoys = useQuery(queries.convoys.mine.queryOptions({ input: { limit: 100 } }));
-  const invites = useQuery(queries.convoys.invites.queryOptions({ input: {} })).data?.items ?? [];
+  const convoys = useFresh(queries.convoys.mine.queryOptions({ input: { limit: 100 } }));
+  const invites = useFresh(queries.convoys.invites.queryOptions({ input: {} })).data?.items ?? [];
   const past =
-    useQuery(queries.convoys.mine.queryOptions({ input: { scope: 'past', limit: 5 } })).data?.items.filter(
+    useFresh(queries.convoys.mine.queryOptions({ input: { scope: 'past', limit: 5 } })).data?.items.filter(
       ({ startedAt }) => startedAt,
     ) ?? [];
   const decline = useMutation(
@@ -46,7 +46,6 @@ export function DriveTabScreen(): ReactNode {
       onSuccess: () => refresh(queries.convoys.invites.key()),
     }),
   );
-  useRefreshOnFocus(queries.convoys.key());
   const rowOf = (convoy: ConvoyCard): ReactNode => (
     <Row
       key={convoy.id}
@@ -57,7 +56,7 @@ export function DriveTabScreen(): ReactNode {
     />
   );
   return (
-    <Screen title="Drive" isTab actions={<InboxButtons />}>
+    <Screen title="Drive" isTab query={convoys} actions={<InboxButtons />}>
       <Button
         isLarge
         icon="flag-checkered"

@@ -33,7 +33,7 @@ function InviteByName({ convoy }: { convoy: Convoy }): ReactNode {
     queries.people.search.queryOptions({ input: { q }, enabled: q !== '', meta: { isSaved: false } }),
   );
   const following = useQuery(queries.people.following.queryOptions({ input: { id: user.id, limit: 50 } }));
-  const clubs = useOwnClubs();
+  const clubs = useOwnClubs() ?? [];
   const isAtTheWheel = useIsAtTheWheel();
   const invite = useMutation({
     mutationFn: ({ id, isClub }: { id: string; isClub?: boolean }) =>

@@ -51,7 +51,7 @@ export function SetupScreen(): ReactNode {
 
 function SetupForm({ event, clubId: givenClubId }: { event?: EventView; clubId?: string }): ReactNode {
   const user = useUser();
-  const clubs = useOwnClubs();
+  const clubs = useOwnClubs() ?? [];
   const venue = event ? { name: event.placeName, lat: event.lat, lon: event.lon } : null;
   const defaults = {
     name: [...(event?.title ?? '')].slice(0, 60).join(''),

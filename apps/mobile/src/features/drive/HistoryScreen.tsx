@@ -1,11 +1,10 @@
 import type { DriveCard } from '@convoy/contract';
 import { decodePolyline, formatDistance, formatDuration, measureDistance } from '@convoy/core';
-import { useInfiniteQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Polyline } from 'react-native-svg';
-import { byCursor, type Cursor, queries, useUnits, useUser } from '@/data';
+import { byCursor, type Cursor, itemsOf, queries, useFreshPages, useUnits, useUser } from '@/data';
 import { fitToBox } from '@/features/map/fit-to-box';
 import { OutboxStatus, useOutboxItems } from '@/features/outbox/OutboxStatus';
 import { EmptyState, layout, PagedList, Panel, Screen, SPACE, Stat, Text, Touchable, useColors } from '@/ui';
@@ -57,10 +56,12 @@ function DriveRow({ drive }: { drive: DriveCard }): ReactNode {
 
 export function HistoryScreen(): ReactNode {
   const { units, totalDistanceM, xp } = useUser();
-  const drives = useInfiniteQuery(
+  const drives = useFreshPages(
     queries.drives.list.infiniteOptions({ ...byCursor, input: (cursor: Cursor) => ({ cursor }) }),
   );
-  const waiting = useOutboxItems('drive');
+  const waiting = useOutboxItems('drive').filter(
+    ({ id }) => !itemsOf(drives.data).some((drive) => drive.id === id),
+  );
   return (
     <Screen title="Your drives" body="list">
       <PagedList
@@ -83,12 +84,14 @@ export function HistoryScreen(): ReactNode {
           </>
         }
         empty={
-          <EmptyState
-            icon="road-variant"
-            title="No drives yet"
-            message="Record one alone, or drive in a convoy."
-            actions={[{ label: 'Drive solo', onPress: () => router.push('/drives/record') }]}
-          />
+          waiting.length > 0 ? null : (
+            <EmptyState
+              icon="road-variant"
+              title="No drives yet"
+              message="Record one alone, or drive in a convoy."
+              actions={[{ label: 'Drive solo', onPress: () => router.push('/drives/record') }]}
+            />
+          )
         }
         renderItem={({ item }) => <DriveRow drive={item} />}
       />

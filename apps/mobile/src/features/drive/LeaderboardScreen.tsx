@@ -1,11 +1,9 @@
 import type { Leaderboard, LeaderboardQuery, LeaderboardRow } from '@convoy/contract';
 import { DAILY_CAP_M, formatDistance } from '@convoy/core';
-import { FlashList } from '@shopify/flash-list';
-import { useQuery } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { queries, useUser } from '@/data';
+import { queries, useFresh, useUser } from '@/data';
 import { ClubPicker, useOwnClubs } from '@/features/clubs/ClubRow';
 import {
   Avatar,
@@ -13,9 +11,9 @@ import {
   EmptyState,
   layout,
   openProfile,
+  PagedList,
   Panel,
   ProgressBar,
-  QueryView,
   Screen,
   Segments,
   SPACE,
@@ -104,12 +102,13 @@ export function LeaderboardScreen(): ReactNode {
   const [scope, setScope] = useState<LeaderboardQuery['scope']>(params.clubId ? 'club' : 'friends');
   const [period, setPeriod] = useState<LeaderboardQuery['period']>('week');
   const [chosenId, setChosenId] = useState(params.clubId);
-  const clubId = chosenId ?? clubs[0]?.id;
-  const board = useQuery(
+  const clubId = chosenId ?? clubs?.[0]?.id;
+  const board = useFresh(
     queries.drives.leaderboard.queryOptions({
       input: { scope, period, clubId: scope === 'club' ? clubId : undefined },
     }),
   );
+  const bestM = board.data?.items[0]?.distanceM;
   const rules = [
     `Up to ${formatDistance(DAILY_CAP_M, user.units)} a day counts.`,
     period === 'week' && 'Weeks start on Monday.',
@@ -119,7 +118,7 @@ export function LeaderboardScreen(): ReactNode {
     .join(' ');
   const findDrivers = { label: 'Find drivers', onPress: () => router.push('/drivers') };
   const empty =
-    scope === 'club' && !clubId ? (
+    scope === 'club' && clubs?.length === 0 ? (
       <EmptyState
         icon="shield-outline"
         title="You are in no club"
@@ -152,30 +151,26 @@ export function LeaderboardScreen(): ReactNode {
           onChange={setPeriod}
         />
       </View>
-      {scope === 'club' && clubs.length > 1 && (
+      {scope === 'club' && clubs && clubs.length > 1 && (
         <ClubPicker clubs={clubs} value={clubId} onChange={(id) => setChosenId(id ?? undefined)} />
       )}
       <View style={layout.fill}>
-        <QueryView query={board}>
-          {({ items }) =>
-            items.length === 0 ? (
-              empty
-            ) : (
-              <FlashList
-                data={items}
-                renderItem={({ item }) => <RankRow row={item} bestM={items[0]?.distanceM} />}
-                ListFooterComponent={
-                  <View style={[layout.padded, layout.stack]}>
-                    <Text variant="bodySmall" muted style={layout.centredText}>
-                      {rules}
-                    </Text>
-                    {scope === 'friends' && <Button kind="secondary" {...findDrivers} />}
-                  </View>
-                }
-              />
+        <PagedList
+          query={board}
+          keyOf={({ userId }, index) => userId ?? String(index)}
+          empty={empty}
+          renderItem={({ item }) => <RankRow row={item} bestM={bestM} />}
+          ListFooterComponent={
+            bestM === undefined ? null : (
+              <View style={[layout.padded, layout.stack]}>
+                <Text variant="bodySmall" muted style={layout.centredText}>
+                  {rules}
+                </Text>
+                {scope === 'friends' && <Button kind="secondary" {...findDrivers} />}
+              </View>
             )
           }
-        </QueryView>
+        />
       </View>
       {board.data && <OwnRank {...board.data} />}
     </Screen>

@@ -40,7 +40,7 @@ interface Props {
 }
 
 function EventEditor({ event, original, clubId: givenClubId }: Props): ReactNode {
-  const clubs = useOwnClubs().filter(({ role }) => isClubStaff(role));
+  const clubs = useOwnClubs()?.filter(({ role }) => isClubStaff(role)) ?? [];
   const [defaults] = useState(() => (original ? repeatOf(original) : defaultsOf(event, givenClubId ?? null)));
   const [id] = useState(() => event?.id ?? driver.ports.randomUuid());
   const [lengthMs, setLengthMs] = useState(() => lengthMsOf(defaults.startsAt, defaults.endsAt));

@@ -1,6 +1,6 @@
 import type { EventView } from '@convoy/contract';
 import { MINUTE_MS } from '@convoy/core';
-import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -11,7 +11,8 @@ import {
   queries,
   refresh,
   shareScreen,
-  useRefreshOnFocus,
+  useFresh,
+  useFreshPages,
   useUnits,
 } from '@/data';
 import { driver } from '@/driver';
@@ -43,7 +44,7 @@ const pathOf = ({ id, code, isMember }: NonNullable<EventView['convoy']>): strin
   isMember ? `/convoys/${id}` : `/join/${code}`;
 
 function Going({ id, count }: { id: string; count: number }): ReactNode {
-  const going = useInfiniteQuery(
+  const going = useFreshPages(
     queries.events.going.infiniteOptions({
       ...byCursor,
       input: (cursor: Cursor) => ({ id, cursor, limit: 50 }),
@@ -198,8 +199,7 @@ function EventBody({ event }: { event: EventView }): ReactNode {
 
 export function EventScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useQuery(queries.events.get.queryOptions({ input: { id } }));
-  useRefreshOnFocus(queries.events.key());
+  const query = useFresh(queries.events.get.queryOptions({ input: { id } }));
   return (
     <QueryScreen title="Event" query={query}>
       {(event) => <EventBody event={event} />}

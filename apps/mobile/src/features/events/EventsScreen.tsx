@@ -1,12 +1,11 @@
 import { describeError } from '@convoy/client';
 import { type EventCard, type EventType, MAX_EVENTS_IN_VIEW } from '@convoy/contract';
 import { HOUR_MS } from '@convoy/core';
-import { FlashList } from '@shopify/flash-list';
-import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { keepPreviousData } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { byCursor, type Cursor, queries, useRefreshOnFocus } from '@/data';
+import { byCursor, type Cursor, queries, useFresh, useFreshPages } from '@/data';
 import { InboxButtons } from '@/features/chat/InboxScreen';
 import { MapView } from '@/features/map/MapView';
 import { useHomeBounds } from '@/features/navigation/near';
@@ -18,7 +17,6 @@ import {
   Notice,
   PagedList,
   plural,
-  QueryView,
   Screen,
   Segments,
   Sheet,
@@ -35,7 +33,7 @@ const MAX_LISTED_CLUSTER = 6;
 const createEvent = { label: 'Create an event', onPress: () => router.push('/events/new') };
 
 function MyEvents(): ReactNode {
-  const events = useInfiniteQuery(
+  const events = useFreshPages(
     queries.events.mine.infiniteOptions({ ...byCursor, input: (cursor: Cursor) => ({ cursor }) }),
   );
   return (
@@ -64,14 +62,13 @@ export function EventsScreen(): ReactNode {
   const [isMoved, setMoved] = useState(false);
   const [map, setMap] = useState<MapHandle | null>(null);
   const [listed, setListed] = useState<EventCard[] | null>(null);
-  const query = useQuery(
+  const query = useFresh(
     queries.events.inArea.queryOptions({
       input: { ...toArea(view.bounds), type: type === 'all' ? undefined : type },
       placeholderData: keepPreviousData,
       gcTime: HOUR_MS,
     }),
   );
-  useRefreshOnFocus(queries.events.key());
   const events = query.data?.items;
   const { pins, eventsIn, zoomThatSplits } = useEventPins(events, Math.floor(view.zoom));
   const open = ({ eventId, clusterId }: Record<string, unknown>): void => {
@@ -152,20 +149,19 @@ export function EventsScreen(): ReactNode {
               {tab === 'mine' ? (
                 <MyEvents />
               ) : (
-                <QueryView query={query}>
-                  {({ items }) =>
-                    items.length === 0 ? (
-                      <EmptyState
-                        icon="calendar-blank-outline"
-                        title={none}
-                        message="The list follows the area on the map."
-                        actions={[createEvent]}
-                      />
-                    ) : (
-                      <FlashList data={items} renderItem={({ item }) => <EventRow event={item} />} />
-                    )
+                <PagedList
+                  query={query}
+                  keyOf={({ id }) => id}
+                  empty={
+                    <EmptyState
+                      icon="calendar-blank-outline"
+                      title={none}
+                      message="The list follows the area on the map."
+                      actions={[createEvent]}
+                    />
                   }
-                </QueryView>
+                  renderItem={({ item }) => <EventRow event={item} />}
+                />
               )}
             </View>
           </View>

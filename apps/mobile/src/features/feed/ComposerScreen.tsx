@@ -54,7 +54,7 @@ function Composer({
   onDiscard: () => Promise<void>;
 }): ReactNode {
   const { homePlace } = useUser();
-  const clubs = useOwnClubs();
+  const clubs = useOwnClubs() ?? [];
   const [draft, setDraft] = useState(initial);
   const { caption, files, carId, clubId, driveId, isLocal } = draft;
   const drive = useQuery(

@@ -1,51 +1,25 @@
 import type { Post } from '@convoy/contract';
-import { MINUTE_MS } from '@convoy/core';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useInfiniteQuery } from '@tanstack/react-query';
 import { router, useScrollToTop } from 'expo-router';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
-import { byCursor, type Cursor, queries, refresh, useUser } from '@/data';
-import { driver } from '@/driver';
+import { byCursor, type Cursor, queries, refresh, useFreshPages, useUser } from '@/data';
 import { InboxButtons } from '@/features/chat/InboxScreen';
-import { KeptPhoto } from '@/features/media/Photo';
-import { OutboxStatus, useOutboxItems } from '@/features/outbox/OutboxStatus';
-import { EmptyState, IconButton, layout, Notice, Panel, Screen, SPACE, TabStrip, Text } from '@/ui';
+import { useOutboxItems } from '@/features/outbox/OutboxStatus';
+import { EmptyState, IconButton, Screen, TabStrip } from '@/ui';
 import { PostList } from './PostList';
 
 const createPost = { label: 'Create post', onPress: () => router.push('/posts/new') };
 const findDrivers = { label: 'Find drivers', onPress: () => router.push('/drivers') };
 
-export function WaitingPosts({ clubId }: { clubId?: string }): ReactNode {
-  return useOutboxItems('post')
-    .filter(({ post }) => !clubId || post.clubId === clubId)
-    .map(({ id, post, files: [file] }) => (
-      <Panel key={id} testID="waiting-post" style={[layout.row, styles.waiting]}>
-        {file && <KeptPhoto file={file} style={styles.thumb} />}
-        <View style={layout.fill}>
-          <Text numberOfLines={2}>{post.caption || 'Your post'}</Text>
-          <OutboxStatus
-            id={id}
-            onEdit={() => router.push({ pathname: '/posts/new', params: { draftId: id } })}
-          />
-        </View>
-      </Panel>
-    ));
-}
-
 export function FeedScreen(): ReactNode {
   const { homePlace } = useUser();
   const [scope, setScope] = useState<'following' | 'local'>('following');
-  const feed = useInfiniteQuery(
+  const feed = useFreshPages(
     queries.posts.feed.infiniteOptions({
       ...byCursor,
       input: (cursor: Cursor) => ({ scope, cursor }),
-      staleTime: MINUTE_MS,
-      refetchOnMount: 'always',
     }),
   );
-  const isOnline = useStore(driver.connectivity, (state) => state.isOnline);
   const list = useRef<FlashListRef<Post>>(null);
   // Tapping the open tab goes to the newest, which is also how a mouse refreshes.
   useScrollToTop(
@@ -58,16 +32,6 @@ export function FeedScreen(): ReactNode {
   );
   const newestWaitingId = useOutboxItems('post').at(-1)?.id;
   useEffect(() => void (newestWaitingId && list.current?.scrollToOffset({ offset: 0 })), [newestWaitingId]);
-  const header = (
-    <>
-      {!isOnline && feed.data && (
-        <View style={styles.offline}>
-          <Notice tone="warning" icon="wifi-off" message="No signal. This is what you last saw." />
-        </View>
-      )}
-      <WaitingPosts />
-    </>
-  );
   const empty =
     scope === 'local' && !homePlace ? (
       <EmptyState
@@ -99,13 +63,13 @@ export function FeedScreen(): ReactNode {
         value={scope}
         onChange={setScope}
       />
-      <PostList key={scope} ref={list} query={feed} empty={empty} ListHeaderComponent={header} />
+      <PostList
+        key={scope}
+        ref={list}
+        query={feed}
+        empty={empty}
+        wouldList={({ isLocal }) => scope === 'following' || isLocal}
+      />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  waiting: { margin: SPACE.l, marginBottom: 0, padding: SPACE.m },
-  offline: { margin: SPACE.l, marginBottom: 0 },
-  thumb: { width: 56, height: 56 },
-});

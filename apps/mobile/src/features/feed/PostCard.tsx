@@ -2,7 +2,7 @@ import type { Post } from '@convoy/contract';
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { queries, refresh, shareScreen, useToggle, useUser } from '@/data';
+import { editItem, forget, queries, shareScreen, useToggle, useUser } from '@/data';
 import { driver } from '@/driver';
 import { useOwnClubs } from '@/features/clubs/ClubRow';
 import { Gallery } from '@/features/media/Gallery';
@@ -35,14 +35,27 @@ interface Props {
   isInView?: boolean;
 }
 
+async function setReaction(id: string, isOn: boolean): Promise<void> {
+  await driver.api.posts.setReaction({ id, isOn });
+  editItem<Post>(queries.posts.key(), id, (post) => withReaction(post, isOn));
+}
+
+function withReaction(post: Post, hasReacted: boolean): Post {
+  return {
+    ...post,
+    hasReacted,
+    reactionCount: post.reactionCount + Number(hasReacted) - Number(post.hasReacted),
+  };
+}
+
 export const PostCard = memo(function PostCard({ post, isDetail, isInView }: Props): ReactNode {
   const [colors, user] = [useColors(), useUser()];
   const { id, author, caption, car, clubId, clubName, commentCount } = post;
   const [hasReacted, toggleReaction] = useToggle(`reaction:${id}`, post.hasReacted, (isOn) =>
-    driver.api.posts.setReaction({ id, isOn }),
+    setReaction(id, isOn),
   );
-  const reactionCount = post.reactionCount + Number(hasReacted) - Number(post.hasReacted);
-  const isClubAdmin = useOwnClubs().some((club) => club.id === clubId && club.role !== 'member');
+  const { reactionCount } = withReaction(post, hasReacted);
+  const isClubAdmin = useOwnClubs()?.some((club) => club.id === clubId && club.role !== 'member');
   const isOwn = author.id === user.id;
   const open = (): void => void (isDetail || router.push(`/posts/${id}`));
   const askToDelete = async (): Promise<void> => {
@@ -57,7 +70,7 @@ export const PostCard = memo(function PostCard({ post, isDetail, isInView }: Pro
       return;
     await driver.api.posts.delete({ id });
     if (isDetail) goBack();
-    await refresh(queries.posts.key());
+    forget(queries.posts.key(), id);
   };
   const menu = (
     <Menu

@@ -1,13 +1,24 @@
 import { NewComment, type PostComment } from '@convoy/contract';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { useIsFocused, useLocalSearchParams } from 'expo-router';
-import { type ReactNode, useRef } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { byCursor, type Cursor, queries, refresh, useUser } from '@/data';
+import {
+  byCursor,
+  type Cursor,
+  itemsOf,
+  queries,
+  refresh,
+  startingFromList,
+  useFresh,
+  useFreshPages,
+  useUser,
+} from '@/data';
 import { driver } from '@/driver';
 import { reportAction } from '@/features/safety/report';
 import {
+  attempt,
   ComposeBar,
   confirm,
   Divider,
@@ -30,8 +41,16 @@ export function PostScreen(): ReactNode {
   const user = useUser();
   const isFocused = useIsFocused();
   const list = useRef<FlashListRef<PostComment>>(null);
-  const post = useQuery(queries.posts.get.queryOptions({ input: { id } }));
-  const comments = useInfiniteQuery(
+  const post = useFresh(
+    startingFromList(
+      queries.posts.get.queryOptions({ input: { id } }),
+      id,
+      queries.posts.feed.key(),
+      queries.posts.ofUser.key(),
+      queries.posts.ofClub.key(),
+    ),
+  );
+  const comments = useFreshPages(
     queries.posts.comments.infiniteOptions({
       ...byCursor,
       input: (cursor: Cursor) => ({ id, cursor, limit: COMMENTS_PER_PAGE }),
@@ -43,15 +62,31 @@ export function PostScreen(): ReactNode {
     if (await confirm({ title: 'Delete this comment?', action: 'Delete', isDestructive: true }))
       remove.mutate({ id: commentId });
   };
+  const [sentId, setSentId] = useState<string>();
+  const sentIndex = itemsOf(comments.data).findIndex((comment) => comment.id === sentId);
+  useEffect(() => {
+    if (sentIndex >= 0)
+      void list.current
+        ?.scrollToIndex({ index: sentIndex, animated: false })
+        .then(() => setSentId(undefined));
+  }, [sentIndex]);
+  const showComment = async (commentId: string): Promise<void> => {
+    setSentId(commentId);
+    await reload();
+    // It is the newest, so it is on the last page.
+    let loaded;
+    do loaded = await comments.fetchNextPage({ cancelRefetch: false });
+    while (loaded.hasNextPage && !loaded.isError);
+  };
   // The same words keep their id until they are in, so that sending them again cannot double them.
   const unconfirmed = useRef<NewComment>(null);
   const send = async (body: string): Promise<void> => {
     if (unconfirmed.current?.body !== body)
       unconfirmed.current = { commentId: driver.ports.randomUuid(), body };
-    await driver.api.posts.comment({ id, ...unconfirmed.current });
+    const { commentId } = unconfirmed.current;
+    await driver.api.posts.comment({ id, commentId, body });
     unconfirmed.current = null;
-    await reload();
-    requestAnimationFrame(() => list.current?.scrollToEnd());
+    attempt(showComment(commentId));
   };
   return (
     <Screen

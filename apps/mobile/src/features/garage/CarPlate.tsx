@@ -1,9 +1,9 @@
 import type { Car, Page } from '@convoy/contract';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { queries, useUser } from '@/data';
+import { queries, useFresh, useUser } from '@/data';
 import { Gallery } from '@/features/media/Gallery';
 import { reportAction } from '@/features/safety/report';
 import { carName, Eyebrow, IconButton, layout, Menu, Panel, Picker, SPACE, Tag, Text, Touchable } from '@/ui';
@@ -12,7 +12,7 @@ export const CAR_PHOTO_ASPECT = 4 / 3;
 export const ROLE_WORDS: Record<Car['role'], string> = { daily: 'Daily', project: 'Project', show: 'Show' };
 
 export function useCarsOf(userId: string): UseQueryResult<Page<Car>, unknown> {
-  return useQuery(queries.garage.list.queryOptions({ input: { id: userId } }));
+  return useFresh(queries.garage.list.queryOptions({ input: { id: userId } }));
 }
 
 export function CarSpecs({ car }: { car: Car }): ReactNode {

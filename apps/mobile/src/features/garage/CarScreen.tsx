@@ -1,9 +1,8 @@
 import type { Car } from '@convoy/contract';
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { byCursor, type Cursor, queries, useUser } from '@/data';
+import { byCursor, type Cursor, queries, startingFromList, useFresh, useFreshPages, useUser } from '@/data';
 import { PostList } from '@/features/feed/PostList';
 import { Gallery } from '@/features/media/Gallery';
 import { Button, carName, Divider, EmptyState, layout, PersonRow, QueryScreen, Screen } from '@/ui';
@@ -12,8 +11,8 @@ import { CAR_PHOTO_ASPECT, CarActions, CarSpecs } from './CarPlate';
 function CarPage({ car }: { car: Car }): ReactNode {
   const { id: carId, ownerId } = car;
   const isOwn = useUser().id === ownerId;
-  const owner = useQuery(queries.people.get.queryOptions({ input: { id: ownerId } })).data;
-  const posts = useInfiniteQuery(
+  const owner = useFresh(queries.people.get.queryOptions({ input: { id: ownerId } })).data;
+  const posts = useFreshPages(
     queries.posts.ofUser.infiniteOptions({
       ...byCursor,
       input: (cursor: Cursor) => ({ id: ownerId, carId, cursor }),
@@ -41,7 +40,8 @@ function CarPage({ car }: { car: Car }): ReactNode {
     <Screen title={`${car.make} ${car.model}`} body="list" actions={<CarActions car={car} />}>
       <PostList
         query={posts}
-        ListHeaderComponent={header}
+        header={header}
+        wouldList={(post) => post.carId === carId}
         empty={<EmptyState icon="image-multiple-outline" title="No posts about this car yet" />}
       />
     </Screen>
@@ -51,7 +51,9 @@ function CarPage({ car }: { car: Car }): ReactNode {
 /** A car, with the posts that are tagged with it as its build log. */
 export function CarScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const car = useQuery(queries.garage.get.queryOptions({ input: { id } }));
+  const car = useFresh(
+    startingFromList(queries.garage.get.queryOptions({ input: { id } }), id, queries.garage.list.key()),
+  );
   return (
     <QueryScreen title="Car" query={car}>
       {(data) => <CarPage car={data} />}

@@ -45,9 +45,10 @@ export function Garage({ userId }: { userId: string }): ReactNode {
 }
 
 export function GarageScreen(): ReactNode {
+  const { id } = useUser();
   return (
-    <Screen title="Garage">
-      <Garage userId={useUser().id} />
+    <Screen title="Garage" query={useCarsOf(id)}>
+      <Garage userId={id} />
     </Screen>
   );
 }

@@ -1,56 +1,48 @@
 import type { Media } from '@convoy/contract';
 import { clamp } from '@convoy/core';
-import { useVideoPlayer, VideoView } from 'expo-video';
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useMayPlayClips } from '@/platform/audio';
 import { Icon, layout, SPACE, Tag, useColors } from '@/ui';
+import { ClipPlayer } from './ClipPlayer';
 import { openViewer } from './open-viewer';
 import { OverPhotoButton, PhotoArrows } from './OverPhotoButton';
-import { mediaSource, Photo } from './Photo';
+import { Photo } from './Photo';
 
 /** A very tall or wide picture is shown within these shapes. */
 const ASPECTS = [0.75, 1.9] as const;
 
-/** It exists only while it is in view, so that a long feed holds one player. */
-function LoopingClip({ url, isMuted }: { url: string; isMuted: boolean }): ReactNode {
-  const player = useVideoPlayer(mediaSource(url), (created) =>
-    Object.assign(created, { loop: true, muted: true, audioMixingMode: 'mixWithOthers' }),
-  );
-  useEffect(() => player.play(), [player]);
-  useEffect(() => void Object.assign(player, { muted: isMuted }), [player, isMuted]);
-  return (
-    <VideoView
-      player={player}
-      nativeControls={false}
-      playsInline
-      contentFit="cover"
-      surfaceType="textureView"
-      style={styles.video}
-    />
-  );
-}
-
-function Clip({ url, isInView }: { url: string; isInView: boolean }): ReactNode {
+function Clip({ clip: { url, posterUrl }, isInView }: { clip: Media; isInView: boolean }): ReactNode {
+  const colors = useColors();
   const [isMuted, setMuted] = useState(true);
   const isPlaying = useMayPlayClips() && isInView;
+  const opener = (
+    <Pressable
+      role="button"
+      aria-label="Open the clip"
+      style={StyleSheet.absoluteFill}
+      onPress={() => openViewer([url])}
+    />
+  );
   return (
     <>
-      <Icon name="play-circle-outline" size={48} />
-      {isPlaying && <LoopingClip url={url} isMuted={isMuted} />}
-      <Pressable
-        role="button"
-        aria-label="Open the clip"
-        style={StyleSheet.absoluteFill}
-        onPress={() => openViewer([url])}
-      />
-      {isPlaying && (
-        <OverPhotoButton
-          icon={isMuted ? 'volume-off' : 'volume-high'}
-          label={isMuted ? 'Turn sound on' : 'Turn sound off'}
-          style={styles.sound}
-          onPress={() => setMuted(!isMuted)}
-        />
+      {posterUrl && <Photo url={posterUrl} alt="" style={StyleSheet.absoluteFill} />}
+      <View style={[styles.play, { backgroundColor: colors.surface }]}>
+        <Icon name="play-circle-outline" size={48} />
+      </View>
+      {/* Only while it is in view, so that a long feed holds one player. */}
+      {isPlaying ? (
+        <ClipPlayer {...{ url, isMuted }} nativeControls={false} contentFit="cover" surfaceType="textureView">
+          {opener}
+          <OverPhotoButton
+            icon={isMuted ? 'volume-off' : 'volume-high'}
+            label={isMuted ? 'Turn sound on' : 'Turn sound off'}
+            style={styles.sound}
+            onPress={() => setMuted(!isMuted)}
+          />
+        </ClipPlayer>
+      ) : (
+        opener
       )}
     </>
   );
@@ -134,7 +126,7 @@ export function Gallery({
   return (
     <View key={media.map(({ id }) => id).join()} style={[frame, styles.centred]}>
       {first.kind === 'clip' ? (
-        <Clip url={first.url} isInView={isInView} />
+        <Clip clip={first} isInView={isInView} />
       ) : (
         <Photos urls={media.map(({ url }) => url)} alt={alt} />
       )}
@@ -145,7 +137,7 @@ export function Gallery({
 const styles = StyleSheet.create({
   centred: { alignItems: 'center', justifyContent: 'center' },
   clear: { backgroundColor: 'transparent' },
-  video: { position: 'absolute', width: '100%', height: '100%' },
+  play: { borderRadius: 24 },
   sound: { position: 'absolute', right: SPACE.xs, bottom: SPACE.xs },
   count: { position: 'absolute', right: SPACE.m, top: SPACE.m, pointerEvents: 'none' },
 });

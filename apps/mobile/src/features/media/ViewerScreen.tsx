@@ -2,13 +2,13 @@ import { sizedUrl } from '@convoy/contract';
 import { clamp } from '@convoy/core';
 import { Image } from 'expo-image';
 import { Stack, useLocalSearchParams } from 'expo-router';
-import { useVideoPlayer, VideoView } from 'expo-video';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { Animated, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useMayPlayClips } from '@/platform/audio';
 import { useKeys } from '@/platform/keys';
 import { EmptyState, goBack, layout, SPACE, Tag, useColors } from '@/ui';
+import { ClipPlayer } from './ClipPlayer';
 import { viewableUrls } from './open-viewer';
 import { OverPhotoButton, PhotoArrows } from './OverPhotoButton';
 import { mediaSource } from './Photo';
@@ -55,13 +55,11 @@ function ZoomablePhoto({
 }
 
 function WholeClip({ url }: { url: string }): ReactNode {
-  const player = useVideoPlayer(mediaSource(url), (created) =>
-    Object.assign(created, { loop: true, audioMixingMode: 'mixWithOthers' }),
-  );
-  useEffect(() => player.play(), [player]);
   return (
     <SafeAreaView style={StyleSheet.absoluteFill}>
-      <VideoView player={player} playsInline style={styles.video} />
+      <View style={layout.fill}>
+        <ClipPlayer url={url} isMuted={false} />
+      </View>
     </SafeAreaView>
   );
 }
@@ -104,7 +102,6 @@ export function ViewerScreen(): ReactNode {
 const styles = StyleSheet.create({
   surface: { overflow: 'hidden', ...Platform.select({ web: { touchAction: 'none', userSelect: 'none' } }) },
   picture: { flex: 1, pointerEvents: 'none' },
-  video: { width: '100%', height: '100%' },
   passesTouches: { pointerEvents: 'box-none' },
   bar: {
     flexDirection: 'row',

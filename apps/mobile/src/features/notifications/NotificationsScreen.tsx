@@ -1,9 +1,8 @@
 import type { NotificationTopic, PushData } from '@convoy/contract';
-import { useInfiniteQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { byCursor, type Cursor, queries, refresh } from '@/data';
+import { byCursor, type Cursor, queries, refresh, useFreshPages } from '@/data';
 import { driver } from '@/driver';
 import {
   attempt,
@@ -46,7 +45,7 @@ export function openNotification({ notificationId: id, path }: PushData): void {
 }
 
 export function NotificationsScreen(): ReactNode {
-  const notifications = useInfiniteQuery(
+  const notifications = useFreshPages(
     queries.notifications.list.infiniteOptions({ ...byCursor, input: (cursor: Cursor) => ({ cursor }) }),
   );
   return (

@@ -6,6 +6,15 @@ import { useShallow } from 'zustand/react/shallow';
 import { driver } from '@/driver';
 import { attempt, Button, confirm, layout, ProgressBar, Text } from '@/ui';
 
+const DISCARD_QUESTIONS: Partial<Record<OutboxItem['kind'], { title: string; message: string }>> = {
+  post: {
+    title: 'Discard this post?',
+    message:
+      'It will be lost. If it has already been published, it is taken down as soon as the server can be reached.',
+  },
+  drive: { title: 'Discard this drive?', message: 'It will be lost, with its distance and XP.' },
+};
+
 export function useOutboxItems<Kind extends OutboxItem['kind']>(
   kind: Kind,
 ): Extract<OutboxItem, { kind: Kind }>[] {
@@ -23,15 +32,8 @@ export function OutboxStatus({ id, onEdit }: { id: string; onEdit?: () => void }
   const sending = useStore(driver.outbox.state, ({ attempts }) => attempts[id]);
   if (!item) return null;
   const discard = async (): Promise<void> => {
-    if (
-      item.kind === 'message' ||
-      (await confirm({
-        title: `Discard this ${item.kind}?`,
-        message: 'It has not been sent, and will be lost.',
-        action: 'Discard',
-        isDestructive: true,
-      }))
-    )
+    const question = DISCARD_QUESTIONS[item.kind];
+    if (!question || (await confirm({ ...question, action: 'Discard', isDestructive: true })))
       await driver.outbox.discard(id);
   };
   if (sending?.status === 'sending') {

@@ -1,9 +1,9 @@
 import { FREE_CAR_LIMIT, type Store } from '@convoy/contract';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { queries, refresh, useUser } from '@/data';
+import { queries, refresh, useFresh, useUser } from '@/data';
 import { driver } from '@/driver';
 import { buy, manageSubscription, priceOf, restorePurchases, STORE } from '@/platform/purchases';
 import {
@@ -101,10 +101,9 @@ function Offer({
 }
 
 export function PremiumScreen(): ReactNode {
-  const status = useQuery(queries.premium.status.queryOptions());
-  useEffect(() => void driver.session.refreshUser().catch(() => {}), []);
+  const status = useFresh(queries.premium.status.queryOptions());
   return (
-    <Screen title="Premium">
+    <Screen title="Premium" query={status}>
       <Text variant="displayMedium">A bigger garage, and your own soundtrack</Text>
       <Perk icon="garage-variant" title={`More than ${FREE_CAR_LIMIT} cars`}>
         Room for the whole fleet. If Premium lapses, every car stays.

@@ -1,13 +1,14 @@
 import type { ListedPerson } from '@convoy/contract';
 import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { queries, refresh, useToggle } from '@/data';
+import { editItem, queries, refresh, useToggle } from '@/data';
 import { driver } from '@/driver';
 import { Button } from '@/ui';
 
 async function setFollow(id: string, isOn: boolean): Promise<void> {
   await driver.api.people.setFollow({ id, isOn });
-  // Lists of people are left as they are, so that the row does not vanish under the thumb.
+  editItem<ListedPerson>(queries.people.key(), id, (person) => ({ ...person, isFollowed: isOn }));
+  // Lists of people are not fetched again, so that the row does not vanish under the thumb.
   void refresh(queries.people.get.key(), queries.posts.feed.key(), queries.drives.leaderboard.key());
 }
 

@@ -1,8 +1,8 @@
 import type { ListedPerson } from '@convoy/contract';
-import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { keepPreviousData } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { byCursor, type Cursor, queries, shareScreen, useUser } from '@/data';
+import { byCursor, type Cursor, queries, shareScreen, useFresh, useFreshPages, useUser } from '@/data';
 import { EmptyState, Input, PagedList, PersonRow, QueryView, Screen, Section, useDebounced } from '@/ui';
 import { FollowButton } from './FollowButton';
 
@@ -19,7 +19,7 @@ export function FindDriversScreen(): ReactNode {
   const [text, setText] = useState('');
   const { id, handle } = useUser();
   const q = useDebounced(text.trim());
-  const found = useQuery(
+  const found = useFresh(
     queries.people.search.queryOptions({
       input: { q },
       placeholderData: keepPreviousData,
@@ -27,7 +27,7 @@ export function FindDriversScreen(): ReactNode {
     }),
   );
   return (
-    <Screen title="Find drivers">
+    <Screen title="Find drivers" query={found}>
       <Input
         label="Search by handle"
         isLabelHidden
@@ -65,7 +65,7 @@ export function FindDriversScreen(): ReactNode {
 export function FollowsScreen(): ReactNode {
   const { id, side } = useLocalSearchParams<{ id: string; side?: string }>();
   const list = side === 'following' ? 'following' : 'followers';
-  const people = useInfiniteQuery(
+  const people = useFreshPages(
     queries.people[list].infiniteOptions({ ...byCursor, input: (cursor: Cursor) => ({ id, cursor }) }),
   );
   return (

@@ -1,10 +1,19 @@
 import type { Profile } from '@convoy/contract';
 import { measureDistance } from '@convoy/core';
-import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { byCursor, type Cursor, queries, shareScreen, useRefreshOnFocus, useUnits, useUser } from '@/data';
+import { StyleSheet, View } from 'react-native';
+import {
+  byCursor,
+  type Cursor,
+  queries,
+  shareScreen,
+  useFresh,
+  useFreshPages,
+  useUnits,
+  useUser,
+} from '@/data';
 import { ClubRow } from '@/features/clubs/ClubRow';
 import { XpBar } from '@/features/drive/XpBar';
 import { PostList } from '@/features/feed/PostList';
@@ -14,6 +23,7 @@ import {
   Avatar,
   Button,
   EmptyState,
+  FreshScroll,
   goBack,
   IconButton,
   layout,
@@ -21,6 +31,7 @@ import {
   QueryView,
   Screen,
   Section,
+  type ShownQuery,
   SPACE,
   Stat,
   TabStrip,
@@ -82,7 +93,7 @@ function Header({ profile, isOwn }: { profile: Profile; isOwn: boolean }): React
 }
 
 function ClubsOf({ userId }: { userId: string }): ReactNode {
-  const clubs = useQuery(queries.clubs.ofUser.queryOptions({ input: { id: userId } }));
+  const clubs = useFresh(queries.clubs.ofUser.queryOptions({ input: { id: userId } }));
   return (
     <QueryView query={clubs}>
       {({ items }) =>
@@ -100,10 +111,18 @@ function ClubsOf({ userId }: { userId: string }): ReactNode {
   );
 }
 
-function ProfileBody({ profile, isOwn }: { profile: Profile; isOwn: boolean }): ReactNode {
+function ProfileBody({
+  profile,
+  query,
+  isOwn,
+}: {
+  profile: Profile;
+  query: ShownQuery;
+  isOwn: boolean;
+}): ReactNode {
   const { id } = profile;
   const [tab, setTab] = useState<Tab>('garage');
-  const posts = useInfiniteQuery(
+  const posts = useFreshPages(
     queries.posts.ofUser.infiniteOptions({
       ...byCursor,
       input: (cursor: Cursor) => ({ id, cursor }),
@@ -125,15 +144,16 @@ function ProfileBody({ profile, isOwn }: { profile: Profile; isOwn: boolean }): 
     return (
       <PostList
         query={posts}
-        ListHeaderComponent={header}
+        header={header}
+        wouldList={() => isOwn}
         empty={<EmptyState icon="image-multiple-outline" title="No posts yet" />}
       />
     );
   return (
-    <ScrollView>
+    <FreshScroll query={query}>
       {header}
       <View style={layout.padded}>{tab === 'garage' ? <Garage userId={id} /> : <ClubsOf userId={id} />}</View>
-    </ScrollView>
+    </FreshScroll>
   );
 }
 
@@ -143,9 +163,8 @@ export function ProfileScreen(): ReactNode {
   const params = useLocalSearchParams<{ id?: string }>();
   const id = params.id ?? user.id;
   const isOwn = id === user.id;
-  const profile = useQuery(queries.people.get.queryOptions({ input: { id } }));
+  const profile = useFresh(queries.people.get.queryOptions({ input: { id } }));
   const person = isOwn ? user : profile.data;
-  useRefreshOnFocus(queries.people.get.key({ input: { id } }));
   const share = (): void => shareScreen(`@${person?.handle}:`, `/drivers/${id}`);
   const actions = isOwn ? (
     <>
@@ -166,7 +185,9 @@ export function ProfileScreen(): ReactNode {
   );
   return (
     <Screen title={person ? `@${person.handle}` : 'Driver'} isTab={!params.id} body="list" actions={actions}>
-      <QueryView query={profile}>{(data) => <ProfileBody profile={data} isOwn={isOwn} />}</QueryView>
+      <QueryView query={profile}>
+        {(data) => <ProfileBody profile={data} query={profile} isOwn={isOwn} />}
+      </QueryView>
     </Screen>
   );
 }

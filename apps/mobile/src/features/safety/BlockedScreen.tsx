@@ -1,14 +1,14 @@
-import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { byCursor, type Cursor, queries, queryClient } from '@/data';
+import { byCursor, type Cursor, queries, refresh, useFreshPages } from '@/data';
 import { Avatar, Button, EmptyState, PagedList, Row, Screen } from '@/ui';
 
 export function BlockedScreen(): ReactNode {
-  const blocked = useInfiniteQuery(
+  const blocked = useFreshPages(
     queries.people.blocked.infiniteOptions({ ...byCursor, input: (cursor: Cursor) => ({ cursor }) }),
   );
   const unblock = useMutation(
-    queries.people.setBlock.mutationOptions({ onSuccess: () => queryClient.invalidateQueries() }),
+    queries.people.setBlock.mutationOptions({ onSuccess: () => refresh(queries.people.blocked.key()) }),
   );
   return (
     <Screen title="Blocked people" body="list">

@@ -1,8 +1,8 @@
 import type { Report, Verdict } from '@convoy/contract';
-import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { byCursor, type Cursor, queries, refresh } from '@/data';
+import { byCursor, type Cursor, forgetOthers, queries, useFreshPages } from '@/data';
 import { Gallery } from '@/features/media/Gallery';
 import {
   Button,
@@ -19,7 +19,7 @@ import {
 } from '@/ui';
 
 export function ModerationScreen(): ReactNode {
-  const reports = useInfiniteQuery(
+  const reports = useFreshPages(
     queries.reports.list.infiniteOptions({
       ...byCursor,
       input: (cursor: Cursor) => ({ cursor }),
@@ -27,7 +27,8 @@ export function ModerationScreen(): ReactNode {
     }),
   );
   const resolve = useMutation(
-    queries.reports.resolve.mutationOptions({ onSettled: () => refresh(queries.reports.key()) }),
+    // What was removed may be on any screen that the moderator has seen.
+    queries.reports.resolve.mutationOptions({ onSettled: () => forgetOthers() }),
   );
   const decide = async ({ id, kind, author }: Report, verdict: Verdict): Promise<void> => {
     const title =

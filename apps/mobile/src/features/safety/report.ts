@@ -1,6 +1,5 @@
 import type { Person, ReportKind } from '@convoy/contract';
 import { router } from 'expo-router';
-import { queryClient } from '@/data';
 import { driver } from '@/driver';
 import { attempt, confirm, type MenuAction } from '@/ui';
 
@@ -19,7 +18,7 @@ export function blockAction({ id, handle }: Person, onBlocked?: () => void): Men
       return;
     await driver.api.people.setBlock({ id, isOn: true });
     onBlocked?.();
-    await queryClient.resetQueries();
+    await driver.session.refreshUser();
   };
   return {
     label: `Block @${handle}`,

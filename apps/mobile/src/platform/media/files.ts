@@ -1,4 +1,4 @@
-import type { Files } from '@convoy/client';
+import { type Files, posterNameOf } from '@convoy/client';
 import { File, Paths, UploadType } from 'expo-file-system';
 
 /** The system purges its cache but not this folder. Only names are stored, since iOS moves the folder at updates. */
@@ -14,8 +14,7 @@ export function keepFile(uri: string, name: string): Promise<void> {
 export const files: Files = {
   exists: async (name) => fileNamed(name).exists,
   async remove(name) {
-    const file = fileNamed(name);
-    if (file.exists) file.delete();
+    for (const file of [name, posterNameOf(name)].map(fileNamed)) if (file.exists) file.delete();
   },
   upload: (name, { url, headers, signal, onProgress }) =>
     fileNamed(name).upload(url, {

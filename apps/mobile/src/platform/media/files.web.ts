@@ -1,5 +1,5 @@
-import type { Files } from '@convoy/client';
-import { createStore, del, get, set } from 'idb-keyval';
+import { type Files, posterNameOf } from '@convoy/client';
+import { createStore, delMany, get, set } from 'idb-keyval';
 import { useEffect, useState } from 'react';
 
 const store = createStore('convoy-files', 'files');
@@ -11,7 +11,7 @@ export async function keepFile(uri: string, name: string): Promise<void> {
 
 export const files: Files = {
   exists: async (name) => (await get<Blob>(name, store)) !== undefined,
-  remove: (name) => del(name, store),
+  remove: (name) => delMany([name, posterNameOf(name)], store),
   async upload(name, { url, headers, signal, onProgress }) {
     const body = new FormData();
     body.append('file', (await get<Blob>(name, store)) ?? new Blob([]), name);

@@ -1,4 +1,5 @@
 const LONGEST_SIDE_PX = 2048;
+export const CLIP_EDGE_PX = 1280;
 export const JPEG_QUALITY = 0.85;
 
 export interface Size {

@@ -1,9 +1,10 @@
-import type { KeptFile } from '@convoy/client';
+import { type KeptFile, posterNameOf } from '@convoy/client';
 import { MAX_CLIP_BYTES, MAX_CLIP_S, MAX_PHOTO_BYTES } from '@convoy/contract';
 import { randomUUID } from 'expo-crypto';
 import * as ImagePicker from 'expo-image-picker';
 import { openSystemSheet } from '@/ui/system-sheet';
-import { clipSecondsOf, compressClip } from './clips';
+import { log } from '../log';
+import { clipSecondsOf, compressClip, renderPoster } from './clips';
 import { bytesOf, files, keepFile, keptFileUri } from './files';
 import type { Crop, Size } from './framing';
 import { renderPhoto } from './photos';
@@ -37,7 +38,16 @@ async function keepPicked(asset: ImagePicker.ImagePickerAsset): Promise<KeptFile
   // The picker's own limit applies only to recording.
   if (clipSecondsOf(asset) > MAX_CLIP_S + OVERRUN_S)
     throw new Error(`${fileName ?? 'That clip'} is over ${MAX_CLIP_S} seconds. Trim it and try again.`);
-  return keep('clip', { ...asset, uri: await compressClip(uri) });
+  // One that this device cannot read goes as it is: the server can, or says what is wrong.
+  const smallUri = (await compressClip(uri).catch(log.failure('shrink a clip'))) ?? uri;
+  const clip = await keep('clip', { ...asset, uri: smallUri });
+  await keepPoster(smallUri, clip).catch(log.failure('make a clip’s poster'));
+  return clip;
+}
+
+async function keepPoster(clipUri: string, { name }: KeptFile): Promise<void> {
+  const uri = await renderPoster(clipUri);
+  if (uri) await keepFile(uri, posterNameOf(name));
 }
 
 /**

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { Conversation } from '@convoy/client';
+import { Conversation, threadReadTo, threadWith, unreadAfterReading, unreadWith } from '@convoy/client';
 import { expect, onTestFinished, test } from 'vitest';
 import { lobbyOf } from '../../../test/convoys';
 import { taggedPhoto, upload } from '../../../test/media';
@@ -67,7 +67,7 @@ test('“1”, an image and “3” sent offline arrive in that order, once each
     { id, title: `@${ana.handle}`, unreadCount: 3, preview: '3' },
   ]);
   await ben.api.chat.markRead({ id, seq: 3 });
-  expect(await ben.api.chat.countUnread()).toEqual({ count: 0 });
+  expect(await ben.api.chat.countUnread()).toEqual({ count: 0, newestSeqs: {} });
 });
 
 test('a convoy’s thread holds its alerts, outlasts End, and stops for someone who left', async () => {
@@ -167,7 +167,7 @@ test('a deleted message leaves open screens, phones that were offline, notificat
   ).toBe(404);
 
   await owner.api.clubs.manage({ id, userId: reader.id, action: 'remove' });
-  await expect.poll(() => conversation.state.getState().error).toMatchObject(REFUSED);
+  await expect.poll(() => conversation.state.getState()).toMatchObject({ error: REFUSED, messages: [] });
 });
 
 test('a block hides messages both ways in a shared thread, in quotes and in earlier notifications', async () => {
@@ -183,7 +183,7 @@ test('a block hides messages both ways in a shared thread, in quotes and in earl
     await noticesOf(ana),
     await ana.api.chat.countUnread(),
     await ana.api.notifications.countUnread(),
-  ]).toEqual([[], { count: 0 }, { count: 0 }]);
+  ]).toEqual([[], { count: 0, newestSeqs: {} }, { count: 0 }]);
 
   const reply = (replyToSeq) =>
     cal.api.chat.send({ id, messageId: randomUUID(), body: 'Agreed', replyToSeq });
@@ -191,8 +191,8 @@ test('a block hides messages both ways in a shared thread, in quotes and in earl
   await expect(reply(99)).rejects.toThrow(/not in this conversation/);
   await say(ana, id, 'Mine');
   await expect.poll(() => bodiesIn(conversation)).toEqual(['Agreed', 'Mine']);
-  expect(await conversation.fetchOne(answer.seq)).toMatchObject({ replyToSeq: hidden.seq });
-  expect(await conversation.fetchOne(hidden.seq)).toBeNull();
+  const quoted = await ana.api.chat.messages({ id, after: hidden.seq - 1, limit: 1 });
+  expect(quoted.items).toMatchObject([{ seq: answer.seq, replyToSeq: hidden.seq }]);
   await socket.settle();
   expect(socket.frames.flatMap(({ message }) => message?.body ?? [])).toEqual(['Hidden', 'Agreed']);
 });
@@ -211,4 +211,81 @@ test('copies of one message sent at once count once, and numbers leave no gap', 
     ),
   );
   expect((await ana.api.chat.messages({ id, after: 0 })).items.map(({ seq }) => seq)).toEqual([1, 2, 3, 4]);
+});
+
+test('what is pushed is enough to keep an inbox and its badge as the server has them', async () => {
+  const { ana, ben } = await signUpAll(server, 'ana', 'ben');
+  const [loud, muted] = [await clubOf(ben, [ana]), await clubOf(ben, [ana])];
+  await ana.api.chat.setMuted({ id: muted.id, isOn: true });
+  const ask = async () => ({
+    threads: (await Promise.all([loud, muted].map(({ id }) => ana.api.chat.get({ id })))).map((thread) => ({
+      ...thread,
+      preview: expect.any(String),
+      lastMessageAt: expect.any(String),
+    })),
+    unread: await ana.api.chat.countUnread(),
+  });
+  let threads = await Promise.all([loud, muted].map(({ id }) => ana.api.chat.get({ id })));
+  let unread = await ana.api.chat.countUnread();
+  const socket = await TestSocket.open(server.url, ana.token);
+  const first = { id: loud.id, messageId: randomUUID(), body: '🚗'.repeat(200) };
+  for (const act of [
+    () => ben.api.chat.send(first),
+    () => say(ben, muted.id, 'Quiet'),
+    () => say(ben, loud.id, 'Two'),
+    () => ana.api.chat.markRead({ id: loud.id, seq: 1 }),
+    () => say(ana, loud.id, 'Mine'),
+    () => ana.api.chat.markRead({ id: loud.id, seq: 99 }),
+    () => ben.api.chat.send(first),
+  ]) {
+    await act();
+    await socket.settle();
+    for (const frame of socket.frames.splice(0).flatMap((each) => [each, each])) {
+      const edit = (id, change) => (threads = threads.map((each) => (each.id === id ? change(each) : each)));
+      if (frame.type === 'message') {
+        edit(frame.message.threadId, (thread) => threadWith(thread, frame.message, ana.id));
+        if (frame.isNews) unread = unreadWith(unread, frame.message);
+      } else if (frame.type === 'thread-read') {
+        edit(frame.threadId, (thread) => threadReadTo(thread, frame.seq));
+        unread = unreadAfterReading(unread, frame.threadId, frame.seq);
+      }
+    }
+    expect({ threads, unread }).toEqual(await ask());
+  }
+});
+
+test('a block takes earlier messages out of a thread that is open', async () => {
+  const { ana, ben, cal } = await signUpAll(server, 'ana', 'ben', 'cal');
+  const { id } = await clubOf(cal, [ana, ben]);
+  await say(ben, id, 'Before');
+  await say(cal, id, 'Stays');
+  const { driver } = await server.phoneOf(ana);
+  const conversation = new Conversation(driver, id);
+  onTestFinished(conversation.open());
+  await say(cal, id, 'Too');
+  await expect.poll(() => bodiesIn(conversation)).toEqual(['Before', 'Stays', 'Too']);
+  await ben.api.people.setBlock({ id: ana.id, isOn: true });
+  await driver.session.refreshUser();
+  await expect.poll(() => bodiesIn(conversation)).toEqual(['Stays', 'Too']);
+});
+
+test('each way of losing a conversation raises the account’s access version', async () => {
+  const {
+    id,
+    leader: owner,
+    members: [ana],
+  } = await lobbyOf(server);
+  const inClub = async () => ({ id: (await clubOf(owner, [ana])).id });
+  const losses = [
+    async () => ana.api.clubs.leave(await inClub()),
+    async () => owner.api.clubs.manage({ ...(await inClub()), userId: ana.id, action: 'remove' }),
+    async () => owner.api.clubs.manage({ ...(await inClub()), userId: ana.id, action: 'ban' }),
+    async () => owner.api.clubs.delete(await inClub()),
+    () => owner.api.convoys.remove({ id, userId: ana.id }),
+    () => owner.api.people.setBlock({ id: ana.id, isOn: true }),
+  ];
+  for (const [index, lose] of losses.entries()) {
+    await lose();
+    expect((await ana.api.account.get()).accessVersion).toBe(index + 1);
+  }
 });

@@ -171,7 +171,10 @@ export class Messages {
       maySeeAuthor(message.senderId, threadMembers.userId),
     );
     const readers = await database.db.select().from(threadMembers).where(isReader);
-    for (const { userId } of readers) devices.sendToUser(userId, { type: 'message', message });
+    for (const { userId, isMuted, readSeq } of readers) {
+      const isNews = !isMuted && userId !== message.senderId && message.seq > readSeq;
+      devices.sendToUser(userId, { type: 'message', message, isNews });
+    }
     return readers.filter(({ isMuted }) => !isMuted).map(({ userId }) => userId);
   }
 

@@ -1,4 +1,11 @@
-import { MAX_UNREAD_COUNTED, type Page, type PageQuery, type Thread } from '@convoy/contract';
+import {
+  MAX_UNREAD_COUNTED,
+  type Page,
+  type PageQuery,
+  PREVIEW_CHARACTERS,
+  type Thread,
+  type UnreadThreads,
+} from '@convoy/contract';
 import { and, desc, eq, getTableColumns, ne, not, or, sql, type SQL } from 'drizzle-orm';
 import type { z } from 'zod';
 import { maySeePerson, requireMaySeePerson } from '../../access/people';
@@ -7,6 +14,7 @@ import { pageByTime } from '../../database/paging';
 import { onlyRow } from '../../database/queries';
 import { invalid, notAllowed } from '../../runtime/errors';
 import type { Infrastructure } from '../../infrastructure';
+import type { Devices } from '../../live/devices';
 import type { Accounts } from '../account/accounts';
 import { personColumns } from '../account/people';
 import { users } from '../../tables/account';
@@ -24,6 +32,7 @@ interface Dependencies extends Pick<Infrastructure, 'database' | 'clock'> {
   clubs: Clubs;
   clubMembership: ClubMembership;
   convoyHooks: ConvoyHooks;
+  devices: Devices;
   media: MediaLibrary;
 }
 
@@ -38,14 +47,20 @@ const lastSeenActivity =
   (select created_at from ${messages} where thread_id = ${threads.id} and seq <= ${threadMembers.untilSeq} order by seq desc limit 1),
   ${convoys.createdAt}) end)`.mapWith(threads.lastMessageAt);
 const unreadOf = (viewerId: string): SQL =>
-  sql`select from ${messages} where ${messages.threadId} = ${threads.id} and ${messages.seq} > ${threadMembers.readSeq}
+  sql`select ${messages.seq} from ${messages} where ${messages.threadId} = ${threads.id} and ${messages.seq} > ${threadMembers.readSeq}
     and ${messages.senderId} <> ${viewerId} and ${maySeeMessage(viewerId)}`;
-const previewFor = (viewerId: string): SQL<string> =>
-  sql`coalesce((select
-      case when sender.id = ${viewerId} then 'You: ' when ${threads.kind} = 'direct' then '' else '@' || sender.handle || ': ' end
-      || case when ${messages.body} = '' then 'Photo' else left(${messages.body}, 120) end
+const lastMessageFor = (viewerId: string): SQL<Thread['lastMessage']> =>
+  sql`(select json_build_object('seq', ${messages.seq}, 'senderId', sender.id, 'senderHandle', sender.handle,
+      'kind', ${messages.kind}, 'body', left(${messages.body}, ${PREVIEW_CHARACTERS}))
     from ${messages} join ${users} sender on sender.id = ${messages.senderId}
-    where ${messages.threadId} = ${threads.id} and ${maySeeMessage(viewerId)} order by ${messages.seq} desc limit 1), '')`;
+    where ${messages.threadId} = ${threads.id} and ${maySeeMessage(viewerId)} order by ${messages.seq} desc limit 1)`;
+
+function previewOf({ kind, lastMessage }: Pick<Thread, 'kind' | 'lastMessage'>, viewerId: string): string {
+  if (!lastMessage) return '';
+  const words = lastMessage.body || 'Photo';
+  if (lastMessage.senderId === viewerId) return `You: ${words}`;
+  return kind === 'direct' ? words : `@${lastMessage.senderHandle}: ${words}`;
+}
 
 /** Threads and who is in them, kept in step with convoys and clubs. */
 export class Threads {
@@ -87,9 +102,12 @@ export class Threads {
     ]);
   }
 
-  async countUnread(viewerId: string): Promise<{ count: number }> {
-    return this.deps.database.db
-      .select({ count: sql<number>`count(*)::int` })
+  async countUnread(viewerId: string): Promise<UnreadThreads> {
+    const rows = await this.deps.database.db
+      .select({
+        id: threads.id,
+        seq: sql<number>`(${unreadOf(viewerId)} order by ${messages.seq} desc limit 1)`,
+      })
       .from(threadMembers)
       .innerJoin(threads, eq(threads.id, threadMembers.threadId))
       .where(
@@ -98,8 +116,8 @@ export class Threads {
           not(threadMembers.isMuted),
           sql`exists (${unreadOf(viewerId)})`,
         ),
-      )
-      .then(onlyRow);
+      );
+    return { count: rows.length, newestSeqs: Object.fromEntries(rows.map(({ id, seq }) => [id, seq])) };
   }
 
   async get(viewerId: string, id: string): Promise<ThreadView> {
@@ -128,7 +146,13 @@ export class Threads {
   async markRead(userId: string, threadId: string, seq: number): Promise<void> {
     await this.get(userId, threadId);
     const readSeq = sql`greatest(${threadMembers.readSeq}, least(${seq}, ${lastSeqOf(threadId)}))`;
-    await this.deps.database.db.update(threadMembers).set({ readSeq }).where(memberRow(threadId, userId));
+    const { database, devices } = this.deps;
+    const [member] = await database.db
+      .update(threadMembers)
+      .set({ readSeq })
+      .where(memberRow(threadId, userId))
+      .returning();
+    if (member) devices.sendToUser(userId, { type: 'thread-read', threadId, seq: member.readSeq });
   }
 
   async setMuted(userId: string, threadId: string, isMuted: boolean): Promise<void> {
@@ -197,7 +221,7 @@ export class Threads {
         title: threadTitle,
         peer: personColumns,
         unreadCount: sql<number>`(select count(*)::int from (${unreadOf(viewerId)} limit ${MAX_UNREAD_COUNTED}) unread)`,
-        preview: previewFor(viewerId),
+        lastMessage: lastMessageFor(viewerId),
       })
       .from(threadMembers)
       .innerJoin(threads, eq(threads.id, threadMembers.threadId))
@@ -213,8 +237,10 @@ export class Threads {
       )
       .orderBy(desc(lastSeenActivity), desc(threads.id))
       .limit(limit);
-    return rows.map((row) =>
-      row.kind === 'direct' ? { ...row, refId: null } : { ...row, refId: row.id, peer: null },
-    );
+    return rows.map((row) => ({
+      ...row,
+      ...(row.kind === 'direct' ? { refId: null } : { refId: row.id, peer: null }),
+      preview: previewOf(row, viewerId),
+    }));
   }
 }

@@ -138,3 +138,29 @@ test('discarding a post stops its upload, and the next one goes', async () => {
   await driver.outbox.discard(slow.id);
   await expect.poll(() => captionsOf(user)).toEqual(['next']);
 });
+
+test('discarding a post or a message whose reply was lost takes it down, even across a kill', async () => {
+  const user = await server.signUp();
+  const { id: threadId } = await clubOf(user, []);
+  const { phone, driver } = await server.phoneOf(user);
+  const lossy = vi.spyOn(phone, 'fetch').mockImplementation(async (request) => {
+    const response = await fetch(request);
+    if (request.method === 'POST') throw new TypeError('Network request failed');
+    return response;
+  });
+  const published = async () => [
+    ...(await captionsOf(user)),
+    ...(await user.api.chat.messages({ id: threadId })).items.map(({ body }) => body),
+  ];
+  await driver.outbox.add(queued({ caption: 'regretted' }));
+  await new Conversation(driver, threadId).send('hasty');
+  await expect.poll(published).toEqual(['regretted', 'hasty']);
+  phone.network.setOnline(false);
+  lossy.mockRestore();
+  await driver.outbox.add(queued({ caption: 'never sent' }));
+  for (const { id } of driver.outbox.state.getState().items) await driver.outbox.discard(id);
+  await phone.launch();
+  phone.network.setOnline(true);
+  await expect.poll(published).toEqual([]);
+  await expect.poll(() => phone.storage.getItem(`outbox:${user.id}`)).toBeNull();
+});

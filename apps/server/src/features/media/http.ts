@@ -6,14 +6,14 @@ import type { FastifyInstance } from 'fastify';
 import type { Application } from '../../application';
 import { bearerTokenOf, requireCaller } from '../../http/endpoints';
 import { requireFilePart } from '../../http/files';
-import { notAllowed, notFound } from '../../runtime/errors';
+import { invalid, notAllowed, notFound } from '../../runtime/errors';
 import { MEDIA_PATH } from './media-library';
 
 const COOKIE = 'convoy_media';
 const COOKIE_LIFETIME_S = 180 * 24 * 60 * 60;
 /** As long as the app keeps what it last saw, so that a saved feed still has its pictures offline. */
 const CACHE_LIFETIME_S = 7 * 24 * 60 * 60;
-const FILE_NAMES = { photo: ['full.jpg', 'feed.jpg', 'thumb.jpg'], clip: ['clip.mp4'] };
+const FILE_NAMES = { photo: ['full.jpg', 'feed.jpg', 'thumb.jpg'], clip: ['clip.mp4', 'poster.jpg'] };
 
 /** Files are streamed, so these routes stand beside the JSON contract. */
 export async function serveMedia(http: FastifyInstance, { services }: Application): Promise<void> {
@@ -37,9 +37,11 @@ export async function serveMedia(http: FastifyInstance, { services }: Applicatio
   await http.register(async (scope) => {
     // `Uploads` enforces the size limit, and names it.
     await scope.register(multipart, { limits: { files: 1, fields: 10, fileSize: Infinity } });
-    scope.post(MEDIA_PATH, async (request) => {
+    scope.post<{ Querystring: { posterId?: string } }>(MEDIA_PATH, async (request) => {
       const { userId } = await requireCaller(services, bearerTokenOf(request));
-      return services.uploads.add(userId, (await requireFilePart(request)).file);
+      const { data: posterId, error } = Id.optional().safeParse(request.query.posterId);
+      if (error) throw invalid('That is not an id', 'posterId');
+      return services.uploads.add(userId, (await requireFilePart(request)).file, posterId);
     });
   });
 

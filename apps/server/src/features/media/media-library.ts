@@ -30,13 +30,14 @@ interface Dependencies extends Pick<Infrastructure, 'database' | 'clock' | 'jobs
   files: MediaFiles;
 }
 
-export function toMedia({ id, kind, width, height }: MediaRow): Media {
+export function toMedia({ id, kind, width, height, hasPoster }: MediaRow): Media {
   return {
     id,
     kind,
     width,
     height,
     url: `${MEDIA_PATH}/${id}/${kind === 'photo' ? 'full.jpg' : 'clip.mp4'}`,
+    posterUrl: hasPoster ? `${MEDIA_PATH}/${id}/poster.jpg` : null,
   };
 }
 

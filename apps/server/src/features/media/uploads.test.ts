@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { isTemporary, uploadMedia } from '@convoy/client';
+import { isTemporary, posterNameOf, uploadMedia } from '@convoy/client';
 import { MAX_CLIP_BYTES, MAX_PHOTO_BYTES, sizedUrl } from '@convoy/contract';
 import sharp from 'sharp';
 import { beforeAll, expect, test } from 'vitest';
@@ -139,3 +139,26 @@ test.runIf(process.env.REAL_DATA_DIR)(
   },
   120_000,
 );
+
+test('a clip is sent with its poster, which must be its sender’s own photo', async () => {
+  const { phone, driver } = await server.phoneOf(ann);
+  const name = phone.files.add(await taggedClip(2));
+  expect((await uploadMedia(driver, name)).posterUrl).toBeNull();
+  phone.files.kept.set(posterNameOf(name), new Blob([await taggedPhoto()]));
+  const { posterUrl } = await uploadMedia(driver, name);
+  const { width, height, exif } = await sharp(await download(posterUrl)).metadata();
+  expect({ width, height, exif }).toEqual({ width: 300, height: 400, exif: undefined });
+
+  const strangers = await upload(server, await server.signUp());
+  for (const posterId of [strangers.id, '../elsewhere']) {
+    const body = new FormData();
+    body.append('file', phone.files.kept.get(name));
+    const response = await server.request('POST', `/media?posterId=${posterId}`, { token: ann.token, body });
+    expect(await response.json()).toMatchObject({ fields: { posterId: expect.any(String) } });
+  }
+});
+
+test('ProRes, which most viewers could not see, is refused with what to use instead', async () => {
+  const clip = await clipOf('prores', { codec: 'apch' }, [new Uint8Array(1000)]);
+  await expect(upload(server, ann, clip)).rejects.toThrow(/not supported. Use H.264/);
+});

@@ -1,14 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { createWriteStream } from 'node:fs';
-import { rm } from 'node:fs/promises';
+import { copyFile, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { MAX_CLIP_BYTES, type Media } from '@convoy/contract';
 import { HOUR_MS } from '@convoy/core';
+import { and, eq, isNull } from 'drizzle-orm';
 import pLimit from 'p-limit';
 import { onlyRow } from '../../database/queries';
 import { requireDiskRoom } from '../../runtime/disk';
-import { tooLarge } from '../../runtime/errors';
+import { invalid, tooLarge } from '../../runtime/errors';
 import type { Infrastructure } from '../../infrastructure';
 import { convert } from './convert/convert';
 import type { MediaFiles } from './media-files';
@@ -28,8 +29,15 @@ export class Uploads {
 
   constructor(private readonly deps: Dependencies) {}
 
-  /** Checks and converts a file, and keeps the result for something to claim. The original is never kept. */
-  async add(uploaderId: string, content: AsyncIterable<Uint8Array> | Iterable<Uint8Array>): Promise<Media> {
+  /**
+   * Checks and converts a file, and keeps the result for something to claim. The original is never kept.
+   * A clip takes a copy of the photo `posterId`, which is then swept like any upload that nothing claims.
+   */
+  async add(
+    uploaderId: string,
+    content: AsyncIterable<Uint8Array> | Iterable<Uint8Array>,
+    posterId?: string,
+  ): Promise<Media> {
     const { database, clock, throttle, files } = this.deps;
     await throttle.spend([UPLOADS_PER_ACCOUNT, uploaderId]);
     await requireDiskRoom(this.deps.settings);
@@ -40,8 +48,18 @@ export class Uploads {
       await pipeline(withinSizeLimit(content), createWriteStream(source));
       const converted = await this.inTurn(() => convert({ source, folder }));
       await rm(source);
+      if (posterId) {
+        if (converted.kind !== 'clip') throw invalid('Only a clip has a poster', 'posterId');
+        await copyFile(await this.findPoster(uploaderId, posterId), join(folder, 'poster.jpg'));
+      }
       // The row comes first: after a crash the sweep finds a row without files, but not files without a row.
-      const values = { id, uploaderId, ...converted, createdAt: clock.now() };
+      const values = {
+        id,
+        uploaderId,
+        ...converted,
+        hasPoster: posterId !== undefined,
+        createdAt: clock.now(),
+      };
       const row = onlyRow(await database.db.insert(media).values(values).returning());
       await files.publish(id);
       return toMedia(row);
@@ -49,6 +67,14 @@ export class Uploads {
       await files.remove(id);
       throw error;
     }
+  }
+
+  private async findPoster(uploaderId: string, id: string): Promise<string> {
+    const { database, files } = this.deps;
+    const isFreePhoto = and(eq(media.uploaderId, uploaderId), eq(media.kind, 'photo'), isNull(media.ownerId));
+    if ((await database.db.$count(media, and(eq(media.id, id), isFreePhoto))) === 0)
+      throw invalid('A poster must be a photo that you have uploaded and not used', 'posterId');
+    return join(files.root, files.pathOf(id), 'feed.jpg');
   }
 }
 

@@ -14,6 +14,7 @@ import { escapeLike, onlyRow } from '../../database/queries';
 import { invalid } from '../../runtime/errors';
 import type { Infrastructure } from '../../infrastructure';
 import type { Limit } from '../../throttle/throttle';
+import type { AccessVersions } from '../account/access-versions';
 import type { Accounts } from '../account/accounts';
 import { lockUser, personColumns } from '../account/people';
 import { users } from '../../tables/account';
@@ -26,6 +27,7 @@ const MAX_SUGGESTIONS = 30;
 const FOLLOWS_PER_ACCOUNT: Limit = { name: 'follows-per-account', max: 500, windowMs: HOUR_MS };
 
 interface Dependencies extends Pick<Infrastructure, 'database' | 'clock' | 'throttle'> {
+  accessVersions: AccessVersions;
   accounts: Accounts;
   media: MediaLibrary;
   rosters: Rosters;
@@ -168,6 +170,7 @@ export class People {
         await database.db
           .delete(blocks)
           .where(and(eq(blocks.blockerId, blockerId), eq(blocks.blockedId, blockedId)));
+      this.deps.accessVersions.raise(both);
       await rosters.refreshConvoysOf(...both);
     });
   }

@@ -70,7 +70,8 @@ export async function convertClip({ source, folder }: Job): Promise<Converted> {
       tags: {},
       showWarnings: false,
     });
-    if (!conversion.utilizedTracks.includes(video))
+    // ProRes fits an MP4, but only Apple's devices could play it.
+    if (!conversion.utilizedTracks.includes(video) || (await video.getCodec()) === 'prores')
       throw new UnusableFile('That clip’s video format is not supported. Use H.264 or HEVC.');
     await conversion.execute();
     // Reading stops without complaint where a cut-off file ends.
