@@ -2,7 +2,7 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import expo from 'eslint-config-expo/flat.js';
 import typescript from 'typescript-eslint';
 
-const TESTS = ['**/*.test.{ts,tsx}', 'e2e/**', 'apps/mobile/__tests__/**'];
+const TESTS = ['**/*.test.{ts,tsx}', 'e2e/**', 'packages/*/test/**', 'apps/mobile/__tests__/**'];
 const WORKSPACES = ['core', 'words', 'contract', 'client', 'sim', 'server', 'mobile'];
 
 const NO_NODE = { group: ['node:*'], message: 'This code also runs on phones.' };

@@ -12,7 +12,7 @@ export default defineConfig({
       {
         test: {
           name: 'server',
-          include: ['apps/server/**/*.test.ts'],
+          include: ['apps/server/**/*.test.ts', 'packages/client/test/*.test.ts'],
           // `npm run test:cluster` has the services for the first. The others use no database, or only the embedded one.
           exclude: process.env.TEST_POSTGRES_URL
             ? ['**/src/geo/**', '**/database.test.ts', '**/{survival,full-disk}.test.ts']

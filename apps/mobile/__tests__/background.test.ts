@@ -122,9 +122,9 @@ test('a keychain that cannot be read is no sign-out: the task stays, and works n
 
 test('without a yes to the locked screen it shares from the foreground, and moves over after one', async () => {
   const { driver, positions } = await driveInConvoy('foreground');
-  expect(driver.convoy.sharing.getState()).toMatchObject({ status: 'sharing', access: 'foreground' });
+  expect(driver.drive.state.getState()).toMatchObject({ status: 'sharing', access: 'foreground' });
   await deliverFixes(fixAt(HARBOUR));
   await eventually(async () => expect(await positions()).toHaveLength(1));
-  await driver.convoy.requestLocation('background');
+  await driver.drive.requestLocation('background');
   expect(device).toMatchObject({ watcher: null, registered: expect.anything() });
 });

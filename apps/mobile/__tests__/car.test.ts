@@ -115,7 +115,7 @@ test('it finds the convoy under way, shows who is near, trades alerts, and lets 
   car.map.onStopNavigation();
   await fix();
   expect([car.trip, driver.announcer.state.getState().areTurnsMuted]).toEqual([null, true]);
-  expect(driver.convoy.sharing.getState().status).toBe('sharing');
+  expect(driver.drive.state.getState().status).toBe('sharing');
   press('Drive');
   await pick('Resume guidance');
   await eventually(() => expect(car.trip).not.toBeNull());

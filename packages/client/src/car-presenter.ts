@@ -3,25 +3,26 @@ import {
   encodePolyline,
   formatDistance,
   formatDuration,
+  isUnderWay,
   type PlacedCar,
   SECOND_MS,
+  type SharingStatus,
   type Turn,
   type Units,
 } from '@convoy/core';
 import { createStore } from 'zustand/vanilla';
 import { orderOf } from './convoy/markers';
 import type { Bulletin } from './convoy/run-day';
-import type { SharingStatus } from './convoy/sharing';
-import { followFreely } from './drive/free-drive';
+import { describeEnding } from './drive/drive-words';
 import type { Driver } from './driver';
-import type { Course } from './navigation/trip';
+import type { Course } from './navigation/course';
 import type { Unsubscribe } from './ports';
 
 const REHEARSAL_MPS = 15;
 /** What a moving car lets a list show. */
 const MAX_PLACES = 6;
 
-const UNSEEN: SharingStatus[] = ['needs-permission', 'denied', 'approximate', 'location-failed'];
+const UNSEEN: SharingStatus[] = ['needs-permission', 'denied', 'off', 'approximate', 'location-failed'];
 
 /** A search result, and what picking it does. */
 export interface CarPlace extends NamedPoint {
@@ -45,6 +46,8 @@ export interface CarState {
   isGuiding: boolean;
   /** What only the phone's own screen can put right. */
   problem: string | null;
+  /** Why the convoy is no longer on the screen. */
+  farewell: string | null;
 }
 
 /** What a car's screen shows and can do, whether it is CarPlay, Android Auto or the app's own car screen. */
@@ -60,6 +63,7 @@ export class CarPresenter {
     bulletin: null,
     isGuiding: true,
     problem: null,
+    farewell: null,
   }));
 
   constructor(private readonly driver: Driver) {}
@@ -67,59 +71,30 @@ export class CarPresenter {
   /** Keeps the state current until the result is called. It needs no screen to have been opened. */
   connect(): Unsubscribe {
     const { driver } = this;
-    let followed: { id: string; stop: Unsubscribe } | null = null;
-    let isConnected = true;
-    const follow = (id: string | null): void => {
-      if (!isConnected || id === (followed?.id ?? null)) return;
-      const before = followed;
-      followed = id ? { id, stop: () => {} } : null;
-      before?.stop();
-      if (followed) {
-        const channel = driver.convoy.channel(followed.id);
-        const stops = [
-          channel.state.subscribe(update),
-          channel.markers.subscribe(update),
-          driver.convoy.open(followed.id),
-        ];
-        followed.stop = () => stops.forEach((stop) => stop());
-      }
-      update();
+    const update = (): void => this.update();
+    let channelStops: Unsubscribe[] = [];
+    const follow = (convoyId: string | null): void => {
+      for (const stop of channelStops) stop();
+      const channel = convoyId === null ? null : driver.convoy.channel(convoyId);
+      channelStops = channel ? [channel.state.subscribe(update), channel.markers.subscribe(update)] : [];
     };
-    const update = (): void => this.update(followed?.id ?? null);
-    const findConvoy = async (): Promise<void> => {
-      const { convoyId, status } = driver.convoy.sharing.getState();
-      if (convoyId) follow(convoyId);
-      if (convoyId && status !== 'lobby') return;
-      const { items } = await driver.api.convoys.mine({ limit: 100 });
-      follow(items.find(({ state }) => state === 'active')?.id ?? convoyId);
-    };
-    const look = (): void => void (driver.session.user ? findConvoy().catch(() => {}) : follow(null));
     const stops = [
+      driver.drive.state.subscribe(({ convoyId }) => follow(convoyId)),
+      driver.drive.state.subscribe(update),
       driver.guidance.state.subscribe(update),
       driver.runDay.state.subscribe(update),
-      driver.session.state.subscribe(look),
       driver.session.state.subscribe(update),
-      driver.convoy.sharing.subscribe(update),
-      driver.convoy.sharing.subscribe(({ convoyId }) => convoyId && follow(convoyId)),
-      driver.live.on('convoys-changed', look),
-      driver.live.on('welcome', look),
+      driver.drive.connectDisplay(),
     ];
-    const begin = (): Promise<void> => {
-      if (isConnected) stops.push(followFreely(driver));
-      look();
-      // A car lets location start on a phone that is in a pocket.
-      return driver.recheckLocation();
-    };
     driver
       .start()
-      .then(begin)
-      .catch(() => {});
-    update();
+      // A car lets location start on a phone that is in a pocket.
+      .then(() => driver.drive.recheckLocation())
+      .catch(driver.ports.log.failure('start for the car display'));
     return () => {
-      follow(null);
-      isConnected = false;
-      this.setGuiding(true);
       for (const stop of stops) stop();
+      follow(null);
+      this.setGuiding(true);
     };
   }
 
@@ -147,7 +122,7 @@ export class CarPresenter {
   /** Alone, it starts guidance. A leader changes the convoy's destination, and a member goes by way of the place. */
   async goTo(destination: NamedPoint): Promise<void> {
     const { convoy } = this.state.getState();
-    if (!convoy) await this.driver.solo.start({ destination, plan: null });
+    if (!convoy) await this.driver.drive.startSolo({ destination, plan: null });
     else if (convoy.role === 'leader')
       await this.driver.convoy.changeCourse(convoy.id, { destination, plan: null });
     else this.driver.guidance.addStop(destination);
@@ -162,7 +137,7 @@ export class CarPresenter {
   /** Ends a solo drive, or a convoy's guidance. A convoy is left on the phone, where that cannot happen by accident. */
   async stop(): Promise<void> {
     if (this.state.getState().convoy) this.setGuiding(false);
-    await this.driver.solo.stop();
+    await this.driver.drive.stop();
   }
 
   setGuiding(isGuiding: boolean): void {
@@ -226,11 +201,12 @@ export class CarPresenter {
     else this.driver.guidance.addStop(place);
   }
 
-  private update(convoyId: string | null): void {
+  private update(): void {
     const { driver } = this;
-    const channel = convoyId ? driver.convoy.channel(convoyId) : null;
-    const convoy =
-      channel?.convoy?.state === 'active' && !channel.state.getState().closed ? channel.convoy : null;
+    const { membership, status, phase, lastConvoy } = driver.drive.state.getState();
+    const isShown = membership && (isUnderWay(membership) || membership.stage === 'waiting');
+    const channel = isShown ? driver.convoy.channel(membership.convoyId) : null;
+    const convoy = channel?.convoy ?? null;
     const { course, line, turns, remainingM, etaS, isOffRoute } = driver.guidance.state.getState();
     if (!convoy) this.setGuiding(true);
     const order = orderOf(channel?.markers.getState() ?? {});
@@ -257,10 +233,11 @@ export class CarPresenter {
       units: driver.session.user?.units ?? 'km',
       formation: parts.filter(Boolean).join(' · '),
       bulletin: driver.runDay.state.getState().bulletin,
+      farewell: lastConvoy && describeEnding(lastConvoy.ending, phase === 'alone'),
       problem:
         driver.session.state.getState().isRestored && !driver.session.user
           ? 'When you have parked, sign in on your phone.'
-          : convoy && UNSEEN.includes(driver.convoy.sharing.getState().status)
+          : convoy && UNSEEN.includes(status)
             ? 'The convoy cannot see you. When you have parked, open the app.'
             : null,
     });

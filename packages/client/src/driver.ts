@@ -1,18 +1,19 @@
+import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import { Announcer } from './announcer';
 import type { Api } from './api';
-import { Convoys } from './convoy/convoys';
 import { RunDay } from './convoy/run-day';
+import { Convoys } from './convoys';
+import { ActiveDrive } from './drive/active-drive';
 import { Recorder } from './drive/recorder';
-import { SoloDrive } from './drive/solo-drive';
+import { Tracking } from './drive/tracking';
 import { WatchLink } from './drive/watch-link';
 import { LiveSocket } from './live/live-socket';
-import { ConvoyCourse } from './navigation/convoy-course';
 import { Guidance } from './navigation/guidance';
 import { Outbox } from './outbox/outbox';
 import type { Ports, Unsubscribe } from './ports';
 import { Session } from './session';
-import { Tracking } from './tracking';
+import { upgradeDrive } from './storage/upgrade-drive';
 import { Voice } from './voice/voice';
 
 /** A whole driver without a screen. The app, its background task, the simulator and the tests each run one. */
@@ -23,18 +24,19 @@ export class Driver {
   readonly live: LiveSocket;
   readonly tracking: Tracking;
   readonly announcer: Announcer;
+  readonly drive: ActiveDrive;
   readonly convoy: Convoys;
   readonly guidance: Guidance;
-  readonly course: ConvoyCourse;
   readonly outbox: Outbox;
   readonly recorder: Recorder;
-  readonly solo: SoloDrive;
   readonly watchLink: WatchLink;
   readonly runDay: RunDay;
   readonly voice: Voice;
   private starting: Promise<void> | null = null;
   private stops: Unsubscribe[] = [];
-  private attached: { convoyId: string; stop: Unsubscribe } | null = null;
+  /** One account is put away before the next is loaded. */
+  private readonly inTurn = pLimit(1);
+  private loadedToken: string | null = null;
 
   constructor(
     readonly ports: Ports,
@@ -45,37 +47,24 @@ export class Driver {
     const live = (this.live = new LiveSocket(ports, session));
     const tracking = (this.tracking = new Tracking(ports));
     const announcer = (this.announcer = new Announcer(ports));
-    const convoy = (this.convoy = new Convoys(ports, session, live, tracking.source('background')));
-    const guidance = (this.guidance = new Guidance(ports, session, announcer));
-    const isOnline = (): boolean => this.connectivity.getState().isOnline;
+    const guidance = (this.guidance = new Guidance({ ports, session, live, announcer }));
     const outbox = (this.outbox = new Outbox({
       ports,
       session,
-      isOnline,
-      waitForUrgent: () => convoy.sendUnsent(),
+      isOnline: () => this.connectivity.getState().isOnline,
+      waitForUrgent: () => this.convoy.sendUnsent(),
     }));
     const recorder = (this.recorder = new Recorder(ports, outbox));
-    const parts = { ports, session, live, tracking, announcer, guidance, outbox, recorder };
-    this.course = new ConvoyCourse(parts);
-    this.solo = new SoloDrive({ ...parts, isInConvoy: () => convoy.isDriving });
-    this.watchLink = new WatchLink(parts);
-    this.runDay = new RunDay({ ...parts, course: this.course });
-    this.voice = new Voice(parts);
-    convoy.companions.add({
-      // One after the other: stopping a solo drive also stops guidance, which the convoy's course then starts.
-      begin: async (driven) => {
-        await this.solo.stop();
-        await Promise.all([
-          this.course.begin(driven),
-          session.user && recorder.begin(session.user.id, driven.id),
-        ]);
-      },
-      takeFixes: (fixes) =>
-        Promise.all([this.course.takeFixes(fixes), recorder.takeFixes(fixes)]).then(() => {}),
-      end: (driven, ending) =>
-        Promise.all([this.course.end(driven, ending), recorder.finish(driven.id)]).then(() => {}),
-      progress: () => guidance.progress(),
-    });
+    const whenLoaded = (): Promise<void> => this.loadAccount();
+    const parts = { ports, session, live, tracking, announcer, guidance, outbox, recorder, whenLoaded };
+    const watchLink = (this.watchLink = new WatchLink(parts));
+    const runDay = (this.runDay = new RunDay({
+      ...parts,
+      courseOf: (convoy) => this.convoy.courseOf(convoy),
+    }));
+    const voice = (this.voice = new Voice(parts));
+    this.drive = new ActiveDrive({ ...parts, watchLink, runDay, voice });
+    this.convoy = new Convoys({ ...parts, drive: this.drive });
   }
 
   /** Picks up from what is stored, needing no network. Every entry point calls it; a failed start can be retried. */
@@ -88,108 +77,99 @@ export class Driver {
     return this.starting;
   }
 
-  /** For when the app returns to the screen: permission may have changed, and the GPS may start now. */
-  async recheckLocation(): Promise<void> {
-    await Promise.all([this.convoy.recheckLocation(), this.solo.recheckLocation()]);
-  }
-
   /** Deletes the account on the server, and then all that this phone holds of it. */
   async deleteAccount(): Promise<void> {
     const userId = this.session.user?.id ?? '';
     await this.api.account.delete();
     await this.session.signOut();
-    await this.recorder.finish();
-    await this.outbox.discardAllOf(userId);
+    // The socket's closing may have begun the sign-out, whose last recording must reach the outbox first.
+    await this.inTurn(() => this.outbox.discardAllOf(userId));
   }
 
   /** Lets go of timers and sockets and leaves storage as it is, as when the app is killed. */
   dispose(): void {
     for (const stop of this.stops.splice(0)) stop();
-    this.attach(null);
-    this.convoy.dispose();
+    this.loadedToken = null;
+    this.drive.dispose();
+    this.convoy.useAccount(null).dispose();
     this.live.useToken(null);
     void this.outbox.useAccount(null);
   }
 
   private async restore(): Promise<void> {
-    const { session, live, convoy, outbox, watchLink, solo } = this;
+    const { ports, session, live, convoy, outbox, watchLink } = this;
     await session.restore();
     await watchLink.restore();
+    convoy.useAccount(session.user?.id ?? null).dispose();
     this.stops = [
-      convoy.sharing.subscribe(({ convoyId }) => this.attach(convoyId)),
-      solo.state.subscribe(({ isActive }) => isActive || this.revokeStaleWatchLink()),
-      session.state.subscribe((now, before) => {
+      session.state.subscribe(({ signedIn }, before) => {
         live.useToken(session.token);
-        if (now.signedIn?.token !== before.signedIn?.token) this.takeUpAccount().catch(() => {});
+        if (!signedIn || signedIn.token === before.signedIn?.token) return;
+        convoy.useAccount(signedIn.user.id).dispose();
+        outbox.useAccount(signedIn.user.id).catch(ports.log.failure('load the outbox'));
+        this.loadAccount().catch(ports.log.failure('load the account'));
       }),
-      session.onSignOut(async () => {
-        await Promise.all([solo.stop(), watchLink.revoke(), this.course.forget()]);
-        await this.recorder.finish();
-        this.recorder.state.setState({ finished: null });
-      }),
+      session.onSignOut(() => this.putAccountAway()),
       live.on('welcome', () => {
         outbox.send();
         if (this.voice.state.getState().status !== 'connecting') this.voice.reconnect();
       }),
-      outbox.onDelivered(({ kind }) => void (kind === 'drive' && session.refreshUser().catch(() => {}))),
+      outbox.onDelivered(({ kind }) => kind === 'drive' && this.refreshUser()),
     ];
-    await this.takeUpAccount();
-    await convoy.restore();
-    // A kill between a convoy's ending and its recording's leaves one that nothing else would finish.
-    if (!convoy.isDriving && !solo.isActive) await this.recorder.finish();
-    this.revokeStaleWatchLink();
+    await this.loadAccount();
+    await outbox.useAccount(session.user?.id ?? null);
     live.useToken(session.token);
     this.stops.push(
-      this.ports.network.watch((isOnline) => {
+      ports.network.watch((isOnline) => {
         this.connectivity.setState({ isOnline });
         live.setOnline(isOnline);
-        if (isOnline) void this.catchUp();
+        if (isOnline) this.catchUp().catch(ports.log.failure('catch up'));
       }),
     );
   }
 
-  private async takeUpAccount(): Promise<void> {
-    const userId = this.session.user?.id ?? null;
-    await Promise.all([this.outbox.useAccount(userId), userId && this.recorder.restore(userId)]);
-    if (userId) await this.solo.restore();
-  }
-
-  /** Points the course, the run-day watch and voice at the convoy that this phone is in. */
-  private attach(convoyId: string | null): void {
-    if (convoyId === (this.attached?.convoyId ?? null)) return;
-    const wasAttached = this.attached !== null;
-    this.attached?.stop();
-    this.attached = null;
-    const channel = convoyId ? this.convoy.channel(convoyId) : null;
-    const sync = (): void => {
-      const convoy = channel?.convoy ?? null;
-      void this.course.sync(convoy);
-      this.voice.use(
-        convoy?.state === 'active' && (convoy.role === 'leader' || convoy.role === 'member') ? channel : null,
+  /** Does nothing once it has succeeded, so every action can wait for it, and tries again if it failed. */
+  private loadAccount(): Promise<void> {
+    return this.inTurn(async () => {
+      const { account } = this.convoy;
+      const { token } = this.session;
+      if (token === null || token === this.loadedToken || this.stops.length === 0) return;
+      await upgradeDrive(this.ports, account.userId).catch(
+        this.ports.log.failure('upgrade the stored drive'),
       );
-    };
-    if (channel) {
-      const stops = [
-        this.runDay.attach(channel),
-        channel.state.subscribe((now, before) => now.convoy !== before.convoy && sync()),
-      ];
-      this.attached = { convoyId: channel.id, stop: () => stops.forEach((stop) => stop()) };
-    }
-    sync();
-    if (wasAttached && this.stops.length > 0) this.revokeStaleWatchLink();
+      await account.restore();
+      await this.drive.open(account);
+      // It may have been disposed of while storage was read.
+      if (this.stops.length === 0) this.drive.dispose();
+      else this.loadedToken = token;
+      account.watch();
+    });
   }
 
-  /** A watch link dies with its drive. */
-  private revokeStaleWatchLink(): void {
-    const { link } = this.watchLink.state.getState();
-    const isCurrent = link?.convoyId ? link.convoyId === this.attached?.convoyId : this.solo.isActive;
-    if (link && !isCurrent) this.watchLink.revoke().catch(() => {});
+  private async putAccountAway(): Promise<void> {
+    const account = this.convoy.useAccount(null);
+    this.loadedToken = null;
+    await Promise.all([
+      this.outbox.useAccount(null),
+      this.inTurn(async () => {
+        await Promise.all([
+          this.drive.close(),
+          account.kept.drop(...account.kept.convoys.map(({ id }) => id)),
+        ]);
+        account.dispose();
+      }),
+    ]);
+  }
+
+  private refreshUser(): void {
+    this.session.refreshUser().catch(this.ports.log.failure('refresh the account'));
   }
 
   /** A Leave made with no signal goes before anything else. */
   private async catchUp(): Promise<void> {
     await this.convoy.sendUnsent();
     this.outbox.send();
-    await Promise.allSettled([this.session.revokeEndedSessions(), this.session.refreshUser()]);
+    this.refreshUser();
+    await this.session.revokeEndedSessions();
   }
 }

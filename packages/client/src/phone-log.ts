@@ -83,7 +83,7 @@ export class PhoneLog {
     const added = this.unstored.splice(0);
     let earlier: Entry[] = [];
     try {
-      earlier = (await this.stored.read()) ?? [];
+      earlier = (await this.stored.readOrSetAside((error) => this.remember('read this log', error))) ?? [];
       const entries = added.reduce(withEntry, earlier);
       if (added.length > 0) await this.stored.write(entries);
       return entries;

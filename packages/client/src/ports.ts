@@ -1,4 +1,4 @@
-import type { Fix } from '@convoy/core';
+import type { Fix, LocationAccess, LocationScope } from '@convoy/core';
 import type { OpenSocket } from './live/socket-port';
 import type { PhoneLog } from './phone-log';
 
@@ -30,14 +30,7 @@ export interface Network {
   watch(listener: (isOnline: boolean) => void): Unsubscribe;
 }
 
-/**
- * `off` is the phone's own Location switch. `approximate` fixes are kilometres off, and `foreground` ones stop when
- * the app leaves the screen.
- */
-export type LocationAccess = 'undetermined' | 'denied' | 'off' | 'approximate' | 'foreground' | 'background';
-
-/** `background` goes on with the screen off, where the driver has allowed that. */
-export type LocationScope = 'foreground' | 'background';
+export type { LocationAccess, LocationScope };
 
 export interface LocationSource {
   access(): Promise<LocationAccess>;

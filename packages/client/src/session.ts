@@ -1,9 +1,10 @@
-import { type AccountChanges, User } from '@convoy/contract';
+import type { AccountChanges, User } from '@convoy/contract';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import { type Api, createApi } from './api';
 import { isTemporary } from './errors';
 import type { Ports, Unsubscribe } from './ports';
+import { StoredUser } from './storage/api-copies';
 import { StoredValue } from './stored-value';
 
 /** A token means something only to the server that issued it, so the two are kept together. */
@@ -12,7 +13,7 @@ type Credentials = z.output<typeof Credentials>;
 
 const StoredSession = z.object({
   serverUrl: z.string(),
-  signedIn: z.object({ token: z.string(), user: User.extend({ createdAt: z.string() }) }).nullable(),
+  signedIn: z.object({ token: z.string(), user: StoredUser }).nullable(),
   /** Sessions ended on this phone that their server has not yet heard about. */
   unrevoked: z.array(Credentials),
 });
@@ -29,7 +30,7 @@ export class Session {
   private readonly signOutSteps = new Set<(user: User) => Promise<void>>();
 
   constructor(
-    private readonly ports: Pick<Ports, 'fetch' | 'secureStorage'>,
+    private readonly ports: Pick<Ports, 'fetch' | 'secureStorage' | 'log'>,
     defaultServerUrl: string,
   ) {
     this.state = createStore<SessionState>(() => ({
@@ -61,7 +62,8 @@ export class Session {
 
   /** Rejects when storage cannot be read, as on a locked phone; that is not a sign-out. */
   async restore(): Promise<void> {
-    this.state.setState({ ...(await this.stored.read()), isRestored: true });
+    const stored = await this.stored.readOrSetAside(this.ports.log.failure('read the session'));
+    this.state.setState({ ...stored, isRestored: true });
   }
 
   /** Takes up a token from any of the ways of signing in. */
@@ -106,7 +108,7 @@ export class Session {
       unrevoked: [...unrevoked, { serverUrl, token: signedIn.token }],
     });
     await Promise.all([saved, ...[...this.signOutSteps].map((step) => step(signedIn.user))]);
-    void this.revokeEndedSessions();
+    this.revokeEndedSessions().catch(this.ports.log.failure('end the session'));
   }
 
   async revokeEndedSessions(): Promise<void> {

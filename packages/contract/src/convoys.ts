@@ -264,7 +264,10 @@ export const convoysContract = {
     .input(JoinConvoy.pick({ code: true }))
     .output(ConvoyPreview),
   join: post('/convoys/join').input(JoinConvoy).output(Convoy),
-  start: post('/convoys/{id}/start').input(ById).output(Convoy),
+  /** `ageMs` is how long the tap waited on the phone for a signal. */
+  start: post('/convoys/{id}/start')
+    .input(ById.extend({ ageMs: z.number().nonnegative().default(0) }))
+    .output(Convoy),
   end: post('/convoys/{id}/end').input(ById).output(Convoy),
   /** A leader's `heirId` leads next if still aboard; otherwise the earliest driver does. */
   leave: post('/convoys/{id}/leave')
@@ -310,6 +313,8 @@ export const convoysContract = {
     .output(Done),
   takeOver: post('/convoys/{id}/take-over').input(ById).output(Convoy),
   sendPosition: post('/convoys/{id}/positions').input(PositionReport.extend(ById.shape)).output(Done),
+  /** Drops the position that this device sent last, and frees the account's drive. */
+  withdrawPosition: remove('/convoys/{id}/positions').input(ById).output(Convoy),
   positions: get('/convoys/{id}/positions').input(ById).output(pageOf(LivePosition)),
   sendAlert: post('/convoys/{id}/alerts').input(NewAlert.extend(ById.shape)).output(Done),
 };

@@ -4,6 +4,7 @@ import {
   Driver,
   type KeyValueStorage,
   type LocationAccess,
+  type LocationScope,
   type LocationSource,
   type Network,
   type OpenSocket,
@@ -60,6 +61,8 @@ export class SimulatedNetwork implements Network {
 
 export class SimulatedLocation implements LocationSource {
   granted: LocationAccess = 'background';
+  /** Null while it is not running. */
+  scope: LocationScope | null = null;
   private onFixes: ((fixes: Fix[]) => Promise<void>) | null = null;
 
   get isTracking(): boolean {
@@ -74,12 +77,13 @@ export class SimulatedLocation implements LocationSource {
     return this.access();
   }
 
-  async start(onFixes: (fixes: Fix[]) => Promise<void>): Promise<void> {
+  async start(onFixes: (fixes: Fix[]) => Promise<void>, scope: LocationScope = 'foreground'): Promise<void> {
     this.onFixes = onFixes;
+    this.scope = scope;
   }
 
   async stop(): Promise<void> {
-    this.onFixes = null;
+    this.onFixes = this.scope = null;
   }
 
   /** Hands fixes to the driver, if it is tracking. */

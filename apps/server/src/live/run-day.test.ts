@@ -179,12 +179,12 @@ test('a watch link shows one driver, goes blank on pause, and dies with the driv
   await leader.api.convoys.end({ id });
   await expect(view(path)).rejects.toThrow(/ended/);
 
-  await expect.poll(() => driver.convoy.isDriving).toBe(false);
-  await driver.solo.start(null);
+  await expect.poll(() => driver.drive.state.getState().phase === 'convoy').toBe(false);
+  await driver.drive.startSolo(null);
   const soloPath = await driver.watchLink.create(null);
   await driveTo({ lat: 46.001, lon: 8 });
   await expect.poll(() => view(soloPath)).toMatchObject({ position: { lat: 46.001 } });
-  await driver.solo.stop();
+  await driver.drive.stop();
   await expect.poll(() => view(soloPath).catch(({ status }) => status)).toBe(404);
 });
 
@@ -251,9 +251,9 @@ test('a stop that a phone learns of late is added if it lies ahead, and turns no
   await server.advanceClock(3 * MINUTE_MS);
   const [behind, past] = await Promise.all(members.map((user) => drivingMember(user, id)));
   await expect.poll(() => past.phone.storage.values.has('heard-alerts')).toBe(true);
-  const addStop = vi.spyOn(past.driver.guidance, 'addStop');
   await Promise.all([behind.driveTo(line.at(100)), past.driveTo(line.at(1500))]);
   const nextStopOf = ({ driver }) => driver.guidance.state.getState().nextStop?.name;
   await expect.poll(() => [behind, past].map(nextStopOf)).toEqual(['The pumps', summit.name]);
-  expect(addStop).not.toHaveBeenCalled();
+  const { line: own, planLine, isAwaitingRoute } = past.driver.guidance.state.getState();
+  expect([own === planLine, isAwaitingRoute]).toEqual([true, false]);
 });

@@ -1,122 +1,130 @@
 import type { Convoy } from '@convoy/contract';
+import type { ConvoyEnding } from '@convoy/core';
+import { Chore } from '../chore';
+import { isTemporary } from '../errors';
 import type { LiveSocket } from '../live/live-socket';
-import type { LocationSource, Ports } from '../ports';
+import type { Ports, Unsubscribe } from '../ports';
 import type { Session } from '../session';
-import { StoredValue } from '../stored-value';
-import type { Companions, DriveEnding } from './companions';
-import { ConvoyChannel } from './convoy-channel';
-import { ConvoyDrive, SavedDrive } from './convoy-drive';
-import { NOT_SHARING, type SharingState } from './sharing';
+import { type ChannelState, ConvoyChannel } from './convoy-channel';
+import { KeptConvoys } from './kept-convoys';
 import { UnsentActions } from './unsent-actions';
 
-export interface AccountDependencies {
-  ports: Pick<Ports, 'clock' | 'storage'>;
-  location: LocationSource;
+interface Dependencies {
+  ports: Pick<Ports, 'clock' | 'storage' | 'log'>;
   session: Session;
-  socket: LiveSocket;
-  companions: Companions;
-  onStatus: (sharing: SharingState) => void;
+  live: LiveSocket;
 }
 
-/** All that one signed-in account holds of convoys on this phone, so that none of it reaches the next. */
+/** How this account's part in a convoy came to an end, if it has. */
+export function endingOf({ convoy, closed }: ChannelState): ConvoyEnding | null {
+  if (closed === 'removed' || closed === 'not-allowed') return 'removed';
+  if (closed === 'left' || convoy?.role === 'left') return 'left';
+  return convoy?.state === 'ended' ? 'ended' : null;
+}
+
+/** All that one signed-in account knows of its convoys on this phone, so that none of it reaches the next. */
 export class ConvoyAccount {
   readonly unsent: UnsentActions;
-  drive: ConvoyDrive | null = null;
+  readonly kept: KeptConvoys;
   private readonly channels = new Map<string, ConvoyChannel>();
-  private readonly stored: StoredValue<SavedDrive>;
-  private lastTurn: Promise<unknown> = Promise.resolve();
+  private readonly listeners = new Set<(channel: ConvoyChannel) => void>();
+  private readonly catchingUp: Chore;
+  private stops: Unsubscribe[] = [];
   private isDisposed = false;
 
   constructor(
-    private readonly deps: AccountDependencies,
+    private readonly deps: Dependencies,
     readonly userId: string,
   ) {
-    this.unsent = new UnsentActions(deps.ports, deps.session, userId, (convoy) =>
-      this.channel(convoy.id).apply(convoy),
-    );
-    this.stored = new StoredValue(deps.ports.storage, `convoy-drive:${userId}`, SavedDrive);
+    const { ports, session } = deps;
+    this.kept = new KeptConvoys(ports, session.api, userId);
+    this.unsent = new UnsentActions(deps, userId, (convoy) => this.channel(convoy.id).apply(convoy));
+    this.catchingUp = new Chore(ports.clock, () => this.catchUp(), ports.log.failure('list the convoys'));
   }
 
   channel(convoyId: string): ConvoyChannel {
-    const channel =
-      this.channels.get(convoyId) ?? new ConvoyChannel(convoyId, this.deps.socket, this.deps.ports.clock);
+    const known = this.channels.get(convoyId);
+    if (known) return known;
+    const channel = new ConvoyChannel(convoyId, this.deps.live, this.deps.ports.clock);
+    channel.state.subscribe((now, before) => {
+      if (now.convoy !== before.convoy || now.closed !== before.closed) this.take(channel);
+    });
     this.channels.set(convoyId, channel);
     return channel;
   }
 
-  restore(): Promise<void> {
-    return this.inTurn(async () => {
-      await this.unsent.restore();
-      for (const { type, convoyId } of this.unsent.actions) {
-        if (type === 'leave') this.channel(convoyId).close('left');
-      }
-      void this.unsent.send();
-      const saved = await this.stored.read();
-      if (saved) await this.startDrive(saved);
-    });
+  /** Tells of each new word on any of the account's convoys. */
+  onHeard(listener: (channel: ConvoyChannel) => void): Unsubscribe {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
   }
 
-  /** Makes it the convoy that this phone drives in. Only `force` displaces a drive that is under way. */
-  enter(convoyId: string, { force = false } = {}): Promise<void> {
-    return this.inTurn(async () => {
-      const { convoy, closed } = this.channel(convoyId).state.getState();
-      if (!convoy || closed || !isOpenToDrive(convoy) || this.drive?.convoy.id === convoyId) return;
-      if (this.drive?.isUnderWay && !force) return;
-      await this.endDrive('taken-over');
-      await this.startDrive({ convoy, stopAt: null, readyUntil: 0, hasBegun: false });
-    });
+  /** Needs no network. */
+  async restore(): Promise<void> {
+    await Promise.all([this.unsent.restore(), this.kept.restore()]);
+    for (const convoy of this.kept.convoys) this.channel(convoy.id).apply(convoy);
+    for (const { type, convoyId } of this.unsent.actions) {
+      if (type === 'leave') this.channel(convoyId).close('left');
+    }
   }
 
-  /** Sharing stops before this returns. */
-  async endDrive(ending: DriveEnding): Promise<void> {
-    const { drive } = this;
-    if (!drive) return;
-    this.drive = null;
-    const finished = drive.finish(ending);
-    this.deps.onStatus(NOT_SHARING);
-    await Promise.all([finished, this.stored.remove()]);
+  /** Finds the account's convoys from now on, whatever screen is open. */
+  watch(): void {
+    const { live } = this.deps;
+    if (this.isDisposed) return;
+    this.stops = [
+      live.on('welcome', () => void this.catchingUp.run()),
+      live.on('convoys-changed', ({ convoyId }) => this.isLive(convoyId) || void this.catchingUp.run()),
+    ];
+    void this.catchingUp.run();
+  }
+
+  /** Asks the server how a convoy stands, for when no socket says. Rejects if it cannot be reached. */
+  async lookUp(convoyId: string): Promise<void> {
+    const channel = this.channel(convoyId);
+    // The account may have joined again on another device. An answer from before a Leave must not undo it.
+    const mayReopen = channel.state.getState().closed && !this.unsent.hasLeave(convoyId);
+    try {
+      const convoy = await this.deps.session.api.convoys.get({ id: convoyId });
+      if (mayReopen && convoy.role !== 'left') channel.reopen();
+      channel.apply(convoy);
+    } catch (error) {
+      if (isTemporary(error)) throw error;
+      if (!channel.state.getState().closed) channel.close('removed');
+    }
   }
 
   dispose(): void {
     this.isDisposed = true;
-    this.drive?.dispose();
+    for (const stop of this.stops.splice(0)) stop();
+    this.catchingUp.stop();
     this.unsent.dispose();
+    this.kept.dispose();
     for (const channel of this.channels.values()) channel.suspend();
   }
 
-  private async startDrive(saved: SavedDrive): Promise<void> {
-    const { ports, location, session, socket, companions, onStatus } = this.deps;
-    const access = await location.access();
-    if (this.isDisposed) return;
-    this.drive = new ConvoyDrive(
-      {
-        ...{ clock: ports.clock, location, socket, api: session.api, companions, onStatus },
-        userId: this.userId,
-        channel: this.channel(saved.convoy.id),
-        unsent: this.unsent,
-        // A failed write costs only the resuming after a kill.
-        save: (drive) => void this.stored.write(drive).catch(() => {}),
-        onOver: (ending) => void this.inTurnAfter(this.endDrive(ending)),
-      },
-      saved,
-      access,
+  private isLive(convoyId: string): boolean {
+    return this.channels.get(convoyId)?.state.getState().isLive ?? false;
+  }
+
+  private take(channel: ConvoyChannel): void {
+    const { id, convoy } = channel;
+    if (this.isDisposed || this.deps.session.user?.id !== this.userId) return;
+    if (endingOf(channel.state.getState())) void this.kept.drop(id);
+    else if (convoy && convoy.role !== 'watcher') this.kept.take(convoy);
+    for (const listener of this.listeners) listener(channel);
+  }
+
+  /** Looks up each convoy that has started, changed its course or closed unheard. */
+  private async catchUp(): Promise<void> {
+    const { session, live } = this.deps;
+    await this.unsent.send();
+    if (!live.isLive || this.isDisposed) return;
+    const { items } = await session.api.convoys.mine({ limit: 100 });
+    const outdated = this.kept.convoys.filter(
+      (kept) => !items.some(({ id, planRevision }) => id === kept.id && planRevision === kept.planRevision),
     );
-    await this.drive.start();
+    const due = [...outdated, ...items.filter(({ state }) => state === 'active')];
+    for (const id of new Set(due.map((convoy) => convoy.id))) if (!this.isLive(id)) await this.lookUp(id);
   }
-
-  /** Makes the next drive wait for this one's GPS to stop. */
-  private inTurnAfter(work: Promise<void>): Promise<void> {
-    const settled = work.catch(() => {});
-    return this.inTurn(() => settled);
-  }
-
-  private inTurn(step: () => Promise<void>): Promise<void> {
-    const result = this.lastTurn.then(step, step);
-    this.lastTurn = result;
-    return result;
-  }
-}
-
-function isOpenToDrive({ state, role }: Convoy): boolean {
-  return state !== 'ended' && role !== 'watcher' && role !== 'left';
 }

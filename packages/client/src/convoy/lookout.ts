@@ -8,7 +8,7 @@ import {
   type RollCall,
   RouteLine,
 } from '@convoy/core';
-import { type ConvoyCourse, courseKeyOf, destinationOf } from '../navigation/convoy-course';
+import { type Course, courseKeyOf, destinationOf } from '../navigation/course';
 import type { Guidance } from '../navigation/guidance';
 import { type Marker, orderOf, runningCarsOf } from './markers';
 
@@ -30,7 +30,7 @@ export class Lookout {
   private planned: { key: string; line: RouteLine | null; checkpoints: Checkpoint[] } | null = null;
 
   constructor(
-    private readonly deps: { course: ConvoyCourse; guidance: Guidance },
+    private readonly deps: { courseOf: (convoy: Convoy) => Course | null; guidance: Guidance },
     private readonly userId: string,
   ) {}
 
@@ -83,10 +83,10 @@ export class Lookout {
 
   /** Null while this phone has yet to fetch the convoy's present plan. */
   private plannedFor(convoy: Convoy): Lookout['planned'] {
-    const { saved } = this.deps.course.state.getState();
-    if (saved?.key !== courseKeyOf(convoy)) return null;
-    if (this.planned?.key === saved.key) return this.planned;
-    const { plan, destination } = saved.course;
+    const [key, course] = [courseKeyOf(convoy), this.deps.courseOf(convoy)];
+    if (!course) return null;
+    if (this.planned?.key === key) return this.planned;
+    const { plan, destination } = course;
     const line = plan && new RouteLine(plan.route);
     const stops =
       line?.stopsM.map((stopM, index) => ({
@@ -95,6 +95,6 @@ export class Lookout {
         remainingM: line.lengthM - stopM,
       })) ?? [];
     const finish = { ...destination, ...line?.at(line.lengthM), remainingM: 0 };
-    return (this.planned = { key: saved.key, line, checkpoints: [...stops, finish] });
+    return (this.planned = { key, line, checkpoints: [...stops, finish] });
   }
 }

@@ -7,7 +7,6 @@ import {
   isAboard,
 } from '@convoy/contract';
 import {
-  cheapest,
   distanceM,
   hazardWarningM,
   type LatLon,
@@ -20,7 +19,7 @@ import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import type { Announcer } from '../announcer';
 import type { LiveSocket } from '../live/live-socket';
-import type { ConvoyCourse } from '../navigation/convoy-course';
+import type { Course } from '../navigation/course';
 import type { Guidance } from '../navigation/guidance';
 import type { Ports, Unsubscribe } from '../ports';
 import type { Session } from '../session';
@@ -57,7 +56,7 @@ interface Dependencies {
   ports: Pick<Ports, 'clock' | 'storage'>;
   session: Session;
   live: LiveSocket;
-  course: ConvoyCourse;
+  courseOf: (convoy: Convoy) => Course | null;
   guidance: Guidance;
   announcer: Announcer;
 }
@@ -70,8 +69,6 @@ export function carsOf(convoy: Convoy): ConvoyMember[] {
 export class RunDay {
   readonly state = createStore<RunDayState>(() => QUIET);
   private readonly warnedIds = new Set<string>();
-  /** The leader's latest call to stop, until guidance has a route to add it to. */
-  private untakenStop: Alert | null = null;
   /** The server repeats recent alerts on each connect, and one heard before a kill must not be spoken again. */
   private readonly storedHeardIds;
   private heardIds: Promise<string[]>;
@@ -112,12 +109,7 @@ export class RunDay {
             receipt: { ...receipt, heardByIds: [...new Set([...receipt.heardByIds, userId])] },
           });
       }),
-      guidance.state.subscribe(({ position }, before) => {
-        // A new position is set a moment before the place along the route that follows from it.
-        if (position !== before.position) return;
-        this.takeStop();
-        this.warnOfHazards();
-      }),
+      guidance.state.subscribe(() => this.warnOfHazards()),
       channel.markers.subscribe(
         () => Math.abs(ports.clock.now() - observedAt) >= OBSERVE_EVERY_MS && observe(),
       ),
@@ -125,7 +117,6 @@ export class RunDay {
     for (const alert of channel.state.getState().alerts) this.takeAlert(channel, lookout, alert);
     return () => {
       for (const stop of stops) stop();
-      this.untakenStop = null;
       this.state.setState(QUIET);
     };
   }
@@ -144,8 +135,6 @@ export class RunDay {
     if (isOwn && !isLate) this.state.setState({ receipt: { alert, heardByIds: [] } });
     this.heardIds = this.heardIds.then((ids) => {
       if (ids.includes(id)) return ids;
-      if (isCallToStop) this.untakenStop = alert;
-      this.takeStop();
       if (!isOwn && !isLate) {
         const text = `${ALERT_WORDS[kind]}${stop ? ` at ${stop.name}` : ''} · @${sender.handle}`;
         this.tell({ kind: 'alert', text });
@@ -155,17 +144,6 @@ export class RunDay {
       this.storedHeardIds.write(remembered).catch(() => {});
       return remembered;
     });
-  }
-
-  private takeStop(): void {
-    const { guidance } = this.deps;
-    const { line, alongM } = guidance.state.getState();
-    const alert = this.untakenStop;
-    if (!alert?.stop || !line) return;
-    this.untakenStop = null;
-    // One that is heard late must not turn a car back to where the others have long since left.
-    const stopM = cheapest(line.matchesBetween(alert.stop, 0, line.lengthM), ({ offM }) => offM)?.alongM ?? 0;
-    if (this.ageOf(alert) <= LATE_ALERT_MS || stopM > alongM) guidance.addStop(alert.stop);
   }
 
   private warnOfHazards(): void {

@@ -1,20 +1,32 @@
-import { type Convoy, NewAlert } from '@convoy/contract';
-import { type LatLon, SECOND_MS } from '@convoy/core';
+import { ALERT_KINDS, type Convoy } from '@convoy/contract';
+import type { LatLon } from '@convoy/core';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
+import { Chore } from '../chore';
 import { isTemporary } from '../errors';
-import type { Ports, Unsubscribe } from '../ports';
+import type { LiveSocket } from '../live/live-socket';
+import type { Ports } from '../ports';
 import type { Session } from '../session';
+import { StoredPlace } from '../storage/api-copies';
 import { StoredValue } from '../stored-value';
 
-const RETRY_MS = 5 * SECOND_MS;
+interface Dependencies {
+  ports: Pick<Ports, 'storage' | 'clock' | 'log'>;
+  session: Session;
+  live: LiveSocket;
+}
 
+const InConvoy = z.object({ convoyId: z.string() });
 const Action = z.discriminatedUnion('type', [
-  z.object({ type: z.literal('leave'), convoyId: z.string() }),
-  z.object({ type: z.literal('pause'), convoyId: z.string(), isPaused: z.boolean() }),
-  NewAlert.omit({ ageMs: true, place: true }).extend({
+  InConvoy.extend({ type: z.literal('leave'), heirId: z.string().nullish() }),
+  InConvoy.extend({ type: z.literal('pause'), isPaused: z.boolean() }),
+  InConvoy.extend({ type: z.literal('ready'), isReady: z.boolean() }),
+  InConvoy.extend({ type: z.literal('start'), tappedAt: z.number() }),
+  InConvoy.extend({
     type: z.literal('alert'),
-    convoyId: z.string(),
+    alertId: z.string(),
+    kind: z.enum(ALERT_KINDS),
+    stop: StoredPlace.nullish(),
     tappedAt: z.number(),
   }),
 ]);
@@ -26,18 +38,20 @@ export class UnsentActions {
   readonly state = createStore<{ actions: UnsentAction[] }>(() => ({ actions: [] }));
   private readonly stored: StoredValue<UnsentAction[]>;
   private readonly token: string | null;
-  private sending: Promise<void> = Promise.resolve();
-  private cancelRetry: Unsubscribe | null = null;
+  private readonly sending: Chore;
+  private readonly storing: Chore;
   private isDisposed = false;
 
   constructor(
-    private readonly ports: Pick<Ports, 'storage' | 'clock'>,
-    private readonly session: Session,
+    private readonly deps: Dependencies,
     userId: string,
     private readonly onReply: (convoy: Convoy) => void,
   ) {
-    this.token = session.token;
-    this.stored = new StoredValue(ports.storage, `convoy-actions:${userId}`, z.array(Action));
+    const { storage, clock, log } = deps.ports;
+    this.token = deps.session.token;
+    this.stored = new StoredValue(storage, `convoy-actions:${userId}`, z.array(Action));
+    this.sending = new Chore(clock, () => this.sendAll(), log.failure('send to the convoy'));
+    this.storing = new Chore(clock, () => this.store(), log.failure('store what is unsent'));
   }
 
   get actions(): UnsentAction[] {
@@ -49,17 +63,15 @@ export class UnsentActions {
   }
 
   async restore(): Promise<void> {
-    const stored = (await this.stored.read()) ?? [];
-    this.state.setState({ actions: [...stored, ...this.actions] });
+    const actions = await this.stored.readOrSetAside(this.deps.ports.log.failure('read what is unsent'));
+    this.state.setState({ actions: actions ?? [] });
   }
 
-  /** Resolves once it is stored. A Leave goes to the front, and voids what else was waiting for that convoy. */
+  /** Resolves once storing it has been tried. A Leave goes to the front, and voids what else waits for that convoy. */
   async add(action: UnsentAction): Promise<void> {
-    const kept = this.actions.filter(
-      (other) =>
-        other.convoyId !== action.convoyId ||
-        (action.type !== 'leave' && (other.type !== 'pause' || action.type !== 'pause')),
-    );
+    const isVoided = ({ convoyId, type }: UnsentAction): boolean =>
+      convoyId === action.convoyId && (action.type === 'leave' || (type === action.type && type !== 'alert'));
+    const kept = this.actions.filter((other) => !isVoided(other));
     const saved = this.save(action.type === 'leave' ? [action, ...kept] : [...kept, action]);
     void this.send();
     await saved;
@@ -67,48 +79,56 @@ export class UnsentActions {
 
   /** Resolves when nothing is left or the server is out of reach. */
   send(): Promise<void> {
-    this.sending = this.sending.then(() => this.sendAll()).catch(() => this.retryLater());
-    return this.sending;
+    return this.sending.run();
   }
 
   dispose(): void {
     this.isDisposed = true;
-    this.cancelRetry?.();
+    this.sending.stop();
+    this.storing.stop();
   }
 
   private async sendAll(): Promise<void> {
-    while (!this.isDisposed && this.session.token === this.token) {
+    const { session, ports } = this.deps;
+    while (!this.isDisposed && session.token === this.token) {
       const [action] = this.actions;
       if (!action) return;
-      // A refusal is final, and means that the convoy has moved on without this driver.
+      // A refusal is final, and means that the convoy has moved on without this driver, which its state then shows.
       await this.sendOne(action).catch((error: unknown) => {
         if (isTemporary(error)) throw error;
+        ports.log.note('send to the convoy', error);
       });
       if (!this.isDisposed) await this.save(this.actions.filter((other) => other !== action));
     }
   }
 
   private async sendOne(action: UnsentAction): Promise<void> {
-    const { convoys } = this.session.api;
+    const { convoys } = this.deps.session.api;
     const id = action.convoyId;
-    if (action.type === 'leave') await convoys.leave({ id });
-    else if (action.type === 'pause') this.onReply(await convoys.updateMe({ id, isPaused: action.isPaused }));
-    else {
-      const ageMs = Math.max(0, this.ports.clock.now() - action.tappedAt);
-      const { alertId, kind, stop, place } = action;
-      await convoys.sendAlert({ id, alertId, kind, stop, place, ageMs });
+    const ageMs = (tappedAt: number): number => Math.max(0, this.deps.ports.clock.now() - tappedAt);
+    switch (action.type) {
+      case 'leave':
+        return void (await convoys.leave({ id, heirId: action.heirId }));
+      case 'pause':
+        return this.onReply(await convoys.updateMe({ id, isPaused: action.isPaused }));
+      case 'ready':
+        return this.onReply(await convoys.updateMe({ id, isReady: action.isReady }));
+      case 'start':
+        return this.onReply(await convoys.start({ id, ageMs: ageMs(action.tappedAt) }));
+      case 'alert': {
+        const { alertId, kind, stop, place, tappedAt } = action;
+        await convoys.sendAlert({ id, alertId, kind, stop, place, ageMs: ageMs(tappedAt) });
+      }
     }
-  }
-
-  private retryLater(): void {
-    this.cancelRetry?.();
-    if (!this.isDisposed) this.cancelRetry = this.ports.clock.after(RETRY_MS, () => void this.send());
   }
 
   private save(actions: UnsentAction[]): Promise<void> {
     this.state.setState({ actions });
-    return actions.length > 0
-      ? this.stored.write(actions.map((action) => ({ ...action, place: undefined })))
-      : this.stored.remove();
+    return this.storing.run();
+  }
+
+  private store(): Promise<void> {
+    const actions = this.actions.map((action) => ({ ...action, place: undefined }));
+    return this.stored.keep(actions.length > 0 ? actions : null);
   }
 }

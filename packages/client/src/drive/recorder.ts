@@ -1,6 +1,7 @@
 import { MAX_DRIVE_FIXES } from '@convoy/contract';
 import {
   byTime,
+  type DriveNeeds,
   type DriveStats,
   type Fix,
   isAccurate,
@@ -9,16 +10,14 @@ import {
   measureDrive,
   type Odometer,
 } from '@convoy/core';
-import { z } from 'zod';
+import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import type { Outbox } from '../outbox/outbox';
 import type { Ports } from '../ports';
-import { StoredValue } from '../stored-value';
-import { compactFix, FixChunks } from './fix-chunks';
+import { type Recording, storedRecordings } from '../storage/drive-values';
+import { compactFix, FixChunks } from '../storage/fix-chunks';
+import type { StoredValue } from '../stored-value';
 import { Intake } from './intake';
-
-const Recording = z.object({ id: z.string(), convoyId: z.string().nullable(), startedAt: z.number() });
-type Recording = z.output<typeof Recording>;
 
 /** A drive as this phone measured it, for its summary before the server has it. */
 export interface FinishedDrive extends DriveStats {
@@ -26,6 +25,8 @@ export interface FinishedDrive extends DriveStats {
   convoyId: string | null;
   path: LatLon[];
   isKept: boolean;
+  /** False until storage has let it into the outbox. */
+  isHandedOver: boolean;
 }
 
 export interface RecorderState extends DriveStats {
@@ -33,22 +34,13 @@ export interface RecorderState extends DriveStats {
   speedMps: number;
   /** When the latest usable fix came, by the phone's clock. */
   fixedAt: number | null;
-  /** The phone's storage refused the latest fixes, so they would not survive a kill. */
-  isStorageFull: boolean;
-  finished: FinishedDrive | null;
+  /** The last drive, after any earlier parts of the same convoy. */
+  finished: FinishedDrive[];
 }
 
-const IDLE = {
-  recording: null,
-  distanceM: 0,
-  durationS: 0,
-  topSpeedMps: 0,
-  speedMps: 0,
-  fixedAt: null,
-  isStorageFull: false,
-};
+const IDLE = { recording: null, distanceM: 0, durationS: 0, topSpeedMps: 0, speedMps: 0, fixedAt: null };
 
-interface Active {
+interface Tape {
   recording: Recording;
   userId: string;
   fixes: Fix[];
@@ -58,14 +50,16 @@ interface Active {
   chunks: FixChunks;
 }
 
-/** Records one drive at a time, to storage as it goes, and hands it to the outbox at the end. */
+/** Records one drive at a time in memory, so that storage which fails for a while costs nothing. `store` catches up. */
 export class Recorder {
-  readonly state = createStore<RecorderState>(() => ({ ...IDLE, finished: null }));
-  private active: Active | null = null;
-  private lastTurn: Promise<unknown> = Promise.resolve();
+  readonly state = createStore<RecorderState>(() => ({ ...IDLE, finished: [] }));
+  /** The one being recorded, and those that have yet to reach the outbox. */
+  private tapes: Tape[] = [];
+  private readonly lists = new Map<string, StoredValue<Recording[]>>();
+  private readonly inTurn = pLimit(1);
 
   constructor(
-    private readonly ports: Pick<Ports, 'storage' | 'clock' | 'randomUuid'>,
+    private readonly ports: Pick<Ports, 'storage' | 'clock' | 'randomUuid' | 'log'>,
     private readonly outbox: Outbox,
   ) {}
 
@@ -73,112 +67,121 @@ export class Recorder {
     return this.active?.odometer.track ?? [];
   }
 
-  /** Picks up the account's recording from before a kill, if it has one. */
-  restore(userId: string): Promise<void> {
-    return this.inTurn(async () => {
-      const recording = await this.pointer(userId).read();
-      if (recording) await this.open(userId, recording);
-    });
+  /** Picks up the account's recordings from before a kill. */
+  async restore(userId: string): Promise<void> {
+    const report = this.ports.log.failure('read the recording');
+    const stored = await this.listOf(userId).readOrSetAside(report);
+    for (const recording of stored ?? []) {
+      if (this.tapes.some((tape) => tape.recording.id === recording.id)) continue;
+      const chunks = new FixChunks(this.ports.storage, recording.id);
+      this.open(userId, recording, chunks, await chunks.read(report));
+    }
   }
 
-  /** Carries on a recording of the same convoy, or the same solo drive. Any other is saved first. */
-  begin(userId: string, convoyId: string | null): Promise<void> {
-    return this.inTurn(async () => {
-      if (this.active?.recording.convoyId === convoyId) return;
-      await this.close();
-      await this.create(userId, convoyId);
-    });
+  /** Records this drive, or none for null. The same drive carries on, whichever convoy it is now in. */
+  match(userId: string, wanted: DriveNeeds['recording']): void {
+    const { active } = this;
+    if (active && active.recording.number === wanted?.number) {
+      if (active.recording.convoyId === wanted.convoyId) return;
+      active.recording = { ...active.recording, ...wanted };
+      return this.state.setState({ recording: active.recording });
+    }
+    if (active) this.close(active);
+    if (wanted) this.begin(userId, wanted);
   }
 
-  takeFixes(batch: Fix[]): Promise<void> {
+  takeFixes(batch: readonly Fix[]): void {
+    const usable = batch
+      .filter((fix) => isAccurate(fix) && Number.isFinite(fix.ts + fix.lat + fix.lon))
+      .map(compactFix)
+      .sort(byTime);
+    if (this.active && this.active.fixes.length + usable.length > MAX_DRIVE_FIXES) {
+      const { userId, recording } = this.active;
+      this.close(this.active);
+      this.begin(userId, recording);
+    }
+    const { active } = this;
+    const fixes = active?.intake.admit(usable, this.ports.clock.now()) ?? [];
+    const [first] = fixes;
+    if (!active || !first) return;
+    for (const fix of fixes) active.fixes.push(fix);
+    // A late fix is rare, and measuring again keeps the readout equal to what the server will find.
+    if (first.ts <= active.latestTs) active.odometer = measureDrive(active.fixes);
+    else for (const fix of fixes) active.odometer.add(fix);
+    active.latestTs = Math.max(active.latestTs, fixes[fixes.length - 1]?.ts ?? 0);
+    const { stats, speedMps } = active.odometer;
+    this.state.setState({ ...stats, speedMps, fixedAt: this.ports.clock.now() });
+  }
+
+  /** Writes what storage lacks, and hands finished drives to the outbox. After a failure, call it again. */
+  store(): Promise<void> {
     return this.inTurn(async () => {
-      const usable = batch
-        .filter((fix) => isAccurate(fix) && Number.isFinite(fix.ts + fix.lat + fix.lon))
-        .map(compactFix)
-        .sort(byTime);
-      if (this.active && this.active.fixes.length + usable.length > MAX_DRIVE_FIXES) {
-        const { userId, recording } = this.active;
-        await this.close();
-        await this.create(userId, recording.convoyId);
+      // Listed first, so that no fix is stored where a launch would not find it.
+      await this.storeLists();
+      for (const tape of this.tapes) {
+        if (tape.recording.number === null) await this.handOver(tape);
+        else await tape.chunks.append(tape.fixes);
       }
-      const { active } = this;
-      if (!active) return;
-      const fixes = active.intake.admit(usable, this.ports.clock.now());
-      const [first] = fixes;
-      if (!first) return;
-      for (const fix of fixes) active.fixes.push(fix);
-      // A late fix is rare, and measuring again keeps the readout equal to what the server will find.
-      if (first.ts <= active.latestTs) active.odometer = measureDrive(active.fixes);
-      else for (const fix of fixes) active.odometer.add(fix);
-      active.latestTs = Math.max(active.latestTs, fixes[fixes.length - 1]?.ts ?? 0);
-      const isStorageFull = await active.chunks.append(active.fixes).then(
-        () => false,
-        () => true,
-      );
-      const { stats, speedMps } = active.odometer;
-      this.state.setState({ ...stats, speedMps, isStorageFull, fixedAt: this.ports.clock.now() });
+      await this.storeLists();
     });
   }
 
-  /** With `convoyId`, only if that is what is being recorded. */
-  finish(convoyId?: string | null): Promise<void> {
-    return this.inTurn(async () => {
-      if (convoyId === undefined || this.active?.recording.convoyId === convoyId) await this.close();
-    });
+  private get active(): Tape | undefined {
+    return this.tapes.find(({ recording }) => recording.number !== null);
   }
 
-  private async create(userId: string, convoyId: string | null): Promise<void> {
-    const recording = { id: this.ports.randomUuid(), convoyId, startedAt: this.ports.clock.now() };
-    await this.pointer(userId).write(recording);
-    await this.open(userId, recording);
+  private begin(userId: string, { number, convoyId }: Pick<Recording, 'number' | 'convoyId'>): void {
+    const { randomUuid, clock, storage } = this.ports;
+    const recording = { id: randomUuid(), number, convoyId, startedAt: clock.now() };
+    this.open(userId, recording, new FixChunks(storage, recording.id), []);
   }
 
-  private async open(userId: string, recording: Recording): Promise<void> {
-    const chunks = new FixChunks(this.ports.storage, recording.id);
-    const fixes = await chunks.read();
+  private open(userId: string, recording: Recording, chunks: FixChunks, fixes: Fix[]): void {
     const odometer = measureDrive(fixes);
-    this.active = {
-      recording,
-      userId,
-      fixes,
-      odometer,
-      chunks,
-      intake: new Intake(recording.startedAt, fixes),
-      latestTs: fixes.reduce((latest, { ts }) => Math.max(latest, ts), 0),
-    };
-    this.state.setState({ ...IDLE, ...odometer.stats, recording });
+    const intake = new Intake(recording.startedAt, fixes);
+    const latestTs = fixes.reduce((latest, { ts }) => Math.max(latest, ts), 0);
+    this.tapes = [...this.tapes, { recording, userId, fixes, odometer, chunks, intake, latestTs }];
+    if (recording.number !== null) this.state.setState({ ...IDLE, ...odometer.stats, recording });
   }
 
-  private async close(): Promise<void> {
-    if (!this.active) return;
-    const { recording, userId, odometer, chunks, fixes } = this.active;
-    const { id, convoyId } = recording;
-    const { stats, track } = odometer;
-    if (isKept(stats)) {
-      await chunks.append(fixes);
-      await this.outbox.addFor(userId, {
-        id,
-        kind: 'drive',
-        convoyId,
-        distanceM: stats.distanceM,
-        files: [],
-      });
-    } else await chunks.remove();
-    await this.pointer(userId).remove();
-    this.active = null;
+  private close(tape: Tape): void {
+    tape.recording = { ...tape.recording, number: null };
+    const { id, convoyId } = tape.recording;
+    const { stats, track } = tape.odometer;
+    const earlier = this.state.getState().finished.filter((part) => convoyId && part.convoyId === convoyId);
     this.state.setState({
       ...IDLE,
-      finished: { ...stats, id, convoyId, path: track, isKept: isKept(stats) },
+      finished: [
+        ...earlier,
+        { ...stats, id, convoyId, path: track, isKept: isKept(stats), isHandedOver: false },
+      ],
     });
   }
 
-  private pointer(userId: string): StoredValue<Recording> {
-    return new StoredValue(this.ports.storage, `recording:${userId}`, Recording);
+  private async handOver(tape: Tape): Promise<void> {
+    const { recording, userId, odometer, chunks, fixes } = tape;
+    const { id, convoyId } = recording;
+    if (isKept(odometer.stats)) {
+      await chunks.append(fixes);
+      const { distanceM } = odometer.stats;
+      await this.outbox.addFor(userId, { id, kind: 'drive', convoyId, distanceM, files: [] });
+    } else await chunks.remove();
+    this.tapes = this.tapes.filter((other) => other !== tape);
+    this.state.setState(({ finished }) => ({
+      finished: finished.map((part) => (part.id === id ? { ...part, isHandedOver: true } : part)),
+    }));
   }
 
-  private inTurn(step: () => Promise<void>): Promise<void> {
-    const result = this.lastTurn.then(step, step);
-    this.lastTurn = result;
-    return result;
+  private async storeLists(): Promise<void> {
+    for (const [userId, list] of this.lists) {
+      const recordings = this.tapes.flatMap((tape) => (tape.userId === userId ? tape.recording : []));
+      await list.keep(recordings.length > 0 ? recordings : null);
+    }
+  }
+
+  private listOf(userId: string): StoredValue<Recording[]> {
+    const list = this.lists.get(userId) ?? storedRecordings(this.ports.storage, userId);
+    this.lists.set(userId, list);
+    return list;
   }
 }

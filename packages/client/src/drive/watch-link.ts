@@ -13,7 +13,7 @@ const Link = z.object({ id: z.string(), token: z.string(), convoyId: z.string().
 type Link = z.output<typeof Link>;
 
 interface Dependencies {
-  ports: Pick<Ports, 'clock' | 'secureStorage'>;
+  ports: Pick<Ports, 'clock' | 'secureStorage' | 'log'>;
   session: Session;
   guidance: Guidance;
   outbox: Outbox;
@@ -21,19 +21,26 @@ interface Dependencies {
 
 /** The link by which someone with no account watches this drive. */
 export class WatchLink {
-  readonly state = createStore<{ link: Link | null }>(() => ({ link: null }));
+  /** `isRevoking` lasts until the server has heard, and meanwhile the old link still shows what the server has. */
+  readonly state = createStore<{ link: Link | null; isRevoking: boolean }>(() => ({
+    link: null,
+    isRevoking: false,
+  }));
   private sentAt = -Infinity;
   private readonly stored;
 
   constructor(private readonly deps: Dependencies) {
     this.stored = new StoredValue(deps.ports.secureStorage, 'watch-link', Link);
-    deps.guidance.state.subscribe(
-      ({ position }, before) => void (position && position !== before.position && this.report(position)),
-    );
+    deps.outbox.state.subscribe(({ items }) => {
+      const isRevoking = items.some(({ kind }) => kind === 'revoke-watch-link');
+      if (isRevoking !== this.state.getState().isRevoking) this.state.setState({ isRevoking });
+    });
   }
 
   async restore(): Promise<void> {
-    this.state.setState({ link: await this.stored.read() });
+    this.state.setState({
+      link: await this.stored.readOrSetAside(this.deps.ports.log.failure('read the watch link')),
+    });
   }
 
   /** Gives the path to share. */
@@ -58,19 +65,30 @@ export class WatchLink {
   async revoke(): Promise<void> {
     const { link } = this.state.getState();
     if (!link) return;
+    const { user } = this.deps.session;
+    if (user) await this.deps.outbox.addFor(user.id, { id: link.id, kind: 'revoke-watch-link', files: [] });
+    if (link !== this.state.getState().link) return;
     this.state.setState({ link: null });
-    if (this.deps.session.user)
-      await this.deps.outbox.add({ id: link.id, kind: 'revoke-watch-link', files: [] });
     await this.stored.remove();
   }
 
-  private async report(position: CarPosition): Promise<void> {
+  /** A link dies with its drive. */
+  match(convoyId: string | null, isSolo: boolean): void {
+    const { link } = this.state.getState();
+    const isCurrent = link?.convoyId ? link.convoyId === convoyId : isSolo;
+    if (link && !isCurrent) this.revoke().catch(this.deps.ports.log.failure('revoke the watch link'));
+  }
+
+  /** For a solo drive. In a convoy, the link shows the position that the convoy has. */
+  async report(position: CarPosition): Promise<void> {
     const { ports, session } = this.deps;
     const { link } = this.state.getState();
     if (link?.convoyId !== null || Math.abs(ports.clock.now() - this.sentAt) < WATCH_INTERVAL_MS) return;
     this.sentAt = ports.clock.now();
     await session.api.watch
       .report({ ...position, id: link.id }, { context: { timeoutMs: WATCH_INTERVAL_MS } })
-      .catch((error: unknown) => (isTemporary(error) ? null : this.revoke().catch(() => {})));
+      .catch((error: unknown) =>
+        isTemporary(error) ? ports.log.note('update the watch link', error) : this.revoke(),
+      );
   }
 }

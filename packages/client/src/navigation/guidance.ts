@@ -1,29 +1,47 @@
-import { type NamedPoint, ROUTE_TIMEOUT_MS, type RouteRequest, RouteSchema } from '@convoy/contract';
+import { type NamedPoint, ROUTE_TIMEOUT_MS } from '@convoy/contract';
 import {
+  advanceTrip,
   announcementAt,
+  answerTrip,
   byTime,
   type CarPosition,
+  changeCourse,
   type Fix,
+  heedCall,
   isOffRoute,
-  isShareable,
-  motionOf,
+  nextReading,
+  type NextStop,
+  nextStopOf,
   NO_ROUTE_PROGRESS,
-  type Route,
+  positionOf,
+  type Reading,
+  resumeTrip,
+  type RouteAsk,
   type RouteLine,
   type RouteProgress,
   SECOND_MS,
-  STOPPED_BELOW_MPS,
-  supersedes,
+  setDetour,
+  skipStop,
+  startTrip,
+  type StopCall,
+  type Trip,
+  tripProgressOf,
   type Turn,
   turnsAhead,
 } from '@convoy/core';
-import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import type { Announcer } from '../announcer';
+import type { LiveSocket } from '../live/live-socket';
 import type { Ports } from '../ports';
 import type { Session } from '../session';
-import { StoredValue } from '../stored-value';
-import { type Course, Trip, TripPlace } from './trip';
+import {
+  type PlaceOnTrip,
+  storedTripCourse,
+  storedTripPlace,
+  storedTripRoute,
+  type TripRoute,
+} from '../storage/drive-values';
+import type { Course, KeyedCourse } from './course';
 
 const SAVE_EVERY_MS = 5 * SECOND_MS;
 
@@ -34,12 +52,13 @@ export interface GuidanceState extends RouteProgress {
   planLine: RouteLine | null;
   alongM: number;
   turns: Turn[];
-  nextStop: Trip['nextStop'];
+  nextStop: NextStop | null;
   isOffRoute: boolean;
   hasArrived: boolean;
-  /** The last request failed; the route before it, if any, is still in use. */
+  isAwaitingRoute: boolean;
+  /** The car needs a new route and none could be had. The one before, if any, is still in use. */
   isUnavailable: boolean;
-  /** This car, for drawing it. It is kept with or without a course. */
+  /** This car, as it is drawn and shared. It is kept with or without a course. */
   position: CarPosition | null;
 }
 
@@ -53,137 +72,165 @@ const IDLE: GuidanceState = {
   nextStop: null,
   isOffRoute: false,
   hasArrived: false,
+  isAwaitingRoute: false,
   isUnavailable: false,
   position: null,
 };
 
-/** `key` names the drive and the version of its course, so that a stored route is never used for another. */
-const SavedRoute = z.object({ key: z.string(), route: RouteSchema.nullable() });
+interface Dependencies {
+  ports: Pick<Ports, 'clock' | 'storage' | 'log'>;
+  session: Session;
+  live: LiveSocket;
+  announcer: Announcer;
+}
 
-/** Turn-by-turn guidance for this phone. It carries on with no signal, and after a kill. */
+/** Runs this phone's trip: fetches its routes, shows it, speaks it and stores it. It carries on with no signal. */
 export class Guidance {
   readonly state = createStore<GuidanceState>(() => IDLE);
+  /** The fix behind `state.position`. */
+  reading: Reading | null = null;
+  private followed: KeyedCourse | null = null;
   private trip: Trip | null = null;
-  private key = '';
-  private last: { fix: Fix; heardAt: number } | null = null;
-  private saved = { line: null as RouteLine | null, at: 0 };
-  private readonly storedRoute;
-  private readonly storedPlace;
+  private call: StopCall | null = null;
+  /** The trip from before a kill, until its course is followed again. */
+  private interrupted: (TripRoute & { place: PlaceOnTrip }) | null = null;
+  /** The rank of the last announcement on this route. */
+  private spokenRank = -1;
+  private saved: { route: TripRoute | null; at: number } = { route: null, at: 0 };
+  private readonly stored;
 
-  constructor(
-    private readonly ports: Pick<Ports, 'clock' | 'storage'>,
-    private readonly session: Session,
-    private readonly announcer: Announcer,
-  ) {
-    this.storedRoute = new StoredValue(ports.storage, 'guidance-route', SavedRoute);
-    this.storedPlace = new StoredValue(ports.storage, 'guidance-place', TripPlace);
+  constructor(private readonly deps: Dependencies) {
+    const { storage } = deps.ports;
+    this.stored = {
+      course: storedTripCourse(storage),
+      route: storedTripRoute(storage),
+      place: storedTripPlace(storage),
+    };
+  }
+
+  async restore(): Promise<void> {
+    const report = this.deps.ports.log.failure('read the stored trip');
+    const [followed, route, place] = await Promise.all([
+      this.stored.course.readOrSetAside(report),
+      this.stored.route.readOrSetAside(report),
+      this.stored.place.readOrSetAside(report),
+    ]);
+    this.interrupted = route && place && { ...route, place };
+    if (followed) this.follow(followed.key, followed.course);
   }
 
   /** Starts on a course, or changes the one under way. */
-  async follow(key: string, course: Course): Promise<void> {
-    if (key === this.key) return;
-    this.key = key;
-    if (this.trip) {
-      this.trip.changeCourse(course);
-      return this.show();
-    }
-    const [saved, place] = await Promise.all([this.storedRoute.read(), this.storedPlace.read()]).catch(
-      () => [],
-    );
-    if (key !== this.key) return;
-    const fetchRoute = (request: RouteRequest): Promise<Route> =>
-      this.session.api.geo.route(request, { context: { timeoutMs: ROUTE_TIMEOUT_MS } });
-    const trip = (this.trip = new Trip(course, fetchRoute, () => trip === this.trip && this.show()));
-    if (saved?.key === key && place) trip.resume(saved.route, place);
-    if (this.last) trip.takeFix(this.last.fix, this.last.fix.ts);
-    this.show();
+  follow(key: string, course: Course): void {
+    const { trip, interrupted, reading } = this;
+    if (key === this.followed?.key) return;
+    this.followed = { key, course };
+    this.interrupted = null;
+    if (trip) return this.take(changeCourse(trip, course));
+    const started =
+      interrupted?.key === key ? resumeTrip(course, interrupted.route, interrupted.place) : startTrip(course);
+    this.take(reading ? advanceTrip(started, reading.fix) : started);
+  }
+
+  /** The stop that the convoy has called, or null when this car has none to go to. */
+  heed(call: StopCall | null): void {
+    this.call = call;
+    const trip = this.trip && heedCall(this.trip, call, this.deps.ports.clock.now());
+    if (trip && trip !== this.trip) this.take(trip);
   }
 
   /** Goes by way of a place before carrying on. */
   addStop(stop: NamedPoint): void {
-    this.trip?.setDetour(stop);
+    if (this.trip) this.take(setDetour(this.trip, stop));
   }
 
-  /** Carries on without the place that `addStop` added. */
+  /** Carries on without `nextStop`, where that is skippable. It changes this car's route alone. */
   skipStop(): void {
-    this.trip?.setDetour(null);
+    if (this.trip) this.take(skipStop(this.trip));
   }
 
-  takeFixes(fixes: Fix[]): void {
-    const now = this.ports.clock.now();
-    for (const fix of fixes.filter(isShareable).sort(byTime)) {
-      if (this.last && !supersedes(fix.ts, this.last.fix.ts, this.last.heardAt, now)) continue;
-      const motion = motionOf(fix, this.last?.fix ?? null);
-      const heading = motion.heading ?? this.state.getState().position?.heading ?? null;
-      this.last = { fix, heardAt: now };
-      this.trip?.takeFix(fix, fix.ts);
-      const position = {
-        lat: fix.lat,
-        lon: fix.lon,
-        ...motion,
-        heading,
-        ...this.progress(),
-        ts: now,
-        isStopped: (motion.speedMps ?? 0) < STOPPED_BELOW_MPS,
-      };
-      this.state.setState({ position });
-    }
-    this.show();
-  }
-
-  progress(): RouteProgress {
-    return this.trip?.progress ?? NO_ROUTE_PROGRESS;
-  }
-
-  async stop(): Promise<void> {
-    this.trip = this.last = this.saved.line = null;
-    this.key = '';
-    this.state.setState(IDLE);
-    await Promise.all([this.storedRoute.remove(), this.storedPlace.remove()]);
-  }
-
-  private show(): void {
-    const { trip } = this;
-    if (!trip) return;
-    const { course, line, planLine, navigation, nextStop, hasArrived, isUnavailable } = trip;
-    const { alongM } = navigation;
-    if (hasArrived && !this.state.getState().hasArrived) this.announcer.sayTurn('You have arrived');
-    const turns = line && !hasArrived ? turnsAhead(line, alongM) : [];
-    this.state.setState({
-      ...trip.progress,
-      course,
-      line,
-      planLine,
-      alongM,
-      turns,
-      nextStop,
-      hasArrived,
-      isUnavailable,
-      isOffRoute: isOffRoute(navigation) && !hasArrived,
+  /** Gives the car's new position, or null if no fix was usable. A fault in navigating costs only its progress. */
+  takeFixes(fixes: readonly Fix[]): CarPosition | null {
+    const { ports, live } = this.deps;
+    const usable = [...fixes].sort(byTime).filter((fix) => {
+      const next = nextReading(this.reading, fix, ports.clock.now(), live.clockOffsetMs);
+      return next && (this.reading = next);
     });
-    if (!line) return;
-    const speedMps = this.state.getState().position?.speedMps ?? 0;
-    const announcement =
-      navigation.fix && !hasArrived
-        ? announcementAt(line, navigation, speedMps, this.session.user?.units ?? 'km')
-        : null;
-    if (announcement && announcement.rank > trip.spokenRank) {
-      trip.spokenRank = announcement.rank;
-      this.announcer.sayTurn(announcement.text);
+    if (!this.reading || usable.length === 0) return null;
+    let position = positionOf(this.reading, NO_ROUTE_PROGRESS);
+    try {
+      const trip = this.trip && usable.reduce(advanceTrip, this.trip);
+      if (trip) this.take(trip, (position = positionOf(this.reading, tripProgressOf(trip))));
+      else this.state.setState({ position });
+    } catch (error) {
+      ports.log.note('navigate', error);
     }
-    // A failed write costs only a new route after a kill.
-    this.save(trip, line).catch(() => {});
+    return position;
   }
 
-  private async save(trip: Trip, line: RouteLine): Promise<void> {
-    const now = this.ports.clock.now();
-    const isNewLine = line !== this.saved.line;
-    if (!isNewLine && Math.abs(now - this.saved.at) < SAVE_EVERY_MS) return;
-    this.saved = { line, at: now };
-    await Promise.all([
-      this.storedPlace.write(trip.saved),
-      isNewLine &&
-        this.storedRoute.write({ key: this.key, route: line === trip.planLine ? null : line.route }),
-    ]);
+  /** Forgets the trip and the car's position, here and in storage. */
+  stop(): void {
+    this.trip = this.followed = this.reading = this.call = this.interrupted = null;
+    this.state.setState(IDLE);
+    this.save(null);
+  }
+
+  private take(next: Trip, position = this.state.getState().position): void {
+    const { ports, announcer } = this.deps;
+    const before = this.trip;
+    // A call waits for the car to have a route.
+    const trip = (this.trip = this.call ? heedCall(next, this.call, ports.clock.now()) : next);
+    const { line, planLine, navigation, ask, hasArrived, isUnavailable } = trip;
+    if (line !== before?.line) this.spokenRank = -1;
+    if (ask && ask !== before?.ask) void this.fetchRoute(ask);
+    if (hasArrived && !before?.hasArrived) announcer.sayTurn('You have arrived');
+    if (line && navigation.fix && !hasArrived) this.announce(trip, line, position?.speedMps ?? 0);
+    const isRerouted =
+      line !== before?.line || trip.course !== before.course || trip.place.detour !== before.place.detour;
+    const key = this.followed?.key ?? '';
+    if (isRerouted) this.save(line && { key, route: line === planLine ? null : line.route });
+    else if (Math.abs(ports.clock.now() - this.saved.at) >= SAVE_EVERY_MS) this.save(this.saved.route);
+    this.state.setState({
+      ...{ ...tripProgressOf(trip), line, planLine, position, hasArrived, isUnavailable },
+      course: this.followed?.course ?? null,
+      alongM: navigation.alongM,
+      turns: line && !hasArrived ? turnsAhead(line, navigation.alongM) : [],
+      nextStop: nextStopOf(trip),
+      isOffRoute: isOffRoute(navigation) && !hasArrived,
+      isAwaitingRoute: ask !== null,
+    });
+  }
+
+  private announce({ navigation }: Trip, line: RouteLine, speedMps: number): void {
+    const { session, announcer } = this.deps;
+    const announcement = announcementAt(line, navigation, speedMps, session.user?.units ?? 'km');
+    if (!announcement || announcement.rank <= this.spokenRank) return;
+    this.spokenRank = announcement.rank;
+    announcer.sayTurn(announcement.text);
+  }
+
+  /** Nothing waits for it: a slow router must never hold up this phone's position. */
+  private async fetchRoute(ask: RouteAsk): Promise<void> {
+    const { session, ports } = this.deps;
+    const route = await session.api.geo
+      .route(ask.request, { context: { timeoutMs: ROUTE_TIMEOUT_MS } })
+      .catch(ports.log.failure('find a route'));
+    const { trip, followed } = this;
+    if (trip?.ask !== ask || !followed) return;
+    // With no plan, the first route is the one that the offline map is kept along.
+    if (route && !followed.course.plan && !followed.course.spare)
+      this.followed = { ...followed, course: { ...followed.course, spare: route } };
+    this.take(answerTrip(trip, route ?? null));
+  }
+
+  /** What fails is written at the next save. */
+  private save(route: TripRoute | null): void {
+    const { trip, followed, stored } = this;
+    const { clock, log } = this.deps.ports;
+    this.saved = { route, at: clock.now() };
+    const place = trip && route && { ...trip.place, alongM: trip.navigation.alongM, isStale: trip.isStale };
+    // A place means something only on its own route, so it follows that.
+    Promise.all([stored.course.keep(followed), stored.route.keep(route)])
+      .then(() => stored.place.keep(place))
+      .catch(log.failure('store the trip'));
   }
 }

@@ -1,10 +1,11 @@
-import { type Drive, MEDIA_KINDS, type Message, type Post, PostDetails } from '@convoy/contract';
+import { type Drive, MEDIA_KINDS, type Message, type Post } from '@convoy/contract';
 import { MINUTE_MS } from '@convoy/core';
 import { z } from 'zod';
 import type { Api } from '../api';
-import { FixChunks } from '../drive/fix-chunks';
 import { isApiError } from '../errors';
 import type { KeyValueStorage } from '../ports';
+import { StoredPost } from '../storage/api-copies';
+import { FixChunks } from '../storage/fix-chunks';
 
 /** A picked photo or clip, by the name that it is kept under. It gains `mediaId` once uploaded. */
 export const KeptFile = z.object({
@@ -25,7 +26,7 @@ const Base = z.object({
 
 export const OutboxItem = z.discriminatedUnion('kind', [
   Base.extend({ kind: z.literal('drive'), convoyId: z.string().nullable(), distanceM: z.number() }),
-  Base.extend({ kind: z.literal('post'), post: PostDetails.omit({ id: true }) }),
+  Base.extend({ kind: z.literal('post'), post: StoredPost }),
   Base.extend({
     kind: z.literal('message'),
     threadId: z.string(),

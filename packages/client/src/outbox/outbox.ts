@@ -3,7 +3,7 @@ import pLimit from 'p-limit';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import { createApi } from '../api';
-import { FixChunks } from '../drive/fix-chunks';
+import { FixChunks } from '../storage/fix-chunks';
 import { describeError, isApiError, isTemporary, UnreachableError } from '../errors';
 import type { Ports, Unsubscribe } from '../ports';
 import type { Session } from '../session';
@@ -23,7 +23,7 @@ export interface OutboxState {
 }
 
 interface Dependencies {
-  ports: Pick<Ports, 'storage' | 'files' | 'clock' | 'fetch'>;
+  ports: Pick<Ports, 'storage' | 'files' | 'clock' | 'fetch' | 'log'>;
   session: Session;
   isOnline: () => boolean;
   /** Resolves once anything more urgent has gone. */
@@ -192,7 +192,7 @@ export class Outbox {
   private change(userId: string, edit: (items: OutboxItem[]) => OutboxItem[]): Promise<OutboxItem[]> {
     return this.inTurn(async () => {
       const stored = new StoredValue(this.deps.ports.storage, `outbox:${userId}`, z.array(OutboxItem));
-      const before = (await stored.read()) ?? [];
+      const before = (await stored.readOrSetAside(this.deps.ports.log.failure('read the outbox'))) ?? [];
       const items = edit(before);
       if (items !== before) await (items.length > 0 ? stored.write(items) : stored.remove());
       if (userId === this.owner?.userId) this.state.setState({ items });

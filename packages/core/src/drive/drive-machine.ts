@@ -50,13 +50,15 @@ export type DriveEvent =
   | { type: 'convoy-over'; convoyId: string; ending: ConvoyEnding; hadStarted: boolean; etaS: number | null }
   /** `carried-on` makes a solo drive of the guidance that went on after End. */
   | { type: 'solo-started' | 'carried-on' | 'stopped' }
-  | { type: 'published' | 'withdrawn' | 'summary-seen' | 'time-passed' }
+  /** The server refused a position, or has dropped the last one. */
+  | { type: 'held-elsewhere' | 'withdrawn'; convoyId: string }
+  | { type: 'published' | 'dismissed' | 'time-passed' }
   | { type: 'fixes'; fixes: readonly Fix[] }
   | { type: 'access'; access: LocationAccess }
   | { type: 'display'; isConnected: boolean }
   | { type: 'step'; step: DriveStep; hasFailed: boolean };
 
-type ConvoyEvent = Extract<DriveEvent, { convoy: ConvoyFacts }>;
+export type ConvoyEvent = Extract<DriveEvent, { convoy: ConvoyFacts }>;
 
 /** The phone's one drive after an event. `now` is on the phone's clock. */
 export function nextDriveState(before: DriveState, event: DriveEvent, now: number): DriveState {
@@ -96,10 +98,16 @@ function apply(state: DriveState, event: DriveEvent, now: number): DriveState {
     case 'stopped':
       return { ...state, own: null };
     case 'published':
+      return withMembership(state, { mayBeSeen: true });
+    case 'held-elsewhere':
     case 'withdrawn':
-      return withMembership(state, { mayBeSeen: event.type === 'published' });
-    case 'summary-seen':
-      return { ...state, lastConvoy: null };
+      if (event.convoyId !== state.membership?.convoyId) return state;
+      return withMembership(state, {
+        mayBeSeen: false,
+        isHeldElsewhere: state.membership.isHeldElsewhere || event.type === 'held-elsewhere',
+      });
+    case 'dismissed':
+      return { ...state, lastConvoy: null, own: state.own?.kind === 'alone' ? null : state.own };
     case 'time-passed':
       return state;
     case 'fixes': {
@@ -129,7 +137,11 @@ function withMembership(state: DriveState, changes: Partial<Membership>): DriveS
 }
 
 /** Whether another convoy takes the place of the one that this phone is in. */
-function displaces({ membership, readiedIds }: DriveState, { type, convoy }: ConvoyEvent, now: number): boolean {
+function displaces(
+  { membership, readiedIds }: DriveState,
+  { type, convoy }: ConvoyEvent,
+  now: number,
+): boolean {
   const isActive = convoy.stage === 'active';
   if (type === 'took-over') return true;
   if (type === 'not-ready' || isDrivenHere(membership)) return false;
@@ -143,18 +155,18 @@ function displaces({ membership, readiedIds }: DriveState, { type, convoy }: Con
 
 function takeConvoy(before: DriveState, event: ConvoyEvent, now: number): DriveState {
   const { type, convoy } = event;
-  const isOurs = before.membership?.convoyId === convoy.id;
-  if (!isOurs && !displaces(before, event, now)) return before;
-  const old: Membership = (isOurs && before.membership) || {
-    ...{ convoyId: convoy.id, name: convoy.name, stage: convoy.stage },
-    ...{ readyUntil: null, setOffAt: null, stopAt: null },
-    ...{ isPassenger: false, isPaused: false, isHeldElsewhere: false, mayBeSeen: false },
-  };
   const isTap = type === 'ready' || type === 'set-off' || type === 'took-over';
   const readiedIds =
     isTap && !before.readiedIds.includes(convoy.id)
       ? [...before.readiedIds, convoy.id].slice(-MAX_READIED_IDS)
       : before.readiedIds;
+  const isOurs = before.membership?.convoyId === convoy.id;
+  if (!isOurs && !displaces(before, event, now)) return { ...before, readiedIds };
+  const old: Membership = (isOurs && before.membership) || {
+    ...{ convoyId: convoy.id, name: convoy.name, stage: convoy.stage },
+    ...{ readyUntil: null, setOffAt: null, stopAt: null },
+    ...{ isPassenger: false, isPaused: false, isHeldElsewhere: false, mayBeSeen: false },
+  };
   const isActive = convoy.stage === 'active';
   const setOffAt = type === 'not-ready' ? null : (old.setOffAt ?? (type === 'set-off' ? now : null));
   const isWaitOver = isActive || setOffAt !== null || type === 'not-ready';
@@ -205,6 +217,10 @@ function expire(before: DriveState, now: number): DriveState {
   const { own, membership } = before;
   const state = own && now >= own.stopAt ? { ...before, own: null } : before;
   if (now >= (membership?.stopAt ?? Infinity))
-    return endConvoy(state, { ending: 'expired', hadStarted: membership?.stage === 'active', etaS: null }, now);
+    return endConvoy(
+      state,
+      { ending: 'expired', hadStarted: membership?.stage === 'active', etaS: null },
+      now,
+    );
   return now >= (membership?.readyUntil ?? Infinity) ? withMembership(state, { readyUntil: null }) : state;
 }

@@ -23,7 +23,12 @@ export interface Reading extends Motion {
 }
 
 /** Null for a fix that is too coarse, or is overtaken. `serverOffsetMs` added to `now` gives the server's time. */
-export function nextReading(last: Reading | null, fix: Fix, now: number, serverOffsetMs: number): Reading | null {
+export function nextReading(
+  last: Reading | null,
+  fix: Fix,
+  now: number,
+  serverOffsetMs: number,
+): Reading | null {
   if (!isShareable(fix) || (last && !supersedes(fix.ts, last.fix.ts, last.heardAt, now))) return null;
   const { speedMps, heading } = motionOf(fix, last?.baseline ?? null);
   // A fix may be dated by the satellites, which the server's clock follows and a phone's may not.

@@ -122,7 +122,9 @@ function move(trip: Trip, fix: Fix): Trip {
 function noteJoined(trip: Trip): Trip {
   const { navigation, place } = trip;
   const isOnPlan = navigation.alongM >= place.joinOwnM && navigation.offM <= OFF_ROUTE_M;
-  return isOnPlan && place.dueStopIndex !== null ? { ...trip, place: { ...place, dueStopIndex: null } } : trip;
+  return isOnPlan && place.dueStopIndex !== null
+    ? { ...trip, place: { ...place, dueStopIndex: null } }
+    : trip;
 }
 
 function askAgain(before: Trip): Trip {

@@ -6,12 +6,14 @@ import { useShallow } from 'zustand/react/shallow';
 import { carPresenter, driver } from '@/driver';
 import { AlertSheet } from '@/features/convoy/AlertSheet';
 import { ConvoyStrip } from '@/features/convoy/ConvoyStrip';
+import { LastConvoyNotice } from '@/features/convoy/LastConvoyNotice';
 import { GroupReadings } from '@/features/convoy/LiveView';
 import { SharingBadge } from '@/features/convoy/SharingBadge';
 import { Bulletins, ConnectionNotice, SharingProblem } from '@/features/convoy/notices';
 import { SoloBadge, stopDrive, StorageNotice } from '@/features/drive/RecordScreen';
 import { GpsNotice, LiveFigures } from '@/features/drive/SoloParts';
 import { DriveLayout, MapButton } from '@/features/navigation/DriveLayout';
+import { Readings } from '@/features/navigation/Readings';
 import { DriveKey, MuteKey, TalkKey, VoiceNotice } from '@/features/voice/VoiceControls';
 import { attempt, goBack, Text } from '@/ui';
 import { CarSearch } from './CarSearch';
@@ -31,7 +33,8 @@ export function CarScreen(): ReactNode {
     carPresenter.state,
     useShallow((state) => ({ convoy: state.convoy, course: state.course })),
   );
-  const isSolo = useStore(driver.solo.state, ({ isActive }) => isActive);
+  const phase = useStore(driver.drive.state, (state) => state.phase);
+  const isSolo = phase === 'solo';
   const [sheet, setSheet] = useState<'search' | 'alert' | null>(null);
   useEffect(() => carPresenter.connect(), []);
   const search = { icon: 'magnify', label: 'Search', onPress: () => setSheet('search') } as const;
@@ -39,6 +42,7 @@ export function CarScreen(): ReactNode {
     <>
       <ConnectionNotice />
       <StorageNotice />
+      <LastConvoyNotice />
       {isSolo && <GpsNotice />}
       {convoy && <SharingProblem convoy={convoy} />}
       {convoy && <VoiceNotice />}
@@ -60,7 +64,7 @@ export function CarScreen(): ReactNode {
         <DriveKey
           icon="record-circle-outline"
           label="Record"
-          onPress={() => attempt(driver.solo.start(course))}
+          onPress={() => attempt(driver.drive.carryOn())}
         />
       )}
     </>
@@ -86,7 +90,7 @@ export function CarScreen(): ReactNode {
           </Text>
         </View>
       )}
-      {convoy ? <CarStrip convoy={convoy} /> : isSolo && <LiveFigures />}
+      {convoy ? <CarStrip convoy={convoy} /> : isSolo ? <LiveFigures /> : phase === 'alone' && <Readings />}
       {sheet === 'search' && <CarSearch onClose={() => setSheet(null)} />}
       {sheet === 'alert' && convoy && <AlertSheet convoy={convoy} onClose={() => setSheet(null)} />}
     </DriveLayout>

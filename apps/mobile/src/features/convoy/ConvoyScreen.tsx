@@ -24,6 +24,11 @@ export function useOpenConvoy(id: string): Pick<ChannelState, 'convoy' | 'closed
 export function ConvoyScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { convoy, closed } = useOpenConvoy(id);
+  const hasSetOff = useStore(
+    driver.drive.state,
+    ({ membership }) => membership?.convoyId === id && membership.setOffAt !== null,
+  );
+  const ending = useStore(driver.drive.state, ({ lastConvoy }) => lastConvoy?.id === id && lastConvoy.ending);
   const invites = useQuery(
     queries.convoys.invites.queryOptions({
       input: { limit: 100 },
@@ -34,21 +39,22 @@ export function ConvoyScreen(): ReactNode {
   );
   const invite = closed === 'not-allowed' && invites.data?.items.find((each) => each.id === id);
   if (invite) return <Redirect href={`/join/${invite.code}`} />;
-  if (closed === 'left' || convoy?.state === 'ended' || convoy?.role === 'left')
-    return <ConvoySummary id={id} known={convoy} />;
+  if (closed === 'left' || closed === 'removed' || convoy?.state === 'ended' || convoy?.role === 'left')
+    return <ConvoySummary id={id} known={convoy} wasRemoved={closed === 'removed'} />;
   if (closed && !invites.isLoading) {
-    const title = closed === 'removed' ? 'You were removed from this convoy' : 'Not allowed';
     return (
       <Screen title={convoy?.name ?? 'Convoy'}>
         <EmptyState
           icon="account-off-outline"
-          title={title}
+          title="Not allowed"
           message="You are not in this convoy, and your location is not being shared with it."
           actions={[{ label: 'Done', onPress: goBack }]}
         />
       </Screen>
     );
   }
+  // The app was opened again with no signal.
+  if (!convoy && ending) return <ConvoySummary id={id} known={null} wasRemoved={ending === 'removed'} />;
   if (!convoy || closed) {
     return (
       <Screen title="Convoy">
@@ -57,5 +63,9 @@ export function ConvoyScreen(): ReactNode {
       </Screen>
     );
   }
-  return convoy.state === 'lobby' ? <LobbyView convoy={convoy} /> : <LiveView convoy={convoy} />;
+  return convoy.state === 'lobby' && !hasSetOff ? (
+    <LobbyView convoy={convoy} />
+  ) : (
+    <LiveView convoy={convoy} />
+  );
 }

@@ -1,6 +1,9 @@
+import { ownWishesIn } from '@convoy/client';
 import type { Convoy } from '@convoy/contract';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
 import { useUnits } from '@/data';
 import { driver } from '@/driver';
 import { CourseMap } from '@/features/map/CourseMap';
@@ -14,6 +17,7 @@ import {
   formatDay,
   goBack,
   IconButton,
+  layout,
   Menu,
   Row,
   Screen,
@@ -35,11 +39,15 @@ export function LobbyView({ convoy }: { convoy: Convoy }): ReactNode {
   const course = useCourse(convoy);
   const [isEditing, setEditing] = useState(false);
   const isLeader = convoy.role === 'leader';
-  const go = async (): Promise<void> => {
-    await (isLeader ? driver.convoy.start(id) : driver.convoy.setReady(id, !own?.isReady));
-    if (!own?.isPassenger && (isLeader || !own?.isReady)) await askForLocation();
-  };
-  const isUndoing = !isLeader && own?.isReady;
+  const isReady = useStore(
+    driver.convoy.unsent,
+    ({ actions }) => ownWishesIn(convoy, own?.userId ?? '', actions).isReady,
+  );
+  const isOffline = useStore(driver.live.state, ({ status }) => status === 'reconnecting');
+  const goWith = (action: Promise<void>): void =>
+    attempt(action.then(() => (own?.isPassenger ? undefined : askForLocation())));
+  const maySetOff = !isLeader && isReady && !own?.isPassenger;
+  const setOff = (): void => goWith(driver.convoy.setOff(id));
   const actions = (
     <>
       <IconButton icon="message-outline" label="Chat" onPress={() => router.push(`/threads/${id}`)} />
@@ -47,6 +55,8 @@ export function LobbyView({ convoy }: { convoy: Convoy }): ReactNode {
         title={convoy.name}
         actions={[
           isLeader && { label: 'Change the route', icon: 'map-marker-path', onPress: () => setEditing(true) },
+          // The leader may be the one with no signal.
+          maySetOff && { label: 'Set off before Start', icon: 'navigation', onPress: setOff },
           {
             label: 'Route sheet',
             icon: 'printer-outline',
@@ -69,18 +79,32 @@ export function LobbyView({ convoy }: { convoy: Convoy }): ReactNode {
       />
     </>
   );
-  const footer = (
-    <Button
-      kind={isUndoing ? 'secondary' : 'primary'}
-      label={isLeader ? 'Start' : isUndoing ? 'Not ready' : 'I’m ready'}
-      onPress={() => attempt(go())}
-    />
+  const footer = isLeader ? (
+    <Button label="Start" onPress={() => goWith(driver.convoy.start(id))} />
+  ) : isReady ? (
+    <View style={layout.row}>
+      <Button
+        kind="secondary"
+        label="Not ready"
+        style={layout.fill}
+        onPress={() => attempt(driver.convoy.setReady(id, false))}
+      />
+      {maySetOff && isOffline && (
+        <Button icon="navigation" label="Set off" style={layout.fill} onPress={setOff} />
+      )}
+    </View>
+  ) : (
+    <Button label="I’m ready" onPress={() => goWith(driver.convoy.setReady(id, true))} />
   );
   return (
     <Screen title={convoy.name} actions={actions} footer={footer}>
       <ConnectionNotice />
       <BlockedNotice convoy={convoy} />
-      <Text muted>Nobody sees anyone’s location until Start.</Text>
+      <Text muted>
+        {isOffline
+          ? 'You can set off with no signal. Directions and recording begin at once, and sharing when Start comes through.'
+          : 'Nobody sees anyone’s location until Start.'}
+      </Text>
       <Invite convoy={convoy} />
       <Members convoy={convoy} />
       {course && <CourseMap {...course} />}

@@ -22,7 +22,7 @@ const describeAbsence = (absence: Absence): string =>
 /** Counts the cars at the stop or finish where this one is, and once it has stopped names the missing. A tap lists them all. */
 export function RollCallCard({ convoy }: { convoy: Convoy }): ReactNode {
   const rollCall = useStore(driver.runDay.state, (state) => state.rollCall);
-  const isOwnConvoy = useStore(driver.convoy.sharing, ({ convoyId }) => convoyId === convoy.id);
+  const isOwnConvoy = useStore(driver.drive.state, ({ convoyId }) => convoyId === convoy.id);
   const isAtTheWheel = useIsAtTheWheel();
   const [isOpen, setOpen] = useState(false);
   if (!rollCall || !isOwnConvoy) return null;

@@ -97,8 +97,8 @@ function AudienceList({ convoy, members }: { convoy: Convoy; members: Person[] }
 export function SharingBadge({ convoy, isBrief }: { convoy: Convoy; isBrief?: boolean }): ReactNode {
   const user = useUser();
   const [isOpen, setOpen] = useState(false);
-  const { convoyId, status, access } = useStore(driver.convoy.sharing);
-  const hasLink = useStore(driver.watchLink.state, ({ link }) => link !== null);
+  const { convoyId, status, access, membership } = useStore(driver.drive.state);
+  const hasLink = useStore(driver.watchLink.state, ({ link, isRevoking }) => link !== null || isRevoking);
   const members = convoy.members
     .filter((member) => isAboard(member.status) && member.userId !== user.id && !member.isBlocked)
     .map(({ person }) => person);
@@ -113,11 +113,16 @@ export function SharingBadge({ convoy, isBrief }: { convoy: Convoy; isBrief?: bo
   ]
     .filter(Boolean)
     .join(', ');
-  const notSharing = isPaused
-    ? 'Paused. Nobody sees you.'
-    : status === 'other-device'
-      ? 'Seen from your other device.'
-      : 'Nobody sees you.';
+  const hasSetOff = convoyId === convoy.id && status === 'set-off';
+  const describeNotSharing = (): string => {
+    if (convoyId === convoy.id && membership?.mayBeSeen)
+      return isPaused ? 'Paused. This phone has stopped sending.' : 'This phone has stopped sending.';
+    if (convoy.members.some(({ userId, isVisible }) => userId === user.id && isVisible))
+      return convoy.drive === 'other-device'
+        ? 'Seen from your other device.'
+        : 'This phone has stopped sending.';
+    return isPaused ? 'Paused. Nobody sees you.' : hasSetOff ? 'Nobody sees you yet.' : 'Nobody sees you.';
+  };
   const leave = (): void => attempt(driver.convoy.leave(convoy.id));
   return (
     <Badge
@@ -125,11 +130,11 @@ export function SharingBadge({ convoy, isBrief }: { convoy: Convoy; isBrief?: bo
       words={
         isSharing
           ? `Seen by ${audience}${access === 'foreground' && !isBrief ? ', while the app is open' : ''}`
-          : notSharing
+          : describeNotSharing()
       }
       onPress={isSharing ? () => setOpen(true) : undefined}
     >
-      {(isSharing || isPaused) && (
+      {(isSharing || isPaused || hasSetOff) && (
         <IconButton
           icon={isPaused ? 'play' : 'pause'}
           label={isPaused ? 'Resume' : 'Pause'}

@@ -5,36 +5,47 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { driver } from '@/driver';
 import { SoloBadge } from '@/features/drive/RecordScreen';
-import { AtTheWheel, IconButton, layout, SPACE, useColors } from '@/ui';
+import { AtTheWheel, attempt, IconButton, layout, SPACE, useColors } from '@/ui';
+import { LastConvoyNotice } from './LastConvoyNotice';
 import { SharingBadge } from './SharingBadge';
 
-/** Keeps who can see you on screen after the system's Back, or a link, has led away from the drive. */
+/** Keeps who can see you on screen after the system's Back, or a link, has led away from the drive. Afterwards it offers the Summary. */
 export function SharingBar(): ReactNode {
   const colors = useColors();
-  const { convoyId, status } = useStore(driver.convoy.sharing);
-  const isSolo = useStore(driver.solo.state, ({ isActive }) => isActive);
+  const { convoyId, phase, lastConvoy } = useStore(driver.drive.state);
+  const isSolo = phase === 'solo';
+  const isDriving = isSolo || phase === 'convoy';
   const pathname = usePathname();
-  const path = isSolo
-    ? '/drives/record'
-    : convoyId && (status === 'sharing' || status === 'paused')
-      ? (`/convoys/${convoyId}` as const)
-      : null;
+  const shownId = isDriving ? convoyId : lastConvoy?.id;
+  const path = isSolo ? '/drives/record' : shownId && (`/convoys/${shownId}` as const);
   if (!path || pathname === path || pathname === '/car') return null;
   return (
     <SafeAreaView edges={['bottom', 'left', 'right']} style={{ backgroundColor: colors.background }}>
       <View style={[layout.column, layout.row, styles.bar]}>
         <View style={layout.fill}>
-          <AtTheWheel value>
-            {convoyId && !isSolo ? <ConvoyBadge convoyId={convoyId} /> : <SoloBadge />}
-          </AtTheWheel>
+          {isDriving ? (
+            <AtTheWheel value>
+              {convoyId && !isSolo ? <ConvoyBadge convoyId={convoyId} /> : <SoloBadge />}
+            </AtTheWheel>
+          ) : (
+            <LastConvoyNotice />
+          )}
         </View>
-        <IconButton
-          icon="navigation"
-          color="onPrimary"
-          label={isSolo ? 'Back to the drive' : 'Back to the convoy'}
-          style={{ backgroundColor: colors.primary }}
-          onPress={() => router.navigate(path)}
-        />
+        {isDriving ? (
+          <IconButton
+            icon="navigation"
+            color="onPrimary"
+            label={isSolo ? 'Back to the drive' : 'Back to the convoy'}
+            style={{ backgroundColor: colors.primary }}
+            onPress={() => router.navigate(path)}
+          />
+        ) : (
+          <IconButton
+            icon="close"
+            label={phase === 'alone' ? 'Stop the directions' : 'Dismiss'}
+            onPress={() => attempt(driver.drive.dismissLastConvoy())}
+          />
+        )}
       </View>
     </SafeAreaView>
   );

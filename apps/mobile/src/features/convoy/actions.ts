@@ -46,11 +46,11 @@ export function confirmBackgroundUse(): Promise<boolean> {
 }
 
 export async function askForBackground(): Promise<void> {
-  if (await confirmBackgroundUse()) await driver.convoy.requestLocation('background');
+  if (await confirmBackgroundUse()) await driver.drive.requestLocation('background');
 }
 
 export async function askForLocation(): Promise<void> {
-  if ((await driver.convoy.requestLocation('foreground')) === 'foreground' && CAN_TRACK_IN_BACKGROUND)
+  if ((await driver.drive.requestLocation('foreground')) === 'foreground' && CAN_TRACK_IN_BACKGROUND)
     await askForBackground();
 }
 

@@ -1,6 +1,5 @@
-import type { SharingStatus } from '@convoy/client';
 import { ALERT_WORDS, type Convoy, isAboard } from '@convoy/contract';
-import { MINUTE_MS, SECOND_MS } from '@convoy/core';
+import { MINUTE_MS, SECOND_MS, type SharingStatus } from '@convoy/core';
 import type { ComponentProps, ReactNode } from 'react';
 import { Linking, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -68,16 +67,36 @@ export function Bulletins({ convoy }: { convoy: Convoy }): ReactNode {
 
 /** Why this phone is not sharing, or shares only while the app is open. */
 export function SharingProblem({ convoy }: { convoy: Convoy }): ReactNode {
-  const { convoyId, status, access } = useStore(driver.convoy.sharing);
+  const { convoyId, status, access } = useStore(driver.drive.state);
   const allow = { label: 'Allow', onPress: () => attempt(askForLocation()) };
   const settings = CAN_TRACK_IN_BACKGROUND
     ? { label: 'Settings', onPress: () => attempt(Linking.openSettings()) }
     : undefined;
   const takeOver = { label: 'Use this one', onPress: () => attempt(driver.convoy.takeOver(convoy.id)) };
+  const notHere = { message: 'This phone is not sharing with this convoy.', action: takeOver };
+  const toLobby = { label: 'Lobby', onPress: () => attempt(driver.convoy.setReady(convoy.id, false)) };
+  const isOffline = useStore(driver.live.state, (live) => live.status === 'reconnecting');
+  const isStarting = useStore(driver.convoy.unsent, ({ actions }) =>
+    actions.some(({ type }) => type === 'start'),
+  );
+  // With no Start waiting, the lead has passed to a member who had set off.
+  const start = { label: 'Start', onPress: () => attempt(driver.convoy.start(convoy.id)) };
+  const leaderSetOff = !isStarting
+    ? { message: 'The convoy has yet to start.', action: start }
+    : isOffline
+      ? { message: 'The convoy starts for the others once you have a signal.' }
+      : undefined;
   const notices: Partial<Record<SharingStatus, ComponentProps<typeof Notice>>> = {
     waiting: { message: 'Waiting for the leader to let you in.' },
-    'no-convoy': { message: 'This phone is not sharing with this convoy.', action: takeOver },
-    'other-device': { message: 'Another of your devices is sharing.', action: takeOver },
+    'no-convoy': notHere,
+    'other-device':
+      convoy.drive === 'free'
+        ? notHere
+        : { message: 'Another of your devices is sharing.', action: takeOver },
+    'set-off':
+      convoy.role === 'leader'
+        ? leaderSetOff
+        : { message: 'Sharing begins once the leader’s Start comes through.', action: toLobby },
     'needs-permission': {
       title: 'Sharing needs your location',
       message: 'You can watch without it.',

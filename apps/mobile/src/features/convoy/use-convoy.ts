@@ -10,9 +10,7 @@ import { driver } from '@/driver';
 /** The convoy's destination and plan: from the phone if it is in the convoy, and otherwise from the server. */
 export function useCourse(convoy: Convoy): Course | null {
   const key = courseKeyOf(convoy);
-  const saved = useStore(driver.course.state, (state) =>
-    state.saved?.key === key ? state.saved.course : null,
-  );
+  const saved = useStore(driver.convoy.kept, ({ courses }) => courses[key]);
   const mayFetch = !saved && convoy.hasPlan && convoy.role !== 'waiting';
   const plan = useQuery({
     queryKey: ['convoy-plan', key],

@@ -126,7 +126,9 @@ export function DriveMenu({ drive, onDeleted }: { drive: Drive; onDeleted: () =>
     )
       return;
     await driver.api.drives.delete({ id: drive.id });
-    driver.recorder.state.setState({ finished: null });
+    driver.recorder.state.setState(({ finished }) => ({
+      finished: finished.filter(({ id }) => id !== drive.id),
+    }));
     onDeleted();
     await Promise.all([driver.session.refreshUser(), refresh(queries.drives.key())]);
   };

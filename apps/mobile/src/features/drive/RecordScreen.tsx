@@ -1,5 +1,5 @@
 import { describeError } from '@convoy/client';
-import { distanceForXp, formatDistance, levelForXp, xpForLevel } from '@convoy/core';
+import { distanceForXp, formatDistance, type LatLon, levelForXp, type Route, xpForLevel } from '@convoy/core';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
@@ -12,12 +12,14 @@ import { Badge, WatchLinkControls } from '@/features/convoy/SharingBadge';
 import { confirmBackgroundUse } from '@/features/convoy/actions';
 import { type CourseDraft, CourseField } from '@/features/navigation/CourseField';
 import { DriveLayout, MapButton } from '@/features/navigation/DriveLayout';
+import { OfflineRow, useSpareRoute } from '@/features/navigation/OfflineStatus';
+import { SOLO_MAP } from '@/features/navigation/offline-maps';
 import { CAN_TRACK_IN_BACKGROUND } from '@/platform/location';
 import { attempt, Button, Notice, Row, Screen, Section, Sheet, SPACE, Text } from '@/ui';
-import { GpsNotice, LiveFigures } from './SoloParts';
+import { GpsNotice, LiveFigures, SkipNotice } from './SoloParts';
 
 export function StorageNotice(): ReactNode {
-  const isFull = useStore(driver.recorder.state, (state) => state.isStorageFull);
+  const isFull = useStore(driver.drive.state, ({ failing }) => failing.some((step) => step !== 'gps'));
   return isFull ? (
     <Notice
       tone="error"
@@ -28,22 +30,27 @@ export function StorageNotice(): ReactNode {
 }
 
 async function askForSoloBackground(): Promise<void> {
-  if (await confirmBackgroundUse()) await driver.solo.requestBackground();
+  if (await confirmBackgroundUse()) await driver.drive.requestLocation('background');
 }
 
 export async function stopDrive(): Promise<void> {
   const { recording } = driver.recorder.state.getState();
-  await driver.solo.stop();
+  await driver.drive.stop();
   if (recording) router.replace(`/drives/${recording.id}`);
 }
 
 export function SoloBadge(): ReactNode {
   const [isOpen, setOpen] = useState(false);
-  const hasLink = useStore(driver.watchLink.state, ({ link }) => link !== null);
-  const isForegroundOnly = useStore(driver.solo.state, ({ access }) => access === 'foreground');
-  const words = `${hasLink ? 'Seen by your watch link' : 'Nobody sees you'}. Recording${isForegroundOnly ? ' while the app is open' : ''}.`;
+  const { link, isRevoking } = useStore(driver.watchLink.state);
+  const isForegroundOnly = useStore(driver.drive.state, ({ access }) => access === 'foreground');
+  const audience = link
+    ? 'Seen by your watch link.'
+    : isRevoking
+      ? 'This phone has stopped sending.'
+      : 'Nobody sees you.';
+  const words = `${audience} ${isForegroundOnly ? 'Recording while the app is open.' : 'Recording.'}`;
   return (
-    <Badge isSeen={hasLink} words={words} onPress={() => setOpen(true)}>
+    <Badge isSeen={link !== null} words={words} onPress={() => setOpen(true)}>
       <Sheet title="Who can see you" isOpen={isOpen} onClose={() => setOpen(false)}>
         <WatchLinkControls convoyId={null} />
       </Sheet>
@@ -53,12 +60,13 @@ export function SoloBadge(): ReactNode {
 
 function SoloView(): ReactNode {
   const course = useStore(driver.guidance.state, (state) => state.course);
-  const isForegroundOnly = useStore(driver.solo.state, ({ access }) => access === 'foreground');
+  const isForegroundOnly = useStore(driver.drive.state, ({ access }) => access === 'foreground');
   const [isSearching, setSearching] = useState(false);
   const notices = (
     <>
       <StorageNotice />
       <GpsNotice />
+      <SkipNotice />
       {isForegroundOnly && CAN_TRACK_IN_BACKGROUND && (
         <Notice
           tone="warning"
@@ -85,14 +93,22 @@ function SoloView(): ReactNode {
   );
 }
 
+async function routeFromHere(to: LatLon): Promise<Route | null> {
+  const from = await driver.tracking.locate();
+  return from && driver.api.geo.route({ from, to });
+}
+
 export function RecordScreen(): ReactNode {
-  const isActive = useStore(driver.solo.state, (state) => state.isActive);
+  const isActive = useStore(driver.drive.state, ({ phase }) => phase === 'solo');
   const { xp, units } = useUser();
   const [draft, setDraft] = useState<CourseDraft>({ destination: null, plan: null });
+  const { destination, plan } = draft;
+  const spare = useSpareRoute(destination, destination && !plan ? () => routeFromHere(destination) : null);
+  const course = destination && { destination, plan, spare: plan ? null : spare.data };
   const start = useMutation({
     async mutationFn() {
-      await driver.solo.start(draft.destination && { destination: draft.destination, plan: draft.plan });
-      if (CAN_TRACK_IN_BACKGROUND && driver.solo.state.getState().access === 'foreground')
+      await driver.drive.startSolo(course);
+      if (CAN_TRACK_IN_BACKGROUND && driver.drive.state.getState().access === 'foreground')
         await askForSoloBackground();
     },
     onError: () => {},
@@ -116,6 +132,7 @@ export function RecordScreen(): ReactNode {
       <Text muted>Just drive, or add a destination for directions.</Text>
       <CourseField value={draft} onChange={setDraft} />
       <Section>
+        {course && <OfflineRow owner={SOLO_MAP} {...{ course, spare }} />}
         <Row
           icon="chevron-double-up"
           title={`${formatDistance(distanceForXp(xpForLevel(nextLevel) - xp), units)} to level ${nextLevel}`}

@@ -1,4 +1,4 @@
-import { formatStopwatch, measureDistance, measureSpeed, SECOND_MS } from '@convoy/core';
+import { formatStopwatch, isPrecise, measureDistance, measureSpeed, SECOND_MS } from '@convoy/core';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -16,13 +16,22 @@ function useIsGpsLost(): boolean {
 
 export function GpsNotice(): ReactNode {
   const isLost = useIsGpsLost();
-  const isAllowed = useStore(
-    driver.solo.state,
-    ({ access }) => access !== 'denied' && access !== 'approximate',
-  );
-  if (!isAllowed)
+  const { access, failing } = useStore(driver.drive.state);
+  if (access === 'off') return <Notice tone="error" title="Not recording" message="Turn Location on." />;
+  if (!isPrecise(access))
     return <Notice tone="error" title="Not recording" message="Allow precise location in your settings." />;
+  if (failing.includes('gps'))
+    return <Notice tone="error" title="Not recording" message="The GPS did not start." />;
   return isLost ? <Notice tone="warning" icon="crosshairs-off" title="Waiting for GPS" /> : null;
+}
+
+/** A lone car is led to each stop until it is on its plan, unless its driver says otherwise. */
+export function SkipNotice(): ReactNode {
+  const name = useStore(driver.guidance.state, ({ nextStop }) =>
+    nextStop?.isSkippable ? nextStop.name : null,
+  );
+  const action = { label: 'Skip', onPress: () => driver.guidance.skipStop() };
+  return name === null ? null : <Notice icon="map-marker" title={`Next stop: ${name}`} action={action} />;
 }
 
 export function LiveFigures(): ReactNode {

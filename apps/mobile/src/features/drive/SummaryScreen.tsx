@@ -1,5 +1,5 @@
 import type { Convoy } from '@convoy/contract';
-import { skipToken, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -22,6 +22,7 @@ import {
   Section,
   Text,
 } from '@/ui';
+import { ConvoyParts, useConvoyParts } from './ConvoyParts';
 import { DriveMenu, SavedReport, UnsentReport } from './DriveReport';
 import { nameOf, startOf } from './words';
 
@@ -45,8 +46,9 @@ function Actions({ driveId, isJustOver }: { driveId: string | undefined; isJustO
 
 export function DriveScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const finished = useStore(driver.recorder.state, (state) =>
-    state.finished?.id === id ? state.finished : null,
+  const finished = useStore(
+    driver.recorder.state,
+    (state) => state.finished.find((part) => part.id === id) ?? null,
   );
   const isQueued = useStore(driver.outbox.state, ({ items }) => items.some((item) => item.id === id));
   const query = useQuery(
@@ -85,10 +87,8 @@ export function DriveScreen(): ReactNode {
 
 /** For a car that End found still on the road. */
 function PrivateGuidance(): ReactNode {
-  useEffect(() => driver.course.guidePrivately(), []);
   const carryOn = async (): Promise<void> => {
-    await driver.solo.start(driver.guidance.state.getState().course);
-    driver.course.state.setState({ isPrivate: false });
+    await driver.drive.carryOn();
     router.replace('/drives/record');
   };
   return (
@@ -97,7 +97,7 @@ function PrivateGuidance(): ReactNode {
       <Notice
         icon="eye-off-outline"
         message="Your guidance goes on. Nobody sees you."
-        action={{ label: 'Stop', onPress: () => attempt(driver.course.stopGuiding()) }}
+        action={{ label: 'Stop', onPress: () => attempt(driver.drive.stop()) }}
       />
       <Button
         kind="secondary"
@@ -110,47 +110,51 @@ function PrivateGuidance(): ReactNode {
 }
 
 /** `known` is the convoy as this phone last saw it, which serves with no signal. */
-export function ConvoySummary({ id, known }: { id: string; known: Convoy | null }): ReactNode {
-  const fetched = useQuery(queries.convoys.get.queryOptions({ input: { id }, enabled: !known })).data;
-  const convoy = known ?? fetched;
-  const isPrivate = useStore(
-    driver.course.state,
-    (state) => state.isPrivate && state.saved?.key.startsWith(id),
-  );
-  const finished = useStore(driver.recorder.state, (state) =>
-    state.finished?.convoyId === id ? state.finished : null,
-  );
-  const isQueued = useStore(driver.outbox.state, ({ items }) =>
-    items.some((item) => item.id === finished?.id),
-  );
-  const listed = useQuery(queries.drives.list.queryOptions({ input: { convoyId: id } }));
-  // A drive whose dates fall outside the convoy's, by a wrong clock, is saved as a solo one.
-  const driveId = listed.data?.items[0]?.id ?? (finished?.isKept && !isQueued ? finished.id : undefined);
-  const drive = useQuery(
-    queries.drives.get.queryOptions({ input: driveId ? { id: driveId } : skipToken }),
+export function ConvoySummary({
+  id,
+  known,
+  wasRemoved,
+}: {
+  id: string;
+  known: Convoy | null;
+  wasRemoved: boolean;
+}): ReactNode {
+  const fetched = useQuery(
+    queries.convoys.get.queryOptions({ input: { id }, enabled: !known && !wasRemoved }),
   ).data;
+  const convoy = wasRemoved ? null : (known ?? fetched);
+  const last = useStore(driver.drive.state, ({ lastConvoy }) => (lastConvoy?.id === id ? lastConvoy : null));
+  const isGuided = useStore(driver.drive.state, ({ phase }) => phase === 'alone' && last !== null);
+  const isLeaveUnsent = useStore(driver.convoy.unsent, ({ actions }) =>
+    actions.some(({ type, convoyId }) => type === 'leave' && convoyId === id),
+  );
+  const parts = useConvoyParts(id);
+  const only = parts.saved.length === 1 && parts.unsent.length === 0 ? parts.saved[0] : undefined;
   const isFocused = useIsFocused();
-  const hasEnded = convoy?.state === 'ended';
+  const isOffered = last !== null && !isGuided && isFocused;
+  useEffect(() => (isOffered ? () => attempt(driver.drive.dismissLastConvoy()) : undefined), [isOffered]);
+  const hasEnded = convoy?.state === 'ended' || last?.ending === 'ended' || last?.ending === 'expired';
+  const ending = wasRemoved
+    ? 'You were removed from this convoy. Your location is no longer shared.'
+    : hasEnded
+      ? 'The convoy has ended. Your location is no longer shared.'
+      : isLeaveUnsent
+        ? 'You have left. This phone has stopped sending, and tells the convoy when it has a signal.'
+        : 'You have left. Your location is no longer shared.';
   return (
     <Screen
       title="Summary"
-      actions={drive && <DriveMenu drive={drive} onDeleted={goBack} />}
-      footer={<Actions driveId={isQueued ? undefined : drive?.id} isJustOver />}
+      actions={only && <DriveMenu drive={only} onDeleted={goBack} />}
+      footer={<Actions driveId={only?.id} isJustOver />}
     >
-      {isPrivate && isFocused && <PrivateGuidance />}
+      {isGuided && isFocused && <PrivateGuidance />}
       <View>
-        <Text variant="headlineLarge">{convoy?.name ?? 'Convoy'}</Text>
-        <Text
-          muted
-        >{`${hasEnded ? 'The convoy has ended' : 'You have left'}. Your location is no longer shared.`}</Text>
+        <Text variant="headlineLarge">
+          {(known ?? convoy ?? last)?.name ?? parts.saved[0]?.convoyName ?? 'Convoy'}
+        </Text>
+        <Text muted>{ending}</Text>
       </View>
-      {drive && !isQueued ? (
-        <SavedReport drive={drive} />
-      ) : finished ? (
-        <UnsentReport finished={finished} />
-      ) : (
-        listed.data && !driveId && <Notice message="No drive of yours was recorded in this convoy." />
-      )}
+      <ConvoyParts {...parts} />
       {convoy && convoy.role !== 'watcher' && (
         <Section>
           <Row icon="message-outline" title="Convoy chat" onPress={() => router.push(`/threads/${id}`)} />

@@ -1,4 +1,4 @@
-import { KeptFile, StoredValue } from '@convoy/client';
+import { KeptFile, StoredPost, StoredValue } from '@convoy/client';
 import { countCharacters, MAX_CAPTION_CHARACTERS, MAX_POST_PHOTOS, PostDetails } from '@convoy/contract';
 import { skipToken, useMutation, useQuery } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
@@ -29,7 +29,7 @@ import {
 } from '@/ui';
 import { DriveTrace } from './DriveTrace';
 
-const PostDraft = PostDetails.omit({ id: true }).extend({ caption: z.string(), files: z.array(KeptFile) });
+const PostDraft = StoredPost.extend({ files: z.array(KeptFile) });
 type PostDraft = z.output<typeof PostDraft>;
 
 const BLANK: PostDraft = { caption: '', files: [], isLocal: true };

@@ -5,6 +5,7 @@ import type { Feature } from 'geojson';
 import { type ReactNode, useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { queries, serverUrlOf } from '@/data';
+import { driver } from '@/driver';
 import { MapSurface } from '@/platform/map/MapSurface';
 import { overlayLayers } from '@/platform/map/overlay-layers';
 import type { MapHandle, MapSurfaceProps, Padding } from '@/platform/map/types';
@@ -46,6 +47,7 @@ export function MapView({
   const styleUrl = useMapStyleUrl();
   const layers = useMemo(() => overlayLayers(colors), [colors]);
   const [map, setMap] = useState<MapHandle | null>(null);
+  const [hasStyleFailed, setStyleFailed] = useState(false);
   const coverage = useQuery(queries.geo.coverage.queryOptions({ staleTime: MINUTE_MS })).data;
   const fictional = coverage?.regions.find(({ isFictional }) => isFictional);
   const hasOnlyFiction = coverage?.regions.every(({ isFictional }) => isFictional);
@@ -55,10 +57,20 @@ export function MapView({
   useEffect(() => map?.draw('route', lines), [map, lines]);
   useEffect(() => map?.draw('pins', pins), [map, pins]);
   useEffect(() => void showAll(), [map, fitKey]);
+  useEffect(
+    () =>
+      driver.live.on('welcome', () => {
+        setStyleFailed(false);
+        map?.retryTiles?.();
+      }),
+    [map],
+  );
   return (
     <View style={[styles.map, { backgroundColor: colors.surface }, style]}>
       <MapSurface
-        {...{ styleUrl, layers, isInteractive, ...events }}
+        styleUrl={hasStyleFailed ? null : styleUrl}
+        onStyleFailure={() => setStyleFailed(true)}
+        {...{ layers, isInteractive, ...events }}
         onReady={(handle) => {
           setMap(handle);
           onReady?.(handle);

@@ -1,71 +1,81 @@
-import { courseKeyOf } from '@convoy/client';
+import { type Course, courseKeyOf } from '@convoy/client';
 import type { Convoy } from '@convoy/contract';
-import { RouteLine } from '@convoy/core';
-import { useQuery } from '@tanstack/react-query';
-import { type ReactNode, useState } from 'react';
+import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { driver } from '@/driver';
-import { useMapStyleUrl } from '@/features/map/MapView';
-import { keepMapAlong } from '@/platform/map/offline-map';
 import { attempt, Row } from '@/ui';
+import { mappedRouteOf, useMapProgress, useOfflineMap } from './offline-maps';
 
-/** Downloads the route, its turns and the map along it, and says when the drive can do without a signal. */
-export function OfflineStatus({ convoy }: { convoy: Convoy }): ReactNode {
-  const styleUrl = useMapStyleUrl();
-  const key = courseKeyOf(convoy);
-  const hasCourse = useStore(driver.course.state, ({ saved }) => saved?.key === key);
-  const access = useStore(driver.convoy.sharing, (sharing) => sharing.access);
-  const [fraction, setFraction] = useState(0);
-  const download = useQuery({
-    queryKey: ['offline-course', key, styleUrl, access],
-    enabled: hasCourse,
+/** Fetches a route from where the phone is, and again when it is allowed to say where that is. */
+export function useSpareRoute<Result>(
+  key: unknown,
+  fetch: (() => Promise<Result>) | null,
+): UseQueryResult<Result> {
+  const access = useStore(driver.drive.state, (state) => state.access);
+  return useQuery({
+    queryKey: ['spare-route', key, access],
+    queryFn: fetch ?? skipToken,
     staleTime: Infinity,
     gcTime: 0,
     meta: { isSaved: false },
-    async queryFn() {
-      await driver.course.fetchSpare();
-      const { plan, spare } = driver.course.state.getState().saved?.course ?? {};
-      const route = plan?.route ?? spare;
-      // A direct line can cross a continent, and says nothing of where the road goes.
-      if (route && (route.kind === 'road' || plan?.isTrack))
-        await keepMapAlong(new RouteLine(route), styleUrl, setFraction);
-      return route?.kind ?? null;
-    },
   });
-  if (download.error && !download.isFetching)
-    return (
-      <Row
-        icon="cloud-alert"
-        title="Not ready offline"
-        subtitle="The map could not be downloaded. Tap to try again."
-        onPress={() => void download.refetch()}
-      />
+}
+
+/** Downloads the map along a course, and says when the drive can do without a signal. */
+export function OfflineRow({
+  owner,
+  course,
+  spare,
+}: {
+  owner: string;
+  course: Course | null;
+  spare: UseQueryResult<unknown>;
+}): ReactNode {
+  const map = useOfflineMap(owner, course);
+  const fraction = useMapProgress((all) => all[owner] ?? 0);
+  const isOffline = useStore(driver.live.state, ({ status }) => status === 'reconnecting');
+  const route = course?.plan?.route ?? course?.spare;
+  const step = route ? map : spare;
+  const notReady = (subtitle: string, onPress?: () => void): ReactNode => (
+    <Row icon="cloud-alert" title="Not ready offline" {...{ subtitle, onPress }} />
+  );
+  if (route && (map.data ?? !mappedRouteOf(course))) {
+    const subtitle =
+      route.kind === 'road'
+        ? 'Route, turns and map are on this phone.'
+        : 'The line is on this phone. There is no road data here, so it has no turns.';
+    return <Row icon="cloud-check-outline" color="secondary" title="Ready offline" subtitle={subtitle} />;
+  }
+  if (step.error && !step.isFetching)
+    return notReady(
+      route
+        ? 'The map could not be downloaded. Tap to try again.'
+        : 'The route could not be downloaded. Tap to try again.',
+      () => void step.refetch(),
     );
-  if (download.data === null)
-    return (
-      <Row
-        icon="cloud-outline"
-        title="Not ready offline"
-        subtitle="Your route starts where you are. Tap to use your location."
-        onPress={() => attempt(driver.convoy.requestLocation('foreground').then(() => download.refetch()))}
-      />
+  if (isOffline && !step.isFetching) return notReady('It downloads when there is a signal.');
+  if (!route && spare.isSuccess && !spare.isFetching)
+    return notReady('Your route starts where you are. Tap to use your location.', () =>
+      attempt(driver.drive.requestLocation('foreground').then(() => spare.refetch())),
     );
-  return download.data ? (
-    <Row
-      icon="cloud-check-outline"
-      color="secondary"
-      title="Ready offline"
-      subtitle={
-        download.data === 'road'
-          ? 'Route, turns and map are on this phone.'
-          : 'The line is on this phone. There is no road data here, so it has no turns.'
-      }
-    />
-  ) : (
+  return (
     <Row
       icon="cloud-download-outline"
       title="Downloading the route"
       subtitle={`${Math.floor(100 * fraction)}%`}
     />
+  );
+}
+
+export function OfflineStatus({ convoy }: { convoy: Convoy }): ReactNode {
+  const key = courseKeyOf(convoy);
+  const course = useStore(driver.convoy.kept, ({ courses }) => courses[key] ?? null);
+  const isUnstored = useStore(driver.convoy.kept, (state) => state.isUnstored);
+  const spare = useSpareRoute(key, course && (() => driver.convoy.fetchSpare(convoy).then(() => true)));
+  return isUnstored ? (
+    <Row icon="cloud-alert" title="Not ready offline" subtitle="This phone’s storage is full." />
+  ) : (
+    <OfflineRow owner={convoy.id} {...{ course, spare }} />
   );
 }

@@ -65,6 +65,7 @@ class CarSession {
     this.stops.push(
       this.presenter.state.subscribe((state, before) => {
         this.show(state);
+        if (state.farewell && !before.farewell) this.tell(state.farewell);
         if (state.problem && state.problem !== before.problem) this.tell(state.problem);
         if (state.bulletin && state.bulletin !== before.bulletin) this.tell(state.bulletin.text);
       }),

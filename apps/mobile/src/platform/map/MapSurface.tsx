@@ -11,7 +11,7 @@ import { type ReactNode, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { layerAbove } from './overlay-layers';
+import { BARE_STYLE, layerAbove } from './overlay-layers';
 import { type MapSurfaceProps, type Overlay, OVERLAYS } from './types';
 
 type Drawings = StoreApi<Record<Overlay, Feature[]>>;
@@ -48,6 +48,7 @@ export function MapSurface({
   layers,
   isInteractive,
   onReady,
+  onStyleFailure,
   onGesture,
   onSettle,
   onPressPin,
@@ -71,12 +72,13 @@ export function MapSurface({
     <NativeMap
       style={StyleSheet.absoluteFill}
       pointerEvents={isInteractive ? 'auto' : 'none'}
-      mapStyle={styleUrl}
+      mapStyle={styleUrl ?? BARE_STYLE}
       attribution={false}
       logo={false}
       compass={false}
       touchPitch={false}
       onDidFinishLoadingStyle={handOver}
+      onDidFailLoadingMap={onStyleFailure}
       onRegionWillChange={({ nativeEvent }) => nativeEvent.userInteraction && onGesture?.()}
       onRegionDidChange={({ nativeEvent }) => onSettle?.(nativeEvent)}
       onLongPress={({ nativeEvent: { lngLat } }) =>

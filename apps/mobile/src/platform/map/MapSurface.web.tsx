@@ -2,7 +2,8 @@ import { type Bounds, wrapDeg } from '@convoy/core';
 import type * as MapLibre from 'maplibre-gl';
 import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { EmptyState } from '@/ui';
-import { layerAbove } from './overlay-layers';
+import { log } from '../log';
+import { BARE_STYLE, layerAbove } from './overlay-layers';
 import { type MapHandle, type MapSurfaceProps, MAX_FIT_ZOOM, OVERLAYS } from './types';
 
 const LONG_PRESS_MS = 550;
@@ -35,7 +36,13 @@ function loadMapLibre(): Promise<typeof MapLibre> {
 }
 
 function handleOf(map: MapLibre.Map): MapHandle {
+  const failedSourceIds = new Set<string>();
+  map.on('error', (event) => 'sourceId' in event && failedSourceIds.add(String(event.sourceId)));
   return {
+    retryTiles() {
+      for (const id of failedSourceIds) map.refreshTiles(id);
+      failedSourceIds.clear();
+    },
     draw: (overlay, features) =>
       void map.getSource<MapLibre.GeoJSONSource>(overlay)?.setData({ type: 'FeatureCollection', features }),
     look: ({ center, durationMs = 0, ...camera }) =>
@@ -66,7 +73,7 @@ export function MapSurface(props: MapSurfaceProps): ReactNode {
       if (!isMounted || !container.current) return;
       const options = {
         container: container.current,
-        style: styleUrl,
+        style: styleUrl ?? BARE_STYLE,
         interactive: isInteractive,
         attributionControl: false,
         fadeDuration: 0,
@@ -82,8 +89,10 @@ export function MapSurface(props: MapSurfaceProps): ReactNode {
           bounds: created.getBounds().toArray().flat() as Bounds,
           zoom: created.getZoom(),
         });
-      // A missing tile leaves a blank square, which says all that there is to say.
-      created.on('error', () => {});
+      created.on('error', ({ error }) => {
+        log.note('load the map', error);
+        if (!created.getSource(OVERLAYS[0])) latest().onStyleFailure();
+      });
       created.on('style.load', () => {
         for (const overlay of OVERLAYS)
           created.addSource(overlay, {

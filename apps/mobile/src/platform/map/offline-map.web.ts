@@ -2,6 +2,8 @@ import { type RouteLine, tileAt, travel } from '@convoy/core';
 
 /** The service worker answers from this cache when the network does not. */
 const CACHE = 'route-map';
+/** Each owner's list of what it needs from that cache. */
+const LISTS = 'route-map-lists';
 const ZOOMS = [6, 7, 8, 9, 10, 11, 12, 13, 14];
 const LAST_WORLD_ZOOM = 8;
 const STEP_M = 400;
@@ -33,19 +35,45 @@ function addressesAlong(line: RouteLine, styleUrl: string): string[] {
   return [...paths].map((path) => `${maps}/${path}`);
 }
 
-/** Keeps the map along a route in the browser. The last route's is dropped only once this one's is whole. */
+const listUrlOf = (owner: string): string => new URL(`/${LISTS}/${owner}`, location.origin).href;
+
+async function listedAddresses(lists: Cache): Promise<Set<string>> {
+  const responses = await lists.matchAll();
+  return new Set((await Promise.all(responses.map((list) => list.json() as Promise<string[]>))).flat());
+}
+
+/** Changes the lists, and drops what none of them needs any more. */
+async function changeLists(change: (lists: Cache) => Promise<unknown>): Promise<void> {
+  const [cache, lists] = await Promise.all([caches.open(CACHE), caches.open(LISTS)]);
+  const before = await listedAddresses(lists);
+  await change(lists);
+  const after = await listedAddresses(lists);
+  for (const address of before) if (!after.has(address)) await cache.delete(address);
+}
+
+/** Keeps the map along a route in the browser. The owner's last map is dropped only once this one is whole. */
 export async function keepMapAlong(
+  owner: string,
   line: RouteLine,
   styleUrl: string,
   onProgress: (fraction: number) => void,
 ): Promise<void> {
   const cache = await caches.open(CACHE);
-  const wanted = new Set(addressesAlong(line, styleUrl));
-  const unwanted = (await cache.keys()).filter(({ url }) => !wanted.delete(url));
-  const missing = [...wanted];
+  const wanted = addressesAlong(line, styleUrl);
+  const held = new Set((await cache.keys()).map(({ url }) => url));
+  const missing = wanted.filter((address) => !held.has(address));
   while (missing.length > 0) {
     await cache.addAll(missing.splice(0, AT_ONCE));
-    onProgress(1 - missing.length / wanted.size);
+    onProgress(1 - missing.length / wanted.length);
   }
-  for (const request of unwanted) await cache.delete(request);
+  await changeLists((lists) => lists.put(listUrlOf(owner), new Response(JSON.stringify(wanted))));
+}
+
+/** What is on no list, from 0.1.0 or a download that broke off, stays until no map is wanted. */
+export async function dropMapsExcept(owners: readonly string[]): Promise<void> {
+  const kept = owners.map(listUrlOf);
+  await changeLists(async (lists) => {
+    for (const { url } of await lists.keys()) if (!kept.includes(url)) await lists.delete(url);
+  });
+  if (owners.length === 0) await caches.delete(CACHE);
 }

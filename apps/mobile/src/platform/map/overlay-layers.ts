@@ -132,7 +132,16 @@ export function overlayLayers(colors: Colors): OverlayLayer[] {
   ];
 }
 
+const LABELS_LAYER = 'road-names';
+
+/** For when the real style cannot be had: nothing but the layer that lines go under. */
+export const BARE_STYLE = {
+  version: 8 as const,
+  sources: {},
+  layers: [{ id: LABELS_LAYER, type: 'background' as const, paint: { 'background-opacity': 0 } }],
+};
+
 /** Lines go under the base map's labels, and all else on top. */
 export function layerAbove({ type }: OverlayLayer): string | undefined {
-  return type === 'line' ? 'road-names' : undefined;
+  return type === 'line' ? LABELS_LAYER : undefined;
 }

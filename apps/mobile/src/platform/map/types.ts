@@ -24,10 +24,14 @@ export interface MapHandle {
     durationMs?: number;
   }): void;
   fit(bounds: Bounds, padding: Padding): void;
+  /** Asks again for tiles that failed. The phones' library does so by itself. */
+  retryTiles?(): void;
 }
 
 export interface MapSurfaceProps {
-  styleUrl: string;
+  /** Null draws the overlays on nothing. */
+  styleUrl: string | null;
+  onStyleFailure: () => void;
   layers: OverlayLayer[];
   /** False for a picture inside a page that scrolls. */
   isInteractive: boolean;

@@ -76,6 +76,7 @@ export default defineWalk({
     'POST /convoys/{id}/alerts/{alertId}/heard': onConvoy(ABOARD, () => ({ alertId: randomUUID() })),
     'DELETE /convoys/{id}/called-stop/{stopId}': onConvoy(['leader'], () => ({ stopId: randomUUID() })),
     'PUT /convoys/{id}/me/visits': onConvoy(ABOARD, () => ({ visits: { '0:finish': 'here' } })),
+    'DELETE /convoys/{id}/positions': onConvoy(ABOARD),
     'POST /convoys/{id}/take-over': onConvoy(ABOARD),
     'POST /convoys/{id}/alerts': onConvoy(ABOARD, () => ({ alertId: randomUUID(), kind: 'fuel' })),
     'PATCH /convoys/{id}/me': onConvoy([...ABOARD, 'waiting'], () => ({ isReady: true })),

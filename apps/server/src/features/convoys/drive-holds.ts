@@ -42,6 +42,13 @@ export class DriveHolds {
     return roster;
   }
 
+  /** For a device that can no longer say where it is. It leaves another device's hold alone. */
+  async withdraw({ userId, sessionId }: Caller, convoyId: string): Promise<Roster> {
+    requireAboard(await this.deps.rosters.get(convoyId), userId);
+    await this.release(userId, { convoyId, sessionId });
+    return this.deps.rosters.get(convoyId);
+  }
+
   /** Null when another device got in first. */
   private async move(
     { userId, sessionId }: Caller,

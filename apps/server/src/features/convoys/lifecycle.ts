@@ -1,5 +1,5 @@
 import type { NewConvoy } from '@convoy/contract';
-import { DAY_MS, HOUR_MS } from '@convoy/core';
+import { CONVOY_LASTS_MS, DAY_MS, READY_LASTS_MS } from '@convoy/core';
 import { and, eq } from 'drizzle-orm';
 import { maySeeEvent, requireClubAdmin, requireClubMember } from '../../access/clubs';
 import { requireLeader } from '../../access/convoys';
@@ -18,7 +18,6 @@ import { convoyInvites, convoyMembers, convoyPlans, convoys } from '../../tables
 
 const FOUNDER_SEAT = 1;
 const LOBBY_LIFE_MS = 7 * DAY_MS;
-const DRIVE_LIFE_MS = 12 * HOUR_MS;
 const MAX_SCHEDULED_AHEAD_MS = 366 * DAY_MS;
 const CONVOYS_PER_ACCOUNT: Limit = { name: 'convoys-per-account', max: 100, windowMs: DAY_MS };
 
@@ -84,15 +83,21 @@ export class ConvoyLifecycle {
     });
   }
 
-  start(userId: string, convoyId: string): Promise<Roster> {
+  /** A Start that waited `ageMs` for a signal counts from its tap. */
+  start(userId: string, convoyId: string, ageMs = 0): Promise<Roster> {
     const { clock, rosters, hooks } = this.deps;
     return rosters.change(convoyId, async (before) => {
       requireLeader(before, userId);
       requireNotEnded(before);
       if (before.details.state === 'active') return;
-      const startedAt = clock.now();
-      const expiresAt = new Date(startedAt.getTime() + DRIVE_LIFE_MS);
+      const startedAt = new Date(clock.now().getTime() - Math.min(ageMs, LOBBY_LIFE_MS));
+      const expiresAt = new Date(startedAt.getTime() + CONVOY_LASTS_MS);
       await rosters.writeConvoy(convoyId, { state: 'active', startedAt, expiresAt });
+      if (ageMs >= CONVOY_LASTS_MS) return this.finish(before);
+      // Those who gave up waiting may be at home by now. A phone that did set off resumes by itself.
+      if (ageMs > READY_LASTS_MS)
+        for (const member of membersAboard(before).filter((each) => each.userId !== userId))
+          await rosters.writeMember(convoyId, member.userId, { isPaused: true });
       await this.expiries.enqueue({ convoyId, state: 'active' }, { at: expiresAt });
       const roster = await rosters.get(convoyId);
       await hooks.started.run({

@@ -22,7 +22,7 @@ export const convoyRoutes = {
     toConvoy(await services.convoys.membership.join(caller.userId, input, address), caller),
   ),
   start: route.start.handler(async ({ input, context: { services, caller } }) =>
-    toConvoy(await services.convoys.lifecycle.start(caller.userId, input.id), caller),
+    toConvoy(await services.convoys.lifecycle.start(caller.userId, input.id, input.ageMs), caller),
   ),
   end: route.end.handler(async ({ input, context: { services, caller } }) =>
     toConvoy(await services.convoys.lifecycle.end(caller.userId, input.id), caller),
@@ -81,6 +81,9 @@ export const convoyRoutes = {
   ),
   sendPosition: route.sendPosition.handler(({ input, context: { services, caller } }) =>
     services.convoys.live.report(caller, input.id, input),
+  ),
+  withdrawPosition: route.withdrawPosition.handler(async ({ input, context: { services, caller } }) =>
+    toConvoy(await services.convoys.holds.withdraw(caller, input.id), caller),
   ),
   positions: route.positions.handler(({ input, context: { services, caller } }) =>
     services.convoys.live.positions(caller, input.id).then(wholeList),

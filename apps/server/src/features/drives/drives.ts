@@ -13,6 +13,7 @@ import {
   measureDrive,
   MINUTE_MS,
   type Odometer,
+  SECOND_MS,
   thinPath,
   type TrackPoint,
   visitsInOrder,
@@ -35,8 +36,10 @@ import { withoutMisdated } from './dating';
 import type { Leaderboards } from './leaderboards';
 import { type DriveRow, drives, driveUploads } from '../../tables/drives';
 
-/** Two phones' recordings of one convoy are one drive when they overlap or are at most this far apart. */
-const HANDOVER_MS = 10 * MINUTE_MS;
+/** Recordings of one convoy that overlap or are this close make one drive. A longer gap may have been ridden as a passenger. */
+const HANDOVER_MS = 20 * SECOND_MS;
+/** How far a phone's clock may put a drive outside its convoy's hours. */
+const CLOCK_ERROR_MS = 10 * MINUTE_MS;
 const OUTLINE_POINTS = 60;
 const DRIVES_PER_ACCOUNT: Limit = { name: 'drives-per-account', max: 300, windowMs: HOUR_MS };
 
@@ -213,8 +216,8 @@ export class Drives {
     const { startedAt, endedAt, expiresAt = '' } = roster?.details ?? {};
     if (!roster || !startedAt || !memberOf(roster, userId)?.wasAdmitted) return null;
     const isDuring =
-      span.endTs + HANDOVER_MS > Date.parse(startedAt) &&
-      span.startTs - HANDOVER_MS < Date.parse(endedAt ?? expiresAt);
+      span.endTs + CLOCK_ERROR_MS > Date.parse(startedAt) &&
+      span.startTs - CLOCK_ERROR_MS < Date.parse(endedAt ?? expiresAt);
     return isDuring ? roster.details : null;
   }
 
@@ -232,14 +235,13 @@ export class Drives {
     const farSide = isBareLoop
       ? cheapest(decodePolyline(plan.route.polyline), (point) => -distanceM(point, destination))
       : null;
-    if (!visitsInOrder(track, [...(farSide ? [farSide] : (plan?.stops ?? [])), destination])) return false;
-    const isEarlierBonus = and(
-      eq(drives.userId, userId),
-      eq(drives.convoyId, convoy.id),
-      drives.hasConvoyBonus,
-      ne(drives.id, driveId),
-    );
-    return (await database.db.$count(drives, isEarlierBonus)) === 0;
+    const otherParts = await database.db
+      .select()
+      .from(drives)
+      .where(and(eq(drives.userId, userId), eq(drives.convoyId, convoy.id), ne(drives.id, driveId)));
+    if (otherParts.some((part) => part.hasConvoyBonus)) return false;
+    const wholeTrack = [...otherParts.flatMap(trackOf), ...track].sort((a, b) => a.ts - b.ts);
+    return visitsInOrder(wholeTrack, [...(farSide ? [farSide] : (plan?.stops ?? [])), destination]);
   }
 
   private async credit(

@@ -2,9 +2,9 @@ import { HOUR_MS, MINUTE_MS } from '@convoy/core';
 import { AdjustableClock, GpsNoise } from '@convoy/sim';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { lobbyOf, secondDeviceOf } from '../../../test/convoys';
-import { fixesOf } from '../../../test/drives';
-import { useTestServer } from '../../../test/test-server';
+import { lobbyOf, secondDeviceOf } from '../../../apps/server/test/convoys';
+import { fixesOf } from '../../../apps/server/test/drives';
+import { useTestServer } from '../../../apps/server/test/test-server';
 
 const server = useTestServer();
 
@@ -17,7 +17,7 @@ async function phoneInThePast(agoMs) {
 test('12 hours offline and a restart lose nothing, and the drive uploads once', async () => {
   const { user, clock, phone, driver } = await phoneInThePast(13 * HOUR_MS);
   phone.network.setOnline(false);
-  await driver.solo.start(null);
+  await driver.drive.startSolo(null);
   const fixes = fixesOf(864_000, { startTs: clock.now() });
   for (let index = 0; index < fixes.length; index += 600) {
     clock.advance(10 * MINUTE_MS);
@@ -25,7 +25,7 @@ test('12 hours offline and a restart lose nothing, and the drive uploads once', 
   }
   const resumed = await phone.launch();
   expect(resumed.recorder.state.getState().distanceM).toBeCloseTo(864_000, -2);
-  await resumed.solo.stop();
+  await resumed.drive.stop();
   expect(phone.location.isTracking).toBe(false);
   await phone.launch();
   phone.network.setOnline(true);
@@ -50,11 +50,11 @@ test('the live readout equals the server’s, however the fixes arrive', async (
           ...noise.blur(fix),
           speedMps: seed % 2 ? null : 20,
         }));
-        await driver.solo.start(null);
+        await driver.drive.startSolo(null);
         for (const batch of batches)
           await phone.location.deliver(...fixes.slice(50 * batch, 50 * batch + 50).reverse());
         const { distanceM, durationS, topSpeedMps } = driver.recorder.state.getState();
-        await driver.solo.stop();
+        await driver.drive.stop();
         await expect
           .poll(async () => (await user.api.drives.list({})).items)
           .toMatchObject([{ distanceM, durationS, topSpeedMps }]);
@@ -66,7 +66,7 @@ test('the live readout equals the server’s, however the fixes arrive', async (
 
 test('the receiver’s last known place, from before Start, is no part of the drive', async () => {
   const { clock, phone, driver } = await phoneInThePast(HOUR_MS);
-  await driver.solo.start(null);
+  await driver.drive.startSolo(null);
   const fixes = fixesOf(5200, { startTs: clock.now() });
   await phone.location.deliver({ ...fixes[0], lat: 45.9, ts: clock.now() - 20 * MINUTE_MS });
   await phone.location.deliver(...fixes);
@@ -75,7 +75,7 @@ test('the receiver’s last known place, from before Start, is no part of the dr
 
 test('a repeated fix is not stored, and the drive is not measured again for it', async () => {
   const { clock, phone, driver } = await phoneInThePast(HOUR_MS);
-  await driver.solo.start(null);
+  await driver.drive.startSolo(null);
   const fixes = fixesOf(2000, { startTs: clock.now() });
   const stored = () => [...phone.storage.values].filter(([key]) => key.startsWith('fixes'));
   await phone.location.deliver(...fixes);
@@ -87,7 +87,7 @@ test('a repeated fix is not stored, and the drive is not measured again for it',
 
 test('joining a convoy saves the solo drive first, and time offline in the convoy is kept', async () => {
   const { user, clock, phone, driver } = await phoneInThePast(40 * MINUTE_MS);
-  await driver.solo.start(null);
+  await driver.drive.startSolo(null);
   await phone.location.deliver(...fixesOf(2000, { startTs: clock.now() }));
   clock.advance(15 * MINUTE_MS);
   const { id, code, leader } = await lobbyOf(server, 0);
@@ -111,7 +111,7 @@ test('joining a convoy saves the solo drive first, and time offline in the convo
 
 test('a drive cut off by signing out waits for its own account', async () => {
   const { user, clock, phone, driver } = await phoneInThePast(HOUR_MS);
-  await driver.solo.start(null);
+  await driver.drive.startSolo(null);
   await phone.location.deliver(...fixesOf(2000, { startTs: clock.now() }));
   await driver.session.signOut();
   expect(phone.location.isTracking).toBe(false);

@@ -13,10 +13,10 @@ import {
 } from '@convoy/core';
 import { AdjustableClock, driveRoute, ISLAND_PLACES, islandPoint, SimulatedCar } from '@convoy/sim';
 import { expect, test, vi } from 'vitest';
-import { lobbyOf } from '../../test/convoys';
-import { planOf } from '../../test/plans';
-import { useIslandServer } from '../../test/regions';
-import { unavailable } from '../runtime/errors';
+import { lobbyOf } from '../../../apps/server/test/convoys';
+import { planOf } from '../../../apps/server/test/plans';
+import { useIslandServer } from '../../../apps/server/test/regions';
+import { unavailable } from '../../../apps/server/src/runtime/errors';
 const server = useIslandServer();
 const { harbour, summit, eastTown, northTown, southTown, lighthouse } = ISLAND_PLACES;
 
@@ -25,7 +25,7 @@ async function setOff(course, path, options = {}) {
   const clock = new AdjustableClock(-DAY_MS);
   const { phone, driver } = await server.phoneOf(await server.signUp(), clock);
   const requests = vi.spyOn(server.services.router, 'route').mockClear();
-  await driver.solo.start(course);
+  await driver.drive.startSolo(course);
   const car = new SimulatedCar(phone, path, { cruiseMps: 18, ...options });
   const state = () => driver.guidance.state.getState();
   const drive = async (until, onSecond = () => {}) => {
@@ -34,12 +34,14 @@ async function setOff(course, path, options = {}) {
       clock.advance(SECOND_MS);
       await car.tick();
       // The car waits for each answer, so that a slow machine drives the same way as a fast one.
-      while (driver.guidance.trip?.request) await setTimeout(2);
+      while (state().isAwaitingRoute) await setTimeout(2);
       onSecond();
     }
   };
   return { phone, driver, car, state, drive, requests };
 }
+
+const ofGroup = (course) => ({ ...course, startedAt: Date.now() - DAY_MS });
 
 async function planned(start, stops, destination) {
   const plan = await planOf(await server.signUp(), start, stops, destination);
@@ -146,9 +148,11 @@ test('a stop passed 100 m away is skipped within 1 km, and the car is never turn
 
 test('a stop added mid-drive is driven to, though the new line’s nearest point lies beyond it', async () => {
   const { course, line } = await planned(harbour, [summit], eastTown);
-  const { driver, car, state, drive } = await setOff(course, line.path, { startAtM: line.stopsM[0] + 2500 });
+  const { driver, car, state, drive } = await setOff(ofGroup(course), line.path, {
+    startAtM: line.stopsM[0] + 2500,
+  });
   await drive((second) => second === 3);
-  await driver.guidance.follow('changed', (await planned(harbour, [summit, northTown], eastTown)).course);
+  driver.guidance.follow('changed', ofGroup((await planned(harbour, [summit, northTown], eastTown)).course));
   await drive((second) => second === 1);
   expect(state().nextStop.name).toBe(northTown.name);
   car.turnOnto(state().line.path);
@@ -203,7 +207,10 @@ test('five minutes circling a car park ask for few routes and speak no turn', as
 
 test('a late joiner is led onto the plan ahead, and guidance survives a kill with no signal', async () => {
   const { course, line } = await planned(harbour, [summit], eastTown);
-  const { phone, state, drive } = await setOff(course, [islandPoint(-150, 1500), islandPoint(0, 900)]);
+  const { phone, state, drive } = await setOff(ofGroup(course), [
+    islandPoint(-150, 1500),
+    islandPoint(0, 900),
+  ]);
   await drive(() => state().line !== null);
   const { remainingM } = state();
   expect(remainingM).toBeLessThan(line.lengthM - line.stopsM[0] + 1000);
@@ -229,6 +236,32 @@ test('when the router fails the old route stays, and turns are spoken in miles',
   expect(phone.spoken.join()).not.toMatch(/metre/);
 });
 
+test('“Route unavailable” ends when the car is back on its route', async () => {
+  const { course, line } = await planned(southTown, [], eastTown);
+  const astray = travel(line.at(1000), line.at(1000).heading + 90, 300);
+  const path = [...line.pathBetween(0, 1000), astray, ...line.pathBetween(1050, 3000)];
+  const { phone, car, state, drive } = await setOff(course, path);
+  phone.network.setOnline(false);
+  await drive(() => state().isUnavailable);
+  await drive(() => car.hasArrived);
+  expect(state()).toMatchObject({ isOffRoute: false, isUnavailable: false });
+});
+
+test('a solo drive on a loop, begun beyond its stops, is led to each unless its driver skips it', async () => {
+  const { course, line } = await planned(harbour, [summit, northTown], harbour);
+  const { driver, car, state, drive } = await setOff(course, line.path, { startAtM: line.stopsM[1] + 500 });
+  await drive((second) => second === 3);
+  expect(state().nextStop).toMatchObject({ name: summit.name, isSkippable: true });
+  driver.guidance.skipStop();
+  await drive((second) => second === 1);
+  expect(state().nextStop.name).toBe(northTown.name);
+  car.turnOnto(state().line.path);
+  await drive(
+    () => distanceM(car.truePosition, northTown) < 100,
+    () => expect(state().hasArrived).toBe(false),
+  );
+});
+
 test('one fix dated a year ahead does not freeze the distance left', async () => {
   const { course, line } = await planned(southTown, [], eastTown);
   const { phone, car, state, drive } = await setOff(course, line.path);
@@ -237,7 +270,7 @@ test('one fix dated a year ahead does not freeze the distance left', async () =>
   expect(state().remainingM).toBeCloseTo(line.lengthM - 1000, -2);
 });
 
-test('the leader’s change of route, and a fuel stop, reach every phone', async () => {
+test('the leader’s change of route, a fuel stop and its cancelling reach every phone', async () => {
   const { course, line } = await planned(harbour, [], northTown);
   const { id, leader, members } = await lobbyOf(server, 1, {
     destName: northTown.name,
@@ -246,7 +279,6 @@ test('the leader’s change of route, and a fuel stop, reach every phone', async
     plan: course.plan,
   });
   const { phone, driver } = await server.phoneOf(members[0]);
-  driver.convoy.open(id);
   await leader.api.convoys.start({ id });
   await expect.poll(() => phone.location.isTracking).toBe(true);
   await phone.location.deliver({ ...line.at(10), ts: Date.now(), accuracyM: 5, speedMps: 0 });
@@ -265,4 +297,13 @@ test('the leader’s change of route, and a fuel stop, reach every phone', async
   await expect.poll(() => state().nextStop?.name).toBe('Pinion Fuel');
   expect(state().line.stopsM).toHaveLength(2);
   expect(phone.spoken).toContainEqual(expect.stringMatching(/^Fuel stop at Pinion Fuel, from leader/));
+
+  phone.network.setOnline(false);
+  await leader.api.convoys.cancelStop({ id, stopId: driver.convoy.channel(id).convoy.calledStop.id });
+  const relaunched = await phone.launch();
+  const nextStopName = () => relaunched.guidance.state.getState().nextStop?.name;
+  expect(nextStopName()).toBe('Pinion Fuel');
+  await phone.location.deliver({ ...line.at(12), ts: Date.now(), accuracyM: 5, speedMps: 0 });
+  phone.network.setOnline(true);
+  await expect.poll(nextStopName).toBe(summit.name);
 });

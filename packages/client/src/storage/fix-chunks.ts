@@ -33,9 +33,12 @@ export class FixChunks {
     private readonly driveId: string,
   ) {}
 
-  async read(): Promise<Fix[]> {
+  /** With `report`, a chunk that cannot be understood ends the recording there instead of failing the read. */
+  async read(report?: (error: unknown) => void): Promise<Fix[]> {
+    const readChunk = (index: number): Promise<Chunk | null> =>
+      report ? this.chunk(index).readOrSetAside(report) : this.chunk(index).read();
     const fixes: Fix[] = [];
-    for (let index = 0, chunk; (chunk = await this.chunk(index).read()); index++)
+    for (let index = 0, chunk; (chunk = await readChunk(index)); index++)
       fixes.push(
         ...chunk.map(([ts, lat, lon, accuracyM, speedMps]) => ({
           ts,

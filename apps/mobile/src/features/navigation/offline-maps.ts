@@ -1,0 +1,69 @@
+import type { Course } from '@convoy/client';
+import { type Route, RouteLine } from '@convoy/core';
+import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import pLimit from 'p-limit';
+import { useEffect } from 'react';
+import { create, useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { driver } from '@/driver';
+import { useMapStyleUrl } from '@/features/map/MapView';
+import { log } from '@/platform/log';
+import { dropMapsExcept, keepMapAlong } from '@/platform/map/offline-map';
+
+/** A map belongs to a convoy, by its id, or to the latest solo route. */
+export const SOLO_MAP = 'solo';
+
+/** Maps share tiles, so none is dropped while another is being fetched. */
+const inTurn = pLimit(1);
+
+/** From 0 to 1, by owner. */
+export const useMapProgress = create<Record<string, number | undefined>>(() => ({}));
+
+function keepOnly(owners: readonly string[]): void {
+  inTurn(() => dropMapsExcept(owners)).catch(log.failure('drop an offline map'));
+}
+
+// A kept map shows where its owner drives.
+driver.session.onSignOut(async () => keepOnly([]));
+
+/** A direct line can cross a continent, and says nothing of where the road goes. */
+export function mappedRouteOf(course: Course | null): Route | null {
+  const route = course?.plan?.route ?? course?.spare;
+  return route && (route.kind === 'road' || course?.plan?.isTrack) ? route : null;
+}
+
+/** Downloads the map along a course, and again when the signal returns if that failed. */
+export function useOfflineMap(owner: string, course: Course | null): UseQueryResult<true> {
+  const styleUrl = useMapStyleUrl();
+  const route = mappedRouteOf(course);
+  const download = async (line: RouteLine): Promise<true> => {
+    const onProgress = (fraction: number): void => useMapProgress.setState({ [owner]: fraction });
+    onProgress(0);
+    await inTurn(() => keepMapAlong(owner, line, styleUrl, onProgress));
+    return true;
+  };
+  return useQuery({
+    queryKey: ['offline-map', owner, route?.polyline],
+    queryFn: route ? () => download(new RouteLine(route)) : skipToken,
+    staleTime: Infinity,
+    gcTime: 0,
+    meta: { isSaved: false },
+  });
+}
+
+/** Keeps the map of the drive under way, whatever screen is open, and drops those of convoys that are over. */
+export function useOfflineMaps(): void {
+  const owner = useStore(driver.drive.state, ({ phase, convoyId }) =>
+    phase === 'convoy' ? convoyId : phase === 'solo' ? SOLO_MAP : null,
+  );
+  const course = useStore(driver.guidance.state, (state) => state.course);
+  const { error } = useOfflineMap(owner ?? '', owner ? course : null);
+  useEffect(() => void (error && log.note('download the map', error)), [error]);
+  const convoyIds = useStore(
+    driver.convoy.kept,
+    useShallow((state) => state.convoyIds),
+  );
+  // Guidance that goes on after End still needs its convoy's map.
+  const isAlone = useStore(driver.drive.state, ({ phase }) => phase === 'alone');
+  useEffect(() => void (convoyIds && !isAlone && keepOnly([...convoyIds, SOLO_MAP])), [convoyIds, isAlone]);
+}
