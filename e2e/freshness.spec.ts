@@ -169,7 +169,7 @@ test('fresh: a pushed message fetches nothing, and a long thread jumps to its fi
   await expect(button(page, /^Alpine Drivers, @/)).toBeVisible();
 });
 
-test('fresh: a comment beyond the first page is scrolled to, and one unsent outlasts a block', async ({
+test('fresh: a comment beyond the first page is scrolled to, and one unsent outlasts an upgrade and a block', async ({
   visit,
 }) => {
   const [user, troll] = await people('writer', 'troll');
@@ -181,7 +181,14 @@ test('fresh: a comment beyond the first page is scrolled to, and one unsent outl
   const box = page.getByLabel('Comment', { exact: true });
   await box.fill('The last word');
   await page.waitForFunction(() => JSON.stringify(localStorage).includes('The last word'));
-  await page.reload();
+  // As an earlier release might have left it: under its own label, with a post of another shape.
+  await page.goto('/healthz');
+  await page.evaluate(() => {
+    localStorage.queries = localStorage.queries
+      .replace('"buster":"', '$&0.1.0:')
+      .replaceAll('"media":', '"photos":');
+  });
+  await page.goto(`/posts/${id}`);
   await button(page, new RegExp(`^@${troll.handle}`)).click();
   await button(page, `More: @${troll.handle}`).click();
   await button(page, `Block @${troll.handle}`).click();

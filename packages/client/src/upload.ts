@@ -1,4 +1,5 @@
 import { API_PREFIX, Media } from '@convoy/contract';
+import { t } from '@convoy/words';
 import { toApiError } from './api';
 import { UnreachableError } from './errors';
 import type { Ports, Unsubscribe } from './ports';
@@ -51,11 +52,11 @@ async function sendFile(
   { onProgress, signal }: UploadOptions,
 ): Promise<Media> {
   if (!(await files.exists(name)))
-    throw new Error('A photo or clip is no longer on this device. Add it again.');
+    throw new Error(t('A photo or clip is no longer on this device. Add it again.'));
 
   const abort = new AbortController();
   const cancel = (): void => abort.abort();
-  if (signal?.aborted) throw new Error('The upload was cancelled');
+  if (signal?.aborted) throw new Error(t('The upload was cancelled'));
   signal?.addEventListener('abort', cancel);
   let stopWaiting: Unsubscribe = clock.after(UPLOAD_STALL_MS, cancel);
   const { status, body } = await files

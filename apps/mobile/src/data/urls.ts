@@ -1,3 +1,4 @@
+import { t } from '@convoy/words';
 import { shareLink } from '@/platform/share-link';
 import { driver } from '@/driver';
 import { toast, toastError } from '@/ui/toast';
@@ -10,7 +11,7 @@ export function serverUrlOf(path: string): string {
 /** Shares a link to one of the app's screens. */
 export function shareScreen(message: string, path: string): void {
   shareLink(message, serverUrlOf(path)).then(
-    (outcome) => outcome === 'copied' && toast('Link copied'),
+    (outcome) => outcome === 'copied' && toast(t('Link copied')),
     toastError,
   );
 }

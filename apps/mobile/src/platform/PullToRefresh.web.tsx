@@ -1,3 +1,4 @@
+import { t } from '@convoy/words';
 import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { ActivityIndicator, type RefreshControlProps, StyleSheet, View } from 'react-native';
 
@@ -47,7 +48,7 @@ export function PullToRefresh({
     <View ref={frame} style={[styles.frame, style]}>
       {height > 0 && (
         <ActivityIndicator
-          aria-label="Refreshing"
+          aria-label={t('Refreshing')}
           color={tintColor}
           style={{ height, opacity: height / OPEN_DP }}
         />

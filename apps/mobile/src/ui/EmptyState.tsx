@@ -1,4 +1,5 @@
 import { describeError } from '@convoy/client';
+import { t } from '@convoy/words';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { type Action, Button } from './Button';
@@ -37,11 +38,11 @@ export function EmptyState({ icon, title, message, actions = [] }: Props): React
 }
 
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => unknown }): ReactNode {
-  const retry = { label: 'Retry', onPress: () => void onRetry() };
+  const retry = { label: t('Retry'), onPress: () => void onRetry() };
   return (
     <EmptyState
       icon="alert-circle-outline"
-      title="That didn’t load"
+      title={t('That didn’t load')}
       message={describeError(error)}
       actions={[retry]}
     />
@@ -52,7 +53,7 @@ export function Loading(): ReactNode {
   const colors = useColors();
   return (
     <View style={styles.state}>
-      <ActivityIndicator aria-label="Loading" size="large" color={colors.primary} />
+      <ActivityIndicator aria-label={t('Loading')} size="large" color={colors.primary} />
     </View>
   );
 }

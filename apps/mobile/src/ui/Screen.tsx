@@ -1,3 +1,4 @@
+import { t } from '@convoy/words';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
@@ -48,7 +49,7 @@ export function Screen({
       <KeyboardAvoidingView behavior="padding" style={layout.fill}>
         {title !== undefined && (
           <View style={[layout.column, styles.header, !onBack && styles.headerWithoutBack]}>
-            {onBack && <IconButton icon="arrow-left" label="Back" onPress={onBack} />}
+            {onBack && <IconButton icon="arrow-left" label={t('Back')} onPress={onBack} />}
             <Text
               role="heading"
               variant={isTab ? 'headlineLarge' : 'headlineSmall'}

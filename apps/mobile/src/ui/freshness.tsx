@@ -1,3 +1,4 @@
+import { t } from '@convoy/words';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { type RefreshControlProps, ScrollView, type ScrollViewProps, StyleSheet, View } from 'react-native';
@@ -39,8 +40,8 @@ export function LastSeen({ query: { data, isRefetchError } }: { query: ShownQuer
   const isOnline = useStore(driver.connectivity, (state) => state.isOnline);
   if (data === undefined || (isOnline && !isRefetchError)) return null;
   const message = isOnline
-    ? 'Can’t reach the server. This is what you last saw.'
-    : 'No signal. This is what you last saw.';
+    ? t('Can’t reach the server. This is what you last saw.')
+    : t('No signal. This is what you last saw.');
   return (
     <View style={[layout.column, styles.lastSeen]}>
       <Notice tone="warning" icon="wifi-off" message={message} />

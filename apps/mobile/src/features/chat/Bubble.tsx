@@ -1,6 +1,7 @@
 import type { Conversation, OutboxItem } from '@convoy/client';
 import type { Message } from '@convoy/contract';
 import { clamp } from '@convoy/core';
+import { t } from '@convoy/words';
 import { memo, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useUser } from '@/data';
@@ -82,17 +83,24 @@ export const Bubble = memo(function Bubble({
         {replyToSeq ? <Quote conversation={conversation} seq={replyToSeq} /> : null}
         {image && (
           <Touchable
-            aria-label={`Open the photo from @${sender.handle}`}
+            aria-label={t('Open the photo from @{handle}', { handle: sender.handle })}
             onPress={() => openViewer([image.url])}
             onLongPress={choose}
           >
-            <Photo url={image.url} alt={`Photo from @${sender.handle}`} style={shapeOf(image)} />
+            <Photo
+              url={image.url}
+              alt={t('Photo from @{handle}', { handle: sender.handle })}
+              style={shapeOf(image)}
+            />
           </Touchable>
         )}
         <View style={styles.words}>
           <View style={styles.body}>{body !== '' && <LinkedText>{body}</LinkedText>}</View>
           <Touchable
-            aria-label={`${formatClock(createdAt)}, from @${sender.handle}: options`}
+            aria-label={t('{clock}, from @{handle}: options', {
+              clock: formatClock(createdAt),
+              handle: sender.handle,
+            })}
             onPress={choose}
           >
             <Text variant="labelSmall" muted>

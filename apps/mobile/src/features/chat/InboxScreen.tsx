@@ -1,4 +1,5 @@
 import { MAX_UNREAD_COUNTED, type Thread } from '@convoy/contract';
+import { t } from '@convoy/words';
 import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ComponentProps, ReactNode } from 'react';
@@ -60,13 +61,20 @@ export function InboxButtons(): ReactNode {
   const refusedCount = useOutboxItems('message').filter(({ refusal }) => refusal).length;
   const messages =
     refusedCount > 0
-      ? ({ label: `Messages, ${refusedCount} not sent`, count: refusedCount, color: 'error' } as const)
-      : { label: threadCount ? `Messages, ${threadCount} unread` : 'Messages', count: threadCount };
+      ? ({
+          label: t('Messages, {refusedCount} not sent', { refusedCount }),
+          count: refusedCount,
+          color: 'error',
+        } as const)
+      : {
+          label: threadCount ? t('Messages, {threadCount} unread', { threadCount }) : t('Messages'),
+          count: threadCount,
+        };
   return (
     <>
       <CountedButton
         icon="bell-outline"
-        label={noticeCount ? `Notifications, ${noticeCount} unread` : 'Notifications'}
+        label={noticeCount ? t('Notifications, {noticeCount} unread', { noticeCount }) : t('Notifications')}
         count={noticeCount}
         onPress={() => router.push('/notifications')}
       />
@@ -76,9 +84,9 @@ export function InboxButtons(): ReactNode {
 }
 
 function previewOf({ kind, lastMessage }: Thread, userId: string): string {
-  if (!lastMessage) return 'No messages yet';
-  const words = lastMessage.body.replace(/\s+/g, ' ') || 'Photo';
-  if (lastMessage.senderId === userId) return `You: ${words}`;
+  if (!lastMessage) return t('No messages yet');
+  const words = lastMessage.body.replace(/\s+/g, ' ') || t('Photo');
+  if (lastMessage.senderId === userId) return t('You: {words}', { words });
   return kind === 'direct' ? words : `@${lastMessage.senderHandle}: ${words}`;
 }
 
@@ -88,8 +96,8 @@ function ThreadRow({ thread }: { thread: Thread }): ReactNode {
   const preview = previewOf(thread, useUser().id);
   const spoken = [
     title,
-    unreadCount > 0 && `${unreadCount} unread`,
-    isMuted && 'muted',
+    unreadCount > 0 && t('{unreadCount} unread', { unreadCount }),
+    isMuted && t('muted'),
     preview,
     formatAgo(lastMessageAt),
   ];
@@ -134,12 +142,12 @@ export function InboxScreen(): ReactNode {
   const unsent = useOutboxItems('message');
   return (
     <Screen
-      title="Messages"
+      title={t('Messages')}
       body="list"
       actions={
         <IconButton
           icon="square-edit-outline"
-          label="Find a driver to message"
+          label={t('Find a driver to message')}
           onPress={() => router.push('/drivers')}
         />
       }
@@ -158,9 +166,9 @@ export function InboxScreen(): ReactNode {
           unsent.length > 0 ? null : (
             <EmptyState
               icon="message-outline"
-              title="No conversations yet"
-              message="Message a driver from their profile. Clubs and convoys have their own chat."
-              actions={[{ label: 'Find drivers', onPress: () => router.push('/drivers') }]}
+              title={t('No conversations yet')}
+              message={t('Message a driver from their profile. Clubs and convoys have their own chat.')}
+              actions={[{ label: t('Find drivers'), onPress: () => router.push('/drivers') }]}
             />
           )
         }

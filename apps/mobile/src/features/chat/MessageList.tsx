@@ -1,6 +1,7 @@
 import type { Conversation, OutboxItem } from '@convoy/client';
 import type { Message } from '@convoy/contract';
 import { DAY_MS, MINUTE_MS } from '@convoy/core';
+import { t } from '@convoy/words';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -29,8 +30,8 @@ type Waiting = Extract<OutboxItem, { kind: 'message' }>;
 const dayOf = (at: string | number): string => new Date(at).toDateString();
 
 function nameDay(at: string): string {
-  if (dayOf(at) === dayOf(Date.now())) return 'Today';
-  return dayOf(at) === dayOf(Date.now() - DAY_MS) ? 'Yesterday' : formatDay(at);
+  if (dayOf(at) === dayOf(Date.now())) return t('Today');
+  return dayOf(at) === dayOf(Date.now() - DAY_MS) ? t('Yesterday') : formatDay(at);
 }
 
 function continuesRun(message: Message, earlier: Message | undefined): boolean {
@@ -83,7 +84,7 @@ export function MessageList({ conversation, waiting, isGroup, unread, onChoose }
     return (
       <>
         {startsDay && <Rule label={nameDay(message.createdAt)} />}
-        {startsUnread && <Rule label="New messages" color="primary" />}
+        {startsUnread && <Rule label={t('New messages')} color="primary" />}
         <Bubble {...{ conversation, message, isGroup, startsRun, onChoose }} />
       </>
     );
@@ -114,7 +115,7 @@ export function MessageList({ conversation, waiting, isGroup, unread, onChoose }
         onEndReached={loadOlder}
         ListFooterComponent={
           hasOlder ? (
-            <Button kind="quiet" label="Earlier messages" isBusy={isLoadingOlder} onPress={loadOlder} />
+            <Button kind="quiet" label={t('Earlier messages')} isBusy={isLoadingOlder} onPress={loadOlder} />
           ) : null
         }
         renderItem={({ item, index }) => (
@@ -132,7 +133,7 @@ export function MessageList({ conversation, waiting, isGroup, unread, onChoose }
         <Button
           kind="secondary"
           icon="chevron-double-up"
-          label="Go to the first unread"
+          label={t('Go to the first unread')}
           style={[styles.toUnread, overList]}
           {...jump}
         />
@@ -140,7 +141,7 @@ export function MessageList({ conversation, waiting, isGroup, unread, onChoose }
       {isAway && (
         <IconButton
           icon="chevron-double-down"
-          label="Go to the newest message"
+          label={t('Go to the newest message')}
           style={[styles.toNewest, overList]}
           onPress={showNewest}
         />

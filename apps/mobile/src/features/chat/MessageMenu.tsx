@@ -1,4 +1,5 @@
 import type { Message } from '@convoy/contract';
+import { t } from '@convoy/words';
 import { type ReactNode, useState } from 'react';
 import { useUser } from '@/data';
 import { reportAction } from '@/features/safety/report';
@@ -24,14 +25,14 @@ export function MessageMenu({ message, canModerate, onReply, onDelete, onClose }
   };
   if (isAsking)
     return (
-      <Sheet title="Delete this message for everyone?" isOpen onClose={onClose}>
-        <Button kind="danger" label="Delete message" onPress={closing(onDelete)} />
-        <Button kind="secondary" label="Cancel" onPress={onClose} />
+      <Sheet title={t('Delete this message for everyone?')} isOpen onClose={onClose}>
+        <Button kind="danger" label={t('Delete message')} onPress={closing(onDelete)} />
+        <Button kind="secondary" label={t('Cancel')} onPress={onClose} />
       </Sheet>
     );
   return (
     <Sheet
-      title={`${isOwn ? 'You' : `@${sender.handle}`} · ${formatMoment(createdAt)}`}
+      title={`${isOwn ? t('You') : `@${sender.handle}`} · ${formatMoment(createdAt)}`}
       body="rows"
       isOpen
       onClose={onClose}
@@ -41,18 +42,26 @@ export function MessageMenu({ message, canModerate, onReply, onDelete, onClose }
           {body}
         </Text>
       )}
-      {onReply && <Row icon="reply" title="Reply" trailing={null} onPress={closing(onReply)} />}
+      {onReply && <Row icon="reply" title={t('Reply')} trailing={null} onPress={closing(onReply)} />}
       {!isOwn && (
         <>
-          <Row icon="account-outline" title="View profile" onPress={closing(() => openProfile(sender.id))} />
-          <Row icon="flag-outline" title="Report" onPress={closing(reportAction('message', id).onPress)} />
+          <Row
+            icon="account-outline"
+            title={t('View profile')}
+            onPress={closing(() => openProfile(sender.id))}
+          />
+          <Row
+            icon="flag-outline"
+            title={t('Report')}
+            onPress={closing(reportAction('message', id).onPress)}
+          />
         </>
       )}
       {(isOwn || canModerate) && (
         <Row
           icon="delete-outline"
           color="error"
-          title="Delete"
+          title={t('Delete')}
           trailing={null}
           onPress={() => setAsking(true)}
         />

@@ -1,4 +1,5 @@
 import type { Conversation } from '@convoy/client';
+import { t } from '@convoy/words';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -29,10 +30,10 @@ export function Quote({ conversation, seq }: { conversation: Conversation; seq: 
       )}
       <Text variant="bodySmall" muted numberOfLines={2}>
         {message
-          ? message.body || 'Photo'
+          ? message.body || t('Photo')
           : message === null
-            ? 'This message is not available'
-            : 'An earlier message'}
+            ? t('This message is not available')
+            : t('An earlier message')}
       </Text>
     </View>
   );

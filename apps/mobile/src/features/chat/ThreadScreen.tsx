@@ -1,3 +1,4 @@
+import { t } from '@convoy/words';
 import { useMutation } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -15,7 +16,7 @@ export function ThreadScreen(): ReactNode {
   const mute = useMutation(
     queries.chat.setMuted.mutationOptions({
       onSuccess(_reply, { isOn }) {
-        if (isOn) toast('Muted. This chat sends you no notifications.');
+        if (isOn) toast(t('Muted. This chat sends you no notifications.'));
         return refresh(queries.chat.key());
       },
     }),
@@ -27,18 +28,18 @@ export function ThreadScreen(): ReactNode {
     <>
       <IconButton
         icon={thread.isMuted ? 'bell-off-outline' : 'bell-outline'}
-        label={thread.isMuted ? 'Unmute' : 'Mute'}
+        label={thread.isMuted ? t('Unmute') : t('Mute')}
         onPress={() => mute.mutate({ id, isOn: !thread.isMuted })}
       />
       <IconButton
         icon="information-outline"
-        label={`Open ${thread.title}`}
+        label={t('Open {title}', { title: thread.title })}
         onPress={() => router.navigate(path)}
       />
     </>
   );
   return (
-    <Screen title={thread?.title ?? 'Chat'} body="list" actions={actions}>
+    <Screen title={thread?.title ?? t('Chat')} body="list" actions={actions}>
       <ThreadView threadId={id} readOnlyNote={isAtTheWheel ? NO_TYPING : undefined} />
     </Screen>
   );

@@ -1,5 +1,6 @@
 import { describeError, isRefused } from '@convoy/client';
 import { MAX_POST_PHOTOS, type Message, MessageBody } from '@convoy/contract';
+import { t } from '@convoy/words';
 import { useIsRestoring } from '@tanstack/react-query';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { StyleSheet, type TextInput, View } from 'react-native';
@@ -61,14 +62,18 @@ function OpenThread({ threadId, readOnlyNote }: Props): ReactNode {
   if (isRefused(error))
     return (
       <View style={[layout.fill, styles.bar]}>
-        <EmptyState icon="lock-outline" title="This chat is closed to you" message={describeError(error)} />
+        <EmptyState
+          icon="lock-outline"
+          title={t('This chat is closed to you')}
+          message={describeError(error)}
+        />
         {waiting.map((item) => (
           <WaitingBubble key={item.id} conversation={conversation} item={item} />
         ))}
       </View>
     );
   const note =
-    thread?.canWrite === false ? 'You left this convoy, so this is as far as you can read.' : readOnlyNote;
+    thread?.canWrite === false ? t('You left this convoy, so this is as far as you can read.') : readOnlyNote;
   return (
     <View style={layout.fill}>
       {messages.length + waiting.length > 0 ? (
@@ -80,8 +85,8 @@ function OpenThread({ threadId, readOnlyNote }: Props): ReactNode {
       ) : isLoaded ? (
         <EmptyState
           icon="message-outline"
-          title="No messages yet"
-          message={note ? undefined : 'Write the first one.'}
+          title={t('No messages yet')}
+          message={note ? undefined : t('Write the first one.')}
         />
       ) : error ? (
         <ErrorState error={error} onRetry={() => conversation.catchUp()} />
@@ -94,19 +99,23 @@ function OpenThread({ threadId, readOnlyNote }: Props): ReactNode {
             <View style={layout.fill}>
               <Quote conversation={conversation} seq={replyToSeq} />
             </View>
-            <IconButton icon="close" label="Cancel the reply" onPress={() => setReplyToSeq(undefined)} />
+            <IconButton icon="close" label={t('Cancel the reply')} onPress={() => setReplyToSeq(undefined)} />
           </View>
         )}
         {note ? (
           <Notice message={note} />
         ) : (
           <ComposeBar
-            label="Message"
+            label={t('Message|noun')}
             draftKey={threadId}
             schema={MessageBody}
             inputRef={input}
             leading={
-              <IconButton icon="image-outline" label="Send a photo" onPress={() => attempt(sendPhotos())} />
+              <IconButton
+                icon="image-outline"
+                label={t('Send a photo')}
+                onPress={() => attempt(sendPhotos())}
+              />
             }
             onSend={sendText}
           />

@@ -1,4 +1,5 @@
 import type { OutboxItem } from '@convoy/client';
+import { t } from '@convoy/words';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -11,9 +12,9 @@ export function UnsentMessage({ item }: { item: Extract<OutboxItem, { kind: 'mes
     <Panel testID="unsent-message" style={styles.panel}>
       <Touchable onPress={() => router.push(`/threads/${item.threadId}`)}>
         <Text variant="titleMedium" numberOfLines={1}>
-          {item.threadTitle ? `To ${item.threadTitle}` : 'Your message'}
+          {item.threadTitle ? t('To {threadTitle}', { threadTitle: item.threadTitle }) : t('Your message')}
         </Text>
-        <Text numberOfLines={2}>{item.body || 'Photo'}</Text>
+        <Text numberOfLines={2}>{item.body || t('Photo')}</Text>
       </Touchable>
       <OutboxStatus id={item.id} />
     </Panel>

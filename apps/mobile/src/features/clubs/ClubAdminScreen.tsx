@@ -5,6 +5,7 @@ import {
   isClubStaff,
   type MemberAction,
 } from '@convoy/contract';
+import { t } from '@convoy/words';
 import { useMutation } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
@@ -32,15 +33,18 @@ import { MemberList } from './MemberList';
 
 /** Those that cannot be taken back ask first. */
 const QUESTIONS: Partial<Record<MemberAction, (name: string) => { title: string; message: string }>> = {
-  transfer: (name) => ({ title: `Make ${name} the owner?`, message: 'You become an admin.' }),
+  transfer: (name) => ({ title: t('Make {name} the owner?', { name }), message: t('You become an admin.') }),
   remove: (name) => ({
-    title: `Remove ${name}?`,
-    message:
+    title: t('Remove {name}?', { name }),
+    message: t(
       'They are also removed from the club’s convoys, and can join the club or ask again. The invite link changes, and so do a private club’s convoy codes.',
+    ),
   }),
   ban: (name) => ({
-    title: `Ban ${name}?`,
-    message: 'They are removed from the club and its convoys, and cannot come back until the ban is lifted.',
+    title: t('Ban {name}?', { name }),
+    message: t(
+      'They are removed from the club and its convoys, and cannot come back until the ban is lifted.',
+    ),
   }),
 };
 
@@ -57,17 +61,17 @@ function MemberControls({ club, member }: { club: Club; member: ClubMember }): R
       );
     },
   });
-  if (status === 'banned') return <Button kind="secondary" {...act('Lift ban', 'unban')} />;
+  if (status === 'banned') return <Button kind="secondary" {...act(t('Lift ban'), 'unban')} />;
   const title = `@${person.handle}`;
   if (status === 'pending')
     return (
       <>
         <Button
-          {...act('Approve', 'approve')}
-          accessibleName={`Approve ${title}`}
+          {...act(t('Approve'), 'approve')}
+          accessibleName={t('Approve {title}', { title })}
           isBusy={manage.isPending}
         />
-        <Menu title={title} actions={[act('Decline', 'decline'), act('Ban', 'ban', true)]} />
+        <Menu title={title} actions={[act(t('Decline'), 'decline'), act(t('Ban'), 'ban', true)]} />
       </>
     );
   if (role === 'owner' || (role === 'admin' && club.role !== 'owner')) return null;
@@ -75,10 +79,10 @@ function MemberControls({ club, member }: { club: Club; member: ClubMember }): R
     <Menu
       title={title}
       actions={[
-        role === 'member' ? act('Make admin', 'promote') : act('No longer admin', 'demote'),
-        club.role === 'owner' && act('Transfer ownership', 'transfer'),
-        act('Remove from club', 'remove', true),
-        act('Ban', 'ban', true),
+        role === 'member' ? act(t('Make admin'), 'promote') : act(t('No longer admin'), 'demote'),
+        club.role === 'owner' && act(t('Transfer ownership'), 'transfer'),
+        act(t('Remove from club'), 'remove', true),
+        act(t('Ban'), 'ban', true),
       ]}
     />
   );
@@ -86,10 +90,10 @@ function MemberControls({ club, member }: { club: Club; member: ClubMember }): R
 
 async function askToDelete({ id, name }: Club): Promise<void> {
   const question = {
-    title: `Delete ${name}?`,
-    message: 'Its posts, events and chat are deleted for everyone.',
+    title: t('Delete {name}?', { name }),
+    message: t('Its posts, events and chat are deleted for everyone.'),
   };
-  if (!(await confirm({ ...question, action: 'Delete club', isDestructive: true }))) return;
+  if (!(await confirm({ ...question, action: t('Delete club'), isDestructive: true }))) return;
   await driver.api.clubs.delete({ id });
   router.dismissTo('/clubs');
   await reloadClubs();
@@ -104,35 +108,43 @@ function Admin({ club }: { club: Club }): ReactNode {
   );
   const askToChangeInvite = async (): Promise<void> => {
     const question = {
-      title: 'Make a new invite link?',
-      message: 'The old one will no longer skip the request.',
+      title: t('Make a new invite link?'),
+      message: t('The old one will no longer skip the request.'),
     };
-    if (!(await confirm({ ...question, action: 'New link' }))) return;
+    if (!(await confirm({ ...question, action: t('New link') }))) return;
     await driver.api.clubs.changeInvite({ id });
     await reloadClubs();
-    toast('The new link is ready to share.');
+    toast(t('The new link is ready to share.'));
   };
   const header = (
     <>
       <Section style={layout.padded} title={describeClub(club)}>
         <Row
           icon="link-variant"
-          title="Share the invite link"
-          subtitle="Whoever has it joins without a request."
+          title={t('Share the invite link')}
+          subtitle={t('Whoever has it joins without a request.')}
           trailing={
             <IconButton
               icon="refresh"
-              label="Make a new invite link"
+              label={t('Make a new invite link')}
               onPress={() => attempt(askToChangeInvite())}
             />
           }
           onPress={() => shareInvite(club)}
         />
-        <Row icon="pencil-outline" title="Edit details" onPress={() => router.push(`/clubs/${id}/edit`)} />
+        <Row
+          icon="pencil-outline"
+          title={t('Edit details')}
+          onPress={() => router.push(`/clubs/${id}/edit`)}
+        />
       </Section>
       <TabStrip
-        label="People"
-        options={{ pending: `Requests · ${club.pendingCount}`, active: 'Members', banned: 'Banned' }}
+        label={t('People')}
+        options={{
+          pending: t('Requests · {pendingCount}', { pendingCount: club.pendingCount }),
+          active: t('Members'),
+          banned: t('Banned'),
+        }}
         value={status}
         onChange={setStatus}
       />
@@ -156,7 +168,7 @@ export function ClubAdminScreen(): ReactNode {
       title={owned.name}
       actions={[
         {
-          label: 'Delete the club',
+          label: t('Delete the club'),
           icon: 'delete-outline',
           isDestructive: true,
           onPress: () => attempt(askToDelete(owned)),
@@ -165,7 +177,7 @@ export function ClubAdminScreen(): ReactNode {
     />
   );
   return (
-    <Screen title="Club admin" body="list" actions={menu}>
+    <Screen title={t('Club admin')} body="list" actions={menu}>
       <QueryView query={club}>
         {(data) =>
           isClubStaff(data.role) ? (
@@ -173,8 +185,8 @@ export function ClubAdminScreen(): ReactNode {
           ) : (
             <EmptyState
               icon="lock-outline"
-              title="Not allowed"
-              message="This page is for the club’s owner and admins."
+              title={t('Not allowed')}
+              message={t('This page is for the club’s owner and admins.')}
             />
           )
         }

@@ -1,5 +1,6 @@
 import { driver } from '@/driver';
 import { type AgendaQuery, type Club, type ClubConvoy, isClubStaff } from '@convoy/contract';
+import { t } from '@convoy/words';
 import { router } from 'expo-router';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -43,8 +44,8 @@ function Period({
     <View style={[layout.wrap, styles.controls]}>
       <View style={styles.period}>
         <Segments
-          label="Period"
-          options={{ upcoming: 'Upcoming', past: 'Past' }}
+          label={t('Period')}
+          options={{ upcoming: t('Upcoming'), past: t('Past') }}
           value={when}
           onChange={onChange}
         />
@@ -53,7 +54,7 @@ function Period({
         <Button
           kind="secondary"
           icon="plus"
-          label="New"
+          label={t('New')}
           accessibleName={create.label}
           onPress={create.onPress}
         />
@@ -70,7 +71,7 @@ export function ClubPosts({ club, header }: Props): ReactNode {
     }),
   );
   const create = club.role !== null && {
-    label: 'Post to the club',
+    label: t('Post to the club'),
     onPress: () => router.push({ pathname: '/posts/new', params: { clubId: club.id } }),
   };
   return (
@@ -87,7 +88,7 @@ export function ClubPosts({ club, header }: Props): ReactNode {
           )}
         </>
       }
-      empty={<EmptyState icon="image-multiple-outline" title="No posts yet" />}
+      empty={<EmptyState icon="image-multiple-outline" title={t('No posts yet')} />}
     />
   );
 }
@@ -101,7 +102,7 @@ export function ClubEvents({ club, header }: Props): ReactNode {
     }),
   );
   const create = isClubStaff(club.role) && {
-    label: 'Create an event',
+    label: t('Create an event'),
     onPress: () => router.push({ pathname: '/events/new', params: { clubId: club.id } }),
   };
   return (
@@ -117,7 +118,7 @@ export function ClubEvents({ club, header }: Props): ReactNode {
       empty={
         <EmptyState
           icon="calendar-blank-outline"
-          title={when === 'past' ? 'No past events' : 'Nothing coming up'}
+          title={when === 'past' ? t('No past events') : t('Nothing coming up')}
         />
       }
       renderItem={({ item }) => <EventRow event={item} />}
@@ -128,9 +129,16 @@ export function ClubEvents({ club, header }: Props): ReactNode {
 async function askToEnd(clubId: string, { id: convoyId, name, state }: ClubConvoy): Promise<void> {
   const message =
     state === 'active'
-      ? 'Its cars may still be on the road. They will stop seeing and hearing each other.'
-      : 'It is called off for everyone who has joined.';
-  if (await confirm({ title: `End ${name}?`, message, action: 'End convoy', isDestructive: true }))
+      ? t('Its cars may still be on the road. They will stop seeing and hearing each other.')
+      : t('It is called off for everyone who has joined.');
+  if (
+    await confirm({
+      title: t('End {name}?', { name }),
+      message,
+      action: t('End convoy'),
+      isDestructive: true,
+    })
+  )
     await driver.api.clubs.endConvoy({ id: clubId, convoyId }).then(reloadClubs);
 }
 
@@ -142,13 +150,18 @@ function ClubConvoyRow({ club, convoy }: { club: Club; convoy: ClubConvoy }): Re
     isMember && !canEnd ? undefined : (
       <>
         {canWatch && (
-          <Button kind="secondary" label="Watch" accessibleName={`Watch ${name}`} onPress={open} />
+          <Button
+            kind="secondary"
+            label={t('Watch')}
+            accessibleName={t('Watch {name}', { name })}
+            onPress={open}
+          />
         )}
         {code && !isMember && (
           <Button
             kind="secondary"
-            label="Join"
-            accessibleName={`Join ${name}`}
+            label={t('Join')}
+            accessibleName={t('Join {name}', { name })}
             onPress={() => router.push(`/join/${code}`)}
           />
         )}
@@ -157,7 +170,7 @@ function ClubConvoyRow({ club, convoy }: { club: Club; convoy: ClubConvoy }): Re
             title={name}
             actions={[
               {
-                label: 'End convoy',
+                label: t('End convoy'),
                 icon: 'flag-checkered',
                 isDestructive: true,
                 onPress: () => attempt(askToEnd(club.id, convoy)),
@@ -192,11 +205,11 @@ export function ClubDrives({ club, header }: Props): ReactNode {
     return (
       <ScrollView refreshControl={<Pull />}>
         {header}
-        <EmptyState icon="lock-outline" title="Drives are for members" />
+        <EmptyState icon="lock-outline" title={t('Drives are for members')} />
       </ScrollView>
     );
   const create = {
-    label: isClubStaff(club.role) ? 'Schedule a drive' : 'Start a club convoy',
+    label: isClubStaff(club.role) ? t('Schedule a drive') : t('Start a club convoy'),
     onPress: () => router.push({ pathname: '/convoys/new', params: { clubId: club.id } }),
   };
   return (
@@ -210,7 +223,10 @@ export function ClubDrives({ club, header }: Props): ReactNode {
         </>
       }
       empty={
-        <EmptyState icon="steering" title={when === 'past' ? 'No past drives' : 'No drive is planned'} />
+        <EmptyState
+          icon="steering"
+          title={when === 'past' ? t('No past drives') : t('No drive is planned')}
+        />
       }
       renderItem={({ item }) => <ClubConvoyRow club={club} convoy={item} />}
     />

@@ -1,3 +1,4 @@
+import { t } from '@convoy/words';
 import { keepPreviousData } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
@@ -18,8 +19,6 @@ import {
 } from '@/ui';
 import { ClubRow } from './ClubRow';
 
-const createClub = { label: 'Create a club', onPress: () => router.push('/clubs/new') };
-
 export function ClubsScreen(): ReactNode {
   const own = itemsOf(useFresh(queries.clubs.ofUser.queryOptions({ input: { id: useUser().id } })).data);
   const [text, setText] = useState('');
@@ -31,35 +30,36 @@ export function ClubsScreen(): ReactNode {
       placeholderData: keepPreviousData,
     }),
   );
+  const createClub = { label: t('Create a club'), onPress: () => router.push('/clubs/new') };
   const header = !q && (
     <View style={[layout.stack, styles.inset]}>
       {own.length > 0 && (
-        <Section title="Your clubs">
+        <Section title={t('Your clubs')}>
           {own.map((club) => (
             <ClubRow key={club.id} club={club} />
           ))}
         </Section>
       )}
-      <Eyebrow>All clubs</Eyebrow>
+      <Eyebrow>{t('All clubs')}</Eyebrow>
     </View>
   );
   return (
     <Screen
-      title="Clubs"
+      title={t('Clubs')}
       isTab
       body="list"
       actions={
         <>
           <InboxButtons />
-          <IconButton icon="plus-box" color="primary" label="New club" onPress={createClub.onPress} />
+          <IconButton icon="plus-box" color="primary" label={t('New club')} onPress={createClub.onPress} />
         </>
       }
     >
       <View style={styles.inset}>
         <Input
-          label="Search clubs"
+          label={t('Search clubs')}
           isLabelHidden
-          placeholder="Search clubs"
+          placeholder={t('Search clubs')}
           icon="magnify"
           value={text}
           onChangeText={setText}
@@ -72,8 +72,8 @@ export function ClubsScreen(): ReactNode {
         empty={
           <EmptyState
             icon="shield-outline"
-            title={q ? 'No club has that name' : 'No clubs yet'}
-            message="Start one for the people you drive with."
+            title={q ? t('No club has that name') : t('No clubs yet')}
+            message={t('Start one for the people you drive with.')}
             actions={[createClub]}
           />
         }

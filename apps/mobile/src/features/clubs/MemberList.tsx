@@ -1,4 +1,5 @@
 import type { Club, ClubMember, ClubRole, ClubStatus } from '@convoy/contract';
+import { t } from '@convoy/words';
 import { keepPreviousData } from '@tanstack/react-query';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -8,11 +9,15 @@ import { EmptyState, formatDay, IconButton, Input, PagedList, PersonRow, SPACE, 
 /** Fewer than this are found by eye. */
 const SEARCHABLE_COUNT = 10;
 
-const ROLE_WORDS: Record<ClubRole, string> = { owner: 'Owner', admin: 'Admin', member: '' };
-const STATUS_WORDS: Record<ClubStatus, { since: string; none: string }> = {
-  active: { since: 'Joined', none: 'No members to show' },
-  pending: { since: 'Asked', none: 'No requests waiting' },
-  banned: { since: 'Banned', none: 'Nobody is banned' },
+const ROLE_WORDS: Record<ClubRole, () => string> = {
+  owner: () => t('Owner'),
+  admin: () => t('Admin'),
+  member: () => '',
+};
+const STATUS_WORDS: Record<ClubStatus, { since: (day: string) => string; none: () => string }> = {
+  active: { since: (day) => t('Joined {day}', { day }), none: () => t('No members to show') },
+  pending: { since: (day) => t('Asked {day}', { day }), none: () => t('No requests waiting') },
+  banned: { since: (day) => t('Banned {day}', { day }), none: () => t('Nobody is banned') },
 };
 
 interface Props {
@@ -47,16 +52,16 @@ export function MemberList({ club, header, status = 'active', controlsOf }: Prop
           {status === 'active' && (club.memberCount >= SEARCHABLE_COUNT || text !== '') && (
             <View style={styles.search}>
               <Input
-                label="Search members"
+                label={t('Search members')}
                 isLabelHidden
-                placeholder="Search members"
+                placeholder={t('Search members')}
                 icon="magnify"
                 autoCapitalize="none"
                 autoCorrect={false}
                 value={text}
                 trailing={
                   text !== '' && (
-                    <IconButton icon="close" label="Clear the search" onPress={() => setText('')} />
+                    <IconButton icon="close" label={t('Clear the search')} onPress={() => setText('')} />
                   )
                 }
                 onChangeText={setText}
@@ -66,12 +71,15 @@ export function MemberList({ club, header, status = 'active', controlsOf }: Prop
         </>
       }
       empty={
-        <EmptyState icon="account-multiple-outline" title={q ? 'No member has that handle' : words.none} />
+        <EmptyState
+          icon="account-multiple-outline"
+          title={q ? t('No member has that handle') : words.none()}
+        />
       }
       renderItem={({ item }) => (
         <PersonRow
           person={item.person}
-          subtitle={[ROLE_WORDS[item.role], item.carName, `${words.since} ${formatDay(item.since)}`]
+          subtitle={[ROLE_WORDS[item.role](), item.carName, words.since(formatDay(item.since))]
             .filter(Boolean)
             .join(' · ')}
           trailing={controlsOf?.(item)}

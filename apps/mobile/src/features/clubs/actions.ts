@@ -1,4 +1,5 @@
 import type { Club } from '@convoy/contract';
+import { t } from '@convoy/words';
 import { queries, refresh, shareScreen } from '@/data';
 
 export function reloadClubs(): Promise<void> {
@@ -6,5 +7,5 @@ export function reloadClubs(): Promise<void> {
 }
 
 export function shareInvite({ id, name, inviteCode }: Club): void {
-  shareScreen(`Join ${name}:`, `/clubs/${id}?invite=${inviteCode}`);
+  shareScreen(t('Join {name}:', { name }), `/clubs/${id}?invite=${inviteCode}`);
 }

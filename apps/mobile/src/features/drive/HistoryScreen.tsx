@@ -1,5 +1,6 @@
 import type { DriveCard } from '@convoy/contract';
 import { decodePolyline, formatDistance, formatDuration, measureDistance } from '@convoy/core';
+import { formatNumber, t } from '@convoy/words';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -47,7 +48,9 @@ function DriveRow({ drive }: { drive: DriveCard }): ReactNode {
             muted
             style={layout.shrink}
           >{`${startOf(drive)} · ${formatDuration(drive.durationS)}`}</Text>
-          <Text variant="bodySmall" muted>{`+${drive.xpEarned.toLocaleString('en')} XP`}</Text>
+          <Text variant="bodySmall" muted>
+            {t('+{xp, number} XP', { xp: drive.xpEarned })}
+          </Text>
         </View>
       </View>
     </Touchable>
@@ -63,7 +66,7 @@ export function HistoryScreen(): ReactNode {
     ({ id }) => !itemsOf(drives.data).some((drive) => drive.id === id),
   );
   return (
-    <Screen title="Your drives" body="list">
+    <Screen title={t('Your drives')} body="list">
       <PagedList
         query={drives}
         keyOf={({ id }) => id}
@@ -71,13 +74,15 @@ export function HistoryScreen(): ReactNode {
           <>
             {totalDistanceM > 0 && (
               <Panel style={[styles.line, styles.panel]}>
-                <Stat label="All your drives" {...measureDistance(totalDistanceM, units)} />
-                <Stat label="Earned" color="primary" value={xp.toLocaleString('en')} unit="XP" />
+                <Stat label={t('All your drives')} {...measureDistance(totalDistanceM, units)} />
+                <Stat label={t('Earned')} color="primary" value={formatNumber(xp)} unit="XP" />
               </Panel>
             )}
             {waiting.map((item) => (
               <Panel key={item.id} style={styles.panel}>
-                <Text variant="titleMedium">{`A drive of ${formatDistance(item.distanceM, units)}`}</Text>
+                <Text variant="titleMedium">
+                  {t('A drive of {distance}', { distance: formatDistance(item.distanceM, units) })}
+                </Text>
                 <OutboxStatus id={item.id} />
               </Panel>
             ))}
@@ -87,9 +92,9 @@ export function HistoryScreen(): ReactNode {
           waiting.length > 0 ? null : (
             <EmptyState
               icon="road-variant"
-              title="No drives yet"
-              message="Record one alone, or drive in a convoy."
-              actions={[{ label: 'Drive solo', onPress: () => router.push('/drives/record') }]}
+              title={t('No drives yet')}
+              message={t('Record one alone, or drive in a convoy.')}
+              actions={[{ label: t('Drive solo'), onPress: () => router.push('/drives/record') }]}
             />
           )
         }

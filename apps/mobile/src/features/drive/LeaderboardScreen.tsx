@@ -1,5 +1,6 @@
 import type { Leaderboard, LeaderboardQuery, LeaderboardRow } from '@convoy/contract';
 import { DAILY_CAP_M, formatDistance } from '@convoy/core';
+import { formatNumber, t } from '@convoy/words';
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -34,7 +35,7 @@ interface RankProps {
 function RankRow({ row, bestM, note }: RankProps): ReactNode {
   const { id, units } = useUser();
   const { rank, userId, handle, avatarUrl, level, distanceM } = row;
-  const name = handle ? `@${handle}` : 'A driver';
+  const name = handle ? `@${handle}` : t('A driver');
   const ownColor = userId === id ? 'primary' : undefined;
   const isOnPodium = rank !== null && rank <= PODIUM_RANKS;
   const content = (
@@ -44,7 +45,7 @@ function RankRow({ row, bestM, note }: RankProps): ReactNode {
         color={ownColor ?? (isOnPodium ? 'onSurface' : 'onSurfaceVariant')}
         style={styles.rank}
       >
-        {rank?.toLocaleString('en') ?? '–'}
+        {rank === null ? '–' : formatNumber(rank)}
       </Text>
       <Avatar person={{ handle: handle ?? '–', avatarUrl }} />
       <View style={layout.fill}>
@@ -55,7 +56,7 @@ function RankRow({ row, bestM, note }: RankProps): ReactNode {
             </Text>
             {level !== null && (
               <Text variant="bodySmall" muted>
-                {note ?? `Level ${level}`}
+                {note ?? t('Level {level}', { level })}
               </Text>
             )}
           </View>
@@ -86,8 +87,12 @@ function OwnRank({ items, own }: Leaderboard): ReactNode {
   const user = useUser();
   const next = own && own.rank <= items.length + 1 ? items[own.rank - 2] : undefined;
   const note = !own
-    ? 'Drive to get a rank'
-    : next && `${formatDistance(next.distanceM - own.distanceM, user.units)} behind no. ${next.rank}`;
+    ? t('Drive to get a rank')
+    : next &&
+      t('{distance} behind no. {rank}', {
+        distance: formatDistance(next.distanceM - own.distanceM, user.units),
+        rank: next.rank,
+      });
   return (
     <Panel testID="own-rank" style={styles.own}>
       <RankRow row={own ?? { ...user, userId: user.id, rank: null, distanceM: 0 }} note={note} />
@@ -110,43 +115,43 @@ export function LeaderboardScreen(): ReactNode {
   );
   const bestM = board.data?.items[0]?.distanceM;
   const rules = [
-    `Up to ${formatDistance(DAILY_CAP_M, user.units)} a day counts.`,
-    period === 'week' && 'Weeks start on Monday.',
-    scope === 'friends' && 'Friends are drivers who follow you back.',
+    t('Up to {distance} a day counts.', { distance: formatDistance(DAILY_CAP_M, user.units) }),
+    period === 'week' && t('Weeks start on Monday.'),
+    scope === 'friends' && t('Friends are drivers who follow you back.'),
   ]
     .filter(Boolean)
     .join(' ');
-  const findDrivers = { label: 'Find drivers', onPress: () => router.push('/drivers') };
+  const findDrivers = { label: t('Find drivers'), onPress: () => router.push('/drivers') };
   const empty =
     scope === 'club' && clubs?.length === 0 ? (
       <EmptyState
         icon="shield-outline"
-        title="You are in no club"
-        actions={[{ label: 'Find a club', onPress: () => router.navigate('/clubs') }]}
+        title={t('You are in no club')}
+        actions={[{ label: t('Find a club'), onPress: () => router.navigate('/clubs') }]}
       />
     ) : (
       <EmptyState
         icon="podium"
-        title="No distance yet"
+        title={t('No distance yet')}
         message={rules}
         actions={[
-          { label: 'Drive solo', onPress: () => router.push('/drives/record') },
+          { label: t('Drive solo'), onPress: () => router.push('/drives/record') },
           ...(scope === 'friends' ? [findDrivers] : []),
         ]}
       />
     );
   return (
-    <Screen title="Leaderboards" body="list">
+    <Screen title={t('Leaderboards')} body="list">
       <TabStrip
-        label="Scope"
-        options={{ friends: 'Friends', club: 'Club', global: 'Global' }}
+        label={t('Scope')}
+        options={{ friends: t('Friends'), club: t('Club'), global: t('Global') }}
         value={scope}
         onChange={setScope}
       />
       <View style={layout.padded}>
         <Segments
-          label="Period"
-          options={{ week: 'Week', month: 'Month', all: 'All' }}
+          label={t('Period')}
+          options={{ week: t('Week'), month: t('Month'), all: t('All') }}
           value={period}
           onChange={setPeriod}
         />

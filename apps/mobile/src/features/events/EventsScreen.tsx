@@ -1,6 +1,7 @@
 import { describeError } from '@convoy/client';
 import { type EventCard, type EventType, MAX_EVENTS_IN_VIEW } from '@convoy/contract';
 import { HOUR_MS } from '@convoy/core';
+import { t } from '@convoy/words';
 import { keepPreviousData } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
@@ -11,12 +12,12 @@ import { MapView } from '@/features/map/MapView';
 import { useHomeBounds } from '@/features/navigation/near';
 import { type MapHandle, MAX_FIT_ZOOM } from '@/platform/map/types';
 import {
+  type Action,
   EmptyState,
   IconButton,
   layout,
   Notice,
   PagedList,
-  plural,
   Screen,
   Segments,
   Sheet,
@@ -30,7 +31,10 @@ import { EVENT_WORDS, EventRow } from './EventRow';
 /** A tap on a larger cluster zooms in, unless its events are at one place. */
 const MAX_LISTED_CLUSTER = 6;
 
-const createEvent = { label: 'Create an event', onPress: () => router.push('/events/new') };
+const createEvent = (): Action => ({
+  label: t('Create an event'),
+  onPress: () => router.push('/events/new'),
+});
 
 function MyEvents(): ReactNode {
   const events = useFreshPages(
@@ -43,9 +47,9 @@ function MyEvents(): ReactNode {
       empty={
         <EmptyState
           icon="calendar-blank-outline"
-          title="No plans yet"
-          message="Events that you organise or say yes to are listed here, however far ahead."
-          actions={[createEvent]}
+          title={t('No plans yet')}
+          message={t('Events that you organise or say yes to are listed here, however far ahead.')}
+          actions={[createEvent()]}
         />
       }
       renderItem={({ item }) => <EventRow event={item} />}
@@ -78,29 +82,39 @@ export function EventsScreen(): ReactNode {
     setMoved(true);
     map?.look({ center: inside[0], zoom, durationMs: 200 });
   };
-  const none = 'No events here in the next 14 days';
+  const none = t('No events here in the next 14 days');
   return (
     <Screen
-      title="Events"
+      title={t('Events')}
       isTab
       body="full"
       actions={
         <>
           <InboxButtons />
-          <IconButton icon="plus-box" color="primary" label="New event" onPress={createEvent.onPress} />
+          <IconButton
+            icon="plus-box"
+            color="primary"
+            label={t('New event')}
+            onPress={createEvent().onPress}
+          />
         </>
       }
     >
       <View style={layout.column}>
         <TabStrip
-          label="View"
-          options={{ map: 'Map', list: 'List', mine: 'Going' }}
+          label={t('View')}
+          options={{ map: t('Map'), list: t('List'), mine: t('Going') }}
           value={tab}
           onChange={setTab}
         />
         {tab !== 'mine' && (
           <View style={styles.filter}>
-            <Segments label="Type" options={{ all: 'All', ...EVENT_WORDS }} value={type} onChange={setType} />
+            <Segments
+              label={t('Type')}
+              options={{ all: t('All'), ...EVENT_WORDS }}
+              value={type}
+              onChange={setType}
+            />
           </View>
         )}
       </View>
@@ -119,7 +133,7 @@ export function EventsScreen(): ReactNode {
           {isMoved && tab === 'map' && (
             <IconButton
               icon="crosshairs-gps"
-              label="Back to my area"
+              label={t('Back to my area')}
               style={[styles.recentre, { backgroundColor: colors.surfaceVariant }]}
               onPress={() => setMoved(false)}
             />
@@ -131,16 +145,20 @@ export function EventsScreen(): ReactNode {
               <Notice
                 tone="error"
                 message={describeError(query.error)}
-                action={{ label: 'Retry', onPress: () => void query.refetch() }}
+                action={{ label: t('Retry'), onPress: () => void query.refetch() }}
               />
             ) : (
-              <Notice message={none} action={{ ...createEvent, label: 'Create' }} />
+              <Notice message={none} action={{ ...createEvent(), label: t('Create') }} />
             )}
           </View>
         )}
         {tab === 'map' && !query.error && events?.length === MAX_EVENTS_IN_VIEW && (
           <View style={styles.note}>
-            <Notice message={`These are the soonest ${MAX_EVENTS_IN_VIEW}. Zoom in for the rest.`} />
+            <Notice
+              message={t('These are the soonest {limit}. Zoom in for the rest.', {
+                limit: MAX_EVENTS_IN_VIEW,
+              })}
+            />
           </View>
         )}
         {tab !== 'map' && (
@@ -156,8 +174,8 @@ export function EventsScreen(): ReactNode {
                     <EmptyState
                       icon="calendar-blank-outline"
                       title={none}
-                      message="The list follows the area on the map."
-                      actions={[createEvent]}
+                      message={t('The list follows the area on the map.')}
+                      actions={[createEvent()]}
                     />
                   }
                   renderItem={({ item }) => <EventRow event={item} />}
@@ -168,7 +186,7 @@ export function EventsScreen(): ReactNode {
         )}
       </View>
       <Sheet
-        title={plural(listed?.length ?? 0, 'event')}
+        title={t('{count, plural, one {# event} other {# events}}', { count: listed?.length ?? 0 })}
         body="rows"
         isOpen={listed !== null}
         onClose={() => setListed(null)}

@@ -1,5 +1,6 @@
 import type { PostedDrive } from '@convoy/contract';
 import { decodePolyline, measureDistance } from '@convoy/core';
+import { t } from '@convoy/words';
 import { type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
 import Svg, { Polyline as SvgLine } from 'react-native-svg';
@@ -16,7 +17,7 @@ export function DriveTrace({ drive }: { drive: PostedDrive }): ReactNode {
   const toXy = fitToBox(paths.flat(), WIDTH, HEIGHT, MARGIN);
   return (
     <View style={{ backgroundColor: colors.surface }}>
-      <View role="img" aria-label="The line of the drive" style={{ aspectRatio: WIDTH / HEIGHT }}>
+      <View role="img" aria-label={t('The line of the drive')} style={{ aspectRatio: WIDTH / HEIGHT }}>
         <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
           {paths.map((path, index) => (
             <SvgLine
@@ -32,7 +33,7 @@ export function DriveTrace({ drive }: { drive: PostedDrive }): ReactNode {
         </Svg>
       </View>
       <View style={[layout.padded, { paddingTop: 0 }]}>
-        <Stat label="Drive" {...measureDistance(drive.distanceM, units)} />
+        <Stat label={t('Drive|noun')} {...measureDistance(drive.distanceM, units)} />
       </View>
     </View>
   );

@@ -1,4 +1,5 @@
 import type { Post } from '@convoy/contract';
+import { t } from '@convoy/words';
 import type { FlashListRef } from '@shopify/flash-list';
 import { router, useScrollToTop } from 'expo-router';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
@@ -7,9 +8,6 @@ import { InboxButtons } from '@/features/chat/InboxScreen';
 import { useOutboxItems } from '@/features/outbox/OutboxStatus';
 import { EmptyState, IconButton, Screen, TabStrip } from '@/ui';
 import { PostList } from './PostList';
-
-const createPost = { label: 'Create post', onPress: () => router.push('/posts/new') };
-const findDrivers = { label: 'Find drivers', onPress: () => router.push('/drivers') };
 
 export function FeedScreen(): ReactNode {
   const { homePlace } = useUser();
@@ -32,34 +30,40 @@ export function FeedScreen(): ReactNode {
   );
   const newestWaitingId = useOutboxItems('post').at(-1)?.id;
   useEffect(() => void (newestWaitingId && list.current?.scrollToOffset({ offset: 0 })), [newestWaitingId]);
+  const createPost = { label: t('Create post'), onPress: () => router.push('/posts/new') };
+  const findDrivers = { label: t('Find drivers'), onPress: () => router.push('/drivers') };
   const empty =
     scope === 'local' && !homePlace ? (
       <EmptyState
         icon="map-marker-radius-outline"
-        title="Where is local?"
-        message="Set a home area to see posts from around it."
-        actions={[{ label: 'Set home area', onPress: () => router.push('/settings/profile') }]}
+        title={t('Where is local?')}
+        message={t('Set a home area to see posts from around it.')}
+        actions={[{ label: t('Set home area'), onPress: () => router.push('/settings/profile') }]}
       />
     ) : (
       <EmptyState
         icon="image-multiple-outline"
-        title={scope === 'local' ? `Nothing near ${homePlace} yet` : 'Your feed is empty'}
-        message="Follow some drivers, or show them your car."
+        title={
+          scope === 'local' && homePlace
+            ? t('Nothing near {homePlace} yet', { homePlace })
+            : t('Your feed is empty')
+        }
+        message={t('Follow some drivers, or show them your car.')}
         actions={[findDrivers, createPost]}
       />
     );
   const actions = (
     <>
-      <IconButton icon="magnify" label="Search drivers" onPress={findDrivers.onPress} />
+      <IconButton icon="magnify" label={t('Search drivers')} onPress={findDrivers.onPress} />
       <InboxButtons />
-      <IconButton icon="plus-box" color="primary" label="New post" onPress={createPost.onPress} />
+      <IconButton icon="plus-box" color="primary" label={t('New post')} onPress={createPost.onPress} />
     </>
   );
   return (
-    <Screen title="Feed" isTab body="list" actions={actions}>
+    <Screen title={t('Feed')} isTab body="list" actions={actions}>
       <TabStrip
-        label="Feed"
-        options={{ following: 'Following', local: 'Local' }}
+        label={t('Feed')}
+        options={{ following: t('Following'), local: t('Local') }}
         value={scope}
         onChange={setScope}
       />

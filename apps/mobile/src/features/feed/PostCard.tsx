@@ -1,4 +1,5 @@
 import type { Post } from '@convoy/contract';
+import { t } from '@convoy/words';
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -16,7 +17,6 @@ import {
   Icon,
   Menu,
   PersonRow,
-  plural,
   SPACE,
   Tag,
   TARGET,
@@ -61,9 +61,9 @@ export const PostCard = memo(function PostCard({ post, isDetail, isInView }: Pro
   const askToDelete = async (): Promise<void> => {
     if (
       !(await confirm({
-        title: 'Delete this post?',
-        message: 'Its photos and comments go too.',
-        action: 'Delete',
+        title: t('Delete this post?'),
+        message: t('Its photos and comments go too.'),
+        action: t('Delete'),
         isDestructive: true,
       }))
     )
@@ -74,17 +74,17 @@ export const PostCard = memo(function PostCard({ post, isDetail, isInView }: Pro
   };
   const menu = (
     <Menu
-      title={`Post by @${author.handle}`}
+      title={t('Post by @{handle}', { handle: author.handle })}
       actions={[
         {
-          label: 'Share link',
+          label: t('Share link'),
           icon: 'share-variant',
-          onPress: () => shareScreen(`A post by @${author.handle}:`, `/posts/${id}`),
+          onPress: () => shareScreen(t('A post by @{handle}:', { handle: author.handle }), `/posts/${id}`),
         },
         !isOwn && reportAction('post', id),
         !isOwn && blockAction(author),
         (isOwn || isClubAdmin) && {
-          label: 'Delete post',
+          label: t('Delete post'),
           icon: 'delete-outline',
           isDestructive: true,
           onPress: () => attempt(askToDelete()),
@@ -99,7 +99,11 @@ export const PostCard = memo(function PostCard({ post, isDetail, isInView }: Pro
         subtitle={[formatAgo(post.createdAt), clubName].filter(Boolean).join(' · ')}
         trailing={menu}
       />
-      <Gallery media={post.media} alt={`Photo by @${author.handle}`} isInView={isInView} />
+      <Gallery
+        media={post.media}
+        alt={t('Photo by @{handle}', { handle: author.handle })}
+        isInView={isInView}
+      />
       {post.drive && <DriveTrace drive={post.drive} />}
       {caption === '' ? null : isDetail ? (
         <Text selectable style={styles.caption}>
@@ -112,7 +116,11 @@ export const PostCard = memo(function PostCard({ post, isDetail, isInView }: Pro
       )}
       <View style={styles.actions}>
         <Touchable
-          aria-label={`${hasReacted ? 'Remove reaction' : 'React'}, ${reactionCount}`}
+          aria-label={
+            hasReacted
+              ? t('Remove reaction, {reactionCount}', { reactionCount })
+              : t('React, {reactionCount}', { reactionCount })
+          }
           onPress={toggleReaction}
           style={styles.action}
         >
@@ -124,7 +132,11 @@ export const PostCard = memo(function PostCard({ post, isDetail, isInView }: Pro
             {reactionCount}
           </Text>
         </Touchable>
-        <Touchable aria-label={plural(commentCount, 'comment')} onPress={open} style={styles.action}>
+        <Touchable
+          aria-label={t('{count, plural, one {# comment} other {# comments}}', { count: commentCount })}
+          onPress={open}
+          style={styles.action}
+        >
           <Icon name="comment-outline" size={22} />
           <Text variant="labelLarge" muted>
             {commentCount}

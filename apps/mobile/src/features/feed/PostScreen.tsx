@@ -1,4 +1,5 @@
 import { NewComment, type PostComment } from '@convoy/contract';
+import { t } from '@convoy/words';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useMutation } from '@tanstack/react-query';
 import { useIsFocused, useLocalSearchParams } from 'expo-router';
@@ -59,7 +60,7 @@ export function PostScreen(): ReactNode {
   const reload = (): Promise<void> => refresh(queries.posts.key());
   const remove = useMutation(queries.posts.deleteComment.mutationOptions({ onSuccess: reload }));
   const askToDelete = async (commentId: string): Promise<void> => {
-    if (await confirm({ title: 'Delete this comment?', action: 'Delete', isDestructive: true }))
+    if (await confirm({ title: t('Delete this comment?'), action: t('Delete'), isDestructive: true }))
       remove.mutate({ id: commentId });
   };
   const [sentId, setSentId] = useState<string>();
@@ -90,10 +91,12 @@ export function PostScreen(): ReactNode {
   };
   return (
     <Screen
-      title="Post"
+      title={t('Post|noun')}
       body="list"
       footer={
-        post.data && <ComposeBar label="Comment" draftKey={id} schema={NewComment.shape.body} onSend={send} />
+        post.data && (
+          <ComposeBar label={t('Comment|noun')} draftKey={id} schema={NewComment.shape.body} onSend={send} />
+        )
       }
     >
       <QueryView query={post}>
@@ -110,7 +113,7 @@ export function PostScreen(): ReactNode {
             }
             empty={
               <Text muted style={layout.padded}>
-                No comments yet.
+                {t('No comments yet.')}
               </Text>
             }
             renderItem={({ item: { id: itemId, author, body, createdAt } }) => (
@@ -120,11 +123,11 @@ export function PostScreen(): ReactNode {
                   subtitle={formatAgo(createdAt)}
                   trailing={
                     <Menu
-                      title={`Comment by @${author.handle}`}
+                      title={t('Comment by @{handle}', { handle: author.handle })}
                       actions={[
                         author.id !== user.id && reportAction('comment', itemId),
                         [author.id, data.authorId].includes(user.id) && {
-                          label: 'Delete comment',
+                          label: t('Delete comment'),
                           icon: 'delete-outline',
                           isDestructive: true,
                           onPress: () => void askToDelete(itemId),

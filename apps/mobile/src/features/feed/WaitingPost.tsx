@@ -1,4 +1,5 @@
 import type { OutboxItem } from '@convoy/client';
+import { t } from '@convoy/words';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -21,7 +22,7 @@ export function WaitingPost({
     <Panel testID="waiting-post" style={[layout.row, styles.waiting]}>
       {file && <KeptPhoto file={file} style={styles.thumb} />}
       <View style={layout.fill}>
-        <Text numberOfLines={2}>{post.caption || 'Your post'}</Text>
+        <Text numberOfLines={2}>{post.caption || t('Your post')}</Text>
         <OutboxStatus
           id={id}
           onEdit={() => router.push({ pathname: '/posts/new', params: { draftId: id } })}

@@ -1,4 +1,5 @@
 import type { Car } from '@convoy/contract';
+import { t } from '@convoy/words';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -27,12 +28,12 @@ function CarPage({ car }: { car: Car }): ReactNode {
           <Button
             kind="secondary"
             icon="plus"
-            label="Post about this car"
+            label={t('Post about this car')}
             onPress={() => router.push({ pathname: '/posts/new', params: { carId } })}
           />
         )}
       </View>
-      {owner && !isOwn && <PersonRow person={owner} subtitle="Owner" />}
+      {owner && !isOwn && <PersonRow person={owner} subtitle={t('Owner')} />}
       <Divider />
     </>
   );
@@ -42,7 +43,7 @@ function CarPage({ car }: { car: Car }): ReactNode {
         query={posts}
         header={header}
         wouldList={(post) => post.carId === carId}
-        empty={<EmptyState icon="image-multiple-outline" title="No posts about this car yet" />}
+        empty={<EmptyState icon="image-multiple-outline" title={t('No posts about this car yet')} />}
       />
     </Screen>
   );
@@ -55,7 +56,7 @@ export function CarScreen(): ReactNode {
     startingFromList(queries.garage.get.queryOptions({ input: { id } }), id, queries.garage.list.key()),
   );
   return (
-    <QueryScreen title="Car" query={car}>
+    <QueryScreen title={t('Car')} query={car}>
       {(data) => <CarPage car={data} />}
     </QueryScreen>
   );

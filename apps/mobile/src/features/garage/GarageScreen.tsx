@@ -1,29 +1,30 @@
 import { FREE_CAR_LIMIT } from '@convoy/contract';
+import { t } from '@convoy/words';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useUser } from '@/data';
-import { Button, EmptyState, Eyebrow, layout, Notice, plural, QueryView, Screen } from '@/ui';
+import { Button, EmptyState, Eyebrow, layout, Notice, QueryView, Screen } from '@/ui';
 import { CarPlate, useCarsOf } from './CarPlate';
 
 export function Garage({ userId }: { userId: string }): ReactNode {
   const user = useUser();
   const cars = useCarsOf(userId);
   const isOwn = user.id === userId;
-  const add = { label: 'Add a car', icon: 'plus', onPress: () => router.push('/garage/new') } as const;
+  const add = { label: t('Add a car'), icon: 'plus', onPress: () => router.push('/garage/new') } as const;
   return (
     <QueryView query={cars}>
       {({ items }) =>
         items.length === 0 ? (
           <EmptyState
             icon="garage-variant"
-            title="The garage is empty"
-            message={isOwn ? 'Add a car to tag it in posts and take it on convoys.' : undefined}
+            title={t('The garage is empty')}
+            message={isOwn ? t('Add a car to tag it in posts and take it on convoys.') : undefined}
             actions={isOwn ? [add] : []}
           />
         ) : (
           <View style={layout.stack}>
-            <Eyebrow>{plural(items.length, 'car')}</Eyebrow>
+            <Eyebrow>{t('{count, plural, one {# car} other {# cars}}', { count: items.length })}</Eyebrow>
             {items.map((car) => (
               <CarPlate key={car.id} car={car} />
             ))}
@@ -33,8 +34,8 @@ export function Garage({ userId }: { userId: string }): ReactNode {
               ) : (
                 <Notice
                   icon="garage-variant-lock"
-                  message={`A free garage holds ${FREE_CAR_LIMIT} cars.`}
-                  action={{ label: 'Premium', onPress: () => router.push('/premium') }}
+                  message={t('A free garage holds {limit} cars.', { limit: FREE_CAR_LIMIT })}
+                  action={{ label: t('Premium'), onPress: () => router.push('/premium') }}
                 />
               ))}
           </View>
@@ -47,7 +48,7 @@ export function Garage({ userId }: { userId: string }): ReactNode {
 export function GarageScreen(): ReactNode {
   const { id } = useUser();
   return (
-    <Screen title="Garage" query={useCarsOf(id)}>
+    <Screen title={t('Garage')} query={useCarsOf(id)}>
       <Garage userId={id} />
     </Screen>
   );

@@ -1,3 +1,4 @@
+import { t } from '@convoy/words';
 import { useVideoPlayer, VideoView, type VideoViewProps } from 'expo-video';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -6,8 +7,8 @@ import { Notice, SPACE } from '@/ui';
 import { mediaSource } from './Photo';
 
 const FAILURES = {
-  format: 'This device can’t show this clip’s video format. Try another browser or phone.',
-  other: 'This clip didn’t play. Check your signal, or try another browser or phone.',
+  format: () => t('This device can’t show this clip’s video format. Try another browser or phone.'),
+  other: () => t('This clip didn’t play. Check your signal, or try another browser or phone.'),
 };
 
 interface Props extends Pick<VideoViewProps, 'nativeControls' | 'contentFit' | 'surfaceType'> {
@@ -46,7 +47,7 @@ export function ClipPlayer({ url, isMuted, children, ...look }: Props): ReactNod
       />
       {failure ? (
         <View style={[StyleSheet.absoluteFill, styles.failure]}>
-          <Notice tone="warning" icon="video-off-outline" message={FAILURES[failure]} />
+          <Notice tone="warning" icon="video-off-outline" message={FAILURES[failure]()} />
         </View>
       ) : (
         children

@@ -1,5 +1,6 @@
 import type { Media } from '@convoy/contract';
 import { clamp } from '@convoy/core';
+import { t } from '@convoy/words';
 import { type ReactNode, useRef, useState } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useMayPlayClips } from '@/platform/audio';
@@ -19,7 +20,7 @@ function Clip({ clip: { url, posterUrl }, isInView }: { clip: Media; isInView: b
   const opener = (
     <Pressable
       role="button"
-      aria-label="Open the clip"
+      aria-label={t('Open the clip')}
       style={StyleSheet.absoluteFill}
       onPress={() => openViewer([url])}
     />
@@ -36,7 +37,7 @@ function Clip({ clip: { url, posterUrl }, isInView }: { clip: Media; isInView: b
           {opener}
           <OverPhotoButton
             icon={isMuted ? 'volume-off' : 'volume-high'}
-            label={isMuted ? 'Turn sound on' : 'Turn sound off'}
+            label={isMuted ? t('Turn sound on') : t('Turn sound off')}
             style={styles.sound}
             onPress={() => setMuted(!isMuted)}
           />
@@ -55,12 +56,15 @@ function Photos({ urls, alt }: { urls: string[]; alt: string }): ReactNode {
   // A mouse cannot swipe.
   const [hasMouse, setHasMouse] = useState(false);
   const pages = urls.map((url, each) => {
-    const name = urls.length > 1 ? `${alt}, ${each + 1} of ${urls.length}` : alt;
+    const name =
+      urls.length > 1
+        ? t('{picture}, {number} of {count}', { picture: alt, number: each + 1, count: urls.length })
+        : alt;
     return (
       <Pressable
         key={url}
         role="button"
-        aria-label={`Open: ${name}`}
+        aria-label={t('Open: {name}', { name })}
         style={[styles.centred, urls.length > 1 ? { width, flexGrow: 1 } : StyleSheet.absoluteFill]}
         onPress={() => openViewer(urls, each)}
       >

@@ -1,3 +1,4 @@
+import { t } from '@convoy/words';
 import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { type Action, Icon, RADIUS, SPACE, TARGET, Touchable, useColors } from '@/ui';
@@ -33,7 +34,7 @@ export function PhotoArrows({
       {index > 0 && (
         <OverPhotoButton
           icon="chevron-left"
-          label="Previous photo"
+          label={t('Previous photo')}
           style={[styles.arrow, { left: SPACE.xs }]}
           onPress={() => onStep(-1)}
         />
@@ -41,7 +42,7 @@ export function PhotoArrows({
       {index < count - 1 && (
         <OverPhotoButton
           icon="chevron-right"
-          label="Next photo"
+          label={t('Next photo')}
           style={[styles.arrow, { right: SPACE.xs }]}
           onPress={() => onStep(1)}
         />

@@ -1,5 +1,6 @@
 import { sizedUrl } from '@convoy/contract';
 import { clamp } from '@convoy/core';
+import { t } from '@convoy/words';
 import { Image } from 'expo-image';
 import { Stack, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
@@ -76,21 +77,26 @@ export function ViewerScreen(): ReactNode {
     <View style={[layout.fill, { backgroundColor: useColors().background }]}>
       <Stack.Screen options={{ animation: 'fade', animationDuration: 150, gestureEnabled: false }} />
       {!url ? (
-        <EmptyState icon="image-off-outline" title="There is no photo here" />
+        <EmptyState icon="image-off-outline" title={t('There is no photo here')} />
       ) : url.endsWith('.mp4') ? (
         mayPlayClips ? (
           <WholeClip url={url} />
         ) : (
-          <EmptyState icon="microphone" title="Mute your microphone to play this clip" />
+          <EmptyState icon="microphone" title={t('Mute your microphone to play this clip')} />
         )
       ) : (
-        <ZoomablePhoto key={url} url={url} alt={`Photo ${index + 1} of ${urls.length}`} onStep={step} />
+        <ZoomablePhoto
+          key={url}
+          url={url}
+          alt={t('Photo {number} of {count}', { number: index + 1, count: urls.length })}
+          onStep={step}
+        />
       )}
       <SafeAreaView style={[StyleSheet.absoluteFill, styles.passesTouches]}>
         <View style={[layout.fill, styles.passesTouches]}>
           <PhotoArrows index={index} count={urls.length} onStep={step} />
           <View style={[styles.bar, styles.passesTouches]}>
-            <OverPhotoButton icon="close" label="Close" onPress={goBack} />
+            <OverPhotoButton icon="close" label={t('Close')} onPress={goBack} />
             {urls.length > 1 && <Tag label={`${index + 1} / ${urls.length}`} color="onSurface" />}
           </View>
         </View>

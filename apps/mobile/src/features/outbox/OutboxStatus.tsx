@@ -1,4 +1,5 @@
 import type { OutboxItem } from '@convoy/client';
+import { t } from '@convoy/words';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -6,13 +7,17 @@ import { useShallow } from 'zustand/react/shallow';
 import { driver } from '@/driver';
 import { attempt, Button, confirm, layout, ProgressBar, Text } from '@/ui';
 
-const DISCARD_QUESTIONS: Partial<Record<OutboxItem['kind'], { title: string; message: string }>> = {
-  post: {
-    title: 'Discard this post?',
-    message:
+const DISCARD_QUESTIONS: Partial<Record<OutboxItem['kind'], () => { title: string; message: string }>> = {
+  post: () => ({
+    title: t('Discard this post?'),
+    message: t(
       'It will be lost. If it has already been published, it is taken down as soon as the server can be reached.',
-  },
-  drive: { title: 'Discard this drive?', message: 'It will be lost, with its distance and XP.' },
+    ),
+  }),
+  drive: () => ({
+    title: t('Discard this drive?'),
+    message: t('It will be lost, with its distance and XP.'),
+  }),
 };
 
 export function useOutboxItems<Kind extends OutboxItem['kind']>(
@@ -32,8 +37,8 @@ export function OutboxStatus({ id, onEdit }: { id: string; onEdit?: () => void }
   const sending = useStore(driver.outbox.state, ({ attempts }) => attempts[id]);
   if (!item) return null;
   const discard = async (): Promise<void> => {
-    const question = DISCARD_QUESTIONS[item.kind];
-    if (!question || (await confirm({ ...question, action: 'Discard', isDestructive: true })))
+    const question = DISCARD_QUESTIONS[item.kind]?.();
+    if (!question || (await confirm({ ...question, action: t('Discard'), isDestructive: true })))
       await driver.outbox.discard(id);
   };
   if (sending?.status === 'sending') {
@@ -41,15 +46,15 @@ export function OutboxStatus({ id, onEdit }: { id: string; onEdit?: () => void }
       <View style={layout.row}>
         <View style={{ flexGrow: 1 }}>
           <Text variant="labelMedium" muted>
-            Sending
+            {t('Sending')}
           </Text>
-          {item.files.length > 0 && <ProgressBar label="Upload" fraction={sending.fraction} />}
+          {item.files.length > 0 && <ProgressBar label={t('Upload|noun')} fraction={sending.fraction} />}
         </View>
         {item.files.some(({ mediaId }) => !mediaId) && (
           <Button
             kind="quiet"
-            label="Stop"
-            accessibleName="Stop the upload"
+            label={t('Stop|verb')}
+            accessibleName={t('Stop the upload')}
             onPress={() => attempt(discard())}
           />
         )}
@@ -60,14 +65,14 @@ export function OutboxStatus({ id, onEdit }: { id: string; onEdit?: () => void }
   return (
     <View style={layout.wrap}>
       <Text variant="labelMedium" color={failure ? 'error' : 'tertiary'} style={layout.shrink}>
-        {failure ? `Failed: ${failure}` : 'Queued. It goes when you have a signal.'}
+        {failure ? t('Failed: {failure}', { failure }) : t('Queued. It goes when you have a signal.')}
       </Text>
       {failure !== undefined && (
-        <Button kind="quiet" label="Retry" onPress={() => attempt(driver.outbox.retry(id))} />
+        <Button kind="quiet" label={t('Retry')} onPress={() => attempt(driver.outbox.retry(id))} />
       )}
-      {item.refusal !== undefined && onEdit && <Button kind="quiet" label="Edit" onPress={onEdit} />}
+      {item.refusal !== undefined && onEdit && <Button kind="quiet" label={t('Edit')} onPress={onEdit} />}
       {(failure !== undefined || item.kind === 'post') && (
-        <Button kind="quiet" label="Discard" onPress={() => attempt(discard())} />
+        <Button kind="quiet" label={t('Discard')} onPress={() => attempt(discard())} />
       )}
     </View>
   );

@@ -1,11 +1,12 @@
 import type { OutboxItem, Unsubscribe } from '@convoy/client';
+import { t } from '@convoy/words';
 import { driver } from '@/driver';
 import { toast } from '@/ui';
 
-const WORDS: Partial<Record<OutboxItem['kind'], string>> = {
-  drive: 'A drive was not saved. It is kept in Your drives.',
-  post: 'A post was not published. It is kept in your Feed.',
-  message: 'A message was not sent. It is kept in Messages.',
+const WORDS: Partial<Record<OutboxItem['kind'], () => string>> = {
+  drive: () => t('A drive was not saved. It is kept in Your drives.'),
+  post: () => t('A post was not published. It is kept in your Feed.'),
+  message: () => t('A message was not sent. It is kept in Messages.'),
 };
 
 /** Something queued may be refused long after its screen has closed. */
@@ -15,6 +16,6 @@ export function announceRefusals(): Unsubscribe {
       ({ id, refusal }) => refusal && before.items.some((item) => item.id === id && !item.refusal),
     );
     const words = refused && WORDS[refused.kind];
-    if (words) toast(words);
+    if (words) toast(words());
   });
 }

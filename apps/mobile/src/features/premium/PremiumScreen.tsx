@@ -1,4 +1,5 @@
 import { FREE_CAR_LIMIT, type Store } from '@convoy/contract';
+import { t } from '@convoy/words';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -23,11 +24,11 @@ import {
   useColors,
 } from '@/ui';
 
-const FREE = [
-  'Convoys, with voice, chat and alerts',
-  'Navigation and route planning',
-  'Drives, XP and leaderboards',
-  'The feed, clubs and events',
+const freeFeatures = (): string[] => [
+  t('Convoys, with voice, chat and alerts'),
+  t('Navigation and route planning'),
+  t('Drives, XP and leaderboards'),
+  t('The feed, clubs and events'),
 ];
 
 function Perk({ icon, title, children }: { icon: IconName; title: string; children: string }): ReactNode {
@@ -70,7 +71,7 @@ function Offer({
         <QueryView query={price}>
           {(text) => (
             <Button
-              label={`Subscribe for ${text}`}
+              label={t('Subscribe for {price}', { price: text })}
               isBusy={act.isPending}
               onPress={() => act.mutate(() => buy(productId, user.id, verify))}
             />
@@ -80,21 +81,21 @@ function Offer({
       {isPaid && (
         <Button
           kind="secondary"
-          label="Manage subscription"
+          label={t('Manage subscription')}
           onPress={() => attempt(manageSubscription(productId))}
         />
       )}
       <Text variant="bodySmall" muted>
-        It renews until you cancel it in your store account.
+        {t('It renews until you cancel it in your store account.')}
       </Text>
       <View style={layout.wrap}>
         <Button
           kind="quiet"
-          label="Restore purchases"
+          label={t('Restore purchases')}
           isDisabled={act.isPending}
           onPress={() => act.mutate(() => restorePurchases(productId, verify))}
         />
-        <Button kind="quiet" label="Terms" onPress={() => router.push('/terms')} />
+        <Button kind="quiet" label={t('Terms')} onPress={() => router.push('/terms')} />
       </View>
     </>
   );
@@ -103,13 +104,13 @@ function Offer({
 export function PremiumScreen(): ReactNode {
   const status = useFresh(queries.premium.status.queryOptions());
   return (
-    <Screen title="Premium" query={status}>
-      <Text variant="displayMedium">A bigger garage, and your own soundtrack</Text>
-      <Perk icon="garage-variant" title={`More than ${FREE_CAR_LIMIT} cars`}>
-        Room for the whole fleet. If Premium lapses, every car stays.
+    <Screen title={t('Premium')} query={status}>
+      <Text variant="displayMedium">{t('A bigger garage, and your own soundtrack')}</Text>
+      <Perk icon="garage-variant" title={t('More than {limit} cars', { limit: FREE_CAR_LIMIT })}>
+        {t('Room for the whole fleet. If Premium lapses, every car stays.')}
       </Perk>
-      <Perk icon="music" title="Music mode">
-        Your music plays in place of the chatter. Turns and alerts speak over it, and Talk still works.
+      <Perk icon="music" title={t('Music mode')}>
+        {t('Your music plays in place of the chatter. Turns and alerts speak over it, and Talk still works.')}
       </Perk>
       <QueryView query={status}>
         {({ isPremium, expiresAt, stores, productId }) => (
@@ -117,8 +118,8 @@ export function PremiumScreen(): ReactNode {
             {isPremium && (
               <Notice
                 icon="star"
-                title="You have Premium"
-                message={expiresAt ? `Paid until ${formatDay(expiresAt)}.` : undefined}
+                title={t('You have Premium')}
+                message={expiresAt ? t('Paid until {day}.', { day: formatDay(expiresAt) }) : undefined}
               />
             )}
             {STORE && stores.includes(STORE) ? (
@@ -128,8 +129,8 @@ export function PremiumScreen(): ReactNode {
                 <Notice
                   message={
                     stores.length > 0 && !STORE
-                      ? 'Premium is bought in the phone app, and then works here too.'
-                      : 'This server has no store set up. Whoever runs it can grant you Premium.'
+                      ? t('Premium is bought in the phone app, and then works here too.')
+                      : t('This server has no store set up. Whoever runs it can grant you Premium.')
                   }
                 />
               )
@@ -138,8 +139,8 @@ export function PremiumScreen(): ReactNode {
         )}
       </QueryView>
       <View style={styles.free}>
-        <Eyebrow>Free for everyone</Eyebrow>
-        {FREE.map((line) => (
+        <Eyebrow>{t('Free for everyone')}</Eyebrow>
+        {freeFeatures().map((line) => (
           <View key={line} style={layout.row}>
             <Icon name="check" size={20} />
             <Text style={layout.fill}>{line}</Text>

@@ -1,4 +1,5 @@
 import type { ListedPerson } from '@convoy/contract';
+import { t } from '@convoy/words';
 import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { editItem, queries, refresh, useToggle } from '@/data';
@@ -20,12 +21,11 @@ export function FollowButton({
   style?: StyleProp<ViewStyle>;
 }): ReactNode {
   const [isOn, toggle] = useToggle(`follow:${id}`, isFollowed, (next) => setFollow(id, next));
-  const label = isOn ? 'Unfollow' : 'Follow';
   return (
     <Button
       kind={isOn ? 'secondary' : 'primary'}
-      label={label}
-      accessibleName={`${label} @${handle}`}
+      label={isOn ? t('Unfollow') : t('Follow')}
+      accessibleName={isOn ? t('Unfollow @{handle}', { handle }) : t('Follow @{handle}', { handle })}
       style={style}
       onPress={toggle}
     />

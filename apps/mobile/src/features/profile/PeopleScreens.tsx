@@ -1,4 +1,5 @@
 import type { ListedPerson } from '@convoy/contract';
+import { t } from '@convoy/words';
 import { keepPreviousData } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
@@ -27,11 +28,11 @@ export function FindDriversScreen(): ReactNode {
     }),
   );
   return (
-    <Screen title="Find drivers" query={found}>
+    <Screen title={t('Find drivers')} query={found}>
       <Input
-        label="Search by handle"
+        label={t('Search by handle')}
         isLabelHidden
-        placeholder="Search by handle"
+        placeholder={t('Search by handle')}
         icon="magnify"
         autoCapitalize="none"
         autoCorrect={false}
@@ -43,14 +44,17 @@ export function FindDriversScreen(): ReactNode {
           items.length === 0 ? (
             <EmptyState
               icon="account-search-outline"
-              title={q ? 'No driver has that handle' : 'Nobody to suggest yet'}
-              message="Bring your friends in with a link."
+              title={q ? t('No driver has that handle') : t('Nobody to suggest yet')}
+              message={t('Bring your friends in with a link.')}
               actions={[
-                { label: 'Share your profile', onPress: () => shareScreen(`@${handle}:`, `/drivers/${id}`) },
+                {
+                  label: t('Share your profile'),
+                  onPress: () => shareScreen(`@${handle}:`, `/drivers/${id}`),
+                },
               ]}
             />
           ) : (
-            <Section title={q ? undefined : 'Suggested'}>
+            <Section title={q ? undefined : t('Suggested')}>
               {items.map((person) => (
                 <Listed key={person.id} person={person} />
               ))}
@@ -69,11 +73,11 @@ export function FollowsScreen(): ReactNode {
     queries.people[list].infiniteOptions({ ...byCursor, input: (cursor: Cursor) => ({ id, cursor }) }),
   );
   return (
-    <Screen title={list === 'following' ? 'Following' : 'Followers'} body="list">
+    <Screen title={list === 'following' ? t('Following') : t('Followers')} body="list">
       <PagedList
         query={people}
         keyOf={(person) => person.id}
-        empty={<EmptyState icon="account-multiple-outline" title="Nobody yet" />}
+        empty={<EmptyState icon="account-multiple-outline" title={t('Nobody yet')} />}
         renderItem={({ item }) => <Listed person={item} />}
       />
     </Screen>

@@ -1,5 +1,6 @@
 import type { Profile } from '@convoy/contract';
 import { measureDistance } from '@convoy/core';
+import { formatNumber, t } from '@convoy/words';
 import { useMutation } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
@@ -48,13 +49,9 @@ function Header({ profile, isOwn }: { profile: Profile; isOwn: boolean }): React
   const message = useMutation(
     queries.chat.openDirect.mutationOptions({ onSuccess: (thread) => router.push(`/threads/${thread.id}`) }),
   );
-  const count = (label: string, value: number): ReactNode => (
-    <Touchable
-      onPress={() =>
-        router.push({ pathname: '/drivers/[id]/follows', params: { id, side: label.toLowerCase() } })
-      }
-    >
-      <Stat variant="headlineLarge" label={label} value={value.toLocaleString('en')} />
+  const count = (side: 'followers' | 'following', label: string, value: number): ReactNode => (
+    <Touchable onPress={() => router.push({ pathname: '/drivers/[id]/follows', params: { id, side } })}>
+      <Stat variant="headlineLarge" label={label} value={formatNumber(value)} />
     </Touchable>
   );
   return (
@@ -62,26 +59,30 @@ function Header({ profile, isOwn }: { profile: Profile; isOwn: boolean }): React
       <View style={styles.top}>
         <Avatar person={profile} size={76} />
         <View style={styles.counts}>
-          <Stat variant="headlineLarge" label="Driven" {...measureDistance(profile.totalDistanceM, units)} />
-          {count('Followers', profile.followerCount)}
-          {count('Following', profile.followingCount)}
+          <Stat
+            variant="headlineLarge"
+            label={t('Driven')}
+            {...measureDistance(profile.totalDistanceM, units)}
+          />
+          {count('followers', t('Followers'), profile.followerCount)}
+          {count('following', t('Following'), profile.followingCount)}
         </View>
       </View>
       {(profile.isSimulated || profile.followsYou) && (
         <View style={layout.wrap}>
-          {profile.isSimulated && <Tag icon="robot-outline" label="Simulated" />}
-          {profile.followsYou && <Tag label="Follows you" />}
+          {profile.isSimulated && <Tag icon="robot-outline" label={t('Simulated')} />}
+          {profile.followsYou && <Tag label={t('Follows you')} />}
         </View>
       )}
       <XpBar xp={profile.xp} />
       {isOwn ? (
-        <Button kind="secondary" label="Edit profile" onPress={() => router.push('/settings/profile')} />
+        <Button kind="secondary" label={t('Edit profile')} onPress={() => router.push('/settings/profile')} />
       ) : (
         <View style={layout.row}>
           <FollowButton person={profile} style={layout.fill} />
           <Button
             kind="secondary"
-            label="Message"
+            label={t('Message|verb')}
             style={layout.fill}
             isBusy={message.isPending}
             onPress={() => message.mutate({ id })}
@@ -98,7 +99,7 @@ function ClubsOf({ userId }: { userId: string }): ReactNode {
     <QueryView query={clubs}>
       {({ items }) =>
         items.length === 0 ? (
-          <EmptyState icon="shield-outline" title="No clubs yet" />
+          <EmptyState icon="shield-outline" title={t('No clubs yet')} />
         ) : (
           <Section>
             {items.map((club) => (
@@ -133,8 +134,8 @@ function ProfileBody({
     <>
       <Header {...{ profile, isOwn }} />
       <TabStrip
-        label="Profile"
-        options={{ garage: 'Garage', posts: 'Posts', clubs: 'Clubs' }}
+        label={t('Profile')}
+        options={{ garage: t('Garage'), posts: t('Posts'), clubs: t('Clubs') }}
         value={tab}
         onChange={setTab}
       />
@@ -146,7 +147,7 @@ function ProfileBody({
         query={posts}
         header={header}
         wouldList={() => isOwn}
-        empty={<EmptyState icon="image-multiple-outline" title="No posts yet" />}
+        empty={<EmptyState icon="image-multiple-outline" title={t('No posts yet')} />}
       />
     );
   return (
@@ -168,15 +169,15 @@ export function ProfileScreen(): ReactNode {
   const share = (): void => shareScreen(`@${person?.handle}:`, `/drivers/${id}`);
   const actions = isOwn ? (
     <>
-      <IconButton icon="share-variant" label="Share your profile" onPress={share} />
-      <IconButton icon="cog-outline" label="Settings" onPress={() => router.push('/settings')} />
+      <IconButton icon="share-variant" label={t('Share your profile')} onPress={share} />
+      <IconButton icon="cog-outline" label={t('Settings')} onPress={() => router.push('/settings')} />
     </>
   ) : (
     person && (
       <Menu
         title={`@${person.handle}`}
         actions={[
-          { label: 'Share link', icon: 'share-variant', onPress: share },
+          { label: t('Share link'), icon: 'share-variant', onPress: share },
           reportAction('user', id),
           blockAction(person, goBack),
         ]}
@@ -184,7 +185,12 @@ export function ProfileScreen(): ReactNode {
     )
   );
   return (
-    <Screen title={person ? `@${person.handle}` : 'Driver'} isTab={!params.id} body="list" actions={actions}>
+    <Screen
+      title={person ? `@${person.handle}` : t('Driver')}
+      isTab={!params.id}
+      body="list"
+      actions={actions}
+    >
       <QueryView query={profile}>
         {(data) => <ProfileBody profile={data} query={profile} isOwn={isOwn} />}
       </QueryView>

@@ -1,3 +1,4 @@
+import { t } from '@convoy/words';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { byCursor, type Cursor, queries, refresh, useFreshPages } from '@/data';
@@ -11,15 +12,15 @@ export function BlockedScreen(): ReactNode {
     queries.people.setBlock.mutationOptions({ onSuccess: () => refresh(queries.people.blocked.key()) }),
   );
   return (
-    <Screen title="Blocked people" body="list">
+    <Screen title={t('Blocked people')} body="list">
       <PagedList
         query={blocked}
         keyOf={({ id }) => id}
         empty={
           <EmptyState
             icon="account-cancel-outline"
-            title="Nobody is blocked"
-            message="You can block someone from their profile."
+            title={t('Nobody is blocked')}
+            message={t('You can block someone from their profile.')}
           />
         }
         renderItem={({ item }) => (
@@ -29,8 +30,8 @@ export function BlockedScreen(): ReactNode {
             trailing={
               <Button
                 kind="secondary"
-                label="Unblock"
-                accessibleName={`Unblock @${item.handle}`}
+                label={t('Unblock')}
+                accessibleName={t('Unblock @{handle}', { handle: item.handle })}
                 onPress={() => unblock.mutate({ id: item.id, isOn: false })}
               />
             }

@@ -1,4 +1,5 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { log } from '../log';
 import { frame, JPEG_QUALITY, type Rendering, type Size } from './framing';
 
 /** A smaller, upright copy. Null if the device cannot read the file: the server can, or says what is wrong. */
@@ -10,7 +11,7 @@ export async function renderPhoto(
   // A decoded photo is about 50 MB that the garbage collector cannot see.
   const held: { release(): void }[] = [context];
   try {
-    const original = await context.renderAsync().catch(() => null);
+    const original = await context.renderAsync().catch(log.failure('read a photo'));
     if (!original) return null;
     held.push(original);
     const { part, sent } = frame(original, crop);

@@ -1,3 +1,4 @@
+import { log } from '../log';
 import { frame, JPEG_QUALITY, type Rendering, type Size } from './framing';
 
 /** Expo's resizing is a JavaScript loop that freezes the page, and its decoding lets half a file pass as a photo. */
@@ -5,7 +6,9 @@ export async function renderPhoto(
   uri: string,
   { crop }: Rendering,
 ): Promise<(Size & { uri: string }) | null> {
-  const original = await createImageBitmap(await (await fetch(uri)).blob()).catch(() => null);
+  const original = await createImageBitmap(await (await fetch(uri)).blob()).catch(
+    log.failure('read a photo'),
+  );
   if (!original) return null;
   const { part, sent } = frame(original, crop);
   const canvas = new OffscreenCanvas(sent.width, sent.height);

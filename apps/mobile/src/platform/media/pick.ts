@@ -1,5 +1,6 @@
 import { type KeptFile, posterNameOf } from '@convoy/client';
 import { MAX_CLIP_BYTES, MAX_CLIP_S, MAX_PHOTO_BYTES } from '@convoy/contract';
+import { t } from '@convoy/words';
 import { randomUUID } from 'expo-crypto';
 import * as ImagePicker from 'expo-image-picker';
 import { openSystemSheet } from '@/ui/system-sheet';
@@ -22,22 +23,27 @@ async function keep(
   kind: KeptFile['kind'],
   { uri, width, height }: Size & { uri: string },
 ): Promise<KeptFile> {
+  const limit = MAX_BYTES[kind] / 1e6;
   if ((await bytesOf(uri)) > MAX_BYTES[kind])
-    throw new Error(`A ${kind} can be at most ${MAX_BYTES[kind] / 1e6} MB.`);
+    throw new Error(
+      kind === 'clip'
+        ? t('A clip can be at most {limit} MB.', { limit })
+        : t('A photo can be at most {limit} MB.', { limit }),
+    );
   const name = `${randomUUID()}.${kind === 'clip' ? 'mp4' : uri.endsWith('.png') ? 'png' : 'jpg'}`;
   await keepFile(uri, name);
   return { name, kind, width, height };
 }
 
 async function keepPicked(asset: ImagePicker.ImagePickerAsset): Promise<KeptFile> {
-  const { uri, fileName, mimeType = '' } = asset;
+  const { uri, mimeType = '' } = asset;
   if (asset.type !== 'video') {
     const photo = await renderPhoto(uri, { mayBeTransparent: /png|webp|gif/.test(mimeType) });
     return keep('photo', photo ?? { uri, width: 0, height: 0 });
   }
   // The picker's own limit applies only to recording.
   if (clipSecondsOf(asset) > MAX_CLIP_S + OVERRUN_S)
-    throw new Error(`${fileName ?? 'That clip'} is over ${MAX_CLIP_S} seconds. Trim it and try again.`);
+    throw new Error(t('That clip is over {limit} seconds. Trim it and try again.', { limit: MAX_CLIP_S }));
   // One that this device cannot read goes as it is: the server can, or says what is wrong.
   const smallUri = (await compressClip(uri).catch(log.failure('shrink a clip'))) ?? uri;
   const clip = await keep('clip', { ...asset, uri: smallUri });
@@ -64,17 +70,17 @@ export async function pickMedia({ limit, allowsClip }: PickOptions): Promise<Kep
     }),
   );
   if (!assets) return [];
-  if (assets.length > limit) throw new Error(`There is room for ${limit} more. Choose fewer.`);
+  if (assets.length > limit) throw new Error(t('There is room for {limit} more. Choose fewer.', { limit }));
   if (assets.some(({ type }) => type === 'video')) {
-    if (!allowsClip) throw new Error('Only photos can be added here.');
-    if (assets.length > 1) throw new Error('A post holds photos or one clip, not both.');
+    if (!allowsClip) throw new Error(t('Only photos can be added here.'));
+    if (assets.length > 1) throw new Error(t('A post holds photos or one clip, not both.'));
   }
   const kept: KeptFile[] = [];
   try {
     for (const asset of assets) kept.push(await keepPicked(asset));
     return kept;
   } catch (error) {
-    await Promise.allSettled(kept.map(({ name }) => files.remove(name)));
+    await Promise.all(kept.map(({ name }) => files.remove(name).catch(log.failure('remove a picked file'))));
     throw error;
   }
 }

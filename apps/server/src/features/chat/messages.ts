@@ -1,5 +1,6 @@
 import { ALERT_WORDS, type Message, type MessageQuery, type NewMessage, type Page } from '@convoy/contract';
 import { MINUTE_MS } from '@convoy/core';
+import { t } from '@convoy/words';
 import { and, asc, desc, eq, getTableColumns, gt, isNull, lt, sql, type SQL } from 'drizzle-orm';
 import type { MediaAccess } from '../../access/media';
 import { maySeeAuthor } from '../../access/people';
@@ -75,7 +76,7 @@ export class Messages {
     { messageId: id, body, mediaId, replyToSeq }: NewMessage,
   ): Promise<Message> {
     const { database, clock, throttle, threads: allThreads, media, notifications } = this.deps;
-    if (!body && !mediaId) throw invalid('Write a message or add a photo', 'body');
+    if (!body && !mediaId) throw invalid(t('Write a message or add a photo'), 'body');
     await throttle.spend([MESSAGES_PER_ACCOUNT, senderId]);
     return database.transaction(async () => {
       // Taken before looking, so that two copies of one retry cannot both find nothing.
@@ -83,15 +84,15 @@ export class Messages {
       const thread = await allThreads.get(senderId, threadId);
       const [earlier] = await this.find(eq(messages.id, id), asc, 1);
       if (earlier && (earlier.senderId !== senderId || earlier.threadId !== threadId))
-        throw conflict('That id belongs to another message', 'messageId');
+        throw conflict(t('That id belongs to another message'), 'messageId');
       if (earlier) {
         // A retry may mean that the node which stored it died before passing it on. Readers ignore a second copy.
         await this.passOn(earlier);
         return earlier;
       }
-      if (!thread.canWrite) throw notAllowed('you have left this convoy');
+      if (!thread.canWrite) throw notAllowed(t('you have left this convoy'));
       if (replyToSeq && replyToSeq > lastSeq)
-        throw invalid('That message is not in this conversation', 'replyToSeq');
+        throw invalid(t('That message is not in this conversation'), 'replyToSeq');
       if (mediaId)
         await media.claim({
           userId: senderId,
@@ -124,7 +125,7 @@ export class Messages {
     const [message] = await this.find(and(eq(messages.id, id), eq(messages.threadId, threadId)), asc, 1);
     if (!message) return;
     if (message.senderId !== userId && !canModerate)
-      throw notAllowed('you can delete only your own messages');
+      throw notAllowed(t('you can delete only your own messages'));
     await this.remove(id);
   }
 

@@ -6,6 +6,7 @@ import {
   type Thread,
   type UnreadThreads,
 } from '@convoy/contract';
+import { t } from '@convoy/words';
 import { and, desc, eq, getTableColumns, ne, not, or, sql, type SQL } from 'drizzle-orm';
 import type { z } from 'zod';
 import { maySeePerson, requireMaySeePerson } from '../../access/people';
@@ -57,8 +58,8 @@ const lastMessageFor = (viewerId: string): SQL<Thread['lastMessage']> =>
 
 function previewOf({ kind, lastMessage }: Pick<Thread, 'kind' | 'lastMessage'>, viewerId: string): string {
   if (!lastMessage) return '';
-  const words = lastMessage.body || 'Photo';
-  if (lastMessage.senderId === viewerId) return `You: ${words}`;
+  const words = lastMessage.body || t('Photo');
+  if (lastMessage.senderId === viewerId) return t('You: {words}', { words });
   return kind === 'direct' ? words : `@${lastMessage.senderHandle}: ${words}`;
 }
 
@@ -122,13 +123,13 @@ export class Threads {
 
   async get(viewerId: string, id: string): Promise<ThreadView> {
     const [thread] = await this.find(viewerId, eq(threads.id, id), 1);
-    if (!thread) throw notAllowed('you are not in this conversation');
+    if (!thread) throw notAllowed(t('you are not in this conversation'));
     return thread;
   }
 
   async openDirect(viewerId: string, peerId: string): Promise<ThreadView> {
     const { database, clock } = this.deps;
-    if (viewerId === peerId) throw invalid('You cannot message yourself');
+    if (viewerId === peerId) throw invalid(t('You cannot message yourself'));
     await requireMaySeePerson(database, viewerId, peerId);
     const [firstUserId, secondUserId] = [viewerId, peerId].sort();
     return database.transaction(async () => {

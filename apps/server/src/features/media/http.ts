@@ -1,5 +1,6 @@
 import { join } from 'node:path';
 import { API_PREFIX, Id } from '@convoy/contract';
+import { t } from '@convoy/words';
 import cookie from '@fastify/cookie';
 import multipart from '@fastify/multipart';
 import type { FastifyInstance } from 'fastify';
@@ -40,7 +41,7 @@ export async function serveMedia(http: FastifyInstance, { services }: Applicatio
     scope.post<{ Querystring: { posterId?: string } }>(MEDIA_PATH, async (request) => {
       const { userId } = await requireCaller(services, bearerTokenOf(request));
       const { data: posterId, error } = Id.optional().safeParse(request.query.posterId);
-      if (error) throw invalid('That is not an id', 'posterId');
+      if (error) throw invalid(t('That is not an id'), 'posterId');
       return services.uploads.add(userId, (await requireFilePart(request)).file, posterId);
     });
   });
@@ -48,7 +49,8 @@ export async function serveMedia(http: FastifyInstance, { services }: Applicatio
   http.get<{ Params: { id: string; name: string } }>(`${MEDIA_PATH}/:id/:name`, async (request, reply) => {
     const { id, name } = request.params;
     const item = Id.safeParse(id).success ? await services.media.find(id) : undefined;
-    if (!item || !FILE_NAMES[item.kind].includes(name)) throw notFound('That photo or clip does not exist');
+    if (!item || !FILE_NAMES[item.kind].includes(name))
+      throw notFound(t('That photo or clip does not exist'));
     const token = bearerTokenOf(request) ?? request.cookies[COOKIE];
     const viewer = item.audienceKind && token ? await services.sessions.identify(token) : null;
     if (!(await services.mediaAccess.maySee(viewer?.userId, item))) throw notAllowed();

@@ -1,5 +1,6 @@
 import { API_PREFIX, type Media, type MediaKind } from '@convoy/contract';
 import { DAY_MS } from '@convoy/core';
+import { t } from '@convoy/words';
 import { and, eq, inArray, isNull, lt, notInArray, or, type SQL, sql } from 'drizzle-orm';
 import type { AudienceKind } from '../../access/media';
 import { invalid } from '../../runtime/errors';
@@ -79,8 +80,12 @@ export class MediaLibrary {
           })
           .where(and(eq(media.id, id), or(isHeld, isFree)))
           .returning();
-        if (!row) throw invalid('A photo or clip is no longer available. Add it again.', 'mediaIds');
-        if (!kinds.includes(row.kind)) throw invalid(`A ${row.kind} cannot be used here`, 'mediaIds');
+        if (!row) throw invalid(t('A photo or clip is no longer available. Add it again.'), 'mediaIds');
+        if (!kinds.includes(row.kind))
+          throw invalid(
+            row.kind === 'clip' ? t('A clip cannot be used here') : t('A photo cannot be used here'),
+            'mediaIds',
+          );
         claimed.push(toMedia(row));
       }
       await this.removeWhere(and(isHeld, notInArray(media.id, mediaIds)));

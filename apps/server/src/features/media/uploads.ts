@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { MAX_CLIP_BYTES, type Media } from '@convoy/contract';
 import { HOUR_MS } from '@convoy/core';
+import { t } from '@convoy/words';
 import { and, eq, isNull } from 'drizzle-orm';
 import pLimit from 'p-limit';
 import { onlyRow } from '../../database/queries';
@@ -49,7 +50,7 @@ export class Uploads {
       const converted = await this.inTurn(() => convert({ source, folder }));
       await rm(source);
       if (posterId) {
-        if (converted.kind !== 'clip') throw invalid('Only a clip has a poster', 'posterId');
+        if (converted.kind !== 'clip') throw invalid(t('Only a clip has a poster'), 'posterId');
         await copyFile(await this.findPoster(uploaderId, posterId), join(folder, 'poster.jpg'));
       }
       // The row comes first: after a crash the sweep finds a row without files, but not files without a row.
@@ -73,7 +74,7 @@ export class Uploads {
     const { database, files } = this.deps;
     const isFreePhoto = and(eq(media.uploaderId, uploaderId), eq(media.kind, 'photo'), isNull(media.ownerId));
     if ((await database.db.$count(media, and(eq(media.id, id), isFreePhoto))) === 0)
-      throw invalid('A poster must be a photo that you have uploaded and not used', 'posterId');
+      throw invalid(t('A poster must be a photo that you have uploaded and not used'), 'posterId');
     return join(files.root, files.pathOf(id), 'feed.jpg');
   }
 }
@@ -84,7 +85,8 @@ async function* withinSizeLimit(
   let bytes = 0;
   for await (const chunk of content) {
     bytes += chunk.length;
-    if (bytes > MAX_CLIP_BYTES) throw tooLarge(`A file can be at most ${MAX_CLIP_BYTES / 1e6} MB`);
+    if (bytes > MAX_CLIP_BYTES)
+      throw tooLarge(t('A file can be at most {limit} MB', { limit: MAX_CLIP_BYTES / 1e6 }));
     yield chunk;
   }
 }

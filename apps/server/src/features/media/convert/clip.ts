@@ -52,13 +52,10 @@ export async function convertClip({ source, folder }: Job): Promise<Converted> {
   const input = new Input({ source: new FilePathSource(source), formats: [MP4, QTFF, WEBM, MATROSKA] });
   try {
     const video = await input.getPrimaryVideoTrack();
-    if (!video) throw new UnusableFile('That clip has no picture, or is cut off');
+    if (!video) throw new UnusableFile({ kind: 'no-picture' });
     const statedS = await video.getDurationFromMetadata();
     const durationS = await input.computeDuration();
-    if (durationS > MAX_CLIP_S + OVERRUN_S)
-      throw new UnusableFile(
-        `A clip can be at most ${MAX_CLIP_S} seconds; that one is ${Math.ceil(durationS)}`,
-      );
+    if (durationS > MAX_CLIP_S + OVERRUN_S) throw new UnusableFile({ kind: 'too-long', durationS });
 
     const target = join(folder, 'clip.mp4');
     const format = new Mp4OutputFormat({ fastStart: 'in-memory' });
@@ -72,11 +69,11 @@ export async function convertClip({ source, folder }: Job): Promise<Converted> {
     });
     // ProRes fits an MP4, but only Apple's devices could play it.
     if (!conversion.utilizedTracks.includes(video) || (await video.getCodec()) === 'prores')
-      throw new UnusableFile('That clip’s video format is not supported. Use H.264 or HEVC.');
+      throw new UnusableFile({ kind: 'unsupported-video' });
     await conversion.execute();
     // Reading stops without complaint where a cut-off file ends.
     if ((await withMp4(target, (copy) => copy.computeDuration())) < (statedS ?? 0) - OVERRUN_S)
-      throw new UnusableFile('That clip is cut off');
+      throw new UnusableFile({ kind: 'cut-off', of: 'clip' });
     await removeCameraData(target);
     return { kind: 'clip', width: await video.getDisplayWidth(), height: await video.getDisplayHeight() };
   } catch (error) {

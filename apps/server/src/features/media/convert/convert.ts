@@ -3,9 +3,11 @@ import { createReadStream } from 'node:fs';
 import { stat } from 'node:fs/promises';
 import { buffer } from 'node:stream/consumers';
 import { MAX_PHOTO_BYTES } from '@convoy/contract';
+import { t } from '@convoy/words';
 import { invalid, tooLarge } from '../../../runtime/errors';
 import { startWorker } from '../../../runtime/worker';
 import type { WorkerJob, WorkerReply } from './convert.worker';
+import { describeFlaw } from './flaws';
 import { type Converted, type Job, UnusableFile } from './job';
 import { convertPhoto } from './photo';
 
@@ -24,7 +26,7 @@ async function convertInWorker(workerData: WorkerJob): Promise<Converted> {
   try {
     const signal = AbortSignal.timeout(WORKER_DEADLINE_MS);
     const [reply] = (await once(worker, 'message', { signal })) as [WorkerReply];
-    if ('refusal' in reply) throw new UnusableFile(reply.refusal);
+    if ('flaw' in reply) throw new UnusableFile(reply.flaw);
     return reply;
   } finally {
     await worker.terminate();
@@ -33,16 +35,16 @@ async function convertInWorker(workerData: WorkerJob): Promise<Converted> {
 
 export async function convert(job: Job): Promise<Converted> {
   const { size } = await stat(job.source);
-  if (size === 0) throw invalid('That file is empty', 'file');
+  if (size === 0) throw invalid(t('That file is empty'), 'file');
   const head = (await buffer(createReadStream(job.source, { end: 15 }))).toString('latin1');
   const format = SIGNATURES.find(([, pattern]) => pattern.test(head))?.[0];
   if (!format)
-    throw invalid('Use a JPEG, PNG, WebP, AVIF or HEIC photo, or an MP4, MOV or WebM clip', 'file');
+    throw invalid(t('Use a JPEG, PNG, WebP, AVIF or HEIC photo, or an MP4, MOV or WebM clip'), 'file');
   if (format !== 'clip' && size > MAX_PHOTO_BYTES)
-    throw tooLarge(`A photo can be at most ${MAX_PHOTO_BYTES / 1e6} MB`);
+    throw tooLarge(t('A photo can be at most {limit} MB', { limit: MAX_PHOTO_BYTES / 1e6 }));
   try {
     return await (format === 'photo' ? convertPhoto(job) : convertInWorker({ ...job, format }));
   } catch (error) {
-    throw error instanceof UnusableFile ? invalid(error.message, 'file') : error;
+    throw error instanceof UnusableFile ? invalid(describeFlaw(error.flaw), 'file') : error;
   }
 }

@@ -1,8 +1,8 @@
 import { parentPort, workerData } from 'node:worker_threads';
-import { type Converted, type Job, UnusableFile } from './job';
+import { type Converted, type Flaw, type Job, UnusableFile } from './job';
 
 export type WorkerJob = Job & { format: 'heic' | 'clip' };
-export type WorkerReply = Converted | { refusal: string };
+export type WorkerReply = Converted | { flaw: Flaw };
 
 async function run(job: WorkerJob): Promise<WorkerReply> {
   try {
@@ -10,7 +10,7 @@ async function run(job: WorkerJob): Promise<WorkerReply> {
       ? await (await import('./heic')).convertHeic(job)
       : await (await import('./clip')).convertClip(job);
   } catch (error) {
-    if (error instanceof UnusableFile) return { refusal: error.message };
+    if (error instanceof UnusableFile) return { flaw: error.flaw };
     throw error;
   }
 }

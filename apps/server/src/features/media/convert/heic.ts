@@ -33,7 +33,7 @@ function isCutOff(file: Buffer): boolean {
 export async function convertHeic({ source, folder }: Job): Promise<Converted> {
   try {
     const buffer = await readFile(source);
-    if (isCutOff(buffer)) throw new UnusableFile('That photo is cut off');
+    if (isCutOff(buffer)) throw new UnusableFile({ kind: 'cut-off', of: 'photo' });
     const header = await sharp(buffer, { limitInputPixels: false }).metadata();
     requireSaneSize(header);
     const { data, width, height } = await decodeHeic({ buffer });

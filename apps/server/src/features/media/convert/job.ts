@@ -1,4 +1,4 @@
-import type { Media } from '@convoy/contract';
+import type { Media, MediaKind } from '@convoy/contract';
 
 export interface Job {
   source: string;
@@ -8,11 +8,21 @@ export interface Job {
 
 export type Converted = Pick<Media, 'kind' | 'width' | 'height'>;
 
-/** A fault of the file and not of the server. The message is shown to whoever sent it. */
-export class UnusableFile extends Error {}
+/** Data and not words, because a worker does not know its sender's language. */
+export type Flaw =
+  | { kind: 'damaged' | 'cut-off'; of: MediaKind }
+  | { kind: 'no-picture' | 'unsupported-video' | 'too-many-pixels' }
+  | { kind: 'too-long'; durationS: number };
+
+/** A fault of the file and not of the server. */
+export class UnusableFile extends Error {
+  constructor(readonly flaw: Flaw) {
+    super(flaw.kind);
+  }
+}
 
 /** Decoders throw plain errors for bad bytes; only the system's own, such as a full disk, name a call. */
-export function blameFile(error: unknown, noun: string): unknown {
+export function blameFile(error: unknown, of: MediaKind): unknown {
   const isOurs = error instanceof UnusableFile || (error instanceof Error && 'syscall' in error);
-  return isOurs ? error : new UnusableFile(`That ${noun} is damaged or cut off`);
+  return isOurs ? error : new UnusableFile({ kind: 'damaged', of });
 }

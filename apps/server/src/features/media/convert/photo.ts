@@ -9,8 +9,7 @@ const THUMB_EDGE_PX = 480;
 const JPEG_QUALITY = 84;
 
 export function requireSaneSize({ width, height }: { width: number; height: number }): void {
-  if (width * height > MAX_PHOTO_PIXELS)
-    throw new UnusableFile(`A photo can be at most ${MAX_PHOTO_PIXELS / 1e6} megapixels`);
+  if (width * height > MAX_PHOTO_PIXELS) throw new UnusableFile({ kind: 'too-many-pixels' });
 }
 
 /** sharp writes sRGB and drops all metadata unless told otherwise, which is what removes the location. */
