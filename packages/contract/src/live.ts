@@ -3,6 +3,7 @@ import { Message } from './chat';
 import { Id } from './common';
 import { ConvoyChanges } from './convoy-changes';
 import { Alert, Convoy, NewAlert } from './convoys';
+import { NotificationTopic } from './notifications';
 
 export const LIVE_PATH = '/api/v1/live';
 export const HEARTBEAT_MS = 15_000;
@@ -40,7 +41,12 @@ export const UserEvent = z.discriminatedUnion('type', [
   z.object({ type: z.literal('message'), message: Message, isNews: z.boolean() }),
   z.object({ type: z.literal('thread-read'), threadId: Id, seq: z.int() }),
   z.object({ type: z.literal('message-deleted'), threadId: Id, seq: z.int() }),
-  z.object({ type: z.literal('notifications-changed'), unreadCount: z.int() }),
+  /** `topic` is that of a new notice. */
+  z.object({
+    type: z.literal('notifications-changed'),
+    unreadCount: z.int(),
+    topic: NotificationTopic.optional(),
+  }),
   /** The account's place in a club, or the club's requests or drives, have changed. */
   z.object({ type: z.literal('club-changed'), clubId: Id }),
   z.object({ type: z.literal('account-changed') }),

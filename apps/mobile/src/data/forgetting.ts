@@ -24,10 +24,18 @@ export function isAboutOthers(queryKey: QueryKey): boolean {
   return Array.isArray(queryKey[0]) && !ownKeys.some((ownKey) => partialMatchKey(queryKey, ownKey));
 }
 
+/** Unlike removing the query, this reaches a screen that is open, and leaves it any error to show. */
+function dropAnswer(query: Query): void {
+  query.setState({ data: undefined });
+}
+
 /** Takes a thing that is gone out of every list under a key, and drops what was loaded about it. */
 export function forget(queryKey: QueryKey, id: string): void {
   editLists<{ id?: string }>(queryKey, (items) => items.filter((item) => item.id !== id));
-  queryClient.removeQueries({ queryKey: [queryKey[0], { input: { id } }], type: 'inactive' });
+  queryClient
+    .getQueryCache()
+    .findAll({ queryKey: [queryKey[0], { input: { id } }] })
+    .forEach(dropAnswer);
 }
 
 /** Drops all that was loaded about other people. Open screens keep their place while they ask again. */
@@ -37,7 +45,7 @@ export async function forgetOthers(): Promise<void> {
   await reload({ predicate });
   for (const query of queryClient.getQueryCache().findAll({ predicate, fetchStatus: 'idle' })) {
     // It was not answered. A form may be standing on any use that is not a screen's own.
-    if (query.state.isInvalidated && !viewsOf(query).includes(undefined)) query.setState({ data: undefined });
+    if (query.state.isInvalidated && !viewsOf(query).includes(undefined)) dropAnswer(query);
   }
   await forgetPictures();
 }
@@ -55,5 +63,5 @@ queryClient.getQueryCache().subscribe((event) => {
   const [[kind, endpoint] = [], details] = AnswerKey.safeParse(event.query.queryKey).data ?? [];
   if (endpoint === 'get' && details?.input?.id && isApiError(error) && error.status === 404)
     forget([[kind]], details.input.id);
-  event.query.setState({ data: undefined });
+  dropAnswer(event.query);
 });

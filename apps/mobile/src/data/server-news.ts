@@ -33,9 +33,10 @@ export function followServerNews(): Unsubscribe {
       );
       outdate(chat.key());
     }),
-    live.on('notifications-changed', ({ unreadCount: count }) => {
+    live.on('notifications-changed', ({ unreadCount: count, topic }) => {
       editAnswers(notifications.countUnread.key(), () => ({ count }));
-      outdate(notifications.list.key(), events.get.key());
+      outdate(notifications.list.key());
+      if (topic !== 'messages') outdate(events.get.key());
     }),
     live.on('club-changed', () => outdate(clubs.key(), events.key(), chat.key())),
     live.on('convoys-changed', () => outdate(convoys.mine.key(), convoys.invites.key(), clubs.convoys.key())),

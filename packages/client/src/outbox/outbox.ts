@@ -103,7 +103,8 @@ export class Outbox {
     for (const lane of new Set(this.state.getState().items.map(laneOf))) {
       if (owner.busyLanes.has(lane)) continue;
       owner.busyLanes.add(lane);
-      this.sendLane(owner, lane).catch(() => {
+      this.sendLane(owner, lane).catch((error: unknown) => {
+        this.deps.ports.log.note('send a queued item', error);
         owner.busyLanes.delete(lane);
         this.retryLater();
       });
@@ -172,10 +173,10 @@ export class Outbox {
   ): Promise<void> {
     const { ports } = this.deps;
     await this.change(userId, (items) => items.flatMap((item) => (item.id === id ? instead : item)));
-    await Promise.allSettled([
+    await Promise.all([
       ...files.map(({ name }) => ports.files.remove(name)),
       kind === 'drive' && new FixChunks(ports.storage, id).remove(),
-    ]);
+    ]).catch(ports.log.failure('remove a sent item’s files'));
   }
 
   private async update(

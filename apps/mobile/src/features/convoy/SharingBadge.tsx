@@ -1,4 +1,5 @@
 import { type Convoy, isAboard, type Person } from '@convoy/contract';
+import { t } from '@convoy/words';
 import { useQuery } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -79,15 +80,21 @@ export function WatchLinkControls({ convoyId }: { convoyId: string | null }): Re
 }
 
 function AudienceList({ convoy, members }: { convoy: Convoy; members: Person[] }): ReactNode {
-  const watchers =
-    useQuery(queries.convoys.audience.queryOptions({ input: { id: convoy.id }, meta: { isSaved: false } }))
-      .data?.watchers ?? [];
+  const { data, isError } = useQuery(
+    queries.convoys.audience.queryOptions({ input: { id: convoy.id }, meta: { isSaved: false } }),
+  );
+  const watchers = data?.watchers ?? [];
   return (
     <>
       <Text>
         {members.length > 0 ? `In the convoy: ${listHandles(members)}.` : 'Nobody else is in the convoy yet.'}
       </Text>
       {watchers.length > 0 && <Text>{`In ${convoy.clubName}: ${listHandles(watchers)}.`}</Text>}
+      {isError && convoy.clubName && (
+        <Text>
+          {t('Couldn’t check whether anyone else in {club} can see you.', { club: convoy.clubName })}
+        </Text>
+      )}
       <WatchLinkControls convoyId={convoy.id} />
     </>
   );

@@ -18,7 +18,7 @@ import {
 } from '@convoy/core';
 import { type ReactNode, useMemo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { downloadDocument, queries, refresh, useUnits } from '@/data';
+import { downloadDocument, forget, queries, refresh, useUnits } from '@/data';
 import { driver } from '@/driver';
 import { MapView } from '@/features/map/MapView';
 import { lineFeature, pinFeature } from '@/features/map/features';
@@ -130,6 +130,7 @@ export function DriveMenu({ drive, onDeleted }: { drive: Drive; onDeleted: () =>
       finished: finished.filter(({ id }) => id !== drive.id),
     }));
     onDeleted();
+    forget(queries.drives.key(), drive.id);
     await Promise.all([driver.session.refreshUser(), refresh(queries.drives.key())]);
   };
   return (

@@ -4,7 +4,7 @@ import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { queries } from '@/data';
+import { queries, useFresh } from '@/data';
 import { driver } from '@/driver';
 import { roleWordOf } from '@/features/convoy/marker-look';
 import { TurnCard } from '@/features/navigation/TurnCard';
@@ -51,7 +51,7 @@ export function DriveScreen(): ReactNode {
     (state) => state.finished.find((part) => part.id === id) ?? null,
   );
   const isQueued = useStore(driver.outbox.state, ({ items }) => items.some((item) => item.id === id));
-  const query = useQuery(
+  const query = useFresh(
     queries.drives.get.queryOptions({ input: { id }, enabled: !isQueued && finished?.isKept !== false }),
   );
   const drive = query.data;
@@ -59,6 +59,7 @@ export function DriveScreen(): ReactNode {
     <Screen
       title="Summary"
       actions={drive && <DriveMenu drive={drive} onDeleted={goBack} />}
+      query={query}
       footer={(finished ?? drive) && <Actions driveId={drive?.id} isJustOver={finished !== null} />}
     >
       {drive && (

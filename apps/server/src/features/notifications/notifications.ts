@@ -69,7 +69,7 @@ export class Notifications {
           facts = case when earlier.is_read and not excluded.is_read then excluded.facts else earlier.facts || excluded.facts end
         returning id`);
       await pushes.queue(rows.map(({ id }) => id));
-      this.tellDevices(recipientIds);
+      this.tellDevices(recipientIds, topic);
     });
   }
 
@@ -155,13 +155,17 @@ export class Notifications {
   }
 
   /** Counts after commit, since the rest of the caller's action may end other notices. */
-  private tellDevices(userIds: string[]): void {
+  private tellDevices(userIds: string[], topic?: NotificationTopic): void {
     const { database, devices } = this.deps;
     if (userIds.length === 0) return;
     database.afterCommit(async () => {
       const counts = await this.unreadCounts(userIds);
       for (const userId of new Set(userIds))
-        devices.sendToUser(userId, { type: 'notifications-changed', unreadCount: counts.get(userId) ?? 0 });
+        devices.sendToUser(userId, {
+          type: 'notifications-changed',
+          unreadCount: counts.get(userId) ?? 0,
+          topic,
+        });
     });
   }
 }
