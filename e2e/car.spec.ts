@@ -19,4 +19,5 @@ test('car: alone, the map shows where you are, and Coffee guides you to the near
   await expect(page.getByTestId('turn-card')).toContainText(/\d+ m/);
   await button(page, 'Stop').click();
   await expect(page.getByText('Too short to keep')).toBeVisible();
+  await expect(page.getByText(/reaches 200 m\. This one was 1?\d?\d m\./)).toBeVisible();
 });

@@ -7,9 +7,9 @@ import {
   measureDrive,
   SECOND_MS,
 } from '@convoy/core';
-import { readRecordings } from '@convoy/sim';
+import { readRecordings, withFalseZeros, withGaps } from '@convoy/sim';
 
-// Prints the accuracy table of docs/drives.md: `npm run accuracy -- <folder of recordings>`.
+// Prints the accuracy tables of docs/drives.md: `npm run accuracy -- <folder of recordings>`.
 
 /** The rule taken at its word: every segment between fixes of 30 m or better that is under 90 m/s. */
 function measureLiterally(fixes: Fix[]): Pick<DriveStats, 'distanceM' | 'topSpeedMps'> {
@@ -29,15 +29,34 @@ function errorOf(measured: number, truth: number | null, unit: string): string {
   return truth === 0 ? `${Math.round(measured)} ${unit}` : `${(100 * (measured / truth - 1)).toFixed(1)}%`;
 }
 
+const recordings = readRecordings(process.argv[2] ?? '.');
+const MEASURES = [(fixes: Fix[]): DriveStats => measureDrive(fixes).stats, measureLiterally];
+
 console.log('| Recording | True distance | Ours | Literal rule | Top speed, ours | Top speed, literal |');
 console.log('|---|---|---|---|---|---|');
-for (const { name, fixes, truth } of readRecordings(process.argv[2] ?? '.')) {
-  const results = [measureDrive(fixes).stats, measureLiterally(fixes)];
+for (const { name, fixes, truth } of recordings) {
+  const results = MEASURES.map((measure) => measure(fixes));
   const cells = [
     name,
     formatDistance(truth.distanceM, 'km'),
     ...results.map((stats) => errorOf(stats.distanceM, truth.distanceM, 'm')),
     ...results.map((stats) => errorOf(stats.topSpeedMps, truth.topSpeedMps, 'm/s')),
+  ];
+  console.log(`| ${cells.join(' | ')} |`);
+}
+
+console.log('\n| Recording | With a gap, ours | With a gap, literal | Top speed with false zeros |');
+console.log('|---|---|---|---|');
+for (const { name, fixes, truth } of recordings.filter((each) => each.truth.distanceM > 0)) {
+  const copies = withGaps(fixes);
+  const meansM = MEASURES.map(
+    (measure) => copies.reduce((sumM, copy) => sumM + measure(copy).distanceM, 0) / copies.length,
+  );
+  const topOf = (each: Fix[]): number => measureDrive(each).stats.topSpeedMps;
+  const cells = [
+    name,
+    ...meansM.map((meanM) => errorOf(meanM, truth.distanceM, 'm')),
+    errorOf(topOf(withFalseZeros(fixes)), topOf(fixes), 'm/s'),
   ];
   console.log(`| ${cells.join(' | ')} |`);
 }

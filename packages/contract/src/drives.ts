@@ -29,6 +29,11 @@ export const NewDrive = z.object({
 });
 export type NewDrive = z.output<typeof NewDrive>;
 
+const Breaks = z
+  .array(z.int())
+  .default([])
+  .meta({ description: 'Indexes of the points that no line joins to the one before' });
+
 export const DriveCard = z.object({
   id: Id,
   userId: Id,
@@ -41,14 +46,18 @@ export const DriveCard = z.object({
   topSpeedMps: z.number(),
   xpEarned: z.int(),
   hasConvoyBonus: z.boolean(),
-  /** The account's XP just before this drive was added. */
+  /** The account's XP before this drive was added, less that of drives deleted since. */
   xpBefore: z.int(),
   /** A polyline of the path in a few points. */
   outline: EncodedPath,
+  outlineBreaks: Breaks,
 });
 export type DriveCard = z.output<typeof DriveCard>;
 
-export const Drive = DriveCard.omit({ outline: true }).extend({ path: EncodedPath });
+export const Drive = DriveCard.omit({ outline: true, outlineBreaks: true }).extend({
+  path: EncodedPath,
+  pathBreaks: Breaks,
+});
 export type Drive = z.output<typeof Drive>;
 
 export const LEADERBOARD_SCOPES = ['friends', 'club', 'global'] as const;

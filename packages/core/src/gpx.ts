@@ -1,3 +1,4 @@
+import type { TracePoint } from './drive/track';
 import type { LatLon } from './geometry';
 
 /** Escapes markup, and drops the control characters that XML cannot hold. */
@@ -10,7 +11,7 @@ export function escapeXml(text: string): string {
 /** A GPX file a line at a time, so that a long one can be streamed. */
 export function* gpxLines(
   name: string,
-  track: readonly (LatLon & { ts?: number })[],
+  track: readonly (TracePoint & { ts?: number })[],
   places: readonly (LatLon & { name: string })[] = [],
 ): Iterable<string> {
   const at = ({ lat, lon }: LatLon): string => `lat="${lat.toFixed(6)}" lon="${lon.toFixed(6)}"`;
@@ -18,8 +19,10 @@ export function* gpxLines(
   yield '<gpx version="1.1" creator="Car Convoy Social" xmlns="http://www.topografix.com/GPX/1/1">\n';
   for (const place of places) yield `<wpt ${at(place)}><name>${escapeXml(place.name)}</name></wpt>\n`;
   yield `<trk><name>${escapeXml(name)}</name><trkseg>\n`;
-  for (const point of track)
+  for (const point of track) {
+    if (point.isAfterBreak) yield '</trkseg><trkseg>\n';
     yield `<trkpt ${at(point)}>${point.ts ? `<time>${new Date(point.ts).toISOString()}</time>` : ''}</trkpt>\n`;
+  }
   yield '</trkseg></trk></gpx>\n';
 }
 

@@ -49,8 +49,7 @@ test.each([
   ['traffic lights', 'good, with no speed', 4],
   ['a traffic jam', 'good', 4],
   ['a traffic jam', 'good, with no speed', 4],
-  // Each move is hardly longer than the noise.
-  ['a traffic jam', 'poor', 15],
+  ['a traffic jam', 'poor', 4],
 ])('an hour of %s, on a receiver that is %s, is measured within %s%%', (road, receiver, percent) => {
   const { trueM, measuredM } = drive(ROADS[road], 3600, RECEIVERS[receiver]);
   expect(100 * Math.abs(measuredM / trueM - 1)).toBeLessThan(percent);

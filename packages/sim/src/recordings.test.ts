@@ -1,6 +1,6 @@
 import { measureDrive } from '@convoy/core';
 import { describe, expect, test } from 'vitest';
-import { readRecordings } from './recordings';
+import { readRecordings, withFalseZeros, withGaps } from './recordings';
 
 const folder = process.env.REAL_DATA_DIR;
 
@@ -9,6 +9,7 @@ const ALTERATIONS = {
   reversed: (fixes) => fixes.map((fix) => ({ ...fix, ts: fixes[0].ts + fixes.at(-1).ts - fix.ts })),
   'with no speed': (fixes) => fixes.map((fix) => ({ ...fix, speedMps: null })),
   'with a speed of 0': (fixes) => fixes.map((fix) => ({ ...fix, speedMps: 0 })),
+  'with a speed that is often 0': withFalseZeros,
   'at half the rate': (fixes) => fixes.filter((_, index) => index % 2 === 0 || index === fixes.length - 1),
 };
 
@@ -23,6 +24,28 @@ describe.runIf(folder)('real recordings', () => {
         truth.distanceM * (truth.distanceM > 10_000 ? 0.025 : 0.04),
       );
     }
+  });
+
+  test('keep their top speed within 10% when the speed is often 0', () => {
+    for (const { name, fixes } of recordings) {
+      const [wholeMps, zeroedMps] = [fixes, withFalseZeros(fixes)].map(
+        (each) => measureDrive(each).stats.topSpeedMps,
+      );
+      expect(Math.abs(zeroedMps - wholeMps), name).toBeLessThanOrEqual(0.1 * wholeMps);
+    }
+  });
+
+  test('lose less to a gap, taken together, than its straight line would', () => {
+    const meanError = (alter) =>
+      recordings
+        .filter(({ truth }) => truth.distanceM > 0)
+        .flatMap(({ fixes, truth }) =>
+          withGaps(fixes.map(alter)).map((each) =>
+            Math.abs(measureDrive(each).stats.distanceM / truth.distanceM - 1),
+          ),
+        )
+        .reduce((mean, error, _, all) => mean + error / all.length, 0);
+    expect(meanError((fix) => fix)).toBeLessThan(meanError((fix) => ({ ...fix, heading: null })));
   });
 
   test('have a top speed within 2%', () => {

@@ -12,6 +12,20 @@ interface Manifest {
   files: { file: string; truth: { distance_m: number; top_speed_mps: number | null } }[];
 }
 
+/** Seven copies, each missing another fifth of its time, as in a tunnel. */
+export function withGaps(fixes: Fix[]): Fix[][] {
+  const startTs = fixes[0]?.ts ?? 0;
+  const tenthMs = ((fixes.at(-1)?.ts ?? 0) - startTs) / 10;
+  return [2, 3, 4, 5, 6, 7, 8].map((middle) =>
+    fixes.filter(({ ts }) => Math.abs(ts - startTs - middle * tenthMs) > tenthMs),
+  );
+}
+
+/** As from an Android that gives 0 for two speeds in three. */
+export function withFalseZeros(fixes: Fix[]): Fix[] {
+  return fixes.map((fix, index) => (index % 3 === 0 ? fix : { ...fix, speedMps: 0 }));
+}
+
 /** Reads a folder's `manifest.json` and its CSV files of `ts,lat,lon,accuracy,speed,heading`. */
 export function readRecordings(folder: string): Recording[] {
   const { files } = JSON.parse(readFileSync(join(folder, 'manifest.json'), 'utf8')) as Manifest;

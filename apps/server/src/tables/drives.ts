@@ -32,6 +32,9 @@ export const drives = pgTable(
     path: text().notNull(),
     /** The path in a few points, for a list. */
     outline: text(),
+    /** The indexes of the points that follow a break. */
+    pathBreaks: jsonb().$type<number[]>().notNull().default([]),
+    outlineBreaks: jsonb().$type<number[]>().notNull().default([]),
     /** When each point of the path was reached, after `startedAt`. */
     pathOffsetsMs: jsonb().$type<number[]>().notNull(),
     /** As it was credited, so that deleting takes back the same after a change of time zone. */

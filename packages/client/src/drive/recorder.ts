@@ -6,7 +6,7 @@ import {
   type Fix,
   isAccurate,
   isKept,
-  type LatLon,
+  type TracePoint,
   measureDrive,
   type Odometer,
 } from '@convoy/core';
@@ -23,7 +23,7 @@ import { Intake } from './intake';
 export interface FinishedDrive extends DriveStats {
   id: string;
   convoyId: string | null;
-  path: LatLon[];
+  path: TracePoint[];
   isKept: boolean;
   /** False until storage has let it into the outbox. */
   isHandedOver: boolean;
@@ -63,7 +63,7 @@ export class Recorder {
     private readonly outbox: Outbox,
   ) {}
 
-  get track(): LatLon[] {
+  get track(): TracePoint[] {
     return this.active?.odometer.track ?? [];
   }
 

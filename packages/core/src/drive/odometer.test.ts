@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { travel } from '../geometry';
+import { pathLengthM, travel } from '../geometry';
 import { measureDrive } from './odometer';
+import { stretchesOf } from './track';
 
 const START = { lat: 46, lon: 8 };
 const fixAt = (second, point, more = {}) => ({
@@ -130,5 +131,99 @@ test('order and duplicates do not matter, and nothing outruns 90 m/s', () => {
       expect(stats.topSpeedMps).toBeLessThanOrEqual(90);
     }),
     { seed: 3, numRuns: process.env.LONG_TESTS ? 20_000 : 500 },
+  );
+});
+
+/** Northward legs of `[seconds, speed]`. One marked `unseen` gives only its last fix. */
+function journey(...legs) {
+  let [second, point] = [0, START];
+  const fixes = [fixAt(0, point)];
+  for (const [durationS, speedMps, unseen] of legs) {
+    const stepS = unseen ? durationS : 1;
+    for (let count = durationS / stepS; count > 0; count--) {
+      point = travel(point, 0, stepS * speedMps);
+      fixes.push(fixAt((second += stepS), point, { speedMps: unseen ? null : speedMps }));
+    }
+  }
+  return fixes;
+}
+
+test.each([
+  ['135 km in 3 hours', [10_800, 12.5, 'unseen']],
+  ['a flight in 6 hours', [21_600, 79, 'unseen']],
+  ['a gap of 31 minutes', [1860, 10, 'unseen']],
+  ['a gap of 31 km', [1550, 20, 'unseen']],
+  ['a gap at three times the drive’s pace', [300, 60, 'unseen']],
+  ['a flight with fixes all the way', [3600, 240]],
+])('%s adds no distance and breaks the trace', (_name, leg) => {
+  const { stats, track } = measureDrive(journey([100, 20], leg, [10, 0], [100, 20]));
+  expect(stats).toMatchObject({ distanceM: 4000, topSpeedMps: 20 });
+  expect(stretchesOf(track).map((stretch) => Math.round(pathLengthM(stretch)))).toEqual([2000, 2000]);
+});
+
+test('a drive that is stopped hours later and far away ends where its recording did', () => {
+  const { stats, track } = measureDrive(journey([100, 10], [10_800, 12.5, 'unseen']));
+  expect(stats).toMatchObject({ distanceM: 1000, topSpeedMps: 10 });
+  expect(pathLengthM(track)).toBeCloseTo(1000, 0);
+});
+
+test('the longest road tunnels are bridged, also when only the road after them is as fast', () => {
+  const { stats, track } = measureDrive(journey([60, 10], [900, 30, 'unseen'], [100, 30]));
+  expect(stats.distanceM).toBe(30_600);
+  expect(stretchesOf(track)).toHaveLength(1);
+});
+
+test('three hours on a train count for nothing, and the drives to and from it keep their top speed', () => {
+  const ramp = (speeds) => speeds.map((speedMps) => [15, speedMps]);
+  const speeds = [8, 16, 24, 32, 40, 48, 56, 64, 72, 80];
+  const train = [...ramp(speeds), [5400, 83], [120, 83, 'unseen'], [5400, 83], ...ramp(speeds.toReversed())];
+  expect(measureDrive(journey([10_800, 83])).stats.distanceM).toBe(0);
+  const { stats, track } = measureDrive(journey([300, 20], [300, 0], ...train, [300, 0], [300, 15]));
+  expect(stats.distanceM).toBeCloseTo(10_500, -2);
+  expect(stats.topSpeedMps).toBe(20);
+  expect(stretchesOf(track)).toHaveLength(2);
+});
+
+test('five minutes at 270 km/h on a motorway count', () => {
+  const { stats } = measureDrive(journey([600, 40], [1, 50], [1, 60], [1, 70], [300, 75], [600, 40]));
+  expect(stats).toMatchObject({ distanceM: 70_680, topSpeedMps: 75 });
+});
+
+test('a gap on a bend is bridged round the bend', () => {
+  let point = START;
+  const fixes = Array.from({ length: 501 }, (_, second) => {
+    const heading = 0.3 * second;
+    return fixAt(second, (point = travel(point, heading, 20)), { speedMps: 20, heading });
+  });
+  const { distanceM } = measureDrive(fixes.filter(({ ts }) => ts <= 100_000 || ts >= 400_000)).stats;
+  expect(distanceM).toBeCloseTo(10_000, -2);
+});
+
+test.each([
+  ['two times in three', (index) => index % 3 > 0],
+  ['all through its fastest part', (index) => index > 100 && index < 150],
+])('a device that reports 0 %s keeps its top speed', (_name, isZeroed) => {
+  const fixes = journey([100, 20], [5, 25], [15, 30], [5, 25], [100, 20]);
+  const zeroed = fixes.map((fix, index) => (index > 50 && isZeroed(index) ? { ...fix, speedMps: 0 } : fix));
+  expect(measureDrive(zeroed).stats.topSpeedMps).toBeCloseTo(30);
+});
+
+test('whatever the journey, the distance is that of the trace, and no ten minutes of it pass 250 km/h', () => {
+  const leg = fc.tuple(fc.constantFrom(3, 40, 400, 2000), fc.constantFrom(0, 12, 35, 80, 200), fc.boolean());
+  fc.assert(
+    fc.property(fc.array(leg, { maxLength: 7 }), (legs) => {
+      const { stats, track } = measureDrive(journey(...legs));
+      const stretches = stretchesOf(track);
+      const tracedM = stretches.reduce((sumM, stretch) => sumM + pathLengthM(stretch), 0);
+      expect(Math.abs(stats.distanceM - tracedM)).toBeLessThan(50);
+      const tooFast = stretches.flatMap((stretch) =>
+        stretch.filter((from, index) => {
+          const to = stretch[index + 600];
+          return to && pathLengthM([from, to]) > (250 / 3600) * (to.ts - from.ts) + 50;
+        }),
+      );
+      expect(tooFast).toEqual([]);
+    }),
+    { seed: 3, numRuns: process.env.LONG_TESTS ? 5000 : 60 },
   );
 });

@@ -1,10 +1,10 @@
 import { type Fix, isAccurate } from '../fix';
 import { distanceM } from '../geometry';
 import { SECOND_MS } from '../time';
+import { believableMps, gapPaceMps } from './gaps';
 import { MAX_SPEED_MPS, Speedometer } from './speedometer';
-import { noiseBetweenM, secondsBetween, type TrackPoint, Trail } from './trail';
-
-export type { TrackPoint };
+import { secondsBetween, type TrackPoint } from './track';
+import { noiseBetweenM, Trail } from './trail';
 
 export const MIN_DRIVE_M = 200;
 export const MIN_DRIVE_S = 60;
@@ -53,9 +53,9 @@ export class Odometer {
   private lastSegmentMps = MAX_SPEED_MPS;
   private jumpCount = 0;
 
-  /** The points between which distance was counted. */
+  /** The points between which distance was counted. What follows can still bridge a gap, or cut out a train. */
   get track(): TrackPoint[] {
-    return this.trail?.points ?? [];
+    return this.trail?.tally.drivenTrack(believableMps(this.speedometer.topMps)) ?? [];
   }
 
   get speedMps(): number {
@@ -63,14 +63,15 @@ export class Odometer {
   }
 
   get stats(): DriveStats {
-    const lengthM = this.trail?.lengthM ?? 0;
+    const lengthM = this.trail?.tally.drivenM(believableMps(this.speedometer.topMps)) ?? 0;
     const { startTs, endTs } = this.span;
     const durationS = (endTs - startTs) / SECOND_MS;
+    // With few fixes there may be no sustained speed, and the average is the least that it can have been.
+    const topMps = Math.max(this.speedometer.topMps, Math.min(MAX_SPEED_MPS, lengthM / durationS));
     return {
       distanceM: Math.round(lengthM),
       durationS: Math.round(durationS),
-      // With too few fixes for a sustained speed, the average is the least that it can have been.
-      topSpeedMps: lengthM > 0 ? this.speedometer.topMps || Math.min(MAX_SPEED_MPS, lengthM / durationS) : 0,
+      topSpeedMps: lengthM > 0 ? Math.round(100 * topMps) / 100 : 0,
     };
   }
 
@@ -110,8 +111,13 @@ export class Odometer {
     this.jumpCount = 0;
     this.last = fix;
     this.lastSegmentMps = Math.max(distanceM(last, fix) / secondsBetween(last, fix), fix.speedMps ?? 0);
-    this.speedometer.add(fix);
-    return trail.follow(last, fix) ? 'counted' : 'parked';
+    this.speedometer.add(last, fix);
+    if (!trail.follow(last, fix)) return 'parked';
+    const gapMps = gapPaceMps(last, fix);
+    if (gapMps > believableMps(this.speedometer.topMps)) trail.tally.doubtLastLeg(gapMps);
+    const cutFrom = trail.tally.cutIfTooFast();
+    if (cutFrom) this.speedometer.forgetSince(cutFrom.ts);
+    return 'counted';
   }
 
   private restartAt(fix: Fix): FixVerdict {

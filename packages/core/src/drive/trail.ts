@@ -1,25 +1,23 @@
 import type { Fix } from '../fix';
-import { bearingDeg, distanceM, type LatLon, wrapDeg } from '../geometry';
-import { SECOND_MS } from '../time';
+import { bearingDeg, distanceM, wrapDeg } from '../geometry';
+import { BEYOND_DRIFT_M, bridgeM, CONSECUTIVE_S, isGap } from './gaps';
+import { Tally } from './tally';
+import { secondsBetween } from './track';
 
 const MOVING_MPS = 1;
 /** Faster than a parked receiver claims to go, or its owner walks. */
 const DRIVING_MPS = 2.5;
 /** Parked receivers wander tens of metres, so a car that reports no speed must get this far at a driving pace. */
 const DRIFT_M = 50;
-/** Further than any receiver wanders, so a car that gets here has moved, however slowly. */
-const BEYOND_DRIFT_M = 150;
 /** A phone that places itself by Wi-Fi can hop this far and back. */
 const LONGEST_HOP_M = 1000;
 /** A reported speed that adds up to this while the car gets nowhere is stuck, and positions take over. */
 const LONGEST_CIRCLING_M = 3 * BEYOND_DRIFT_M;
 const SHORTEST_TENTATIVE_LEG_M = 10;
-/** Fixes further apart than this say nothing of each other's speed. */
-const CONSECUTIVE_S = 10;
+/** In this time a receiver's error drifts to a wholly new one, which can lengthen a straight line. */
+const ERROR_DRIFT_S = 60;
+const DRIFT_SHARE_OF_NOISE = 1 / 8;
 
-export type TrackPoint = LatLon & { ts: number };
-
-export const secondsBetween = (from: TrackPoint, to: TrackPoint): number => (to.ts - from.ts) / SECOND_MS;
 export const noiseBetweenM = (from: Fix, to: Fix): number => (from.accuracyM ?? 0) + (to.accuracyM ?? 0);
 const paceMps = (from: Fix, to: Fix): number => distanceM(from, to) / secondsBetween(from, to);
 
@@ -45,17 +43,19 @@ interface Anchor {
 
 /** Tells driving from the wandering of a receiver at rest, and keeps the line that was driven. */
 export class Trail {
-  readonly points: TrackPoint[] = [];
+  readonly tally = new Tally();
   private anchor: Anchor;
   private anchorBefore: Anchor | null = null;
   /** The way out from a stop, which counts only once the car has surely left. Each is further out than the last. */
   private tentative: Fix[] = [];
   /** The stop that the last leg left in a single hop. */
   private hoppedFrom: Fix | null = null;
+  /** The way out from a stop by reported speed, since the device last said that it stood still. */
+  private rolledM = 0;
 
   constructor(readonly start: Fix) {
     this.anchor = { fix: start, heading: null, lengthM: 0, mark: { fix: start, lengthM: 0 } };
-    this.points.push({ ts: start.ts, lat: start.lat, lon: start.lon });
+    this.tally.add(start, 0);
   }
 
   get lengthM(): number {
@@ -74,6 +74,8 @@ export class Trail {
   /** Whether `fix`, which follows `last`, added distance. */
   follow(last: Fix, fix: Fix): boolean {
     if (this.hoppedFrom && distanceM(this.hoppedFrom, fix) < DRIFT_M) this.takeBack();
+    const reportedM = reportedStepM(last, fix);
+    this.rolledM = reportedM > 0 ? this.rolledM + reportedM : 0;
     return (this.anchor.heading !== null && this.rollOn(last, fix)) || this.pullAway(last, fix);
   }
 
@@ -81,11 +83,12 @@ export class Trail {
   skipTo(fix: Fix): void {
     const { lengthM } = this;
     this.moveTo({ fix, heading: null, lengthM, mark: { fix, lengthM } });
+    this.tally.doubtLastLeg(Infinity);
   }
 
   takeBack(): void {
     if (!this.anchorBefore) return;
-    this.points.pop();
+    this.tally.takeBack();
     this.hoppedFrom = null;
     [this.anchor, this.anchorBefore, this.tentative] = [this.anchorBefore, null, []];
   }
@@ -106,7 +109,7 @@ export class Trail {
     if (anchor.heading === null || stepM < noiseM) return false;
     // Noise goes back and forth, where a car that is already rolling goes on.
     const isOnward = Math.abs(wrapDeg(bearingDeg(anchor.fix, fix) - anchor.heading)) < 90;
-    if (isOnward) this.extend(fix, stepM);
+    if (isOnward) this.extend(fix, isGap(last, fix) ? bridgeM(anchor.fix, fix, anchor.heading) : stepM);
     return isOnward;
   }
 
@@ -129,7 +132,10 @@ export class Trail {
       (outM >= Math.max(DRIFT_M, 2 * noiseM) &&
         tentative.length >= 2 &&
         Math.min(paceMps(fromEnd(2), fromEnd(1)), paceMps(fromEnd(1), fix)) >= DRIVING_MPS);
-    if (hasLeft) for (const each of [...tentative, fix]) this.extend(each, distanceM(this.anchor.fix, each));
+    // Noise decides when a slow car seems to have left, and so always lengthens the way out by positions.
+    if (hasLeft && this.rolledM > 0 && Math.abs(outM - this.rolledM) < noiseM) this.extend(fix, this.rolledM);
+    else if (hasLeft)
+      for (const each of [...tentative, fix]) this.extend(each, distanceM(this.anchor.fix, each));
     else if (outM - distanceM(stop, fromEnd(1)) >= leastLegM) tentative.push(fix);
     return hasLeft;
   }
@@ -139,14 +145,16 @@ export class Trail {
     // Some devices report too low a speed. Over a stretch much longer than the noise, positions put that right.
     const straightM = distanceM(mark.fix, fix);
     const isLong = straightM >= BEYOND_DRIFT_M;
-    const lengthM = Math.max(this.lengthM + legM, isLong ? mark.lengthM + straightM : 0);
+    const hasDrifted = secondsBetween(mark.fix, fix) > ERROR_DRIFT_S;
+    const driftM = hasDrifted ? DRIFT_SHARE_OF_NOISE * noiseBetweenM(mark.fix, fix) : 0;
+    const lengthM = Math.max(this.lengthM + legM, isLong ? mark.lengthM + straightM - driftM : 0);
     this.moveTo({ fix, heading: bearingDeg(from, fix), lengthM, mark: isLong ? { fix, lengthM } : mark });
   }
 
   private moveTo(anchor: Anchor): void {
-    const { ts, lat, lon } = anchor.fix;
     [this.anchorBefore, this.anchor, this.tentative] = [this.anchor, anchor, []];
     this.hoppedFrom = null;
-    this.points.push({ ts, lat, lon });
+    this.rolledM = 0;
+    this.tally.add(anchor.fix, anchor.lengthM);
   }
 }

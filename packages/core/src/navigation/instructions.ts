@@ -3,7 +3,7 @@ import { type Measure, measureDistance, type Units } from '../units';
 import { type Navigation, OFF_ROUTE_M } from './navigator';
 import { countUpTo, type RouteLine } from './route-line';
 
-const FEET_PER_METRE = 3.28084;
+export const FEET_PER_METRE = 3.28084;
 /** A turn is announced this long before it, and again when it is due; the distances are for slow driving. */
 const EARLY = { leadS: 35, leastM: 300 };
 const DUE = { leadS: 7, leastM: 50 };

@@ -5,25 +5,23 @@ import {
   CONVOY_BONUS_XP,
   decodePolyline,
   type DriveStats,
-  formatDistance,
   formatDuration,
-  formatMeasure,
-  type LatLon,
-  measureApproach,
   measureDistance,
   measureSpeed,
-  MIN_DRIVE_M,
-  MIN_DRIVE_S,
+  type TracePoint,
+  withBreaks,
   xpForDistance,
 } from '@convoy/core';
+import { t } from '@convoy/words';
 import { type ReactNode, useMemo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { downloadDocument, forget, queries, refresh, useUnits } from '@/data';
 import { driver } from '@/driver';
 import { MapView } from '@/features/map/MapView';
-import { lineFeature, pinFeature } from '@/features/map/features';
+import { pinFeature, traceFeatures } from '@/features/map/features';
 import { OutboxStatus } from '@/features/outbox/OutboxStatus';
 import { attempt, confirm, Menu, Notice, RADIUS, SPACE, Stat, Text } from '@/ui';
+import { explainTooShort } from './words';
 import { XpBar } from './XpBar';
 
 const MAP_SHARE = 0.33;
@@ -33,7 +31,7 @@ function Figures({
   stats,
   earnedXp,
 }: {
-  path: LatLon[];
+  path: TracePoint[];
   stats: DriveStats;
   earnedXp: number;
 }): ReactNode {
@@ -41,7 +39,7 @@ function Figures({
   const { height } = useWindowDimensions();
   const drawing = useMemo(
     () => ({
-      lines: [lineFeature(path, 'trace')],
+      lines: traceFeatures(path),
       pins: [...path.slice(0, 1), ...path.slice(-1)].map((end, index) =>
         pinFeature(end, { isMain: index > 0 }),
       ),
@@ -75,13 +73,23 @@ function Figures({
         />
         <Stat label="Top speed" variant="headlineLarge" {...measureSpeed(stats.topSpeedMps, units)} />
       </View>
+      {path.some(({ isAfterBreak }) => isAfterBreak) && (
+        <Text muted>
+          {t(
+            'Where the line breaks, the way was not recorded or was too fast for a car, and is not counted.',
+          )}
+        </Text>
+      )}
     </>
   );
 }
 
 /** A drive that the server has. */
 export function SavedReport({ drive }: { drive: Drive }): ReactNode {
-  const path = useMemo(() => decodePolyline(drive.path), [drive.path]);
+  const path = useMemo(
+    () => withBreaks(decodePolyline(drive.path), drive.pathBreaks),
+    [drive.path, drive.pathBreaks],
+  );
   return (
     <>
       <Figures path={path} stats={drive} earnedXp={drive.xpEarned} />
@@ -96,16 +104,10 @@ export function SavedReport({ drive }: { drive: Drive }): ReactNode {
 /** A drive as this phone measured it, until the server has it. */
 export function UnsentReport({ finished }: { finished: FinishedDrive }): ReactNode {
   const units = useUnits();
-  if (!finished.isKept) {
-    const rule = `${formatMeasure(measureApproach(MIN_DRIVE_M, units))} and ${formatDuration(MIN_DRIVE_S)}`;
+  if (!finished.isKept)
     return (
-      <Notice
-        tone="warning"
-        title="Too short to keep"
-        message={`A drive is saved once it passes ${rule}. This one was ${formatDistance(finished.distanceM, units)} in ${formatDuration(finished.durationS)}.`}
-      />
+      <Notice tone="warning" title={t('Too short to keep')} message={explainTooShort(finished, units)} />
     );
-  }
   return (
     <>
       <Figures path={finished.path} stats={finished} earnedXp={xpForDistance(finished.distanceM)} />

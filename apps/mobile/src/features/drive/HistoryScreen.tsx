@@ -1,5 +1,12 @@
 import type { DriveCard } from '@convoy/contract';
-import { decodePolyline, formatDistance, formatDuration, measureDistance } from '@convoy/core';
+import {
+  decodePolyline,
+  formatDistance,
+  formatDuration,
+  measureDistance,
+  stretchesOf,
+  withBreaks,
+} from '@convoy/core';
 import { formatNumber, t } from '@convoy/words';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -13,18 +20,23 @@ import { nameOf, startOf } from './words';
 
 const OUTLINE_SIZE = 64;
 
-function Outline({ polyline }: { polyline: string }): ReactNode {
-  const path = decodePolyline(polyline);
+function Outline({ drive }: { drive: DriveCard }): ReactNode {
+  const { primary } = useColors();
+  const trace = withBreaks(decodePolyline(drive.outline), drive.outlineBreaks);
+  const place = fitToBox(trace, OUTLINE_SIZE, OUTLINE_SIZE, SPACE.s);
   return (
     <Panel aria-hidden>
       <Svg width={OUTLINE_SIZE} height={OUTLINE_SIZE}>
-        <Polyline
-          points={path.map(fitToBox(path, OUTLINE_SIZE, OUTLINE_SIZE, SPACE.s)).join(' ')}
-          stroke={useColors().primary}
-          strokeWidth={2}
-          strokeLinejoin="round"
-          fill="none"
-        />
+        {stretchesOf(trace).map((stretch, index) => (
+          <Polyline
+            key={index}
+            points={stretch.map(place).join(' ')}
+            stroke={primary}
+            strokeWidth={2}
+            strokeLinejoin="round"
+            fill="none"
+          />
+        ))}
       </Svg>
     </Panel>
   );
@@ -34,7 +46,7 @@ function DriveRow({ drive }: { drive: DriveCard }): ReactNode {
   const units = useUnits();
   return (
     <Touchable style={styles.drive} onPress={() => router.push(`/drives/${drive.id}`)}>
-      <Outline polyline={drive.outline} />
+      <Outline drive={drive} />
       <View style={layout.fill}>
         <View style={styles.line}>
           <Text variant="titleMedium" numberOfLines={2} style={layout.shrink}>

@@ -9,7 +9,7 @@ import type { MapHandle, Padding } from '@/platform/map/types';
 import { layout, SPACE, useColors } from '@/ui';
 import { MapView } from './MapView';
 import { CarScene } from './car-scene';
-import { carFeature, coursePins, lineFeature } from './features';
+import { carFeature, coursePins, lineFeature, traceFeatures } from './features';
 
 const FRAME_MS = 100;
 const REDUCED_MOTION_FRAME_MS = 1000;
@@ -79,9 +79,9 @@ export function DriveMap({ channel, course, mode, padding, onGesture, onLongPres
       if (frame === drawn) return;
       drawn = frame;
       map.draw('cars', cars);
-      if (trace && trace.length > Math.max(1, tracedCount)) {
+      if (trace && trace.length !== tracedCount) {
         tracedCount = trace.length;
-        map.draw('route', [lineFeature(trace.slice(-TRACED_POINTS), 'trace')]);
+        map.draw('route', traceFeatures(trace.slice(-TRACED_POINTS)));
       }
       if (own && isFollowing) {
         const zoom = zoomFor(driver.guidance.state.getState().position?.speedMps ?? 0);

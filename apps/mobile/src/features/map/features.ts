@@ -1,5 +1,12 @@
 import type { NamedPoint, RoutePlan } from '@convoy/contract';
-import { distanceM, type LatLon, type MarkerState, wrapDeg } from '@convoy/core';
+import {
+  distanceM,
+  type LatLon,
+  type MarkerState,
+  stretchesOf,
+  type TracePoint,
+  wrapDeg,
+} from '@convoy/core';
 import type { Feature } from 'geojson';
 
 export function lineFeature(path: readonly LatLon[], role: 'route' | 'trace' | 'other'): Feature {
@@ -7,6 +14,10 @@ export function lineFeature(path: readonly LatLon[], role: 'route' | 'trace' | '
   let lastLon = path[0]?.lon ?? 0;
   const coordinates = path.map(({ lat, lon }) => [(lastLon += wrapDeg(lon - lastLon)), lat]);
   return { type: 'Feature', geometry: { type: 'LineString', coordinates }, properties: { role } };
+}
+
+export function traceFeatures(trace: readonly TracePoint[]): Feature[] {
+  return stretchesOf(trace).map((stretch) => lineFeature(stretch, 'trace'));
 }
 
 export function pointFeature({ lat, lon }: LatLon, properties: Record<string, unknown>): Feature {

@@ -33,7 +33,8 @@ export function splitByDay(
   track.forEach((point, index) =>
     lengths.set(
       dayOf(point.ts),
-      (lengths.get(dayOf(point.ts)) ?? 0) + distanceM(track[index - 1] ?? point, point),
+      (lengths.get(dayOf(point.ts)) ?? 0) +
+        (point.isAfterBreak ? 0 : distanceM(track[index - 1] ?? point, point)),
     ),
   );
   let leftM = totalM;

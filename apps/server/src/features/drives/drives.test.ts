@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { MAX_DRIVE_FIXES } from '@convoy/contract';
-import { DAY_MS, decodePolyline, HOUR_MS, travel } from '@convoy/core';
+import { DAY_MS, decodePolyline, distanceM, HOUR_MS, travel } from '@convoy/core';
 import { eq } from 'drizzle-orm';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { activeConvoyOf, NEW_CONVOY } from '../../../test/convoys';
 import { fixesOf, uploadDrive } from '../../../test/drives';
 import { planOf } from '../../../test/plans';
-import { clubOf, signUpAll } from '../../../test/social';
+import { clubOf, postAs, signUpAll } from '../../../test/social';
 import { useTestServer } from '../../../test/test-server';
 import { readRouteFile } from '../../geo/route-files/read-route-file';
 import { leaderboardEntries } from '../../tables/drives';
@@ -40,6 +40,43 @@ test('a drive uploaded twice, also at once, counts once, and deleting it takes e
   expect(await user.api.drives.upload(upload)).toEqual({ drive: null });
   expect(await user.api.account.get()).toMatchObject({ xp: 0, totalDistanceM: 0 });
   expect(await ownDistance(user, 'all')).toBe(0);
+});
+
+test('a gap of hours earns nothing, and is a break in the path, the outline, the GPX and a post', async () => {
+  const user = await server.signUp();
+  const evening = fixesOf(6000, { startTs: Date.parse('2026-01-31T22:00Z') });
+  const night = fixesOf(4000, {
+    startTs: evening.at(-1).ts + 3 * HOUR_MS,
+    from: travel(evening.at(-1), 0, 135_000),
+  });
+  const drive = await uploadDrive(user, [...evening, ...night]);
+  expect(drive).toMatchObject({ distanceM: 10_000, xpEarned: 100, topSpeedMps: 20 });
+  const [card] = (await user.api.drives.list({})).items;
+  for (const [polyline, breaks] of [
+    [drive.path, drive.pathBreaks],
+    [card.outline, card.outlineBreaks],
+  ])
+    expect(breaks.map((index) => decodePolyline(polyline)[index].lat)).toEqual([
+      expect.closeTo(night[0].lat, 5),
+    ]);
+
+  const gpx = await (await server.request('GET', `/drives/${drive.id}/gpx`, user)).text();
+  expect(gpx.match(/<trkseg>/g)).toHaveLength(2);
+
+  const posted = (await postAs(user, { driveId: drive.id })).drive;
+  expect(posted.polylines).toHaveLength(2);
+  expect(posted.distanceM).toBeLessThan(8000);
+  const shown = posted.polylines.flatMap((polyline) => decodePolyline(polyline));
+  expect(Math.min(...shown.map((point) => distanceM(point, evening.at(-1))))).toBeGreaterThan(500);
+});
+
+test('a drive starts from less XP once an earlier one is deleted, and so claims no level that it lost', async () => {
+  const user = await server.signUp();
+  const ids = [];
+  for (const daysAgo of [4, 3, 2])
+    ids.push((await uploadDrive(user, fixesOf(4000, { startTs: Date.now() - daysAgo * DAY_MS }))).id);
+  await user.api.drives.delete({ id: ids[1] });
+  expect((await user.api.drives.list({})).items.map(({ xpBefore }) => xpBefore)).toEqual([40, 0]);
 });
 
 test('short, overlapping, future and oversized drives are not kept', async () => {

@@ -2,6 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 import type { ConvoyDetails, Drive, DriveCard, NewDrive, Page, PageQuery } from '@convoy/contract';
 import {
   ARRIVED_WITHIN_M,
+  breaksOf,
   cheapest,
   CONVOY_BONUS_XP,
   decodePolyline,
@@ -17,6 +18,7 @@ import {
   thinPath,
   type TrackPoint,
   visitsInOrder,
+  withBreaks,
   xpForDistance,
 } from '@convoy/core';
 import { and, eq, getTableColumns, gt, inArray, lt, ne, sql } from 'drizzle-orm';
@@ -51,8 +53,8 @@ interface Dependencies extends Pick<Infrastructure, 'database' | 'clock' | 'thro
 
 type DriveView = z.input<typeof Drive>;
 
-export function trackOf({ path, pathOffsetsMs, startedAt }: DriveRow): TrackPoint[] {
-  return decodePolyline(path).map((point, index) => ({
+export function trackOf({ path, pathBreaks, pathOffsetsMs, startedAt }: DriveRow): TrackPoint[] {
+  return withBreaks(decodePolyline(path), pathBreaks).map((point, index) => ({
     ...point,
     ts: startedAt.getTime() + (pathOffsetsMs[index] ?? 0),
   }));
@@ -138,7 +140,7 @@ export class Drives {
     const { database } = this.deps;
     return database.transaction(async () => {
       await lockUser(this.deps.database, userId);
-      await this.credit(await this.get(userId, id), -1);
+      await this.takeBack(await this.get(userId, id));
       await database.db.delete(drives).where(eq(drives.id, id));
     });
   }
@@ -180,11 +182,12 @@ export class Drives {
     )
       throw conflict('You already have a drive recorded at this time');
 
-    for (const part of parts) await this.credit(part, -1);
+    for (const part of parts) await this.takeBack(part);
     const [kept, ...absorbed] = parts.map((part) => part.id);
     if (absorbed.length > 0) await db.delete(drives).where(inArray(drives.id, absorbed));
     const { xp, timeZone } = await lockUser(this.deps.database, userId);
     const hasConvoyBonus = convoy !== null && (await this.earnsBonus(userId, convoy, track, kept ?? id));
+    const outline = thinPath(track, stats.distanceM / OUTLINE_POINTS);
     const row = {
       ...stats,
       id: kept ?? id,
@@ -197,7 +200,9 @@ export class Drives {
       xpBefore: xp,
       hasConvoyBonus,
       path: encodePolyline(track),
-      outline: encodePolyline(thinPath(track, stats.distanceM / OUTLINE_POINTS)),
+      pathBreaks: breaksOf(track),
+      outline: encodePolyline(outline),
+      outlineBreaks: breaksOf(outline),
       pathOffsetsMs: track.map(({ ts }) => Math.round(ts - span.startTs)),
       metresByDay: splitByDay(track, stats.distanceM, timeZone),
     };
@@ -242,6 +247,16 @@ export class Drives {
     if (otherParts.some((part) => part.hasConvoyBonus)) return false;
     const wholeTrack = [...otherParts.flatMap(trackOf), ...track].sort((a, b) => a.ts - b.ts);
     return visitsInOrder(wholeTrack, [...(farSide ? [farSide] : (plan?.stops ?? [])), destination]);
+  }
+
+  /** Later drives start from that much less XP, so that none goes on claiming a level that it no longer reaches. */
+  private async takeBack(drive: DriveRow): Promise<void> {
+    const ownXpBefore = sql`(select xp_before from ${drives} own where own.id = ${drive.id})`;
+    await this.deps.database.db
+      .update(drives)
+      .set({ xpBefore: sql`greatest(0, ${drives.xpBefore} - ${drive.xpEarned})` })
+      .where(and(eq(drives.userId, drive.userId), gt(drives.xpBefore, ownXpBefore)));
+    await this.credit(drive, -1);
   }
 
   private async credit(

@@ -5,10 +5,12 @@ import {
   decodePolyline,
   distanceM,
   encodePolyline,
+  endsOf,
   type LatLon,
   MIN_DRIVE_M,
   outsideZones,
   pathLengthM,
+  stretchesOf,
   thinPath,
   travel,
 } from '@convoy/core';
@@ -52,8 +54,8 @@ export class PostedDrives {
     return database.transaction(async () => {
       await lockUser(database, userId);
       const track = trackOf(await drives.get(userId, driveId));
-      const zones = await this.zonesCovering(userId, [...track.slice(0, 1), ...track.slice(-1)]);
-      const shown = outsideZones(track, zones);
+      const zones = await this.zonesCovering(userId, endsOf(track));
+      const shown = stretchesOf(track).flatMap((stretch) => outsideZones(stretch, zones));
       const lengthM = totalLengthM(shown);
       const polylines = shown.map((stretch) => encodePolyline(thinPath(stretch, lengthM / MAX_TRACE_POINTS)));
       // Thinning can draw a line across a zone that the road went round.
