@@ -190,7 +190,7 @@ test('settings: units, export and deleting the account', async ({ visit }) => {
   await page.getByRole('radio', { name: 'Miles' }).click();
   await expect.poll(async () => (await api.account.get()).units).toBe('mi');
   const download = page.waitForEvent('download');
-  await button(page, 'Export my data').click();
+  await button(page, /^Export my data/).click();
   const exported = unzipSync(readFileSync(await (await download).path()));
   expect(JSON.parse(strFromU8(exported['account.json'])).account.email).toBe(email);
   await button(page, /^Premium/).click();

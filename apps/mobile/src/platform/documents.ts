@@ -14,7 +14,7 @@ export async function saveDocument(name: string, mimeType: string, content: stri
 /** The same for a file too large to hold in memory, which goes straight to disk. */
 export async function saveDocumentAt(url: string, name: string, mimeType: string): Promise<void> {
   const file = await File.downloadFileAsync(url, new File(Paths.cache, name), { idempotent: true });
-  await Sharing.shareAsync(file.uri, { mimeType });
+  await openSystemSheet(() => Sharing.shareAsync(file.uri, { mimeType }));
 }
 
 /** Lets the user choose a file and posts it as the multipart field `file`. Null if they choose none. */

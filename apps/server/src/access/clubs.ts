@@ -1,10 +1,12 @@
-import { type ClubRole, isClubStaff, type MemberAction } from '@convoy/contract';
-import { and, eq, lte, ne, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { type Club, type ClubRole, isClubStaff, type MemberAction } from '@convoy/contract';
+import { t } from '@convoy/words';
+import { and, eq, lte, ne, or, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { alias, QueryBuilder } from 'drizzle-orm/pg-core';
 import type { Database } from '../database/database';
 import { clubMembers, type ClubRow, clubs } from '../tables/clubs';
 import { events } from '../tables/events';
 import { notAllowed } from '../runtime/errors';
+import { maySeeAuthor } from './people';
 
 /** An id, or a column of the surrounding query that holds one. */
 type IdOrColumn = string | SQLWrapper;
@@ -68,7 +70,7 @@ export async function requireClubMember(
   clubId: string,
 ): Promise<ClubRole> {
   const role = await clubRoleOf(database, userId, clubId);
-  if (!role) throw notAllowed('you are not a member of this club');
+  if (!role) throw notAllowed(t('you are not a member of this club'));
   return role;
 }
 
@@ -78,8 +80,33 @@ export async function requireClubAdmin(
   clubId: string,
 ): Promise<ClubRole> {
   const role = await requireClubMember(database, userId, clubId);
-  if (!isClubStaff(role)) throw notAllowed('only the club’s owner and admins can do that');
+  if (!isClubStaff(role)) throw notAllowed(t('only the club’s owner and admins can do that'));
   return role;
+}
+
+export async function requireMayDeleteClub(
+  database: Database,
+  userId: string,
+  clubId: string,
+): Promise<void> {
+  if ((await requireClubMember(database, userId, clubId)) !== 'owner')
+    throw notAllowed(t('only the club’s owner can delete it'));
+}
+
+/** What to blank in a club for a viewer with this role. */
+export function clubFieldsHiddenFrom(
+  role: ClubRole | null,
+  isPrivate: boolean,
+): Partial<Pick<Club, 'ownerId' | 'bannerUrl' | 'pendingCount' | 'inviteCode'>> {
+  return {
+    ...(isPrivate && !role && { ownerId: null, bannerUrl: null }),
+    ...(!isClubStaff(role) && { pendingCount: 0, inviteCode: null }),
+  };
+}
+
+/** For a query on a club's `clubMembers`. Admins see everyone, so that blocking them is no way to avoid being removed. */
+export function maySeeClubMember(viewerId: string, clubId: string): SQL | undefined {
+  return or(runsClub(viewerId, clubId), maySeeAuthor(viewerId, clubMembers.userId));
 }
 
 export async function requireNotBanned({ db }: Database, userId: string, clubId: string): Promise<void> {
@@ -88,7 +115,7 @@ export async function requireNotBanned({ db }: Database, userId: string, clubId:
     eq(clubMembers.userId, userId),
     eq(clubMembers.status, 'banned'),
   );
-  if ((await db.$count(clubMembers, isBan)) > 0) throw notAllowed('you are banned from this club');
+  if ((await db.$count(clubMembers, isBan)) > 0) throw notAllowed(t('you are banned from this club'));
 }
 
 /** Anyone else has to ask. */
@@ -103,7 +130,7 @@ export async function requireMayEndClubConvoy(
   convoy: { clubId: string | null },
 ): Promise<void> {
   await requireClubAdmin(database, userId, clubId);
-  if (convoy.clubId !== clubId) throw notAllowed('that convoy is not this club’s');
+  if (convoy.clubId !== clubId) throw notAllowed(t('that convoy is not this club’s'));
 }
 
 export async function requireMaySeeClubContent(
@@ -112,14 +139,14 @@ export async function requireMaySeeClubContent(
   clubId: string,
 ): Promise<void> {
   if ((await db.$count(clubs, and(eq(clubs.id, clubId), maySeeClubContent(viewerId, clubId)))) === 0)
-    throw notAllowed('only this club’s members can see that');
+    throw notAllowed(t('only this club’s members can see that'));
 }
 
 export function requireMayManage(actor: ClubRole, target: ClubRole, action: MemberAction): void {
-  if (target === 'owner') throw notAllowed('the owner stays until they hand the club on');
+  if (target === 'owner') throw notAllowed(t('the owner stays until they hand the club on'));
   if (actor === 'owner') return;
-  if (target === 'admin') throw notAllowed('only the owner can change an admin');
-  if (action === 'transfer') throw notAllowed('only the owner can hand the club on');
+  if (target === 'admin') throw notAllowed(t('only the owner can change an admin'));
+  if (action === 'transfer') throw notAllowed(t('only the owner can hand the club on'));
 }
 
 /** For a query on `events`. A club's event is run by whoever runs the club now, and not by an admin who has gone. */

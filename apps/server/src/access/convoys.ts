@@ -1,4 +1,5 @@
 import { type ClosedReason, type ConvoyRole, isAboard } from '@convoy/contract';
+import { t } from '@convoy/words';
 import { memberOf, type Roster, type RosterMember } from './roster';
 import { notAllowed } from '../runtime/errors';
 
@@ -51,6 +52,24 @@ export function membersOpenTo(roster: Roster, viewerId: string): RosterMember[] 
   );
 }
 
+export function membersListedFor(roster: Roster, viewerId: string, role: ConvoyRole): RosterMember[] {
+  const { members, details } = roster;
+  switch (role) {
+    case 'leader':
+      return members.filter((member) => member.wasAdmitted || member.status === 'waiting');
+    case 'member':
+      return members.filter((member) => member.wasAdmitted);
+    case 'watcher':
+      return membersOpenTo(roster, viewerId);
+    case 'waiting':
+      return members.filter(({ userId }) => userId === viewerId || userId === details.leaderId);
+    case 'left': {
+      const leftAt = memberOf(roster, viewerId)?.leftAt ?? '';
+      return members.filter((member) => member.wasAdmitted && member.joinedAt <= leftAt);
+    }
+  }
+}
+
 /** Whose positions this viewer gets right now. */
 export function visibleTo(roster: Roster, viewerId: string): Set<string> {
   const sharing = membersOpenTo(roster, viewerId).filter((member) => isSharing(roster, member));
@@ -66,20 +85,20 @@ export function channelRefusal(roster: Roster, userId: string): ClosedReason | n
 
 export function requireRole(roster: Roster, userId: string): ConvoyRole {
   const role = roleIn(roster, userId);
-  if (!role) throw notAllowed('you are not in this convoy');
+  if (!role) throw notAllowed(t('you are not in this convoy'));
   return role;
 }
 
 export function requireAboard(roster: Roster, userId: string): RosterMember {
   const member = memberOf(roster, userId);
-  if (member?.status === 'waiting') throw notAllowed('the leader has not let you in yet');
-  if (!member || !isAboard(member.status)) throw notAllowed('you are not in this convoy');
+  if (member?.status === 'waiting') throw notAllowed(t('the leader has not let you in yet'));
+  if (!member || !isAboard(member.status)) throw notAllowed(t('you are not in this convoy'));
   return member;
 }
 
 export function requireLeader(roster: Roster, userId: string): void {
   requireAboard(roster, userId);
-  if (roster.details.leaderId !== userId) throw notAllowed('only the convoy’s leader can do that');
+  if (roster.details.leaderId !== userId) throw notAllowed(t('only the convoy’s leader can do that'));
 }
 
 export function requireMaySeePositions(roster: Roster, userId: string): void {
@@ -99,17 +118,28 @@ export function maySendPosition(roster: Roster, userId: string): boolean {
 
 export function requireMaySendPosition(roster: Roster, userId: string): void {
   const { isPaused, isPassenger } = requireAboard(roster, userId);
-  if (isPassenger) throw notAllowed('a passenger shares no location');
+  if (isPassenger) throw notAllowed(t('a passenger shares no location'));
   if (maySendPosition(roster, userId)) return;
-  throw notAllowed(isPaused ? 'your sharing is paused' : 'locations are shared only between Start and End');
+  throw notAllowed(
+    isPaused ? t('your sharing is paused') : t('locations are shared only between Start and End'),
+  );
 }
 
 export function requireMayJoin(roster: Roster, userId: string): void {
   const status = memberOf(roster, userId)?.status;
-  if (status === 'removed') throw notAllowed('you were removed from this convoy');
+  if (status === 'removed') throw notAllowed(t('you were removed from this convoy'));
   if (status && isAboard(status)) return;
   if (blockedWith(roster, roster.details.leaderId).has(userId))
-    throw notAllowed('you cannot join this convoy');
+    throw notAllowed(t('you cannot join this convoy'));
+}
+
+/** Those of these people whom the leader may invite. It refuses when that is nobody. */
+export function requireInvitable(roster: Roster, userIds: string[]): string[] {
+  const barred = blockedWith(roster, roster.details.leaderId);
+  for (const { userId, status } of roster.members) if (status === 'removed') barred.add(userId);
+  const allowedIds = userIds.filter((userId) => !barred.has(userId));
+  if (allowedIds.length === 0) throw notAllowed(t('you cannot invite them'));
+  return allowedIds;
 }
 
 export function mayUseVoice(roster: Roster, userId: string): boolean {

@@ -1,3 +1,4 @@
+import { t } from '@convoy/words';
 import { and, eq, ne, type SQL } from 'drizzle-orm';
 import type { Database } from '../database/database';
 import { notAllowed } from '../runtime/errors';
@@ -9,7 +10,7 @@ export async function isModerator({ db }: Database, userId: string): Promise<boo
 }
 
 export async function requireModerator(database: Database, userId: string): Promise<void> {
-  if (!(await isModerator(database, userId))) throw notAllowed('only moderators see reports');
+  if (!(await isModerator(database, userId))) throw notAllowed(t('only moderators see reports'));
 }
 
 /** For a query on `reports`. One about a moderator waits for another. */
@@ -19,5 +20,6 @@ export function maySeeReport(moderatorId: string): SQL {
 
 /** A club or a convoy can change hands, so `authorIds` has whose it was when reported and whose it is now. */
 export function requireMayRule(moderatorId: string, authorIds: (string | undefined)[]): void {
-  if (authorIds.includes(moderatorId)) throw notAllowed('another moderator must rule on a report about you');
+  if (authorIds.includes(moderatorId))
+    throw notAllowed(t('another moderator must rule on a report about you'));
 }

@@ -5,7 +5,8 @@ import { convoyInvites, convoyMembers, convoys } from '../tables/convoys';
 import { events } from '../tables/events';
 import { kindsTiedBy, type Tie } from '../tables/notice-kinds';
 import { notifications, quotedSeq } from '../tables/notifications';
-import { isClubMember, maySeeClubContent, maySeeEvent, runsClub, runsEvent } from './clubs';
+import { isClubMember, maySeeClubContent, runsClub } from './clubs';
+import { isEventShownTo } from './events';
 import { maySeeAuthor } from './people';
 
 // Every condition here is for a query on `notifications`.
@@ -14,8 +15,7 @@ const { userId: readerId, actorId, subjectId, kind, topic } = notifications;
 
 /** Whether the event's page would open for the reader. */
 export function readerMaySeeEvent(eventId: SQLWrapper, condition: SQL = sql`true`): SQL<boolean> {
-  return sql`exists (select from ${events} where ${events.id} = ${eventId} and ${condition} and ${maySeeEvent(readerId)}
-    and (${maySeeAuthor(readerId, events.creatorId)} or ${runsEvent(readerId)}))`;
+  return sql`exists (select from ${events} where ${events.id} = ${eventId} and ${condition} and ${isEventShownTo(readerId)})`;
 }
 
 const isAboard = sql`exists (select from ${convoyMembers} seat

@@ -1,3 +1,4 @@
+import { t } from '@convoy/words';
 import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Database } from '../database/database';
 import { users } from '../tables/account';
@@ -30,7 +31,7 @@ export function maySeePerson(viewerId: string): SQL<boolean> {
 /** A blocked person gets the same refusal as for an account that is gone, so a block is not announced. */
 export async function requireMaySeePerson({ db }: Database, viewerId: string, userId: string): Promise<void> {
   if ((await db.$count(users, and(eq(users.id, userId), maySeePerson(viewerId)))) === 0)
-    throw notAllowed('this driver is not available');
+    throw notAllowed(t('this driver is not available'));
 }
 
 /** Mutual follows, as a subquery. */

@@ -1,3 +1,4 @@
+import { t } from '@convoy/words';
 import { and, eq, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Database } from '../database/database';
 import { notAllowed } from '../runtime/errors';
@@ -29,7 +30,7 @@ export async function requireMayDeletePost(
   { authorId, clubId }: typeof posts.$inferSelect,
 ): Promise<void> {
   if (authorId === userId) return;
-  if (!clubId) throw notAllowed('that post is not yours');
+  if (!clubId) throw notAllowed(t('that post is not yours'));
   await requireClubAdmin(database, userId, clubId);
 }
 

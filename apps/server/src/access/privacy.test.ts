@@ -6,8 +6,17 @@ import { fixesOf, uploadDrive } from '../../test/drives';
 import { upload } from '../../test/media';
 import { clubOf, newEvent, postAs, REFUSED, say, signUpAll } from '../../test/social';
 import { useTestServer } from '../../test/test-server';
+import { migrations } from '../database/migrations';
 
 const server = useTestServer();
+
+/** Runs the data steps of the migration that came with these rules, on rows put back as 0.1.0 kept them. */
+async function migrateFrom(statement, values) {
+  const { pool } = server.infrastructure.database;
+  await pool.query(statement, values);
+  const { sql } = migrations().find((each) => each.sql.join().includes('"as_left"'));
+  for (const step of sql.filter((each) => /^UPDATE/m.test(each))) await pool.query(step);
+}
 
 describe('hidden zones', () => {
   const HOME = { lat: 46, lon: 8 };
@@ -41,7 +50,7 @@ describe('hidden zones', () => {
     await postFromHome(user, 2);
     for (const { id } of [before, await postPastHome(user, 1)])
       expect(nearestToHomeM(await user.api.posts.get({ id }))).toBeGreaterThan(500);
-    const hiddenM = before.drive.distanceM - (await user.api.posts.get(before)).drive.distanceM;
+    const hiddenM = before.drive.distanceM - (await user.api.posts.get({ id: before.id })).drive.distanceM;
     expect(Math.abs(hiddenM - 2150)).toBeLessThan(400);
   });
 
@@ -56,10 +65,7 @@ describe('hidden zones', () => {
     const user = await server.signUp();
     const { id, drive } = await postPastHome(user, 3);
     await postFromHome(user, 2);
-    await server.infrastructure.database.pool.query(
-      'update posts set drive = $2, is_trace_unchecked = true where id = $1',
-      [id, drive],
-    );
+    await migrateFrom('update posts set drive = $2 where id = $1', [id, drive]);
     await server.restart();
     expect(nearestToHomeM(await user.api.posts.get({ id }))).toBeGreaterThan(500);
   });
@@ -82,6 +88,16 @@ describe('convoys', () => {
     await stayer.api.convoys.updateMe({ id, isPaused: true });
     await leader.api.convoys.leave({ id });
     expect(await seen()).toEqual(atLeaving);
+  });
+
+  test('so does someone who left under an earlier release', async () => {
+    const { id, leader, members } = await lobbyOf(server);
+    await members[0].api.convoys.leave({ id });
+    const pastList = () => members[0].api.convoys.mine({ scope: 'past' });
+    const atLeaving = await pastList();
+    await migrateFrom('update convoy_members set as_left = null where convoy_id = $1', [id]);
+    await leader.api.convoys.changeCourse({ id, destination: { name: 'Home', lat: 47, lon: 9 }, plan: null });
+    expect(await pastList()).toEqual(atLeaving);
   });
 
   test('someone who comes back sees it as it is', async () => {

@@ -1,4 +1,5 @@
 import { type CalledStop, type ConvoyDetails, type ConvoyMember, isAboard } from '@convoy/contract';
+import { t } from '@convoy/words';
 import { conflict } from '../runtime/errors';
 import type { AsLeft } from '../tables/convoys';
 
@@ -31,5 +32,5 @@ export function membersAboard({ members }: Roster): RosterMember[] {
 }
 
 export function requireNotEnded({ details }: Roster): void {
-  if (details.state === 'ended') throw conflict('This convoy has ended');
+  if (details.state === 'ended') throw conflict(t('This convoy has ended'));
 }

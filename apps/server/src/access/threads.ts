@@ -1,4 +1,6 @@
-import { sql, type SQL } from 'drizzle-orm';
+import { t } from '@convoy/words';
+import { ne, or, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { notAllowed } from '../runtime/errors';
 import { messages, threadMembers, threads } from '../tables/chat';
 import { convoys } from '../tables/convoys';
 import { runsClub } from './clubs';
@@ -19,4 +21,16 @@ export function maySeeMessage(viewerId: string): SQL<boolean> {
 export function moderatesThread(viewerId: string): SQL<boolean> {
   return sql`(${runsClub(viewerId, sql`${threads}.id`)}
     or exists (select from ${convoys} led where led.id = ${threads}.id and led.leader_id = ${viewerId}))`;
+}
+
+/** For a query on the viewer's own `threads`. A block closes a direct one. */
+export function maySeeThread(viewerId: string, peerId: SQLWrapper): SQL | undefined {
+  return or(ne(threads.kind, 'direct'), maySeeAuthor(viewerId, peerId));
+}
+
+/** For a query on the writer's row of `threadMembers`. */
+export const mayWriteInThread = sql<boolean>`${threadMembers.untilSeq} is null`;
+
+export function requireMayDeleteMessage(userId: string, senderId: string, canModerate: boolean): void {
+  if (senderId !== userId && !canModerate) throw notAllowed(t('you can delete only your own messages'));
 }

@@ -22,7 +22,11 @@ const fileOf = (...types: string[]): z.ZodFile => z.file().mime(types);
 /** These are streamed, so they are served beside the contract and only described in its terms. */
 const files = {
   upload: oc
-    .route({ method: 'POST', path: '/media' })
+    .route({
+      method: 'POST',
+      path: '/media',
+      description: 'With a clip, `?posterId=` names an uploaded photo as its poster.',
+    })
     .input(
       z.object({
         file: z
@@ -35,7 +39,7 @@ const files = {
     .output(Media),
   media: oc
     .route({ method: 'GET', path: '/media/{id}/{name}', description: 'The address is an upload’s `url`.' })
-    .input(ById.extend({ name: z.enum(['full.jpg', 'feed.jpg', 'thumb.jpg', 'clip.mp4']) }))
+    .input(ById.extend({ name: z.enum(['full.jpg', 'feed.jpg', 'thumb.jpg', 'clip.mp4', 'poster.jpg']) }))
     .output(fileOf('image/jpeg', 'video/mp4')),
   importRoute: oc
     .route({ method: 'POST', path: '/routes/import' })

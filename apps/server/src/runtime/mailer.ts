@@ -1,3 +1,4 @@
+import { t } from '@convoy/words';
 import { createTransport } from 'nodemailer';
 import { invalid, type Refusal, unavailable } from './errors';
 import type { Log } from './log';
@@ -28,10 +29,10 @@ interface SmtpFailure {
 
 /** A reply in the 500s is final, so trying again would not help. */
 function explain({ command, responseCode = 0 }: SmtpFailure): Refusal {
-  if (responseCode < 500) return unavailable('The email could not be sent. Try again in a few minutes.');
+  if (responseCode < 500) return unavailable(t('The email could not be sent. Try again in a few minutes.'));
   return command === 'RCPT TO'
-    ? invalid('The mail server refused that address. Check how it is spelled.', 'email')
-    : unavailable('Email is not working here. Tell whoever runs this server.');
+    ? invalid(t('The mail server refused that address. Check how it is spelled.'), 'email')
+    : unavailable(t('Email is not working here. Tell whoever runs this server.'));
 }
 
 export function createMailer({ SMTP_URL, MAIL_FROM, PUBLIC_URL }: Settings, log: Log): Mailer {

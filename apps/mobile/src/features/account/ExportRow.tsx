@@ -1,4 +1,5 @@
 import { EXPORT_FILE_NAME } from '@convoy/contract';
+import { t } from '@convoy/words';
 import { useIsMutating, useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { serverUrlOf } from '@/data';
@@ -20,9 +21,11 @@ export function ExportRow(): ReactNode {
   return (
     <Row
       icon="download-outline"
-      title="Export my data"
+      title={t('Export my data')}
       subtitle={
-        isUnderWay ? 'Downloading. Keep the app open.' : 'A zip with your photos, clips, drives and posts.'
+        isUnderWay
+          ? t('Downloading. Keep the app open.')
+          : t('A zip with your photos, clips, drives and posts.')
       }
       onPress={isUnderWay ? undefined : mutate}
     />

@@ -135,7 +135,7 @@ async function askToEnd(clubId: string, { id: convoyId, name, state }: ClubConvo
     await confirm({
       title: t('End {name}?', { name }),
       message,
-      action: t('End convoy'),
+      action: t('End for everyone'),
       isDestructive: true,
     })
   )

@@ -1,5 +1,6 @@
 import { API_PREFIX } from '@convoy/contract';
 import { HOUR_MS, MINUTE_MS } from '@convoy/core';
+import { t } from '@convoy/words';
 import { and, eq, gt } from 'drizzle-orm';
 import type { Caller } from '../../access/caller';
 import type { Infrastructure } from '../../infrastructure';
@@ -37,7 +38,7 @@ export class ExportLinks {
       .from(exportLinks)
       .innerJoin(sessions, eq(sessions.id, exportLinks.sessionId))
       .where(and(eq(exportLinks.tokenHash, hashToken(ticket)), gt(exportLinks.expiresAt, clock.now())));
-    if (!found) throw unauthenticated('This link has expired. Export your data again from Settings.');
+    if (!found) throw unauthenticated(t('This link has expired. Export your data again from Settings.'));
     return found.userId;
   }
 }

@@ -4,7 +4,7 @@ import { t } from '@convoy/words';
 import { and, asc, desc, eq, getTableColumns, gt, isNull, lt, sql, type SQL } from 'drizzle-orm';
 import type { MediaAccess } from '../../access/media';
 import { maySeeAuthor } from '../../access/people';
-import { maySeeMessage } from '../../access/threads';
+import { maySeeMessage, requireMayDeleteMessage } from '../../access/threads';
 import { onlyRow } from '../../database/queries';
 import type { Devices } from '../../live/devices';
 import { conflict, invalid, notAllowed } from '../../runtime/errors';
@@ -124,8 +124,7 @@ export class Messages {
     const { canModerate } = await this.deps.threads.get(userId, threadId);
     const [message] = await this.find(and(eq(messages.id, id), eq(messages.threadId, threadId)), asc, 1);
     if (!message) return;
-    if (message.senderId !== userId && !canModerate)
-      throw notAllowed(t('you can delete only your own messages'));
+    requireMayDeleteMessage(userId, message.senderId, canModerate);
     await this.remove(id);
   }
 

@@ -7,10 +7,10 @@ import {
   type UnreadThreads,
 } from '@convoy/contract';
 import { t } from '@convoy/words';
-import { and, desc, eq, getTableColumns, ne, not, or, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, not, or, sql, type SQL } from 'drizzle-orm';
 import type { z } from 'zod';
-import { maySeePerson, requireMaySeePerson } from '../../access/people';
-import { maySeeMessage, moderatesThread } from '../../access/threads';
+import { requireMaySeePerson } from '../../access/people';
+import { maySeeMessage, maySeeThread, mayWriteInThread, moderatesThread } from '../../access/threads';
 import { pageByTime } from '../../database/paging';
 import { onlyRow } from '../../database/queries';
 import { invalid, notAllowed } from '../../runtime/errors';
@@ -217,7 +217,7 @@ export class Threads {
         lastMessageAt: lastSeenActivity,
         readSeq: threadMembers.readSeq,
         isMuted: threadMembers.isMuted,
-        canWrite: sql<boolean>`${threadMembers.untilSeq} is null`,
+        canWrite: mayWriteInThread,
         canModerate: moderatesThread(viewerId),
         title: threadTitle,
         peer: personColumns,
@@ -229,13 +229,7 @@ export class Threads {
       .leftJoin(users, eq(users.id, peerIdOf(viewerId)))
       .leftJoin(clubs, eq(clubs.id, threads.id))
       .leftJoin(convoys, eq(convoys.id, threads.id))
-      .where(
-        and(
-          eq(threadMembers.userId, viewerId),
-          or(ne(threads.kind, 'direct'), maySeePerson(viewerId)),
-          condition,
-        ),
-      )
+      .where(and(eq(threadMembers.userId, viewerId), maySeeThread(viewerId, users.id), condition))
       .orderBy(desc(lastSeenActivity), desc(threads.id))
       .limit(limit);
     return rows.map((row) => ({

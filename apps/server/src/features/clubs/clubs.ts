@@ -1,13 +1,18 @@
 import { randomBytes } from 'node:crypto';
-import { type Club, type ClubDetails, Id, isClubStaff, type Page, type PageQuery } from '@convoy/contract';
+import { type Club, type ClubDetails, Id, type Page, type PageQuery } from '@convoy/contract';
 import { DAY_MS } from '@convoy/core';
 import { and, desc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
-import { maySeeClubContent, requireClubAdmin, requireClubMember } from '../../access/clubs';
+import {
+  clubFieldsHiddenFrom,
+  maySeeClubContent,
+  requireClubAdmin,
+  requireMayDeleteClub,
+} from '../../access/clubs';
 import { requireMaySeePerson } from '../../access/people';
 import { escapeLike, onlyRow } from '../../database/queries';
 import type { Devices } from '../../live/devices';
-import { invalid, notAllowed, notFound } from '../../runtime/errors';
+import { invalid, notFound } from '../../runtime/errors';
 import { Hook } from '../../runtime/hook';
 import type { Infrastructure } from '../../infrastructure';
 import type { Limit } from '../../throttle/throttle';
@@ -129,8 +134,7 @@ export class Clubs {
 
   delete(userId: string, id: string): Promise<void> {
     return this.change(id, async () => {
-      if ((await requireClubMember(this.deps.database, userId, id)) !== 'owner')
-        throw notAllowed('only the club’s owner can delete it');
+      await requireMayDeleteClub(this.deps.database, userId, id);
       await this.remove(id);
     });
   }
@@ -191,12 +195,7 @@ export class Clubs {
       .limit(limit);
     return rows.map((club) => {
       const role = club.status === 'active' ? club.role : null;
-      return {
-        ...club,
-        role,
-        ...(club.isPrivate && !role && { ownerId: null, bannerUrl: null }),
-        ...(!isClubStaff(role) && { pendingCount: 0, inviteCode: null }),
-      };
+      return { ...club, role, ...clubFieldsHiddenFrom(role, club.isPrivate) };
     });
   }
 }

@@ -1,7 +1,7 @@
-import { type ClubMember, isClubStaff, type MemberQuery, type Page } from '@convoy/contract';
+import { type ClubMember, type MemberQuery, type Page } from '@convoy/contract';
 import { and, eq, getTableColumns, gt, ilike, ne, sql, type SQL } from 'drizzle-orm';
 import type { z } from 'zod';
-import { clubRoleOf, requireClubAdmin, requireMaySeeClubContent } from '../../access/clubs';
+import { maySeeClubMember, requireClubAdmin, requireMaySeeClubContent } from '../../access/clubs';
 import { maySeeAuthor, maySeePerson } from '../../access/people';
 import type { Database } from '../../database/database';
 import { escapeLike } from '../../database/queries';
@@ -20,8 +20,6 @@ export async function listClubMembers(
   { id: clubId, status, q, limit, cursor }: MemberQuery,
 ): Promise<Page<z.input<typeof ClubMember>>> {
   await (status === 'active' ? requireMaySeeClubContent : requireClubAdmin)(database, viewerId, clubId);
-  // Admins see everyone, so that blocking them is no way to avoid being removed.
-  const seesEveryone = isClubStaff(await clubRoleOf(database, viewerId, clubId));
   const rows = await database.db
     .select({
       ...getTableColumns(clubMembers),
@@ -39,7 +37,7 @@ export async function listClubMembers(
       and(
         eq(clubMembers.clubId, clubId),
         eq(clubMembers.status, status),
-        seesEveryone ? undefined : maySeePerson(viewerId),
+        maySeeClubMember(viewerId, clubId),
         q ? ilike(users.handle, `%${escapeLike(q.replace(/^@/, ''))}%`) : undefined,
         cursor ? gt(placeInList, cursor) : undefined,
       ),

@@ -1,5 +1,6 @@
 import type { ClubMember, ClubRole, ClubStatus, MemberAction, MemberQuery, Page } from '@convoy/contract';
 import { HOUR_MS } from '@convoy/core';
+import { t } from '@convoy/words';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { z } from 'zod';
 import { mayJoinAtOnce, requireClubAdmin, requireMayManage, requireNotBanned } from '../../access/clubs';
@@ -35,11 +36,11 @@ const NEW_ROLES: Partial<Record<MemberAction, ClubRole>> = {
   transfer: 'owner',
 };
 
-const STANDING_WORDS: Record<Standing, string> = {
-  pending: 'That driver is not a member yet',
-  active: 'That driver is a member already',
-  banned: 'That driver is banned',
-  outside: 'That driver is no longer in this club, or asking to join',
+const STANDING_WORDS: Record<Standing, () => string> = {
+  pending: () => t('That driver is not a member yet'),
+  active: () => t('That driver is a member already'),
+  banned: () => t('That driver is banned'),
+  outside: () => t('That driver is no longer in this club, or asking to join'),
 };
 const PARTING_NEWS: Partial<Record<MemberAction, 'club-declined' | 'club-removed' | 'club-banned'>> = {
   decline: 'club-declined',
@@ -109,7 +110,7 @@ export class ClubMembership {
     return this.deps.clubs.change(clubId, async () => {
       const member = await this.find(clubId, userId);
       if (member?.role === 'owner')
-        throw conflict('Hand the club to another member before you leave, or delete it');
+        throw conflict(t('Hand the club to another member before you leave, or delete it'));
       if (member && member.status !== 'banned') await this.setStanding(clubId, userId, 'outside');
     });
   }
@@ -125,7 +126,7 @@ export class ClubMembership {
       const [{ from, to }, newRole] = [MOVES[action], NEW_ROLES[action]];
       if (standing === to && role === (newRole ?? role)) return;
       requireMayManage(actorRole, role, action);
-      if (standing !== to && !from.includes(standing)) throw conflict(STANDING_WORDS[standing]);
+      if (standing !== to && !from.includes(standing)) throw conflict(STANDING_WORDS[standing]());
 
       if (action === 'approve') return this.approve(club, userId);
       if (newRole) {

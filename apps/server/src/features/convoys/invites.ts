@@ -1,9 +1,8 @@
 import { isAboard } from '@convoy/contract';
 import { HOUR_MS } from '@convoy/core';
 import { and, eq, inArray, type SQL } from 'drizzle-orm';
-import { blockedWith, requireLeader } from '../../access/convoys';
+import { requireInvitable, requireLeader } from '../../access/convoys';
 import type { Devices } from '../../live/devices';
-import { notAllowed } from '../../runtime/errors';
 import type { Infrastructure } from '../../infrastructure';
 import type { Limit } from '../../throttle/throttle';
 import { users } from '../../tables/account';
@@ -36,15 +35,14 @@ export class ConvoyInvites {
       requireLeader(roster, inviterId);
       requireNotEnded(roster);
       const statuses = new Map(roster.members.map(({ userId, status }) => [userId, status]));
-      const blocked = blockedWith(roster, inviterId);
       const existing = await database.db
         .select({ id: users.id })
         .from(users)
         .where(inArray(users.id, wantedIds));
-      const allowedIds = existing
-        .map(({ id }) => id)
-        .filter((id) => !blocked.has(id) && statuses.get(id) !== 'removed');
-      if (allowedIds.length === 0) throw notAllowed('you cannot invite them');
+      const allowedIds = requireInvitable(
+        roster,
+        existing.map(({ id }) => id),
+      );
       const rows = allowedIds
         .filter((userId) => !isAboard(statuses.get(userId) ?? 'left'))
         .map((userId) => ({ convoyId, userId, createdAt: clock.now() }));

@@ -1,11 +1,12 @@
 import type { NewConvoy } from '@convoy/contract';
 import { CONVOY_LASTS_MS, DAY_MS, READY_LASTS_MS } from '@convoy/core';
 import { and, eq } from 'drizzle-orm';
-import { maySeeEvent, requireClubAdmin, requireClubMember } from '../../access/clubs';
+import { requireClubAdmin, requireClubMember } from '../../access/clubs';
 import { requireLeader } from '../../access/convoys';
+import { requireMaySeeEvent } from '../../access/events';
 import { onlyRow } from '../../database/queries';
 import type { Devices } from '../../live/devices';
-import { conflict, invalid, notAllowed } from '../../runtime/errors';
+import { conflict, invalid } from '../../runtime/errors';
 import type { Infrastructure } from '../../infrastructure';
 import type { Queue } from '../../database/jobs';
 import type { Limit } from '../../throttle/throttle';
@@ -190,11 +191,6 @@ export class ConvoyLifecycle {
         throw invalid('The start can be at most a year away', 'scheduledAt');
     }
     if (clubId) await (scheduledAt ? requireClubAdmin : requireClubMember)(database, userId, clubId);
-    if (
-      eventId &&
-      (await database.db.$count(events, and(eq(events.id, eventId), maySeeEvent(userId)))) === 0
-    ) {
-      throw notAllowed('you cannot see that event');
-    }
+    if (eventId) await requireMaySeeEvent(database, userId, eventId);
   }
 }

@@ -1,15 +1,16 @@
-import type { Convoy, ConvoyDetails, ConvoyRole } from '@convoy/contract';
+import type { Convoy, ConvoyDetails } from '@convoy/contract';
 import { rosterSeenBy } from '../../access/as-left';
 import {
   blockedWith,
   isAboardRole,
+  membersListedFor,
   membersOpenTo,
   requireRole,
   visibleTo,
   watchersOf,
 } from '../../access/convoys';
 import type { Caller } from '../../access/caller';
-import { memberOf, type Roster, type RosterMember } from '../../access/roster';
+import { memberOf, type Roster } from '../../access/roster';
 import type { ConvoyRow } from '../../tables/convoys';
 
 export function toDetails(convoy: ConvoyRow, clubName: string | null): ConvoyDetails {
@@ -24,24 +25,6 @@ export function toDetails(convoy: ConvoyRow, clubName: string | null): ConvoyDet
     endedAt: convoy.endedAt?.toISOString() ?? null,
     expiresAt: convoy.expiresAt.toISOString(),
   };
-}
-
-function membersListedFor(roster: Roster, viewerId: string, role: ConvoyRole): RosterMember[] {
-  const { members, details } = roster;
-  switch (role) {
-    case 'leader':
-      return members.filter((member) => member.wasAdmitted || member.status === 'waiting');
-    case 'member':
-      return members.filter((member) => member.wasAdmitted);
-    case 'watcher':
-      return membersOpenTo(roster, viewerId);
-    case 'waiting':
-      return members.filter(({ userId }) => userId === viewerId || userId === details.leaderId);
-    case 'left': {
-      const leftAt = memberOf(roster, viewerId)?.leftAt ?? '';
-      return members.filter((member) => member.wasAdmitted && member.joinedAt <= leftAt);
-    }
-  }
 }
 
 /** The roster cut down to what this caller may know. Refuses anyone with no role in it. */

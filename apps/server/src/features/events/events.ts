@@ -4,7 +4,7 @@ import { HOUR_MS } from '@convoy/core';
 import timeZoneAt from '@photostructure/tz-lookup';
 import { and, eq } from 'drizzle-orm';
 import type { z } from 'zod';
-import { requireClubAdmin } from '../../access/clubs';
+import { requireMayPutEventIn } from '../../access/events';
 import { onlyRow } from '../../database/queries';
 import { conflict, invalid, notAllowed } from '../../runtime/errors';
 import type { Infrastructure } from '../../infrastructure';
@@ -127,9 +127,7 @@ export class Events {
     );
     if (fault) throw invalid(fault.message, fault.field);
     if (visibility === 'club' && !clubId) throw invalid('Choose the club that this event is for', 'clubId');
-    if (before && before.clubId !== clubId && before.creatorId !== userId)
-      throw notAllowed('only the organiser can move an event to another club');
-    if (clubId) await requireClubAdmin(database, userId, clubId);
+    await requireMayPutEventIn(database, userId, clubId, before);
     // Stored as club only, so that it stays inside if the club is opened later.
     const isOfPrivateClub = clubId !== null && (await clubs.get(userId, clubId)).isPrivate;
     return {

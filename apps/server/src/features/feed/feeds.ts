@@ -1,4 +1,5 @@
 import type { Page, PageQuery, Post } from '@convoy/contract';
+import { t } from '@convoy/words';
 import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import type { z } from 'zod';
 import { requireMaySeeClubContent } from '../../access/clubs';
@@ -70,8 +71,8 @@ export class Feeds {
     const [post] = await this.find(viewerId, and(eq(posts.id, id), maySeePost(viewerId)));
     if (post) return post;
     throw (await this.deps.database.db.$count(posts, eq(posts.id, id))) > 0
-      ? notAllowed('you cannot see this post')
-      : notFound('This post was deleted');
+      ? notAllowed(t('you cannot see this post'))
+      : notFound(t('This post was deleted'));
   }
 
   /** Takes one page from each source's own index and keeps the newest, so the cost does not grow with the table. */

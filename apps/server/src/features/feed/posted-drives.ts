@@ -14,6 +14,7 @@ import {
   thinPath,
   travel,
 } from '@convoy/core';
+import { t } from '@convoy/words';
 import { and, eq, isNotNull } from 'drizzle-orm';
 import { everyRow } from '../../database/paging';
 import type { Infrastructure } from '../../infrastructure';
@@ -60,7 +61,7 @@ export class PostedDrives {
       const polylines = shown.map((stretch) => encodePolyline(thinPath(stretch, lengthM / MAX_TRACE_POINTS)));
       // Thinning can draw a line across a zone that the road went round.
       const trace = withoutZones({ distanceM: lengthM, polylines }, zones);
-      if (!trace) throw invalid('This drive is too short to post once its ends are hidden', 'driveId');
+      if (!trace) throw invalid(t('This drive is too short to post once its ends are hidden'), 'driveId');
       return trace;
     });
   }

@@ -7,6 +7,7 @@ import {
   type PostComment,
 } from '@convoy/contract';
 import { HOUR_MS } from '@convoy/core';
+import { t } from '@convoy/words';
 import { and, eq, getTableColumns, or, type SQL } from 'drizzle-orm';
 import type { z } from 'zod';
 import { requireClubMember } from '../../access/clubs';
@@ -50,12 +51,13 @@ export class Posts {
   ): Promise<PostView> {
     const { database, clock, throttle, feeds, media, postedDrives } = this.deps;
     if (!caption && !driveId && mediaIds.length === 0)
-      throw invalid('Add a caption, a photo or a drive', 'caption');
+      throw invalid(t('Add a caption, a photo or a drive'), 'caption');
     await throttle.spend([POSTS_PER_ACCOUNT, authorId]);
     await database.transaction(async () => {
       const { homeLat: lat, homeLon: lon } = await lockUser(database, authorId);
       const [earlier] = await database.db.select().from(posts).where(eq(posts.id, id));
-      if (earlier && earlier.authorId !== authorId) throw conflict('That id belongs to another post', 'id');
+      if (earlier && earlier.authorId !== authorId)
+        throw conflict(t('That id belongs to another post'), 'id');
       if (earlier) return;
       if (clubId) await requireClubMember(database, authorId, clubId);
       // A car deleted while its post waited in the queue loses its tag, as it would have afterwards.
@@ -75,7 +77,7 @@ export class Posts {
         kinds: MEDIA_KINDS,
       });
       if (claimed.length > 1 && claimed.some(({ kind }) => kind === 'clip'))
-        throw invalid('A post holds photos or one clip, not both', 'mediaIds');
+        throw invalid(t('A post holds photos or one clip, not both'), 'mediaIds');
     });
     return feeds.get(authorId, id);
   }
@@ -83,7 +85,7 @@ export class Posts {
   async delete(userId: string, id: string): Promise<void> {
     const { database } = this.deps;
     const [post] = await database.db.select().from(posts).where(eq(posts.id, id));
-    if (!post) throw notFound('This post was deleted');
+    if (!post) throw notFound(t('This post was deleted'));
     await requireMayDeletePost(database, userId, post);
     await this.removeWhere(eq(posts.id, id));
   }
@@ -150,6 +152,6 @@ export class Posts {
       .delete(comments)
       .where(and(eq(comments.id, id), mayDeleteComment(userId)))
       .returning();
-    if (removed.length === 0) throw notAllowed('that comment is not yours');
+    if (removed.length === 0) throw notAllowed(t('that comment is not yours'));
   }
 }

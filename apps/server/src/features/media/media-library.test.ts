@@ -97,7 +97,7 @@ test('an account exports its uploads, and takes all but a club’s banner when i
   const exported = await ann.api.account.export();
   expect(exported).toMatchObject({
     account: { email: ann.email },
-    media: expect.arrayContaining([posted, unused]),
+    media: [posted, unused, banner],
   });
   expect(exported.account).not.toHaveProperty('passwordHash');
   await ann.api.account.delete();

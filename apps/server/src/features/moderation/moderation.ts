@@ -1,5 +1,6 @@
 import type { Media, NewReport, Page, PageQuery, Report, ReportKind, Verdict } from '@convoy/contract';
 import { HOUR_MS } from '@convoy/core';
+import { t } from '@convoy/words';
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import type { z } from 'zod';
 import type { MediaAccess } from '../../access/media';
@@ -43,7 +44,7 @@ export class Moderation {
     await throttle.spend([REPORTS_PER_ACCOUNT, reporterId]);
     await this.reportables[kind].requireVisible(reporterId, targetId);
     const [target] = await this.targets(kind, [targetId]);
-    if (!target) throw notFound('That no longer exists');
+    if (!target) throw notFound(t('That no longer exists'));
     await database.db
       .insert(reports)
       .values({ reporterId, authorId: target.author_id, kind, targetId, reason, createdAt: clock.now() })
@@ -71,7 +72,7 @@ export class Moderation {
     }
     const items = rows.map((row) => ({
       ...row,
-      text: '(deleted since)',
+      text: t('(deleted since)'),
       media: [],
       ...contents.get(row.kind + row.targetId),
     }));
@@ -84,7 +85,7 @@ export class Moderation {
     await requireModerator(database, moderatorId);
     await database.transaction(async () => {
       const [report] = await database.db.select().from(reports).where(eq(reports.id, id));
-      if (!report) throw notFound('Another moderator has dealt with this report');
+      if (!report) throw notFound(t('Another moderator has dealt with this report'));
       const [target] = await this.targets(report.kind, [report.targetId]);
       requireMayRule(moderatorId, [report.authorId, target?.author_id]);
       // Clients choose ids, so a comment can have the id of a post.

@@ -7,6 +7,7 @@ import {
   sizedUrl,
 } from '@convoy/contract';
 import { HOUR_MS } from '@convoy/core';
+import { t } from '@convoy/words';
 import { and, desc, eq, inArray, ne, or, sql, type SQL } from 'drizzle-orm';
 import { maySeeAuthor, maySeePerson, requireMaySeePerson } from '../../access/people';
 import { pageByTime } from '../../database/paging';
@@ -139,7 +140,7 @@ export class People {
       return void (await database.db
         .delete(follows)
         .where(and(eq(follows.followerId, followerId), eq(follows.followeeId, followeeId))));
-    if (followerId === followeeId) throw invalid('You cannot follow yourself');
+    if (followerId === followeeId) throw invalid(t('You cannot follow yourself'));
     await throttle.spend([FOLLOWS_PER_ACCOUNT, followerId]);
     await database.transaction(async () => {
       await this.lockPair(followerId, followeeId);
@@ -153,7 +154,7 @@ export class People {
 
   async setBlock(blockerId: string, blockedId: string, isOn: boolean): Promise<void> {
     const { database, clock, accounts, rosters } = this.deps;
-    if (blockerId === blockedId) throw invalid('You cannot block yourself');
+    if (blockerId === blockedId) throw invalid(t('You cannot block yourself'));
     await database.transaction(async () => {
       await this.lockPair(blockerId, blockedId);
       await accounts.get(blockedId);
