@@ -1,7 +1,7 @@
 import { runExpo } from './expo';
 
 // Bundles the iOS and Android JavaScript, which catches imports that only the web accepts.
-// Hermes's compiler has no build for Arm Linux, so bytecode is left out.
+// They stay readable JavaScript, so that `npm run test:bundles` can run them in Node.
 await runExpo([
   'export',
   '-p',

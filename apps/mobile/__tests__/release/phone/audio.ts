@@ -1,0 +1,51 @@
+import { inert } from './stub';
+
+const RATE_HZ = 16_000;
+const BUFFER_SAMPLES = 320;
+
+/** The native half of react-native-audio-api. */
+export class Audio {
+  isRecording = false;
+  framesPlayed = 0;
+  private readonly listeners = new Map<string, (event: object) => void>();
+
+  readonly module = {
+    install: () => true,
+    checkRecordingPermissions: async () => 'Granted',
+    showNotification: async () => ({ success: true }),
+    hideNotification: async () => ({ success: true }),
+  };
+
+  readonly globals = {
+    AudioEventEmitter: inert({
+      addAudioEventListener: (name: string, listener: (event: object) => void) => (
+        this.listeners.set(name, listener),
+        name
+      ),
+    }),
+    createAudioContext: () =>
+      inert({
+        state: 'running',
+        sampleRate: RATE_HZ,
+        get currentTime() {
+          return performance.now() / 1000;
+        },
+        destination: inert(),
+        createBuffer: () => inert(),
+        createBufferSource: () => inert({ start: () => this.framesPlayed++ }),
+      }),
+    createAudioRecorder: () =>
+      inert({
+        start: async () => ((this.isRecording = true), { status: 'success' }),
+        stop: async () => ((this.isRecording = false), { status: 'success' }),
+      }),
+  };
+
+  /** Gives an open microphone 20 ms of a tone. */
+  hum(): void {
+    if (!this.isRecording) return;
+    const samples = Float32Array.from({ length: BUFFER_SAMPLES }, (_, index) => 0.5 * Math.sin(index / 8));
+    const buffer = { sampleRate: RATE_HZ, numberOfChannels: 1, length: BUFFER_SAMPLES, getChannelData: () => samples };
+    this.listeners.get('audioReady')?.({ buffer, numFrames: BUFFER_SAMPLES });
+  }
+}
