@@ -110,7 +110,7 @@ export class Convoys {
 
   async update(
     id: string,
-    changes: Pick<MemberChanges, 'visibility' | 'carId' | 'isPassenger'>,
+    changes: Pick<MemberChanges, 'visibility' | 'carId' | 'isPassenger' | 'failedChecks'>,
   ): Promise<Convoy> {
     return this.show(await this.api.updateMe({ id, ...changes }));
   }

@@ -75,6 +75,18 @@ export type CalledStop = z.output<typeof CalledStop>;
 export const Visits = z.record(z.string().regex(/^([\da-f-]{36}|\d{1,9}:(\d{1,3}|finish))$/), z.enum(VISITS));
 export type Visits = z.output<typeof Visits>;
 
+/** What a drive needs of a phone, the most needed first. */
+export const PHONE_CHECKS = [
+  'location',
+  'locked-screen',
+  'sound',
+  'offline-map',
+  'microphone',
+  'notifications',
+] as const;
+export type PhoneCheck = (typeof PHONE_CHECKS)[number];
+const FailedChecks = z.array(z.enum(PHONE_CHECKS)).max(PHONE_CHECKS.length);
+
 export const ConvoyMember = z.object({
   userId: Id,
   person: Person,
@@ -94,6 +106,8 @@ export const ConvoyMember = z.object({
   isVisible: z.boolean(),
   /** Empty for a viewer who may not have this member's position. */
   visits: Visits,
+  /** In the lobby, for the leader and the member alone. Absent until the member's phone has run its check. */
+  failedChecks: FailedChecks.optional(),
   joinedAt: IsoTime,
   leftAt: IsoTime.nullable(),
 });
@@ -189,6 +203,7 @@ export const MemberChanges = z
     isPassenger: z.boolean(),
     visibility: Visibility,
     carId: Id.nullable(),
+    failedChecks: FailedChecks,
   })
   .partial();
 export type MemberChanges = z.output<typeof MemberChanges>;

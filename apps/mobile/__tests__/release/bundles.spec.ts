@@ -31,7 +31,9 @@ function bundlePathOf(platform) {
 function filesThatUse(api) {
   const name = api.replace(/.*prototype(\.\w+)/, '$1').replaceAll('.', '\\.');
   const use = new RegExp(`${name}[(.]`);
-  return PHONE_SOURCE.flatMap((folder) => readdirSync(folder, { recursive: true }).map((path) => join(folder, path)))
+  return PHONE_SOURCE.flatMap((folder) =>
+    readdirSync(folder, { recursive: true }).map((path) => join(folder, path)),
+  )
     .filter((path) => /(?<!\.web|\.test)\.tsx?$/.test(path) && use.test(readFileSync(path, 'utf8')))
     .map((path) => `${path} uses ${api}`);
 }

@@ -17,7 +17,9 @@ async function uploadPhoto(serverUrl, { token }) {
 
 /** Two friends with something on every screen. `me` holds the phone, and `friend` leads their convoy. */
 export async function createContent(serverUrl) {
-  const [me, friend, pest] = await Promise.all(['me', 'friend', 'pest'].map((name) => signUp(serverUrl, name)));
+  const [me, friend, pest] = await Promise.all(
+    ['me', 'friend', 'pest'].map((name) => signUp(serverUrl, name)),
+  );
   const club = await clubOf(me, [friend], true);
   await me.api.people.setFollow({ id: friend.id, isOn: true });
   await friend.api.people.setFollow({ id: me.id, isOn: true });

@@ -3,6 +3,7 @@ import {
   type CalledStop,
   CONVOY_STATES,
   MEMBER_STATUSES,
+  type PhoneCheck,
   type RoutePlan,
   VISIBILITIES,
   type Visits,
@@ -95,6 +96,8 @@ export const convoyMembers = pgTable(
     visibility: text({ enum: VISIBILITIES }).notNull(),
     /** Emptied on leaving and at End. */
     visits: jsonb().$type<Visits>().notNull().default({}),
+    /** Null until their phone has run its check. */
+    failedChecks: jsonb().$type<PhoneCheck[]>(),
     /** The device that holds the drive. */
     driveSessionId: uuid(),
     joinedAt: instant().notNull(),

@@ -57,7 +57,8 @@ export class AppProcess {
       __workletsModuleProxy: inert(),
       expo: this.expo,
       nativeFabricUIManager: this.display.uiManager,
-      nativeLoggingHook: (message: string, level: number) => level >= LOG_LEVEL_ERROR && system.noteFault(message),
+      nativeLoggingHook: (message: string, level: number) =>
+        level >= LOG_LEVEL_ERROR && system.noteFault(message),
       nativeModuleProxy: Object.fromEntries(Object.entries(modules).map(([name, own]) => [name, inert(own)])),
       nativePerformanceNow: () => performance.now(),
       NitroModulesProxy: this.car.nitroProxy,
@@ -94,7 +95,10 @@ export class AppProcess {
   }
 
   showCarMap(): void {
-    this.showRoot('AutoPlayRoot', CAR_ROOT, { colorScheme: 'dark', window: { width: 800, height: 480, scale: 1 } });
+    this.showRoot('AutoPlayRoot', CAR_ROOT, {
+      colorScheme: 'dark',
+      window: { width: 800, height: 480, scale: 1 },
+    });
   }
 
   kill(): void {

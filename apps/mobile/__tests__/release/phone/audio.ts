@@ -45,7 +45,12 @@ export class Audio {
   hum(): void {
     if (!this.isRecording) return;
     const samples = Float32Array.from({ length: BUFFER_SAMPLES }, (_, index) => 0.5 * Math.sin(index / 8));
-    const buffer = { sampleRate: RATE_HZ, numberOfChannels: 1, length: BUFFER_SAMPLES, getChannelData: () => samples };
+    const buffer = {
+      sampleRate: RATE_HZ,
+      numberOfChannels: 1,
+      length: BUFFER_SAMPLES,
+      getChannelData: () => samples,
+    };
     this.listeners.get('audioReady')?.({ buffer, numFrames: BUFFER_SAMPLES });
   }
 }

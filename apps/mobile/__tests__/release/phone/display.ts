@@ -105,7 +105,8 @@ export class Display {
     const view = this.find(name, ({ props }) => props.accessible === true);
     const touch = { identifier: 0, target: view.tag, pageX: 1, pageY: 1, timestamp: performance.now() };
     this.dispatch(view.handle, 'topTouchStart', { ...touch, touches: [touch], changedTouches: [touch] });
-    return () => this.dispatch(view.handle, 'topTouchEnd', { ...touch, touches: [], changedTouches: [touch] });
+    return () =>
+      this.dispatch(view.handle, 'topTouchEnd', { ...touch, touches: [], changedTouches: [touch] });
   }
 
   type(label: string, text: string): void {

@@ -34,7 +34,10 @@ const INERT = [
 const GRANTED = { status: 'granted', granted: true, canAskAgain: true };
 
 /** The `expo` global, which holds the native modules of Expo's libraries. */
-export function createExpo(system: System, more: Record<string, object>): { modules: Record<string, Emitter> } {
+export function createExpo(
+  system: System,
+  more: Record<string, object>,
+): { modules: Record<string, Emitter> } {
   const { keychain, location } = system;
   const definitions: Record<string, object> = {
     ...Object.fromEntries(INERT.map((name) => [name, {}])),
@@ -52,7 +55,9 @@ export function createExpo(system: System, more: Record<string, object>): { modu
     ExpoLocation: {
       ...location.calls,
       watchPositionImplAsync: async (watchId: number) =>
-        location.watch((fix) => modules.ExpoLocation?.emit('Expo.locationChanged', { watchId, location: fix })),
+        location.watch((fix) =>
+          modules.ExpoLocation?.emit('Expo.locationChanged', { watchId, location: fix }),
+        ),
       removeWatchAsync: async () => location.watch(null),
     },
     // As the `carplay` profile builds it, so that a car can connect on iOS too.

@@ -46,7 +46,10 @@ function asyncStorage({ storage }: System): object {
         null,
         keys.map((key) => [key, storage.get(key) ?? null]),
       ),
-    multiSet: (pairs: [string, string][], done: Done) => (pairs.forEach((pair) => storage.set(...pair)), done()),
+    multiSet: (pairs: [string, string][], done: Done) => (
+      pairs.forEach((pair) => storage.set(...pair)),
+      done()
+    ),
     multiRemove: (keys: string[], done: Done) => (keys.forEach((key) => storage.delete(key)), done()),
   };
 }
@@ -74,7 +77,9 @@ export function reactNativeModules(system: System): Record<string, object> {
       ...(system.platform === 'ios' ? { osVersion: '26.0', interfaceIdiom: 'phone' } : { Version: 36 }),
     }),
     RNCAsyncStorage: asyncStorage(system),
-    RNCNetInfo: { getCurrentState: async () => ({ type: 'wifi', isConnected: true, isInternetReachable: true }) },
+    RNCNetInfo: {
+      getCurrentState: async () => ({ type: 'wifi', isConnected: true, isInternetReachable: true }),
+    },
     RNCSafeAreaContext: constants({ initialWindowMetrics: SAFE_AREA }),
     MLRNOfflineModule: { getPacks: async () => [], createPack: () => new Promise(() => {}) },
     SourceCode: constants({ scriptURL: 'file:///app/main.jsbundle' }),

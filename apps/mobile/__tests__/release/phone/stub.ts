@@ -39,7 +39,9 @@ export function inert<Own extends object>(own: Own = {} as Own): Own {
     get(target, key, receiver): unknown {
       if (key in target || typeof key === 'symbol' || NOT_A_METHOD.test(key))
         return Reflect.get(target, key, receiver);
-      return key === 'getConstants' ? () => ({}) : () => Object.assign(Promise.resolve(null), { remove() {} });
+      return key === 'getConstants'
+        ? () => ({})
+        : () => Object.assign(Promise.resolve(null), { remove() {} });
     },
   });
 }

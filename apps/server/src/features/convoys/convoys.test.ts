@@ -236,3 +236,26 @@ test('a drive ends 12 hours after Start, and a lobby after 7 days, counted from 
   await server.advanceClock(10 * DAY_MS);
   await expect.poll(() => stateOf(forEvent), { timeout: 30_000 }).toBe('ended');
 });
+
+test('what a phone’s check found reaches the leader, and nobody else, until Start', async () => {
+  const { id, code, leader, members } = await lobbyOf(server, 2);
+  const [member, other] = members;
+  const checksSeenBy = async ({ api }) =>
+    (await api.convoys.get({ id })).members.find(({ userId }) => userId === member.id).failedChecks;
+  expect(await checksSeenBy(leader)).toBeUndefined();
+  await refused(member.api.convoys.updateMe({ id, failedChecks: ['battery'] }), 400);
+  await member.api.convoys.updateMe({ id, failedChecks: ['location'] });
+  expect(await Promise.all([leader, member, other].map(checksSeenBy))).toEqual([
+    ['location'],
+    ['location'],
+    undefined,
+  ]);
+
+  await member.api.convoys.leave({ id });
+  await join(member, code);
+  expect(await checksSeenBy(leader)).toBeUndefined();
+  await member.api.convoys.updateMe({ id, failedChecks: [] });
+  expect(await checksSeenBy(leader)).toEqual([]);
+  await leader.api.convoys.start({ id });
+  expect(await checksSeenBy(leader)).toBeUndefined();
+});

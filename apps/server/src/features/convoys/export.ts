@@ -17,6 +17,7 @@ export function exportConvoys(dataExport: DataExport, { db }: Database): void {
         ...{ id, name, destName, startedAt, endedAt, status, visibility, joinedAt, leftAt },
         carId,
         car: carLabelColumns,
+        failedChecks: convoyMembers.failedChecks,
       })
       .from(convoyMembers)
       .innerJoin(convoys, eq(id, convoyMembers.convoyId))

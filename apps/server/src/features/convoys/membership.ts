@@ -204,6 +204,7 @@ export class ConvoyMembership {
       asLeft,
       isReady: false,
       visits: {},
+      failedChecks: null,
       driveSessionId: null,
     });
     await rosters.writeConvoy(details.id, { leaderId, sweepId });

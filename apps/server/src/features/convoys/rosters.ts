@@ -138,6 +138,7 @@ export class Rosters {
       isPassenger: member.isPassenger,
       visibility: member.visibility,
       visits: member.visits,
+      failedChecks: member.failedChecks ?? undefined,
       wasAdmitted: member.wasAdmitted,
       driveSessionId: member.driveSessionId,
       person,

@@ -1,0 +1,1 @@
+ALTER TABLE "convoy_members" ADD COLUMN "failed_checks" jsonb;
