@@ -118,6 +118,10 @@ test('voice: speech crosses, and is silent under mute, music mode and after Leav
   await leader.page.mouse.up();
 
   await button(leader.page, 'Unmute').click();
+  await button(member.page, 'Convoy').click();
+  await member.page.getByRole('switch', { name: /Music mode/ }).click();
+  await expect(member.page).toHaveURL(/premium$/);
+  await button(member.page, 'Back').click();
   await convoyCommand('premium', 'grant', member.handle);
   await button(member.page, 'Convoy').click();
   await expect(member.page.getByText('Silences voice')).toBeVisible();

@@ -8,6 +8,11 @@ export class UnreachableError extends Error {
   }
 }
 
+/** For `catch` on a request that does not go through the API client. */
+export function failAsUnreachable(cause: unknown): never {
+  throw new UnreachableError(cause);
+}
+
 /** The server's answer to a request that failed. */
 export type ApiError = ORPCError<string, ErrorBody['fields']>;
 

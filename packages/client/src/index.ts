@@ -18,6 +18,7 @@ export { Transmitter } from './voice/transmitter';
 export * from './live/live-socket';
 export * from './live/socket-port';
 export * from './phone-log';
+export * from './merge-edits';
 export * from './ports';
 export * from './saved-answers';
 export * from './session';

@@ -1,7 +1,8 @@
 import { API_PREFIX, Media } from '@convoy/contract';
 import { t } from '@convoy/words';
+import type { z } from 'zod';
 import { toApiError } from './api';
-import { UnreachableError } from './errors';
+import { isApiError, isTemporary, UnreachableError } from './errors';
 import type { Ports, Unsubscribe } from './ports';
 import type { Session } from './session';
 
@@ -12,6 +13,8 @@ export interface UploadOptions {
   /** From 0 to 1. */
   onProgress?: (fraction: number) => void;
   signal?: AbortSignal;
+  /** Its place among several, from 1, so that a refusal can say which. */
+  photoNumber?: number;
 }
 
 function parseJson(text: string): unknown {
@@ -32,6 +35,19 @@ export function posterNameOf(clipName: string): string {
   return `${clipName}.poster.jpg`;
 }
 
+/** The answer to a file that was sent. It fails as an API call does. */
+export function readUploadReply<Answer>(
+  { status, body }: { status: number; body: string },
+  schema: z.ZodType<Answer>,
+): Answer {
+  const reply = parseJson(body);
+  if (status !== 200) throw toApiError(status, reply);
+  const answer = schema.safeParse(reply);
+  // A captive portal answers 200 with a page of its own.
+  if (!answer.success) throw new UnreachableError(answer.error);
+  return answer.data;
+}
+
 /** Sends a kept file as the signed-in account. It fails as an API call does, so `isTemporary` applies. */
 export async function uploadMedia(
   // Read before any wait, so that the file cannot go out under an account that signs in meanwhile.
@@ -49,7 +65,7 @@ async function sendFile(
   { ports: { files, clock }, session: { serverUrl, token } }: Sender,
   name: string,
   path: string,
-  { onProgress, signal }: UploadOptions,
+  { onProgress, signal, photoNumber }: UploadOptions,
 ): Promise<Media> {
   if (!(await files.exists(name)))
     throw new Error(t('A photo or clip is no longer on this device. Add it again.'));
@@ -59,7 +75,7 @@ async function sendFile(
   if (signal?.aborted) throw new Error(t('The upload was cancelled'));
   signal?.addEventListener('abort', cancel);
   let stopWaiting: Unsubscribe = clock.after(UPLOAD_STALL_MS, cancel);
-  const { status, body } = await files
+  const reply = await files
     .upload(name, {
       url: `${serverUrl}${API_PREFIX}${path}`,
       headers: { authorization: `Bearer ${token}` },
@@ -78,10 +94,11 @@ async function sendFile(
       signal?.removeEventListener('abort', cancel);
     });
 
-  const reply = parseJson(body);
-  if (status !== 200) throw toApiError(status, reply);
-  const { data: media, error } = Media.safeParse(reply);
-  // A captive portal answers 200 with a page of its own.
-  if (!media) throw new UnreachableError(error);
-  return media;
+  try {
+    return readUploadReply(reply, Media);
+  } catch (error) {
+    if (photoNumber && isApiError(error) && !isTemporary(error))
+      error.message = t('Photo {photoNumber}: {reason}', { photoNumber, reason: error.message });
+    throw error;
+  }
 }

@@ -13,6 +13,7 @@ import {
   Timestamp,
   TimeZone,
 } from './common';
+import { LatestVersion, Version } from './edits';
 import { CountryCode, PostalCode } from './postal';
 
 export const Email = z
@@ -58,6 +59,8 @@ export const User = Person.extend({
   isEmailVerified: z.boolean(),
   /** False until the owner replaces the handle that sign-up made up. */
   hasChosenHandle: z.boolean(),
+  /** True once the profile has been set up, even if a moderator clears its handle later. */
+  isOnboarded: z.boolean(),
   /** True after a code sign-in voided a password that a stranger may have set. */
   needsPassword: z.boolean(),
   homeCountry: z.string().nullable(),
@@ -75,6 +78,7 @@ export const User = Person.extend({
   /** Rises when a block or a removal changes what the account may see, so that a device drops what it saved. */
   accessVersion: z.int().default(0),
   createdAt: Timestamp,
+  version: LatestVersion,
 });
 export type User = z.output<typeof User>;
 
@@ -89,6 +93,7 @@ export const AccountChanges = z
     timeZone: TimeZone,
     units: z.enum(UNITS),
     defaultVisibility: Visibility,
+    version: Version,
   })
   .partial();
 export type AccountChanges = z.output<typeof AccountChanges>;
@@ -103,6 +108,8 @@ export const PasswordChange = z.object({
   password: NewPassword,
   currentPassword: z.string().max(256).optional(),
 });
+/** The code is one that was sent to the new address. */
+export const EmailChange = CodeSignIn.extend({ currentPassword: PasswordChange.shape.currentPassword });
 
 const Token = z.object({ token: z.string() });
 
@@ -125,6 +132,7 @@ export const authContract = {
     .output(Done),
   verifyEmail: post('/auth/verify-email').input(EmailVerification).output(Done),
   changePassword: post('/auth/password').input(PasswordChange).output(Done),
+  changeEmail: post('/auth/email').input(EmailChange).output(Done),
   signOut: post('/auth/sign-out').output(Done),
 };
 

@@ -9,6 +9,7 @@ import {
   PageById,
   pageOf,
   PageQuery,
+  patch,
   post,
   put,
   remove,
@@ -16,6 +17,7 @@ import {
   Timestamp,
 } from './common';
 import { ConvoyCard } from './convoys';
+import { ClientId, editOf, LatestVersion } from './edits';
 
 export const CLUB_ROLES = ['owner', 'admin', 'member'] as const;
 export type ClubRole = (typeof CLUB_ROLES)[number];
@@ -47,6 +49,7 @@ export const Club = z.object({
   ownerId: Id.nullable(),
   memberCount: z.int(),
   createdAt: Timestamp,
+  version: LatestVersion,
   /** The viewer's. */
   status: z.enum(CLUB_STATUSES).nullable(),
   role: z.enum(CLUB_ROLES).nullable(),
@@ -104,9 +107,12 @@ export const clubsContract = {
     .input(PageQuery.extend({ q: optionalText('Search', 60).default('') }))
     .output(pageOf(Club)),
   ofUser: get('/users/{id}/clubs').input(ById).output(pageOf(Club)),
-  create: post('/clubs').input(ClubDetails).output(Club),
+  create: post('/clubs')
+    .input(ClubDetails.extend({ id: ClientId }))
+    .output(Club),
   get: get('/clubs/{id}').input(ById).output(Club),
   update: put('/clubs/{id}').input(ClubDetails.extend(ById.shape)).output(Club),
+  edit: patch('/clubs/{id}').input(editOf(ClubDetails)).output(Club),
   delete: remove('/clubs/{id}').input(ById).output(Done),
   changeInvite: post('/clubs/{id}/invite-code').input(ById).output(Club),
   join: post('/clubs/{id}/join')

@@ -63,8 +63,13 @@ export function optionalText(label: string, maxCharacters: number): z.ZodString 
     .meta({ maxLength: maxCharacters });
 }
 
+/** U+2800, the blank Braille pattern, counts as a symbol. */
+const VISIBLE_CHARACTER = /[^\p{White_Space}\p{Cc}\p{Default_Ignorable_Code_Point}\u2800]/u;
+
 export function requiredText(label: string, maxCharacters: number): z.ZodString {
-  return optionalText(label, maxCharacters).min(1, `${label} is required`);
+  return optionalText(label, maxCharacters)
+    .min(1, `${label} is required`)
+    .refine((text) => VISIBLE_CHARACTER.test(text), `${label} is required`);
 }
 
 export const PageQuery = z.object({

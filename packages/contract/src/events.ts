@@ -12,6 +12,7 @@ import {
   PageById,
   pageOf,
   PageQuery,
+  patch,
   Point,
   post,
   put,
@@ -19,6 +20,7 @@ import {
   Timestamp,
   Toggle,
 } from './common';
+import { ClientId, editOf, LatestVersion } from './edits';
 import { RoutePlan } from './geo';
 
 export const EVENT_TYPES = ['meet', 'coffee', 'cruise'] as const;
@@ -86,6 +88,7 @@ export const EventView = EventCard.extend({
   clubName: z.string().nullable(),
   plan: RoutePlan.nullable(),
   canEdit: z.boolean(),
+  version: LatestVersion,
   /** The convoy to it that the viewer is in, or else the one that its organisers made. */
   convoy: z.object({ id: Id, name: z.string(), code: z.string(), isMember: z.boolean() }).nullable(),
 });
@@ -105,12 +108,12 @@ export const eventsContract = {
   inArea: get('/events').input(EventArea).output(pageOf(EventCard)),
   ofClub: get('/clubs/{id}/events').input(AgendaQuery).output(pageOf(EventCard)),
   mine: get('/me/events').input(PageQuery).output(pageOf(EventCard)),
-  /** With an `id` of the caller's making, a retry makes no second event. */
   create: post('/events')
-    .input(EventDetails.extend({ id: Id.optional() }))
+    .input(EventDetails.extend({ id: ClientId }))
     .output(EventView),
   get: get('/events/{id}').input(ById).output(EventView),
   update: put('/events/{id}').input(EventDetails.extend(ById.shape)).output(EventView),
+  edit: patch('/events/{id}').input(editOf(EventDetails)).output(EventView),
   cancel: post('/events/{id}/cancel').input(ById).output(EventView),
   setRsvp: put('/events/{id}/rsvp').input(Toggle).output(EventView),
   going: get('/events/{id}/rsvps').input(PageById).output(pageOf(Person)),

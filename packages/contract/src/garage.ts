@@ -6,12 +6,14 @@ import {
   Id,
   optionalText,
   pageOf,
+  patch,
   post,
   put,
   remove,
   requiredText,
   Timestamp,
 } from './common';
+import { ClientId, editOf, LatestVersion } from './edits';
 import { Media } from './media';
 
 export const FREE_CAR_LIMIT = 5;
@@ -55,16 +57,17 @@ export const Car = CarLabel.extend({
   photos: z.array(Media),
   photoUrls: z.array(z.string()),
   createdAt: Timestamp,
+  version: LatestVersion,
 });
 export type Car = z.output<typeof Car>;
 
 export const garageContract = {
   list: get('/users/{id}/cars').input(ById).output(pageOf(Car)),
-  /** The optional `id` makes a retry count once. */
   create: post('/cars')
-    .input(CarDetails.extend({ id: Id.optional() }))
+    .input(CarDetails.extend({ id: ClientId }))
     .output(Car),
   get: get('/cars/{id}').input(ById).output(Car),
   update: put('/cars/{id}').input(CarDetails.extend(ById.shape)).output(Car),
+  edit: patch('/cars/{id}').input(editOf(CarDetails)).output(Car),
   delete: remove('/cars/{id}').input(ById).output(Done),
 };

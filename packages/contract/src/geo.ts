@@ -17,6 +17,7 @@ import {
   requiredText,
   Timestamp,
 } from './common';
+import { ClientId } from './edits';
 
 export const ROUTE_TIMEOUT_MS = 8000;
 export const MAX_STOPS = 25;
@@ -100,8 +101,12 @@ export const RouteSchema = z.object({
   stopPointIndices: z.array(z.int().nonnegative()),
 }) satisfies z.ZodType<Route>;
 
+export const RouteName = requiredText('Route name', MAX_ROUTE_NAME_CHARACTERS);
+
 /** The way that a group has chosen to drive. Its start is a meeting point, never someone's GPS fix. */
 export const RoutePlan = z.object({
+  /** What it was saved as. */
+  name: RouteName.optional(),
   start: NamedPoint,
   stops: z.array(NamedPoint).max(MAX_STOPS, `A route can have at most ${MAX_STOPS} stops`),
   destination: NamedPoint,
@@ -138,7 +143,7 @@ export const savedRoutesContract = {
   list: get('/saved-routes').input(PageQuery).output(pageOf(SavedRoute)),
   get: get('/saved-routes/{id}').input(ById).output(RoutePlan),
   save: post('/saved-routes')
-    .input(z.object({ name: requiredText('Route name', MAX_ROUTE_NAME_CHARACTERS), plan: RoutePlan }))
+    .input(z.object({ id: ClientId, name: RouteName, plan: RoutePlan }))
     .output(SavedRoute),
   delete: remove('/saved-routes/{id}').input(ById).output(Done),
 };

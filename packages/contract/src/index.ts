@@ -4,6 +4,7 @@ export * from './clubs';
 export * from './common';
 export * from './convoy-changes';
 export * from './convoys';
+export * from './edits';
 export * from './events';
 export * from './garage';
 export * from './geo';

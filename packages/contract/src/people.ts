@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { Person } from './account';
 import { ById, Done, get, Id, optionalText, PageById, pageOf, PageQuery, put, Toggle } from './common';
+import { Version } from './edits';
 
 export const Profile = Person.extend({
   xp: z.int(),
@@ -27,6 +28,6 @@ export const peopleContract = {
   setBlock: put('/users/{id}/block').input(Toggle).output(Done),
   blocked: get('/me/blocks').input(PageQuery).output(pageOf(Person)),
   setAvatar: put('/me/avatar')
-    .input(z.object({ mediaId: Id.nullable() }))
+    .input(z.object({ mediaId: Id.nullable(), version: Version.optional() }))
     .output(Done),
 };

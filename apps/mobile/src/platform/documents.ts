@@ -1,3 +1,4 @@
+import { failAsUnreachable } from '@convoy/client';
 import * as DocumentPicker from 'expo-document-picker';
 import { File, Paths, UploadType } from 'expo-file-system';
 import * as Sharing from 'expo-sharing';
@@ -25,6 +26,8 @@ export async function uploadDocument(
   // GPX and KML have no type that both systems know, so nothing is filtered out.
   const [asset] = (await openSystemSheet(DocumentPicker.getDocumentAsync)).assets ?? [];
   return asset
-    ? new File(asset.uri).upload(url, { uploadType: UploadType.MULTIPART, fieldName: 'file', headers })
+    ? new File(asset.uri)
+        .upload(url, { uploadType: UploadType.MULTIPART, fieldName: 'file', headers })
+        .catch(failAsUnreachable)
     : null;
 }

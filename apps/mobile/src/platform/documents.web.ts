@@ -1,3 +1,4 @@
+import { failAsUnreachable } from '@convoy/client';
 import { MINUTE_MS } from '@convoy/core';
 import * as DocumentPicker from 'expo-document-picker';
 
@@ -19,6 +20,6 @@ export async function uploadDocument(
   if (!asset?.file) return null;
   const body = new FormData();
   body.append('file', asset.file);
-  const response = await fetch(url, { method: 'POST', headers, body });
-  return { status: response.status, body: await response.text() };
+  const response = await fetch(url, { method: 'POST', headers, body }).catch(failAsUnreachable);
+  return { status: response.status, body: await response.text().catch(failAsUnreachable) };
 }

@@ -1,4 +1,4 @@
-export function holdPage(onBack: () => void): () => void {
+export function holdPage(onBack?: () => void): () => void {
   const listening = new AbortController();
   window.addEventListener('beforeunload', (event) => event.preventDefault(), listening);
   window.navigation?.addEventListener(
@@ -7,7 +7,7 @@ export function holdPage(onBack: () => void): () => void {
       const isBack =
         event.navigationType === 'traverse' &&
         event.destination.index < (window.navigation.currentEntry?.index ?? 0);
-      if (!isBack || !event.userInitiated || !event.cancelable) return;
+      if (!onBack || !isBack || !event.userInitiated || !event.cancelable) return;
       event.preventDefault();
       onBack();
     },

@@ -10,7 +10,7 @@ import { useStore } from 'zustand';
 import { queryClient, UserContext } from '@/data';
 import { driver } from '@/driver';
 import { keepAppForOffline } from '@/platform/offline-app';
-import { ConfirmHost, EmptyState, ToastHost } from '@/ui';
+import { ConfirmHost, EmptyState, TapShield, ToastHost } from '@/ui';
 import { FONT_FILES } from '@/ui/fonts';
 import { toNavigationTheme, usePreferredTheme } from '@/ui/theme';
 
@@ -52,6 +52,7 @@ export function RootLayout(): ReactNode {
             )}
             <ConfirmHost />
             <ToastHost />
+            <TapShield />
           </PaperProvider>
         </ThemeProvider>
       </UserContext>

@@ -1,4 +1,5 @@
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { Navigator } from 'expo-router';
 import { type ReactNode, use } from 'react';
 import { queryClient, UserContext } from '@/data';
 import { savedQueriesOf } from '@/data/saved-queries';
@@ -6,15 +7,20 @@ import { NewPasswordScreen } from '@/features/account/NewPasswordScreen';
 import { OnboardingScreen } from '@/features/account/OnboardingScreen';
 import { WelcomeScreen } from '@/features/account/WelcomeScreen';
 import { SharingBar } from '@/features/convoy/SharingBar';
+import { FailedSaves } from '@/ui';
 import { ScreenStack } from './ScreenStack';
 import { useAccountServices } from './use-account-services';
 
 /** Sign-in stands in for the screen that was asked for and leaves its address alone, so a link survives sign-up. */
 export function SignedInLayout(): ReactNode {
   const user = use(UserContext);
-  if (!user) return <WelcomeScreen />;
-  if (user.needsPassword) return <NewPasswordScreen />;
-  if (!user.hasChosenHandle) return <OnboardingScreen />;
+  if (!user || user.needsPassword || !user.hasChosenHandle)
+    return (
+      // It shows none of its screens. With no navigator at all, the router would make up an address from the first file.
+      <Navigator>
+        {!user ? <WelcomeScreen /> : user.needsPassword ? <NewPasswordScreen /> : <OnboardingScreen />}
+      </Navigator>
+    );
   return (
     <PersistQueryClientProvider key={user.id} client={queryClient} persistOptions={savedQueriesOf(user.id)}>
       <Screens />
@@ -27,6 +33,7 @@ function Screens(): ReactNode {
   return (
     <>
       <ScreenStack />
+      <FailedSaves />
       <SharingBar />
     </>
   );

@@ -71,6 +71,7 @@ export function Button({
 interface IconButtonProps extends Required<Action> {
   color?: ColorRole;
   isDisabled?: boolean;
+  isRepeatable?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -80,12 +81,14 @@ export function IconButton({
   onPress,
   color = 'onSurface',
   isDisabled,
+  isRepeatable,
   style,
 }: IconButtonProps): ReactNode {
   const colors = useColors();
   return (
     <Touchable
       aria-label={label}
+      isRepeatable={isRepeatable}
       disabled={isDisabled}
       onPress={() => onPress()}
       style={[styles.icon, style]}

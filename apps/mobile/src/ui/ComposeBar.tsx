@@ -69,7 +69,10 @@ export function ComposeBar({ label, draftKey, schema, leading, inputRef, onSend 
           }}
           value={text}
           error={send.error ? describeError(send.error) : undefined}
-          onChangeText={setText}
+          onChangeText={(next) => {
+            if (send.isError) send.reset();
+            setText(next);
+          }}
           onContentSizeChange={({ nativeEvent }) => setTextHeight(nativeEvent.contentSize.height)}
           onKeyPress={(event) => {
             if (!isSendKey(event)) return;

@@ -28,6 +28,10 @@ const FULL: Intl.DateTimeFormatOptions = {
   year: 'numeric',
 };
 
+export function describeWallClock({ day, time }: WallClock): string {
+  return `${spell(day, FULL)}, ${time}`;
+}
+
 /** The instant that a day and a typed time stand for in a zone, or what is wrong with them. */
 export function readWallClock({ day, time }: WallClock, timeZone: string): number | string {
   const parsed = parseTimeOfDay(time);
@@ -45,11 +49,21 @@ function Month({ value, onChoose }: { value: string; onChoose: (day: string) => 
   return (
     <View>
       <View style={layout.row}>
-        <IconButton icon="chevron-left" label="Earlier month" onPress={() => setOffset(offset - 1)} />
+        <IconButton
+          isRepeatable
+          icon="chevron-left"
+          label="Earlier month"
+          onPress={() => setOffset(offset - 1)}
+        />
         <Text variant="titleLarge" style={[layout.fill, layout.centredText]}>
           {spell(toDay(firstTs), { month: 'long', year: 'numeric' })}
         </Text>
-        <IconButton icon="chevron-right" label="Later month" onPress={() => setOffset(offset + 1)} />
+        <IconButton
+          isRepeatable
+          icon="chevron-right"
+          label="Later month"
+          onPress={() => setOffset(offset + 1)}
+        />
       </View>
       <View style={styles.grid}>
         {days.slice(0, 7).map((day) => (

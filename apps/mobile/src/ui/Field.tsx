@@ -1,4 +1,4 @@
-import { type ReactNode, type Ref, useState } from 'react';
+import { createContext, type ReactNode, type Ref, type RefCallback, use, useState } from 'react';
 import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
 import { Platform, StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { FONT } from './fonts';
@@ -76,11 +76,17 @@ export function FieldLabel({ children }: { children: string }): ReactNode {
   );
 }
 
+/** How a form learns where its errors are on screen. */
+export const ErrorPlaces = createContext<RefCallback<View> | null>(null);
+
 export function FieldError({ children }: { children?: string }): ReactNode {
+  const place = use(ErrorPlaces);
   return children ? (
-    <Text role="alert" variant="bodySmall" color="error">
-      {children}
-    </Text>
+    <View ref={place}>
+      <Text role="alert" variant="bodySmall" color="error">
+        {children}
+      </Text>
+    </View>
   ) : null;
 }
 

@@ -8,19 +8,21 @@ interface Props {
   icon: IconName;
   /** What choosing nothing is called. */
   none: string;
+  /** What to call a choice that is not among the options. */
+  unlisted: string;
   options: { id: string; name: string }[];
   value: string | null | undefined;
   onChange: (id: string | null) => void;
 }
 
 /** A row that opens a list to choose one thing from, or none. */
-export function Picker({ label, icon, none, options, value, onChange }: Props): ReactNode {
+export function Picker({ label, icon, none, unlisted, options, value, onChange }: Props): ReactNode {
   const [isOpen, setOpen] = useState(false);
   return (
     <>
       <Row
         icon={icon}
-        title={options.find(({ id }) => id === value)?.name ?? none}
+        title={options.find(({ id }) => id === value)?.name ?? (value ? unlisted : none)}
         subtitle={label}
         onPress={() => setOpen(true)}
       />

@@ -8,6 +8,8 @@ import { Touchable } from './Touchable';
 
 interface RowProps {
   title: string;
+  /** The title is never cut short. */
+  isWhole?: boolean;
   subtitle?: string;
   icon?: IconName;
   color?: ColorRole;
@@ -37,13 +39,13 @@ export function Row({ onPress, trailing, ...content }: RowProps): ReactNode {
   );
 }
 
-function RowContent({ title, subtitle, icon, color, leading }: RowProps): ReactNode {
+function RowContent({ title, isWhole, subtitle, icon, color, leading }: RowProps): ReactNode {
   const colors = useColors();
   return (
     <>
       {leading ?? (icon && <Icon name={icon} color={color && colors[color]} />)}
       <View style={layout.fill}>
-        <Text variant="titleMedium" color={color} numberOfLines={2}>
+        <Text variant="titleMedium" color={color} numberOfLines={isWhole ? undefined : 2}>
           {title}
         </Text>
         {subtitle ? (
@@ -56,7 +58,7 @@ function RowContent({ title, subtitle, icon, color, leading }: RowProps): ReactN
   );
 }
 
-interface CheckRowProps extends Pick<RowProps, 'title' | 'subtitle' | 'icon' | 'leading'> {
+interface CheckRowProps extends Pick<RowProps, 'title' | 'isWhole' | 'subtitle' | 'icon' | 'leading'> {
   isOn: boolean;
   onChange: (isOn: boolean) => void;
   role?: keyof typeof MARKS;

@@ -5,6 +5,7 @@ import { type Action, IconButton } from './Button';
 import { HAIRLINE, layout, RADIUS, SPACE } from './layout';
 import { Row } from './Row';
 import { SheetLayer } from './SheetLayer';
+import { TapShield } from './TapShield';
 import { AtTheWheel, Text } from './Text';
 import { useColors } from './theme';
 import { ToastHost } from './toast';
@@ -58,6 +59,7 @@ export function Sheet({ title, isOpen, onClose, body = 'padded', children }: She
       </KeyboardAvoidingView>
       {/* A sheet covers the app's own toast. */}
       <ToastHost isInSheet />
+      <TapShield />
     </SheetLayer>
   );
 }

@@ -3,7 +3,8 @@ import { backUp } from './backup';
 
 /** Operator actions that need the database. Each takes plain strings and returns a line to print. */
 export const operatorCommands = {
-  async setModerator({ services }: Application, handle: string, change: string): Promise<string> {
+  async setModerator({ services }: Application, typed: string, change: string): Promise<string> {
+    const { handle } = await services.accounts.getByHandle(typed);
     const isModerator = change === 'add';
     await services.accounts.setModerator(handle, isModerator);
     return `@${handle} is ${isModerator ? 'now' : 'no longer'} a moderator.`;
@@ -11,8 +12,8 @@ export const operatorCommands = {
 
   backUp,
 
-  async setPremium({ services }: Application, handle: string, change: string): Promise<string> {
-    const { id } = await services.accounts.getByHandle(handle);
+  async setPremium({ services }: Application, typed: string, change: string): Promise<string> {
+    const { id, handle } = await services.accounts.getByHandle(typed);
     await services.premium.setGranted(id, change === 'grant');
     const { isPremium } = await services.premium.status(id);
     return isPremium
@@ -20,8 +21,9 @@ export const operatorCommands = {
       : `@${handle} no longer has Premium.`;
   },
 
-  async unsuspend({ services }: Application, handle: string): Promise<string> {
-    await services.moderation.setSuspended((await services.accounts.getByHandle(handle)).id, false);
+  async unsuspend({ services }: Application, typed: string): Promise<string> {
+    const { id, handle } = await services.accounts.getByHandle(typed);
+    await services.moderation.setSuspended(id, false);
     return `@${handle} can sign in again.`;
   },
 } satisfies Record<string, (application: Application, ...args: string[]) => Promise<string>>;

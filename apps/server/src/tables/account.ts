@@ -28,6 +28,7 @@ export const users = pgTable(
     termsAcceptedAt: instant().notNull(),
     handle: text().notNull(),
     hasChosenHandle: boolean().notNull().default(false),
+    isOnboarded: boolean().notNull().default(false),
     avatarUrl: text(),
     homeCountry: text(),
     homePostal: text(),

@@ -56,6 +56,11 @@ export class Throttle {
     }
   }
 
+  /** Gives a whole allowance back. */
+  async restore(allowance: Allowance): Promise<void> {
+    await this.database.db.delete(throttleWindows).where(eq(throttleWindows.keyHash, keyOf(allowance)));
+  }
+
   /** Limits wrong guesses. Each is paid for first, so parallel ones cannot slip through, and refunded if right. */
   async guess<Result>(allowances: Allowance[], attempt: () => Promise<Result>): Promise<Result> {
     await this.spend(...allowances);

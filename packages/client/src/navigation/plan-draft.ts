@@ -17,6 +17,8 @@ const ON_THE_WAY_SHARE = 0.15;
 
 /** A plan while it is being made. The first point is the start and, unless it is a loop, the last is the finish. */
 export interface PlanDraft {
+  /** What it was saved as. A name often tells where a route goes, so it lasts only while the ends stay. */
+  name?: string;
   points: NamedPoint[];
   /** The finish has been chosen, so what is added goes before it. */
   hasFinish: boolean;
@@ -34,6 +36,7 @@ export function toDraft(plan: RoutePlan | null, destination: NamedPoint | null =
   const isLoop = plan !== null && !isTrack && distanceM(plan.start, plan.destination) < 1;
   const finish = isLoop ? null : (plan?.destination ?? destination);
   return {
+    name: plan?.name,
     points: [...(plan ? [plan.start, ...plan.stops] : []), ...(finish ? [finish] : [])],
     hasFinish: finish !== null,
     isLoop,
@@ -45,11 +48,11 @@ export function toDraft(plan: RoutePlan | null, destination: NamedPoint | null =
 }
 
 export function outlineOf(draft: PlanDraft): Omit<RoutePlan, 'route'> | null {
-  const { points, isLoop, avoidMotorways, avoidTolls, isTrack } = draft;
+  const { name, points, isLoop, avoidMotorways, avoidTolls, isTrack } = draft;
   const [start, ...stops] = points;
   const destination = isLoop ? start : stops.pop();
   return start && destination && points.length >= 2
-    ? { start, stops, destination, avoidMotorways, avoidTolls, isTrack }
+    ? { name, start, stops, destination, avoidMotorways, avoidTolls, isTrack }
     : null;
 }
 
@@ -69,7 +72,8 @@ function nearestOn(line: RouteLine, point: LatLon): LineMatch {
 export function withPoints(draft: PlanDraft, points: NamedPoint[]): PlanDraft {
   if (!draft.isTrack || !draft.fixedRoute) {
     const hasFinish = draft.hasFinish && points.at(-1) === draft.points.at(-1);
-    return { ...draft, points, hasFinish, fixedRoute: null };
+    const keepsEnds = points[0] === draft.points[0] && (hasFinish || draft.isLoop);
+    return { ...draft, name: keepsEnds ? draft.name : undefined, points, hasFinish, fixedRoute: null };
   }
   const line = new RouteLine(draft.fixedRoute);
   const stops = points

@@ -156,6 +156,7 @@ export class Outbox {
       const media = await uploadMedia({ ports, session: { serverUrl, token } }, file.name, {
         onProgress,
         signal: upload.signal,
+        photoNumber: files.length > 1 ? index + 1 : undefined,
       }).finally(() => this.uploads.delete(item.id));
       files[index] = { ...file, mediaId: media.id };
       await this.update(owner.userId, item.id, { files: [...files] });

@@ -46,6 +46,8 @@ export const StoredUser: z.ZodType<User> = person.extend({
   isModerator: flag,
   createdAt: text,
   accessVersion: number.default(0),
+  isOnboarded: flag.default(false),
+  version: text.default(''),
 });
 
 const member = z.looseObject({

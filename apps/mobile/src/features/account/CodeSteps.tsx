@@ -3,7 +3,8 @@ import { CodeRequest, CodeSignIn, PasswordReset } from '@convoy/contract';
 import { type ReactNode, useState } from 'react';
 import { z } from 'zod';
 import { driver } from '@/driver';
-import { Button, FormFailure, Screen, Text, toast, toastError, useSchemaForm } from '@/ui';
+import { Button, FormFailure, Screen, Text, toast, useSchemaForm } from '@/ui';
+import { resendAction } from './account-sheets';
 import { CodeField, EmailField, NewPasswordField, TermsLine } from './fields';
 
 const WORDS = {
@@ -51,7 +52,7 @@ export function CodeSteps({ purpose, email, onCancel, onUseCode }: Props): React
       <Text muted>We’ll email you a code that works once, for 10 minutes.</Text>
       <EmailField control={form.control} name="email" autoFocus onSubmitEditing={form.submit} />
       <FormFailure form={form} />
-      <Button label="Send code" isBusy={form.formState.isSubmitting} onPress={form.submit} />
+      <Button label="Send code" isBusy={form.isSaving} onPress={form.submit} />
     </Screen>
   );
 }
@@ -82,8 +83,6 @@ function EnterCode({
       await driver.session.begin(token);
     },
   );
-  const resend = (): void =>
-    void auth.requestCode({ email }).then(() => toast('A new code is on its way'), toastError);
   return (
     <Screen title="Check your email" onBack={onCancel}>
       <Text muted>We sent a code to {email}.</Text>
@@ -94,11 +93,11 @@ function EnterCode({
       <Button
         kind={purpose === 'delete' ? 'danger' : 'primary'}
         label={WORDS[purpose].action}
-        isBusy={form.formState.isSubmitting}
+        isBusy={form.isSaving}
         onPress={form.submit}
       />
       {purpose === 'signIn' && <TermsLine />}
-      <Button kind="quiet" label="Send a new code" onPress={resend} />
+      <Button kind="quiet" {...resendAction(email)} />
     </Screen>
   );
 }

@@ -10,8 +10,9 @@ import type { IdentityForm } from './identity-form';
 
 const SHORTEST_POSTAL_CODE = 3;
 
-export function HomeAreaFields({ form: { control, setValue } }: { form: IdentityForm }): ReactNode {
-  const [code, postal] = useWatch({ control, name: ['homeCountry', 'homePostal'] });
+export function HomeAreaFields({ form: { control, change } }: { form: IdentityForm }): ReactNode {
+  const home = useWatch({ control, name: 'home' });
+  const { country: code, postal, town } = home;
   const [isChoosing, setChoosing] = useState(false);
   const countries = useQuery(queries.postal.countries.queryOptions());
   const country = countries.data?.items.find((each) => each.code === code);
@@ -24,9 +25,7 @@ export function HomeAreaFields({ form: { control, setValue } }: { form: Identity
   ).data?.places[0];
 
   const choose = (next: string): void => {
-    setValue('homeCountry', next, { shouldDirty: true });
-    setValue('homePostal', '');
-    setValue('homeTown', null);
+    if (next !== code) change('home', { country: next, postal: '', town: null, typedTown: '' });
     setChoosing(false);
   };
   return (
@@ -39,18 +38,26 @@ export function HomeAreaFields({ form: { control, setValue } }: { form: Identity
           onPress={() => setChoosing(true)}
         />
       </Section>
-      {country?.hasPostalTable === false ? (
+      {town || country?.hasPostalTable === false ? (
         <Controller
           control={control}
-          name="homeTown"
-          render={({ field }) => (
-            <PlaceSearchField label="Town" isForTowns value={field.value} onChange={field.onChange} />
+          name="home.typedTown"
+          render={({ field, fieldState }) => (
+            <PlaceSearchField
+              key={code}
+              label="Town"
+              isForTowns
+              value={town}
+              error={fieldState.error?.message}
+              onType={field.onChange}
+              onChange={(place) => change('home', { ...home, town: place, typedTown: '' })}
+            />
           )}
         />
       ) : (
         <Field
           control={control}
-          name="homePostal"
+          name="home.postal"
           label="Postal code"
           autoComplete="postal-code"
           autoCapitalize="characters"

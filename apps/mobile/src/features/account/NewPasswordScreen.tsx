@@ -17,7 +17,7 @@ export function NewPasswordScreen(): ReactNode {
       </Text>
       <NewPasswordField control={form.control} name="password" onSubmitEditing={form.submit} />
       <FormFailure form={form} />
-      <Button label="Set password" isBusy={form.formState.isSubmitting} onPress={form.submit} />
+      <Button label="Set password" isBusy={form.isSaving} onPress={form.submit} />
     </Screen>
   );
 }

@@ -23,11 +23,7 @@ export function PasswordForm({ mode, onUseCode }: Props): ReactNode {
       <PasswordField control={form.control} name="password" isNew={isNew} onSubmitEditing={form.submit} />
       <FormFailure form={form} />
       <DeleteOffer failure={form.failure} onPress={() => onUseCode('delete', form.getValues('email'))} />
-      <Button
-        label={isNew ? 'Create account' : 'Sign in'}
-        isBusy={form.formState.isSubmitting}
-        onPress={form.submit}
-      />
+      <Button label={isNew ? 'Create account' : 'Sign in'} isBusy={form.isSaving} onPress={form.submit} />
       {isNew && <TermsLine />}
       <Button
         kind="secondary"

@@ -10,11 +10,15 @@ const ServerChoice = z.object({ address: ServerAddress });
 
 export function ServerScreen({ isFirstRun }: { isFirstRun?: boolean }): ReactNode {
   const [isScanning, setScanning] = useState(false);
-  const form = useSchemaForm(ServerChoice, { address: driver.session.serverUrl }, async ({ address }) => {
-    await checkServer(address, driver.ports.fetch);
-    if (address !== driver.session.serverUrl) await driver.session.switchServer(address);
-    if (!isFirstRun) goBack();
-  });
+  const form = useSchemaForm(
+    ServerChoice,
+    { address: driver.session.serverUrl },
+    async ({ address }) => {
+      await checkServer(address, driver.ports.fetch);
+      if (address !== driver.session.serverUrl) await driver.session.switchServer(address);
+    },
+    { onSaved: isFirstRun ? undefined : goBack },
+  );
   const takeScan = (text: string): void => {
     setScanning(false);
     form.setValue('address', text);
@@ -35,7 +39,7 @@ export function ServerScreen({ isFirstRun }: { isFirstRun?: boolean }): ReactNod
         onSubmitEditing={form.submit}
       />
       <FormFailure form={form} />
-      <Button label={t('Connect')} isBusy={form.formState.isSubmitting} onPress={form.submit} />
+      <Button label={t('Connect')} isBusy={form.isSaving} onPress={form.submit} />
       {CAN_SCAN && (
         <Button
           kind="secondary"

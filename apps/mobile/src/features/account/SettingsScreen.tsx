@@ -20,7 +20,7 @@ import {
 } from '@/ui';
 import { ErrorLogRow } from './ErrorLogRow';
 import { ExportRow } from './ExportRow';
-import { PasswordSheet, VerifySheet } from './account-sheets';
+import { EmailSheet, PasswordSheet, VerifySheet } from './account-sheets';
 
 function NotificationSettings(): ReactNode {
   const options = queries.notifications.toggles.queryOptions();
@@ -67,7 +67,7 @@ async function askToDeleteAccount(userId: string): Promise<void> {
 
 export function SettingsScreen(): ReactNode {
   const user = useUser();
-  const [sheet, setSheet] = useState<'password' | 'verify' | null>(null);
+  const [sheet, setSheet] = useState<'email' | 'password' | 'verify' | null>(null);
   const update = (changes: AccountChanges): void => attempt(driver.session.updateUser(changes));
   const close = (): void => setSheet(null);
   return (
@@ -96,6 +96,11 @@ export function SettingsScreen(): ReactNode {
       <NotificationSettings />
       <Section title="Account">
         <Row
+          icon="account-edit-outline"
+          title="Edit profile"
+          onPress={() => router.push('/settings/profile')}
+        />
+        <Row
           icon="email-outline"
           title={user.email}
           subtitle={user.isEmailVerified ? 'Verified' : 'Not verified yet'}
@@ -107,6 +112,7 @@ export function SettingsScreen(): ReactNode {
           subtitle={user.isPremium ? 'Active' : 'Not active'}
           onPress={() => router.push('/premium')}
         />
+        <Row icon="email-edit-outline" title="Change email" onPress={() => setSheet('email')} />
         <Row icon="lock-outline" title="Change password" onPress={() => setSheet('password')} />
         {user.timeZone !== deviceTimeZone() && (
           <Row
@@ -134,6 +140,7 @@ export function SettingsScreen(): ReactNode {
         onPress={() => attempt(driver.session.signOut().then(() => router.dismissTo('/')))}
       />
       <Button kind="danger" label="Delete account" onPress={() => attempt(askToDeleteAccount(user.id))} />
+      {sheet === 'email' && <EmailSheet email={user.email} onClose={close} />}
       {sheet === 'password' && <PasswordSheet onClose={close} />}
       {sheet === 'verify' && <VerifySheet email={user.email} onClose={close} />}
     </Screen>

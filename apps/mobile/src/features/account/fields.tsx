@@ -61,6 +61,18 @@ export function NewPasswordField<Values extends FieldValues, Output>(
   return <PasswordField label="New password" isNew {...props} />;
 }
 
+export function CurrentPasswordField<Values extends FieldValues, Output>(
+  props: Props<Values, Output>,
+): ReactNode {
+  return (
+    <PasswordField
+      label="Current password"
+      hint="Leave it empty if you have only ever used codes."
+      {...props}
+    />
+  );
+}
+
 /** Goes beside every button that can create an account. */
 export function TermsLine(): ReactNode {
   const colors = useColors();

@@ -1,31 +1,45 @@
-import { type Club, ClubDetails, type Media } from '@convoy/contract';
-import { skipToken, useMutation, useQuery } from '@tanstack/react-query';
+import { type Club, ClubDetails } from '@convoy/contract';
 import { router, useLocalSearchParams } from 'expo-router';
-import { type ReactNode, useState } from 'react';
-import { Controller } from 'react-hook-form';
-import { View } from 'react-native';
-import { queries, refresh } from '@/data';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { z } from 'zod';
 import { driver } from '@/driver';
-import { pickAndUpload } from '@/features/media/uploads';
-import { Photo } from '@/features/media/Photo';
+import { useIsPicking } from '@/features/media/MediaTray';
+import { KeptPhoto, Photo } from '@/features/media/Photo';
+import { PhotoButtons } from '@/features/media/PhotoButtons';
 import {
-  Button,
+  dropKeptFiles,
+  isKeptFile,
+  type SinglePhoto,
+  singlePhotoField,
+  uploadSingle,
+} from '@/features/media/uploads';
+import {
   CheckRow,
   confirm,
+  type EditedFields,
   Field,
-  FormFailure,
+  FormScreen,
   goBack,
-  hasUnsavedWork,
+  Latest,
   layout,
-  QueryScreen,
   RADIUS,
-  Screen,
   Section,
-  useDiscardGuard,
-  useSchemaForm,
+  useEditForm,
 } from '@/ui';
+import { reloadClubs } from './actions';
+import { BANNER_ASPECT } from './ClubRow';
 
-export const BANNER_ASPECT = 2.4;
+const ClubForm = ClubDetails.omit({ bannerId: true }).extend({ banner: z.custom<SinglePhoto>() });
+type ClubValues = z.input<typeof ClubForm>;
+
+const FIELDS: EditedFields<ClubValues> = {
+  banner: singlePhotoField('Banner'),
+  name: { label: 'Club name' },
+  description: { label: 'Description' },
+  isPrivate: { label: 'Privacy', describe: (isPrivate) => (isPrivate ? 'Private' : 'Public') },
+};
 
 const OPENING = {
   title: 'Make this club public?',
@@ -35,83 +49,84 @@ const OPENING = {
   isDestructive: true,
 };
 
-function ClubEditor({ club }: { club?: Club }): ReactNode {
-  const [bannerUrl, setBannerUrl] = useState(club?.bannerUrl ?? null);
-  const form = useSchemaForm(
-    ClubDetails,
-    { name: club?.name ?? '', description: club?.description ?? '', isPrivate: club?.isPrivate ?? false },
-    async (details) => {
-      if (club?.isPrivate && !details.isPrivate && !(await confirm(OPENING))) return;
-      const { id } = await (club
-        ? driver.api.clubs.update({ ...details, id: club.id })
-        : driver.api.clubs.create(details));
-      await refresh(queries.clubs.key());
-      if (club) goBack();
-      else router.replace(`/clubs/${id}`);
-    },
-  );
-  useDiscardGuard(hasUnsavedWork(form));
-  const setBanner = (photo: Media | null): void => {
-    form.setValue('bannerId', photo?.id ?? null, { shouldDirty: true });
-    setBannerUrl(photo?.url ?? null);
+function valuesOf(club: Club | undefined): ClubValues {
+  return {
+    banner: club?.bannerUrl ?? null,
+    name: club?.name ?? '',
+    description: club?.description ?? '',
+    isPrivate: club?.isPrivate ?? false,
   };
-  const pick = useMutation({
-    mutationFn: () => pickAndUpload(BANNER_ASPECT),
-    onSuccess: (photo) => photo && setBanner(photo),
+}
+
+function ClubEditor({ club }: { club?: Club }): ReactNode {
+  const { clubs } = driver.api;
+  const isPicking = useIsPicking();
+  const form = useEditForm({
+    schema: ClubForm,
+    fields: FIELDS,
+    stored: club,
+    valuesOf,
+    load: ({ id }) => clubs.get({ id }),
+    confirmSave: async ({ isPrivate }, before) => isPrivate || !before.isPrivate || confirm(OPENING),
+    create: async ({ banner, ...details }, saving) =>
+      clubs.create({
+        ...details,
+        id: saving.id,
+        bannerId: await uploadSingle(banner, BANNER_ASPECT, saving),
+      }),
+    update: async ({ banner, ...changes }, { id, version }, saving) =>
+      clubs.edit({ ...changes, id, version, bannerId: await uploadSingle(banner, BANNER_ASPECT, saving) }),
+    refresh: reloadClubs,
+    release: ({ banner }) => dropKeptFiles([banner]),
+    onSaved: ({ id }) => (club ? goBack() : router.replace(`/clubs/${id}`)),
+    notSaved: 'Your club was not saved',
+    href: club ? `/clubs/${club.id}/edit` : '/clubs/new',
   });
+  const { control, change } = form;
+  const [banner, isPrivate = false] = useWatch({ control, name: ['banner', 'isPrivate'] });
   return (
-    <Screen
+    <FormScreen
       title={club ? 'Edit club' : 'New club'}
-      footer={
-        <Button
-          label={club ? 'Save' : 'Create club'}
-          isBusy={form.formState.isSubmitting}
-          onPress={form.submit}
-        />
-      }
+      form={form}
+      action={club ? 'Save' : 'Create club'}
+      isDisabled={isPicking}
     >
-      {bannerUrl && (
-        <Photo url={bannerUrl} alt="Banner" style={{ aspectRatio: BANNER_ASPECT, borderRadius: RADIUS }} />
+      {isKeptFile(banner) ? (
+        <KeptPhoto file={banner} focus={banner.focus} style={styles.banner} />
+      ) : (
+        banner && <Photo url={banner} alt="Banner" style={styles.banner} />
       )}
       <View style={layout.wrap}>
-        <Button
-          kind="secondary"
-          icon="image-plus"
-          label={bannerUrl ? 'Change banner' : 'Add a banner'}
-          isBusy={pick.isPending}
-          onPress={() => pick.mutate()}
+        <PhotoButtons
+          value={banner}
+          aspect={BANNER_ASPECT}
+          words={{ pick: banner ? 'Change banner' : 'Add a banner', remove: 'Remove banner' }}
+          onChange={(photo) => change('banner', photo)}
         />
-        {bannerUrl && <Button kind="quiet" label="Remove banner" onPress={() => setBanner(null)} />}
       </View>
-      <Field control={form.control} name="name" label="Club name" />
-      <Field control={form.control} name="description" label="Description" multiline />
+      <Field control={control} name="name" label="Club name" />
+      <Field control={control} name="description" label="Description" multiline />
       <Section>
-        <Controller
-          control={form.control}
-          name="isPrivate"
-          render={({ field }) => (
-            <CheckRow
-              title="Private"
-              subtitle="People ask to join, and only members see its posts, events and members."
-              isOn={field.value ?? false}
-              onChange={field.onChange}
-            />
-          )}
+        <CheckRow
+          title="Private"
+          subtitle="People ask to join, and only members see its posts, events and members."
+          isOn={isPrivate}
+          onChange={(isOn) => change('isPrivate', isOn)}
         />
       </Section>
-      <FormFailure form={form} />
-    </Screen>
+    </FormScreen>
   );
 }
 
 export function ClubEditorScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id?: string }>();
-  const club = useQuery(queries.clubs.get.queryOptions({ input: id ? { id } : skipToken }));
   return id ? (
-    <QueryScreen title="Edit club" query={club}>
-      {(data) => <ClubEditor club={data} />}
-    </QueryScreen>
+    <Latest title="Edit club" load={() => driver.api.clubs.get({ id })}>
+      {(club) => <ClubEditor club={club} />}
+    </Latest>
   ) : (
     <ClubEditor />
   );
 }
+
+const styles = StyleSheet.create({ banner: { aspectRatio: BANNER_ASPECT, borderRadius: RADIUS } });

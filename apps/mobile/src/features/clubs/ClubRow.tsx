@@ -14,6 +14,8 @@ export function useOwnClubs(): Club[] | undefined {
     .data?.items;
 }
 
+export const BANNER_ASPECT = 2.4;
+
 export function describeClub({ memberCount, isPrivate }: Club): string {
   return `${plural(memberCount, 'member')}${isPrivate ? ' · Private' : ''}`;
 }
@@ -51,11 +53,21 @@ export function ClubPicker({
   clubs,
   ...choice
 }: {
-  clubs: Club[];
+  /** Undefined until they have loaded. */
+  clubs: Club[] | undefined;
   value: string | null | undefined;
   onChange: (clubId: string | null) => void;
 }): ReactNode {
-  return <Picker label="Club" icon="shield-outline" none="No club" options={clubs} {...choice} />;
+  return (
+    <Picker
+      label="Club"
+      icon="shield-outline"
+      none="No club"
+      unlisted={clubs ? 'A club that you are no longer in' : 'The club that you chose'}
+      options={clubs ?? []}
+      {...choice}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -28,8 +28,7 @@ import {
   Touchable,
 } from '@/ui';
 import { reloadClubs, shareInvite } from './actions';
-import { BANNER_ASPECT } from './ClubEditorScreen';
-import { describeClub } from './ClubRow';
+import { BANNER_ASPECT, describeClub } from './ClubRow';
 import { ClubDrives, ClubEvents, ClubPosts } from './ClubTabs';
 import { MemberList } from './MemberList';
 
@@ -178,6 +177,11 @@ export function ClubScreen(): ReactNode {
     if (await confirm({ title: `Leave ${club?.name}?`, action: 'Leave club', isDestructive: true }))
       await driver.api.clubs.leave({ id }).then(reloadClubs);
   };
+  const offerHandover = async (): Promise<void> => {
+    const message = 'Hand the club to another member before you leave, or delete it.';
+    if (await confirm({ title: 'You own this club', message, action: 'Open Admin' }))
+      router.push(`/clubs/${id}/admin`);
+  };
   const menu = club && (
     <Menu
       title={club.name}
@@ -198,7 +202,7 @@ export function ClubScreen(): ReactNode {
           label: 'Leave',
           icon: 'exit-run',
           isDestructive: true,
-          onPress: () => attempt(askToLeave()),
+          onPress: () => attempt(club.role === 'owner' ? offerHandover() : askToLeave()),
         },
       ]}
     />

@@ -5,7 +5,7 @@ import { Controller } from 'react-hook-form';
 import { z } from 'zod';
 import { driver } from '@/driver';
 import { CourseField, CourseSchema } from '@/features/navigation/CourseField';
-import { Button, FormFailure, Sheet, useSchemaForm } from '@/ui';
+import { FormSheet, useSchemaForm } from '@/ui';
 
 /** The leader's way to change the destination or the stops, before or during the drive. */
 export function CourseEditor({
@@ -17,12 +17,14 @@ export function CourseEditor({
   course: Course;
   onClose: () => void;
 }): ReactNode {
-  const form = useSchemaForm(z.object({ course: CourseSchema }), { course }, async (values) => {
-    await driver.convoy.changeCourse(convoy.id, values.course);
-    onClose();
-  });
+  const form = useSchemaForm(
+    z.object({ course: CourseSchema }),
+    { course },
+    (values) => driver.convoy.changeCourse(convoy.id, values.course),
+    { onSaved: onClose, notSaved: 'The route was not changed' },
+  );
   return (
-    <Sheet title="Change the route" isOpen onClose={onClose}>
+    <FormSheet title="Change the route" form={form} action="Send to everyone" onClose={onClose}>
       <Controller
         control={form.control}
         name="course"
@@ -30,8 +32,6 @@ export function CourseEditor({
           <CourseField value={field.value} error={fieldState.error?.message} onChange={field.onChange} />
         )}
       />
-      <FormFailure form={form} />
-      <Button label="Send to everyone" isBusy={form.formState.isSubmitting} onPress={form.submit} />
-    </Sheet>
+    </FormSheet>
   );
 }

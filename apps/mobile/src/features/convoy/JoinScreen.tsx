@@ -6,10 +6,12 @@ import { CAN_SCAN, QrScanner } from '@/platform/QrScanner';
 import { Button, Field, FormFailure, Screen, useSchemaForm } from '@/ui';
 
 export function JoinScreen(): ReactNode {
-  const form = useSchemaForm(JoinConvoy.pick({ code: true }), { code: '' }, async ({ code }) => {
-    await driver.api.convoys.preview({ code });
-    router.replace(`/join/${code}`);
-  });
+  const form = useSchemaForm(
+    JoinConvoy.pick({ code: true }),
+    { code: '' },
+    ({ code }) => driver.api.convoys.preview({ code }).then(() => code),
+    { onSaved: (code) => router.replace(`/join/${code}`) },
+  );
   const [isScanning, setScanning] = useState(false);
   const takeScan = (text: string): void => {
     setScanning(false);
@@ -29,7 +31,7 @@ export function JoinScreen(): ReactNode {
         onSubmitEditing={form.submit}
       />
       <FormFailure form={form} />
-      <Button label="Find convoy" isBusy={form.formState.isSubmitting} onPress={form.submit} />
+      <Button label="Find convoy" isBusy={form.isSaving} onPress={form.submit} />
       {CAN_SCAN && (
         <Button
           kind="secondary"

@@ -130,7 +130,7 @@ export function LiveView({ convoy }: { convoy: Convoy }): ReactNode {
                 onPress={() => (close(), driver.guidance.skipStop())}
               />
             )}
-            <MusicModeRow />
+            <MusicModeRow onNeedsPremium={() => (close(), router.push('/premium'))} />
             {convoy.role === 'leader' && <ChangeCourseRow onPress={() => setSheet('course')} />}
             <Row
               icon="car-outline"

@@ -1,25 +1,22 @@
 import { type EventView, NewConvoy } from '@convoy/contract';
 import { DAY_MS, toWallClock } from '@convoy/core';
-import { skipToken, useQuery } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
 import { z } from 'zod';
-import { queries, useUser } from '@/data';
+import { useUser } from '@/data';
 import { driver } from '@/driver';
 import { ClubPicker, useOwnClubs } from '@/features/clubs/ClubRow';
 import { CourseField, CourseSchema } from '@/features/navigation/CourseField';
 import {
-  Button,
   CheckRow,
   DateTimeField,
   deviceTimeZone,
   Field,
-  FormFailure,
+  FormScreen,
+  Latest,
   Notice,
-  QueryScreen,
   readWallClock,
-  Screen,
   Section,
   useSchemaForm,
   type WallClock,
@@ -39,11 +36,10 @@ const Setup = NewConvoy.pick({ name: true, clubId: true }).extend({
 /** Opened plain, for a club with `clubId`, or for an event with `eventId`. */
 export function SetupScreen(): ReactNode {
   const { eventId, clubId } = useLocalSearchParams<{ eventId?: string; clubId?: string }>();
-  const event = useQuery(queries.events.get.queryOptions({ input: eventId ? { id: eventId } : skipToken }));
   return eventId ? (
-    <QueryScreen title="Start a convoy" query={event}>
+    <Latest title="Start a convoy" load={() => driver.api.events.get({ id: eventId })}>
       {(data) => <SetupForm event={data} />}
-    </QueryScreen>
+    </Latest>
   ) : (
     <SetupForm clubId={clubId} />
   );
@@ -63,13 +59,14 @@ function SetupForm({ event, clubId: givenClubId }: { event?: EventView; clubId?:
   const form = useSchemaForm(
     Setup,
     defaults,
-    async ({ name, course, isOpenToClub, scheduledAt, ...chosen }) => {
+    async ({ name, course, isOpenToClub, scheduledAt, ...chosen }, saving) => {
       // An event's club may be one that this driver is not in.
       const clubId =
         chosen.clubId === event?.clubId ? clubs.find(({ id }) => id === chosen.clubId)?.id : chosen.clubId;
       const { name: destName, lat: destLat, lon: destLon } = course.destination;
       const visibility = clubId && isOpenToClub ? 'members_club' : 'members';
       const details = {
+        id: saving.id,
         name,
         destName,
         destLat,
@@ -80,10 +77,15 @@ function SetupForm({ event, clubId: givenClubId }: { event?: EventView; clubId?:
         eventId: event?.id,
         scheduledAt: clubId ? scheduledAt : null,
       } as const;
-      router.replace(`/convoys/${(await driver.convoy.create(details)).id}`);
+      return driver.convoy.create(details);
+    },
+    {
+      onSaved: ({ id }) => router.replace(`/convoys/${id}`),
+      notSaved: 'Your convoy was not created',
+      href: event ? `/convoys/new?eventId=${event.id}` : '/convoys/new',
     },
   );
-  const { control, setValue } = form;
+  const { control, change } = form;
   const [clubId, isOpenToClub, scheduledAt] = useWatch({
     control,
     name: ['clubId', 'isOpenToClub', 'scheduledAt'],
@@ -94,10 +96,7 @@ function SetupForm({ event, clubId: givenClubId }: { event?: EventView; clubId?:
     time: '09:00',
   });
   return (
-    <Screen
-      title="Start a convoy"
-      footer={<Button label="Create convoy" isBusy={form.formState.isSubmitting} onPress={form.submit} />}
-    >
+    <FormScreen title="Start a convoy" form={form} action="Create convoy">
       <Field control={control} name="name" label="Convoy name" placeholder="Sunday run" />
       <Controller
         control={control}
@@ -108,20 +107,20 @@ function SetupForm({ event, clubId: givenClubId }: { event?: EventView; clubId?:
       />
       {clubs.length > 0 && (
         <Section>
-          <ClubPicker clubs={clubs} value={club?.id ?? null} onChange={(id) => setValue('clubId', id)} />
+          <ClubPicker clubs={clubs} value={club?.id ?? null} onChange={(id) => change('clubId', id)} />
           {club && (
             <CheckRow
               title="Members plus the club"
               subtitle={`${club.name} can watch those who allow it.`}
               isOn={isOpenToClub}
-              onChange={(isOn) => setValue('isOpenToClub', isOn)}
+              onChange={(isOn) => change('isOpenToClub', isOn)}
             />
           )}
           {club && club.role !== 'member' && (
             <CheckRow
               title="Schedule it"
               isOn={scheduledAt !== null}
-              onChange={(isOn) => setValue('scheduledAt', isOn ? tomorrow() : null)}
+              onChange={(isOn) => change('scheduledAt', isOn ? tomorrow() : null)}
             />
           )}
         </Section>
@@ -131,7 +130,7 @@ function SetupForm({ event, clubId: givenClubId }: { event?: EventView; clubId?:
           label="Start"
           value={scheduledAt}
           error={form.formState.errors.scheduledAt?.message}
-          onChange={(clock) => setValue('scheduledAt', clock)}
+          onChange={(clock) => change('scheduledAt', clock)}
         />
       )}
       <Notice
@@ -144,7 +143,6 @@ function SetupForm({ event, clubId: givenClubId }: { event?: EventView; clubId?:
           message={`Everyone who can see ${event.title} is offered this convoy, and can join it.`}
         />
       )}
-      <FormFailure form={form} />
-    </Screen>
+    </FormScreen>
   );
 }

@@ -1,5 +1,6 @@
 import { describeError } from '@convoy/client';
 import { distanceForXp, formatDistance, type LatLon, levelForXp, type Route, xpForLevel } from '@convoy/core';
+import { t } from '@convoy/words';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
@@ -15,7 +16,7 @@ import { DriveLayout, MapButton } from '@/features/navigation/DriveLayout';
 import { OfflineRow, useSpareRoute } from '@/features/navigation/OfflineStatus';
 import { SOLO_MAP } from '@/features/navigation/offline-maps';
 import { CAN_TRACK_IN_BACKGROUND } from '@/platform/location';
-import { attempt, Button, Notice, Row, Screen, Section, Sheet, SPACE, Text } from '@/ui';
+import { attempt, Button, Notice, Row, Screen, Section, Sheet, SPACE, Text, useDiscardGuard } from '@/ui';
 import { GpsNotice, LiveFigures, SkipNotice } from './SoloParts';
 
 export function StorageNotice(): ReactNode {
@@ -102,17 +103,21 @@ export function RecordScreen(): ReactNode {
   const isActive = useStore(driver.drive.state, ({ phase }) => phase === 'solo');
   const { xp, units } = useUser();
   const [draft, setDraft] = useState<CourseDraft>({ destination: null, plan: null });
+  const [typed, setTyped] = useState('');
   const { destination, plan } = draft;
   const spare = useSpareRoute(destination, destination && !plan ? () => routeFromHere(destination) : null);
   const course = destination && { destination, plan, spare: plan ? null : spare.data };
   const start = useMutation({
     async mutationFn() {
+      if (!destination && typed.trim())
+        throw new Error(t('Pick a destination from the results, or clear the search'));
       await driver.drive.startSolo(course);
       if (CAN_TRACK_IN_BACKGROUND && driver.drive.state.getState().access === 'foreground')
         await askForSoloBackground();
     },
     onError: () => {},
   });
+  useDiscardGuard(plan !== null && (start.isIdle || start.isError));
   if (isActive) return <SoloView />;
   const nextLevel = levelForXp(xp) + 1;
   return (
@@ -130,7 +135,7 @@ export function RecordScreen(): ReactNode {
     >
       {start.error && <Notice tone="error" message={describeError(start.error)} />}
       <Text muted>Just drive, or add a destination for directions.</Text>
-      <CourseField value={draft} onChange={setDraft} />
+      <CourseField value={draft} onType={setTyped} onChange={setDraft} />
       <Section>
         {course && <OfflineRow owner={SOLO_MAP} {...{ course, spare }} />}
         <Row

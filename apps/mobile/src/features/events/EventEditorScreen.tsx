@@ -2,33 +2,38 @@ import { type EventView, isClubStaff } from '@convoy/contract';
 import { nameTimeZone } from '@convoy/core';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
-import { shallow } from 'zustand/shallow';
-import { queries, refresh } from '@/data';
+import { queries, refresh, useUnits } from '@/data';
 import { driver } from '@/driver';
 import { ClubPicker, useOwnClubs } from '@/features/clubs/ClubRow';
 import { PlanField } from '@/features/navigation/CourseField';
 import { PlaceSearchField } from '@/features/navigation/PlaceSearchField';
 import {
-  Button,
   DateTimeField,
   deviceTimeZone,
   Field,
-  FormFailure,
+  FormScreen,
   goBack,
-  hasUnsavedWork,
-  QueryScreen,
-  readWallClock,
-  Screen,
+  Latest,
   Section,
   Segments,
   Text,
-  useDiscardGuard,
-  useSchemaForm,
+  useEditForm,
   type WallClock,
 } from '@/ui';
-import { defaultsOf, EventForm, later, lengthMsOf, refuse, repeatOf } from './event-form';
+import {
+  blankEvent,
+  createEvent,
+  eventFields,
+  EventForm,
+  later,
+  lengthMsOf,
+  repeatOf,
+  updateEvent,
+  valuesOf,
+  VISIBILITY_WORDS,
+} from './event-form';
 import { EVENT_WORDS } from './EventRow';
 
 interface Props {
@@ -40,36 +45,22 @@ interface Props {
 }
 
 function EventEditor({ event, original, clubId: givenClubId }: Props): ReactNode {
-  const clubs = useOwnClubs()?.filter(({ role }) => isClubStaff(role)) ?? [];
-  const [defaults] = useState(() => (original ? repeatOf(original) : defaultsOf(event, givenClubId ?? null)));
-  const [id] = useState(() => event?.id ?? driver.ports.randomUuid());
-  const [lengthMs, setLengthMs] = useState(() => lengthMsOf(defaults.startsAt, defaults.endsAt));
-  const form = useSchemaForm(EventForm, defaults, async ({ place, ...values }) => {
-    if (!place) return;
-    const { timeZone } = await driver.api.events.timeZoneAt(place);
-    const [startTs = 0, endTs = 0] = (['startsAt', 'endsAt'] as const).map((field) => {
-      // An untouched time keeps its exact instant, so that editing a running event is not a change of start.
-      if (event?.timeZone === timeZone && shallow(values[field], defaults[field]))
-        return Date.parse(event[field]);
-      const ts = readWallClock(values[field], timeZone);
-      return typeof ts === 'string' ? refuse(field, ts) : ts;
-    });
-    const details = {
-      ...values,
-      lat: place.lat,
-      lon: place.lon,
-      placeName: place.name,
-      visibility: values.clubId ? values.visibility : ('public' as const),
-      startsAt: new Date(startTs).toISOString(),
-      endsAt: new Date(endTs).toISOString(),
-    };
-    await driver.api.events[event ? 'update' : 'create']({ ...details, id });
-    await refresh(queries.events.key());
-    if (event) goBack();
-    else router.replace(`/events/${id}`);
+  const clubs = useOwnClubs()?.filter(({ role }) => isClubStaff(role));
+  const [blank] = useState(() => (original ? repeatOf(original) : blankEvent(givenClubId ?? null)));
+  const form = useEditForm({
+    schema: EventForm,
+    fields: eventFields(clubs ?? [], useUnits()),
+    stored: event,
+    valuesOf: (stored) => (stored ? valuesOf(stored) : blank),
+    load: ({ id }) => driver.api.events.get({ id }),
+    create: createEvent,
+    update: updateEvent,
+    refresh: () => refresh(queries.events.key()),
+    onSaved: ({ id }) => (event ? goBack() : router.replace(`/events/${id}`)),
+    notSaved: 'Your event was not saved',
+    href: event ? `/events/${event.id}/edit` : '/events/new',
   });
-  const { control, setValue } = form;
-  useDiscardGuard(hasUnsavedWork(form));
+  const { control, change } = form;
   const [place, clubId, startsAt, visibility] = useWatch({
     control,
     name: ['place', 'clubId', 'startsAt', 'visibility'],
@@ -77,27 +68,21 @@ function EventEditor({ event, original, clubId: givenClubId }: Props): ReactNode
   const zone = useQuery(
     queries.events.timeZoneAt.queryOptions({ input: place ? { lat: place.lat, lon: place.lon } : skipToken }),
   ).data?.timeZone;
-  const club = clubs.find((each) => each.id === clubId);
-  // As in a calendar, the end moves with the start.
+  const club = clubs?.find((each) => each.id === clubId);
+  // As in a calendar, the end moves with the start. The length is remembered while the start is half typed.
+  const lengthMs = useRef<number>(null);
   const setStart = (clock: WallClock): void => {
-    const end = lengthMs === null ? null : later(clock, lengthMs);
-    if (end) setValue('endsAt', end, { shouldValidate: true });
-    setValue('startsAt', clock, { shouldDirty: true, shouldValidate: true });
+    lengthMs.current = lengthMsOf(startsAt, form.getValues('endsAt')) ?? lengthMs.current;
+    const end = lengthMs.current === null ? null : later(clock, lengthMs.current);
+    if (end) change('endsAt', end);
+    change('startsAt', clock);
   };
-  const setEnd = (clock: WallClock): void => {
-    setLengthMs(lengthMsOf(startsAt, clock));
-    setValue('endsAt', clock, { shouldDirty: true, shouldValidate: true });
+  const setClub = (chosenId: string | null): void => {
+    change('clubId', chosenId);
+    if (!chosenId) change('visibility', 'public');
   };
   return (
-    <Screen
-      title={event ? 'Edit event' : 'New event'}
-      footer={
-        <>
-          <FormFailure form={form} />
-          <Button label="Save event" isBusy={form.formState.isSubmitting} onPress={form.submit} />
-        </>
-      }
-    >
+    <FormScreen title={event ? 'Edit event' : 'New event'} form={form} action="Save event">
       <Field control={control} name="title" label="Title" />
       <Controller
         control={control}
@@ -126,7 +111,7 @@ function EventEditor({ event, original, clubId: givenClubId }: Props): ReactNode
             label="End"
             value={field.value}
             error={fieldState.error?.message}
-            onChange={setEnd}
+            onChange={field.onChange}
           />
         )}
       />
@@ -151,13 +136,9 @@ function EventEditor({ event, original, clubId: givenClubId }: Props): ReactNode
         render={({ field }) => <PlanField destination={place} plan={field.value} onChange={field.onChange} />}
       />
       <Field control={control} name="description" label="Description" multiline />
-      {clubs.length > 0 && (
+      {Boolean(clubId || clubs?.length) && (
         <Section>
-          <ClubPicker
-            clubs={clubs}
-            value={clubId}
-            onChange={(chosenId) => setValue('clubId', chosenId, { shouldDirty: true })}
-          />
+          <ClubPicker clubs={clubs} value={clubId} onChange={setClub} />
         </Section>
       )}
       {club && !club.isPrivate && (
@@ -167,7 +148,7 @@ function EventEditor({ event, original, clubId: givenClubId }: Props): ReactNode
           render={({ field }) => (
             <Segments
               label="Visibility"
-              options={{ public: 'Public', club: 'Club only' }}
+              options={VISIBILITY_WORDS}
               value={field.value ?? 'public'}
               onChange={field.onChange}
             />
@@ -180,18 +161,17 @@ function EventEditor({ event, original, clubId: givenClubId }: Props): ReactNode
           : 'Anyone can find this event on the map.'}
         {event ? ' Those who are going are told of the change.' : club && ' The club is told when you save.'}
       </Text>
-    </Screen>
+    </FormScreen>
   );
 }
 
 export function EventEditorScreen(): ReactNode {
   const { id, copyOf, clubId } = useLocalSearchParams<{ id?: string; copyOf?: string; clubId?: string }>();
   const sourceId = id ?? copyOf;
-  const event = useQuery(queries.events.get.queryOptions({ input: sourceId ? { id: sourceId } : skipToken }));
   return sourceId ? (
-    <QueryScreen title={id ? 'Edit event' : 'New event'} query={event}>
+    <Latest title={id ? 'Edit event' : 'New event'} load={() => driver.api.events.get({ id: sourceId })}>
       {(data) => (id ? <EventEditor event={data} /> : <EventEditor original={data} />)}
-    </QueryScreen>
+    </Latest>
   ) : (
     <EventEditor clubId={clubId} />
   );

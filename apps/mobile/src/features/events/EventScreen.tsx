@@ -157,6 +157,7 @@ function EventBody({ event }: { event: EventView }): ReactNode {
       <Section>
         <Row
           icon="clock-outline"
+          isWhole
           title={describeEventTime(event)}
           trailing={
             <IconButton
@@ -168,6 +169,7 @@ function EventBody({ event }: { event: EventView }): ReactNode {
         />
         <Row
           icon="map-marker"
+          isWhole
           title={event.placeName}
           subtitle={plan ? describeRoute(plan.route, units) : undefined}
         />

@@ -1,8 +1,20 @@
-import { toApiError } from '@convoy/client';
-import { EventDetails, type EventView, NamedPoint, type RoutePlan } from '@convoy/contract';
-import { DAY_MS, fromWallClock, parseTimeOfDay, toWallClock } from '@convoy/core';
+import { type Club, EventDetails, type EventView, NamedPoint, type RoutePlan } from '@convoy/contract';
+import { DAY_MS, fromWallClock, parseTimeOfDay, toWallClock, type Units } from '@convoy/core';
 import { z } from 'zod';
-import { deviceTimeZone, type WallClock } from '@/ui';
+import { driver } from '@/driver';
+import { nameOf } from '@/features/navigation/RouteKeeping';
+import { describeRoute } from '@/features/navigation/RoutePlanner';
+import {
+  describeWallClock,
+  deviceTimeZone,
+  type EditedField,
+  type EditedFields,
+  readWallClock,
+  refuse,
+  type Saving,
+  type WallClock,
+} from '@/ui';
+import { EVENT_WORDS } from './EventRow';
 
 const WEEK_MS = 7 * DAY_MS;
 
@@ -13,38 +25,110 @@ export const EventForm = EventDetails.pick({
   visibility: true,
   clubId: true,
 }).extend({
-  place: NamedPoint.nullable().refine((place) => place !== null, 'Pick a place from the results'),
+  place: NamedPoint.nullable().refine(
+    (place): place is NamedPoint => place !== null,
+    'Pick a place from the results',
+  ),
   plan: z.custom<RoutePlan | null>(),
   startsAt: z.custom<WallClock>(),
   endsAt: z.custom<WallClock>(),
 });
 
-/** A fault that the form finds is shown as the server's would be, beside its field. */
-export function refuse(field: string, message: string): never {
-  throw toApiError(400, { code: 'BAD_REQUEST', message, fields: { [field]: message } });
+export type EventValues = z.input<typeof EventForm>;
+type CheckedEvent = z.output<typeof EventForm>;
+
+export const VISIBILITY_WORDS = { public: 'Public', club: 'Club only' };
+
+const clockField = (label: string): EditedField<WallClock> => ({
+  label,
+  identify: toFaceTs,
+  describe: describeWallClock,
+});
+
+export function eventFields(clubs: Club[], units: Units): EditedFields<EventValues> {
+  return {
+    title: { label: 'Title' },
+    type: { label: 'Type', describe: (type) => EVENT_WORDS[type] },
+    startsAt: clockField('Start'),
+    endsAt: clockField('End'),
+    place: { label: 'Place', describe: (place) => place?.name ?? '' },
+    plan: {
+      label: 'Route',
+      identify: (plan) => plan && [nameOf(plan), plan.stops.map(({ name }) => name), plan.route.polyline],
+      describe: (plan) => (plan ? `${nameOf(plan)} · ${describeRoute(plan.route, units)}` : 'No route'),
+    },
+    description: { label: 'Description' },
+    clubId: {
+      label: 'Club',
+      describe: (clubId) =>
+        clubId ? (clubs.find(({ id }) => id === clubId)?.name ?? 'Another club') : 'No club',
+    },
+    visibility: { label: 'Visibility', describe: (visibility = 'public') => VISIBILITY_WORDS[visibility] },
+  };
 }
 
-export function defaultsOf(event: EventView | undefined, clubId: string | null): z.input<typeof EventForm> {
+export function blankEvent(clubId: string | null): EventValues {
   const day = toWallClock(Date.now() + DAY_MS, deviceTimeZone()).day;
-  if (!event)
-    return {
-      title: '',
-      type: 'meet',
-      description: '',
-      visibility: 'public',
-      clubId,
-      place: null,
-      plan: null,
-      startsAt: { day, time: '09:00' },
-      endsAt: { day, time: '12:00' },
-    };
+  return {
+    title: '',
+    type: 'meet',
+    description: '',
+    visibility: 'public',
+    clubId,
+    place: null,
+    plan: null,
+    startsAt: { day, time: '09:00' },
+    endsAt: { day, time: '12:00' },
+  };
+}
+
+export function valuesOf(event: EventView): EventValues {
+  const { title, type, description, visibility, clubId, plan } = event;
   const clockAt = (at: string): WallClock => toWallClock(Date.parse(at), event.timeZone);
   return {
-    ...event,
+    ...{ title, type, description, visibility, clubId, plan },
     place: { name: event.placeName, lat: event.lat, lon: event.lon },
     startsAt: clockAt(event.startsAt),
     endsAt: clockAt(event.endsAt),
   };
+}
+
+function instantOf(field: 'startsAt' | 'endsAt', clock: WallClock, timeZone: string): string {
+  const ts = readWallClock(clock, timeZone);
+  return typeof ts === 'string' ? refuse(field, ts) : new Date(ts).toISOString();
+}
+
+const venueOf = ({ name, lat, lon }: NamedPoint): Pick<EventDetails, 'placeName' | 'lat' | 'lon'> => ({
+  placeName: name,
+  lat,
+  lon,
+});
+
+export async function createEvent(
+  { place, startsAt, endsAt, ...details }: CheckedEvent,
+  { id }: Saving,
+): Promise<EventView> {
+  const { timeZone } = await driver.api.events.timeZoneAt(place);
+  return driver.api.events.create({
+    ...{ id, ...details, ...venueOf(place) },
+    startsAt: instantOf('startsAt', startsAt, timeZone),
+    endsAt: instantOf('endsAt', endsAt, timeZone),
+  });
+}
+
+export async function updateEvent(
+  { place, ...changes }: Partial<CheckedEvent>,
+  latest: EventView,
+): Promise<EventView> {
+  const { id, version } = latest;
+  const { timeZone } = place ? await driver.api.events.timeZoneAt(place) : latest;
+  // In another zone the same times on the clock are other instants.
+  const { startsAt, endsAt } = timeZone === latest.timeZone ? changes : { ...valuesOf(latest), ...changes };
+  return driver.api.events.edit({
+    ...{ id, version, ...changes, ...(place && venueOf(place)) },
+    startsAt: startsAt && instantOf('startsAt', startsAt, timeZone),
+    endsAt: endsAt && instantOf('endsAt', endsAt, timeZone),
+  });
 }
 
 /** For sums on what clocks show, which a change of clocks must not shift. Null while the time is half typed. */
@@ -64,8 +148,8 @@ export function lengthMsOf(start: WallClock, end: WallClock): number | null {
 }
 
 /** The same event on its next weekday that is still to come. */
-export function repeatOf(event: EventView): z.input<typeof EventForm> {
-  const { startsAt, endsAt, ...rest } = defaultsOf(event, null);
+export function repeatOf(event: EventView): EventValues {
+  const { startsAt, endsAt, ...rest } = valuesOf(event);
   const byMs = WEEK_MS * Math.max(1, Math.ceil((Date.now() - Date.parse(event.startsAt)) / WEEK_MS));
   return { ...rest, startsAt: later(startsAt, byMs) ?? startsAt, endsAt: later(endsAt, byMs) ?? endsAt };
 }

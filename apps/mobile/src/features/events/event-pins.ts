@@ -19,8 +19,11 @@ export function toArea([west, south, east, north]: Bounds): EventArea {
   return { ...sides, south: Math.max(-90, down(south)), north: Math.min(90, up(north)) };
 }
 
-function weekdayOf({ startsAt, timeZone }: EventCard): string {
-  return new Date(startsAt).toLocaleDateString('en', { timeZone, weekday: 'short' });
+/** The map spans two weeks, so a weekday alone names more than one day. */
+function dayOf({ startsAt, timeZone }: EventCard): string {
+  const spell = (part: Intl.DateTimeFormatOptions): string =>
+    new Date(startsAt).toLocaleDateString('en', { timeZone, ...part });
+  return `${spell({ weekday: 'short' })}\n${spell({ day: 'numeric' })}`;
 }
 
 interface EventPins {
@@ -64,8 +67,8 @@ export function useEventPins(events: EventCard[] | undefined, zoom: number): Eve
             : pinFeature(
                 { lat, lon, name: properties.event.title },
                 {
-                  mark: weekdayOf(properties.event),
-                  radius: 19,
+                  mark: dayOf(properties.event),
+                  radius: 21,
                   eventId: properties.event.id,
                 },
               ),

@@ -1,31 +1,35 @@
 import { KeptFile, StoredPost, StoredValue } from '@convoy/client';
 import { countCharacters, MAX_CAPTION_CHARACTERS, MAX_POST_PHOTOS, PostDetails } from '@convoy/contract';
-import { skipToken, useMutation, useQuery } from '@tanstack/react-query';
+import type { Units } from '@convoy/core';
+import { skipToken, useQuery } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useMemo } from 'react';
+import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { queries, useUser } from '@/data';
 import { driver } from '@/driver';
 import { ClubPicker, useOwnClubs } from '@/features/clubs/ClubRow';
-import { CarPicker } from '@/features/garage/CarPlate';
+import { CarPicker, useCarsOf } from '@/features/garage/CarPlate';
 import { MediaTray, useIsPicking } from '@/features/media/MediaTray';
 import { dropKeptFiles } from '@/features/media/uploads';
 import { useOutboxItems } from '@/features/outbox/OutboxStatus';
 import {
   attempt,
-  Button,
   CheckRow,
   confirm,
+  FieldError,
+  FormScreen,
   goBack,
   IconButton,
   Input,
   isRefused,
+  Latest,
   Notice,
   Panel,
-  QueryScreen,
   QueryView,
-  Screen,
+  refuse,
   Section,
+  useSchemaForm,
 } from '@/ui';
 import { DriveTrace } from './DriveTrace';
 
@@ -42,29 +46,48 @@ export async function discardPostDraft(userId: string): Promise<void> {
   await storedDraftOf(userId).remove();
 }
 
-function Composer({
-  initial,
-  onChange,
-  onPost,
-  onDiscard,
-}: {
+const HIDDEN_ENDS: Record<Units, string> = {
+  km: 'About a kilometre is hidden at each end, and so is your speed.',
+  mi: 'About half a mile is hidden at each end, and so is your speed.',
+};
+
+/** A list that has not loaded says nothing either way. */
+const isGone = (id: string | null | undefined, own: { id: string }[] | undefined): boolean =>
+  Boolean(id && own?.every((each) => each.id !== id));
+
+interface Props {
   initial: PostDraft;
   onChange: (draft: PostDraft) => void;
-  onPost: (draft: PostDraft) => Promise<void>;
+  onPost: (draft: PostDraft, id: string) => Promise<void>;
+  onPosted: () => void;
   onDiscard: () => Promise<void>;
-}): ReactNode {
-  const { homePlace } = useUser();
-  const clubs = useOwnClubs() ?? [];
-  const [draft, setDraft] = useState(initial);
-  const { caption, files, carId, clubId, driveId, isLocal } = draft;
+}
+
+function Composer({ initial, onChange, onPost, onPosted, onDiscard }: Props): ReactNode {
+  const { id: userId, homePlace, units } = useUser();
+  const [clubs, cars] = [useOwnClubs(), useCarsOf(userId).data?.items];
+  const form = useSchemaForm(
+    PostDraft,
+    initial,
+    async (draft, { id }) => {
+      if (isGone(draft.clubId, clubs))
+        refuse('clubId', 'Choose another club, or none. With none, anyone can see this post.');
+      if (isGone(draft.carId, cars)) refuse('carId', 'Choose another car, or none.');
+      await onPost(draft, id);
+    },
+    { onSaved: onPosted },
+  );
+  const { errors } = form.formState;
+  const { caption, files, carId, clubId, driveId, isLocal } = PostDraft.parse(
+    useWatch({ control: form.control }),
+  );
   const drive = useQuery(
     queries.posts.previewDrive.queryOptions({ input: driveId ? { id: driveId } : skipToken }),
   );
-  const change = (changes: Partial<PostDraft>): void => {
-    setDraft({ ...draft, ...changes });
-    onChange({ ...draft, ...changes });
+  const change: typeof form.change = (name, value) => {
+    form.change(name, value);
+    onChange(PostDraft.parse(form.getValues()));
   };
-  const post = useMutation({ mutationFn: () => onPost(draft) });
   const captionError = PostDetails.shape.caption.safeParse(caption).error?.issues[0]?.message;
   const isEmpty = !caption.trim() && files.length === 0 && !driveId;
   const isPicking = useIsPicking();
@@ -74,7 +97,7 @@ function Composer({
     goBack();
   };
   return (
-    <Screen
+    <FormScreen
       title="New post"
       actions={
         !isEmpty &&
@@ -86,16 +109,10 @@ function Composer({
           />
         )
       }
-      footer={
-        <Button
-          label="Post"
-          isDisabled={
-            isEmpty || isPicking || post.isSuccess || captionError !== undefined || isRefused(drive.error)
-          }
-          isBusy={post.isPending}
-          onPress={() => post.mutate()}
-        />
-      }
+      form={form}
+      action="Post"
+      isGuarded={false}
+      isDisabled={isEmpty || isPicking || captionError !== undefined || isRefused(drive.error)}
     >
       {driveId && (
         <>
@@ -108,8 +125,8 @@ function Composer({
           </QueryView>
           <Notice
             icon="eye-off-outline"
-            message="About a kilometre is hidden at each end, and so is your speed."
-            action={{ label: 'Remove', onPress: () => change({ driveId: null }) }}
+            message={HIDDEN_ENDS[units]}
+            action={{ label: 'Remove', onPress: () => change('driveId', null) }}
           />
         </>
       )}
@@ -119,18 +136,18 @@ function Composer({
         value={caption}
         error={captionError}
         hint={`${countCharacters(caption)} / ${MAX_CAPTION_CHARACTERS.toLocaleString('en')}. Your draft is kept if you leave.`}
-        onChangeText={(text) => change({ caption: text })}
+        onChangeText={(text) => change('caption', text)}
       />
       <MediaTray<KeptFile>
         items={files}
         limit={MAX_POST_PHOTOS}
         allowsClip
-        onChange={(next) => change({ files: next })}
+        onChange={(next) => change('files', next)}
       />
       <Section>
-        <CarPicker value={carId} onChange={(id) => change({ carId: id })} />
-        {(clubs.length > 0 || clubId) && (
-          <ClubPicker clubs={clubs} value={clubId} onChange={(id) => change({ clubId: id })} />
+        <CarPicker value={carId} onChange={(id) => change('carId', id)} />
+        {Boolean(clubId || clubs?.length) && (
+          <ClubPicker clubs={clubs} value={clubId} onChange={(id) => change('clubId', id)} />
         )}
         {homePlace && (
           <CheckRow
@@ -138,11 +155,12 @@ function Composer({
             title={`Show to drivers near ${homePlace}`}
             subtitle="By your home area, never by GPS."
             isOn={isLocal}
-            onChange={(isOn) => change({ isLocal: isOn })}
+            onChange={(isOn) => change('isLocal', isOn)}
           />
         )}
       </Section>
-    </Screen>
+      <FieldError>{errors.clubId?.message ?? errors.carId?.message}</FieldError>
+    </FormScreen>
   );
 }
 
@@ -157,28 +175,19 @@ export function ComposerScreen(): ReactNode {
   const user = useUser();
   const stored = useMemo(() => storedDraftOf(user.id), [user.id]);
   const refused = useOutboxItems('post').find(({ id }) => id === draftId);
-  const saved = useQuery({
-    queryKey: ['post-draft'],
-    queryFn: () => stored.read(),
-    gcTime: 0,
-    staleTime: Infinity,
-    meta: { isSaved: false },
-  });
-  const post = async ({ files, ...details }: PostDraft): Promise<void> => {
+  const post = async ({ files, ...details }: PostDraft, id: string): Promise<void> => {
     await driver.outbox.add({
-      id: refused?.id ?? driver.ports.randomUuid(),
+      id: refused?.id ?? id,
       kind: 'post',
       post: details,
       files: files.map((file) => ({ ...file, mediaId: undefined })),
     });
     if (!refused) await stored.remove();
-    if (clubId) goBack();
-    else router.dismissTo('/');
   };
   const keep = ({ files, ...details }: PostDraft): Promise<void> =>
     refused ? driver.outbox.add({ ...refused, post: details, files }) : stored.write({ ...details, files });
   return (
-    <QueryScreen title="New post" query={saved}>
+    <Latest title="New post" load={() => stored.read()}>
       {(draft) => (
         <Composer
           // After a reload the outbox can be read later than the draft.
@@ -195,9 +204,10 @@ export function ComposerScreen(): ReactNode {
           }
           onChange={(next) => attempt(keep(next))}
           onPost={post}
+          onPosted={clubId ? goBack : () => router.dismissTo('/')}
           onDiscard={() => (refused ? driver.outbox.discard(refused.id) : discardPostDraft(user.id))}
         />
       )}
-    </QueryScreen>
+    </Latest>
   );
 }

@@ -1,28 +1,26 @@
+import { isApiError } from '@convoy/client';
 import { type Car, CarDetails, MAX_CAR_PHOTOS, MAX_CAR_TAGS } from '@convoy/contract';
-import { skipToken, useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
-import { type ReactNode, useEffect, useState } from 'react';
+import type { ReactNode } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { z } from 'zod';
-import { queries, refresh } from '@/data';
+import { queries, refresh, useUser } from '@/data';
 import { driver } from '@/driver';
 import { MediaTray, useIsPicking } from '@/features/media/MediaTray';
-import { dropKeptFiles, type TrayItem, uploadAll } from '@/features/media/uploads';
+import { dropKeptFiles, TRAY_FIELD, type TrayItem, uploadAll } from '@/features/media/uploads';
 import {
   Button,
   confirm,
+  type EditedFields,
   Field,
-  FormFailure,
+  FormScreen,
   goBack,
-  hasUnsavedWork,
+  Latest,
   layout,
-  ProgressBar,
-  QueryScreen,
-  Screen,
   Segments,
-  useDiscardGuard,
-  useSchemaForm,
+  useEditForm,
 } from '@/ui';
 import { CAR_PHOTO_ASPECT, ROLE_WORDS } from './CarPlate';
 import { suggestMakes } from './makes';
@@ -43,13 +41,20 @@ const CarForm = CarDetails.omit({ mediaIds: true }).extend({
   photos: z.custom<TrayItem[]>(),
 });
 
-const reload = (): Promise<void> => refresh(queries.garage.key(), queries.posts.key());
+type CarValues = z.input<typeof CarForm>;
 
-function CarEditor({ car }: { car?: Car }): ReactNode {
-  const [id] = useState(() => car?.id ?? driver.ports.randomUuid());
-  const [uploadedFraction, setUploadedFraction] = useState(0);
-  const isPicking = useIsPicking();
-  const defaults = {
+const FIELDS: EditedFields<CarValues> = {
+  photos: TRAY_FIELD,
+  make: { label: 'Make' },
+  model: { label: 'Model' },
+  year: { label: 'Year' },
+  nickname: { label: 'Nickname' },
+  role: { label: 'Role', describe: (role = 'daily') => ROLE_WORDS[role] },
+  tags: { label: 'Tags' },
+};
+
+function valuesOf(car: Car | undefined): CarValues {
+  return {
     make: car?.make ?? '',
     model: car?.model ?? '',
     year: String(car?.year ?? ''),
@@ -58,21 +63,47 @@ function CarEditor({ car }: { car?: Car }): ReactNode {
     tags: car?.tags.join(', ') ?? '',
     photos: car?.photos ?? [],
   };
-  const form = useSchemaForm(CarForm, defaults, async ({ photos, ...details }) => {
-    const mediaIds = await uploadAll(photos, CAR_PHOTO_ASPECT, setUploadedFraction);
-    await driver.api.garage[car ? 'update' : 'create']({ ...details, id, mediaIds });
-    await reload();
-    goBack();
+}
+
+const reload = (): Promise<void> => refresh(queries.garage.key(), queries.posts.key());
+
+function CarEditor({ car }: { car?: Car }): ReactNode {
+  const { garage } = driver.api;
+  const { isPremium } = useUser();
+  const isPicking = useIsPicking();
+  const form = useEditForm({
+    schema: CarForm,
+    fields: FIELDS,
+    stored: car,
+    valuesOf,
+    load: ({ id }) => garage.get({ id }),
+    create: async ({ photos, ...details }, saving) =>
+      garage.create({
+        ...details,
+        id: saving.id,
+        mediaIds: await uploadAll(photos, CAR_PHOTO_ASPECT, saving),
+      }),
+    update: async ({ photos, ...changes }, { id, version }, saving) =>
+      garage.edit({
+        ...changes,
+        id,
+        version,
+        mediaIds: photos && (await uploadAll(photos, CAR_PHOTO_ASPECT, saving)),
+      }),
+    refresh: reload,
+    release: ({ photos = [] }) => dropKeptFiles(photos),
+    onSaved: goBack,
+    notSaved: 'Your car was not saved',
+    href: `/garage/${car?.id ?? 'new'}`,
   });
-  const { control, formState, getValues } = form;
-  useEffect(() => () => void dropKeptFiles(getValues('photos')), [getValues]);
+  const { control } = form;
   const remove = useMutation({
-    mutationFn: () => driver.api.garage.delete({ id }),
+    mutationFn: (id: string) => garage.delete({ id }),
     onSuccess: () => (router.dismissTo('/me'), reload()),
   });
-  useDiscardGuard(hasUnsavedWork(form) && remove.isIdle);
+  const needsPremium = !car && !isPremium && isApiError(form.failure) && form.failure.status === 403;
   const make = useWatch({ control, name: 'make' });
-  const askToDelete = async (): Promise<void> => {
+  const askToDelete = async (id: string): Promise<void> => {
     if (
       await confirm({
         title: 'Delete this car?',
@@ -81,25 +112,16 @@ function CarEditor({ car }: { car?: Car }): ReactNode {
         isDestructive: true,
       })
     )
-      remove.mutate();
+      remove.mutate(id);
   };
   return (
-    <Screen
+    <FormScreen
       title={car ? 'Edit car' : 'Add a car'}
-      footer={
-        <>
-          <FormFailure form={form} />
-          {formState.isSubmitting && uploadedFraction > 0 && (
-            <ProgressBar label="Upload" fraction={uploadedFraction} />
-          )}
-          <Button
-            label="Save car"
-            isDisabled={isPicking}
-            isBusy={formState.isSubmitting}
-            onPress={form.submit}
-          />
-        </>
-      }
+      form={form}
+      action="Save car"
+      isDisabled={isPicking}
+      isGuarded={remove.isIdle || remove.isError}
+      remedy={needsPremium ? { label: 'Premium', onPress: () => router.push('/premium') } : undefined}
     >
       <Controller
         control={control}
@@ -117,12 +139,7 @@ function CarEditor({ car }: { car?: Car }): ReactNode {
       {suggestMakes(make).length > 0 && (
         <View style={layout.wrap}>
           {suggestMakes(make).map((name) => (
-            <Button
-              key={name}
-              kind="secondary"
-              label={name}
-              onPress={() => form.setValue('make', name, { shouldValidate: true, shouldDirty: true })}
-            />
+            <Button key={name} kind="secondary" label={name} onPress={() => form.change('make', name)} />
           ))}
         </View>
       )}
@@ -153,23 +170,20 @@ function CarEditor({ car }: { car?: Car }): ReactNode {
           kind="danger"
           label="Delete car"
           isBusy={remove.isPending}
-          onPress={() => void askToDelete()}
+          onPress={() => void askToDelete(car.id)}
         />
       )}
-    </Screen>
+    </FormScreen>
   );
 }
 
 export function CarEditorScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const car = useQuery(
-    queries.garage.get.queryOptions({ input: id === 'new' ? skipToken : { id }, gcTime: 0 }),
-  );
   return id === 'new' ? (
     <CarEditor />
   ) : (
-    <QueryScreen title="Edit car" query={car}>
-      {(data) => <CarEditor car={data} />}
-    </QueryScreen>
+    <Latest title="Edit car" load={() => driver.api.garage.get({ id })}>
+      {(car) => <CarEditor car={car} />}
+    </Latest>
   );
 }

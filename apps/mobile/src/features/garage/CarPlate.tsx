@@ -66,13 +66,15 @@ export function CarPicker({
   value: string | null | undefined;
   onChange: (carId: string | null) => void;
 }): ReactNode {
-  const cars = useCarsOf(useUser().id).data?.items ?? [];
+  const { data, isError } = useCarsOf(useUser().id);
+  const notLoaded = isError ? 'Your garage has not loaded' : 'Loading your garage';
   return (
     <Picker
       label="Car"
       icon="car-side"
-      none={cars.length > 0 ? 'No car chosen' : 'No car in your garage'}
-      options={cars.map((car) => ({ id: car.id, name: carName(car) }))}
+      none={!data ? notLoaded : data.items.length > 0 ? 'No car chosen' : 'No car in your garage'}
+      unlisted={data ? 'A car that is no longer in your garage' : 'The car that you chose'}
+      options={(data?.items ?? []).map((car) => ({ id: car.id, name: carName(car) }))}
       {...{ value, onChange }}
     />
   );

@@ -60,6 +60,7 @@ export function CropSheet({ file, aspect, onChoose, onClose }: Props): ReactNode
       </View>
       <View style={layout.row}>
         <IconButton
+          isRepeatable
           icon={`arrow-${back}`}
           label={`Move the frame ${back}`}
           onPress={() => moveTo(focus - NUDGE)}
@@ -68,6 +69,7 @@ export function CropSheet({ file, aspect, onChoose, onClose }: Props): ReactNode
           Drag the frame
         </Text>
         <IconButton
+          isRepeatable
           icon={`arrow-${forth}`}
           label={`Move the frame ${forth}`}
           onPress={() => moveTo(focus + NUDGE)}

@@ -9,7 +9,7 @@ import { OverPhotoButton } from './OverPhotoButton';
 import { KeptPhoto, Photo } from './Photo';
 import { dropKeptFiles, isKeptFile, type PickedFile, type TrayItem } from './uploads';
 
-const PICKING = { mutationKey: ['pick-media'] };
+export const PICKING = { mutationKey: ['pick-media'] };
 const TILE_HEIGHT = 150;
 
 /** Compressing a clip takes a while, and whatever is saved meanwhile would go without it. */
@@ -102,9 +102,7 @@ export function MediaTray<Item extends TrayItem>({
           aspect={aspect}
           onClose={() => setCropped(null)}
           onChoose={(focus) => {
-            onChange(
-              items.map((item) => (item === cropped ? { ...cropped, focus, mediaId: undefined } : item)),
-            );
+            onChange(items.map((item) => (item === cropped ? { ...cropped, focus } : item)));
             setCropped(null);
           }}
         />

@@ -24,10 +24,12 @@ export const CourseSchema = z
 export function CourseField({
   value,
   error,
+  onType,
   onChange,
 }: {
   value: CourseDraft;
   error?: string;
+  onType?: (text: string) => void;
   onChange: (course: CourseDraft) => void;
 }): ReactNode {
   const { destination, plan } = value;
@@ -38,6 +40,7 @@ export function CourseField({
           label="Destination"
           value={destination}
           error={error}
+          onType={onType}
           onChange={(place) => onChange({ destination: place, plan: null })}
         />
       )}
@@ -70,6 +73,7 @@ export function PlanField({
           subtitle={
             plan
               ? [
+                  plan.name && `To ${plan.destination.name}`,
                   describeRoute(plan.route, units),
                   plural(plan.stops.length, 'stop'),
                   caveatOf(plan.route, units),

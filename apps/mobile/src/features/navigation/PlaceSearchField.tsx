@@ -69,6 +69,8 @@ interface SearchProps {
   isForTowns?: boolean;
   /** Where room is short: recents and results show only while it is open, which a tap on the field asks for. */
   compact?: { isOpen: boolean; open: () => void; close: () => void };
+  /** For a form in which the place is optional, and which must not take a typed name for none. */
+  onType?: (text: string) => void;
   onChoose: (place: NamedPoint) => void;
 }
 
@@ -79,9 +81,14 @@ export function PlaceSearch({
   near,
   isForTowns,
   compact,
+  onType,
   onChoose,
 }: SearchProps): ReactNode {
-  const [text, setText] = useState('');
+  const [text, showText] = useState('');
+  const setText = (typed: string): void => {
+    showText(typed);
+    onType?.(typed);
+  };
   const q = useDebounced(text.trim());
   const nearby = useNearby();
   const { lat, lon } = near ?? nearby ?? {};

@@ -1,17 +1,18 @@
-import { describeError } from '@convoy/client';
-import { MAX_ROUTE_NAME_CHARACTERS, type RoutePlan } from '@convoy/contract';
+import { MAX_ROUTE_NAME_CHARACTERS, RouteName, type RoutePlan } from '@convoy/contract';
 import { decodePolyline, distanceM, toGpx } from '@convoy/core';
-import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { z } from 'zod';
 import { queries, refresh } from '@/data';
+import { driver } from '@/driver';
 import { saveDocument } from '@/platform/documents';
-import { attempt, Button, Input, layout, Sheet, toast } from '@/ui';
+import { attempt, Button, Field, FormSheet, layout, toast, useSchemaForm } from '@/ui';
 
 const isLoop = ({ start, destination }: RoutePlan): boolean => distanceM(start, destination) < 1;
 
 export function nameOf(plan: RoutePlan): string {
-  const { start, stops, destination } = plan;
+  const { name, start, stops, destination } = plan;
+  if (name) return name;
   const trackName = plan.isTrack && /^Start of (.+)/.exec(start.name)?.[1];
   if (trackName) return trackName;
   return isLoop(plan)
@@ -19,18 +20,47 @@ export function nameOf(plan: RoutePlan): string {
     : `${start.name} to ${destination.name}`;
 }
 
-/** Keeps a plan for another day, in the account or as a GPX file. */
-export function RouteKeeping({ plan }: { plan: RoutePlan }): ReactNode {
-  const [name, setName] = useState<string | null>(null);
-  const save = useMutation(
-    queries.savedRoutes.save.mutationOptions({
-      onSuccess() {
-        setName(null);
-        toast('Route saved');
-        return refresh(queries.savedRoutes.key());
-      },
-    }),
+const Naming = z.object({ name: RouteName });
+
+interface Props {
+  plan: RoutePlan;
+  onSaved: (name: string) => void;
+}
+
+function SaveSheet({
+  plan,
+  name,
+  onSaved,
+  onClose,
+}: Props & { name: string; onClose: () => void }): ReactNode {
+  const form = useSchemaForm(
+    Naming,
+    { name },
+    async (naming, { id }) => {
+      await driver.api.savedRoutes.save({ id, ...naming, plan });
+      toast('Route saved');
+      await refresh(queries.savedRoutes.key());
+      return naming.name;
+    },
+    { onSaved: (saved) => (onClose(), onSaved(saved)), notSaved: 'Your route was not saved' },
   );
+  return (
+    <FormSheet title="Save the route" form={form} action="Save route" onClose={onClose}>
+      <Field
+        control={form.control}
+        name="name"
+        label="Route name"
+        autoFocus
+        selectTextOnFocus
+        onSubmitEditing={form.submit}
+      />
+    </FormSheet>
+  );
+}
+
+/** Keeps a plan for another day, in the account or as a GPX file. */
+export function RouteKeeping({ plan, onSaved }: Props): ReactNode {
+  const [isNaming, setNaming] = useState(false);
   const shortName = nameOf(plan).slice(0, MAX_ROUTE_NAME_CHARACTERS);
   const exportGpx = (): void => {
     const places = [plan.start, ...plan.stops, ...(isLoop(plan) ? [] : [plan.destination])];
@@ -44,7 +74,7 @@ export function RouteKeeping({ plan }: { plan: RoutePlan }): ReactNode {
         icon="content-save-outline"
         label="Save"
         style={styles.grow}
-        onPress={() => setName(shortName)}
+        onPress={() => setNaming(true)}
       />
       <Button
         kind="secondary"
@@ -53,21 +83,7 @@ export function RouteKeeping({ plan }: { plan: RoutePlan }): ReactNode {
         style={styles.grow}
         onPress={exportGpx}
       />
-      <Sheet title="Save the route" isOpen={name !== null} onClose={() => setName(null)}>
-        <Input
-          label="Route name"
-          autoFocus
-          selectTextOnFocus
-          value={name ?? ''}
-          error={save.error ? describeError(save.error) : undefined}
-          onChangeText={setName}
-        />
-        <Button
-          label="Save route"
-          isBusy={save.isPending}
-          onPress={() => save.mutate({ name: name ?? '', plan })}
-        />
-      </Sheet>
+      {isNaming && <SaveSheet {...{ plan, onSaved }} name={shortName} onClose={() => setNaming(false)} />}
     </View>
   );
 }

@@ -30,6 +30,7 @@ import {
   ActionSheet,
   Button,
   CheckRow,
+  confirm,
   HAIRLINE,
   IconButton,
   layout,
@@ -56,6 +57,12 @@ interface Props {
 }
 
 const OPTIONS = { isLoop: 'Make it a loop', avoidMotorways: 'Avoid motorways', avoidTolls: 'Avoid tolls' };
+const REPLACING = {
+  title: 'Replace your planned stops?',
+  action: 'Replace',
+  cancel: 'Keep my stops',
+  isDestructive: true,
+};
 const CLEAR_OF_BUTTON = { top: 28, right: 72, bottom: 40, left: 56 };
 const ON_THE_WAY = { fuel: 'Fuel on the way', cafe: 'Coffee on the way' };
 
@@ -76,6 +83,8 @@ export function RoutePlanner({ plan: given, destination, onDone, onClose }: Prop
   const [opened] = useState(() => toDraft(given, destination));
   // A pin leaves the view where its owner put it.
   const [{ draft, keepsView }, setEdit] = useState({ draft: opened, keepsView: false });
+  /** A draft that can be had again, from a file, the saved routes or the form behind. */
+  const [replaceable, setReplaceable] = useState(given ? null : opened);
   const [mode, setMode] = useState<'list' | 'map' | 'search'>('list');
   const [sheet, setSheet] = useState<'fuel' | 'cafe' | 'leave' | null>(null);
   const { points, fixedRoute, isTrack } = draft;
@@ -104,6 +113,11 @@ export function RoutePlanner({ plan: given, destination, onDone, onClose }: Prop
   }, [route, outline, points]);
 
   const setDraft = (next: PlanDraft): void => setEdit({ draft: next, keepsView: false });
+  const replace = async (next: PlanDraft): Promise<void> => {
+    if (draft !== replaceable && points.length > 0 && !(await confirm(REPLACING))) return;
+    setDraft(next);
+    setReplaceable(next);
+  };
   const stopSearching = (): void => {
     Keyboard.dismiss();
     setMode('list');
@@ -120,7 +134,7 @@ export function RoutePlanner({ plan: given, destination, onDone, onClose }: Prop
   };
   const close = (): void => {
     if (mode !== 'list') stopSearching();
-    else if (draft !== opened && outline) setSheet('leave');
+    else if (draft !== opened && points.length > 0) setSheet('leave');
     else onClose();
   };
   const caveat = route && caveatOf(route, units);
@@ -198,13 +212,25 @@ export function RoutePlanner({ plan: given, destination, onDone, onClose }: Prop
                         key={option}
                         title={OPTIONS[option]}
                         isOn={draft[option]}
-                        onChange={(isOn) => setDraft({ ...draft, [option]: isOn, fixedRoute: null })}
+                        onChange={(isOn) =>
+                          setDraft({
+                            ...draft,
+                            [option]: isOn,
+                            fixedRoute: null,
+                            ...(option === 'isLoop' && { name: undefined }),
+                          })
+                        }
                       />
                     ))}
                   </Section>
                 )}
-                {plan && <RouteKeeping plan={plan} />}
-                <RouteSources onDraft={setDraft} />
+                {plan && (
+                  <RouteKeeping
+                    plan={plan}
+                    onSaved={(name) => setEdit({ draft: { ...draft, name }, keepsView: true })}
+                  />
+                )}
+                <RouteSources onDraft={(next) => void replace(next)} />
               </>
             )}
           </ScrollView>

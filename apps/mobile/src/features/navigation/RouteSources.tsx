@@ -1,18 +1,18 @@
-import { draftOfTrack, type PlanDraft, toApiError, toDraft } from '@convoy/client';
+import { draftOfTrack, type PlanDraft, readUploadReply, toDraft } from '@convoy/client';
 import { API_PREFIX, MAX_STOPS, RouteFile } from '@convoy/contract';
 import { decodePolyline, encodePolyline, formatDistance, pathLengthM, thinPath } from '@convoy/core';
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { authorization, queries, refresh, serverUrlOf, useUnits } from '@/data';
+import { authorization, serverUrlOf, useUnits } from '@/data';
 import { driver } from '@/driver';
 import { uploadDocument } from '@/platform/documents';
-import { Button, EmptyState, IconButton, layout, plural, QueryView, Row, Sheet } from '@/ui';
+import { Button, layout, plural, Row, Sheet } from '@/ui';
+import { SavedRouteList } from './SavedRouteList';
 
 async function chooseRouteFile(): Promise<RouteFile | null> {
   const reply = await uploadDocument(serverUrlOf(`${API_PREFIX}/routes/import`), authorization());
-  if (reply && reply.status !== 200) throw toApiError(reply.status, JSON.parse(reply.body));
-  return reply && RouteFile.parse(JSON.parse(reply.body));
+  return reply && readUploadReply(reply, RouteFile);
 }
 
 async function draftFromLine(
@@ -32,18 +32,11 @@ export function RouteSources({ onDraft }: { onDraft: (draft: PlanDraft) => void 
   const units = useUnits();
   const [file, setFile] = useState<RouteFile | null>(null);
   const [isListing, setListing] = useState(false);
-  const [deletingId, setDeletingId] = useState<string | null>(null);
-  const saved = useQuery(
-    queries.savedRoutes.list.queryOptions({ input: { limit: 100 }, enabled: isListing }),
-  );
   const load = useMutation({
     mutationFn: (make: () => Promise<PlanDraft | null>) => make(),
     onMutate: () => (setFile(null), setListing(false)),
     onSuccess: (draft) => draft && onDraft(draft),
   });
-  const forget = useMutation(
-    queries.savedRoutes.delete.mutationOptions({ onSuccess: () => refresh(queries.savedRoutes.key()) }),
-  );
   const importFile = async (): Promise<PlanDraft | null> => {
     const chosen = await chooseRouteFile();
     const [line, another] = chosen?.lines ?? [];
@@ -95,43 +88,10 @@ export function RouteSources({ onDraft }: { onDraft: (draft: PlanDraft) => void 
           />
         )}
       </Sheet>
-      <Sheet title="Saved routes" body="rows" isOpen={isListing} onClose={() => setListing(false)}>
-        <QueryView query={saved}>
-          {({ items }) =>
-            items.length === 0 ? (
-              <EmptyState
-                icon="bookmark-outline"
-                title="None yet"
-                message="Plan a route and tap Save to keep it for another day."
-              />
-            ) : (
-              items.map(({ id, name, distanceM: lengthM }) => (
-                <Row
-                  key={id}
-                  title={name}
-                  subtitle={formatDistance(lengthM, units)}
-                  trailing={
-                    id === deletingId ? (
-                      <Button
-                        kind="danger"
-                        label="Delete"
-                        isBusy={forget.isPending}
-                        onPress={() => forget.mutate({ id })}
-                      />
-                    ) : (
-                      <IconButton
-                        icon="delete-outline"
-                        label={`Delete ${name}`}
-                        onPress={() => setDeletingId(id)}
-                      />
-                    )
-                  }
-                  onPress={() => load.mutate(async () => toDraft(await driver.api.savedRoutes.get({ id })))}
-                />
-              ))
-            )
-          }
-        </QueryView>
+      <Sheet title="Saved routes" body="list" isOpen={isListing} onClose={() => setListing(false)}>
+        <SavedRouteList
+          onChoose={(id) => load.mutate(async () => toDraft(await driver.api.savedRoutes.get({ id })))}
+        />
       </Sheet>
     </View>
   );

@@ -1,34 +1,58 @@
+import type { User } from '@convoy/contract';
 import type { ReactNode } from 'react';
-import { queries, refresh } from '@/data';
+import { useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 import { driver } from '@/driver';
 import { HomeAreaFields } from '@/features/account/HomeAreaFields';
 import { HandleField } from '@/features/account/fields';
-import { useIdentityForm } from '@/features/account/identity-form';
-import { Button, FormFailure, goBack, hasUnsavedWork, Screen, Text, useDiscardGuard } from '@/ui';
-import { AvatarEditor } from './AvatarEditor';
+import { AVATAR_ASPECT, useIdentityForm } from '@/features/account/identity-form';
+import { useIsPicking } from '@/features/media/MediaTray';
+import { KeptPhoto } from '@/features/media/Photo';
+import { PhotoButtons } from '@/features/media/PhotoButtons';
+import { isKeptFile } from '@/features/media/uploads';
+import { Avatar, FormScreen, goBack, Latest, layout, Text } from '@/ui';
 
-async function reloadSelf(): Promise<void> {
-  await Promise.all([driver.session.refreshUser(), refresh(queries.people.key(), queries.posts.key())]);
-}
+const AVATAR_SIZE = 76;
 
-export function EditProfileScreen(): ReactNode {
-  const form = useIdentityForm(async (changes) => {
-    await driver.session.updateUser(changes);
-    await reloadSelf();
-    goBack();
+function ProfileEditor({ user }: { user: User }): ReactNode {
+  const form = useIdentityForm(user, {
+    onSaved: goBack,
+    notSaved: 'Your profile was not saved',
+    href: '/settings/profile',
   });
-  useDiscardGuard(hasUnsavedWork(form));
+  const avatar = useWatch({ control: form.control, name: 'avatar' });
   return (
-    <Screen
-      title="Edit profile"
-      footer={<Button label="Save" isBusy={form.formState.isSubmitting} onPress={form.submit} />}
-    >
-      <AvatarEditor onChanged={reloadSelf} />
+    <FormScreen title="Edit profile" form={form} action="Save" isDisabled={useIsPicking()}>
+      <View style={layout.wrap}>
+        {isKeptFile(avatar) ? (
+          <KeptPhoto file={avatar} focus={avatar.focus} style={styles.avatar} />
+        ) : (
+          <Avatar person={{ ...user, avatarUrl: avatar }} size={AVATAR_SIZE} />
+        )}
+        <PhotoButtons
+          value={avatar}
+          aspect={AVATAR_ASPECT}
+          words={{ pick: 'Change photo', remove: 'Remove photo' }}
+          cropsAtOnce
+          onChange={(photo) => form.change('avatar', photo)}
+        />
+      </View>
       <HandleField control={form.control} name="handle" />
       <Text variant="headlineSmall">Home area</Text>
       <Text muted>It sets your Local feed, and only you can see it.</Text>
       <HomeAreaFields form={form} />
-      <FormFailure form={form} />
-    </Screen>
+    </FormScreen>
   );
 }
+
+export function EditProfileScreen(): ReactNode {
+  return (
+    <Latest title="Edit profile" load={() => driver.api.account.get()}>
+      {(user) => <ProfileEditor user={user} />}
+    </Latest>
+  );
+}
+
+const styles = StyleSheet.create({
+  avatar: { width: AVATAR_SIZE, height: AVATAR_SIZE, borderRadius: AVATAR_SIZE / 2 },
+});

@@ -4,20 +4,7 @@ import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 import { z } from 'zod';
 import { driver } from '@/driver';
-import {
-  Button,
-  CheckRow,
-  Field,
-  FieldError,
-  FormFailure,
-  goBack,
-  hasUnsavedWork,
-  Screen,
-  Section,
-  toast,
-  useDiscardGuard,
-  useSchemaForm,
-} from '@/ui';
+import { CheckRow, Field, FieldError, FormScreen, goBack, Section, toast, useSchemaForm } from '@/ui';
 
 const REASONS = [
   'Spam',
@@ -34,22 +21,25 @@ const ReportForm = z.object({
 
 export function ReportScreen(): ReactNode {
   const { kind, targetId } = useLocalSearchParams<{ kind: ReportKind; targetId: string }>();
-  const form = useSchemaForm(ReportForm, { reason: '', details: '' }, async ({ reason, details }) => {
-    await driver.api.reports.create({ kind, targetId, reason: details ? `${reason}: ${details}` : reason });
-    toast('Reported. A moderator will look at it.');
-    goBack();
-  });
-  const hasDetails = Boolean(form.formState.dirtyFields.details);
-  useDiscardGuard(hasUnsavedWork(form) && hasDetails);
+  const form = useSchemaForm(
+    ReportForm,
+    { reason: '', details: '' },
+    async ({ reason, details }) => {
+      await driver.api.reports.create({ kind, targetId, reason: details ? `${reason}: ${details}` : reason });
+      toast('Reported. A moderator will look at it.');
+    },
+    {
+      onSaved: goBack,
+      notSaved: 'Your report was not sent',
+      href: `/report?kind=${kind}&targetId=${targetId}`,
+    },
+  );
   return (
-    <Screen
+    <FormScreen
       title="Report"
-      footer={
-        <>
-          <FormFailure form={form} />
-          <Button label="Send report" isBusy={form.formState.isSubmitting} onPress={form.submit} />
-        </>
-      }
+      form={form}
+      action="Send report"
+      isGuarded={Boolean(form.formState.dirtyFields.details)}
     >
       <Controller
         control={form.control}
@@ -78,6 +68,6 @@ export function ReportScreen(): ReactNode {
         hint="Optional. Nobody is told who sent a report."
         multiline
       />
-    </Screen>
+    </FormScreen>
   );
 }

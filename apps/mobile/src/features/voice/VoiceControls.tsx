@@ -99,7 +99,7 @@ export function MuteKey(): ReactNode {
   );
 }
 
-export function MusicModeRow(): ReactNode {
+export function MusicModeRow({ onNeedsPremium }: { onNeedsPremium: () => void }): ReactNode {
   const { isPremium } = useUser();
   const isOn = useStore(driver.voice.state, (state) => state.isMusicMode);
   const subtitle = isPremium
@@ -110,9 +110,7 @@ export function MusicModeRow(): ReactNode {
       icon="music"
       title="Music mode"
       {...{ subtitle, isOn }}
-      onChange={(next) =>
-        isPremium || !next ? driver.voice.setMusicMode(next) : toast('Music mode comes with Premium.')
-      }
+      onChange={(next) => (isPremium || !next ? driver.voice.setMusicMode(next) : onNeedsPremium())}
     />
   );
 }

@@ -16,6 +16,11 @@ export default defineWalk({
     'POST /auth/delete-account': { allowed: 'anyone', input: wrongCode, allowedStatus: 400 },
     'POST /auth/verify-email': { allowed: 'signed in', input: wrongCode, allowedStatus: 400 },
     'POST /auth/password': { allowed: 'signed in', input: () => ({ password, currentPassword: password }) },
+    'POST /auth/email': {
+      allowed: 'signed in',
+      input: () => ({ ...wrongCode(), currentPassword: password }),
+      allowedStatus: 400,
+    },
     'POST /auth/sign-out': { allowed: 'signed in', changesScene: true },
     'GET /me': { allowed: 'signed in' },
     'GET /me/export': { allowed: 'signed in' },

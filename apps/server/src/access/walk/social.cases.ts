@@ -110,6 +110,7 @@ export default defineWalk({
     'POST /cars': any(() => NEW_CAR),
     'GET /cars/{id}': on('car', UNBLOCKED),
     'PUT /cars/{id}': on('car', OWNER, NEW_CAR),
+    'PATCH /cars/{id}': on('car', OWNER, { year: 1995 }),
     'DELETE /cars/{id}': on('car', OWNER),
 
     'GET /feed': any(),
@@ -167,6 +168,7 @@ export default defineWalk({
     'GET /events/{id}/ics': on('event', UNBLOCKED_MEMBERS),
     'GET /events/{id}/rsvps': on('event', UNBLOCKED_MEMBERS),
     'PUT /events/{id}/rsvp': on('event', UNBLOCKED_MEMBERS, ON),
+    'PATCH /events/{id}': on('event', STAFF, { title: 'Renamed' }),
     'PUT /events/{id}': on('event', STAFF, ({ ids }) => newEvent({ clubId: ids.club })),
 
     'GET /clubs': any(),
@@ -179,6 +181,7 @@ export default defineWalk({
       ]),
     ),
     'PUT /clubs/{id}': on('club', STAFF, { name: 'Renamed', isPrivate: true }),
+    'PATCH /clubs/{id}': on('club', STAFF, { name: 'Renamed' }),
     'POST /clubs/{id}/invite-code': on('club', STAFF),
     'POST /clubs/{id}/convoy-invites': on('club', OWNER, ({ ids }) => ({ convoyId: ids.convoy })),
     'POST /clubs/{id}/convoys/{convoyId}/end': {

@@ -4,10 +4,12 @@ import { levelForXp } from '@convoy/core';
 import { eq, sql } from 'drizzle-orm';
 import type { z } from 'zod';
 import { onlyRow, violates } from '../../database/queries';
+import { requireLatest, versionOf } from '../../edits/versions';
 import type { PostalTables } from '../../geo/postal/postal-tables';
 import { conflict, invalid, notFound } from '../../runtime/errors';
 import { Hook } from '../../runtime/hook';
 import type { Infrastructure } from '../../infrastructure';
+import { lockUser } from './people';
 import type { Sessions } from './sessions';
 import { oneTimeCodes, UNIQUE_EMAIL, UNIQUE_HANDLE, type UserRow, users } from '../../tables/account';
 
@@ -20,7 +22,13 @@ const NO_HOME = { homePostal: null, homePlace: null, homeLat: null, homeLon: nul
 
 /** The contract's `User` drops the columns that it does not name. */
 export function toUser(row: UserRow): z.input<typeof User> {
-  return { ...row, level: levelForXp(row.xp), isEmailVerified: row.emailVerifiedAt !== null };
+  const home = [row.homeCountry, row.homePostal, row.homePlace, row.homeLat, row.homeLon];
+  return {
+    ...row,
+    level: levelForXp(row.xp),
+    isEmailVerified: row.emailVerifiedAt !== null,
+    version: versionOf([row.handle, row.avatarUrl, home, row.timeZone, row.units, row.defaultVisibility]),
+  };
 }
 
 /** Stands in until the owner chooses one. */
@@ -77,12 +85,16 @@ export class Accounts {
   }
 
   async update(userId: string, changes: AccountChanges): Promise<UserRow> {
-    const user = await this.get(userId);
-    const { handle, timeZone = user.timeZone, units, defaultVisibility } = changes;
-    const home = await this.resolveHome(user, changes);
+    const { database } = this.deps;
+    const home = await this.resolveHome(await this.get(userId), changes);
     try {
-      const chosenHandle = handle ? { handle, hasChosenHandle: true } : {};
-      return await this.write(userId, { timeZone, units, defaultVisibility, ...chosenHandle, ...home });
+      return await database.transaction(async () => {
+        const user = await lockUser(database, userId);
+        requireLatest(changes, toUser(user));
+        const { handle, timeZone = user.timeZone, units, defaultVisibility } = changes;
+        const chosenHandle = handle ? { handle, hasChosenHandle: true, isOnboarded: true } : {};
+        return this.write(userId, { timeZone, units, defaultVisibility, ...chosenHandle, ...home });
+      });
     } catch (error) {
       throw violates(error, UNIQUE_HANDLE) ? conflict('That handle is taken', 'handle') : error;
     }

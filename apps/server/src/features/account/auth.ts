@@ -1,6 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from '@convoy/core';
 import { hash, verify } from '@node-rs/argon2';
-import { invalid, notAllowed, unauthenticated } from '../../runtime/errors';
+import { conflict, invalid, notAllowed, unauthenticated } from '../../runtime/errors';
 import type { Infrastructure } from '../../infrastructure';
 import type { Allowance, Limit } from '../../throttle/throttle';
 import type { Accounts } from './accounts';
@@ -14,7 +14,7 @@ const MAILS_PER_ADDRESS: Limit = { name: 'mails-per-address', max: 1000, windowM
 const WRONG_GUESSES_PER_ADDRESS: Limit = { name: 'guesses-per-address', max: 300, windowMs: 15 * MINUTE_MS };
 const WRONG_PASSWORDS_PER_EMAIL: Limit = { name: 'passwords-per-email', max: 10, windowMs: 15 * MINUTE_MS };
 
-interface Dependencies extends Pick<Infrastructure, 'database' | 'clock' | 'throttle'> {
+interface Dependencies extends Pick<Infrastructure, 'database' | 'clock' | 'mailer' | 'throttle'> {
   accounts: Accounts;
   sessions: Sessions;
   codes: OneTimeCodes;
@@ -99,13 +99,8 @@ export class Auth {
     currentPassword: string,
     address: string,
   ): Promise<void> {
-    const { database, accounts, sessions, throttle } = this.deps;
-    const user = await accounts.get(caller.userId);
-    await throttle.guess(passwordGuesses(user.email, address), async () => {
-      if (user.passwordHash && !(await verify(user.passwordHash, currentPassword))) {
-        throw invalid('That is not your current password', 'currentPassword');
-      }
-    });
+    const { database, accounts, sessions } = this.deps;
+    const user = await this.requirePassword(caller, currentPassword, address);
     const passwordHash = await hash(password);
     await database.transaction(async () => {
       await accounts.write(user.id, { passwordHash, needsPassword: false });
@@ -113,9 +108,44 @@ export class Auth {
     });
   }
 
-  private redeem(email: string, code: string, address: string): Promise<void> {
+  async changeEmail(
+    caller: Caller,
+    { email, code, currentPassword = '' }: { email: string; code: string; currentPassword?: string },
+    address: string,
+  ): Promise<void> {
+    const { accounts, clock, mailer } = this.deps;
+    const user = await this.requirePassword(caller, currentPassword, address);
+    if (user.email === email && user.emailVerifiedAt) return;
+    if (user.email !== email && (await accounts.findByEmail(email)))
+      throw conflict('Another account has this email', 'email');
+    await this.redeem(email, code, address);
+    await accounts.write(user.id, { email, emailVerifiedAt: clock.now() });
+    // An address that was never verified may be a stranger's.
+    if (!user.emailVerifiedAt) return;
+    // The old mailbox may be closed, which must not undo the change. The mailer logs a failure.
+    mailer
+      .send({
+        to: user.email,
+        subject: 'Your Car Convoy Social account has a new email address',
+        text: `@${user.handle} no longer signs in with this address. If you did not change it, tell whoever runs your club’s server.`,
+      })
+      .catch(() => {});
+  }
+
+  private async requirePassword({ userId }: Caller, password: string, address: string): Promise<UserRow> {
+    const user = await this.deps.accounts.get(userId);
+    await this.deps.throttle.guess(passwordGuesses(user.email, address), async () => {
+      if (user.passwordHash && !(await verify(user.passwordHash, password)))
+        throw invalid('That is not your current password', 'currentPassword');
+    });
+    return user;
+  }
+
+  /** Whoever reads an address's mail could reset its password, so a code also lifts its lockout. */
+  private async redeem(email: string, code: string, address: string): Promise<void> {
     const { throttle, codes } = this.deps;
-    return throttle.guess([[WRONG_GUESSES_PER_ADDRESS, address]], () => codes.redeem(email, code));
+    await throttle.guess([[WRONG_GUESSES_PER_ADDRESS, address]], () => codes.redeem(email, code));
+    await throttle.restore([WRONG_PASSWORDS_PER_EMAIL, email]);
   }
 
   private async beginSession(user: UserRow): Promise<Token> {

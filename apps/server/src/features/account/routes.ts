@@ -26,6 +26,9 @@ export const authRoutes = {
   changePassword: signedIn.auth.changePassword.handler(({ input, context: { services, caller, address } }) =>
     services.auth.changePassword(caller, input.password, input.currentPassword ?? '', address),
   ),
+  changeEmail: signedIn.auth.changeEmail.handler(({ input, context: { services, caller, address } }) =>
+    services.auth.changeEmail(caller, input, address),
+  ),
   signOut: signedIn.auth.signOut.handler(({ context: { services, caller } }) =>
     services.sessions.end(caller.sessionId),
   ),

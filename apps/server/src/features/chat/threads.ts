@@ -68,16 +68,12 @@ export class Threads {
   constructor(private readonly deps: Dependencies) {
     const { database, clock, accounts, clubs, clubMembership, convoyHooks } = deps;
     const { db } = database;
+    // Whoever makes a convoy or a club chooses its id. One that is already a thread's must fail, or they would join it.
     const open = (id: string, kind: 'convoy' | 'club'): Promise<unknown> =>
-      db.insert(threads).values({ id, kind, lastMessageAt: clock.now() }).onConflictDoNothing();
+      db.insert(threads).values({ id, kind, lastMessageAt: clock.now() });
 
-    // A convoy's maker chooses its id, which is refused here if it is already a thread's.
-    convoyHooks.created.add(({ convoy }) =>
-      db.insert(threads).values({ id: convoy.id, kind: 'convoy', lastMessageAt: clock.now() }),
-    );
-    convoyHooks.joined.add(({ convoy, userId }) =>
-      open(convoy.id, 'convoy').then(() => this.add(convoy.id, userId)),
-    );
+    convoyHooks.created.add(({ convoy }) => open(convoy.id, 'convoy'));
+    convoyHooks.joined.add(({ convoy, userId }) => this.add(convoy.id, userId));
     convoyHooks.left.add(({ convoy, userId, wasRemoved }) =>
       wasRemoved ? this.drop(convoy.id, userId) : this.closeFor(convoy.id, userId),
     );

@@ -1,5 +1,5 @@
-import { randomBytes } from 'node:crypto';
-import { type Club, type ClubDetails, Id, type Page, type PageQuery } from '@convoy/contract';
+import { randomBytes, randomUUID } from 'node:crypto';
+import { type Based, type Club, type ClubDetails, Id, type Page, type PageQuery } from '@convoy/contract';
 import { DAY_MS } from '@convoy/core';
 import { and, desc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
@@ -11,8 +11,9 @@ import {
 } from '../../access/clubs';
 import { requireMaySeePerson } from '../../access/people';
 import { escapeLike, onlyRow } from '../../database/queries';
+import { requireLatest, versionOf, withChanges } from '../../edits/versions';
 import type { Devices } from '../../live/devices';
-import { invalid, notFound } from '../../runtime/errors';
+import { conflict, invalid, notFound } from '../../runtime/errors';
 import { Hook } from '../../runtime/hook';
 import type { Infrastructure } from '../../infrastructure';
 import type { Limit } from '../../throttle/throttle';
@@ -33,6 +34,10 @@ interface Dependencies extends Pick<Infrastructure, 'database' | 'clock' | 'thro
 export type ClubView = z.input<typeof Club>;
 
 const newInviteCode = (): string => randomBytes(12).toString('base64url');
+
+function withVersion<Row extends ClubRow>(club: Row): Row & { version: string } {
+  return { ...club, version: versionOf([club.name, club.description, club.isPrivate, club.bannerUrl]) };
+}
 
 /** Clubs themselves; who is in them is `ClubMembership`'s. */
 export class Clubs {
@@ -75,17 +80,22 @@ export class Clubs {
     );
   }
 
-  async create(ownerId: string, details: ClubDetails): Promise<ClubView> {
+  async create(
+    ownerId: string,
+    { id: clubId = randomUUID(), ...details }: ClubDetails & { id?: string },
+  ): Promise<ClubView> {
     const { database, clock, throttle } = this.deps;
     await throttle.spend([CLUBS_PER_ACCOUNT, ownerId]);
     return database.transaction(async () => {
       const createdAt = clock.now();
-      const { id: clubId } = onlyRow(
-        await database.db
-          .insert(clubs)
-          .values({ name: details.name, memberCount: 1, inviteCode: newInviteCode(), createdAt })
-          .returning(),
-      );
+      const { rowCount } = await database.db
+        .insert(clubs)
+        .values({ id: clubId, name: details.name, memberCount: 1, inviteCode: newInviteCode(), createdAt })
+        .onConflictDoNothing();
+      if (rowCount === 0) {
+        if ((await this.get(ownerId, clubId)).ownerId !== ownerId) throw conflict('That already exists');
+        return this.update(ownerId, clubId, details);
+      }
       await database.db.insert(clubMembers).values({
         clubId,
         userId: ownerId,
@@ -99,14 +109,13 @@ export class Clubs {
     });
   }
 
-  update(
-    userId: string,
-    id: string,
-    { name, description, isPrivate, bannerId }: ClubDetails,
-  ): Promise<ClubView> {
+  update(userId: string, id: string, changes: Partial<ClubDetails> & Based): Promise<ClubView> {
     const { database, media } = this.deps;
     return this.change(id, async (before) => {
       await requireClubAdmin(database, userId, id);
+      requireLatest(changes, withVersion(before));
+      const { name, description, isPrivate } = withChanges(before, changes);
+      const { bannerId } = changes;
       const owner = { kind: 'club', id } as const;
       const banner =
         bannerId === undefined
@@ -195,7 +204,7 @@ export class Clubs {
       .limit(limit);
     return rows.map((club) => {
       const role = club.status === 'active' ? club.role : null;
-      return { ...club, role, ...clubFieldsHiddenFrom(role, club.isPrivate) };
+      return { ...withVersion(club), role, ...clubFieldsHiddenFrom(role, club.isPrivate) };
     });
   }
 }

@@ -19,6 +19,9 @@ export const clubRoutes = {
   update: route.update.handler(({ input, context: { services, caller } }) =>
     services.clubs.update(caller.userId, input.id, input),
   ),
+  edit: route.edit.handler(({ input, context: { services, caller } }) =>
+    services.clubs.update(caller.userId, input.id, input),
+  ),
   delete: route.delete.handler(({ input, context: { services, caller } }) =>
     services.clubs.delete(caller.userId, input.id),
   ),

@@ -15,12 +15,14 @@ import { requireMaySeeClubContent, runsEvent } from '../../access/clubs';
 import { isEventShownTo } from '../../access/events';
 import { maySeePerson } from '../../access/people';
 import { pageByTime } from '../../database/paging';
+import { versionOf } from '../../edits/versions';
 import { notAllowed } from '../../runtime/errors';
 import type { Infrastructure } from '../../infrastructure';
 import { personColumns } from '../account/people';
 import { users } from '../../tables/account';
 import { clubs } from '../../tables/clubs';
 import { findConvoyTo } from './event-convoy';
+import { detailsOf } from './event-details';
 import { type EventRow, events, rsvps } from '../../tables/events';
 
 type Card = z.input<typeof EventCard>;
@@ -86,7 +88,11 @@ export class EventLists {
       .leftJoin(clubs, eq(clubs.id, events.clubId))
       .where(and(eq(events.id, id), isEventShownTo(viewerId)));
     if (!event) throw notAllowed('you cannot see this event, or it was deleted');
-    return { ...event, convoy: await findConvoyTo(database, id, viewerId) };
+    return {
+      ...event,
+      version: versionOf(detailsOf(event)),
+      convoy: await findConvoyTo(database, id, viewerId),
+    };
   }
 
   async going(viewerId: string, id: string, query: PageQuery): Promise<Page<Person>> {

@@ -1,15 +1,17 @@
 import { isDeepStrictEqual } from 'node:util';
-import { checkEventTimes, type EventDetails, type EventView } from '@convoy/contract';
+import { type Based, checkEventTimes, type EventDetails, type EventView } from '@convoy/contract';
 import { HOUR_MS } from '@convoy/core';
 import timeZoneAt from '@photostructure/tz-lookup';
 import { and, eq } from 'drizzle-orm';
 import type { z } from 'zod';
 import { requireMayPutEventIn } from '../../access/events';
 import { onlyRow } from '../../database/queries';
+import { requireLatest, withChanges } from '../../edits/versions';
 import { conflict, invalid, notAllowed } from '../../runtime/errors';
 import type { Infrastructure } from '../../infrastructure';
 import type { Limit } from '../../throttle/throttle';
 import type { Clubs } from '../clubs/clubs';
+import { detailsOf } from './event-details';
 import type { EventLists } from './event-lists';
 import type { EventNotices } from './event-notices';
 import type { EventGuests } from './guests';
@@ -49,12 +51,13 @@ export class Events {
     });
   }
 
-  async update(userId: string, id: string, details: EventDetails): Promise<View> {
+  async update(userId: string, id: string, changes: Partial<EventDetails> & Based): Promise<View> {
     const { database, clock, throttle, eventGuests, eventNotices } = this.deps;
     await throttle.spend([EVENT_CHANGES_PER_ACCOUNT, userId]);
     return this.change(userId, id, async (before) => {
       requireChangeable(before);
-      const columns = await this.check(userId, details, before);
+      requireLatest(changes, before);
+      const columns = await this.check(userId, withChanges(detailsOf(before), changes), before);
       if (isDeepStrictEqual({ ...before, ...columns }, before)) return;
       const event = onlyRow(
         await database.db

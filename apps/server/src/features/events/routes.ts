@@ -30,6 +30,9 @@ export const eventRoutes = {
   update: route.update.handler(({ input, context: { services, caller } }) =>
     services.events.update(caller.userId, input.id, input),
   ),
+  edit: route.edit.handler(({ input, context: { services, caller } }) =>
+    services.events.update(caller.userId, input.id, input),
+  ),
   cancel: route.cancel.handler(({ input, context: { services, caller } }) =>
     services.events.cancel(caller.userId, input.id),
   ),

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { type Car, type CarDetails, FREE_CAR_LIMIT } from '@convoy/contract';
+import { type Based, type Car, type CarDetails, FREE_CAR_LIMIT } from '@convoy/contract';
 import { and, eq, ne, type SQL } from 'drizzle-orm';
 import type { z } from 'zod';
 import { requireMaySeePerson } from '../../access/people';
 import type { Database } from '../../database/database';
+import { requireLatest, versionOf, withChanges } from '../../edits/versions';
 import { notAllowed, notFound } from '../../runtime/errors';
 import type { Infrastructure } from '../../infrastructure';
 import type { DataExport } from '../account/data-export';
@@ -20,6 +21,7 @@ interface Dependencies extends Pick<Infrastructure, 'database' | 'clock'> {
 }
 
 type CarView = z.input<typeof Car>;
+type CarColumns = Omit<CarDetails, 'mediaIds'>;
 
 export const carLabelColumns = {
   id: cars.id,
@@ -34,7 +36,7 @@ export async function requireOwnCar({ db }: Database, userId: string, carId: str
     throw notAllowed('that car is not in your garage');
 }
 
-function columnsOf({ make, model, year, nickname, role, tags }: CarDetails): Omit<CarDetails, 'mediaIds'> {
+function columnsOf({ make, model, year, nickname, role, tags }: CarColumns): CarColumns {
   const distinctTags = tags.filter(
     (tag, index) => tags.findIndex((other) => other.toLowerCase() === tag.toLowerCase()) === index,
   );
@@ -79,12 +81,19 @@ export class Garage {
     });
   }
 
-  update(userId: string, id: string, details: CarDetails): Promise<CarView> {
+  update(userId: string, id: string, changes: Partial<CarDetails> & Based): Promise<CarView> {
     const { database, media } = this.deps;
+    const { mediaIds } = changes;
     return database.transaction(async () => {
+      await lockUser(database, userId);
       await requireOwnCar(database, userId, id);
-      await database.db.update(cars).set(columnsOf(details)).where(eq(cars.id, id));
-      await media.claim({ userId, owner: { kind: 'car', id }, mediaIds: details.mediaIds, audience: null });
+      const before = await this.get(userId, id);
+      requireLatest(changes, before);
+      await database.db
+        .update(cars)
+        .set(columnsOf(withChanges(before, changes)))
+        .where(eq(cars.id, id));
+      if (mediaIds) await media.claim({ userId, owner: { kind: 'car', id }, mediaIds, audience: null });
       return this.get(userId, id);
     });
   }
@@ -114,6 +123,7 @@ export class Garage {
       ...car,
       photos: photosOf(car.id),
       photoUrls: photosOf(car.id).map(({ url }) => url),
+      version: versionOf([car, photosOf(car.id)]),
     }));
   }
 }

@@ -16,6 +16,9 @@ export const garageRoutes = {
   update: route.update.handler(({ input, context: { services, caller } }) =>
     services.garage.update(caller.userId, input.id, input),
   ),
+  edit: route.edit.handler(({ input, context: { services, caller } }) =>
+    services.garage.update(caller.userId, input.id, input),
+  ),
   delete: route.delete.handler(({ input, context: { services, caller } }) =>
     services.garage.delete(caller.userId, input.id),
   ),

@@ -10,7 +10,7 @@ export const savedRouteRoutes = {
     services.savedRoutes.get(caller.userId, input.id),
   ),
   save: route.save.handler(({ input, context: { services, caller } }) =>
-    services.savedRoutes.save(caller.userId, input.name, input.plan),
+    services.savedRoutes.save(caller.userId, input),
   ),
   delete: route.delete.handler(({ input, context: { services, caller } }) =>
     services.savedRoutes.delete(caller.userId, input.id),

@@ -1,8 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import type { Page, PageQuery, RoutePlan, SavedRoute } from '@convoy/contract';
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, eq, ne, type SQL } from 'drizzle-orm';
 import type { z } from 'zod';
 import { pageByTime } from '../../database/paging';
-import { onlyRow } from '../../database/queries';
 import { conflict, notAllowed } from '../../runtime/errors';
 import type { Infrastructure } from '../../infrastructure';
 import { savedRoutes } from '../../tables/navigation';
@@ -36,15 +36,25 @@ export class SavedRoutes {
   async get(userId: string, id: string): Promise<RoutePlan> {
     const [row] = await this.deps.database.db.select().from(savedRoutes).where(ownRoute(userId, id));
     if (!row) throw notAllowed('that route is not yours');
-    return row.plan;
+    return { ...row.plan, name: row.name };
   }
 
-  async save(userId: string, name: string, plan: RoutePlan): Promise<z.input<typeof SavedRoute>> {
+  async save(
+    userId: string,
+    { id = randomUUID(), name, plan }: { id?: string; name: string; plan: RoutePlan },
+  ): Promise<z.input<typeof SavedRoute>> {
     const { database, clock } = this.deps;
-    if ((await database.db.$count(savedRoutes, eq(savedRoutes.userId, userId))) >= MAX_SAVED_ROUTES)
+    const others = and(eq(savedRoutes.userId, userId), ne(savedRoutes.id, id));
+    if ((await database.db.$count(savedRoutes, others)) >= MAX_SAVED_ROUTES)
       throw conflict(`You have ${MAX_SAVED_ROUTES} saved routes. Delete one to save another.`);
-    const values = { userId, name, plan, distanceM: plan.route.distanceM, createdAt: clock.now() };
-    return onlyRow(await database.db.insert(savedRoutes).values(values).returning(cardColumns));
+    const details = { name, plan: { ...plan, name }, distanceM: plan.route.distanceM };
+    const [saved] = await database.db
+      .insert(savedRoutes)
+      .values({ ...details, id, userId, createdAt: clock.now() })
+      .onConflictDoUpdate({ target: savedRoutes.id, set: details, setWhere: eq(savedRoutes.userId, userId) })
+      .returning(cardColumns);
+    if (!saved) throw conflict('That already exists');
+    return saved;
   }
 
   async delete(userId: string, id: string): Promise<void> {

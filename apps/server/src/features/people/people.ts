@@ -12,11 +12,12 @@ import { and, desc, eq, inArray, ne, or, sql, type SQL } from 'drizzle-orm';
 import { maySeeAuthor, maySeePerson, requireMaySeePerson } from '../../access/people';
 import { pageByTime } from '../../database/paging';
 import { escapeLike, onlyRow } from '../../database/queries';
+import { requireLatest } from '../../edits/versions';
 import { invalid } from '../../runtime/errors';
 import type { Infrastructure } from '../../infrastructure';
 import type { Limit } from '../../throttle/throttle';
 import type { AccessVersions } from '../account/access-versions';
-import type { Accounts } from '../account/accounts';
+import { type Accounts, toUser } from '../account/accounts';
 import { lockUser, personColumns } from '../account/people';
 import { users } from '../../tables/account';
 import { clubMembers } from '../../tables/clubs';
@@ -188,10 +189,10 @@ export class People {
     return pager.toPage(rows, (row) => [row.at, row.id]);
   }
 
-  setAvatar(userId: string, mediaId: string | null): Promise<void> {
+  setAvatar(userId: string, mediaId: string | null, version?: string): Promise<void> {
     const { database, media, accounts } = this.deps;
     return database.transaction(async () => {
-      await lockUser(database, userId);
+      requireLatest({ version }, toUser(await lockUser(database, userId)));
       const [photo] = await media.claim({
         userId,
         owner: { kind: 'avatar', id: userId },

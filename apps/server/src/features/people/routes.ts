@@ -26,6 +26,6 @@ export const peopleRoutes = {
     services.people.blocked(caller.userId, input),
   ),
   setAvatar: route.setAvatar.handler(({ input, context: { services, caller } }) =>
-    services.people.setAvatar(caller.userId, input.mediaId),
+    services.people.setAvatar(caller.userId, input.mediaId, input.version),
   ),
 };

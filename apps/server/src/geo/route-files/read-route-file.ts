@@ -45,7 +45,7 @@ function decodeXml(bytes: Uint8Array): string {
     return decoder.decode(bytes).trimStart();
   } catch {
     throw new RouteFileError(
-      head.includes('<')
+      /^\s*</.test(new TextDecoder(decoder.encoding).decode(bytes.subarray(0, 200)))
         ? `The file is not valid ${decoder.encoding.toUpperCase()}. Export it again as UTF-8.`
         : NOT_A_ROUTE,
     );

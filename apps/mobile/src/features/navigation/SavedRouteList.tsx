@@ -1,0 +1,51 @@
+import { formatDistance } from '@convoy/core';
+import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { byCursor, type Cursor, queries, refresh, useUnits } from '@/data';
+import { confirm, EmptyState, IconButton, PagedList, Row } from '@/ui';
+
+const ROUTES_PER_PAGE = 50;
+
+export function SavedRouteList({ onChoose }: { onChoose: (id: string) => void }): ReactNode {
+  const units = useUnits();
+  const saved = useInfiniteQuery(
+    queries.savedRoutes.list.infiniteOptions({
+      ...byCursor,
+      input: (cursor: Cursor) => ({ cursor, limit: ROUTES_PER_PAGE }),
+    }),
+  );
+  const forget = useMutation(
+    queries.savedRoutes.delete.mutationOptions({ onSuccess: () => refresh(queries.savedRoutes.key()) }),
+  );
+  const askToDelete = async (id: string, name: string): Promise<void> => {
+    if (await confirm({ title: `Delete ${name}?`, action: 'Delete', isDestructive: true }))
+      forget.mutate({ id });
+  };
+  return (
+    <PagedList
+      query={saved}
+      keyOf={({ id }) => id}
+      empty={
+        <EmptyState
+          icon="bookmark-outline"
+          title="None yet"
+          message="Plan a route and tap Save to keep it for another day."
+        />
+      }
+      renderItem={({ item: { id, name, distanceM } }) => (
+        <Row
+          title={name}
+          subtitle={formatDistance(distanceM, units)}
+          trailing={
+            <IconButton
+              icon="delete-outline"
+              label={`Delete ${name}`}
+              onPress={() => void askToDelete(id, name)}
+            />
+          }
+          onPress={() => onChoose(id)}
+        />
+      )}
+    />
+  );
+}
