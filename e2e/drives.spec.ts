@@ -4,7 +4,7 @@ import { ISLAND_PLACES } from '@convoy/sim';
 import { planOf } from '../apps/server/test/plans';
 import { button, expect, test } from './support/fixtures';
 import { drawn } from './support/map';
-import { chooseFiles, choosePlace, driveAlong, rowOf, shown } from './support/scenes';
+import { chooseFiles, choosePlace, doubleTap, driveAlong, rowOf, shown } from './support/scenes';
 
 const { harbour, summit, northTown, southTown, eastTown } = ISLAND_PLACES;
 
@@ -27,7 +27,7 @@ test('acceptance 8: a solo drive of 5.2 km earns 52 XP', async ({ visit }) => {
   await expect(page.getByText('2.6 km')).toBeVisible();
   await driveAlong(visitor, line, 2600, 5200);
   await expect(page.getByText('5.2 km')).toBeVisible();
-  await button(page, 'Stop').click();
+  await doubleTap(page, button(page, 'Stop'));
   await expect(page.getByText('52 / 100 XP')).toBeVisible();
   for (const text of ['5.2 km', '+52 XP']) await expect(shown(page, text)).toBeVisible();
   await expect(page.getByRole('progressbar', { name: 'XP towards the next level' })).toHaveAttribute(

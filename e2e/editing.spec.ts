@@ -2,13 +2,14 @@ import { randomUUID } from 'node:crypto';
 import { DAY_MS, HOUR_MS, toGpx } from '@convoy/core';
 import { ISLAND_PLACES } from '@convoy/sim';
 import { signUp, TEST_PASSWORD } from '../apps/server/test/accounts';
+import { fixesOf, uploadDrive } from '../apps/server/test/drives';
 import { taggedPhoto } from '../apps/server/test/media';
 import { planOf } from '../apps/server/test/plans';
 import { clubOf, NEW_CAR, newEvent, postAs } from '../apps/server/test/social';
 import { button, expect, mailedCodes, serverUrl, test } from './support/fixtures';
 import { drawn } from './support/map';
 import { convoyCommand } from './support/operator';
-import { chooseFiles, choosePlace, photoFile, shown, tab } from './support/scenes';
+import { chooseFiles, choosePlace, doubleTap, photoFile, shown, tab } from './support/scenes';
 
 const field = (page, label) => page.getByRole('textbox', { name: label, exact: true });
 
@@ -36,13 +37,6 @@ async function loseNextReply(page, path) {
     await route.fetch();
     await route.abort();
   });
-}
-
-/** Two taps on one spot, the second landing on whatever is there by then. */
-async function doubleTap(page, target) {
-  await target.hover();
-  const { x, y, width, height } = await target.boundingBox();
-  await page.mouse.dblclick(x + width / 2, y + height / 2, { delay: 50 });
 }
 
 test('editing: a save keeps what another admin changed, and shows what both changed', async ({ visit }) => {
@@ -267,15 +261,18 @@ test('editing: planned stops and a convoy’s name are replaced or dropped only 
   await expect(button(page, /^The oldest/)).toBeVisible();
 });
 
-test('editing: the composer tells the truth offline and of a club since left, and Post acts once', async ({
+test('editing: the composer tells the truth in miles, offline and of a club since left, and Post acts once', async ({
   visit,
 }) => {
   const [owner, user] = await Promise.all([signUp(serverUrl()), signUp(serverUrl())]);
   const { id } = await clubOf(owner, [user], true);
   await user.api.garage.create(NEW_CAR);
+  await user.api.account.update({ units: 'mi' });
+  const drive = await uploadDrive(user, fixesOf(6000, { everyS: 10 }));
   const { page } = await visit('', { user, path: '/terms' });
   await page.route('**/cars', (route) => route.abort());
-  await page.goto(`/posts/new?clubId=${id}`);
+  await page.goto(`/posts/new?clubId=${id}&driveId=${drive.id}`);
+  await expect(page.getByText(/^About half a mile is hidden/)).toBeVisible();
   await field(page, 'Caption').fill('Members only');
   await expect(page.getByText('Your garage has not loaded')).toBeVisible();
   await expect(button(page, /Alpine Drivers/)).toBeVisible();

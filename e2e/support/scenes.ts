@@ -52,6 +52,13 @@ export async function choosePlace(page, label, text, name) {
     .click();
 }
 
+/** Two taps on one spot, the second landing on whatever is there by then. */
+export async function doubleTap(page, target) {
+  await target.hover();
+  const { x, y, width, height } = await target.boundingBox();
+  await page.mouse.dblclick(x + width / 2, y + height / 2, { delay: 50 });
+}
+
 export async function chooseFiles(page, opener, files) {
   const chooser = page.waitForEvent('filechooser');
   await button(page, opener).click();

@@ -80,6 +80,7 @@ describe('a partial update', () => {
   test('is not outdated by a new member or an RSVP', async () => {
     const { owner, guest } = await signUpAll(server, 'owner', 'guest');
     const [club, event] = [await clubOf(owner, [guest]), await owner.api.events.create(newEvent())];
+    expect([club.version, event.version]).toEqual([expect.stringMatching(/./), expect.stringMatching(/./)]);
     await guest.api.events.setRsvp({ id: event.id, isOn: true });
     expect((await owner.api.clubs.get({ id: club.id })).version).toBe(club.version);
     expect((await owner.api.events.get({ id: event.id })).version).toBe(event.version);
@@ -134,6 +135,7 @@ test('a name needs a character that can be seen', async () => {
     await expect(api.clubs.create({ name })).rejects.toMatchObject({
       data: { name: 'Club name is required' },
     });
+  expect((await api.garage.create({ ...NEW_CAR, nickname: '\u200b' })).nickname).toBeNull();
   for (const name of ['🏎️', '峠', 'می\u200cرانیم'])
     expect((await api.clubs.create({ name })).name).toBe(name);
 });

@@ -49,7 +49,10 @@ const MAX_CODE_UNITS_PER_CHARACTER = 16;
 
 export const countCharacters: (text: string) => number = countGraphemes;
 
-/** Trimmed text whose length counts what a reader sees as one character. */
+/** U+2800, the blank Braille pattern, counts as a symbol. */
+const VISIBLE_CHARACTER = /[^\p{White_Space}\p{Cc}\p{Default_Ignorable_Code_Point}\u2800]/u;
+
+/** Trimmed text whose length counts what a reader sees as one character. With nothing to see, it is empty. */
 export function optionalText(label: string, maxCharacters: number): z.ZodString {
   return z
     .string()
@@ -60,16 +63,12 @@ export function optionalText(label: string, maxCharacters: number): z.ZodString 
         text.length <= maxCharacters * MAX_CODE_UNITS_PER_CHARACTER && countCharacters(text) <= maxCharacters,
       `${label} can be at most ${maxCharacters.toLocaleString('en')} characters`,
     )
+    .overwrite((text) => (VISIBLE_CHARACTER.test(text) ? text : ''))
     .meta({ maxLength: maxCharacters });
 }
 
-/** U+2800, the blank Braille pattern, counts as a symbol. */
-const VISIBLE_CHARACTER = /[^\p{White_Space}\p{Cc}\p{Default_Ignorable_Code_Point}\u2800]/u;
-
 export function requiredText(label: string, maxCharacters: number): z.ZodString {
-  return optionalText(label, maxCharacters)
-    .min(1, `${label} is required`)
-    .refine((text) => VISIBLE_CHARACTER.test(text), `${label} is required`);
+  return optionalText(label, maxCharacters).min(1, `${label} is required`);
 }
 
 export const PageQuery = z.object({

@@ -1,12 +1,14 @@
 import { describeError } from '@convoy/client';
 import { clamp } from '@convoy/core';
+import { t } from '@convoy/words';
 import { skipToken, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { type ReactNode, type Ref, useState } from 'react';
+import { type ReactNode, type Ref, useRef, useState } from 'react';
 import { Platform, StyleSheet, type TextInput, type TextInputKeyPressEvent, View } from 'react-native';
 import type { z } from 'zod';
 import { IconButton } from './Button';
 import { Input } from './Field';
 import { layout, SPACE, TARGET } from './layout';
+import { toast } from './toast';
 
 const MAX_HEIGHT = 136;
 
@@ -39,6 +41,7 @@ export function ComposeBar({ label, draftKey, schema, leading, inputRef, onSend 
     client.setQueryData(queryKey, next);
   };
   const [textHeight, setTextHeight] = useState(0);
+  const bar = useRef<View>(null);
   const send = useMutation({
     async mutationFn(sent: string) {
       const { data, error } = schema.safeParse(sent);
@@ -48,11 +51,13 @@ export function ComposeBar({ label, draftKey, schema, leading, inputRef, onSend 
       const now = client.getQueryData<string>(queryKey) ?? '';
       setText(now.startsWith(sent) ? now.slice(sent.length) : now);
     },
-    onError: () => {},
+    // With its screen closed, the box can no longer show the error.
+    onError: () =>
+      void (bar.current ?? toast(t('What you wrote was not sent. It is kept where you typed it.'))),
   });
   const submit = (): void => void (text.trim() && !send.isPending && send.mutate(text));
   return (
-    <View style={styles.bar}>
+    <View ref={bar} style={styles.bar}>
       {leading}
       <View style={layout.fill}>
         <Input
@@ -81,7 +86,7 @@ export function ComposeBar({ label, draftKey, schema, leading, inputRef, onSend 
           }}
         />
       </View>
-      <IconButton icon="send" color="primary" label="Send" isDisabled={!text.trim()} onPress={submit} />
+      <IconButton icon="send" color="primary" label={t('Send')} isDisabled={!text.trim()} onPress={submit} />
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import { t } from '@convoy/words';
 import { type ReactNode, useState } from 'react';
 import { Button } from './Button';
 import { CheckRow } from './Row';
@@ -15,29 +16,29 @@ export interface Conflict {
 export function ConflictSheet({ clashes, settle, dismiss }: Conflict): ReactNode {
   const [keptNames, setKeptNames] = useState<string[]>([]);
   return (
-    <Sheet title="Changed while you were editing" isOpen onClose={dismiss}>
-      <Text>Choose which to keep. Your other changes are saved with it.</Text>
+    <Sheet title={t('Changed while you were editing')} isOpen onClose={dismiss}>
+      <Text>{t('Choose which to keep. Your other changes are saved with it.')}</Text>
       {clashes.map(({ name, label, mine, theirs }) => (
         <Section key={name} title={label}>
           <CheckRow
             role="radio"
             isWhole
-            title={theirs || 'Empty'}
-            subtitle="As it is now"
+            title={theirs || t('Empty')}
+            subtitle={t('As it is now')}
             isOn={!keptNames.includes(name)}
             onChange={() => setKeptNames(keptNames.filter((other) => other !== name))}
           />
           <CheckRow
             role="radio"
             isWhole
-            title={mine || 'Empty'}
-            subtitle="Your change"
+            title={mine || t('Empty')}
+            subtitle={t('Your change')}
             isOn={keptNames.includes(name)}
             onChange={() => setKeptNames([...keptNames, name])}
           />
         </Section>
       ))}
-      <Button label="Save these" onPress={() => settle(keptNames)} />
+      <Button label={t('Save these')} onPress={() => settle(keptNames)} />
     </Sheet>
   );
 }

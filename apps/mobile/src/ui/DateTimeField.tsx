@@ -1,4 +1,5 @@
 import { DAY_MS, fromWallClock, parseTimeOfDay, toWallClock } from '@convoy/core';
+import { formatDate, t } from '@convoy/words';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, IconButton } from './Button';
@@ -20,7 +21,7 @@ export interface WallClock {
 
 const toDay = (ts: number): string => new Date(ts).toISOString().slice(0, 10);
 const spell = (day: string, options: Intl.DateTimeFormatOptions): string =>
-  new Date(day).toLocaleDateString(undefined, { ...options, timeZone: 'UTC' });
+  formatDate(day, { ...options, timeZone: 'UTC' });
 const FULL: Intl.DateTimeFormatOptions = {
   weekday: 'short',
   day: 'numeric',
@@ -35,8 +36,8 @@ export function describeWallClock({ day, time }: WallClock): string {
 /** The instant that a day and a typed time stand for in a zone, or what is wrong with them. */
 export function readWallClock({ day, time }: WallClock, timeZone: string): number | string {
   const parsed = parseTimeOfDay(time);
-  if (!parsed) return 'Enter a time, like 09:30 or 2:30 pm';
-  return fromWallClock(day, parsed, timeZone) ?? 'The clocks skip that time when they go forward';
+  if (!parsed) return t('Enter a time, like 09:30 or 2:30 pm');
+  return fromWallClock(day, parsed, timeZone) ?? t('The clocks skip that time when they go forward');
 }
 
 function Month({ value, onChoose }: { value: string; onChoose: (day: string) => void }): ReactNode {
@@ -52,7 +53,7 @@ function Month({ value, onChoose }: { value: string; onChoose: (day: string) => 
         <IconButton
           isRepeatable
           icon="chevron-left"
-          label="Earlier month"
+          label={t('Earlier month')}
           onPress={() => setOffset(offset - 1)}
         />
         <Text variant="titleLarge" style={[layout.fill, layout.centredText]}>
@@ -61,7 +62,7 @@ function Month({ value, onChoose }: { value: string; onChoose: (day: string) => 
         <IconButton
           isRepeatable
           icon="chevron-right"
-          label="Later month"
+          label={t('Later month')}
           onPress={() => setOffset(offset + 1)}
         />
       </View>
@@ -126,13 +127,13 @@ export function DateTimeField({
           kind="secondary"
           icon="calendar"
           label={spell(value.day, FULL)}
-          accessibleName={`${label} date`}
+          accessibleName={t('{label} date', { label })}
           style={layout.fill}
           onPress={() => setOpen(true)}
         />
         <View style={styles.time}>
           <Input
-            label={`${label} time`}
+            label={t('{label} time', { label })}
             isLabelHidden
             keyboardType="numbers-and-punctuation"
             value={value.time}

@@ -1,3 +1,4 @@
+import { t } from '@convoy/words';
 import type { ComponentProps, ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { type Action, Button } from './Button';
@@ -37,7 +38,7 @@ export function FormScreen<Values extends FieldValues, Output>({
     <>
       <FormFailure {...{ form, remedy }} />
       {form.isSaving && form.uploadedFraction > 0 && (
-        <ProgressBar label="Upload" fraction={form.uploadedFraction} />
+        <ProgressBar label={t('Upload')} fraction={form.uploadedFraction} />
       )}
       <Button label={action} isDisabled={isDisabled} isBusy={form.isSaving} onPress={form.submit} />
     </>

@@ -1,3 +1,4 @@
+import { t } from '@convoy/words';
 import type { ReactNode } from 'react';
 import { create } from 'zustand';
 import { Button } from './Button';
@@ -26,7 +27,7 @@ export function confirm(question: Question): Promise<boolean> {
 export function ConfirmHost(): ReactNode {
   const question = useQuestion();
   if (!question) return null;
-  const { title, message, action, cancel = 'Cancel', isDestructive, isLarge } = question;
+  const { title, message, action, cancel = t('Cancel'), isDestructive, isLarge } = question;
   const answer = (isConfirmed: boolean): void => {
     useQuestion.setState(null, true);
     question.resolve(isConfirmed);

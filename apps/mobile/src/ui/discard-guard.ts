@@ -1,3 +1,4 @@
+import { t } from '@convoy/words';
 import { useIsFocused, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect } from 'react';
@@ -7,9 +8,9 @@ import { goBack } from './Screen';
 
 export function confirmDiscard(): Promise<boolean> {
   return confirm({
-    title: 'Discard your changes?',
-    action: 'Discard',
-    cancel: 'Keep editing',
+    title: t('Discard your changes?'),
+    action: t('Discard'),
+    cancel: t('Keep editing'),
     isDestructive: true,
   });
 }

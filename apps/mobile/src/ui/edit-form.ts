@@ -1,5 +1,6 @@
 import { isApiError, type MergedEdits, mergeEdits, type MergeRule } from '@convoy/client';
 import { OUTDATED } from '@convoy/contract';
+import { t } from '@convoy/words';
 import { useRef, useState } from 'react';
 import type { DefaultValues, FieldValues } from 'react-hook-form';
 import type { z } from 'zod';
@@ -74,7 +75,7 @@ export function useEditForm<Stored, Values extends FieldValues, Output>(
     if (merged.clashes.length > 0) {
       showConflict(latest, merged);
       throw new Error(
-        'This was changed elsewhere while you were editing. Save again to choose what to keep.',
+        t('This was changed elsewhere while you were editing. Save again to choose what to keep.'),
       );
     }
     if (merged.changed.length === 0) return latest;

@@ -1,4 +1,5 @@
 import { describeError, isApiError, isTemporary, toApiError } from '@convoy/client';
+import { t } from '@convoy/words';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useIsFocused } from 'expo-router';
 import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
@@ -146,6 +147,6 @@ interface FailureProps {
 
 export function FormFailure({ form, remedy }: FailureProps): ReactNode {
   if (!form.failure) return null;
-  const action = isTemporary(form.failure) ? { label: 'Retry', onPress: form.submit } : remedy;
+  const action = isTemporary(form.failure) ? { label: t('Retry'), onPress: form.submit } : remedy;
   return <Notice tone="error" message={describeError(form.failure)} action={action} />;
 }

@@ -1,6 +1,7 @@
 import { describeError } from '@convoy/client';
+import { t } from '@convoy/words';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { create } from 'zustand';
@@ -52,6 +53,7 @@ driver.session.onSignOut(async () => useFailed.getState().saves.forEach(discard)
 export function FailedSaves(): ReactNode {
   const colors = useColors();
   const save = useFailed(({ saves }) => saves[0]);
+  useEffect(() => save && holdPage(), [save]);
   if (!save) return null;
   const { title, error, href } = save;
   return (
@@ -61,11 +63,13 @@ export function FailedSaves(): ReactNode {
         <View style={layout.row}>
           <Button
             kind="secondary"
-            label={href ? 'Discard it' : 'OK'}
+            label={href ? t('Discard it') : t('OK')}
             style={layout.fill}
             onPress={() => discard(save)}
           />
-          {href && <Button label="Open it again" style={layout.fill} onPress={() => router.push(href)} />}
+          {href && (
+            <Button label={t('Open it again')} style={layout.fill} onPress={() => router.push(href)} />
+          )}
         </View>
       </View>
     </SafeAreaView>

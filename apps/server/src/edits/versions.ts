@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import { type Based, OUTDATED } from '@convoy/contract';
+import { t } from '@convoy/words';
 import { ORPCError } from '@orpc/server';
 
 /** A digest of what can be edited rather than a counter, so that no way of changing a row can forget to move it on. */
@@ -21,5 +22,8 @@ export function withChanges<Stored extends object>(
 /** Call it with the row locked. */
 export function requireLatest({ version }: Based, latest: Based): void {
   if (version !== undefined && version !== latest.version)
-    throw new ORPCError(OUTDATED, { status: 409, message: 'This was changed elsewhere since you opened it' });
+    throw new ORPCError(OUTDATED, {
+      status: 409,
+      message: t('This was changed elsewhere since you opened it'),
+    });
 }

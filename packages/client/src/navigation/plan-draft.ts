@@ -1,4 +1,4 @@
-import { MAX_STOPS, type NamedPoint, type RoutePlan } from '@convoy/contract';
+import { MAX_STOPS, type NamedPoint, RouteName, type RoutePlan } from '@convoy/contract';
 import {
   cheapest,
   countUpTo,
@@ -9,6 +9,7 @@ import {
   RouteLine,
   withStopsAt,
 } from '@convoy/core';
+import { t } from '@convoy/words';
 
 /** A place this close to a line is on it. */
 export const ON_THE_LINE_M = 250;
@@ -93,9 +94,10 @@ export function withPoints(draft: PlanDraft, points: NamedPoint[]): PlanDraft {
 /** Why a place cannot be added, or null if it can. */
 export function refusalOf(draft: PlanDraft, place: NamedPoint): string | null {
   const { points, isLoop, isTrack, fixedRoute } = draft;
-  if (points.length >= MAX_STOPS + (isLoop ? 1 : 2)) return `A route can have at most ${MAX_STOPS} stops`;
+  if (points.length >= MAX_STOPS + (isLoop ? 1 : 2))
+    return t('A route can have at most {limit} stops', { limit: MAX_STOPS });
   return isTrack && fixedRoute && nearestOn(new RouteLine(fixedRoute), place).offM > ON_THE_LINE_M
-    ? `${place.name} is not on the imported line`
+    ? t('{place} is not on the imported line', { place: place.name })
     : null;
 }
 
@@ -115,17 +117,25 @@ export function withPlace(draft: PlanDraft, place: NamedPoint, route?: Route): P
 /** An imported line. The file's own places name its ends and, unless there are too many, are its stops. */
 export function draftOfTrack(name: string, route: Route, places: NamedPoint[]): PlanDraft {
   const line = new RouteLine(route);
-  const endAt = (alongM: number, word: string): NamedPoint => {
+  const endAt = (alongM: number, fallbackName: string): NamedPoint => {
     const { lat, lon } = line.at(alongM);
     const there = places.find((place) => distanceM(place, { lat, lon }) <= ON_THE_LINE_M);
-    return { lat, lon, name: there?.name ?? `${word} of ${name}` };
+    return { lat, lon, name: there?.name ?? fallbackName };
   };
-  const [start, finish] = [endAt(0, 'Start'), endAt(line.lengthM, 'End')];
+  const [start, finish] = [
+    endAt(0, t('Start of {name}', { name })),
+    endAt(line.lengthM, t('End of {name}', { name })),
+  ];
   const stops = (places.length > MAX_STOPS + 2 ? [] : places).filter(
     (place) =>
       Math.min(distanceM(place, start), distanceM(place, finish)) > ON_THE_LINE_M &&
       nearestOn(line, place).offM <= ON_THE_LINE_M,
   );
-  const track = { ...toDraft(null, finish), fixedRoute: route, isTrack: true };
+  const track = {
+    ...toDraft(null, finish),
+    name: RouteName.safeParse(name).data,
+    fixedRoute: route,
+    isTrack: true,
+  };
   return withPoints(track, [start, ...stops.slice(0, MAX_STOPS), finish]);
 }

@@ -1,5 +1,6 @@
 import { isApiError } from '@convoy/client';
 import { CodeRequest, CodeSignIn, PasswordReset } from '@convoy/contract';
+import { t } from '@convoy/words';
 import { type ReactNode, useState } from 'react';
 import { z } from 'zod';
 import { driver } from '@/driver';
@@ -7,13 +8,13 @@ import { Button, FormFailure, Screen, Text, toast, useSchemaForm } from '@/ui';
 import { resendAction } from './account-sheets';
 import { CodeField, EmailField, NewPasswordField, TermsLine } from './fields';
 
-const WORDS = {
-  signIn: { title: 'Sign in with a code', action: 'Continue' },
-  reset: { title: 'Reset your password', action: 'Set password' },
-  delete: { title: 'Delete your account', action: 'Delete for good' },
-};
+const purposeWords = (): Record<CodePurpose, { title: string; action: string }> => ({
+  signIn: { title: t('Sign in with a code'), action: t('Continue') },
+  reset: { title: t('Reset your password'), action: t('Set password') },
+  delete: { title: t('Delete your account'), action: t('Delete for good') },
+});
 
-export type CodePurpose = keyof typeof WORDS;
+export type CodePurpose = 'signIn' | 'reset' | 'delete';
 
 interface Props {
   purpose: CodePurpose;
@@ -26,7 +27,7 @@ interface Props {
 export function DeleteOffer({ failure, onPress }: { failure: unknown; onPress: () => void }): ReactNode {
   return (
     isApiError(failure) &&
-    failure.status === 403 && <Button kind="danger" label="Delete this account" onPress={onPress} />
+    failure.status === 403 && <Button kind="danger" label={t('Delete this account')} onPress={onPress} />
   );
 }
 
@@ -48,11 +49,11 @@ export function CodeSteps({ purpose, email, onCancel, onUseCode }: Props): React
       />
     );
   return (
-    <Screen title={WORDS[purpose].title} onBack={onCancel}>
-      <Text muted>We’ll email you a code that works once, for 10 minutes.</Text>
+    <Screen title={purposeWords()[purpose].title} onBack={onCancel}>
+      <Text muted>{t('We’ll email you a code that works once, for 10 minutes.')}</Text>
       <EmailField control={form.control} name="email" autoFocus onSubmitEditing={form.submit} />
       <FormFailure form={form} />
-      <Button label="Send code" isBusy={form.isSaving} onPress={form.submit} />
+      <Button label={t('Send code')} isBusy={form.isSaving} onPress={form.submit} />
     </Screen>
   );
 }
@@ -74,7 +75,7 @@ function EnterCode({
     async ({ code, password }) => {
       if (purpose === 'delete') {
         await auth.deleteAccount({ email, code });
-        toast('The account is deleted');
+        toast(t('The account is deleted'));
         return onDeleted();
       }
       const { token } = await (isReset
@@ -84,15 +85,15 @@ function EnterCode({
     },
   );
   return (
-    <Screen title="Check your email" onBack={onCancel}>
-      <Text muted>We sent a code to {email}.</Text>
+    <Screen title={t('Check your email')} onBack={onCancel}>
+      <Text muted>{t('We sent a code to {email}.', { email })}</Text>
       <CodeField control={form.control} name="code" autoFocus onSubmitEditing={form.submit} />
       {isReset && <NewPasswordField control={form.control} name="password" onSubmitEditing={form.submit} />}
       <FormFailure form={form} />
       <DeleteOffer failure={form.failure} onPress={() => onUseCode('delete', email)} />
       <Button
         kind={purpose === 'delete' ? 'danger' : 'primary'}
-        label={WORDS[purpose].action}
+        label={purposeWords()[purpose].action}
         isBusy={form.isSaving}
         onPress={form.submit}
       />

@@ -1,4 +1,5 @@
 import type { Country, Page } from '@convoy/contract';
+import { t } from '@convoy/words';
 import { FlashList } from '@shopify/flash-list';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
@@ -24,12 +25,12 @@ export function CountrySheet({ countries, isOpen, onChoose, onClose }: Props): R
   const matches = ({ name, code }: Country): boolean =>
     plain(name).includes(plain(search)) || plain(code) === plain(search);
   return (
-    <Sheet title="Country" body="list" isOpen={isOpen} onClose={onClose}>
+    <Sheet title={t('Country')} body="list" isOpen={isOpen} onClose={onClose}>
       <View style={layout.padded}>
         <Input
-          label="Search countries"
+          label={t('Search countries')}
           isLabelHidden
-          placeholder="Search"
+          placeholder={t('Search')}
           icon="magnify"
           value={search}
           onChangeText={setSearch}
@@ -45,7 +46,7 @@ export function CountrySheet({ countries, isOpen, onChoose, onClose }: Props): R
             renderItem={({ item }) => (
               <Row title={item.name} trailing={null} onPress={() => onChoose(item.code)} />
             )}
-            ListEmptyComponent={<EmptyState icon="earth-off" title="No country by that name" />}
+            ListEmptyComponent={<EmptyState icon="earth-off" title={t('No country by that name')} />}
           />
         )}
       </QueryView>

@@ -1,3 +1,4 @@
+import { t } from '@convoy/words';
 import Constants from 'expo-constants';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
@@ -14,8 +15,8 @@ export function ErrorLogRow(): ReactNode {
   return (
     <Row
       icon="share-outline"
-      title="Share the error log"
-      subtitle="What went wrong on this phone. It holds no places or messages."
+      title={t('Share the error log')}
+      subtitle={t('What went wrong on this phone. It holds no places or messages.')}
       onPress={() => attempt(shareLog())}
     />
   );

@@ -1,3 +1,4 @@
+import { t } from '@convoy/words';
 import { useQuery } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
@@ -34,7 +35,7 @@ export function HomeAreaFields({ form: { control, change } }: { form: IdentityFo
         <Row
           icon="earth"
           title={country?.name ?? code}
-          subtitle="Country"
+          subtitle={t('Country')}
           onPress={() => setChoosing(true)}
         />
       </Section>
@@ -45,7 +46,8 @@ export function HomeAreaFields({ form: { control, change } }: { form: IdentityFo
           render={({ field, fieldState }) => (
             <PlaceSearchField
               key={code}
-              label="Town"
+              label={t('Town')}
+              changeLabel={t('Change town')}
               isForTowns
               value={town}
               error={fieldState.error?.message}
@@ -58,7 +60,7 @@ export function HomeAreaFields({ form: { control, change } }: { form: IdentityFo
         <Field
           control={control}
           name="home.postal"
-          label="Postal code"
+          label={t('Postal code')}
           autoComplete="postal-code"
           autoCapitalize="characters"
           hint={found && [found['place name'], found.state].filter(Boolean).join(', ')}

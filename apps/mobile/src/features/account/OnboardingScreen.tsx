@@ -1,3 +1,4 @@
+import { t } from '@convoy/words';
 import type { ReactNode } from 'react';
 import { useUser } from '@/data';
 import { driver } from '@/driver';
@@ -10,15 +11,15 @@ export function OnboardingScreen(): ReactNode {
   const form = useIdentityForm(useUser());
   return (
     <FormScreen
-      title="Set up your profile"
+      title={t('Set up your profile')}
       form={form}
-      action="Finish"
+      action={t('Finish')}
       isGuarded={false}
       onBack={() => void driver.session.signOut()}
     >
       <HandleField control={form.control} name="handle" autoFocus />
-      <Text variant="headlineSmall">Home area</Text>
-      <Text muted>Optional. It sets your Local feed, and only you can see it.</Text>
+      <Text variant="headlineSmall">{t('Home area')}</Text>
+      <Text muted>{t('Optional. It sets your Local feed, and only you can see it.')}</Text>
       <HomeAreaFields form={form} />
     </FormScreen>
   );

@@ -1,4 +1,5 @@
 import { SignIn, SignUp } from '@convoy/contract';
+import { t } from '@convoy/words';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { driver } from '@/driver';
@@ -23,17 +24,21 @@ export function PasswordForm({ mode, onUseCode }: Props): ReactNode {
       <PasswordField control={form.control} name="password" isNew={isNew} onSubmitEditing={form.submit} />
       <FormFailure form={form} />
       <DeleteOffer failure={form.failure} onPress={() => onUseCode('delete', form.getValues('email'))} />
-      <Button label={isNew ? 'Create account' : 'Sign in'} isBusy={form.isSaving} onPress={form.submit} />
+      <Button
+        label={isNew ? t('Create account') : t('Sign in')}
+        isBusy={form.isSaving}
+        onPress={form.submit}
+      />
       {isNew && <TermsLine />}
       <Button
         kind="secondary"
-        label="Email me a code instead"
+        label={t('Email me a code instead')}
         onPress={() => onUseCode('signIn', form.getValues('email'))}
       />
       {!isNew && (
         <Button
           kind="quiet"
-          label="Forgot password"
+          label={t('Forgot password')}
           onPress={() => onUseCode('reset', form.getValues('email'))}
         />
       )}

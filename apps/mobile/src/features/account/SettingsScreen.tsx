@@ -1,4 +1,5 @@
 import { type AccountChanges, NOTIFICATION_TOPICS } from '@convoy/contract';
+import { t } from '@convoy/words';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
@@ -33,7 +34,7 @@ function NotificationSettings(): ReactNode {
   return (
     <QueryView query={toggles}>
       {(data) => (
-        <Section title="Notifications">
+        <Section title={t('Notifications')}>
           {NOTIFICATION_TOPICS.map((topic) => (
             <CheckRow
               key={topic}
@@ -49,13 +50,14 @@ function NotificationSettings(): ReactNode {
 }
 
 async function askToDeleteAccount(userId: string): Promise<void> {
-  const message =
-    'Your profile, garage, posts, messages and drives are removed for good. Leaderboard distances stay, without your name. A Premium subscription is cancelled in your store, not here.';
+  const message = t(
+    'Your profile, garage, posts, messages and drives are removed for good. Leaderboard distances stay, without your name. A Premium subscription is cancelled in your store, not here.',
+  );
   if (
     !(await confirm({
-      title: 'Delete your account?',
+      title: t('Delete your account?'),
       message,
-      action: 'Delete for good',
+      action: t('Delete for good'),
       isDestructive: true,
     }))
   )
@@ -71,75 +73,83 @@ export function SettingsScreen(): ReactNode {
   const update = (changes: AccountChanges): void => attempt(driver.session.updateUser(changes));
   const close = (): void => setSheet(null);
   return (
-    <Screen title="Settings">
+    <Screen title={t('Settings')}>
       <Segments
-        label="Units"
-        options={{ km: 'Kilometres', mi: 'Miles' }}
+        label={t('Units')}
+        options={{ km: t('Kilometres'), mi: t('Miles') }}
         value={user.units}
         onChange={(units) => update({ units })}
       />
-      <Section title="Who sees you in a convoy, by default">
+      <Section title={t('Who sees you in a convoy, by default')}>
         <CheckRow
           role="radio"
-          title="Members only"
+          title={t('Members only')}
           isOn={user.defaultVisibility === 'members'}
           onChange={() => update({ defaultVisibility: 'members' })}
         />
         <CheckRow
           role="radio"
-          title="Members plus the club"
-          subtitle="Where the convoy is open to its club."
+          title={t('Members plus the club')}
+          subtitle={t('Where the convoy is open to its club.')}
           isOn={user.defaultVisibility === 'members_club'}
           onChange={() => update({ defaultVisibility: 'members_club' })}
         />
       </Section>
       <NotificationSettings />
-      <Section title="Account">
+      <Section title={t('Account')}>
         <Row
           icon="account-edit-outline"
-          title="Edit profile"
+          title={t('Edit profile')}
           onPress={() => router.push('/settings/profile')}
         />
         <Row
           icon="email-outline"
           title={user.email}
-          subtitle={user.isEmailVerified ? 'Verified' : 'Not verified yet'}
+          subtitle={user.isEmailVerified ? t('Verified') : t('Not verified yet')}
           onPress={user.isEmailVerified ? undefined : () => setSheet('verify')}
         />
         <Row
           icon="star-outline"
-          title="Premium"
-          subtitle={user.isPremium ? 'Active' : 'Not active'}
+          title={t('Premium')}
+          subtitle={user.isPremium ? t('Active') : t('Not active')}
           onPress={() => router.push('/premium')}
         />
-        <Row icon="email-edit-outline" title="Change email" onPress={() => setSheet('email')} />
-        <Row icon="lock-outline" title="Change password" onPress={() => setSheet('password')} />
+        <Row icon="email-edit-outline" title={t('Change email')} onPress={() => setSheet('email')} />
+        <Row icon="lock-outline" title={t('Change password')} onPress={() => setSheet('password')} />
         {user.timeZone !== deviceTimeZone() && (
           <Row
             icon="clock-outline"
-            title={`Use ${deviceTimeZone()} time`}
-            subtitle={`Leaderboard days now follow ${user.timeZone}.`}
+            title={t('Use {timeZone} time', { timeZone: deviceTimeZone() })}
+            subtitle={t('Leaderboard days now follow {timeZone}.', { timeZone: user.timeZone })}
             onPress={() => update({ timeZone: deviceTimeZone() })}
           />
         )}
         <Row
           icon="account-cancel-outline"
-          title="Blocked people"
+          title={t('Blocked people')}
           onPress={() => router.push('/settings/blocked')}
         />
         {user.isModerator && (
-          <Row icon="shield-check-outline" title="Reports" onPress={() => router.push('/settings/reports')} />
+          <Row
+            icon="shield-check-outline"
+            title={t('Reports')}
+            onPress={() => router.push('/settings/reports')}
+          />
         )}
         <ExportRow />
         <ErrorLogRow />
-        <Row icon="file-document-outline" title="Terms of use" onPress={() => router.push('/terms')} />
+        <Row icon="file-document-outline" title={t('Terms of use')} onPress={() => router.push('/terms')} />
       </Section>
       <Button
         kind="secondary"
-        label="Sign out"
+        label={t('Sign out')}
         onPress={() => attempt(driver.session.signOut().then(() => router.dismissTo('/')))}
       />
-      <Button kind="danger" label="Delete account" onPress={() => attempt(askToDeleteAccount(user.id))} />
+      <Button
+        kind="danger"
+        label={t('Delete account')}
+        onPress={() => attempt(askToDeleteAccount(user.id))}
+      />
       {sheet === 'email' && <EmailSheet email={user.email} onClose={close} />}
       {sheet === 'password' && <PasswordSheet onClose={close} />}
       {sheet === 'verify' && <VerifySheet email={user.email} onClose={close} />}

@@ -1,3 +1,4 @@
+import { t } from '@convoy/words';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
@@ -44,11 +45,11 @@ export function WelcomeHero(): ReactNode {
           />
         ))}
       </Svg>
-      <Eyebrow>Car Convoy Social</Eyebrow>
+      <Eyebrow>{t('Car Convoy Social')}</Eyebrow>
       <Text role="heading" variant="displayMedium">
-        Drive together.
+        {t('Drive together.')}
       </Text>
-      <Text muted>One route, one map, and nobody left behind.</Text>
+      <Text muted>{t('One route, one map, and nobody left behind.')}</Text>
     </View>
   );
 }

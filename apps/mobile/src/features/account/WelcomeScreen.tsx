@@ -1,3 +1,4 @@
+import { t } from '@convoy/words';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useStore } from 'zustand';
@@ -9,11 +10,9 @@ import { PasswordForm } from './PasswordForm';
 import { ServerScreen } from './ServerScreen';
 import { WelcomeHero } from './WelcomeHero';
 
-const TABS = { signUp: 'New here', signIn: 'I have an account' };
-
 export function WelcomeScreen(): ReactNode {
   const serverUrl = useStore(driver.session.state, (state) => state.serverUrl);
-  const [tab, setTab] = useState<keyof typeof TABS>('signUp');
+  const [tab, setTab] = useState<'signUp' | 'signIn'>('signUp');
   const [codeFlow, setCodeFlow] = useState<{ purpose: CodePurpose; email: string } | null>(null);
   const startCodeFlow = (purpose: CodePurpose, email: string): void => setCodeFlow({ purpose, email });
 
@@ -30,14 +29,19 @@ export function WelcomeScreen(): ReactNode {
   return (
     <Screen>
       <WelcomeHero />
-      <TabStrip label="Account" options={TABS} value={tab} onChange={setTab} />
+      <TabStrip
+        label={t('Account')}
+        options={{ signUp: t('New here'), signIn: t('I have an account') }}
+        value={tab}
+        onChange={setTab}
+      />
       <PasswordForm mode={tab} onUseCode={startCodeFlow} />
       {CAN_CHOOSE_SERVER && (
         <Button
           kind="quiet"
           icon="server"
           label={new URL(serverUrl).host}
-          accessibleName="Change server"
+          accessibleName={t('Change server')}
           onPress={() => router.push('/server')}
         />
       )}

@@ -1,4 +1,5 @@
 import { CodeRequest, EmailChange, EmailVerification, PasswordChange } from '@convoy/contract';
+import { t } from '@convoy/words';
 import { type ReactNode, useState } from 'react';
 import { driver } from '@/driver';
 import { type Action, attempt, FormSheet, toast, useSchemaForm } from '@/ui';
@@ -10,9 +11,9 @@ interface Props {
 
 export function resendAction(email: string): Action {
   return {
-    label: 'Send a new code',
+    label: t('Send a new code'),
     onPress: () =>
-      attempt(driver.api.auth.requestCode({ email }).then(() => toast('A new code is on its way'))),
+      attempt(driver.api.auth.requestCode({ email }).then(() => toast(t('A new code is on its way')))),
   };
 }
 
@@ -20,11 +21,11 @@ export function PasswordSheet({ onClose }: Props): ReactNode {
   const form = useSchemaForm(
     PasswordChange,
     { currentPassword: '', password: '' },
-    (change) => driver.api.auth.changePassword(change).then(() => toast('Password changed')),
-    { onSaved: onClose, notSaved: 'Your password was not changed' },
+    (change) => driver.api.auth.changePassword(change).then(() => toast(t('Password changed'))),
+    { onSaved: onClose, notSaved: t('Your password was not changed') },
   );
   return (
-    <FormSheet title="Change password" form={form} action="Save password" onClose={onClose}>
+    <FormSheet title={t('Change password')} form={form} action={t('Save password')} onClose={onClose}>
       <CurrentPasswordField control={form.control} name="currentPassword" />
       <NewPasswordField control={form.control} name="password" onSubmitEditing={form.submit} />
     </FormSheet>
@@ -36,20 +37,20 @@ export function VerifySheet({ email, onClose }: Props & { email: string }): Reac
     EmailVerification,
     { code: '' },
     (values) => driver.api.auth.verifyEmail(values).then(() => driver.session.refreshUser()),
-    { onSaved: onClose, notSaved: 'Your email was not verified' },
+    { onSaved: onClose, notSaved: t('Your email was not verified') },
   );
   return (
     <FormSheet
-      title="Verify your email"
+      title={t('Verify your email')}
       form={form}
-      action="Verify"
+      action={t('Verify')}
       otherAction={resendAction(email)}
       onClose={onClose}
     >
       <CodeField
         control={form.control}
         name="code"
-        hint={`It was sent to ${email}.`}
+        hint={t('It was sent to {email}.', { email })}
         onSubmitEditing={form.submit}
       />
     </FormSheet>
@@ -61,17 +62,17 @@ function ConfirmEmailSheet({ email, onClose }: Props & { email: string }): React
     EmailChange.omit({ email: true }),
     { code: '', currentPassword: '' },
     (proof) => driver.api.auth.changeEmail({ email, ...proof }).then(() => driver.session.refreshUser()),
-    { onSaved: onClose, notSaved: 'Your email was not changed' },
+    { onSaved: onClose, notSaved: t('Your email was not changed') },
   );
   return (
     <FormSheet
-      title="Change email"
+      title={t('Change email')}
       form={form}
-      action="Save email"
+      action={t('Save email')}
       otherAction={resendAction(email)}
       onClose={onClose}
     >
-      <CodeField control={form.control} name="code" hint={`It was sent to ${email}.`} />
+      <CodeField control={form.control} name="code" hint={t('It was sent to {email}.', { email })} />
       <CurrentPasswordField control={form.control} name="currentPassword" onSubmitEditing={form.submit} />
     </FormSheet>
   );
@@ -85,12 +86,12 @@ export function EmailSheet({ email, onClose }: Props & { email: string }): React
   });
   if (sentTo) return <ConfirmEmailSheet email={sentTo} onClose={onClose} />;
   return (
-    <FormSheet title="Change email" form={form} action="Send code" onClose={onClose}>
+    <FormSheet title={t('Change email')} form={form} action={t('Send code')} onClose={onClose}>
       <EmailField
         control={form.control}
         name="email"
-        label="New email"
-        hint="We’ll send a code there, to check that it is yours."
+        label={t('New email')}
+        hint={t('We’ll send a code there, to check that it is yours.')}
         onSubmitEditing={form.submit}
       />
     </FormSheet>

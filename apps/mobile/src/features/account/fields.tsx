@@ -1,3 +1,4 @@
+import { t } from '@convoy/words';
 import { Link } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
@@ -10,7 +11,7 @@ type Props<Values extends FieldValues, Output> = Omit<FieldProps<Values, Output>
 export function EmailField<Values extends FieldValues, Output>(props: Props<Values, Output>): ReactNode {
   return (
     <Field
-      label="Email"
+      label={t('Email')}
       inputMode="email"
       autoComplete="email"
       autoCapitalize="none"
@@ -21,12 +22,14 @@ export function EmailField<Values extends FieldValues, Output>(props: Props<Valu
 }
 
 export function CodeField<Values extends FieldValues, Output>(props: Props<Values, Output>): ReactNode {
-  return <Field label="6-digit code" inputMode="numeric" autoComplete="one-time-code" {...props} />;
+  return <Field label={t('6-digit code')} inputMode="numeric" autoComplete="one-time-code" {...props} />;
 }
 
 export function HandleField<Values extends FieldValues, Output>(props: Props<Values, Output>): ReactNode {
-  const hint = '3 to 20 letters, digits or underscores. Others see it on the map.';
-  return <Field label="Handle" icon="at" hint={hint} autoCapitalize="none" autoCorrect={false} {...props} />;
+  const hint = t('3 to 20 letters, digits or underscores. Others see it on the map.');
+  return (
+    <Field label={t('Handle')} icon="at" hint={hint} autoCapitalize="none" autoCorrect={false} {...props} />
+  );
 }
 
 export function PasswordField<Values extends FieldValues, Output>({
@@ -36,8 +39,8 @@ export function PasswordField<Values extends FieldValues, Output>({
   const [isShown, setShown] = useState(false);
   return (
     <Field
-      label="Password"
-      hint={isNew ? 'At least 8 characters.' : undefined}
+      label={t('Password')}
+      hint={isNew ? t('At least 8 characters.') : undefined}
       secureTextEntry={!isShown}
       autoComplete={isNew ? 'new-password' : 'current-password'}
       autoCapitalize="none"
@@ -45,7 +48,7 @@ export function PasswordField<Values extends FieldValues, Output>({
       trailing={
         <IconButton
           icon={isShown ? 'eye-off-outline' : 'eye-outline'}
-          label={isShown ? 'Hide what I type' : 'Show what I type'}
+          label={isShown ? t('Hide what I type') : t('Show what I type')}
           color="onSurfaceVariant"
           onPress={() => setShown(!isShown)}
         />
@@ -58,7 +61,7 @@ export function PasswordField<Values extends FieldValues, Output>({
 export function NewPasswordField<Values extends FieldValues, Output>(
   props: Props<Values, Output>,
 ): ReactNode {
-  return <PasswordField label="New password" isNew {...props} />;
+  return <PasswordField label={t('New password')} isNew {...props} />;
 }
 
 export function CurrentPasswordField<Values extends FieldValues, Output>(
@@ -66,23 +69,27 @@ export function CurrentPasswordField<Values extends FieldValues, Output>(
 ): ReactNode {
   return (
     <PasswordField
-      label="Current password"
-      hint="Leave it empty if you have only ever used codes."
+      label={t('Current password')}
+      hint={t('Leave it empty if you have only ever used codes.')}
       {...props}
     />
   );
 }
 
+/** Holds the link's place in a translated sentence. */
+const LINK_MARK = '\uFFFC';
+
 /** Goes beside every button that can create an account. */
 export function TermsLine(): ReactNode {
   const colors = useColors();
+  const [before, after] = t('By continuing you accept the {terms}.', { terms: LINK_MARK }).split(LINK_MARK);
   return (
     <Text variant="bodySmall" muted style={layout.centredText}>
-      By continuing you accept the{' '}
+      {before}
       <Link href="/terms" style={{ color: colors.primary, textDecorationLine: 'underline' }}>
-        terms of use
+        {t('terms of use')}
       </Link>
-      .
+      {after}
     </Text>
   );
 }

@@ -6,6 +6,7 @@ import {
   PostalCode,
   type User,
 } from '@convoy/contract';
+import { t } from '@convoy/words';
 import { getCalendars, getLocales } from 'expo-localization';
 import { z } from 'zod';
 import { queries, refresh } from '@/data';
@@ -20,7 +21,7 @@ const Home = z
   .object({ country: CountryCode, postal: PostalCode, town: NamedPoint.nullable(), typedTown: z.string() })
   .refine(({ town, typedTown }) => town !== null || typedTown.trim() === '', {
     path: ['typedTown'],
-    error: 'Pick a town from the results, or clear the search',
+    error: () => t('Pick a town from the results, or clear the search'),
   });
 type Home = z.output<typeof Home>;
 
@@ -29,15 +30,15 @@ type Identity = z.output<typeof Identity>;
 
 export type IdentityForm = EditForm<Identity, Identity>;
 
-const FIELDS: EditedFields<Identity> = {
-  avatar: singlePhotoField('Photo'),
-  handle: { label: 'Handle' },
+const identityFields = (): EditedFields<Identity> => ({
+  avatar: singlePhotoField(t('Photo')),
+  handle: { label: t('Handle') },
   home: {
-    label: 'Home area',
+    label: t('Home area'),
     identify: ({ country, postal, town }) => [country, postal.trim(), town?.lat, town?.lon],
     describe: ({ country, postal, town }) => [postal || town?.name, country].filter(Boolean).join(', '),
   },
-};
+});
 
 function valuesOf({
   avatarUrl,
@@ -93,7 +94,7 @@ async function update(
 export function useIdentityForm(user: User, options?: FormOptions<Identity, User>): IdentityForm {
   return useEditForm({
     schema: Identity,
-    fields: FIELDS,
+    fields: identityFields(),
     stored: user.isOnboarded ? user : undefined,
     valuesOf: (stored = user) => valuesOf(stored),
     load: () => driver.api.account.get(),

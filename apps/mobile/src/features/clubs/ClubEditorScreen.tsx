@@ -1,4 +1,5 @@
 import { type Club, ClubDetails } from '@convoy/contract';
+import { t } from '@convoy/words';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -34,20 +35,22 @@ import { BANNER_ASPECT } from './ClubRow';
 const ClubForm = ClubDetails.omit({ bannerId: true }).extend({ banner: z.custom<SinglePhoto>() });
 type ClubValues = z.input<typeof ClubForm>;
 
-const FIELDS: EditedFields<ClubValues> = {
-  banner: singlePhotoField('Banner'),
-  name: { label: 'Club name' },
-  description: { label: 'Description' },
-  isPrivate: { label: 'Privacy', describe: (isPrivate) => (isPrivate ? 'Private' : 'Public') },
-};
+const clubFields = (): EditedFields<ClubValues> => ({
+  banner: singlePhotoField(t('Banner')),
+  name: { label: t('Club name') },
+  description: { label: t('Description') },
+  isPrivate: { label: t('Privacy'), describe: (isPrivate) => (isPrivate ? t('Private') : t('Public')) },
+});
 
-const OPENING = {
-  title: 'Make this club public?',
-  message:
-    'Anyone will see its members and all its posts, and can join and read its whole chat. Waiting requests are approved.',
-  action: 'Make it public',
-  isDestructive: true,
-};
+const confirmOpening = (): Promise<boolean> =>
+  confirm({
+    title: t('Make this club public?'),
+    message: t(
+      'Anyone will see its members and all its posts, and can join and read its whole chat. Waiting requests are approved.',
+    ),
+    action: t('Make it public'),
+    isDestructive: true,
+  });
 
 function valuesOf(club: Club | undefined): ClubValues {
   return {
@@ -63,11 +66,11 @@ function ClubEditor({ club }: { club?: Club }): ReactNode {
   const isPicking = useIsPicking();
   const form = useEditForm({
     schema: ClubForm,
-    fields: FIELDS,
+    fields: clubFields(),
     stored: club,
     valuesOf,
     load: ({ id }) => clubs.get({ id }),
-    confirmSave: async ({ isPrivate }, before) => isPrivate || !before.isPrivate || confirm(OPENING),
+    confirmSave: async ({ isPrivate }, before) => isPrivate || !before.isPrivate || confirmOpening(),
     create: async ({ banner, ...details }, saving) =>
       clubs.create({
         ...details,
@@ -79,37 +82,37 @@ function ClubEditor({ club }: { club?: Club }): ReactNode {
     refresh: reloadClubs,
     release: ({ banner }) => dropKeptFiles([banner]),
     onSaved: ({ id }) => (club ? goBack() : router.replace(`/clubs/${id}`)),
-    notSaved: 'Your club was not saved',
+    notSaved: t('Your club was not saved'),
     href: club ? `/clubs/${club.id}/edit` : '/clubs/new',
   });
   const { control, change } = form;
   const [banner, isPrivate = false] = useWatch({ control, name: ['banner', 'isPrivate'] });
   return (
     <FormScreen
-      title={club ? 'Edit club' : 'New club'}
+      title={club ? t('Edit club') : t('New club')}
       form={form}
-      action={club ? 'Save' : 'Create club'}
+      action={club ? t('Save') : t('Create club')}
       isDisabled={isPicking}
     >
       {isKeptFile(banner) ? (
         <KeptPhoto file={banner} focus={banner.focus} style={styles.banner} />
       ) : (
-        banner && <Photo url={banner} alt="Banner" style={styles.banner} />
+        banner && <Photo url={banner} alt={t('Banner')} style={styles.banner} />
       )}
       <View style={layout.wrap}>
         <PhotoButtons
           value={banner}
           aspect={BANNER_ASPECT}
-          words={{ pick: banner ? 'Change banner' : 'Add a banner', remove: 'Remove banner' }}
+          words={{ pick: banner ? t('Change banner') : t('Add a banner'), remove: t('Remove banner') }}
           onChange={(photo) => change('banner', photo)}
         />
       </View>
-      <Field control={control} name="name" label="Club name" />
-      <Field control={control} name="description" label="Description" multiline />
+      <Field control={control} name="name" label={t('Club name')} />
+      <Field control={control} name="description" label={t('Description')} multiline />
       <Section>
         <CheckRow
-          title="Private"
-          subtitle="People ask to join, and only members see its posts, events and members."
+          title={t('Private')}
+          subtitle={t('People ask to join, and only members see its posts, events and members.')}
           isOn={isPrivate}
           onChange={(isOn) => change('isPrivate', isOn)}
         />
@@ -121,7 +124,7 @@ function ClubEditor({ club }: { club?: Club }): ReactNode {
 export function ClubEditorScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id?: string }>();
   return id ? (
-    <Latest title="Edit club" load={() => driver.api.clubs.get({ id })}>
+    <Latest title={t('Edit club')} load={() => driver.api.clubs.get({ id })}>
       {(club) => <ClubEditor club={club} />}
     </Latest>
   ) : (

@@ -1,5 +1,6 @@
 import type { Club } from '@convoy/contract';
 import { MINUTE_MS } from '@convoy/core';
+import { t } from '@convoy/words';
 import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -60,10 +61,10 @@ export function ClubPicker({
 }): ReactNode {
   return (
     <Picker
-      label="Club"
+      label={t('Club')}
       icon="shield-outline"
-      none="No club"
-      unlisted={clubs ? 'A club that you are no longer in' : 'The club that you chose'}
+      none={t('No club')}
+      unlisted={clubs ? t('A club that you are no longer in') : t('The club that you chose')}
       options={clubs ?? []}
       {...choice}
     />

@@ -1,4 +1,5 @@
 import { type Club, isClubStaff } from '@convoy/contract';
+import { t } from '@convoy/words';
 import { useMutation } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
@@ -40,7 +41,7 @@ function ChatButton({ clubId }: { clubId: string }): ReactNode {
   return (
     <Button
       kind="secondary"
-      label={unreadCount ? `Chat · ${formatUnread(unreadCount)}` : 'Chat'}
+      label={unreadCount ? t('Chat · {unread}', { unread: formatUnread(unreadCount) }) : t('Chat')}
       style={styles.action}
       onPress={() => router.push(`/threads/${clubId}`)}
     />
@@ -55,24 +56,25 @@ function Membership({ club, inviteCode }: { club: Club; inviteCode?: string }): 
         await reloadClubs();
         if (!inviteCode) return;
         router.setParams({ invite: undefined });
-        if (joined.status === 'pending') toast('That invite link has been replaced, so a request was sent.');
+        if (joined.status === 'pending')
+          toast(t('That invite link has been replaced, so a request was sent.'));
       },
     }),
   );
   const withdraw = useMutation(queries.clubs.leave.mutationOptions({ onSuccess: reloadClubs }));
-  if (status === 'banned') return <Notice tone="error" message="You are banned from this club." />;
+  if (status === 'banned') return <Notice tone="error" message={t('You are banned from this club.')} />;
   if (status === 'pending' && !inviteCode)
     return (
       <Notice
         icon="clock-outline"
-        message="Requested. An admin will answer."
-        action={{ label: 'Withdraw', onPress: () => withdraw.mutate({ id }) }}
+        message={t('Requested. An admin will answer.')}
+        action={{ label: t('Withdraw'), onPress: () => withdraw.mutate({ id }) }}
       />
     );
   if (!role)
     return (
       <Button
-        label={club.isPrivate && !inviteCode ? 'Request' : 'Join'}
+        label={club.isPrivate && !inviteCode ? t('Request') : t('Join')}
         isBusy={join.isPending}
         onPress={() => join.mutate({ id, inviteCode })}
       />
@@ -82,14 +84,18 @@ function Membership({ club, inviteCode }: { club: Club; inviteCode?: string }): 
       <ChatButton clubId={id} />
       <Button
         kind="secondary"
-        label="Ranking"
+        label={t('Ranking')}
         style={styles.action}
         onPress={() => router.push({ pathname: '/leaderboards', params: { clubId: id } })}
       />
       {isClubStaff(club.role) && (
         <Button
           kind={club.pendingCount > 0 ? 'primary' : 'secondary'}
-          label={club.pendingCount > 0 ? `Admin · ${club.pendingCount}` : 'Admin'}
+          label={
+            club.pendingCount > 0
+              ? t('Admin · {pendingCount}', { pendingCount: club.pendingCount })
+              : t('Admin')
+          }
           style={styles.action}
           onPress={() => router.push(`/clubs/${id}/admin`)}
         />
@@ -107,7 +113,7 @@ function Description({ text, isMember }: { text: string; isMember: boolean }): R
     <Touchable onPress={() => setOpen(true)}>
       <Text numberOfLines={2}>{text}</Text>
       <Text variant="labelLarge" color="primary">
-        Read more
+        {t('Read more')}
       </Text>
     </Touchable>
   );
@@ -128,7 +134,7 @@ function ClubBody({ club }: { club: Club }): ReactNode {
         </View>
         <Membership {...{ club, inviteCode }} />
         {club.role === 'owner' && club.memberCount === 1 && (
-          <Button icon="share-variant" label="Invite your members" onPress={() => shareInvite(club)} />
+          <Button icon="share-variant" label={t('Invite your members')} onPress={() => shareInvite(club)} />
         )}
       </View>
     </>
@@ -139,8 +145,8 @@ function ClubBody({ club }: { club: Club }): ReactNode {
         {top}
         <EmptyState
           icon="lock-outline"
-          title="This club is private"
-          message="Its posts, events and members are for members."
+          title={t('This club is private')}
+          message={t('Its posts, events and members are for members.')}
         />
       </ScrollView>
     );
@@ -151,8 +157,8 @@ function ClubBody({ club }: { club: Club }): ReactNode {
         <>
           {top}
           <TabStrip
-            label="Club"
-            options={{ posts: 'Posts', events: 'Events', drives: 'Drives', members: 'Members' }}
+            label={t('Club')}
+            options={{ posts: t('Posts'), events: t('Events'), drives: t('Drives'), members: t('Members') }}
             value={tab}
             onChange={setTab}
           />
@@ -173,13 +179,19 @@ export function ClubScreen(): ReactNode {
     ),
   );
   const club = query.data;
-  const askToLeave = async (): Promise<void> => {
-    if (await confirm({ title: `Leave ${club?.name}?`, action: 'Leave club', isDestructive: true }))
+  const askToLeave = async ({ name }: Club): Promise<void> => {
+    if (
+      await confirm({
+        title: t('Leave {name}?', { name }),
+        action: t('Leave club'),
+        isDestructive: true,
+      })
+    )
       await driver.api.clubs.leave({ id }).then(reloadClubs);
   };
   const offerHandover = async (): Promise<void> => {
-    const message = 'Hand the club to another member before you leave, or delete it.';
-    if (await confirm({ title: 'You own this club', message, action: 'Open Admin' }))
+    const message = t('Hand the club to another member before you leave, or delete it.');
+    if (await confirm({ title: t('You own this club'), message, action: t('Open Admin') }))
       router.push(`/clubs/${id}/admin`);
   };
   const menu = club && (
@@ -187,28 +199,28 @@ export function ClubScreen(): ReactNode {
       title={club.name}
       actions={[
         {
-          label: 'Share link',
+          label: t('Share link'),
           icon: 'share-variant',
           onPress: () => shareScreen(`${club.name}:`, `/clubs/${id}`),
         },
         club.isPrivate &&
           isClubStaff(club.role) && {
-            label: 'Share the invite link',
+            label: t('Share the invite link'),
             icon: 'link-variant',
             onPress: () => shareInvite(club),
           },
         club.role !== 'owner' && reportAction('club', id),
         club.role && {
-          label: 'Leave',
+          label: t('Leave'),
           icon: 'exit-run',
           isDestructive: true,
-          onPress: () => attempt(club.role === 'owner' ? offerHandover() : askToLeave()),
+          onPress: () => attempt(club.role === 'owner' ? offerHandover() : askToLeave(club)),
         },
       ]}
     />
   );
   return (
-    <Screen title="Club" body="list" actions={menu}>
+    <Screen title={t('Club')} body="list" actions={menu}>
       <QueryView query={query}>{(data) => <ClubBody club={data} />}</QueryView>
     </Screen>
   );

@@ -1,5 +1,6 @@
 import type { Course } from '@convoy/client';
 import type { Convoy } from '@convoy/contract';
+import { t } from '@convoy/words';
 import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 import { z } from 'zod';
@@ -21,10 +22,10 @@ export function CourseEditor({
     z.object({ course: CourseSchema }),
     { course },
     (values) => driver.convoy.changeCourse(convoy.id, values.course),
-    { onSaved: onClose, notSaved: 'The route was not changed' },
+    { onSaved: onClose, notSaved: t('The route was not changed') },
   );
   return (
-    <FormSheet title="Change the route" form={form} action="Send to everyone" onClose={onClose}>
+    <FormSheet title={t('Change the route')} form={form} action={t('Send to everyone')} onClose={onClose}>
       <Controller
         control={form.control}
         name="course"

@@ -1,4 +1,5 @@
 import { JoinConvoy } from '@convoy/contract';
+import { t } from '@convoy/words';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { driver } from '@/driver';
@@ -19,24 +20,24 @@ export function JoinScreen(): ReactNode {
     form.submit();
   };
   return (
-    <Screen title="Join a convoy">
+    <Screen title={t('Join a convoy')}>
       <Field
         control={form.control}
         name="code"
-        label="Convoy code"
-        hint="The 6 characters from its leader, or its link."
+        label={t('Convoy code')}
+        hint={t('The 6 characters from its leader, or its link.')}
         autoCapitalize="characters"
         autoCorrect={false}
         autoFocus
         onSubmitEditing={form.submit}
       />
       <FormFailure form={form} />
-      <Button label="Find convoy" isBusy={form.isSaving} onPress={form.submit} />
+      <Button label={t('Find convoy')} isBusy={form.isSaving} onPress={form.submit} />
       {CAN_SCAN && (
         <Button
           kind="secondary"
           icon="qrcode-scan"
-          label="Scan its QR code"
+          label={t('Scan its QR code')}
           onPress={() => setScanning(!isScanning)}
         />
       )}

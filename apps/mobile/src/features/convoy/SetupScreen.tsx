@@ -1,5 +1,6 @@
 import { type EventView, NewConvoy } from '@convoy/contract';
 import { DAY_MS, toWallClock } from '@convoy/core';
+import { t } from '@convoy/words';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
@@ -37,7 +38,7 @@ const Setup = NewConvoy.pick({ name: true, clubId: true }).extend({
 export function SetupScreen(): ReactNode {
   const { eventId, clubId } = useLocalSearchParams<{ eventId?: string; clubId?: string }>();
   return eventId ? (
-    <Latest title="Start a convoy" load={() => driver.api.events.get({ id: eventId })}>
+    <Latest title={t('Start a convoy')} load={() => driver.api.events.get({ id: eventId })}>
       {(data) => <SetupForm event={data} />}
     </Latest>
   ) : (
@@ -81,7 +82,7 @@ function SetupForm({ event, clubId: givenClubId }: { event?: EventView; clubId?:
     },
     {
       onSaved: ({ id }) => router.replace(`/convoys/${id}`),
-      notSaved: 'Your convoy was not created',
+      notSaved: t('Your convoy was not created'),
       href: event ? `/convoys/new?eventId=${event.id}` : '/convoys/new',
     },
   );
@@ -96,8 +97,8 @@ function SetupForm({ event, clubId: givenClubId }: { event?: EventView; clubId?:
     time: '09:00',
   });
   return (
-    <FormScreen title="Start a convoy" form={form} action="Create convoy">
-      <Field control={control} name="name" label="Convoy name" placeholder="Sunday run" />
+    <FormScreen title={t('Start a convoy')} form={form} action={t('Create convoy')}>
+      <Field control={control} name="name" label={t('Convoy name')} placeholder={t('Sunday run')} />
       <Controller
         control={control}
         name="course"
@@ -110,15 +111,15 @@ function SetupForm({ event, clubId: givenClubId }: { event?: EventView; clubId?:
           <ClubPicker clubs={clubs} value={club?.id ?? null} onChange={(id) => change('clubId', id)} />
           {club && (
             <CheckRow
-              title="Members plus the club"
-              subtitle={`${club.name} can watch those who allow it.`}
+              title={t('Members plus the club')}
+              subtitle={t('{name} can watch those who allow it.', { name: club.name })}
               isOn={isOpenToClub}
               onChange={(isOn) => change('isOpenToClub', isOn)}
             />
           )}
           {club && club.role !== 'member' && (
             <CheckRow
-              title="Schedule it"
+              title={t('Schedule it')}
               isOn={scheduledAt !== null}
               onChange={(isOn) => change('scheduledAt', isOn ? tomorrow() : null)}
             />
@@ -127,7 +128,7 @@ function SetupForm({ event, clubId: givenClubId }: { event?: EventView; clubId?:
       )}
       {club && scheduledAt && (
         <DateTimeField
-          label="Start"
+          label={t('Start|noun')}
           value={scheduledAt}
           error={form.formState.errors.scheduledAt?.message}
           onChange={(clock) => change('scheduledAt', clock)}
@@ -135,12 +136,20 @@ function SetupForm({ event, clubId: givenClubId }: { event?: EventView; clubId?:
       )}
       <Notice
         icon="eye-outline"
-        message={`From Start until you leave or it ends, ${club && isOpenToClub ? `its members and ${club.name} see your location.` : 'its members see your location. Nobody else does.'}`}
+        message={
+          club && isOpenToClub
+            ? t('From Start until you leave or it ends, its members and {club} see your location.', {
+                club: club.name,
+              })
+            : t('From Start until you leave or it ends, its members see your location. Nobody else does.')
+        }
       />
       {event?.canEdit && (
         <Notice
           icon="calendar"
-          message={`Everyone who can see ${event.title} is offered this convoy, and can join it.`}
+          message={t('Everyone who can see {title} is offered this convoy, and can join it.', {
+            title: event.title,
+          })}
         />
       )}
     </FormScreen>

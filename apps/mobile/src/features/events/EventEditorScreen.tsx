@@ -1,5 +1,6 @@
 import { type EventView, isClubStaff } from '@convoy/contract';
 import { nameTimeZone } from '@convoy/core';
+import { t } from '@convoy/words';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useRef, useState } from 'react';
@@ -32,9 +33,9 @@ import {
   repeatOf,
   updateEvent,
   valuesOf,
-  VISIBILITY_WORDS,
+  visibilityWords,
 } from './event-form';
-import { EVENT_WORDS } from './EventRow';
+import { eventWords } from './EventRow';
 
 interface Props {
   /** The one being edited. */
@@ -57,7 +58,7 @@ function EventEditor({ event, original, clubId: givenClubId }: Props): ReactNode
     update: updateEvent,
     refresh: () => refresh(queries.events.key()),
     onSaved: ({ id }) => (event ? goBack() : router.replace(`/events/${id}`)),
-    notSaved: 'Your event was not saved',
+    notSaved: t('Your event was not saved'),
     href: event ? `/events/${event.id}/edit` : '/events/new',
   });
   const { control, change } = form;
@@ -82,13 +83,13 @@ function EventEditor({ event, original, clubId: givenClubId }: Props): ReactNode
     if (!chosenId) change('visibility', 'public');
   };
   return (
-    <FormScreen title={event ? 'Edit event' : 'New event'} form={form} action="Save event">
-      <Field control={control} name="title" label="Title" />
+    <FormScreen title={event ? t('Edit event') : t('New event')} form={form} action={t('Save event')}>
+      <Field control={control} name="title" label={t('Title')} />
       <Controller
         control={control}
         name="type"
         render={({ field }) => (
-          <Segments label="Type" options={EVENT_WORDS} value={field.value} onChange={field.onChange} />
+          <Segments label={t('Type')} options={eventWords()} value={field.value} onChange={field.onChange} />
         )}
       />
       <Controller
@@ -96,7 +97,7 @@ function EventEditor({ event, original, clubId: givenClubId }: Props): ReactNode
         name="startsAt"
         render={({ field, fieldState }) => (
           <DateTimeField
-            label="Start"
+            label={t('Start|noun')}
             value={field.value}
             error={fieldState.error?.message}
             onChange={setStart}
@@ -108,7 +109,7 @@ function EventEditor({ event, original, clubId: givenClubId }: Props): ReactNode
         name="endsAt"
         render={({ field, fieldState }) => (
           <DateTimeField
-            label="End"
+            label={t('End|noun')}
             value={field.value}
             error={fieldState.error?.message}
             onChange={field.onChange}
@@ -116,14 +117,17 @@ function EventEditor({ event, original, clubId: givenClubId }: Props): ReactNode
         )}
       />
       {zone && zone !== deviceTimeZone() && (
-        <Text variant="bodySmall" muted>{`These are in ${nameTimeZone(zone)}, where the event is.`}</Text>
+        <Text variant="bodySmall" muted>
+          {t('These are in {zone}, where the event is.', { zone: nameTimeZone(zone) })}
+        </Text>
       )}
       <Controller
         control={control}
         name="place"
         render={({ field, fieldState }) => (
           <PlaceSearchField
-            label="Place"
+            label={t('Place')}
+            changeLabel={t('Change place')}
             value={field.value}
             error={fieldState.error?.message}
             onChange={field.onChange}
@@ -135,7 +139,7 @@ function EventEditor({ event, original, clubId: givenClubId }: Props): ReactNode
         name="plan"
         render={({ field }) => <PlanField destination={place} plan={field.value} onChange={field.onChange} />}
       />
-      <Field control={control} name="description" label="Description" multiline />
+      <Field control={control} name="description" label={t('Description')} multiline />
       {Boolean(clubId || clubs?.length) && (
         <Section>
           <ClubPicker clubs={clubs} value={clubId} onChange={setClub} />
@@ -147,8 +151,8 @@ function EventEditor({ event, original, clubId: givenClubId }: Props): ReactNode
           name="visibility"
           render={({ field }) => (
             <Segments
-              label="Visibility"
-              options={VISIBILITY_WORDS}
+              label={t('Visibility')}
+              options={visibilityWords()}
               value={field.value ?? 'public'}
               onChange={field.onChange}
             />
@@ -157,9 +161,11 @@ function EventEditor({ event, original, clubId: givenClubId }: Props): ReactNode
       )}
       <Text variant="bodySmall" muted>
         {club && (club.isPrivate || visibility === 'club')
-          ? `Only members of ${club.name} see this event.`
-          : 'Anyone can find this event on the map.'}
-        {event ? ' Those who are going are told of the change.' : club && ' The club is told when you save.'}
+          ? t('Only members of {name} see this event.', { name: club.name })
+          : t('Anyone can find this event on the map.')}{' '}
+        {event
+          ? t('Those who are going are told of the change.')
+          : club && t('The club is told when you save.')}
       </Text>
     </FormScreen>
   );
@@ -169,7 +175,10 @@ export function EventEditorScreen(): ReactNode {
   const { id, copyOf, clubId } = useLocalSearchParams<{ id?: string; copyOf?: string; clubId?: string }>();
   const sourceId = id ?? copyOf;
   return sourceId ? (
-    <Latest title={id ? 'Edit event' : 'New event'} load={() => driver.api.events.get({ id: sourceId })}>
+    <Latest
+      title={id ? t('Edit event') : t('New event')}
+      load={() => driver.api.events.get({ id: sourceId })}
+    >
       {(data) => (id ? <EventEditor event={data} /> : <EventEditor original={data} />)}
     </Latest>
   ) : (

@@ -1,17 +1,22 @@
 import type { EventCard, EventType } from '@convoy/contract';
 import { nameTimeZone, toWallClock } from '@convoy/core';
+import { formatDate, t } from '@convoy/words';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallow } from 'zustand/shallow';
 import { deviceTimeZone, Eyebrow, Row, Text, type WallClock } from '@/ui';
 
-export const EVENT_WORDS: Record<EventType, string> = { meet: 'Meet', coffee: 'Coffee', cruise: 'Cruise' };
+export const eventWords = (): Record<EventType, string> => ({
+  meet: t('Meet|kind of event'),
+  coffee: t('Coffee'),
+  cruise: t('Cruise'),
+});
 
 /** In the venue's time, and naming its zone wherever that differs from the reader's. */
 export function describeEventTime({ startsAt, endsAt, timeZone }: EventCard): string {
   const spell = (at: string, withDay: boolean): string =>
-    new Date(at).toLocaleString(undefined, {
+    formatDate(at, {
       timeZone,
       hour: '2-digit',
       minute: '2-digit',
@@ -27,7 +32,7 @@ export function describeEventTime({ startsAt, endsAt, timeZone }: EventCard): st
 export function EventRow({ event, onOpen }: { event: EventCard; onOpen?: () => void }): ReactNode {
   const { id, title, type, startsAt, timeZone, placeName, goingCount, isGoing, cancelledAt } = event;
   const part = (options: Intl.DateTimeFormatOptions): string =>
-    new Date(startsAt).toLocaleDateString(undefined, { timeZone, ...options });
+    formatDate(startsAt, { timeZone, ...options });
   const date = (
     <View style={styles.date}>
       <Eyebrow>{part({ month: 'short' })}</Eyebrow>
@@ -40,7 +45,10 @@ export function EventRow({ event, onOpen }: { event: EventCard; onOpen?: () => v
       </Text>
     </View>
   );
-  const subtitle = `${describeEventTime(event)}\n${[cancelledAt ? 'Cancelled' : EVENT_WORDS[type], `${goingCount} going${isGoing ? ', with you' : ''}`, placeName].join(' · ')}`;
+  const going = isGoing
+    ? t('{goingCount} going, with you', { goingCount })
+    : t('{goingCount} going', { goingCount });
+  const subtitle = `${describeEventTime(event)}\n${[cancelledAt ? t('Cancelled') : eventWords()[type], going, placeName].join(' · ')}`;
   return (
     <Row leading={date} {...{ title, subtitle }} onPress={() => (onOpen?.(), router.push(`/events/${id}`))} />
   );

@@ -1,5 +1,6 @@
 import type { EventView } from '@convoy/contract';
 import { MINUTE_MS } from '@convoy/core';
+import { t } from '@convoy/words';
 import { useMutation } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -36,7 +37,7 @@ import {
   Text,
   useNow,
 } from '@/ui';
-import { describeEventTime, EVENT_WORDS } from './EventRow';
+import { describeEventTime, eventWords } from './EventRow';
 
 const reload = (): Promise<void> => refresh(queries.events.key());
 
@@ -53,14 +54,14 @@ function Going({ id, count }: { id: string; count: number }): ReactNode {
   const people = going.data?.pages.flatMap(({ items }) => items) ?? [];
   if (people.length === 0) return null;
   return (
-    <Section title={`Going · ${count}`}>
+    <Section title={t('Going · {count}', { count })}>
       {people.map((person) => (
         <PersonRow key={person.id} person={person} />
       ))}
       {going.hasNextPage && (
         <Button
           kind="quiet"
-          label="Show more"
+          label={t('Show more')}
           isBusy={going.isFetchingNextPage}
           onPress={() => void going.fetchNextPage()}
         />
@@ -77,10 +78,10 @@ function EventBody({ event }: { event: EventView }): ReactNode {
   const askToCancel = async (): Promise<void> => {
     if (
       await confirm({
-        title: 'Cancel this event?',
-        message: 'Everyone who is going is told.',
-        action: 'Cancel event',
-        cancel: 'Keep it',
+        title: t('Cancel this event?'),
+        message: t('Everyone who is going is told.'),
+        action: t('Cancel event'),
+        cancel: t('Keep it'),
         isDestructive: true,
       })
     )
@@ -100,22 +101,22 @@ function EventBody({ event }: { event: EventView }): ReactNode {
       title={title}
       actions={[
         {
-          label: 'Share link',
+          label: t('Share link'),
           icon: 'share-variant',
           onPress: () => shareScreen(`${title}:`, `/events/${id}`),
         },
         canChange && {
-          label: 'Edit',
+          label: t('Edit'),
           icon: 'pencil-outline',
           onPress: () => router.push(`/events/${id}/edit`),
         },
         event.canEdit && {
-          label: 'Repeat on another date',
+          label: t('Repeat on another date'),
           icon: 'calendar-sync-outline',
           onPress: () => router.push({ pathname: '/events/new', params: { copyOf: id } }),
         },
         canChange && {
-          label: 'Cancel the event',
+          label: t('Cancel the event'),
           icon: 'calendar-remove',
           isDestructive: true,
           onPress: () => attempt(askToCancel()),
@@ -129,14 +130,14 @@ function EventBody({ event }: { event: EventView }): ReactNode {
       <Button
         kind={isGoing ? 'secondary' : 'primary'}
         icon={isGoing ? 'check' : undefined}
-        label={isGoing ? 'Going' : 'RSVP'}
+        label={isGoing ? t('Going') : t('RSVP')}
         style={layout.fill}
         isBusy={rsvp.isPending}
         onPress={() => rsvp.mutate({ id, isOn: !isGoing })}
       />
       <Button
         kind={isGoing ? 'primary' : 'secondary'}
-        label="Convoy there"
+        label={t('Convoy there')}
         style={layout.fill}
         isBusy={convoyThere.isPending}
         onPress={() => convoyThere.mutate()}
@@ -144,9 +145,9 @@ function EventBody({ event }: { event: EventView }): ReactNode {
     </View>
   );
   return (
-    <Screen title={EVENT_WORDS[event.type]} actions={menu} footer={footer}>
+    <Screen title={eventWords()[event.type]} actions={menu} footer={footer}>
       {(cancelledAt || isOver) && (
-        <Notice tone="warning" title={cancelledAt ? 'This event is cancelled' : 'This event is over'} />
+        <Notice tone="warning" title={cancelledAt ? t('This event is cancelled') : t('This event is over')} />
       )}
       <Text variant="displaySmall">{title}</Text>
       <CourseMap
@@ -162,7 +163,7 @@ function EventBody({ event }: { event: EventView }): ReactNode {
           trailing={
             <IconButton
               icon="calendar-plus"
-              label="Add to calendar"
+              label={t('Add to calendar')}
               onPress={() => attempt(downloadDocument(`/events/${id}/ics`, 'event.ics'))}
             />
           }
@@ -177,7 +178,7 @@ function EventBody({ event }: { event: EventView }): ReactNode {
           <Row
             icon="steering"
             title={convoy.name}
-            subtitle={convoy.isMember ? 'Your convoy to this event' : 'The organiser’s convoy'}
+            subtitle={convoy.isMember ? t('Your convoy to this event') : t('The organiser’s convoy')}
             onPress={() => router.push(pathOf(convoy))}
           />
         )}
@@ -188,11 +189,11 @@ function EventBody({ event }: { event: EventView }): ReactNode {
           <Row
             icon="shield-outline"
             title={event.clubName}
-            subtitle={event.visibility === 'club' ? 'Members only' : 'Club'}
+            subtitle={event.visibility === 'club' ? t('Members only') : t('Club')}
             onPress={() => router.push(`/clubs/${event.clubId}`)}
           />
         )}
-        <PersonRow person={organiser} subtitle="Organiser" />
+        <PersonRow person={organiser} subtitle={t('Organiser')} />
       </Section>
       <Going id={id} count={event.goingCount} />
     </Screen>
@@ -203,7 +204,7 @@ export function EventScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useFresh(queries.events.get.queryOptions({ input: { id } }));
   return (
-    <QueryScreen title="Event" query={query}>
+    <QueryScreen title={t('Event')} query={query}>
       {(event) => <EventBody event={event} />}
     </QueryScreen>
   );

@@ -26,7 +26,7 @@ import {
   useColors,
 } from '@/ui';
 import { toArea, useEventPins } from './event-pins';
-import { EVENT_WORDS, EventRow } from './EventRow';
+import { eventWords, EventRow } from './EventRow';
 
 /** A tap on a larger cluster zooms in, unless its events are at one place. */
 const MAX_LISTED_CLUSTER = 6;
@@ -111,7 +111,7 @@ export function EventsScreen(): ReactNode {
           <View style={styles.filter}>
             <Segments
               label={t('Type')}
-              options={{ all: t('All'), ...EVENT_WORDS }}
+              options={{ all: t('All'), ...eventWords() }}
               value={type}
               onChange={setType}
             />

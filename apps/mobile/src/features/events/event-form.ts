@@ -1,5 +1,6 @@
 import { type Club, EventDetails, type EventView, NamedPoint, type RoutePlan } from '@convoy/contract';
 import { DAY_MS, fromWallClock, parseTimeOfDay, toWallClock, type Units } from '@convoy/core';
+import { t } from '@convoy/words';
 import { z } from 'zod';
 import { driver } from '@/driver';
 import { nameOf } from '@/features/navigation/RouteKeeping';
@@ -14,7 +15,7 @@ import {
   type Saving,
   type WallClock,
 } from '@/ui';
-import { EVENT_WORDS } from './EventRow';
+import { eventWords } from './EventRow';
 
 const WEEK_MS = 7 * DAY_MS;
 
@@ -25,10 +26,9 @@ export const EventForm = EventDetails.pick({
   visibility: true,
   clubId: true,
 }).extend({
-  place: NamedPoint.nullable().refine(
-    (place): place is NamedPoint => place !== null,
-    'Pick a place from the results',
-  ),
+  place: NamedPoint.nullable().refine((place): place is NamedPoint => place !== null, {
+    error: () => t('Pick a place from the results'),
+  }),
   plan: z.custom<RoutePlan | null>(),
   startsAt: z.custom<WallClock>(),
   endsAt: z.custom<WallClock>(),
@@ -37,7 +37,10 @@ export const EventForm = EventDetails.pick({
 export type EventValues = z.input<typeof EventForm>;
 type CheckedEvent = z.output<typeof EventForm>;
 
-export const VISIBILITY_WORDS = { public: 'Public', club: 'Club only' };
+export const visibilityWords = (): Record<EventView['visibility'], string> => ({
+  public: t('Public'),
+  club: t('Club only'),
+});
 
 const clockField = (label: string): EditedField<WallClock> => ({
   label,
@@ -47,23 +50,26 @@ const clockField = (label: string): EditedField<WallClock> => ({
 
 export function eventFields(clubs: Club[], units: Units): EditedFields<EventValues> {
   return {
-    title: { label: 'Title' },
-    type: { label: 'Type', describe: (type) => EVENT_WORDS[type] },
-    startsAt: clockField('Start'),
-    endsAt: clockField('End'),
-    place: { label: 'Place', describe: (place) => place?.name ?? '' },
+    title: { label: t('Title') },
+    type: { label: t('Type'), describe: (type) => eventWords()[type] },
+    startsAt: clockField(t('Start|noun')),
+    endsAt: clockField(t('End|noun')),
+    place: { label: t('Place'), describe: (place) => place?.name ?? '' },
     plan: {
-      label: 'Route',
+      label: t('Route'),
       identify: (plan) => plan && [nameOf(plan), plan.stops.map(({ name }) => name), plan.route.polyline],
-      describe: (plan) => (plan ? `${nameOf(plan)} · ${describeRoute(plan.route, units)}` : 'No route'),
+      describe: (plan) => (plan ? `${nameOf(plan)} · ${describeRoute(plan.route, units)}` : t('No route')),
     },
-    description: { label: 'Description' },
+    description: { label: t('Description') },
     clubId: {
-      label: 'Club',
+      label: t('Club'),
       describe: (clubId) =>
-        clubId ? (clubs.find(({ id }) => id === clubId)?.name ?? 'Another club') : 'No club',
+        clubId ? (clubs.find(({ id }) => id === clubId)?.name ?? t('Another club')) : t('No club'),
     },
-    visibility: { label: 'Visibility', describe: (visibility = 'public') => VISIBILITY_WORDS[visibility] },
+    visibility: {
+      label: t('Visibility'),
+      describe: (visibility = 'public') => visibilityWords()[visibility],
+    },
   };
 }
 

@@ -1,5 +1,6 @@
 import type { EventArea, EventCard } from '@convoy/contract';
 import { type Bounds, wrapDeg } from '@convoy/core';
+import { formatDate } from '@convoy/words';
 import type { Feature } from 'geojson';
 import { useMemo } from 'react';
 import Supercluster from 'supercluster';
@@ -21,8 +22,7 @@ export function toArea([west, south, east, north]: Bounds): EventArea {
 
 /** The map spans two weeks, so a weekday alone names more than one day. */
 function dayOf({ startsAt, timeZone }: EventCard): string {
-  const spell = (part: Intl.DateTimeFormatOptions): string =>
-    new Date(startsAt).toLocaleDateString('en', { timeZone, ...part });
+  const spell = (part: Intl.DateTimeFormatOptions): string => formatDate(startsAt, { timeZone, ...part });
   return `${spell({ weekday: 'short' })}\n${spell({ day: 'numeric' })}`;
 }
 

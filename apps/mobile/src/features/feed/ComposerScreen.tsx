@@ -1,6 +1,7 @@
 import { KeptFile, StoredPost, StoredValue } from '@convoy/client';
 import { countCharacters, MAX_CAPTION_CHARACTERS, MAX_POST_PHOTOS, PostDetails } from '@convoy/contract';
 import type { Units } from '@convoy/core';
+import { t } from '@convoy/words';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useMemo } from 'react';
@@ -46,10 +47,10 @@ export async function discardPostDraft(userId: string): Promise<void> {
   await storedDraftOf(userId).remove();
 }
 
-const HIDDEN_ENDS: Record<Units, string> = {
-  km: 'About a kilometre is hidden at each end, and so is your speed.',
-  mi: 'About half a mile is hidden at each end, and so is your speed.',
-};
+const hiddenEnds = (): Record<Units, string> => ({
+  km: t('About a kilometre is hidden at each end, and so is your speed.'),
+  mi: t('About half a mile is hidden at each end, and so is your speed.'),
+});
 
 /** A list that has not loaded says nothing either way. */
 const isGone = (id: string | null | undefined, own: { id: string }[] | undefined): boolean =>
@@ -71,8 +72,8 @@ function Composer({ initial, onChange, onPost, onPosted, onDiscard }: Props): Re
     initial,
     async (draft, { id }) => {
       if (isGone(draft.clubId, clubs))
-        refuse('clubId', 'Choose another club, or none. With none, anyone can see this post.');
-      if (isGone(draft.carId, cars)) refuse('carId', 'Choose another car, or none.');
+        refuse('clubId', t('Choose another club, or none. With none, anyone can see this post.'));
+      if (isGone(draft.carId, cars)) refuse('carId', t('Choose another car, or none.'));
       await onPost(draft, id);
     },
     { onSaved: onPosted },
@@ -92,25 +93,26 @@ function Composer({ initial, onChange, onPost, onPosted, onDiscard }: Props): Re
   const isEmpty = !caption.trim() && files.length === 0 && !driveId;
   const isPicking = useIsPicking();
   const askToDiscard = async (): Promise<void> => {
-    if (!(await confirm({ title: 'Discard this draft?', action: 'Discard', isDestructive: true }))) return;
+    if (!(await confirm({ title: t('Discard this draft?'), action: t('Discard'), isDestructive: true })))
+      return;
     await onDiscard();
     goBack();
   };
   return (
     <FormScreen
-      title="New post"
+      title={t('New post')}
       actions={
         !isEmpty &&
         !isPicking && (
           <IconButton
             icon="delete-outline"
-            label="Discard the draft"
+            label={t('Discard the draft')}
             onPress={() => attempt(askToDiscard())}
           />
         )
       }
       form={form}
-      action="Post"
+      action={t('Post|verb')}
       isGuarded={false}
       isDisabled={isEmpty || isPicking || captionError !== undefined || isRefused(drive.error)}
     >
@@ -125,17 +127,20 @@ function Composer({ initial, onChange, onPost, onPosted, onDiscard }: Props): Re
           </QueryView>
           <Notice
             icon="eye-off-outline"
-            message={HIDDEN_ENDS[units]}
-            action={{ label: 'Remove', onPress: () => change('driveId', null) }}
+            message={hiddenEnds()[units]}
+            action={{ label: t('Remove'), onPress: () => change('driveId', null) }}
           />
         </>
       )}
       <Input
-        label="Caption"
+        label={t('Caption')}
         multiline
         value={caption}
         error={captionError}
-        hint={`${countCharacters(caption)} / ${MAX_CAPTION_CHARACTERS.toLocaleString('en')}. Your draft is kept if you leave.`}
+        hint={t('{count, number} / {limit, number}. Your draft is kept if you leave.', {
+          count: countCharacters(caption),
+          limit: MAX_CAPTION_CHARACTERS,
+        })}
         onChangeText={(text) => change('caption', text)}
       />
       <MediaTray<KeptFile>
@@ -152,8 +157,8 @@ function Composer({ initial, onChange, onPost, onPosted, onDiscard }: Props): Re
         {homePlace && (
           <CheckRow
             icon="map-marker-radius-outline"
-            title={`Show to drivers near ${homePlace}`}
-            subtitle="By your home area, never by GPS."
+            title={t('Show to drivers near {homePlace}', { homePlace })}
+            subtitle={t('By your home area, never by GPS.')}
             isOn={isLocal}
             onChange={(isOn) => change('isLocal', isOn)}
           />
@@ -187,7 +192,7 @@ export function ComposerScreen(): ReactNode {
   const keep = ({ files, ...details }: PostDraft): Promise<void> =>
     refused ? driver.outbox.add({ ...refused, post: details, files }) : stored.write({ ...details, files });
   return (
-    <Latest title="New post" load={() => stored.read()}>
+    <Latest title={t('New post')} load={() => stored.read()}>
       {(draft) => (
         <Composer
           // After a reload the outbox can be read later than the draft.

@@ -1,5 +1,6 @@
 import { isApiError } from '@convoy/client';
 import { type Car, CarDetails, MAX_CAR_PHOTOS, MAX_CAR_TAGS } from '@convoy/contract';
+import { t } from '@convoy/words';
 import { useMutation } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -9,7 +10,7 @@ import { z } from 'zod';
 import { queries, refresh, useUser } from '@/data';
 import { driver } from '@/driver';
 import { MediaTray, useIsPicking } from '@/features/media/MediaTray';
-import { dropKeptFiles, TRAY_FIELD, type TrayItem, uploadAll } from '@/features/media/uploads';
+import { dropKeptFiles, TRAY_RULE, type TrayItem, uploadAll } from '@/features/media/uploads';
 import {
   Button,
   confirm,
@@ -22,7 +23,7 @@ import {
   Segments,
   useEditForm,
 } from '@/ui';
-import { CAR_PHOTO_ASPECT, ROLE_WORDS } from './CarPlate';
+import { CAR_PHOTO_ASPECT, carRoleWords } from './CarPlate';
 import { suggestMakes } from './makes';
 
 const CarForm = CarDetails.omit({ mediaIds: true }).extend({
@@ -43,15 +44,15 @@ const CarForm = CarDetails.omit({ mediaIds: true }).extend({
 
 type CarValues = z.input<typeof CarForm>;
 
-const FIELDS: EditedFields<CarValues> = {
-  photos: TRAY_FIELD,
-  make: { label: 'Make' },
-  model: { label: 'Model' },
-  year: { label: 'Year' },
-  nickname: { label: 'Nickname' },
-  role: { label: 'Role', describe: (role = 'daily') => ROLE_WORDS[role] },
-  tags: { label: 'Tags' },
-};
+const carFields = (): EditedFields<CarValues> => ({
+  photos: { label: t('Photos'), ...TRAY_RULE },
+  make: { label: t('Make|of a car') },
+  model: { label: t('Model') },
+  year: { label: t('Year') },
+  nickname: { label: t('Nickname') },
+  role: { label: t('Role'), describe: (role = 'daily') => carRoleWords()[role] },
+  tags: { label: t('Tags') },
+});
 
 function valuesOf(car: Car | undefined): CarValues {
   return {
@@ -73,7 +74,7 @@ function CarEditor({ car }: { car?: Car }): ReactNode {
   const isPicking = useIsPicking();
   const form = useEditForm({
     schema: CarForm,
-    fields: FIELDS,
+    fields: carFields(),
     stored: car,
     valuesOf,
     load: ({ id }) => garage.get({ id }),
@@ -93,7 +94,7 @@ function CarEditor({ car }: { car?: Car }): ReactNode {
     refresh: reload,
     release: ({ photos = [] }) => dropKeptFiles(photos),
     onSaved: goBack,
-    notSaved: 'Your car was not saved',
+    notSaved: t('Your car was not saved'),
     href: `/garage/${car?.id ?? 'new'}`,
   });
   const { control } = form;
@@ -106,9 +107,9 @@ function CarEditor({ car }: { car?: Car }): ReactNode {
   const askToDelete = async (id: string): Promise<void> => {
     if (
       await confirm({
-        title: 'Delete this car?',
-        message: 'Its photos go too. Posts keep theirs and lose the tag.',
-        action: 'Delete',
+        title: t('Delete this car?'),
+        message: t('Its photos go too. Posts keep theirs and lose the tag.'),
+        action: t('Delete'),
         isDestructive: true,
       })
     )
@@ -116,12 +117,12 @@ function CarEditor({ car }: { car?: Car }): ReactNode {
   };
   return (
     <FormScreen
-      title={car ? 'Edit car' : 'Add a car'}
+      title={car ? t('Edit car') : t('Add a car')}
       form={form}
-      action="Save car"
+      action={t('Save car')}
       isDisabled={isPicking}
       isGuarded={remove.isIdle || remove.isError}
-      remedy={needsPremium ? { label: 'Premium', onPress: () => router.push('/premium') } : undefined}
+      remedy={needsPremium ? { label: t('Premium'), onPress: () => router.push('/premium') } : undefined}
     >
       <Controller
         control={control}
@@ -135,7 +136,7 @@ function CarEditor({ car }: { car?: Car }): ReactNode {
           />
         )}
       />
-      <Field control={control} name="make" label="Make" autoCapitalize="words" />
+      <Field control={control} name="make" label={t('Make|of a car')} autoCapitalize="words" />
       {suggestMakes(make).length > 0 && (
         <View style={layout.wrap}>
           {suggestMakes(make).map((name) => (
@@ -143,16 +144,16 @@ function CarEditor({ car }: { car?: Car }): ReactNode {
           ))}
         </View>
       )}
-      <Field control={control} name="model" label="Model" />
-      <Field control={control} name="year" label="Year" keyboardType="number-pad" />
-      <Field control={control} name="nickname" label="Nickname" hint="Optional" />
+      <Field control={control} name="model" label={t('Model')} />
+      <Field control={control} name="year" label={t('Year')} keyboardType="number-pad" />
+      <Field control={control} name="nickname" label={t('Nickname')} hint={t('Optional')} />
       <Controller
         control={control}
         name="role"
         render={({ field }) => (
           <Segments
-            label="Role"
-            options={ROLE_WORDS}
+            label={t('Role')}
+            options={carRoleWords()}
             value={field.value ?? 'daily'}
             onChange={field.onChange}
           />
@@ -161,14 +162,14 @@ function CarEditor({ car }: { car?: Car }): ReactNode {
       <Field
         control={control}
         name="tags"
-        label="Tags"
-        hint={`Up to ${MAX_CAR_TAGS}, with commas between`}
+        label={t('Tags')}
+        hint={t('Up to {limit}, with commas between', { limit: MAX_CAR_TAGS })}
         autoCapitalize="none"
       />
       {car && (
         <Button
           kind="danger"
-          label="Delete car"
+          label={t('Delete car')}
           isBusy={remove.isPending}
           onPress={() => void askToDelete(car.id)}
         />
@@ -182,7 +183,7 @@ export function CarEditorScreen(): ReactNode {
   return id === 'new' ? (
     <CarEditor />
   ) : (
-    <Latest title="Edit car" load={() => driver.api.garage.get({ id })}>
+    <Latest title={t('Edit car')} load={() => driver.api.garage.get({ id })}>
       {(car) => <CarEditor car={car} />}
     </Latest>
   );

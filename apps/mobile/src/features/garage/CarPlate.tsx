@@ -1,4 +1,5 @@
 import type { Car, Page } from '@convoy/contract';
+import { t } from '@convoy/words';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -9,7 +10,11 @@ import { reportAction } from '@/features/safety/report';
 import { carName, Eyebrow, IconButton, layout, Menu, Panel, Picker, SPACE, Tag, Text, Touchable } from '@/ui';
 
 export const CAR_PHOTO_ASPECT = 4 / 3;
-export const ROLE_WORDS: Record<Car['role'], string> = { daily: 'Daily', project: 'Project', show: 'Show' };
+export const carRoleWords = (): Record<Car['role'], string> => ({
+  daily: t('Daily'),
+  project: t('Project'),
+  show: t('Show|kind of car'),
+});
 
 export function useCarsOf(userId: string): UseQueryResult<Page<Car>, unknown> {
   return useFresh(queries.garage.list.queryOptions({ input: { id: userId } }));
@@ -18,7 +23,7 @@ export function useCarsOf(userId: string): UseQueryResult<Page<Car>, unknown> {
 export function CarSpecs({ car }: { car: Car }): ReactNode {
   return (
     <View>
-      <Eyebrow>{`${car.year} · ${car.make} · ${ROLE_WORDS[car.role]}`}</Eyebrow>
+      <Eyebrow>{`${car.year} · ${car.make} · ${carRoleWords()[car.role]}`}</Eyebrow>
       <Text variant="headlineLarge">{car.model}</Text>
       {car.nickname && <Text muted>“{car.nickname}”</Text>}
       {car.tags.length > 0 && (
@@ -36,7 +41,7 @@ export function CarActions({ car }: { car: Car }): ReactNode {
   return useUser().id === car.ownerId ? (
     <IconButton
       icon="pencil-outline"
-      label={`Edit ${car.make} ${car.model}`}
+      label={t('Edit {make} {model}', { make: car.make, model: car.model })}
       onPress={() => router.push(`/garage/${car.id}`)}
     />
   ) : (
@@ -67,13 +72,13 @@ export function CarPicker({
   onChange: (carId: string | null) => void;
 }): ReactNode {
   const { data, isError } = useCarsOf(useUser().id);
-  const notLoaded = isError ? 'Your garage has not loaded' : 'Loading your garage';
+  const notLoaded = isError ? t('Your garage has not loaded') : t('Loading your garage');
   return (
     <Picker
-      label="Car"
+      label={t('Car')}
       icon="car-side"
-      none={!data ? notLoaded : data.items.length > 0 ? 'No car chosen' : 'No car in your garage'}
-      unlisted={data ? 'A car that is no longer in your garage' : 'The car that you chose'}
+      none={!data ? notLoaded : data.items.length > 0 ? t('No car chosen') : t('No car in your garage')}
+      unlisted={data ? t('A car that is no longer in your garage') : t('The car that you chose')}
       options={(data?.items ?? []).map((car) => ({ id: car.id, name: carName(car) }))}
       {...{ value, onChange }}
     />

@@ -1,4 +1,5 @@
 import { clamp } from '@convoy/core';
+import { t } from '@convoy/words';
 import { type ReactNode, useRef, useState } from 'react';
 import { type GestureResponderEvent, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button, IconButton, layout, MAX_CONTENT_WIDTH, Sheet, SPACE, Text, useColors } from '@/ui';
@@ -40,7 +41,7 @@ export function CropSheet({ file, aspect, onChoose, onClose }: Props): ReactNode
   );
   const [back, forth] = isTall ? (['up', 'down'] as const) : (['left', 'right'] as const);
   return (
-    <Sheet title="Crop" isOpen onClose={onClose}>
+    <Sheet title={t('Crop')} isOpen onClose={onClose}>
       <View
         testID="crop"
         style={[styles.stage, { width, height }]}
@@ -62,20 +63,20 @@ export function CropSheet({ file, aspect, onChoose, onClose }: Props): ReactNode
         <IconButton
           isRepeatable
           icon={`arrow-${back}`}
-          label={`Move the frame ${back}`}
+          label={isTall ? t('Move the frame up') : t('Move the frame left')}
           onPress={() => moveTo(focus - NUDGE)}
         />
         <Text muted style={[layout.fill, layout.centredText]}>
-          Drag the frame
+          {t('Drag the frame')}
         </Text>
         <IconButton
           isRepeatable
           icon={`arrow-${forth}`}
-          label={`Move the frame ${forth}`}
+          label={isTall ? t('Move the frame down') : t('Move the frame right')}
           onPress={() => moveTo(focus + NUDGE)}
         />
       </View>
-      <Button label="Use this crop" onPress={() => onChoose(focus)} />
+      <Button label={t('Use this crop')} onPress={() => onChoose(focus)} />
     </Sheet>
   );
 }

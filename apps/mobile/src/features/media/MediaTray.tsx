@@ -1,4 +1,5 @@
 import { describeError } from '@convoy/client';
+import { t } from '@convoy/words';
 import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -51,24 +52,28 @@ export function MediaTray<Item extends TrayItem>({
       {items.length > 0 && (
         <ScrollView horizontal keyboardShouldPersistTaps="handled" contentContainerStyle={styles.tray}>
           {items.map((item: TrayItem, index) => {
-            const name = `${item.kind} ${index + 1}`;
+            const number = index + 1;
             return (
               <View key={isKeptFile(item) ? item.name : item.id}>
                 {isKeptFile(item) ? (
                   <KeptPhoto file={item} focus={item.focus} style={tile} />
                 ) : (
-                  <Photo url={item.url} size="thumb" alt={name} style={tile} />
+                  <Photo url={item.url} size="thumb" alt={t('Photo {number}', { number })} style={tile} />
                 )}
                 <OverPhotoButton
                   icon="close"
-                  label={`Remove ${name}`}
+                  label={
+                    item.kind === 'clip'
+                      ? t('Remove clip {number}', { number })
+                      : t('Remove photo {number}', { number })
+                  }
                   style={styles.remove}
                   onPress={() => remove(item)}
                 />
                 {index > 0 && (
                   <OverPhotoButton
                     icon="arrow-left"
-                    label={`Move ${name} earlier`}
+                    label={t('Move photo {number} earlier', { number })}
                     style={styles.earlier}
                     onPress={() => onChange(moved(items, index, index - 1))}
                   />
@@ -76,7 +81,7 @@ export function MediaTray<Item extends TrayItem>({
                 {aspect !== undefined && isKeptFile(item) && losesPartTo(item, aspect) && (
                   <OverPhotoButton
                     icon="crop"
-                    label={`Crop ${name}`}
+                    label={t('Crop photo {number}', { number })}
                     style={styles.crop}
                     onPress={() => setCropped(item)}
                   />
@@ -90,7 +95,7 @@ export function MediaTray<Item extends TrayItem>({
         <Button
           kind="secondary"
           icon="image-plus"
-          label={allowsClip && items.length === 0 ? 'Add photos or a clip' : 'Add photos'}
+          label={allowsClip && items.length === 0 ? t('Add photos or a clip') : t('Add photos')}
           isBusy={pick.isPending}
           onPress={() => pick.mutate()}
         />

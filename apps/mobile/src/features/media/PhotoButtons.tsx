@@ -1,3 +1,4 @@
+import { t } from '@convoy/words';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { pickMedia } from '@/platform/media/pick';
@@ -39,9 +40,14 @@ export function PhotoButtons({ value, aspect, words, cropsAtOnce = false, onChan
         isBusy={pick.isPending}
         onPress={() => pick.mutate()}
       />
-      {croppable && <IconButton icon="crop" label="Crop" onPress={() => setCropping(true)} />}
+      {croppable && <IconButton icon="crop" label={t('Crop')} onPress={() => setCropping(true)} />}
       {value && (
-        <Button kind="quiet" label="Remove" accessibleName={words.remove} onPress={() => replace(null)} />
+        <Button
+          kind="quiet"
+          label={t('Remove')}
+          accessibleName={words.remove}
+          onPress={() => replace(null)}
+        />
       )}
       {croppable && isCropping && (
         <CropSheet

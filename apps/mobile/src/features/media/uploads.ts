@@ -1,5 +1,6 @@
-import { type KeptFile, listRule, uploadMedia, type UploadOptions } from '@convoy/client';
+import { type KeptFile, listRule, type MergeRule, uploadMedia, type UploadOptions } from '@convoy/client';
 import { type Media, sizedUrl } from '@convoy/contract';
+import { t } from '@convoy/words';
 import { driver } from '@/driver';
 import { log } from '@/platform/log';
 import type { Crop } from '@/platform/media/framing';
@@ -77,13 +78,13 @@ function keyOf(photo: TrayItem | string): string {
   return keyOf(isKeptFile(photo) ? (uploadOf(photo)?.url ?? photo.name) : photo.url);
 }
 
-export const TRAY_FIELD: EditedField<TrayItem[]> = { label: 'Photos', ...listRule<TrayItem>(keyOf) };
+export const TRAY_RULE: MergeRule<TrayItem[]> = listRule<TrayItem>(keyOf);
 
 export function singlePhotoField(label: string): EditedField<SinglePhoto> {
   return {
     label,
     identify: (photo) => photo && keyOf(photo),
     describe: (photo) =>
-      isKeptFile(photo) ? 'The photo that you picked' : photo ? 'A new photo' : 'No photo',
+      isKeptFile(photo) ? t('The photo that you picked') : photo ? t('A new photo') : t('No photo'),
   };
 }

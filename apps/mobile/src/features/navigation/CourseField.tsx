@@ -1,11 +1,12 @@
 import type { Course } from '@convoy/client';
 import { NamedPoint, type RoutePlan } from '@convoy/contract';
+import { t } from '@convoy/words';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { z } from 'zod';
 import { useUnits } from '@/data';
 import { CourseMap } from '@/features/map/CourseMap';
-import { IconButton, layout, plural, Row, Section } from '@/ui';
+import { IconButton, layout, Row, Section } from '@/ui';
 import { PlaceSearchField } from './PlaceSearchField';
 import { nameOf } from './RouteKeeping';
 import { caveatOf, describeRoute, RoutePlanner } from './RoutePlanner';
@@ -18,7 +19,9 @@ export interface CourseDraft {
 /** The part of a form that says where a drive goes. */
 export const CourseSchema = z
   .object({ destination: NamedPoint.nullable(), plan: z.custom<RoutePlan | null>() })
-  .refine((course): course is Course => course.destination !== null, 'Pick a destination from the results');
+  .refine((course): course is Course => course.destination !== null, {
+    error: () => t('Pick a destination from the results'),
+  });
 
 /** A destination, and if wanted a planned route to it. */
 export function CourseField({
@@ -37,7 +40,8 @@ export function CourseField({
     <View style={layout.stack}>
       {!plan && (
         <PlaceSearchField
-          label="Destination"
+          label={t('Destination')}
+          changeLabel={t('Change destination')}
           value={destination}
           error={error}
           onType={onType}
@@ -69,22 +73,22 @@ export function PlanField({
       <Section>
         <Row
           icon="map-marker-path"
-          title={plan ? nameOf(plan) : 'Plan the route'}
+          title={plan ? nameOf(plan) : t('Plan the route')}
           subtitle={
             plan
               ? [
-                  plan.name && `To ${plan.destination.name}`,
+                  plan.name && t('To {name}', { name: plan.destination.name }),
                   describeRoute(plan.route, units),
-                  plural(plan.stops.length, 'stop'),
+                  t('{count, plural, one {# stop} other {# stops}}', { count: plan.stops.length }),
                   caveatOf(plan.route, units),
                 ]
                   .filter(Boolean)
                   .join(' · ')
-              : 'Stops, a loop, a GPX file or a saved route'
+              : t('Stops, a loop, a GPX file or a saved route')
           }
           trailing={
             plan ? (
-              <IconButton icon="close" label="Remove the planned route" onPress={() => onChange(null)} />
+              <IconButton icon="close" label={t('Remove the planned route')} onPress={() => onChange(null)} />
             ) : undefined
           }
           onPress={() => setPlanning(true)}

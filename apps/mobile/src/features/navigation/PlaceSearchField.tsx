@@ -1,6 +1,7 @@
 import { describeError } from '@convoy/client';
 import type { NamedPoint, Place } from '@convoy/contract';
 import { formatDistance, type LatLon } from '@convoy/core';
+import { t } from '@convoy/words';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
@@ -20,14 +21,14 @@ import {
 import { useNearby } from './near';
 import { useRecentPlaces } from './recent-places';
 
-const KINDS: Record<Place['kind'], { word: string; icon: IconName }> = {
-  town: { word: 'Town', icon: 'city-variant-outline' },
-  street: { word: 'Street', icon: 'road-variant' },
-  address: { word: 'Address', icon: 'home-outline' },
-  fuel: { word: 'Fuel', icon: 'gas-station' },
-  cafe: { word: 'Café', icon: 'coffee' },
-  coordinates: { word: 'Coordinates', icon: 'crosshairs' },
-  place: { word: 'Place', icon: 'map-marker-outline' },
+const KINDS: Record<Place['kind'], { word: () => string; icon: IconName }> = {
+  town: { word: () => t('Town'), icon: 'city-variant-outline' },
+  street: { word: () => t('Street'), icon: 'road-variant' },
+  address: { word: () => t('Address'), icon: 'home-outline' },
+  fuel: { word: () => t('Fuel'), icon: 'gas-station' },
+  cafe: { word: () => t('Café'), icon: 'coffee' },
+  coordinates: { word: () => t('Coordinates'), icon: 'crosshairs' },
+  place: { word: () => t('Place'), icon: 'map-marker-outline' },
 };
 
 export function PlaceRows({
@@ -40,7 +41,8 @@ export function PlaceRows({
   onChoose: (place: NamedPoint) => void;
 }): ReactNode {
   const units = useUnits();
-  if (places.length === 0) return <Text muted>Nothing found. Try a nearby town, or paste coordinates.</Text>;
+  if (places.length === 0)
+    return <Text muted>{t('Nothing found. Try a nearby town, or paste coordinates.')}</Text>;
   return (
     <Section>
       {places.map(({ name, kind, area, lat, lon, distanceM: awayM }) => (
@@ -48,7 +50,7 @@ export function PlaceRows({
           key={`${name}${kind}${lat},${lon}`}
           icon={KINDS[kind].icon}
           title={name}
-          subtitle={[KINDS[kind].word, area, awayM !== null && formatDistance(awayM, units) + suffix]
+          subtitle={[KINDS[kind].word(), area, awayM !== null && formatDistance(awayM, units) + suffix]
             .filter(Boolean)
             .join(' · ')}
           trailing={null}
@@ -113,7 +115,7 @@ export function PlaceSearch({
         {...{ label, error, autoFocus }}
         icon="magnify"
         autoCorrect={false}
-        placeholder={isForTowns ? 'Your town' : 'Town, address, fuel or coordinates'}
+        placeholder={isForTowns ? t('Your town') : t('Town, address, fuel or coordinates')}
         value={text}
         returnKeyType="search"
         onFocus={compact?.open}
@@ -125,7 +127,7 @@ export function PlaceSearch({
           (compact?.isOpen || text !== '') && (
             <IconButton
               icon="close-circle"
-              label="Stop searching"
+              label={t('Stop searching')}
               color="onSurfaceVariant"
               onPress={() => {
                 setText('');
@@ -149,7 +151,7 @@ export function PlaceSearch({
       ) : (
         !isForTowns &&
         recents.length > 0 && (
-          <Section title="Recent">
+          <Section title={t('Recent')}>
             {recents.map((place) => (
               <Row
                 key={`${place.lat},${place.lon}`}
@@ -168,23 +170,19 @@ export function PlaceSearch({
 
 interface FieldProps extends Omit<SearchProps, 'onChoose'> {
   value: NamedPoint | null;
+  /** Names the button that clears it. */
+  changeLabel: string;
   onChange: (place: NamedPoint | null) => void;
 }
 
-export function PlaceSearchField({ value, onChange, ...search }: FieldProps): ReactNode {
+export function PlaceSearchField({ value, changeLabel, onChange, ...search }: FieldProps): ReactNode {
   if (!value) return <PlaceSearch {...search} onChoose={onChange} />;
   return (
     <Section title={search.label}>
       <Row
         icon="map-marker"
         title={value.name}
-        trailing={
-          <IconButton
-            icon="close"
-            label={`Change ${search.label.toLowerCase()}`}
-            onPress={() => onChange(null)}
-          />
-        }
+        trailing={<IconButton icon="close" label={changeLabel} onPress={() => onChange(null)} />}
       />
     </Section>
   );

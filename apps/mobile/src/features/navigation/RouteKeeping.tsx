@@ -1,5 +1,6 @@
 import { MAX_ROUTE_NAME_CHARACTERS, RouteName, type RoutePlan } from '@convoy/contract';
 import { decodePolyline, distanceM, toGpx } from '@convoy/core';
+import { t } from '@convoy/words';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
@@ -13,11 +14,13 @@ const isLoop = ({ start, destination }: RoutePlan): boolean => distanceM(start, 
 export function nameOf(plan: RoutePlan): string {
   const { name, start, stops, destination } = plan;
   if (name) return name;
+  // Lines imported before plans had names carry theirs in the start's.
   const trackName = plan.isTrack && /^Start of (.+)/.exec(start.name)?.[1];
   if (trackName) return trackName;
-  return isLoop(plan)
-    ? `Loop from ${start.name}${stops[0] ? ` by ${stops[0].name}` : ''}`
-    : `${start.name} to ${destination.name}`;
+  if (!isLoop(plan)) return t('{start} to {finish}', { start: start.name, finish: destination.name });
+  return stops[0]
+    ? t('Loop from {start} by {stop}', { start: start.name, stop: stops[0].name })
+    : t('Loop from {start}', { start: start.name });
 }
 
 const Naming = z.object({ name: RouteName });
@@ -38,18 +41,18 @@ function SaveSheet({
     { name },
     async (naming, { id }) => {
       await driver.api.savedRoutes.save({ id, ...naming, plan });
-      toast('Route saved');
+      toast(t('Route saved'));
       await refresh(queries.savedRoutes.key());
       return naming.name;
     },
-    { onSaved: (saved) => (onClose(), onSaved(saved)), notSaved: 'Your route was not saved' },
+    { onSaved: (saved) => (onClose(), onSaved(saved)), notSaved: t('Your route was not saved') },
   );
   return (
-    <FormSheet title="Save the route" form={form} action="Save route" onClose={onClose}>
+    <FormSheet title={t('Save the route')} form={form} action={t('Save route')} onClose={onClose}>
       <Field
         control={form.control}
         name="name"
-        label="Route name"
+        label={t('Route name')}
         autoFocus
         selectTextOnFocus
         onSubmitEditing={form.submit}
@@ -72,14 +75,14 @@ export function RouteKeeping({ plan, onSaved }: Props): ReactNode {
       <Button
         kind="secondary"
         icon="content-save-outline"
-        label="Save"
+        label={t('Save')}
         style={styles.grow}
         onPress={() => setNaming(true)}
       />
       <Button
         kind="secondary"
         icon="export-variant"
-        label="Export GPX"
+        label={t('Export GPX')}
         style={styles.grow}
         onPress={exportGpx}
       />

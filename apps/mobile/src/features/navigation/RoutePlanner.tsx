@@ -20,6 +20,7 @@ import {
   type Route,
   type Units,
 } from '@convoy/core';
+import { t } from '@convoy/words';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { type ReactNode, useMemo, useState } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
@@ -41,6 +42,7 @@ import {
   Text,
   toast,
   useColors,
+  useDiscardGuard,
 } from '@/ui';
 import { AlongRoute } from './AlongRoute';
 import { PlaceSearch } from './PlaceSearchField';
@@ -56,15 +58,19 @@ interface Props {
   onClose: () => void;
 }
 
-const OPTIONS = { isLoop: 'Make it a loop', avoidMotorways: 'Avoid motorways', avoidTolls: 'Avoid tolls' };
-const REPLACING = {
-  title: 'Replace your planned stops?',
-  action: 'Replace',
-  cancel: 'Keep my stops',
-  isDestructive: true,
-};
+const optionWords = (): Record<'isLoop' | 'avoidMotorways' | 'avoidTolls', string> => ({
+  isLoop: t('Make it a loop'),
+  avoidMotorways: t('Avoid motorways'),
+  avoidTolls: t('Avoid tolls'),
+});
+const confirmReplacing = (): Promise<boolean> =>
+  confirm({
+    title: t('Replace your planned stops?'),
+    action: t('Replace'),
+    cancel: t('Keep my stops'),
+    isDestructive: true,
+  });
 const CLEAR_OF_BUTTON = { top: 28, right: 72, bottom: 40, left: 56 };
-const ON_THE_WAY = { fuel: 'Fuel on the way', cafe: 'Coffee on the way' };
 
 export function describeRoute({ distanceM, durationS }: Route, units: Units): string {
   return `${formatDistance(distanceM, units)} · ${formatDuration(durationS)}`;
@@ -73,8 +79,10 @@ export function describeRoute({ distanceM, durationS }: Route, units: Units): st
 /** Says where a route will have no turns, or is null. */
 export function caveatOf({ kind, steps }: Route, units: Units): string | null {
   const drawnM = steps.reduce((totalM, step) => totalM + (step.isDrawn ? step.distanceM : 0), 0);
-  if (kind === 'direct') return 'No road data here, so no turns';
-  return drawnM >= 500 ? `${formatDistance(drawnM, units)} of it has no road data` : null;
+  if (kind === 'direct') return t('No road data here, so no turns');
+  return drawnM >= 500
+    ? t('{distance} of it has no road data', { distance: formatDistance(drawnM, units) })
+    : null;
 }
 
 /** Plans the way: a meeting point, stops in order, and a finish or a loop. */
@@ -114,7 +122,7 @@ export function RoutePlanner({ plan: given, destination, onDone, onClose }: Prop
 
   const setDraft = (next: PlanDraft): void => setEdit({ draft: next, keepsView: false });
   const replace = async (next: PlanDraft): Promise<void> => {
-    if (draft !== replaceable && points.length > 0 && !(await confirm(REPLACING))) return;
+    if (draft !== replaceable && points.length > 0 && !(await confirmReplacing())) return;
     setDraft(next);
     setReplaceable(next);
   };
@@ -132,16 +140,18 @@ export function RoutePlanner({ plan: given, destination, onDone, onClose }: Prop
       keepsView: source === 'pin',
     });
   };
+  const hasUnsavedWork = draft !== opened && points.length > 0;
+  useDiscardGuard(hasUnsavedWork);
   const close = (): void => {
     if (mode !== 'list') stopSearching();
-    else if (draft !== opened && points.length > 0) setSheet('leave');
+    else if (hasUnsavedWork) setSheet('leave');
     else onClose();
   };
   const caveat = route && caveatOf(route, units);
   const ground = { backgroundColor: colors.background };
 
   return (
-    <Sheet title="Plan the route" body="list" isOpen onClose={close}>
+    <Sheet title={t('Plan the route')} body="list" isOpen onClose={close}>
       <View style={layout.fill}>
         <View aria-hidden={mode === 'search'} style={mode === 'map' ? layout.fill : styles.map}>
           <MapView
@@ -149,11 +159,16 @@ export function RoutePlanner({ plan: given, destination, onDone, onClose }: Prop
             fit={keepsView ? null : (drawing.fit ?? homeBounds)}
             padding={CLEAR_OF_BUTTON}
             style={layout.fill}
-            onLongPress={(point) => add({ ...point, name: `Pin at ${formatCoordinates(point)}` }, 'pin')}
+            onLongPress={(point) =>
+              add(
+                { ...point, name: t('Pin at {coordinates}', { coordinates: formatCoordinates(point) }) },
+                'pin',
+              )
+            }
           />
           <IconButton
             icon={mode === 'map' ? 'arrow-collapse' : 'arrow-expand'}
-            label={mode === 'map' ? 'Show the stops' : 'Enlarge the map'}
+            label={mode === 'map' ? t('Show the stops') : t('Enlarge the map')}
             style={[styles.resize, ground]}
             onPress={() => setMode(mode === 'map' ? 'list' : 'map')}
           />
@@ -165,7 +180,7 @@ export function RoutePlanner({ plan: given, destination, onDone, onClose }: Prop
             contentContainerStyle={[layout.padded, layout.stack]}
           >
             <PlaceSearch
-              label={needsStart(draft) ? 'Add the meeting point' : 'Add a place'}
+              label={needsStart(draft) ? t('Add the meeting point') : t('Add a place')}
               near={points.at(-1)}
               compact={{ isOpen: mode === 'search', open: () => setMode('search'), close: stopSearching }}
               onChoose={(place) => add(place, 'search')}
@@ -174,7 +189,7 @@ export function RoutePlanner({ plan: given, destination, onDone, onClose }: Prop
               <>
                 {!outline && (
                   <Text variant="bodySmall" muted>
-                    Or press and hold the map to drop a pin.
+                    {t('Or press and hold the map to drop a pin.')}
                   </Text>
                 )}
                 <StopList {...{ draft, route }} onChange={(next) => setDraft(withPoints(draft, next))} />
@@ -183,14 +198,14 @@ export function RoutePlanner({ plan: given, destination, onDone, onClose }: Prop
                     <Button
                       kind="secondary"
                       icon="gas-station"
-                      label="Fuel"
+                      label={t('Fuel')}
                       style={styles.grow}
                       onPress={() => setSheet('fuel')}
                     />
                     <Button
                       kind="secondary"
                       icon="coffee"
-                      label="Coffee"
+                      label={t('Coffee')}
                       style={styles.grow}
                       onPress={() => setSheet('cafe')}
                     />
@@ -198,9 +213,9 @@ export function RoutePlanner({ plan: given, destination, onDone, onClose }: Prop
                 )}
                 {isTrack && (
                   <Notice
-                    message="Everyone follows this line from your file. Stops can be added along it."
+                    message={t('Everyone follows this line from your file. Stops can be added along it.')}
                     action={{
-                      label: 'Remove line',
+                      label: t('Remove line'),
                       onPress: () => setDraft({ ...draft, isTrack: false, fixedRoute: null }),
                     }}
                   />
@@ -210,7 +225,7 @@ export function RoutePlanner({ plan: given, destination, onDone, onClose }: Prop
                     {(['isLoop', 'avoidMotorways', 'avoidTolls'] as const).map((option) => (
                       <CheckRow
                         key={option}
-                        title={OPTIONS[option]}
+                        title={optionWords()[option]}
                         isOn={draft[option]}
                         onChange={(isOn) =>
                           setDraft({
@@ -241,13 +256,15 @@ export function RoutePlanner({ plan: given, destination, onDone, onClose }: Prop
           {computed.error && !route ? (
             <Notice
               tone="error"
-              message={isTemporary(computed.error) ? 'Route unavailable' : describeError(computed.error)}
-              action={{ label: 'Retry', onPress: () => void computed.refetch() }}
+              message={isTemporary(computed.error) ? t('Route unavailable') : describeError(computed.error)}
+              action={{ label: t('Retry'), onPress: () => void computed.refetch() }}
             />
           ) : (
             <View style={layout.row}>
               <View style={layout.fill}>
-                <Text variant="headlineSmall">{route ? describeRoute(route, units) : 'Finding the way'}</Text>
+                <Text variant="headlineSmall">
+                  {route ? describeRoute(route, units) : t('Finding the way')}
+                </Text>
                 {caveat && (
                   <Text variant="bodySmall" color="tertiary">
                     {caveat}
@@ -255,7 +272,7 @@ export function RoutePlanner({ plan: given, destination, onDone, onClose }: Prop
                 )}
               </View>
               <Button
-                label="Use this route"
+                label={t('Use this route')}
                 isBusy={!plan}
                 style={styles.use}
                 onPress={() => plan && onDone(plan)}
@@ -265,17 +282,21 @@ export function RoutePlanner({ plan: given, destination, onDone, onClose }: Prop
         </View>
       )}
       {route && (sheet === 'fuel' || sheet === 'cafe') && (
-        <Sheet title={ON_THE_WAY[sheet]} isOpen onClose={() => setSheet(null)}>
+        <Sheet
+          title={sheet === 'fuel' ? t('Fuel on the way') : t('Coffee on the way')}
+          isOpen
+          onClose={() => setSheet(null)}
+        >
           <AlongRoute polyline={route.polyline} kind={sheet} onChoose={(place) => add(place, 'route')} />
         </Sheet>
       )}
       <ActionSheet
-        title="Leave the planner?"
+        title={t('Leave the planner?')}
         isOpen={sheet === 'leave'}
         onClose={() => setSheet(null)}
         actions={[
-          plan && { label: 'Keep the route', icon: 'check', onPress: () => onDone(plan) },
-          { label: 'Discard the changes', icon: 'delete-outline', isDestructive: true, onPress: onClose },
+          plan && { label: t('Keep the route'), icon: 'check', onPress: () => onDone(plan) },
+          { label: t('Discard the changes'), icon: 'delete-outline', isDestructive: true, onPress: onClose },
         ]}
       />
     </Sheet>

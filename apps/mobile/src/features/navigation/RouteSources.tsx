@@ -1,13 +1,14 @@
 import { draftOfTrack, type PlanDraft, readUploadReply, toDraft } from '@convoy/client';
 import { API_PREFIX, MAX_STOPS, RouteFile } from '@convoy/contract';
 import { decodePolyline, encodePolyline, formatDistance, pathLengthM, thinPath } from '@convoy/core';
+import { t } from '@convoy/words';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { authorization, serverUrlOf, useUnits } from '@/data';
 import { driver } from '@/driver';
 import { uploadDocument } from '@/platform/documents';
-import { Button, layout, plural, Row, Sheet } from '@/ui';
+import { Button, layout, Row, Sheet } from '@/ui';
 import { SavedRouteList } from './SavedRouteList';
 
 async function chooseRouteFile(): Promise<RouteFile | null> {
@@ -41,7 +42,7 @@ export function RouteSources({ onDraft }: { onDraft: (draft: PlanDraft) => void 
     const chosen = await chooseRouteFile();
     const [line, another] = chosen?.lines ?? [];
     if (chosen && !line && chosen.places.length === 0)
-      throw new Error('That file holds no route, track or place.');
+      throw new Error(t('That file holds no route, track or place.'));
     if (line && !another) return draftFromLine(line, chosen?.places ?? []);
     setFile(chosen);
     return null;
@@ -52,7 +53,7 @@ export function RouteSources({ onDraft }: { onDraft: (draft: PlanDraft) => void 
       <Button
         kind="secondary"
         icon="file-upload-outline"
-        label="Import a file"
+        label={t('Import a file')}
         style={styles.grow}
         isBusy={load.isPending}
         onPress={() => load.mutate(importFile)}
@@ -60,12 +61,12 @@ export function RouteSources({ onDraft }: { onDraft: (draft: PlanDraft) => void 
       <Button
         kind="secondary"
         icon="bookmark-outline"
-        label="Saved routes"
+        label={t('Saved routes')}
         style={styles.grow}
         onPress={() => setListing(true)}
       />
       <Sheet
-        title={file?.lines.length ? 'Which line?' : 'This file has places, and no route'}
+        title={file?.lines.length ? t('Which line?') : t('This file has places, and no route')}
         body="rows"
         isOpen={file !== null}
         onClose={() => setFile(null)}
@@ -82,13 +83,19 @@ export function RouteSources({ onDraft }: { onDraft: (draft: PlanDraft) => void 
         {places.length > 0 && (
           <Row
             icon="map-marker-multiple-outline"
-            title={`Use ${places.length < (file?.places.length ?? 0) ? 'its first' : 'its'} ${plural(places.length, 'place')} as stops`}
+            title={
+              places.length < (file?.places.length ?? 0)
+                ? t('Use its first {count} places as stops', { count: places.length })
+                : t('Use its {count, plural, one {# place as a stop} other {# places as stops}}', {
+                    count: places.length,
+                  })
+            }
             subtitle={places.map(({ name }) => name).join(', ')}
             onPress={() => load.mutate(async () => ({ ...toDraft(null), points: places }))}
           />
         )}
       </Sheet>
-      <Sheet title="Saved routes" body="list" isOpen={isListing} onClose={() => setListing(false)}>
+      <Sheet title={t('Saved routes')} body="list" isOpen={isListing} onClose={() => setListing(false)}>
         <SavedRouteList
           onChoose={(id) => load.mutate(async () => toDraft(await driver.api.savedRoutes.get({ id })))}
         />

@@ -1,4 +1,5 @@
 import { formatDistance } from '@convoy/core';
+import { t } from '@convoy/words';
 import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { byCursor, type Cursor, queries, refresh, useUnits } from '@/data';
@@ -18,7 +19,7 @@ export function SavedRouteList({ onChoose }: { onChoose: (id: string) => void })
     queries.savedRoutes.delete.mutationOptions({ onSuccess: () => refresh(queries.savedRoutes.key()) }),
   );
   const askToDelete = async (id: string, name: string): Promise<void> => {
-    if (await confirm({ title: `Delete ${name}?`, action: 'Delete', isDestructive: true }))
+    if (await confirm({ title: t('Delete {name}?', { name }), action: t('Delete'), isDestructive: true }))
       forget.mutate({ id });
   };
   return (
@@ -28,8 +29,8 @@ export function SavedRouteList({ onChoose }: { onChoose: (id: string) => void })
       empty={
         <EmptyState
           icon="bookmark-outline"
-          title="None yet"
-          message="Plan a route and tap Save to keep it for another day."
+          title={t('None yet')}
+          message={t('Plan a route and tap Save to keep it for another day.')}
         />
       }
       renderItem={({ item: { id, name, distanceM } }) => (
@@ -39,7 +40,7 @@ export function SavedRouteList({ onChoose }: { onChoose: (id: string) => void })
           trailing={
             <IconButton
               icon="delete-outline"
-              label={`Delete ${name}`}
+              label={t('Delete {name}', { name })}
               onPress={() => void askToDelete(id, name)}
             />
           }

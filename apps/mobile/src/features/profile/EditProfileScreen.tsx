@@ -1,4 +1,5 @@
 import type { User } from '@convoy/contract';
+import { t } from '@convoy/words';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
@@ -17,12 +18,12 @@ const AVATAR_SIZE = 76;
 function ProfileEditor({ user }: { user: User }): ReactNode {
   const form = useIdentityForm(user, {
     onSaved: goBack,
-    notSaved: 'Your profile was not saved',
+    notSaved: t('Your profile was not saved'),
     href: '/settings/profile',
   });
   const avatar = useWatch({ control: form.control, name: 'avatar' });
   return (
-    <FormScreen title="Edit profile" form={form} action="Save" isDisabled={useIsPicking()}>
+    <FormScreen title={t('Edit profile')} form={form} action={t('Save')} isDisabled={useIsPicking()}>
       <View style={layout.wrap}>
         {isKeptFile(avatar) ? (
           <KeptPhoto file={avatar} focus={avatar.focus} style={styles.avatar} />
@@ -32,14 +33,14 @@ function ProfileEditor({ user }: { user: User }): ReactNode {
         <PhotoButtons
           value={avatar}
           aspect={AVATAR_ASPECT}
-          words={{ pick: 'Change photo', remove: 'Remove photo' }}
+          words={{ pick: t('Change photo'), remove: t('Remove photo') }}
           cropsAtOnce
           onChange={(photo) => form.change('avatar', photo)}
         />
       </View>
       <HandleField control={form.control} name="handle" />
-      <Text variant="headlineSmall">Home area</Text>
-      <Text muted>It sets your Local feed, and only you can see it.</Text>
+      <Text variant="headlineSmall">{t('Home area')}</Text>
+      <Text muted>{t('It sets your Local feed, and only you can see it.')}</Text>
       <HomeAreaFields form={form} />
     </FormScreen>
   );
@@ -47,7 +48,7 @@ function ProfileEditor({ user }: { user: User }): ReactNode {
 
 export function EditProfileScreen(): ReactNode {
   return (
-    <Latest title="Edit profile" load={() => driver.api.account.get()}>
+    <Latest title={t('Edit profile')} load={() => driver.api.account.get()}>
       {(user) => <ProfileEditor user={user} />}
     </Latest>
   );

@@ -1,4 +1,5 @@
 import { optionalText, type ReportKind } from '@convoy/contract';
+import { t } from '@convoy/words';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
@@ -6,16 +7,17 @@ import { z } from 'zod';
 import { driver } from '@/driver';
 import { CheckRow, Field, FieldError, FormScreen, goBack, Section, toast, useSchemaForm } from '@/ui';
 
-const REASONS = [
-  'Spam',
-  'Abuse or harassment',
-  'Dangerous driving',
-  'Sexual or violent content',
-  'Something else',
-];
+/** Each is sent in English, whatever its sender reads. */
+const reasonWords = (): Record<string, string> => ({
+  Spam: t('Spam'),
+  'Abuse or harassment': t('Abuse or harassment'),
+  'Dangerous driving': t('Dangerous driving'),
+  'Sexual or violent content': t('Sexual or violent content'),
+  'Something else': t('Something else'),
+});
 
 const ReportForm = z.object({
-  reason: z.string().min(1, 'Choose a reason'),
+  reason: z.string().min(1, { error: () => t('Choose a reason') }),
   details: optionalText('Details', 450),
 });
 
@@ -26,19 +28,19 @@ export function ReportScreen(): ReactNode {
     { reason: '', details: '' },
     async ({ reason, details }) => {
       await driver.api.reports.create({ kind, targetId, reason: details ? `${reason}: ${details}` : reason });
-      toast('Reported. A moderator will look at it.');
+      toast(t('Reported. A moderator will look at it.'));
     },
     {
       onSaved: goBack,
-      notSaved: 'Your report was not sent',
+      notSaved: t('Your report was not sent'),
       href: `/report?kind=${kind}&targetId=${targetId}`,
     },
   );
   return (
     <FormScreen
-      title="Report"
+      title={t('Report')}
       form={form}
-      action="Send report"
+      action={t('Send report')}
       isGuarded={Boolean(form.formState.dirtyFields.details)}
     >
       <Controller
@@ -46,12 +48,12 @@ export function ReportScreen(): ReactNode {
         name="reason"
         render={({ field, fieldState }) => (
           <>
-            <Section title="What is wrong?">
-              {REASONS.map((reason) => (
+            <Section title={t('What is wrong?')}>
+              {Object.entries(reasonWords()).map(([reason, title]) => (
                 <CheckRow
                   key={reason}
                   role="radio"
-                  title={reason}
+                  title={title}
                   isOn={field.value === reason}
                   onChange={() => field.onChange(reason)}
                 />
@@ -64,8 +66,8 @@ export function ReportScreen(): ReactNode {
       <Field
         control={form.control}
         name="details"
-        label="Details"
-        hint="Optional. Nobody is told who sent a report."
+        label={t('Details')}
+        hint={t('Optional. Nobody is told who sent a report.')}
         multiline
       />
     </FormScreen>

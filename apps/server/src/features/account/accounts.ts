@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { type AccountChanges, Handle, type User } from '@convoy/contract';
 import { levelForXp } from '@convoy/core';
+import { t } from '@convoy/words';
 import { eq, sql } from 'drizzle-orm';
 import type { z } from 'zod';
 import { onlyRow, violates } from '../../database/queries';
@@ -51,14 +52,14 @@ export class Accounts {
       return onlyRow(await database.db.insert(users).values(row).returning());
     } catch (error) {
       throw violates(error, UNIQUE_EMAIL)
-        ? conflict('This email already has an account. Sign in instead.', 'email')
+        ? conflict(t('This email already has an account. Sign in instead.'), 'email')
         : error;
     }
   }
 
   async get(userId: string): Promise<UserRow> {
     const [user] = await this.deps.database.db.select().from(users).where(eq(users.id, userId));
-    if (!user) throw notFound('That driver does not exist');
+    if (!user) throw notFound(t('That driver does not exist'));
     return user;
   }
 
@@ -68,7 +69,7 @@ export class Accounts {
       .select()
       .from(users)
       .where(sql`lower(${users.handle}) = lower(${wanted})`);
-    if (!user) throw notFound(`Nobody has the handle ${handle}`);
+    if (!user) throw notFound(t('Nobody has the handle {handle}', { handle }));
     return user;
   }
 
@@ -96,7 +97,7 @@ export class Accounts {
         return this.write(userId, { timeZone, units, defaultVisibility, ...chosenHandle, ...home });
       });
     } catch (error) {
-      throw violates(error, UNIQUE_HANDLE) ? conflict('That handle is taken', 'handle') : error;
+      throw violates(error, UNIQUE_HANDLE) ? conflict(t('That handle is taken'), 'handle') : error;
     }
   }
 
@@ -128,7 +129,7 @@ export class Accounts {
     }
     if (homePostal === undefined && homeCountry === user.homeCountry) return {};
     if (!homePostal) return { ...NO_HOME, homeCountry };
-    if (!homeCountry) throw invalid('Choose the country of this postal code', 'homeCountry');
+    if (!homeCountry) throw invalid(t('Choose the country of this postal code'), 'homeCountry');
     const area = await this.deps.postal.find(homeCountry, homePostal);
     if (!area) throw invalid(await this.deps.postal.explainMiss(homeCountry), 'homePostal');
     const [place] = area.places;

@@ -1,4 +1,5 @@
 import { HOUR_MS, MINUTE_MS } from '@convoy/core';
+import { t } from '@convoy/words';
 import { hash, verify } from '@node-rs/argon2';
 import { conflict, invalid, notAllowed, unauthenticated } from '../../runtime/errors';
 import type { Infrastructure } from '../../infrastructure';
@@ -40,7 +41,7 @@ export class Auth {
     const user = await this.deps.throttle.guess(passwordGuesses(email, address), async () => {
       const found = await this.deps.accounts.findByEmail(email);
       if (found?.passwordHash && (await verify(found.passwordHash, password))) return found;
-      throw unauthenticated('That email and password do not match');
+      throw unauthenticated(t('That email and password do not match'));
     });
     return this.beginSession(user);
   }
@@ -73,7 +74,7 @@ export class Auth {
     const passwordHash = await hash(password);
     return database.transaction(async () => {
       const user = await accounts.findByEmail(email);
-      if (!user) throw invalid('No account has this email. Create one instead.', 'email');
+      if (!user) throw invalid(t('No account has this email. Create one instead.'), 'email');
       await accounts.write(user.id, { emailVerifiedAt: clock.now(), passwordHash, needsPassword: false });
       await sessions.endAllOf(user.id);
       return this.beginSession(user);
@@ -83,7 +84,7 @@ export class Auth {
   async deleteAccount(email: string, code: string, address: string): Promise<void> {
     await this.redeem(email, code, address);
     const user = await this.deps.accounts.findByEmail(email);
-    if (!user) throw invalid('No account has this email', 'email');
+    if (!user) throw invalid(t('No account has this email'), 'email');
     await this.deps.accounts.delete(user.id);
   }
 
@@ -117,7 +118,7 @@ export class Auth {
     const user = await this.requirePassword(caller, currentPassword, address);
     if (user.email === email && user.emailVerifiedAt) return;
     if (user.email !== email && (await accounts.findByEmail(email)))
-      throw conflict('Another account has this email', 'email');
+      throw conflict(t('Another account has this email'), 'email');
     await this.redeem(email, code, address);
     await accounts.write(user.id, { email, emailVerifiedAt: clock.now() });
     // An address that was never verified may be a stranger's.
@@ -126,8 +127,11 @@ export class Auth {
     mailer
       .send({
         to: user.email,
-        subject: 'Your Car Convoy Social account has a new email address',
-        text: `@${user.handle} no longer signs in with this address. If you did not change it, tell whoever runs your club’s server.`,
+        subject: t('Your Car Convoy Social account has a new email address'),
+        text: t(
+          '@{handle} no longer signs in with this address. If you did not change it, tell whoever runs your club’s server.',
+          { handle: user.handle },
+        ),
       })
       .catch(() => {});
   }
@@ -136,7 +140,7 @@ export class Auth {
     const user = await this.deps.accounts.get(userId);
     await this.deps.throttle.guess(passwordGuesses(user.email, address), async () => {
       if (user.passwordHash && !(await verify(user.passwordHash, password)))
-        throw invalid('That is not your current password', 'currentPassword');
+        throw invalid(t('That is not your current password'), 'currentPassword');
     });
     return user;
   }
@@ -149,7 +153,7 @@ export class Auth {
   }
 
   private async beginSession(user: UserRow): Promise<Token> {
-    if (user.suspendedAt) throw notAllowed('this account is suspended');
+    if (user.suspendedAt) throw notAllowed(t('this account is suspended'));
     return this.deps.sessions.begin(user.id);
   }
 }

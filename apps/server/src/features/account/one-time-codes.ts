@@ -1,5 +1,6 @@
 import { randomInt } from 'node:crypto';
 import { HOUR_MS, MINUTE_MS } from '@convoy/core';
+import { t } from '@convoy/words';
 import { hash, verify } from '@node-rs/argon2';
 import { and, eq, gt, lt, sql } from 'drizzle-orm';
 import { invalid } from '../../runtime/errors';
@@ -36,9 +37,13 @@ export class OneTimeCodes {
       .insert(oneTimeCodes)
       .values({ email, ...row })
       .onConflictDoUpdate({ target: oneTimeCodes.email, set: row });
-    const text = `Your code is ${code}.\n\nIt works once, for ${LIFETIME_MINUTES} minutes. If you did not ask for it, ignore this email.`;
+    const text = t(
+      'Your code is {code}.\n\nIt works once, for {limit} minutes. If you did not ask for it, ignore this email.',
+      { code, limit: LIFETIME_MINUTES },
+    );
     return {
-      mail: () => mailer.send({ to: email, subject: `${code} is your Car Convoy Social code`, text }),
+      mail: () =>
+        mailer.send({ to: email, subject: t('{code} is your Car Convoy Social code', { code }), text }),
     };
   }
 
@@ -51,10 +56,10 @@ export class OneTimeCodes {
       .set({ tries: sql`${oneTimeCodes.tries} + 1` })
       .where(and(isForEmail, lt(oneTimeCodes.tries, MAX_TRIES), gt(oneTimeCodes.expiresAt, clock.now())))
       .returning();
-    const spent = invalid('That code no longer works. Ask for a new one.', 'code');
+    const spent = invalid(t('That code no longer works. Ask for a new one.'), 'code');
     if (!live) throw spent;
     if (!(await verify(live.codeHash, code)))
-      throw invalid('That is not the code in the latest email', 'code');
+      throw invalid(t('That is not the code in the latest email'), 'code');
     const { rowCount } = await database.db
       .delete(oneTimeCodes)
       .where(and(isForEmail, eq(oneTimeCodes.codeHash, live.codeHash)));

@@ -1,6 +1,7 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { type Based, type Club, type ClubDetails, Id, type Page, type PageQuery } from '@convoy/contract';
 import { DAY_MS } from '@convoy/core';
+import { t } from '@convoy/words';
 import { and, desc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import {
@@ -50,7 +51,7 @@ export class Clubs {
 
   async get(viewerId: string, id: string): Promise<ClubView> {
     const [club] = await this.find(viewerId, eq(clubs.id, id), 1);
-    if (!club) throw notFound('This club no longer exists');
+    if (!club) throw notFound(t('This club no longer exists'));
     return club;
   }
 
@@ -58,7 +59,7 @@ export class Clubs {
     const last = cursor
       ? z.tuple([z.coerce.number().int().min(0).max(1e9), Id]).safeParse(cursor.split('_'))
       : undefined;
-    if (last?.error) throw invalid('That cursor did not come from this list', 'cursor');
+    if (last?.error) throw invalid(t('That cursor did not come from this list'), 'cursor');
     const isMatch = q
       ? sql`unaccent(${clubs.name}) ilike '%' || unaccent(${escapeLike(q)}) || '%'`
       : undefined;
@@ -93,7 +94,7 @@ export class Clubs {
         .values({ id: clubId, name: details.name, memberCount: 1, inviteCode: newInviteCode(), createdAt })
         .onConflictDoNothing();
       if (rowCount === 0) {
-        if ((await this.get(ownerId, clubId)).ownerId !== ownerId) throw conflict('That already exists');
+        if ((await this.get(ownerId, clubId)).ownerId !== ownerId) throw conflict(t('That already exists'));
         return this.update(ownerId, clubId, details);
       }
       await database.db.insert(clubMembers).values({
@@ -152,7 +153,7 @@ export class Clubs {
   change<Result>(clubId: string, work: (club: ClubRow) => Promise<Result>): Promise<Result> {
     return this.deps.database.transaction(async () => {
       const club = await this.lock(clubId);
-      if (!club) throw notFound('This club no longer exists');
+      if (!club) throw notFound(t('This club no longer exists'));
       return work(club);
     });
   }

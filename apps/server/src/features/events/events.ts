@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { type Based, checkEventTimes, type EventDetails, type EventView } from '@convoy/contract';
 import { HOUR_MS } from '@convoy/core';
+import { t } from '@convoy/words';
 import timeZoneAt from '@photostructure/tz-lookup';
 import { and, eq } from 'drizzle-orm';
 import type { z } from 'zod';
@@ -114,8 +115,8 @@ export class Events {
   }
 
   private requireAhead({ cancelledAt, endsAt }: EventRow): void {
-    if (cancelledAt) throw conflict('This event is cancelled');
-    if (endsAt <= this.deps.clock.now()) throw conflict('This event is over');
+    if (cancelledAt) throw conflict(t('This event is cancelled'));
+    if (endsAt <= this.deps.clock.now()) throw conflict(t('This event is over'));
   }
 
   private async check(userId: string, details: EventDetails, before?: EventRow): Promise<Columns> {
@@ -129,7 +130,8 @@ export class Events {
       before?.startsAt.getTime(),
     );
     if (fault) throw invalid(fault.message, fault.field);
-    if (visibility === 'club' && !clubId) throw invalid('Choose the club that this event is for', 'clubId');
+    if (visibility === 'club' && !clubId)
+      throw invalid(t('Choose the club that this event is for'), 'clubId');
     await requireMayPutEventIn(database, userId, clubId, before);
     // Stored as club only, so that it stays inside if the club is opened later.
     const isOfPrivateClub = clubId !== null && (await clubs.get(userId, clubId)).isPrivate;
@@ -151,6 +153,6 @@ export class Events {
 }
 
 function requireChangeable({ canEdit, cancelledAt }: View): void {
-  if (!canEdit) throw notAllowed('only the organiser and the club’s admins can change this event');
-  if (cancelledAt) throw conflict('This event is cancelled');
+  if (!canEdit) throw notAllowed(t('only the organiser and the club’s admins can change this event'));
+  if (cancelledAt) throw conflict(t('This event is cancelled'));
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { type Based, type Car, type CarDetails, FREE_CAR_LIMIT } from '@convoy/contract';
+import { t } from '@convoy/words';
 import { and, eq, ne, type SQL } from 'drizzle-orm';
 import type { z } from 'zod';
 import { requireMaySeePerson } from '../../access/people';
@@ -33,7 +34,7 @@ export const carLabelColumns = {
 
 export async function requireOwnCar({ db }: Database, userId: string, carId: string): Promise<void> {
   if ((await db.$count(cars, and(eq(cars.id, carId), eq(cars.ownerId, userId)))) === 0)
-    throw notAllowed('that car is not in your garage');
+    throw notAllowed(t('that car is not in your garage'));
 }
 
 function columnsOf({ make, model, year, nickname, role, tags }: CarColumns): CarColumns {
@@ -55,7 +56,7 @@ export class Garage {
 
   async get(viewerId: string, id: string): Promise<CarView> {
     const [car] = await this.find(eq(cars.id, id));
-    if (!car) throw notFound('That car is no longer in a garage');
+    if (!car) throw notFound(t('That car is no longer in a garage'));
     await requireMaySeePerson(this.deps.database, viewerId, car.ownerId);
     return car;
   }
@@ -70,8 +71,8 @@ export class Garage {
       )
         throw notAllowed(
           isPremium
-            ? `a garage holds ${MAX_CARS} cars`
-            : `a free garage holds ${FREE_CAR_LIMIT} cars. Premium makes room for more`,
+            ? t('a garage holds {limit} cars', { limit: MAX_CARS })
+            : t('a free garage holds {limit} cars. Premium makes room for more', { limit: FREE_CAR_LIMIT }),
         );
       await database.db
         .insert(cars)

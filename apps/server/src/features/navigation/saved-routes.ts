@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Page, PageQuery, RoutePlan, SavedRoute } from '@convoy/contract';
+import { t } from '@convoy/words';
 import { and, eq, ne, type SQL } from 'drizzle-orm';
 import type { z } from 'zod';
 import { pageByTime } from '../../database/paging';
@@ -35,7 +36,7 @@ export class SavedRoutes {
 
   async get(userId: string, id: string): Promise<RoutePlan> {
     const [row] = await this.deps.database.db.select().from(savedRoutes).where(ownRoute(userId, id));
-    if (!row) throw notAllowed('that route is not yours');
+    if (!row) throw notAllowed(t('that route is not yours'));
     return { ...row.plan, name: row.name };
   }
 
@@ -46,14 +47,16 @@ export class SavedRoutes {
     const { database, clock } = this.deps;
     const others = and(eq(savedRoutes.userId, userId), ne(savedRoutes.id, id));
     if ((await database.db.$count(savedRoutes, others)) >= MAX_SAVED_ROUTES)
-      throw conflict(`You have ${MAX_SAVED_ROUTES} saved routes. Delete one to save another.`);
+      throw conflict(
+        t('You have {limit} saved routes. Delete one to save another.', { limit: MAX_SAVED_ROUTES }),
+      );
     const details = { name, plan: { ...plan, name }, distanceM: plan.route.distanceM };
     const [saved] = await database.db
       .insert(savedRoutes)
       .values({ ...details, id, userId, createdAt: clock.now() })
       .onConflictDoUpdate({ target: savedRoutes.id, set: details, setWhere: eq(savedRoutes.userId, userId) })
       .returning(cardColumns);
-    if (!saved) throw conflict('That already exists');
+    if (!saved) throw conflict(t('That already exists'));
     return saved;
   }
 
