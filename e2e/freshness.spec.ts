@@ -104,7 +104,7 @@ test('fresh: what a block or a removal hides leaves the phone, even one that was
   await expect(page.getByText('Your feed is empty')).toBeVisible();
 });
 
-test('fresh: offline, a listed post opens, nothing unloaded reads as none, and unsent messages show', async ({
+test('fresh: offline, a listed post opens, its comments are not said to be none, and unsent items show', async ({
   visit,
 }) => {
   const [user, friend] = await people('driver', 'friend');
@@ -113,6 +113,10 @@ test('fresh: offline, a listed post opens, nothing unloaded reads as none, and u
   await say(friend, (await friend.api.chat.openDirect({ id: user.id })).id, 'Coming?');
   const { page, context } = await visit('', { user });
   await expect(page.getByTestId('post')).toBeVisible();
+  await tab(page, 'Profile').click();
+  await tab(page, 'Posts').click();
+  await expect(page.getByText('No posts yet')).toBeVisible();
+  await tab(page, 'Feed').click();
   await button(page, /^Messages/).click();
   await button(page, new RegExp(`^@${friend.handle}`)).click();
   await expect(page.getByTestId('message')).toBeVisible();
@@ -130,6 +134,15 @@ test('fresh: offline, a listed post opens, nothing unloaded reads as none, and u
   await expect(shown(page, 'At the pass')).toBeVisible();
   await expect(page.getByText('No comments yet')).toBeHidden();
   await page.goBack();
+
+  await button(page, 'New post').click();
+  await page.getByLabel('Caption').fill('From the tunnel');
+  await button(page, 'Post').click();
+  await expect(shown(page, 'Queued')).toBeVisible();
+  await tab(page, 'Profile').click();
+  await expect(page.getByText('No posts yet')).toBeHidden();
+  await expect(page.getByTestId('waiting-post')).toHaveCount(2);
+  await tab(page, 'Feed').click();
 
   await friend.api.people.setBlock({ id: user.id, isOn: true });
   await context.setOffline(false);
@@ -149,6 +162,8 @@ test('fresh: a pushed message fetches nothing, and a long thread jumps to its fi
   for (let number = 1; number <= 60; number++) await say(talker, id, `Line ${number}.`);
   const { page } = await visit('', { user });
   await button(page, 'Messages, 1 unread').click();
+  await expect(button(page, /60 unread/)).toBeVisible();
+  // Once this shows, the socket is open and the app has done its catching up.
   await say(talker, id, 'Line 61.');
   await expect(button(page, /61 unread/)).toBeVisible();
   const fetched = [];

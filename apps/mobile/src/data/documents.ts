@@ -2,6 +2,7 @@ import { toApiError, UnreachableError } from '@convoy/client';
 import { API_PREFIX } from '@convoy/contract';
 import { driver } from '@/driver';
 import { saveDocument } from '@/platform/documents';
+import { log } from '@/platform/log';
 import { serverUrlOf } from './urls';
 
 export function authorization(): Record<string, string> {
@@ -15,7 +16,8 @@ export async function downloadDocument(path: string, name: string): Promise<void
       throw new UnreachableError(error);
     },
   );
-  if (!response.ok) throw toApiError(response.status, await response.json().catch(() => null));
+  if (!response.ok)
+    throw toApiError(response.status, await response.json().catch(log.failure('read a refusal')));
   await saveDocument(
     name,
     response.headers.get('content-type')?.split(';')[0] ?? 'text/plain',

@@ -8,8 +8,6 @@ interface Props<Data> {
   children: (data: Data) => ReactNode;
 }
 
-export { isRefused } from '@convoy/client';
-
 /** Shows a query's data, or that it is loading, or its error with Retry. */
 export function QueryView<Data>({ query, children }: Props<Data>): ReactNode {
   if (query.data !== undefined) return children(query.data);

@@ -1,9 +1,9 @@
 import { type AccountChanges, NOTIFICATION_TOPICS } from '@convoy/contract';
 import { t } from '@convoy/words';
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { queries, queryClient, useUser } from '@/data';
+import { queries, queryClient, useFresh, useUser } from '@/data';
 import { driver } from '@/driver';
 import { discardPostDraft } from '@/features/feed/ComposerScreen';
 import { TOPIC_WORDS } from '@/features/notifications/NotificationsScreen';
@@ -25,7 +25,7 @@ import { EmailSheet, PasswordSheet, VerifySheet } from './account-sheets';
 
 function NotificationSettings(): ReactNode {
   const options = queries.notifications.toggles.queryOptions();
-  const toggles = useQuery(options);
+  const toggles = useFresh(options);
   const set = useMutation(
     queries.notifications.setToggle.mutationOptions({
       onSuccess: (next) => queryClient.setQueryData(options.queryKey, next),

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { queries, refresh, startingFromList, useFresh } from '@/data';
 import { useIsAtTheWheel } from '@/features/convoy/use-convoy';
 import { IconButton, Screen, toast } from '@/ui';
-import { NO_TYPING, ThreadView } from './ThreadView';
+import { ThreadView } from './ThreadView';
 
 export function ThreadScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -40,7 +40,7 @@ export function ThreadScreen(): ReactNode {
   );
   return (
     <Screen title={thread?.title ?? t('Chat')} body="list" actions={actions}>
-      <ThreadView threadId={id} readOnlyNote={isAtTheWheel ? NO_TYPING : undefined} />
+      <ThreadView threadId={id} isAtTheWheel={isAtTheWheel} />
     </Screen>
   );
 }

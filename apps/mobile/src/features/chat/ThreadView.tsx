@@ -24,12 +24,9 @@ import { MessageMenu } from './MessageMenu';
 import { Quote } from './Quote';
 import { useConversation, useReading } from './use-conversation';
 
-export const NO_TYPING = 'No typing while you drive. Use Talk or an alert.';
-
 interface Props {
   threadId: string;
-  /** Why there is no box to write in. */
-  readOnlyNote?: string;
+  isAtTheWheel: boolean;
 }
 
 export function ThreadView(props: Props): ReactNode {
@@ -37,7 +34,7 @@ export function ThreadView(props: Props): ReactNode {
   return useIsRestoring() ? <Loading /> : <OpenThread key={props.threadId} {...props} />;
 }
 
-function OpenThread({ threadId, readOnlyNote }: Props): ReactNode {
+function OpenThread({ threadId, isAtTheWheel }: Props): ReactNode {
   const conversation = useConversation(threadId);
   const { thread, unread } = useReading(conversation);
   const { messages, isLoaded, error } = useStore(conversation.state);
@@ -73,7 +70,9 @@ function OpenThread({ threadId, readOnlyNote }: Props): ReactNode {
       </View>
     );
   const note =
-    thread?.canWrite === false ? t('You left this convoy, so this is as far as you can read.') : readOnlyNote;
+    thread?.canWrite === false
+      ? t('You left this convoy, so this is as far as you can read.')
+      : isAtTheWheel && t('No typing while you drive. Use Talk or an alert.');
   return (
     <View style={layout.fill}>
       {messages.length + waiting.length > 0 ? (

@@ -8,7 +8,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { queries } from '@/data';
 import { driver } from '@/driver';
-import { NO_TYPING, ThreadView } from '@/features/chat/ThreadView';
+import { ThreadView } from '@/features/chat/ThreadView';
 import { StorageNotice } from '@/features/drive/RecordScreen';
 import { DriveLayout, MapButton } from '@/features/navigation/DriveLayout';
 import { Readings } from '@/features/navigation/Readings';
@@ -58,7 +58,7 @@ function ChatDrawer({ convoy, onClose }: { convoy: Convoy; onClose: () => void }
   const isFocused = useIsFocused();
   return (
     <Sheet title="Chat" body="list" isOpen={isFocused} onClose={onClose}>
-      <ThreadView threadId={convoy.id} readOnlyNote={isAtTheWheel ? NO_TYPING : undefined} />
+      <ThreadView threadId={convoy.id} isAtTheWheel={isAtTheWheel} />
     </Sheet>
   );
 }

@@ -1,3 +1,4 @@
+import { isRefused } from '@convoy/client';
 import { WATCH_INTERVAL_MS } from '@convoy/contract';
 import { formatDuration, SECOND_MS, SIGNAL_LOST_AFTER_MS } from '@convoy/core';
 import { useQuery } from '@tanstack/react-query';
@@ -7,7 +8,7 @@ import { queries } from '@/data';
 import { MapView } from '@/features/map/MapView';
 import { carFeature } from '@/features/map/features';
 import type { MapHandle } from '@/platform/map/types';
-import { Button, EmptyState, formatClock, isRefused, layout, Notice, QueryView, Screen, Stat } from '@/ui';
+import { Button, EmptyState, formatClock, layout, Notice, QueryView, Screen, Stat } from '@/ui';
 
 /** What a watch link opens. It needs no account. */
 export function WatchScreen(): ReactNode {

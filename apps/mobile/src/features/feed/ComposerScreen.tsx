@@ -1,4 +1,4 @@
-import { KeptFile, StoredPost, StoredValue } from '@convoy/client';
+import { isRefused, KeptFile, StoredPost, StoredValue } from '@convoy/client';
 import { countCharacters, MAX_CAPTION_CHARACTERS, MAX_POST_PHOTOS, PostDetails } from '@convoy/contract';
 import type { Units } from '@convoy/core';
 import { t } from '@convoy/words';
@@ -23,7 +23,6 @@ import {
   goBack,
   IconButton,
   Input,
-  isRefused,
   Latest,
   Notice,
   Panel,

@@ -1,4 +1,4 @@
-import { describeError } from '@convoy/client';
+import { describeError, isRefused } from '@convoy/client';
 import type { NamedPoint, Place } from '@convoy/contract';
 import { formatDistance, type LatLon } from '@convoy/core';
 import { t } from '@convoy/words';
@@ -6,18 +6,7 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { queries, useUnits } from '@/data';
-import {
-  IconButton,
-  type IconName,
-  Input,
-  isRefused,
-  layout,
-  QueryView,
-  Row,
-  Section,
-  Text,
-  useDebounced,
-} from '@/ui';
+import { IconButton, type IconName, Input, layout, QueryView, Row, Section, Text, useDebounced } from '@/ui';
 import { useNearby } from './near';
 import { useRecentPlaces } from './recent-places';
 
