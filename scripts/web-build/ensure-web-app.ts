@@ -1,7 +1,8 @@
 import { cp, readFile, rename, rm, writeFile } from 'node:fs/promises';
-import { join, relative, resolve } from 'node:path';
+import { basename, join, relative, resolve } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
+import { LANGUAGES } from '@convoy/words';
 import { build } from 'esbuild';
 import { MOBILE_DIR, runExpo } from '../expo';
 import { filesUnder, hashFiles } from './files';
@@ -19,10 +20,15 @@ export const WEB_SOURCES = [
 ];
 
 async function addServiceWorker(outDir: string): Promise<void> {
-  const appFiles = filesUnder(outDir).map((file) => ({
-    url: `/${relative(outDir, file)}`,
-    revision: hashFiles([file]),
-  }));
+  // The app downloads, and keeps, only the language in use.
+  const isCatalogue = (file: string): boolean =>
+    LANGUAGES.some((language) => basename(file).startsWith(`${language}-`));
+  const appFiles = filesUnder(outDir)
+    .filter((file) => !isCatalogue(file))
+    .map((file) => ({
+      url: `/${relative(outDir, file)}`,
+      revision: hashFiles([file]),
+    }));
   await build({
     entryPoints: [join(MOBILE_DIR, 'web/service-worker.ts')],
     outdir: outDir,

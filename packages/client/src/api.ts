@@ -1,4 +1,5 @@
 import { API_PREFIX, type Contract, contract, ErrorBody } from '@convoy/contract';
+import { currentReader } from '@convoy/words';
 import { createORPCClient, ORPCError } from '@orpc/client';
 import type { ContractRouterClient } from '@orpc/contract';
 import { OpenAPILink } from '@orpc/openapi-client/fetch';
@@ -29,10 +30,18 @@ export function toApiError(status: number, body: unknown): ApiError {
   return new ORPCError(code, { status, message, data: fields });
 }
 
+/** Who is asking, and in which language to answer. */
+export function headersFor(token: string | null): Record<string, string> {
+  return {
+    'accept-language': currentReader().locale,
+    ...(token !== null && { authorization: `Bearer ${token}` }),
+  };
+}
+
 export function createApi({ fetch, serverUrl, token, onTokenRefused }: ApiOptions): Api {
   const link = new OpenAPILink<CallContext>(contract, {
     url: () => serverUrl() + API_PREFIX,
-    headers: () => (token() === null ? {} : { authorization: `Bearer ${token()}` }),
+    headers: () => headersFor(token()),
     customErrorResponseBodyDecoder: (body, response) => toApiError(response.status, body),
     async fetch(request, _init, { context, signal }) {
       const abort = new AbortController();

@@ -1,7 +1,7 @@
 import { API_PREFIX, Media } from '@convoy/contract';
 import { t } from '@convoy/words';
 import type { z } from 'zod';
-import { toApiError } from './api';
+import { headersFor, toApiError } from './api';
 import { isApiError, isTemporary, UnreachableError } from './errors';
 import type { Ports, Unsubscribe } from './ports';
 import type { Session } from './session';
@@ -78,7 +78,7 @@ async function sendFile(
   const reply = await files
     .upload(name, {
       url: `${serverUrl}${API_PREFIX}${path}`,
-      headers: { authorization: `Bearer ${token}` },
+      headers: headersFor(token),
       signal: abort.signal,
       onProgress(fraction) {
         stopWaiting();

@@ -1,4 +1,5 @@
 import { UNITS } from '@convoy/core';
+import { LANGUAGES, chooseLocale } from '@convoy/words';
 import { z } from 'zod';
 import {
   Done,
@@ -69,6 +70,10 @@ export const User = Person.extend({
   homeLat: z.number().nullable(),
   homeLon: z.number().nullable(),
   timeZone: z.string(),
+  /** Chosen in Settings; null follows the device. */
+  language: z.enum(LANGUAGES).nullable().default(null),
+  /** That of the device last used, such as `de-CH`. Pushes and mail follow it. */
+  deviceLocale: z.string().default('en'),
   xp: z.int(),
   totalDistanceM: z.int(),
   units: z.enum(UNITS),
@@ -91,6 +96,11 @@ export const AccountChanges = z
     /** The home area where a country has no postal table. */
     homeTown: Point.extend({ name: requiredText('Town', 120) }),
     timeZone: TimeZone,
+    language: z.enum(LANGUAGES).nullable(),
+    deviceLocale: z
+      .string()
+      .max(64)
+      .overwrite((locale) => chooseLocale([locale])),
     units: z.enum(UNITS),
     defaultVisibility: Visibility,
     version: Version,

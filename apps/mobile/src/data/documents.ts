@@ -1,4 +1,4 @@
-import { toApiError, UnreachableError } from '@convoy/client';
+import { headersFor, toApiError, UnreachableError } from '@convoy/client';
 import { API_PREFIX } from '@convoy/contract';
 import { driver } from '@/driver';
 import { saveDocument } from '@/platform/documents';
@@ -6,7 +6,7 @@ import { log } from '@/platform/log';
 import { serverUrlOf } from './urls';
 
 export function authorization(): Record<string, string> {
-  return { authorization: `Bearer ${driver.session.token}` };
+  return headersFor(driver.session.token);
 }
 
 /** Fetches one of the API's files and hands it to the user. */

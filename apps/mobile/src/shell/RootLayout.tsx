@@ -9,6 +9,7 @@ import { PaperProvider } from 'react-native-paper';
 import { useStore } from 'zustand';
 import { queryClient, UserContext } from '@/data';
 import { driver } from '@/driver';
+import { reading } from '@/language';
 import { keepAppForOffline } from '@/platform/offline-app';
 import { ConfirmHost, EmptyState, TapShield, ToastHost } from '@/ui';
 import { FONT_FILES } from '@/ui/fonts';
@@ -20,11 +21,13 @@ export function RootLayout(): ReactNode {
   const theme = usePreferredTheme();
   const [hasFonts, fontError] = useFonts(FONT_FILES);
   const { isRestored, signedIn } = useStore(driver.session.state);
+  const locale = useStore(reading, ({ reader }) => reader?.locale);
   const [startError, setStartError] = useState<unknown>(null);
   const start = (): void => void driver.start().then(() => setStartError(null), setStartError);
   useEffect(start, []);
 
-  const isReady = (hasFonts || fontError !== null) && (isRestored || startError !== null);
+  const isReady =
+    locale !== undefined && (hasFonts || fontError !== null) && (isRestored || startError !== null);
   useEffect(() => {
     if (isReady) SplashScreen.hide();
   }, [isReady]);
@@ -48,7 +51,7 @@ export function RootLayout(): ReactNode {
                 actions={[{ label: 'Retry', onPress: start }]}
               />
             ) : (
-              <Stack screenOptions={{ headerShown: false }} />
+              <Stack key={locale} screenOptions={{ headerShown: false }} />
             )}
             <ConfirmHost />
             <ToastHost />

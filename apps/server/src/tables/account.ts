@@ -1,5 +1,6 @@
 import { VISIBILITIES } from '@convoy/contract';
 import { UNITS } from '@convoy/core';
+import { LANGUAGES } from '@convoy/words';
 import { sql } from 'drizzle-orm';
 import {
   bigint,
@@ -36,6 +37,8 @@ export const users = pgTable(
     homeLat: doublePrecision(),
     homeLon: doublePrecision(),
     timeZone: text().notNull().default('UTC'),
+    language: text({ enum: LANGUAGES }),
+    deviceLocale: text().notNull().default('en'),
     xp: integer().notNull().default(0),
     totalDistanceM: bigint({ mode: 'number' }).notNull().default(0),
     units: text({ enum: UNITS }).notNull().default('km'),

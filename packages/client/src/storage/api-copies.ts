@@ -12,6 +12,7 @@ import {
   VISIBILITIES,
 } from '@convoy/contract';
 import { type Route, STEP_MODIFIERS, STEP_TYPES, UNITS, VISITS } from '@convoy/core';
+import { LANGUAGES } from '@convoy/words';
 import { z } from 'zod';
 
 const [text, number, flag] = [z.string(), z.number(), z.boolean()];
@@ -38,6 +39,8 @@ export const StoredUser: z.ZodType<User> = person.extend({
   homeLat: number.nullable(),
   homeLon: number.nullable(),
   timeZone: text,
+  language: z.enum(LANGUAGES).nullable().default(null),
+  deviceLocale: text.default('en'),
   xp: number,
   totalDistanceM: number,
   units: z.enum(UNITS),

@@ -1,5 +1,5 @@
 import { type AccountChanges, NOTIFICATION_TOPICS } from '@convoy/contract';
-import { t } from '@convoy/words';
+import { LANGUAGE_NAMES, languageOf, LANGUAGES, t } from '@convoy/words';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
@@ -13,6 +13,7 @@ import {
   CheckRow,
   confirm,
   deviceTimeZone,
+  Picker,
   QueryView,
   Row,
   Screen,
@@ -79,6 +80,15 @@ export function SettingsScreen(): ReactNode {
         options={{ km: t('Kilometres'), mi: t('Miles') }}
         value={user.units}
         onChange={(units) => update({ units })}
+      />
+      <Picker
+        label={t('Language')}
+        icon="translate"
+        none={t('Same as this device')}
+        unlisted={t('Same as this device')}
+        options={LANGUAGES.map((id) => ({ id, name: LANGUAGE_NAMES[id] }))}
+        value={user.language}
+        onChange={(id) => update({ language: languageOf(id ?? '') ?? null })}
       />
       <Section title={t('Who sees you in a convoy, by default')}>
         <CheckRow

@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { type AccountChanges, Handle, type User } from '@convoy/contract';
 import { levelForXp } from '@convoy/core';
-import { t } from '@convoy/words';
+import { currentReader, t } from '@convoy/words';
 import { eq, sql } from 'drizzle-orm';
 import type { z } from 'zod';
 import { onlyRow, violates } from '../../database/queries';
@@ -48,7 +48,14 @@ export class Accounts {
     const { database, clock } = this.deps;
     const handle = placeholderHandle();
     try {
-      const row = { email, passwordHash, handle, termsAcceptedAt: clock.now(), createdAt: clock.now() };
+      const row = {
+        email,
+        passwordHash,
+        handle,
+        deviceLocale: currentReader().locale,
+        termsAcceptedAt: clock.now(),
+        createdAt: clock.now(),
+      };
       return onlyRow(await database.db.insert(users).values(row).returning());
     } catch (error) {
       throw violates(error, UNIQUE_EMAIL)
@@ -92,9 +99,24 @@ export class Accounts {
       return await database.transaction(async () => {
         const user = await lockUser(database, userId);
         requireLatest(changes, toUser(user));
-        const { handle, timeZone = user.timeZone, units, defaultVisibility } = changes;
+        const {
+          handle,
+          timeZone = user.timeZone,
+          units,
+          defaultVisibility,
+          language,
+          deviceLocale,
+        } = changes;
         const chosenHandle = handle ? { handle, hasChosenHandle: true, isOnboarded: true } : {};
-        return this.write(userId, { timeZone, units, defaultVisibility, ...chosenHandle, ...home });
+        return this.write(userId, {
+          timeZone,
+          units,
+          defaultVisibility,
+          language,
+          deviceLocale,
+          ...chosenHandle,
+          ...home,
+        });
       });
     } catch (error) {
       throw violates(error, UNIQUE_HANDLE) ? conflict(t('That handle is taken'), 'handle') : error;
