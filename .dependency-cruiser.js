@@ -9,8 +9,7 @@ export default {
         'Move what both need into the lower folder, or let the higher one attach by a hook: see docs/architecture.md.',
       severity: 'error',
       scope: 'folder',
-      // The parts of geo all read and write a region's files, and count as one folder.
-      from: { pathNot: '^apps/server/src/geo/.' },
+      from: {},
       to: { circular: true },
     },
     {

@@ -1,6 +1,7 @@
 import { cp, rm, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
+import { basename, join } from 'node:path';
 import { build } from 'esbuild';
+import { ensureWorldAtlas } from '../apps/server/src/geo/world/world-atlas';
 import manifest from '../package.json' with { type: 'json' };
 import { ensureWebApp } from './web-build/ensure-web-app';
 import { filesUnder } from './web-build/files';
@@ -31,4 +32,6 @@ await writeFile('dist/convoy.js', "#!/usr/bin/env node\nawait import('./server/s
   mode: 0o755,
 });
 await cp('apps/server/migrations', 'dist/server/migrations', { recursive: true });
+const worldAtlas = await ensureWorldAtlas();
+await cp(worldAtlas, join('dist/server/dist', basename(worldAtlas)));
 await cp('apps/mobile/dist', 'dist/mobile/dist', { recursive: true });

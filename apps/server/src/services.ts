@@ -106,7 +106,7 @@ export function createServices(infrastructure: Infrastructure) {
     ...{ media, mediaAccess, mediaFiles, uploads, notifications, pushTokens },
     ...{ gateway, drives, leaderboards, clubMembership, postedDrives, threads },
     ...reportable,
-    ...createGeoServices(infrastructure),
+    ...createGeoServices({ ...infrastructure, postal }),
     clubDrives: new ClubDrives({ ...social, clubs, convoys }),
     events: new Events({ ...social, clubs, eventGuests, eventLists, eventNotices }),
     moderation: new Moderation({ ...social, ...reportable, eventNotices }),

@@ -2,7 +2,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { TestProject } from 'vitest/node';
-import { regionsDirOf } from '../src/geo/regions/regions';
+import { regionsDirOf } from '../src/geo/regions/layout';
 import { preparedDatabase, preparedIsland } from './prepared-data';
 
 declare module 'vitest' {

@@ -3,6 +3,7 @@ import { mkdtemp, rename, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { filesUnder, hashFiles } from '../../../scripts/web-build/files';
+import { ensureWorldAtlas } from '../src/geo/world/world-atlas';
 
 /** Making a database or a region takes seconds and copying one does not, so each is kept until its sources change. */
 async function prepared(
@@ -36,7 +37,8 @@ export function preparedDatabase(): Promise<string> {
 }
 
 /** A data folder with Test Island as its one region. Copy it before use. */
-export function preparedIsland(): Promise<string> {
+export async function preparedIsland(): Promise<string> {
+  await ensureWorldAtlas();
   const sources = ['apps/server/src/geo', 'packages/core/src', 'packages/sim/src'];
   return prepared('island', sources, async (dataDir) => {
     const { addTestIsland } = await import('../src/demo/demo');

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { cp } from 'node:fs/promises';
 import { inject } from 'vitest';
-import { regionsDirOf } from '../src/geo/regions/regions';
+import { regionsDirOf } from '../src/geo/regions/layout';
 import { copyOfFreshDataDir, type TestServer, useTestServer } from './test-server';
 
 /** A data folder with a fresh database and Test Island. */

@@ -26,7 +26,11 @@ export const MAX_ROUTE_NAME_CHARACTERS = 80;
 export const NamedPoint = Point.extend({ name: requiredText('Place name', 200) });
 export type NamedPoint = z.output<typeof NamedPoint>;
 
-export const PLACE_KINDS = ['town', 'street', 'address', 'fuel', 'cafe', 'coordinates', 'place'] as const;
+/** What a driver looks for by kind, near a point or along a route. */
+export const ROADSIDE_KINDS = ['fuel', 'charging', 'cafe', 'food', 'toilets', 'parking', 'viewpoint', 'pass'] as const;
+export type RoadsideKind = (typeof ROADSIDE_KINDS)[number];
+
+export const PLACE_KINDS = ['town', 'street', 'address', ...ROADSIDE_KINDS, 'coordinates', 'place'] as const;
 
 export const Place = Point.extend({
   name: z.string(),
@@ -39,10 +43,12 @@ export const Place = Point.extend({
 export type Place = z.output<typeof Place>;
 
 export const PlaceQuery = z.object({
-  /** Long enough for a pasted map link. */
-  q: requiredText('Search', 1000),
+  /** Long enough for a pasted link to directions. */
+  q: requiredText('Search', 4000),
   lat: Lat.optional(),
   lon: Lon.optional(),
+  /** Searches by name among this kind alone. */
+  kind: z.enum(PLACE_KINDS).optional(),
 });
 export type PlaceQuery = z.output<typeof PlaceQuery>;
 
@@ -151,11 +157,15 @@ export const savedRoutesContract = {
 export const geoContract = {
   coverage: publicEndpoint.route({ method: 'GET', path: '/maps/coverage' }).output(MapCoverage),
   placesAlong: post('/places/along')
-    .input(z.object({ polyline: FollowablePolyline, kind: z.enum(['fuel', 'cafe']) }))
+    .input(z.object({ polyline: FollowablePolyline, kind: z.enum(ROADSIDE_KINDS) }))
     .output(pageOf(Place)),
   match: post('/routes/match')
     .input(z.object({ polyline: FollowablePolyline }))
     .output(RouteSchema),
   searchPlaces: get('/places').input(PlaceQuery).output(pageOf(Place)),
+  /** Every stop of a pasted link to directions, in order. */
+  directionsStops: post('/places/directions').input(PlaceQuery).output(pageOf(Place)),
+  /** What a dropped pin is named after: a place or road that it is on, or else the nearest town. */
+  placeAt: post('/places/at').input(Point).output(z.object({ place: Place.nullable() })),
   route: post('/routes').input(RouteRequest).output(RouteSchema),
 };

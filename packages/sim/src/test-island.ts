@@ -248,6 +248,11 @@ function addPlaces(osm: OsmWriter): void {
   osm.node([5000, 25], { amenity: 'fuel', name: 'Bay Services' });
   osm.node([-30, 920], { amenity: 'cafe', name: 'Café Crémaillère' });
   osm.node([-5100, 20], { amenity: 'cafe', name: 'The Idle Cup' });
+  osm.node([5100, 30], { amenity: 'charging_station', operator: 'Volt Stop' });
+  osm.node([5500, 30], { amenity: 'restaurant', name: 'The Big End' });
+  osm.node([40, 930], { amenity: 'toilets' });
+  osm.node([-70, 880], { amenity: 'parking' });
+  osm.node([-4900, -30], { amenity: 'parking', access: 'private' });
   for (const [index, east] of range(-5360, -4640, 80).entries()) {
     for (const [side, north] of [-330, -260, -130, -60, 60, 130, 260, 330].entries()) {
       const address: Tags =

@@ -1,7 +1,7 @@
 import { Command } from 'commander';
 import QRCode from 'qrcode';
 import type { Application } from '../application';
-import { HAS_VALHALLA, NO_VALHALLA } from '../geo/regions/valhalla';
+import { HAS_VALHALLA, NO_VALHALLA } from '../geo/valhalla/valhalla';
 import { readSettings } from '../runtime/settings';
 import { startServer } from '../server';
 import { AUTHORITY_PATH, lanAddresses, lanOptions } from './lan';
@@ -20,7 +20,7 @@ drivers' live positions; photon.komoot.io, what is searched for and near where; 
 async function describeMaps({ services, infrastructure }: Application): Promise<string> {
   const names = (await services.regions.all()).map(({ name }) => name);
   const program = process.env.npm_lifecycle_event === 'convoy' ? 'npm run convoy --' : 'convoy';
-  const command = `Add your own area with: ${program} region add <an .osm.pbf file, or a name like europe/andorra>`;
+  const command = `Add your own area with: ${program} region add <an .osm.pbf file, or a name like bavaria>`;
   if (names.length > 0) return `Regions: ${names.join(', ')}.${HAS_VALHALLA ? '' : ` ${NO_VALHALLA}`}`;
   return infrastructure.settings.VALHALLA_URL
     ? command
@@ -36,6 +36,7 @@ async function serve({ lan, publicMaps }: { lan?: boolean; publicMaps?: boolean 
   const addresses = lan ? lanAddresses() : [];
   const server = await startServer(settings, lan ? await lanOptions(settings.DATA_DIR, addresses) : {});
   closeOnSignal(server.close);
+  await server.services.places.warmUp();
 
   console.log(`\nCar Convoy Social is running at ${settings.PUBLIC_URL ?? server.url}`);
   for (const address of addresses) {

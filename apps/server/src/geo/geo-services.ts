@@ -1,5 +1,6 @@
 import type { MapCoverage } from '@convoy/contract';
 import type { Infrastructure } from '../infrastructure';
+import type { PostalTables } from './postal/postal-tables';
 import { Regions } from './regions/regions';
 import { RoadRouter } from './routing/road-router';
 import { PlaceSearch } from './search/place-search';
@@ -13,7 +14,7 @@ export interface GeoServices {
   coverage(): Promise<MapCoverage>;
 }
 
-export function createGeoServices(infrastructure: Infrastructure): GeoServices {
+export function createGeoServices(infrastructure: Infrastructure & { postal: PostalTables }): GeoServices {
   const { DATA_DIR, TILES_URL } = infrastructure.settings;
   const regions = new Regions(DATA_DIR);
   const deps = { ...infrastructure, regions };

@@ -11,7 +11,7 @@ function startThread(): Worker {
   return worker.on('error', () => {}).on('exit', () => (thread = null));
 }
 
-/** Loading the world's towns takes a second and each search scans them, so both stay off the thread that relays positions. */
+/** Searching and cutting a tile each take some milliseconds, so both stay off the thread that relays positions. */
 export function lookUp<Name extends keyof Lookups>(
   name: Name,
   ...args: Parameters<Lookups[Name]>

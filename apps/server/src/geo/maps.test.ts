@@ -1,43 +1,32 @@
 import { readdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { MAX_ROUTE_FILE_BYTES, MAX_ROUTE_FILE_POINTS } from '@convoy/contract';
-import { encodePolyline, tileAt, toGpx } from '@convoy/core';
+import { encodePolyline, toGpx } from '@convoy/core';
 import { ISLAND_PLACES, islandPoint, testIslandOsm } from '@convoy/sim';
-import { VectorTile } from '@mapbox/vector-tile';
 import { strToU8, zipSync } from 'fflate';
-import { PbfReader } from 'pbf';
 import { describe, expect, test } from 'vitest';
 import { useIslandServer } from '../../test/regions';
 import { scratchDir } from '../../test/test-server';
+import { featuresAround, namesAround } from '../../test/tiles';
+import { ringContains } from './atlas/plane';
 import { addRegion } from './regions/add-region';
-import { ringContains } from './regions/multipolygon';
-import { regionsDirOf } from './regions/regions';
+import { regionsDirOf } from './regions/layout';
 import { readRouteFile } from './route-files/read-route-file';
 
 const server = useIslandServer();
 const { harbour } = ISLAND_PLACES;
 
-async function namesInTile(source, point, zoom, layer) {
-  const response = await server.request('GET', `/maps/${source}/${zoom}/${tileAt(point, zoom).join('/')}`);
-  const found = new VectorTile(new PbfReader(new Uint8Array(await response.arrayBuffer()))).layers[layer];
-  return Array.from({ length: found?.length ?? 0 }, (_, index) => found.feature(index).properties.name);
-}
-
 test('the map names a region’s streets, and the world’s towns elsewhere', async () => {
-  expect(await namesInTile('streets', harbour, 14, 'transportation_name')).toContain('High Street');
-  expect(await namesInTile('world', { lat: 48.85, lon: 2.35 }, 5, 'towns')).toContain('Paris');
+  expect(await namesAround(server, harbour, 14, 'streets/transportation_name')).toContain('High Street');
+  expect(await namesAround(server, { lat: 48.85, lon: 2.35 }, 5, 'world/towns')).toContain('Paris');
   expect((await server.request('GET', '/maps/streets/3/8/0')).status).toBe(404);
 });
 
 test('the sea is drawn beyond the coast, and not inland', async () => {
-  expect(await namesInTile('streets', islandPoint(-12_000, 0), 14, 'water')).toHaveLength(1);
-  const response = await server.request('GET', `/maps/streets/9/${tileAt(harbour, 9).join('/')}`);
-  const { water } = new VectorTile(new PbfReader(new Uint8Array(await response.arrayBuffer()))).layers;
-  const sea = Array.from({ length: water.length }, (_, index) => water.feature(index)).find(
-    ({ properties }) => properties.class === 'ocean',
-  );
-  const rings = sea.toGeoJSON(...tileAt(harbour, 9), 9).geometry.coordinates;
-  expect(rings.map((ring) => ringContains(ring, [harbour.lon, harbour.lat]))).toEqual([true, true]);
+  expect(await namesAround(server, islandPoint(-12_000, 0), 14, 'streets/water')).toHaveLength(1);
+  const waters = await featuresAround(server, harbour, 9, 'streets/water');
+  const rings = waters.find(({ properties }) => properties.class === 'ocean').geometry.coordinates;
+  expect(rings.map((ring) => ringContains(ring.flat(), [harbour.lon, harbour.lat]))).toEqual([true, true]);
 });
 
 test('a broken extract leaves the regions alone, and a good one is used with no restart', async () => {
@@ -58,9 +47,8 @@ test('a broken extract leaves the regions alone, and a good one is used with no 
   await writeFile(file, testIslandOsm().replaceAll('High Street', 'Low Street'));
   await addRegion(DATA_DIR, file, { name: 'Twin' });
   expect((await server.signedOut.geo.coverage()).regions).toHaveLength(2);
-  expect(await namesInTile('streets', harbour, 14, 'transportation_name')).toEqual(
-    expect.arrayContaining(['High Street', 'Low Street']),
-  );
+  expect(await namesAround(server, harbour, 14, 'streets/transportation_name')).toContain('Low Street');
+  expect(await namesAround(server, harbour, 14, 'streets/transportation_name')).not.toContain('High Street');
 });
 
 describe('route files', () => {

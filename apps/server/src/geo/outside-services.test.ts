@@ -1,13 +1,13 @@
 import { once } from 'node:events';
-import { readdirSync } from 'node:fs';
 import { createServer } from 'node:http';
-import { join } from 'node:path';
+import { dirname } from 'node:path';
 import { json } from 'node:stream/consumers';
 import { ROUTE_TIMEOUT_MS } from '@convoy/contract';
 import { ISLAND_PLACES } from '@convoy/sim';
 import { afterAll, afterEach, expect, inject, test } from 'vitest';
 import { useTestServer } from '../../test/test-server';
-import { embeddedValhalla } from './routing/valhalla-service';
+import { Regions } from './regions/regions';
+
 // The stand-in answers as each service documents. Its Valhalla is the real engine behind the service's HTTP interface.
 let fault = null;
 const asked = [];
@@ -19,7 +19,7 @@ const standIn = createServer(async (request, response) => {
   if (fault === 'hangs') return;
   if (fault === 'down') return reply(503, {});
   if (url.pathname === '/valhalla/route') {
-    const route = await embeddedValhalla(islandDir())(
+    const route = await (await island.graphs())[0].valhalla()(
       'route',
       await json(request),
       AbortSignal.timeout(5000),
@@ -49,7 +49,7 @@ const standIn = createServer(async (request, response) => {
     return reply(200, { tilejson: '3.0.0', tiles: [`${url.origin}/planet/v1/{z}/{x}/{y}.pbf`] });
   return url.pathname === '/planet/v1/10/1/2.pbf' ? reply(200, Buffer.from('tile')) : reply(404, {});
 });
-const islandDir = () => join(inject('islandRegionsDir'), readdirSync(inject('islandRegionsDir'))[0]);
+const island = new Regions(dirname(inject('islandRegionsDir')));
 
 const server = useTestServer(async () => {
   await once(standIn.listen(0, '127.0.0.1'), 'listening');

@@ -6,7 +6,7 @@ import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { seededRandom } from '../../test/regions';
 import { copyOfFreshDataDir, scratchDir, useTestServer } from '../../test/test-server';
 import { addRegion } from './regions/add-region';
-import { regionsDirOf } from './regions/regions';
+import { regionsDirOf } from './regions/layout';
 import { readRouteFile } from './route-files/read-route-file';
 import { fromOsrm } from './routing/osrm';
 import { isUTurn } from './routing/u-turns';
@@ -25,7 +25,7 @@ describe.runIf(DATA)('real extracts', () => {
 
   async function* randomRoutes(count, seed) {
     const [andorra] = await server.services.regions.all();
-    const places = (await andorra.places()).places.filter(({ kind }) => kind !== 'address');
+    const places = (await server.services.places.within(andorra.manifest.bounds)).filter(({ name }) => name);
     const random = seededRandom(seed);
     const pick = () => places[Math.floor(random() * places.length)];
     while (count > 0) {
@@ -38,7 +38,7 @@ describe.runIf(DATA)('real extracts', () => {
   }
 
   test('a reroute to a place behind never starts backwards, and rarely holds a U-turn', async () => {
-    const [andorra] = await server.services.regions.all();
+    const [andorra] = await server.services.regions.graphs();
     const count = 500;
     // The search for a way round has a time limit, which would make the tally depend on the machine.
     const stopwatch = vi.spyOn(performance, 'now').mockReturnValue(0);
@@ -83,12 +83,15 @@ describe.runIf(DATA)('real extracts', () => {
     expect((await first('Ordnio')).name).toBe('Ordino');
     expect((await first('fuel')).kind).toBe('fuel');
     expect(await first('Carrer Major, AD300 Ordino')).toMatchObject({ name: 'Carrer Major', area: 'Ordino' });
+    expect(await first('HG4M+G9 Ordino')).toMatchObject({ lat: expect.closeTo(42.5563, 3), lon: expect.closeTo(1.5334, 3) });
+    expect((await first('https://www.google.com/maps/dir/Ordino/Canillo/@42.58,1.55,12z')).name).toBe('Canillo');
+    expect((await api.geo.placeAt(await first('Carretera Coll d’Ordino'))).place.name).toBe("Carretera Coll d'Ordino");
     expect((await first('barcelona')).area).toBe('Spain');
     expect((await first('300 N 2nd St, Harrisburg, PA 17101')).name).toBe('North 2nd Street');
   });
 
   test('an extract with no country boundary still drives on the right', async () => {
-    const harrisburg = (await server.services.regions.all())[1];
+    const harrisburg = (await server.services.regions.graphs())[1];
     const request = toValhallaRequest({
       from: { lat: 40.2645, lon: -76.8835 },
       to: { lat: 40.29, lon: -76.82 },

@@ -20,6 +20,12 @@ export const geoRoutes = {
   searchPlaces: signedIn.geo.searchPlaces.handler(({ input, context }) =>
     context.services.places.search(input).then(wholeList),
   ),
+  directionsStops: signedIn.geo.directionsStops
+    .use(limitRouting)
+    .handler(({ input, context }) => context.services.places.stopsOf(input).then(wholeList)),
+  placeAt: signedIn.geo.placeAt.handler(async ({ input, context }) => ({
+    place: await context.services.places.at(input),
+  })),
   placesAlong: signedIn.geo.placesAlong
     .use(limitRouting)
     .handler(({ input, context }) =>

@@ -1,7 +1,6 @@
 declare module 'vt-pbf' {
   const vtPbf: {
     fromGeojsonVt(layers: Record<string, { features: unknown[] }>, options: { version: number }): Uint8Array;
-    fromVectorTileJs(tile: { layers: Record<string, unknown> }): Uint8Array;
   };
   export default vtPbf;
 }

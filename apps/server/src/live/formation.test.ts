@@ -167,9 +167,7 @@ describe.runIf(process.env.REAL_DATA_DIR)('on Andorra’s roads', () => {
     'between three random towns, only the breakdown is reported, seed %i',
     async (seed) => {
       const [andorra] = await server.services.regions.all();
-      const towns = (await andorra.places()).places.filter(
-        (place) => place.kind === 'town' && andorra.contains(place),
-      );
+      const towns = await server.services.places.within(andorra.manifest.bounds, 'town');
       const random = seededRandom(seed);
       const [from, stop, to] = [0, 1, 2].flatMap(() => towns.splice(Math.floor(random() * towns.length), 1));
       const route = await server.services.router.route({ from, stops: [stop], to });

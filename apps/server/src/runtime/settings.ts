@@ -41,6 +41,7 @@ const Settings = z
     PHOTON_URL: urlOf(/^https?$/, 'https://photon.example.org'),
     /** A TileJSON address, or one with {z}, {x} and {y} in it. */
     TILES_URL: urlOf(/^https?$/, 'https://tiles.example.org/{z}/{x}/{y}.pbf'),
+    GEOFABRIK_URL: urlOf(/^https?$/, 'https://download.geofabrik.de'),
     MAIL_FROM: z.string().optional(),
     EXPO_ACCESS_TOKEN: z.string().optional(),
     APP_ID: z

@@ -8,17 +8,8 @@ import { View } from 'react-native';
 import { queries, useUnits } from '@/data';
 import { IconButton, type IconName, Input, layout, QueryView, Row, Section, Text, useDebounced } from '@/ui';
 import { useNearby } from './near';
+import { KINDS } from './place-kinds';
 import { useRecentPlaces } from './recent-places';
-
-const KINDS: Record<Place['kind'], { word: () => string; icon: IconName }> = {
-  town: { word: () => t('Town'), icon: 'city-variant-outline' },
-  street: { word: () => t('Street'), icon: 'road-variant' },
-  address: { word: () => t('Address'), icon: 'home-outline' },
-  fuel: { word: () => t('Fuel'), icon: 'gas-station' },
-  cafe: { word: () => t('Café'), icon: 'coffee' },
-  coordinates: { word: () => t('Coordinates'), icon: 'crosshairs' },
-  place: { word: () => t('Place'), icon: 'map-marker-outline' },
-};
 
 export function PlaceRows({
   places,

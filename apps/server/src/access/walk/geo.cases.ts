@@ -18,6 +18,11 @@ export default defineWalk({
       input: () => ({ source: 'streets', zoom: 9, x: 0, y: 0 }),
     },
     'POST /places/along': { allowed: 'signed in', input: () => ({ polyline, kind: 'fuel' }) },
+    'POST /places/at': { allowed: 'signed in', input: () => ({ lat: 46, lon: 8 }) },
+    'POST /places/directions': {
+      allowed: 'signed in',
+      input: () => ({ q: 'https://www.google.com/maps/dir/46.1,8.1/46.2,8.2' }),
+    },
     'POST /routes/match': { allowed: 'signed in', input: () => ({ polyline }) },
     'POST /routes/import': {
       allowed: 'signed in',

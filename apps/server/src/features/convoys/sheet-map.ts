@@ -11,7 +11,7 @@ import {
 } from '@convoy/core';
 import { VectorTile, type VectorTileFeature } from '@mapbox/vector-tile';
 import { PbfReader } from 'pbf';
-import { MAX_TILE_ZOOM } from '../../geo/regions/map-schema';
+import { MAX_TILE_ZOOM } from '../../geo/atlas/cells';
 import type { Tiles } from '../../geo/tiles/tiles';
 
 const [WIDTH, HEIGHT, MARGIN] = [680, 460, 56];

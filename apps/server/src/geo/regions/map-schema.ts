@@ -1,72 +1,83 @@
-import type { Tags } from './osm-file';
+import { MAX_TILE_ZOOM, type Style } from '../atlas/cells';
+import type { Tags } from '../osm/elements';
 
 // What is drawn and from which zoom, in the layers and classes of the OpenMapTiles schema.
 
-export const MAX_TILE_ZOOM = 14;
+export const FIRST_TILE_ZOOM = 6;
+const ROAD_NAME_ZOOM = 13;
+const SLIP_ROAD_ZOOM = 11;
 
-export interface MapProperties extends Record<string, string | number | undefined> {
-  layer: string;
-  minZoom: number;
+export interface RoadStyles {
+  open: Style;
+  tunnel: Style;
+  name: Style;
 }
 
-export const SEA: MapProperties = { layer: 'water', minZoom: 7, class: 'ocean' };
+/** Every style that a region uses. */
+export const STYLES: Style[] = [];
 
-const ROADS: Record<string, [roadClass: string, minZoom: number]> = {
-  motorway: ['motorway', 6],
-  trunk: ['trunk', 7],
-  primary: ['primary', 8],
-  secondary: ['secondary', 9],
-  tertiary: ['tertiary', 11],
-  unclassified: ['minor', 12],
-  residential: ['minor', 12],
-  living_street: ['minor', 13],
-  service: ['service', 14],
-  track: ['track', 14],
-};
-const SETTLEMENT_ZOOMS: Record<string, number> = { city: 6, town: 8, village: 10, suburb: 12, hamlet: 12 };
-
-export function roadOf({ highway = '' }: Tags): (typeof ROADS)[string] | undefined {
-  const kind = highway.replace(/_link$/, '');
-  return Object.hasOwn(ROADS, kind) ? ROADS[kind] : undefined;
+function style(
+  layer: string,
+  geometry: Style['geometry'],
+  minZoom: number,
+  properties: Style['properties'] = {},
+): Style {
+  const made = { layer, geometry, minZoom, properties };
+  STYLES.push(made);
+  return made;
 }
 
-export function settlementZoomOf({ place = '' }: Tags): number | undefined {
-  return Object.hasOwn(SETTLEMENT_ZOOMS, place) ? SETTLEMENT_ZOOMS[place] : undefined;
+function road(roadClass: string, minZoom: number): RoadStyles {
+  return {
+    open: style('transportation', 'line', minZoom, { class: roadClass }),
+    tunnel: style('transportation', 'line', minZoom, { class: roadClass, brunnel: 'tunnel' }),
+    name: style('transportation_name', 'line', Math.max(ROAD_NAME_ZOOM, minZoom), { class: roadClass }),
+  };
 }
 
-export function pointProperties(tags: Tags): MapProperties | null {
-  const { name, place } = tags;
-  const minZoom = settlementZoomOf(tags);
-  if (name && minZoom) return { layer: 'place', minZoom, class: place, name };
-  return name && tags.mountain_pass ? { layer: 'mountain_peak', minZoom: 11, class: 'saddle', name } : null;
+const MAIN_ROAD_ZOOMS = { motorway: FIRST_TILE_ZOOM, trunk: 7, primary: 8, secondary: 9, tertiary: 11 };
+const ROADS = new Map<string | undefined, RoadStyles>([
+  ...Object.entries(MAIN_ROAD_ZOOMS).flatMap(([highway, minZoom]): [string, RoadStyles][] => [
+    [highway, road(highway, minZoom)],
+    [`${highway}_link`, road(highway, SLIP_ROAD_ZOOM)],
+  ]),
+  ['unclassified', road('minor', 12)],
+  ['residential', road('minor', 12)],
+  ['living_street', road('minor', 13)],
+  ['service', road('service', 14)],
+  ['track', road('track', 14)],
+]);
+const SETTLEMENTS = new Map<string | undefined, Style>(
+  Object.entries({ city: FIRST_TILE_ZOOM, town: 8, village: 10, suburb: 12, hamlet: 12 }).map(
+    ([place, minZoom]) => [place, style('place', 'point', minZoom, { class: place })],
+  ),
+);
+const PASS = style('mountain_peak', 'point', 11, { class: 'saddle' });
+const RIVER = style('waterway', 'line', 9, { class: 'river' });
+const STREAM = style('waterway', 'line', 13, { class: 'stream' });
+const BORDER = style('boundary', 'line', FIRST_TILE_ZOOM, { admin_level: 2 });
+const LAKE = style('water', 'polygon', 7, { class: 'lake' });
+const WOOD = style('landcover', 'polygon', 10, { class: 'wood' });
+const BUILDING = style('building', 'polygon', MAX_TILE_ZOOM);
+export const SEA = style('water', 'polygon', 7, { class: 'ocean' });
+
+export const roadOf = ({ highway }: Tags): RoadStyles | undefined => ROADS.get(highway);
+export const settlementOf = ({ place }: Tags): Style | undefined => SETTLEMENTS.get(place);
+export const isPass = (tags: Tags): boolean => Boolean(tags.mountain_pass) && tags.mountain_pass !== 'no';
+
+export function pointStyleOf(tags: Tags): Style | undefined {
+  return settlementOf(tags) ?? (isPass(tags) ? PASS : undefined);
 }
 
-export function lineProperties(tags: Tags): MapProperties[] {
-  const road = roadOf(tags);
-  if (road) {
-    const [roadClass, minZoom] = road;
-    const line = {
-      layer: 'transportation',
-      minZoom,
-      class: roadClass,
-      ...(tags.tunnel === 'yes' && { brunnel: 'tunnel' }),
-    };
-    const name = tags.name ?? tags.ref;
-    return name
-      ? [line, { layer: 'transportation_name', minZoom: Math.max(12, minZoom), class: roadClass, name }]
-      : [line];
-  }
-  if (tags.waterway === 'river' || tags.natural === 'coastline')
-    return [{ layer: 'waterway', minZoom: 9, class: 'river' }];
-  if (tags.waterway === 'stream') return [{ layer: 'waterway', minZoom: 13, class: 'stream' }];
-  return tags.boundary === 'administrative' && tags.admin_level === '2'
-    ? [{ layer: 'boundary', minZoom: 6, admin_level: 2 }]
-    : [];
+/** Of a way that is no road. */
+export function lineStyleOf({ waterway, natural, boundary, admin_level: level }: Tags): Style | undefined {
+  if (waterway === 'river' || natural === 'coastline') return RIVER;
+  if (waterway === 'stream') return STREAM;
+  return boundary === 'administrative' && level === '2' ? BORDER : undefined;
 }
 
-export function areaProperties({ natural, landuse, waterway, building }: Tags): MapProperties | null {
-  if (natural === 'water' || waterway === 'riverbank' || landuse === 'reservoir')
-    return { layer: 'water', minZoom: 8, class: 'lake' };
-  if (natural === 'wood' || landuse === 'forest') return { layer: 'landcover', minZoom: 10, class: 'wood' };
-  return building && building !== 'no' ? { layer: 'building', minZoom: MAX_TILE_ZOOM } : null;
+export function areaStyleOf({ natural, landuse, waterway, building }: Tags): Style | undefined {
+  if (natural === 'water' || waterway === 'riverbank' || landuse === 'reservoir') return LAKE;
+  if (natural === 'wood' || landuse === 'forest') return WOOD;
+  return building && building !== 'no' ? BUILDING : undefined;
 }

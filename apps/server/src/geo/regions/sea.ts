@@ -1,26 +1,26 @@
-import { type Bounds, boundsOf, cheapest, type LatLon } from '@convoy/core';
-import type { Position } from 'geojson';
-import { ringContains } from './multipolygon';
+import { type Bounds, cheapest, type LatLon } from '@convoy/core';
+import { boxOf, grown, type Line, ringContains } from '../atlas/plane';
 
 // OpenStreetMap has no sea, only coastlines with the land on their left, and an extract cuts them off at its edge.
 
 /** How far beyond the data the sea is drawn: the first of these that floods no town. */
 const MARGINS_DEG = [0.2, 0.05, 0.005];
-const STREETS_CHECKED = 100;
 /** Bridges and piers are over the sea. More streets than this under it mean that the coast has a gap. */
 const MAX_FLOODED_SHARE = 0.05;
 
-const isClosed = (line: Position[]): boolean => String(line[0]) === String(line.at(-1));
+const startOf = (line: Line): Line => line.slice(0, 2);
+const endOf = (line: Line): Line => line.slice(-2);
+const isClosed = (line: Line): boolean => String(startOf(line)) === String(endOf(line));
 
-function joinCoasts(ways: Position[][]): Position[][] {
-  const byStart = new Map(ways.map((way) => [String(way[0]), way]));
-  const ends = new Set(ways.map((way) => String(way.at(-1))));
+function joinCoasts(ways: Line[]): Line[] {
+  const byStart = new Map(ways.map((way) => [String(startOf(way)), way]));
+  const ends = new Set(ways.map((way) => String(endOf(way))));
   // Open coasts are followed from their first way, and what is then left is rings.
   const starts = [...byStart.keys()].sort((a, b) => Number(ends.has(a)) - Number(ends.has(b)));
   return starts.flatMap((start) => {
-    const parts: Position[][] = [];
-    for (let way = byStart.get(start); way; way = byStart.get(String(way.at(-1)))) {
-      byStart.delete(String(way[0]));
+    const parts: Line[] = [];
+    for (let way = byStart.get(start); way; way = byStart.get(String(endOf(way)))) {
+      byStart.delete(String(startOf(way)));
       parts.push(way);
     }
     return parts.length > 0 ? [parts.flat()] : [];
@@ -30,8 +30,8 @@ function joinCoasts(ways: Position[][]): Position[][] {
 /** The nearest place on a box's edge, and how far round that is: clockwise from the north-west, 1 for each side. */
 function onEdge(
   [west, south, east, north]: Bounds,
-  [x = 0, y = 0]: Position = [],
-): { at: Position; round: number } {
+  [x = 0, y = 0]: Line,
+): { at: Line; round: number } {
   const [across, up] = [(x - west) / (east - west), (y - south) / (north - south)];
   const top = { at: [x, north], round: across, away: north - y };
   const others = [
@@ -43,52 +43,51 @@ function onEdge(
 }
 
 /** Closes open coasts into rings of sea, by going clockwise round the box from the end of one to the start of the next. */
-function closeAlong(box: Bounds, coasts: Position[][]): Position[][] {
+function closeAlong(box: Bounds, coasts: Line[]): Line[] {
   const [west, south, east, north] = box;
-  const cornerAt = (round: number): Position => [
+  const cornerAt = (round: number): Line => [
     round % 4 === 1 || round % 4 === 2 ? east : west,
     round % 4 < 2 ? north : south,
   ];
-  if (coasts.length === 0) return [[0, 1, 2, 3, 4].map(cornerAt)];
-  const all = coasts.map((line) => ({ line, from: onEdge(box, line[0]), to: onEdge(box, line.at(-1)) }));
+  if (coasts.length === 0) return [[0, 1, 2, 3, 4].flatMap(cornerAt)];
+  const all = coasts.map((line) => ({ line, from: onEdge(box, startOf(line)), to: onEdge(box, endOf(line)) }));
   const unused = new Set(all);
   return all.flatMap((first) => {
-    const parts: Position[][] = [];
+    const parts: Line[] = [];
     for (let coast = first; unused.delete(coast);) {
       const { line, from, to } = coast;
       const onward = (next: typeof first): number => (next.from.round - to.round + 4) % 4;
       coast = cheapest(all, onward) ?? first;
-      parts.push([from.at], line, [to.at]);
+      parts.push(from.at, line, to.at);
       for (let corner = Math.ceil(to.round); corner < to.round + onward(coast); corner++)
-        parts.push([cornerAt(corner)]);
+        parts.push(cornerAt(corner));
     }
-    return parts.length > 0 ? [[...parts.flat(), first.from.at]] : [];
+    return parts.length > 0 ? [[...parts, first.from.at].flat()] : [];
   });
 }
 
-function countFlooded([outer = [], ...islands]: Position[][], places: LatLon[]): number {
+function countFlooded([outer = [], ...islands]: Line[], places: LatLon[]): number {
   return places.filter(
     ({ lat, lon }) =>
       ringContains(outer, [lon, lat]) && !islands.some((island) => ringContains(island, [lon, lat])),
   ).length;
 }
 
-/** The sea as polygons. `streets` are the extract's own, and `towns` the world's, which show where other land is. */
+/** The sea as polygons. `streets` are some of the extract's own, and the world's towns show where other land is. */
 export function seaAround(
-  coastWays: Position[][],
+  coastWays: Line[],
   roads: Bounds,
   streets: LatLon[],
-  towns: LatLon[],
-): Position[][][] {
+  townsIn: (bounds: Bounds) => LatLon[],
+): Line[][] {
   if (coastWays.length === 0) return [];
   const coasts = joinCoasts(coastWays);
-  const corners = [roads.slice(0, 2), roads.slice(2), ...coasts.flat()];
-  const [west, south, east, north] = boundsOf(corners.map(([lon = 0, lat = 0]) => ({ lat, lon })));
+  const [west, south, east, north] = boxOf([roads, ...coasts]);
   const beyondDeg = ({ lat, lon }: LatLon): number =>
     Math.max(west - lon, lon - east, south - lat, lat - north);
-  let seas: Position[][][] = [];
+  let seas: Line[][] = [];
   for (const margin of MARGINS_DEG) {
-    const box: Bounds = [west - margin, south - margin, east + margin, north + margin];
+    const box = grown([west, south, east, north], margin);
     seas = closeAlong(
       box,
       coasts.filter((coast) => !isClosed(coast)),
@@ -98,11 +97,10 @@ export function seaAround(
     // The longest ring takes the islands that no other holds, since testing against it is slow.
     for (const island of coasts.filter(isClosed))
       seas
-        .find(([outer = []], index, all) => index === all.length - 1 || ringContains(outer, island[0] ?? []))
+        .find(([outer = []], index, all) => index === all.length - 1 || ringContains(outer, island))
         ?.push(island);
-    const neighbours = towns.filter((town) => beyondDeg(town) > 0 && beyondDeg(town) < margin);
+    const neighbours = townsIn(box).filter((town) => beyondDeg(town) > 0 && beyondDeg(town) < margin);
     if (seas.every((sea) => countFlooded(sea, neighbours) === 0)) break;
   }
-  const checked = streets.filter((_, index) => index % Math.ceil(streets.length / STREETS_CHECKED) === 0);
-  return seas.filter((sea) => countFlooded(sea, checked) <= MAX_FLOODED_SHARE * checked.length);
+  return seas.filter((sea) => countFlooded(sea, streets) <= MAX_FLOODED_SHARE * streets.length);
 }

@@ -53,7 +53,7 @@ export function joinRoutes(pieces: Route[], joints: 'stops' | 'seamless'): Route
         ...(piece.kind === 'direct' && { isDrawn: true }),
       };
       if (step.type === 'depart' && before) steps.push(departure(step, before, piece));
-      else if (step.type !== 'arrive' || isLast) steps.push(step);
+      else if (step.type !== 'arrive' || (isLast && each === piece.steps.at(-1))) steps.push(step);
       else if (joints === 'stops') {
         steps.push({ ...step, instruction: 'Arrive at your stop' });
         stopPointIndices.push(step.pointIndex);

@@ -15,7 +15,7 @@ import { endsOf, joinRoutes } from './join-routes';
 import { type Matching, matchingsOf } from './osrm';
 import { RouteSearch } from './route-search';
 import { isUTurn } from './u-turns';
-import type { ValhallaService } from './valhalla-service';
+import type { ValhallaService } from '../valhalla/valhalla-service';
 
 /** A Valhalla server matches 200 km at a time by default. */
 const LONGEST_STRETCH_M = 190_000;

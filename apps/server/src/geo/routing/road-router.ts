@@ -3,9 +3,10 @@ import { decodePolyline, directRoute, drawnRoute, type LatLon, type Route, thinP
 import { unavailable } from '../../runtime/errors';
 import type { Infrastructure } from '../../infrastructure';
 import type { Regions } from '../regions/regions';
+import { endsOf, joinRoutes } from './join-routes';
 import { TrackMatcher } from './match-track';
 import { RouteSearch } from './route-search';
-import { remoteValhalla, type ValhallaService } from './valhalla-service';
+import { remoteValhalla, type ValhallaService } from '../valhalla/valhalla-service';
 
 const MATCH_SPACING_M = 25;
 /** Under the phone's own 8 s, so that it hears why. */
@@ -22,36 +23,55 @@ interface Source {
   share: number;
 }
 
-/** Routes by a region that holds every point, else by the operator's Valhalla server, else by a direct line. */
+interface Stretch extends Pick<RouteRequest, 'from' | 'to'> {
+  road: Route | null;
+}
+
+/** Routes each leg by the regions that hold it, else by the operator's Valhalla server, else by a direct line. */
 export class RoadRouter {
   constructor(private readonly deps: Dependencies) {}
 
   async route(request: RouteRequest): Promise<Route> {
     const { from, stops = [], to } = request;
-    const found = await this.askEach([from, ...stops, to], async ({ valhalla, share }, signal) =>
-      share === 1 ? new RouteSearch(valhalla, signal).route(request) : null,
-    );
-    return found ?? directRoute(from, stops, to);
+    const stretches = await this.stretchesOf(request, AbortSignal.timeout(DEADLINE_MS));
+    if (stretches.every(({ road }) => !road)) return directRoute(from, stops, to);
+    const pieces = stretches.map(({ from, to, road }, index) => {
+      const [before, after] = [stretches[index - 1]?.road, stretches[index + 1]?.road];
+      return road ?? directRoute(before ? endsOf(before)[1] : from, [], after ? endsOf(after)[0] : to);
+    });
+    return pieces.length === 1 && pieces[0] ? pieces[0] : joinRoutes(pieces, 'stops');
   }
 
   /** Lays a drawn line on the roads so that it gains turns. Where that fails it stays as drawn. */
   async match(polyline: string): Promise<Route> {
     const path = thinPath(decodePolyline(polyline), MATCH_SPACING_M);
-    const matched = await this.askEach(path, ({ valhalla, covers }, signal) =>
+    const signal = AbortSignal.timeout(DEADLINE_MS);
+    const matched = await this.askEach(path, ({ valhalla, covers }) =>
       new TrackMatcher(valhalla, covers, signal).match(path),
     );
     return matched ?? drawnRoute(path);
   }
 
-  private async askEach(
-    points: LatLon[],
-    ask: (source: Source, signal: AbortSignal) => Promise<Route | null>,
-  ): Promise<Route | null> {
-    const signal = AbortSignal.timeout(DEADLINE_MS);
+  /** A journey that no roads carry whole is halved, until the legs that leave them stand alone. */
+  private async stretchesOf(request: RouteRequest, signal: AbortSignal): Promise<Stretch[]> {
+    const { from, stops = [], to } = request;
+    const road = await this.askEach([from, ...stops, to], async ({ valhalla, share }) =>
+      share === 1 ? new RouteSearch(valhalla, signal).route(request) : null,
+    );
+    const half = stops.length >> 1;
+    const middle = stops[half];
+    if (road || !middle) return [{ from, to, road }];
+    const first = await this.stretchesOf({ ...request, stops: stops.slice(0, half), to: middle }, signal);
+    const arrival = first.at(-1)?.road;
+    const onward = { ...request, from: arrival ? endsOf(arrival)[1] : middle, stops: stops.slice(half + 1) };
+    return [...first, ...(await this.stretchesOf(onward, signal))];
+  }
+
+  private async askEach(points: LatLon[], ask: (source: Source) => Promise<Route | null>): Promise<Route | null> {
     const sources = await this.sourcesFor(points);
     try {
       for (const source of sources) {
-        const route = await ask(source, signal);
+        const route = await ask(source);
         if (route) return route;
       }
       return null;
@@ -64,11 +84,9 @@ export class RoadRouter {
   /** Those that cover most come first, and of those the regions. */
   private async sourcesFor(points: LatLon[]): Promise<Source[]> {
     const { regions, settings } = this.deps;
-    const sources = (await regions.all()).flatMap((region): Source[] => {
-      const covers = (point: LatLon): boolean => region.contains(point);
+    const sources = (await regions.graphs()).flatMap(({ contains: covers, valhalla }): Source[] => {
       const share = points.filter(covers).length / points.length;
-      const valhalla = share > 0 && region.valhalla();
-      return valhalla ? [{ valhalla, covers, share }] : [];
+      return share > 0 ? [{ valhalla: valhalla(), covers, share }] : [];
     });
     if (settings.VALHALLA_URL)
       sources.push({ valhalla: remoteValhalla(settings.VALHALLA_URL), covers: () => true, share: 1 });

@@ -4,7 +4,7 @@ import { angleBetweenDeg, endsOf, joinRoutes } from './join-routes';
 import { legsOf } from './osrm';
 import { type Detour, isUTurn, MAX_DETOUR_S, withKerbSideHairpinsNamed, withoutUTurns } from './u-turns';
 import { type Constraints, toValhallaRequest } from './valhalla-request';
-import type { ValhallaService } from './valhalla-service';
+import type { ValhallaService } from '../valhalla/valhalla-service';
 
 /** A Valhalla server takes 20 locations by default: these, the two ends and a point just ahead. */
 const STOPS_PER_REQUEST = 17;

@@ -2,45 +2,66 @@ import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { MAX_STOPS } from '@convoy/contract';
 import { distanceM, encodePolyline, RouteLine, thinPath, travel } from '@convoy/core';
-import { ISLAND_PLACES } from '@convoy/sim';
+import { ISLAND_PLACES, islandPoint } from '@convoy/sim';
 import { describe, expect, test } from 'vitest';
+import { osmXml } from '../../../test/osm-maps';
 import { seededRandom, useIslandServer } from '../../../test/regions';
 import { scratchDir } from '../../../test/test-server';
-import { buildRoads } from '../regions/valhalla';
+import { addRegion } from '../regions/add-region';
+import { Regions } from '../regions/regions';
 import { RouteSearch } from './route-search';
 import { isUTurn } from './u-turns';
-import { embeddedValhalla } from './valhalla-service';
 
 const server = useIslandServer();
 const { harbour, summit, eastTown, northTown, southTown, lighthouse } = ISLAND_PLACES;
 const route = (request) => server.services.router.route({ avoidTolls: true, ...request });
 
-/** A valley road that runs 22 km north from 10, 10 and ends there. */
-async function valleyIn(country) {
+/** A valley road that runs 22 km north from a point and ends there. */
+async function valleyFrom(lat, lon) {
   const folder = await scratchDir();
   const file = join(folder, 'valley.osm');
-  await writeFile(
-    file,
-    `<osm version="0.6"><node id="1" lat="10" lon="10"/><node id="2" lat="10.2" lon="10"/>
-    <way id="1"><nd ref="1"/><nd ref="2"/><tag k="highway" v="secondary"/></way></osm>`,
-  );
-  await buildRoads(folder, file, [10, 10, 10, 10.2], country);
-  return new RouteSearch(embeddedValhalla(folder), AbortSignal.timeout(60_000));
+  await writeFile(file, osmXml([[{ highway: 'secondary' }, [lat, lon], [lat + 0.2, lon]]]));
+  await addRegion(folder, file);
+  const [graph] = await new Regions(folder).graphs();
+  const [foot, inn] = [0.01, 0.03].map((northDeg) => ({ lat: lat + northDeg, lon }));
+  return { foot, inn, search: new RouteSearch(graph.valhalla(), AbortSignal.timeout(60_000)) };
 }
-const [valleyFoot, valleyInn] = [10.01, 10.03].map((lat) => ({ lat, lon: 10 }));
 
 test.each([
-  ['FR', undefined],
-  ['GB', true],
-  ['HK', true],
-])('traffic in %s keeps to its own side', async (country, isLeftHand) => {
-  const { steps } = await (await valleyIn(country)).route({ from: valleyFoot, to: valleyInn });
-  expect(steps[0].isLeftHand).toBe(isLeftHand);
+  ['France', 47.1, 2.1, undefined],
+  ['England', 52.1, 0.5, true],
+  ['Hong Kong', 22.26, 114.15, true],
+  ['Vietnam', 21.03, 105.85, undefined],
+  ['Laos', 17.98, 102.62, undefined],
+])('traffic in %s keeps to its own side', async (_country, lat, lon, isLeftHand) => {
+  const { foot, inn, search } = await valleyFrom(lat, lon);
+  expect((await search.route({ from: foot, to: inn })).steps[0].isLeftHand).toBe(isLeftHand);
+});
+
+test('traffic in no country keeps right', async () => {
+  expect((await route({ from: harbour, to: summit })).steps.some(({ isLeftHand }) => isLeftHand)).toBe(false);
+});
+
+test.each([
+  ['far outside the region', travel(southTown, 180, 30_000)],
+  ['at sea within its bounds', islandPoint(7600, -6000)],
+])('with one stop %s, only the legs to it and from it are direct lines', async (_where, offRoad) => {
+  const stops = [summit, eastTown, offRoad, southTown, northTown, summit];
+  const found = await route({ from: harbour, stops, to: harbour });
+  const { path } = new RouteLine(found);
+  const drawn = found.steps.filter((step) => step.isDrawn && step.distanceM > 0);
+  expect(found.kind).toBe('road');
+  expect(drawn.map((step) => step.distanceM)).toEqual(
+    [eastTown, southTown].map((town) => expect.closeTo(distanceM(town, offRoad), -2)),
+  );
+  expect(found.stopPointIndices.map((at, index) => distanceM(path[at], stops[index]) < 5)).toEqual(stops.map(() => true));
+  expect(found.steps.filter(({ type }) => type === 'arrive')).toHaveLength(stops.length + 1);
 });
 
 test('a stop low in a dead-end valley is left by turning there, and the driver is told to', async () => {
-  const loop = await (await valleyIn('AT')).route({ from: valleyFoot, stops: [valleyInn], to: valleyFoot });
-  expect(loop.distanceM).toBeCloseTo(2 * distanceM(valleyFoot, valleyInn), -2);
+  const { foot, inn, search } = await valleyFrom(10, 10);
+  const loop = await search.route({ from: foot, stops: [inn], to: foot });
+  expect(loop.distanceM).toBeCloseTo(2 * distanceM(foot, inn), -2);
   expect(loop.steps.slice(1).map(({ instruction }) => instruction)).toEqual([
     'Arrive at your stop',
     'Turn around',
@@ -77,7 +98,7 @@ test('25 stops are routed in order by a server that takes 20 locations at a time
     const { lat, lon } = line.at(((index + 1) / (MAX_STOPS + 1)) * line.lengthM);
     return { lat, lon };
   });
-  const valhalla = (await server.services.regions.all())[0].valhalla();
+  const valhalla = (await server.services.regions.graphs())[0].valhalla();
   const limited = async (action, request, signal) =>
     request.locations.length > 20 ? null : valhalla(action, request, signal);
   const found = await new RouteSearch(limited, AbortSignal.timeout(60_000)).route({

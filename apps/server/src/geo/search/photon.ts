@@ -1,6 +1,6 @@
 import { Lat, Lon, type PlaceQuery } from '@convoy/contract';
 import { z } from 'zod';
-import type { IndexedPlace } from './place-index';
+import type { IndexedPlace } from '../atlas/place-rows';
 
 const TIMEOUT_MS = 4000;
 

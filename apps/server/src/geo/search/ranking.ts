@@ -1,35 +1,48 @@
 import type { PlaceQuery } from '@convoy/contract';
 import { distanceM, type LatLon } from '@convoy/core';
-import type { Hit } from './place-index';
-import { searchKey } from './words';
+import type { IndexedPlace } from '../atlas/place-rows';
+import { searchKey } from '../atlas/words';
+import type { Match } from './find-by-name';
 
-const MAX_RESULTS = 10;
-/** Two sources' copies of one town or street. */
-const SAME_WITHIN_M = { town: 5000, other: 300 };
+export const MAX_RESULTS = 10;
+/** Two sources' copies of one place, or two stretches of one street. */
+const SAME_WITHIN_M = { wide: 5000, narrow: 300 };
 
-export function awayM({ lat, lon }: PlaceQuery, point: LatLon): number | null {
-  return lat === undefined || lon === undefined ? null : distanceM({ lat, lon }, point);
+export interface Hit {
+  place: IndexedPlace;
+  score: number;
 }
 
-/** The best few, each once. A tenfold population counts about as much as a third of the distance. */
-export function bestHits(hits: Hit[], query: PlaceQuery): Hit[] {
-  const ranked = hits
-    .map((hit) => ({
-      hit,
-      score: hit.fit + hit.place.weight - 2 * Math.log10((awayM(query, hit.place) ?? 0) + 3000),
-    }))
-    .sort((a, b) => b.score - a.score);
+export function nearOf({ lat, lon }: PlaceQuery): LatLon | null {
+  return lat === undefined || lon === undefined ? null : { lat, lon };
+}
+
+/** A tenfold population counts about as much as a third of the distance. */
+export function scoreOf(fit: number, weight: number, awayM: number): number {
+  return fit + weight - 2 * Math.log10(awayM + 3000);
+}
+
+export function hitsOf(matches: Match[], near: LatLon | null, bonus = 0): Hit[] {
+  return matches.map(({ place, fit }) => ({
+    place,
+    score: scoreOf(fit + bonus, place.weight, near ? distanceM(near, place) : 0),
+  }));
+}
+
+export function areOnePlace(a: IndexedPlace, b: IndexedPlace): boolean {
+  const isWide = a.kind === 'town' || (a.kind === 'street' && a.area === b.area);
+  return (
+    a.kind === b.kind &&
+    distanceM(a, b) < SAME_WITHIN_M[isWide ? 'wide' : 'narrow'] &&
+    searchKey(a.name) === searchKey(b.name)
+  );
+}
+
+/** The best few, each once. */
+export function bestHits(hits: Hit[], count = MAX_RESULTS): Hit[] {
   const best: Hit[] = [];
-  for (const { hit } of ranked) {
-    const { place } = hit;
-    const withinM = place.kind === 'town' ? SAME_WITHIN_M.town : SAME_WITHIN_M.other;
-    const isCopy = best.some(
-      ({ place: other }) =>
-        other.kind === place.kind &&
-        distanceM(other, place) < withinM &&
-        searchKey(other.name) === searchKey(place.name),
-    );
-    if (!isCopy && best.push(hit) === MAX_RESULTS) break;
+  for (const hit of hits.toSorted((a, b) => b.score - a.score)) {
+    if (!best.some(({ place }) => areOnePlace(place, hit.place)) && best.push(hit) === count) break;
   }
   return best;
 }

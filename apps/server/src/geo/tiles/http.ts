@@ -4,7 +4,7 @@ import { notoGlyphFallback } from 'smp-noto-glyphs';
 import { z } from 'zod';
 import type { Application } from '../../application';
 import { notFound } from '../../runtime/errors';
-import { MAX_TILE_ZOOM } from '../regions/map-schema';
+import { MAX_TILE_ZOOM } from '../atlas/cells';
 import { mapStyle } from './map-style';
 import { spriteImage, spriteIndex } from './sprites';
 

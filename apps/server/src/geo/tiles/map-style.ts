@@ -1,6 +1,6 @@
-import { MAX_TILE_ZOOM } from '../regions/map-schema';
-import { FIRST_TILE_ZOOM } from '../regions/write-tiles';
-import { MAX_WORLD_ZOOM } from './world-tiles';
+import { MAX_TILE_ZOOM } from '../atlas/cells';
+import { FIRST_TILE_ZOOM } from '../regions/map-schema';
+import { MAX_WORLD_ZOOM } from '../world/world-atlas';
 
 const PALETTES = {
   dark: {

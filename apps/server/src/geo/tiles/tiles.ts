@@ -1,56 +1,34 @@
-import { existsSync } from 'node:fs';
-import { readFile } from 'node:fs/promises';
 import { promisify } from 'node:util';
-import { gunzipSync, gzip, gzipSync } from 'node:zlib';
-import { VectorTile, type VectorTileFeature } from '@mapbox/vector-tile';
-import { PbfReader } from 'pbf';
-import vtPbf from 'vt-pbf';
+import { gzip } from 'node:zlib';
+import pLimit from 'p-limit';
 import { z } from 'zod';
-import { unavailable } from '../../runtime/errors';
 import type { Infrastructure } from '../../infrastructure';
+import { unavailable } from '../../runtime/errors';
 import { lookUp } from '../lookup-thread';
 import type { Regions } from '../regions/regions';
-import { tileFileOf } from '../regions/write-tiles';
-import { MAX_WORLD_ZOOM } from './world-tiles';
+import { MAX_WORLD_ZOOM } from '../world/world-atlas';
+import { TileCache } from './tile-cache';
 
 const TIMEOUT_MS = 8000;
 const TileJson = z.object({ tiles: z.tuple([z.string()], z.string()) });
 
-/** One tile holding the features of several, for where regions meet. */
-function mergeTiles(gzipped: Buffer[]): Buffer {
-  const byLayer = new Map<string, VectorTileFeature[]>();
-  for (const tile of gzipped) {
-    for (const [name, layer] of Object.entries(new VectorTile(new PbfReader(gunzipSync(tile))).layers)) {
-      byLayer.set(name, [
-        ...(byLayer.get(name) ?? []),
-        ...Array.from({ length: layer.length }, (_, index) => layer.feature(index)),
-      ]);
-    }
-  }
-  const layers = [...byLayer].map(([name, features]) => [
-    name,
-    { name, version: 2, length: features.length, feature: (index: number) => features[index] },
-  ]);
-  return gzipSync(vtPbf.fromVectorTileJs({ layers: Object.fromEntries(layers) }));
-}
-
 /** Gzipped vector tiles; null stands for an empty one. */
 export class Tiles {
   private remoteTemplate: string | null = null;
+  private readonly cache: TileCache;
+  /** Tiles share a thread with search, so they queue here, and a search waits for two of them at most. */
+  private readonly inTurn = pLimit(2);
 
-  constructor(private readonly deps: Pick<Infrastructure, 'settings' | 'log'> & { regions: Regions }) {}
+  constructor(private readonly deps: Pick<Infrastructure, 'settings' | 'log'> & { regions: Regions }) {
+    this.cache = new TileCache(deps);
+  }
 
   async world(zoom: number, x: number, y: number): Promise<Buffer | null> {
-    const tile = zoom > MAX_WORLD_ZOOM ? null : await lookUp('worldTile', zoom, x, y);
-    return tile && Buffer.from(tile);
+    return zoom > MAX_WORLD_ZOOM ? null : this.cut('worldTile', zoom, x, y);
   }
 
   async streets(zoom: number, x: number, y: number): Promise<Buffer | null> {
-    const { settings, regions, log } = this.deps;
-    const files = (await regions.all())
-      .map(({ dir }) => tileFileOf(dir, zoom, x, y))
-      .filter((file) => existsSync(file));
-    const own = await Promise.all(files.map((file) => readFile(file)));
+    const { settings, log } = this.deps;
     // A region's tiles stop at its edge, so a worldwide source comes first, and regions stand in when it is down.
     if (settings.TILES_URL) {
       try {
@@ -58,10 +36,24 @@ export class Tiles {
       } catch (err) {
         log.warn({ err }, 'fetching a tile failed');
         this.remoteTemplate = null;
-        if (own.length === 0) throw unavailable('The map is unavailable');
       }
     }
-    return own.length > 1 ? mergeTiles(own) : (own[0] ?? null);
+    const own = await this.cut('streetTile', zoom, x, y);
+    if (settings.TILES_URL && !own) throw unavailable('The map is unavailable');
+    return own;
+  }
+
+  private async cut(
+    lookup: 'worldTile' | 'streetTile',
+    ...address: [zoom: number, x: number, y: number]
+  ): Promise<Buffer | null> {
+    const { regions } = this.deps;
+    const files = await regions.atlasFiles();
+    if (lookup === 'streetTile' && files.length === 0) return null;
+    return this.cache.get(files, `${lookup}-${address.join('-')}.gz`, async () => {
+      const seas = lookup === 'streetTile' ? await regions.seaFiles() : [];
+      return this.inTurn(() => lookUp(lookup, [...files, ...seas], ...address));
+    });
   }
 
   private async fetchRemote(source: string, zoom: number, x: number, y: number): Promise<Buffer | null> {

@@ -1,0 +1,31 @@
+import { existsSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import { join } from 'node:path';
+import type * as Valhalla from '@valhallajs/valhallajs';
+import { packageEntryDir } from '../../runtime/paths';
+import template from './valhalla-config.json' with { type: 'json' };
+
+const PACKAGE = '@valhallajs/valhallajs';
+export const NO_VALHALLA = `Valhalla has no build for ${process.platform} on ${process.arch}, so routes are direct lines. Set VALHALLA_URL for road routes.`;
+
+function findToolsDir(): string | null {
+  try {
+    const folder = join(packageEntryDir(PACKAGE), process.platform, process.arch);
+    return existsSync(folder) ? folder : null;
+  } catch {
+    // The package is optional, and is not installed where it has no binaries.
+    return null;
+  }
+}
+
+export const TOOLS_DIR = findToolsDir();
+export const HAS_VALHALLA = TOOLS_DIR !== null;
+
+export function configFor(groupDir: string, more: object = {}): object {
+  return { ...template, mjolnir: { ...template.mjolnir, tile_dir: join(groupDir, 'roads'), ...more } };
+}
+
+export function openValhalla(groupDir: string): Valhalla.Actor {
+  const { Actor } = createRequire(import.meta.url)(PACKAGE) as typeof Valhalla;
+  return new Actor(configFor(groupDir));
+}
