@@ -8,7 +8,8 @@ type Spot = [lat: number, lon: number];
 export type Drawn = [tags: Record<string, string>, ...spots: Spot[]];
 
 /** A node's id comes from its place, so ways meet where they share a spot, in one extract or in two. */
-const nodeIdOf = ([lat, lon]: Spot): number => Math.round((lat % 1) * 1e4) * 1e4 + Math.round((lon % 1) * 1e4) + 1;
+const nodeIdOf = ([lat, lon]: Spot): number =>
+  Math.round((lat % 1) * 1e4) * 1e4 + Math.round((lon % 1) * 1e4) + 1;
 
 /** As Geofabrik cuts an extract: whatever has a spot that it `holds` is there whole. */
 export function osmXml(drawn: Drawn[], holds: (spot: Spot) => boolean = () => true): string {
@@ -22,7 +23,8 @@ export function osmXml(drawn: Drawn[], holds: (spot: Spot) => boolean = () => tr
     const isNode = spots.length === 1;
     for (const spot of spots) {
       const [id, own] = [nodeIdOf(spot), isNode ? tagsXml(tags) : ''];
-      if (isNode || !nodes.has(id)) nodes.set(id, `<node id="${id}" lat="${spot[0]}" lon="${spot[1]}">${own}</node>`);
+      if (isNode || !nodes.has(id))
+        nodes.set(id, `<node id="${id}" lat="${spot[0]}" lon="${spot[1]}">${own}</node>`);
     }
     const refs = spots.map((spot) => `<nd ref="${nodeIdOf(spot)}"/>`).join('');
     return isNode ? '' : `<way id="${index + 1}">${refs}${tagsXml(tags)}</way>`;
@@ -60,8 +62,15 @@ export function borderland(isLater = false): Drawn[] {
 }
 
 /** Gives the file of one side, named after it. Each reaches a little over the border. */
-export async function borderExtract(folder: string, side: 'west' | 'east', drawn = borderland()): Promise<string> {
+export async function borderExtract(
+  folder: string,
+  side: 'west' | 'east',
+  drawn = borderland(),
+): Promise<string> {
   const file = join(folder, `${side}.osm`);
-  await writeFile(file, osmXml(drawn, ([, lon]) => (side === 'west' ? lon - BORDER_LON : BORDER_LON - lon) < 0.002));
+  await writeFile(
+    file,
+    osmXml(drawn, ([, lon]) => (side === 'west' ? lon - BORDER_LON : BORDER_LON - lon) < 0.002),
+  );
   return file;
 }

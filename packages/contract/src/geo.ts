@@ -27,7 +27,16 @@ export const NamedPoint = Point.extend({ name: requiredText('Place name', 200) }
 export type NamedPoint = z.output<typeof NamedPoint>;
 
 /** What a driver looks for by kind, near a point or along a route. */
-export const ROADSIDE_KINDS = ['fuel', 'charging', 'cafe', 'food', 'toilets', 'parking', 'viewpoint', 'pass'] as const;
+export const ROADSIDE_KINDS = [
+  'fuel',
+  'charging',
+  'cafe',
+  'food',
+  'toilets',
+  'parking',
+  'viewpoint',
+  'pass',
+] as const;
 export type RoadsideKind = (typeof ROADSIDE_KINDS)[number];
 
 export const PLACE_KINDS = ['town', 'street', 'address', ...ROADSIDE_KINDS, 'coordinates', 'place'] as const;
@@ -166,6 +175,8 @@ export const geoContract = {
   /** Every stop of a pasted link to directions, in order. */
   directionsStops: post('/places/directions').input(PlaceQuery).output(pageOf(Place)),
   /** What a dropped pin is named after: a place or road that it is on, or else the nearest town. */
-  placeAt: post('/places/at').input(Point).output(z.object({ place: Place.nullable() })),
+  placeAt: post('/places/at')
+    .input(Point)
+    .output(z.object({ place: Place.nullable() })),
   route: post('/routes').input(RouteRequest).output(RouteSchema),
 };

@@ -18,7 +18,9 @@ function describeTimeLeft(spentMs: number, fraction: number): string {
 }
 
 /** A bar for each stage on a terminal, and a line now and then anywhere else. */
-export function progressBar(output: Pick<NodeJS.WriteStream, 'isTTY' | 'write'> = process.stderr): ReportProgress {
+export function progressBar(
+  output: Pick<NodeJS.WriteStream, 'isTTY' | 'write'> = process.stderr,
+): ReportProgress {
   let shown = { stage: '', startedAt: 0, at: 0, isOpen: false };
   return (stage, fraction) => {
     const now = performance.now();
@@ -29,7 +31,8 @@ export function progressBar(output: Pick<NodeJS.WriteStream, 'isTTY' | 'write'> 
     shown = { stage, startedAt: isNew ? now : shown.startedAt, at: now, isOpen: fraction < 1 };
     const status = `${Math.floor(100 * fraction)}%${describeTimeLeft(now - shown.startedAt, fraction)}`;
     const bar = '█'.repeat(Math.round(clamp(fraction, 0, 1) * BAR_WIDTH)).padEnd(BAR_WIDTH, '░');
-    if (output.isTTY) output.write(`${start}${stage.padEnd(24)} ${bar} ${status.padEnd(24)}${shown.isOpen ? '' : '\n'}`);
+    if (output.isTTY)
+      output.write(`${start}${stage.padEnd(24)} ${bar} ${status.padEnd(24)}${shown.isOpen ? '' : '\n'}`);
     else output.write(isNew ? `${stage}…\n` : `${stage}: ${status}\n`);
   };
 }
@@ -47,7 +50,9 @@ async function run(command: (dataDir: string, options: AddOptions) => Promise<st
     });
     console.log(lines.join('\n'));
   } catch (cause) {
-    throw stopping.signal.aborted ? new OperatorError('\nStopped. The regions are as they were.', { cause }) : cause;
+    throw stopping.signal.aborted
+      ? new OperatorError('\nStopped. The regions are as they were.', { cause })
+      : cause;
   }
 }
 
@@ -55,7 +60,9 @@ export const regionCommand = new Command('region').description('road maps, route
 
 regionCommand
   .command('add <file|url|name...>')
-  .description('add OpenStreetMap extracts: files, URLs, or Geofabrik names such as bavaria or "north carolina"')
+  .description(
+    'add OpenStreetMap extracts: files, URLs, or Geofabrik names such as bavaria or "north carolina"',
+  )
   .option('--name <name>', 'what to call it; a region of the same name is replaced')
   .action((sources: string[], { name }: { name?: string }) =>
     run((dataDir, options) => addRegion(dataDir, sources, { ...options, name })),

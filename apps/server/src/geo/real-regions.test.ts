@@ -83,9 +83,16 @@ describe.runIf(DATA)('real extracts', () => {
     expect((await first('Ordnio')).name).toBe('Ordino');
     expect((await first('fuel')).kind).toBe('fuel');
     expect(await first('Carrer Major, AD300 Ordino')).toMatchObject({ name: 'Carrer Major', area: 'Ordino' });
-    expect(await first('HG4M+G9 Ordino')).toMatchObject({ lat: expect.closeTo(42.5563, 3), lon: expect.closeTo(1.5334, 3) });
-    expect((await first('https://www.google.com/maps/dir/Ordino/Canillo/@42.58,1.55,12z')).name).toBe('Canillo');
-    expect((await api.geo.placeAt(await first('Carretera Coll d’Ordino'))).place.name).toBe("Carretera Coll d'Ordino");
+    expect(await first('HG4M+G9 Ordino')).toMatchObject({
+      lat: expect.closeTo(42.5563, 3),
+      lon: expect.closeTo(1.5334, 3),
+    });
+    expect((await first('https://www.google.com/maps/dir/Ordino/Canillo/@42.58,1.55,12z')).name).toBe(
+      'Canillo',
+    );
+    expect((await api.geo.placeAt(await first('Carretera Coll d’Ordino'))).place.name).toBe(
+      "Carretera Coll d'Ordino",
+    );
     expect((await first('barcelona')).area).toBe('Spain');
     expect((await first('300 N 2nd St, Harrisburg, PA 17101')).name).toBe('North 2nd Street');
   });

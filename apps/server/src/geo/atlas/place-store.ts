@@ -9,7 +9,18 @@ const MATCHING_SQL = 'select rowid from words where words match ?';
 const OF_KIND_SQL = 'select rowid from places where kind = ?';
 const IN_BOUNDS_SQL = `rowid between cast(? as integer) and cast(? as integer) and ${COLUMN_SQL} between ? and ?`;
 
-type PlaceRow = [number, string, Place['kind'], number, number, string, string, string, number, number | null];
+type PlaceRow = [
+  number,
+  string,
+  Place['kind'],
+  number,
+  number,
+  string,
+  string,
+  string,
+  number,
+  number | null,
+];
 
 export interface House extends LatLon {
   streetId: number;

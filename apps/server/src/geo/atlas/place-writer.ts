@@ -69,7 +69,10 @@ export class PlaceWriter {
       sqlite.run('insert into prominent values (?, ?)', rank, id);
       sqlite.run('insert into prominent_words (rowid, tokens) values (cast(? as integer), ?)', rank, tokens);
     }
-    sqlite.run('insert into vocabulary select value from json_each(?)', JSON.stringify([...vocabulary].sort()));
+    sqlite.run(
+      'insert into vocabulary select value from json_each(?)',
+      JSON.stringify([...vocabulary].sort()),
+    );
     sqlite.run('insert into everywhere select distinct value from json_each(?)', JSON.stringify(everywhere));
     sqlite.exec('create index places_by_kind on places (kind)');
   }

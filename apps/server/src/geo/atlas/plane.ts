@@ -34,7 +34,8 @@ export function areaOf(ring: Line): number {
   const originY = ring[1] ?? 0;
   let twice = 0;
   for (let at = 2; at < ring.length; at += 2)
-    twice += ((ring[at - 2] ?? 0) - (ring[at] ?? 0)) * ((ring[at - 1] ?? 0) + (ring[at + 1] ?? 0) - 2 * originY);
+    twice +=
+      ((ring[at - 2] ?? 0) - (ring[at] ?? 0)) * ((ring[at - 1] ?? 0) + (ring[at + 1] ?? 0) - 2 * originY);
   return twice / 2;
 }
 

@@ -26,7 +26,10 @@ function inflate(blob: Buffer): Uint8Array {
     if (field === 1) content = pbf.readBytes();
     else if (field === 2) rawBytes = Math.min(pbf.readVarint(), MAX_BLOCK_BYTES);
     else if (field === 3)
-      content = inflateSync(pbf.readBytes(), { chunkSize: rawBytes + 1024, maxOutputLength: MAX_BLOCK_BYTES });
+      content = inflateSync(pbf.readBytes(), {
+        chunkSize: rawBytes + 1024,
+        maxOutputLength: MAX_BLOCK_BYTES,
+      });
   }, null);
   if (!content) throw new Error('A block is not compressed with zlib');
   return content;
@@ -83,7 +86,8 @@ class BlockReader {
     }, null);
     for (let index = 0, at = 0; index < ids.length; index++, at++) {
       let tags: Tags | null = null;
-      while (keysAndValues[at]) (tags ??= {})[this.text(keysAndValues[at++])] = this.text(keysAndValues[at++]);
+      while (keysAndValues[at])
+        (tags ??= {})[this.text(keysAndValues[at++])] = this.text(keysAndValues[at++]);
       this.addNode(ids[index] ?? 0, lats[index] ?? 0, lons[index] ?? 0, tags);
     }
   }

@@ -17,7 +17,11 @@ export const isNamed = ({ name }: { name: string }, typed: string): boolean =>
   searchKey(name) === searchKey(typed);
 
 /** Each replaces the region of its name. Returns lines to print. */
-export async function fillOrders(dataDir: string, orders: RegionOrder[], options: ChangeOptions): Promise<string[]> {
+export async function fillOrders(
+  dataDir: string,
+  orders: RegionOrder[],
+  options: ChangeOptions,
+): Promise<string[]> {
   const lines: string[] = [];
   const groups = await changeRegions(dataDir, options, async (present, workspace) => {
     let wanted = present;
@@ -30,13 +34,21 @@ export async function fillOrders(dataDir: string, orders: RegionOrder[], options
     return wanted;
   });
   const joined = groups
-    .filter((group) => group.length > 1 && group.some((region) => orders.some(({ name }) => isNamed(region, name))))
-    .map((group) => `${new Intl.ListFormat('en-GB').format(group.map(({ name }) => name).sort())} are joined.`);
+    .filter(
+      (group) => group.length > 1 && group.some((region) => orders.some(({ name }) => isNamed(region, name))),
+    )
+    .map(
+      (group) => `${new Intl.ListFormat('en-GB').format(group.map(({ name }) => name).sort())} are joined.`,
+    );
   return [...lines, ...joined, ...(HAS_VALHALLA ? [] : [NO_VALHALLA])];
 }
 
 /** A source is a file, a URL or a name in Geofabrik's index. Returns lines to print. */
-export async function addRegion(dataDir: string, sources: string | string[], options: AddOptions = {}): Promise<string[]> {
+export async function addRegion(
+  dataDir: string,
+  sources: string | string[],
+  options: AddOptions = {},
+): Promise<string[]> {
   const { name, isFictional = false, geofabrikUrl } = options;
   const orders: RegionOrder[] = [];
   if (name !== undefined && ([sources].flat().length > 1 || !searchKey(name)))

@@ -42,7 +42,9 @@ export async function buildRegion(
   };
   const slug = searchKey(name).replaceAll(' ', '-').slice(0, 60) || 'region';
   const downloaded = join(workspace.folder, `${slug}.osm.pbf`);
-  const edition = await (isUrl(location) ? download(workspace, location, downloaded, admit) : editionAt(location));
+  const edition = await (isUrl(location)
+    ? download(workspace, location, downloaded, admit)
+    : editionAt(location));
   const file = isUrl(location) ? downloaded : location;
   await admit((await stat(file)).size);
   const addedAt = new Date();

@@ -39,7 +39,10 @@ export async function buildRoads(
   writeJurisdictions(jurisdictions, bounds);
   const concurrency = Math.min(MAX_THREADS, availableParallelism());
   const config = configFor(groupDir, { admin: jurisdictions, timezone: jurisdictions, concurrency });
-  await writeFile(join(cwd, 'config.json'), JSON.stringify({ ...config, logging: { type: 'std_err', color: false } }));
+  await writeFile(
+    join(cwd, 'config.json'),
+    JSON.stringify({ ...config, logging: { type: 'std_err', color: false } }),
+  );
   const tool = spawn(join(TOOLS_DIR ?? '', 'valhalla_build_tiles'), ['--config', 'config.json', roadsFile], {
     cwd,
     stdio: ['ignore', 'ignore', 'pipe'],

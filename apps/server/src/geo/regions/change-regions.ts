@@ -54,10 +54,15 @@ export function changeRegions(
     const groups = groupsAmong(wanted.filter((region) => region.isWhole()));
     const built = new Map<Region[], string>();
     for (const members of groups.filter((each) => !isBuilt(each))) {
-      await requireRoom(workspace.folder, DISK_PER_ROAD_BYTE * (await roadBytesOf(members)), options.reserveBytes);
+      await requireRoom(
+        workspace.folder,
+        DISK_PER_ROAD_BYTE * (await roadBytesOf(members)),
+        options.reserveBytes,
+      );
       built.set(members, await buildGroup(workspace, members));
     }
-    for (const [members, groupDir] of built) for (const member of members) await installGroup(workspace, groupDir, member);
+    for (const [members, groupDir] of built)
+      for (const member of members) await installGroup(workspace, groupDir, member);
     for (const { id, dir } of wanted.filter((region) => !present.includes(region)))
       await rename(dir, join(regionsDirOf(dataDir), id));
     for (const { dir } of present.filter((region) => !wanted.includes(region))) await workspace.discard(dir);

@@ -52,7 +52,10 @@ async function fetchRest(
   admit: (bytes: number) => Promise<void>,
 ): Promise<void> {
   const { url, edition } = progress;
-  const rest = sizeOf(file) > 0 && { range: `bytes=${sizeOf(file)}-`, ...(edition && { 'if-range': edition }) };
+  const rest = sizeOf(file) > 0 && {
+    range: `bytes=${sizeOf(file)}-`,
+    ...(edition && { 'if-range': edition }),
+  };
   const response = await request(url, { signal, headers: { 'accept-encoding': 'identity', ...rest } });
   const isRest = response.status === 206;
   if (isRest && editionOf(response) !== edition) {
@@ -93,7 +96,10 @@ export async function download(
   target: string,
   admit: (bytes: number) => Promise<void>,
 ): Promise<string | null> {
-  const [kept, folder] = [join(regionsDirOf(workspace.dataDir), KEPT_FOLDER), join(workspace.folder, KEPT_FOLDER)];
+  const [kept, folder] = [
+    join(regionsDirOf(workspace.dataDir), KEPT_FOLDER),
+    join(workspace.folder, KEPT_FOLDER),
+  ];
   const [file, note] = [join(folder, 'part'), join(folder, 'progress.json')];
   let progress: Progress = { url, edition: null };
   if (existsSync(kept)) {
@@ -113,7 +119,8 @@ export async function download(
         await setTimeout(PAUSES_MS[failures], undefined, { signal: workspace.signal });
         continue;
       }
-      if (sizeOf(file) === 0) throw new OperatorError(`${error.message} Fetch it yourself and pass the file.`);
+      if (sizeOf(file) === 0)
+        throw new OperatorError(`${error.message} Fetch it yourself and pass the file.`);
       const advice = `Run the command again to go on from ${formatBytes(sizeOf(file))}.`;
       await writeFile(note, JSON.stringify(progress));
       await rename(folder, kept);

@@ -39,7 +39,9 @@ const ENGLISH_NAMES: Record<string, string> = {
   unterfranken: 'Lower Franconia',
   'zuid-holland': 'South Holland',
 };
-const COUNTRY_NAMES = ['en', 'de', 'fr', 'es'].map((language) => new Intl.DisplayNames(language, { type: 'region' }));
+const COUNTRY_NAMES = ['en', 'de', 'fr', 'es'].map(
+  (language) => new Intl.DisplayNames(language, { type: 'region' }),
+);
 
 const Listed = z.object({
   id: z.string(),
@@ -65,7 +67,9 @@ function toExtract({ id, name, urls, 'iso3166-1:alpha2': countries }: z.output<t
   const path = new URL(urls.pbf).pathname.slice(1).replace(/-latest\.osm\.pbf$/, '');
   const steps = path.split('/');
   // A US state's name is its id, such as us/ohio, and some names have a translation after a line break.
-  const names = name.includes('us/') ? [titleOf(steps.at(-1) ?? id)] : name.split(/\s*(?:<br ?\/?>|\(|\))\s*/);
+  const names = name.includes('us/')
+    ? [titleOf(steps.at(-1) ?? id)]
+    : name.split(/\s*(?:<br ?\/?>|\(|\))\s*/);
   const [country] = countries.length === 1 ? countries : [];
   const others = [
     ...[id, ENGLISH_NAMES[id], ...steps.map((_, index) => steps.slice(index).join('/'))],
@@ -77,7 +81,8 @@ function toExtract({ id, name, urls, 'iso3166-1:alpha2': countries }: z.output<t
 
 /** The share of their pairs of letters that two names have in common. */
 function likeness(a: string, b: string): number {
-  const pairsOf = (text: string): Set<string> => new Set([...`${text} `].map((letter, at) => (text[at - 1] ?? ' ') + letter));
+  const pairsOf = (text: string): Set<string> =>
+    new Set([...`${text} `].map((letter, at) => (text[at - 1] ?? ' ') + letter));
   const [first, second] = [pairsOf(a), pairsOf(b)];
   return (2 * [...first].filter((pair) => second.has(pair)).length) / (first.size + second.size);
 }
@@ -86,24 +91,35 @@ function likeness(a: string, b: string): number {
 export async function findAtGeofabrik(typed: string, baseUrl = GEOFABRIK_URL): Promise<Extract> {
   const url = `${baseUrl.replace(/\/$/, '')}/index-v1-nogeom.json`;
   const response = await request(url, { signal: AbortSignal.timeout(TIMEOUT_MS) }).catch((error: Error) => {
-    throw new OperatorError(`There is no file named ${typed}, and Geofabrik's index is out of reach. ${error.message}`);
+    throw new OperatorError(
+      `There is no file named ${typed}, and Geofabrik's index is out of reach. ${error.message}`,
+    );
   });
-  const index = await response.json().then(Index.parse).catch((cause: unknown) => {
-    throw new OperatorError(`${url} is not Geofabrik's index. Pass the extract's URL or file instead.`, { cause });
-  });
+  const index = await response
+    .json()
+    .then(Index.parse)
+    .catch((cause: unknown) => {
+      throw new OperatorError(`${url} is not Geofabrik's index. Pass the extract's URL or file instead.`, {
+        cause,
+      });
+    });
   const [extracts, key] = [index.features.map(({ properties }) => toExtract(properties)), searchKey(typed)];
   const exact = extracts.filter(({ keys }) => keys.includes(key));
   const [only] = exact;
   // It keeps the name that was typed, so that `region remove` takes the same.
   if (only && exact.length === 1)
-    return typed.includes('/') || searchKey(only.name) === key ? only : { ...only, name: titleOf(typed.trim()) };
+    return typed.includes('/') || searchKey(only.name) === key
+      ? only
+      : { ...only, name: titleOf(typed.trim()) };
   const near = extracts
     .map((extract) => ({ extract, fit: Math.max(...extract.keys.map((each) => likeness(key, each))) }))
     .filter(({ fit }) => fit >= LEAST_LIKENESS)
     .sort((a, b) => b.fit - a.fit)
     .map(({ extract }) => extract);
   const offers = (only ? exact : near).slice(0, MAX_OFFERS).map(({ path, name }) => `\n  ${path}  (${name})`);
-  const verdict = only ? `Geofabrik has several extracts named ${typed}.` : `Geofabrik has no extract named ${typed}.`;
+  const verdict = only
+    ? `Geofabrik has several extracts named ${typed}.`
+    : `Geofabrik has no extract named ${typed}.`;
   throw new OperatorError(
     `${verdict} ${offers.length > 0 ? `Did you mean:${offers.join('')}` : `They are listed at ${baseUrl}.`}`,
   );

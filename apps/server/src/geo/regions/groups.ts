@@ -9,7 +9,15 @@ import { NodeStore } from '../osm/node-store';
 import { OsmPbfWriter } from '../osm/write-pbf';
 import { ensureWorldAtlas } from '../world/world-atlas';
 import { buildRoads } from './build-roads';
-import { bytesUnder, COAST, GROUP_MANIFEST, GROUP_PREFIX, type GroupManifest, ROADS, SEA_ATLAS } from './layout';
+import {
+  bytesUnder,
+  COAST,
+  GROUP_MANIFEST,
+  GROUP_PREFIX,
+  type GroupManifest,
+  ROADS,
+  SEA_ATLAS,
+} from './layout';
 import { SEA } from './map-schema';
 import { newestFirst, type Region } from './region';
 import { seaAround } from './sea';
@@ -62,7 +70,8 @@ async function drawSea(members: Region[], bounds: Bounds, file: string): Promise
   const coasts: Line[] = [];
   for (const element of merged(members.map(({ dir }) => join(dir, COAST)))) {
     if (element.type === 'node') nodes.add(element);
-    else if (element.type === 'way') coasts.push(...nodes.runsOf(element.refs).filter((run) => run.length > 2));
+    else if (element.type === 'way')
+      coasts.push(...nodes.runsOf(element.refs).filter((run) => run.length > 2));
   }
   if (coasts.length === 0) return false;
   const streets = members.flatMap(({ atlasFile }) =>

@@ -85,7 +85,8 @@ class ExtractReader {
     const [first] = runs;
     if (!first) return;
     const { shapes } = this.atlas;
-    if (isPlace) this.places.add(isClosed && !road ? centreOf(first) : pointOf(first, 2 * (first.length >> 2)), tags);
+    if (isPlace)
+      this.places.add(isClosed && !road ? centreOf(first) : pointOf(first, 2 * (first.length >> 2)), tags);
     if (line) shapes.add(line, runs, id);
     if (area && first.length === 2 * refs.length) shapes.add(area, runs, id);
     if (!road) return;

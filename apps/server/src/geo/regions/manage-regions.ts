@@ -23,7 +23,9 @@ function pick(regions: Region[], names: string[]): Region[] {
     const found = regions.filter((region) => isNamed(region, name));
     if (found.length > 0) return found;
     const known = regions.map((region) => region.name).join(', ');
-    throw new OperatorError(`There is no region named ${name}. ${known ? `There are: ${known}.` : 'There are none.'}`);
+    throw new OperatorError(
+      `There is no region named ${name}. ${known ? `There are: ${known}.` : 'There are none.'}`,
+    );
   });
 }
 
@@ -49,7 +51,11 @@ export async function listRegions(dataDir: string): Promise<string[]> {
 }
 
 /** Builds again those whose source has changed, of the named regions or of all. */
-export async function updateRegions(dataDir: string, names: string[], options: ChangeOptions = {}): Promise<string[]> {
+export async function updateRegions(
+  dataDir: string,
+  names: string[],
+  options: ChangeOptions = {},
+): Promise<string[]> {
   const regions = await regionsIn(dataDir);
   const lines: string[] = [];
   const orders: RegionOrder[] = [];
@@ -57,15 +63,23 @@ export async function updateRegions(dataDir: string, names: string[], options: C
     const { name, source, isFictional } = manifest;
     if (!source) lines.push(`${name} cannot be updated. ${ADD_AGAIN}`);
     else if (!isUrl(source.location) && !existsSync(source.location))
-      lines.push(`${name} cannot be updated, since ${source.location} is gone. Add it again from a newer extract.`);
+      lines.push(
+        `${name} cannot be updated, since ${source.location} is gone. Add it again from a newer extract.`,
+      );
     else if (source.edition && source.edition === (await editionAt(source.location)))
       lines.push(`${name} is up to date.`);
     else orders.push({ name, location: source.location, isFictional });
   }
-  return regions.length > 0 ? [...lines, ...(await fillOrders(dataDir, orders, options))] : listRegions(dataDir);
+  return regions.length > 0
+    ? [...lines, ...(await fillOrders(dataDir, orders, options))]
+    : listRegions(dataDir);
 }
 
-export async function removeRegions(dataDir: string, names: string[], options: ChangeOptions = {}): Promise<string[]> {
+export async function removeRegions(
+  dataDir: string,
+  names: string[],
+  options: ChangeOptions = {},
+): Promise<string[]> {
   let removed: Region[] = [];
   await changeRegions(dataDir, options, (present) => {
     removed = pick(present, names);

@@ -10,7 +10,14 @@ import { shapesOfGeoJson } from '../atlas/geojson';
 import type { IndexedPlace } from '../atlas/place-rows';
 import type { ShapeWriter } from '../atlas/shape-writer';
 import { finishGroup, newGroupName } from './groups';
-import { ATLAS, type FormatOneManifest, formatOneRegions, MANIFEST, namesIn, type RegionManifest } from './layout';
+import {
+  ATLAS,
+  type FormatOneManifest,
+  formatOneRegions,
+  MANIFEST,
+  namesIn,
+  type RegionManifest,
+} from './layout';
 import { FIRST_TILE_ZOOM, STYLES } from './map-schema';
 import type { Workspace } from './workspace';
 import { writePlaces } from './write-places';
@@ -23,7 +30,8 @@ function drawTile(shapes: ShapeWriter, gzipped: Buffer, zoom: number, x: number,
       const feature = layer.feature(index);
       const { class: kind, brunnel, name: label = '' } = feature.properties;
       const style = STYLES.find(
-        ({ layer, properties }) => layer === name && properties.class === kind && properties.brunnel === brunnel,
+        ({ layer, properties }) =>
+          layer === name && properties.class === kind && properties.brunnel === brunnel,
       );
       const isInMargin = feature.bbox().some((value) => value < 0 || value >= feature.extent);
       if (!style || (style.geometry === 'point' && isInMargin)) continue;
@@ -44,7 +52,12 @@ async function drawTiles(shapes: ShapeWriter, oldDir: string): Promise<void> {
   }
 }
 
-async function convert(workspace: Workspace, oldDir: string, old: FormatOneManifest, dir: string): Promise<void> {
+async function convert(
+  workspace: Workspace,
+  oldDir: string,
+  old: FormatOneManifest,
+  dir: string,
+): Promise<void> {
   const { name, bounds, isFictional, hasRoads } = old;
   const groupDir = join(dir, newGroupName());
   await mkdir(groupDir, { recursive: true });

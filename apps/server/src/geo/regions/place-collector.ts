@@ -58,7 +58,8 @@ export class PlaceCollector {
     const town = settlementOf(tags);
     const roadName = roadOf(tags) && (name ?? tags.ref);
     if (kind === 'pass' && name) this.keep(point, kind, name, tags, WEIGHTS.pass);
-    else if (kind) this.keep(point, kind, name ?? tags.brand ?? (kind === 'charging' ? tags.operator : ''), tags);
+    else if (kind)
+      this.keep(point, kind, name ?? tags.brand ?? (kind === 'charging' ? tags.operator : ''), tags);
     else if (name && town) this.keep(point, 'town', name, tags, 9 - town.minZoom / 2);
     else if (roadName) {
       const place = this.keep(point, 'street', roadName, tags);
@@ -92,7 +93,16 @@ export class PlaceCollector {
     let place = this.places.get(key);
     if (!place) {
       const [{ lat, lon }, aliases] = [point, tags ? aliasesOf(tags) : ''];
-      place = { name: name.slice(0, MAX_NAME_CHARACTERS), kind, lat, lon, area: '', around: '', aliases, weight };
+      place = {
+        name: name.slice(0, MAX_NAME_CHARACTERS),
+        kind,
+        lat,
+        lon,
+        area: '',
+        around: '',
+        aliases,
+        weight,
+      };
       this.places.set(key, place);
     }
     return place;

@@ -55,16 +55,26 @@ describe('neighbours', () => {
     expect(lines).toContain('East and West are joined.');
     const route = await api.geo.route({ from: west, to: east });
     expect(route).toMatchObject({ kind: 'road', distanceM: expect.closeTo(distanceM(west, east), -2) });
-    expect((await namesAround(server, border, 10, 'streets/place')).sort()).toEqual(['Eastgate', 'Halfway', 'Westgate']);
+    expect((await namesAround(server, border, 10, 'streets/place')).sort()).toEqual([
+      'Eastgate',
+      'Halfway',
+      'Westgate',
+    ]);
     const names = await namesAround(server, border, 14, 'streets/transportation_name');
     expect(names.filter((name) => name === 'Border Bridge')).toHaveLength(1);
-    const roads = (await featuresAround(server, border, 14, 'streets/transportation')).flatMap(({ geometry }) =>
-      shapesOfGeoJson(geometry).flat(),
+    const roads = (await featuresAround(server, border, 14, 'streets/transportation')).flatMap(
+      ({ geometry }) => shapesOfGeoJson(geometry).flat(),
     );
     for (const lon of [98.504, 98.508, 98.517, 98.523])
-      expect(roads.some((line) => line[0] < lon && line.at(-2) > lon), `the road at ${lon}`).toBe(true);
+      expect(
+        roads.some((line) => line[0] < lon && line.at(-2) > lon),
+        `the road at ${lon}`,
+      ).toBe(true);
     for (const zoom of [8, 11, 14])
-      expect([await isSea(southEast, zoom), await isSea({ ...southEast, lon: 98.5 }, zoom)]).toEqual([false, true]);
+      expect([await isSea(southEast, zoom), await isSea({ ...southEast, lon: 98.5 }, zoom)]).toEqual([
+        false,
+        true,
+      ]);
     expect((await api.geo.searchPlaces({ q: 'last fuel', ...border })).items).toHaveLength(1);
     expect((await api.geo.placesAlong({ polyline: route.polyline, kind: 'fuel' })).items).toHaveLength(1);
   });
@@ -76,14 +86,22 @@ describe('neighbours', () => {
     expect([sideOf('Mill Lane'), sideOf('Temple Lane')]).toEqual(['right', 'left']);
     const [graph, ...others] = await server.services.regions.graphs();
     const located = await openValhalla(graph.dir).locate({ locations: [west, east], verbose: true });
-    expect(located.map(({ nodes }) => nodes[0].administrative.time_zone_name)).toEqual(['Asia/Yangon', 'Asia/Bangkok']);
+    expect(located.map(({ nodes }) => nodes[0].administrative.time_zone_name)).toEqual([
+      'Asia/Yangon',
+      'Asia/Bangkok',
+    ]);
     expect(others).toEqual([]);
   });
 
   test('are listed, updated and removed, and what stays keeps its routes', async () => {
     await addRegion(dataDir, await bothSides());
-    expect((await listRegions(dataDir))[0]).toMatch(/^East: 1 MB, added 20.*east\.osm\n {2}Joined with West$/s);
-    await borderExtract(folder, 'east', [...borderland(), [{ amenity: 'cafe', name: 'Fresh Brew' }, [16.6903, 98.55]]]);
+    expect((await listRegions(dataDir))[0]).toMatch(
+      /^East: 1 MB, added 20.*east\.osm\n {2}Joined with West$/s,
+    );
+    await borderExtract(folder, 'east', [
+      ...borderland(),
+      [{ amenity: 'cafe', name: 'Fresh Brew' }, [16.6903, 98.55]],
+    ]);
     expect(await updateRegions(dataDir, [])).toEqual([
       'West is up to date.',
       expect.stringContaining('Added East'),
@@ -151,7 +169,12 @@ describe('downloads', () => {
   const geofabrik = createServer(({ url, headers }, response) => {
     if (url === '/index-v1-nogeom.json') {
       const features = listed.map(([id, name, path, countries]) => ({
-        properties: { id, name, 'iso3166-1:alpha2': countries, urls: { pbf: `${origin}/${path}-latest.osm.pbf` } },
+        properties: {
+          id,
+          name,
+          'iso3166-1:alpha2': countries,
+          urls: { pbf: `${origin}/${path}-latest.osm.pbf` },
+        },
       }));
       return response.end(JSON.stringify({ type: 'FeatureCollection', features }));
     }
@@ -210,17 +233,22 @@ describe('downloads', () => {
   test.each([
     ['"monday"', 1000],
     ['"tuesday"', 0],
-  ])('after one that stays broken, the next command finds edition %s and starts at byte %i', async (next, from) => {
-    misbehave = breakAt(() => 1000);
-    await expect(add('bavaria')).rejects.toThrow(/Run the command again/);
-    [edition, misbehave] = [next, null];
-    await add('bavaria');
-    expect(asked.at(-1).from).toBe(from);
-    expect(await readdir(regionsDirOf(dataDir))).toHaveLength(1);
-  });
+  ])(
+    'after one that stays broken, the next command finds edition %s and starts at byte %i',
+    async (next, from) => {
+      misbehave = breakAt(() => 1000);
+      await expect(add('bavaria')).rejects.toThrow(/Run the command again/);
+      [edition, misbehave] = [next, null];
+      await add('bavaria');
+      expect(asked.at(-1).from).toBe(from);
+      expect(await readdir(regionsDirOf(dataDir))).toHaveLength(1);
+    },
+  );
 
   test.each(['SIGINT', 'SIGKILL'])('a command that gets %s leaves nothing behind', async (signal) => {
-    const started = new Promise((resolve) => (misbehave = (response) => response.write(body.subarray(0, 9), resolve)));
+    const started = new Promise(
+      (resolve) => (misbehave = (response) => response.write(body.subarray(0, 9), resolve)),
+    );
     const cli = fileURLToPath(new URL('../../cli/main.ts', import.meta.url));
     const command = spawn(process.execPath, ['--import', 'tsx', cli, 'region', 'add', 'bavaria'], {
       env: { ...process.env, DATA_DIR: dataDir, GEOFABRIK_URL: origin },
@@ -253,7 +281,9 @@ test('an extract over the limit is refused before it is read', async () => {
   const file = join(folder, 'europe.osm.pbf');
   await writeFile(file, '');
   await truncate(file, MAX_EXTRACT_BYTES + 1e8);
-  await expect(addRegion(dataDir, file)).rejects.toThrow('Europe is 1.6 GB, and an extract can be at most 1.5 GB');
+  await expect(addRegion(dataDir, file)).rejects.toThrow(
+    'Europe is 1.6 GB, and an extract can be at most 1.5 GB',
+  );
 });
 
 test('progress gives the time that a stage has left', () => {
@@ -261,11 +291,20 @@ test('progress gives the time that a stage has left', () => {
   onTestFinished(() => now.mockRestore());
   const lines = [];
   const report = progressBar({ isTTY: false, write: (line) => lines.push(line) });
-  for (const [seconds, fraction] of [[0, 0], [1, 0.01], [60, 0.25], [180, 0.9]]) {
+  for (const [seconds, fraction] of [
+    [0, 0],
+    [1, 0.01],
+    [60, 0.25],
+    [180, 0.9],
+  ]) {
     now.mockReturnValue(1000 * seconds);
     report('Reading', fraction);
   }
-  expect(lines).toEqual(['Reading…\n', 'Reading: 25%, about 3 min left\n', 'Reading: 90%, about 20 s left\n']);
+  expect(lines).toEqual([
+    'Reading…\n',
+    'Reading: 25%, about 3 min left\n',
+    'Reading: 90%, about 20 s left\n',
+  ]);
 });
 
 test('a region of format 1 is migrated, and keeps its map, routes and search', async () => {
@@ -274,17 +313,29 @@ test('a region of format 1 is migrated, and keeps its map, routes and search', a
   await mkdir(regionsDirOf(dataDir));
   await extract({ file, cwd: regionsDirOf(dataDir) });
   expect(await kindOfRoute(harbour, eastTown)).toBe('road');
-  for (const [q, name] of [['5 high st', '5 High Street'], ['gaskte bay', 'Gasket Bay'], ['petrol', 'Pinion Fuel']])
+  for (const [q, name] of [
+    ['5 high st', '5 High Street'],
+    ['gaskte bay', 'Gasket Bay'],
+    ['petrol', 'Pinion Fuel'],
+  ])
     expect((await api.geo.searchPlaces({ q, ...harbour })).items[0].name).toBe(name);
   for (let zoom = 8; zoom <= 14; zoom++) {
     const towns = await namesAround(server, harbour, zoom, 'streets/place');
-    expect(towns.filter((name) => name === harbour.name), `zoom ${zoom}`).toHaveLength(1);
+    expect(
+      towns.filter((name) => name === harbour.name),
+      `zoom ${zoom}`,
+    ).toHaveLength(1);
     expect([await isSea(islandPoint(-12_000, 0), zoom), await isSea(harbour, zoom)]).toEqual([true, false]);
   }
   expect(await namesAround(server, harbour, 14, 'streets/transportation_name')).toContain('High Street');
-  expect(await listRegions(dataDir)).toEqual([expect.stringMatching(/^Test Island.*kept no extract. Add it again/s)]);
+  expect(await listRegions(dataDir)).toEqual([
+    expect.stringMatching(/^Test Island.*kept no extract. Add it again/s),
+  ]);
   const [{ dir }, ...others] = await server.services.regions.all();
-  expect(JSON.parse(await readFile(join(dir, 'region.json'), 'utf8'))).toMatchObject({ format: 2, isFictional: true });
+  expect(JSON.parse(await readFile(join(dir, 'region.json'), 'utf8'))).toMatchObject({
+    format: 2,
+    isFictional: true,
+  });
   expect([others, existsSync(join(dir, 'tiles'))]).toEqual([[], false]);
 
   await addRegion(dataDir, await borderExtract(folder, 'west'));
@@ -293,7 +344,8 @@ test('a region of format 1 is migrated, and keeps its map, routes and search', a
 
 test('Valhalla takes every time zone, under a name that keeps the same time', async () => {
   const zones = Intl.supportedValuesOf('timeZone');
-  const clocksIn = (timeZone) => ['2027-01-15', '2027-07-15'].map((day) => new Date(day).toLocaleString('en', { timeZone }));
+  const clocksIn = (timeZone) =>
+    ['2027-01-15', '2027-07-15'].map((day) => new Date(day).toLocaleString('en', { timeZone }));
   for (const zone of zones.filter((each) => zoneForValhalla(each) !== each))
     expect(clocksIn(zoneForValhalla(zone)), zone).toEqual(clocksIn(zone));
   vi.resetModules();

@@ -31,7 +31,8 @@ export class Regions {
 
   async all(): Promise<Region[]> {
     const hasLeftovers =
-      this.isFirstLook && namesIn(regionsDirOf(this.dataDir)).some((name) => name.startsWith(WORKSPACE_PREFIX));
+      this.isFirstLook &&
+      namesIn(regionsDirOf(this.dataDir)).some((name) => name.startsWith(WORKSPACE_PREFIX));
     this.isFirstLook = false;
     this.look();
     if (hasLeftovers || [...this.known.values()].includes(null)) {
@@ -56,7 +57,8 @@ export class Regions {
   async graphs(): Promise<RoadGraph[]> {
     const regions = await this.all();
     const groups = groupsOf(regions).filter(({ hasRoads }) => hasRoads && HAS_VALHALLA);
-    for (const dir of this.routers.keys()) if (!groups.some((group) => group.dir === dir)) this.routers.delete(dir);
+    for (const dir of this.routers.keys())
+      if (!groups.some((group) => group.dir === dir)) this.routers.delete(dir);
     return groups.map(({ dir, regionIds }) => ({
       dir,
       contains: (point) => regions.some((region) => regionIds.includes(region.id) && region.contains(point)),

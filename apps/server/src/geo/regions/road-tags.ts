@@ -15,9 +15,19 @@ export function isDrivable(tags: Tags): boolean {
 }
 
 /** Of a node, such as a gate, a toll booth, traffic lights or a numbered exit. */
-export function affectsRoutes({ highway, barrier, junction, access, motor_vehicle, motorcar, ford }: Tags): boolean {
+export function affectsRoutes({
+  highway,
+  barrier,
+  junction,
+  access,
+  motor_vehicle,
+  motorcar,
+  ford,
+}: Tags): boolean {
   const isRoadside = highway === 'street_lamp' || highway === 'bus_stop' || highway === 'crossing';
-  return Boolean(barrier ?? junction ?? access ?? motor_vehicle ?? motorcar ?? ford ?? (highway && !isRoadside));
+  return Boolean(
+    barrier ?? junction ?? access ?? motor_vehicle ?? motorcar ?? ford ?? (highway && !isRoadside),
+  );
 }
 
 /** A banned turn, lanes that lead into each other, or a numbered road. */

@@ -7,7 +7,12 @@ const places = (text) => line(text).map(([lon, lat]) => ({ lat, lon }));
 
 /** Which of the points are drawn as sea, for an extract whose roads fill 0,0 to 8,8. */
 function wet(points, { coasts, streets, towns = '50,50' }) {
-  const seas = seaAround(coasts.map((coast) => line(coast).flat()), [0, 0, 8, 8], places(streets), () => places(towns));
+  const seas = seaAround(
+    coasts.map((coast) => line(coast).flat()),
+    [0, 0, 8, 8],
+    places(streets),
+    () => places(towns),
+  );
   const isWet = (point) =>
     seas.some((rings) => rings.filter((ring) => ringContains(ring, point)).length === 1);
   return line(points).filter(isWet).join(' ');

@@ -28,10 +28,7 @@ function joinCoasts(ways: Line[]): Line[] {
 }
 
 /** The nearest place on a box's edge, and how far round that is: clockwise from the north-west, 1 for each side. */
-function onEdge(
-  [west, south, east, north]: Bounds,
-  [x = 0, y = 0]: Line,
-): { at: Line; round: number } {
+function onEdge([west, south, east, north]: Bounds, [x = 0, y = 0]: Line): { at: Line; round: number } {
   const [across, up] = [(x - west) / (east - west), (y - south) / (north - south)];
   const top = { at: [x, north], round: across, away: north - y };
   const others = [
@@ -50,7 +47,11 @@ function closeAlong(box: Bounds, coasts: Line[]): Line[] {
     round % 4 < 2 ? north : south,
   ];
   if (coasts.length === 0) return [[0, 1, 2, 3, 4].flatMap(cornerAt)];
-  const all = coasts.map((line) => ({ line, from: onEdge(box, startOf(line)), to: onEdge(box, endOf(line)) }));
+  const all = coasts.map((line) => ({
+    line,
+    from: onEdge(box, startOf(line)),
+    to: onEdge(box, endOf(line)),
+  }));
   const unused = new Set(all);
   return all.flatMap((first) => {
     const parts: Line[] = [];

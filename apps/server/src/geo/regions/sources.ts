@@ -11,7 +11,10 @@ function nameOfFile(path: string): string {
 }
 
 /** Where the extract that an operator means is, and what to call it. */
-export async function locate(source: string, geofabrikUrl?: string): Promise<{ name: string; location: string }> {
+export async function locate(
+  source: string,
+  geofabrikUrl?: string,
+): Promise<{ name: string; location: string }> {
   if (isUrl(source)) return { name: nameOfFile(source), location: source };
   if (statSync(source, { throwIfNoEntry: false })?.isFile())
     return { name: nameOfFile(source), location: resolve(source) };

@@ -47,7 +47,14 @@ export class Surroundings {
 
   private file(place: IndexedPlace, isOwn: boolean): void {
     const { lat, lon } = place;
-    const town = { lat, lon, place, isOwn, reachM: reachOf(place), eastScale: Math.cos(lat * RADIANS_PER_DEGREE) };
+    const town = {
+      lat,
+      lon,
+      place,
+      isOwn,
+      reachM: reachOf(place),
+      eastScale: Math.cos(lat * RADIANS_PER_DEGREE),
+    };
     const cells = Math.ceil(town.reachM / METRES_PER_DEGREE / town.eastScale / TOWN_CELL_DEG);
     for (let north = -cells; north <= cells; north++) {
       for (let east = -cells; east <= cells; east++) {

@@ -29,7 +29,9 @@ export async function writePlaces(
     place.area = place.kind === 'town' ? region.name : town;
     place.around = around;
   }
-  const statesAndCountries = new Set([...surroundings.worldTownsMet].map(({ area, around }) => `${area} ${around}`));
+  const statesAndCountries = new Set(
+    [...surroundings.worldTownsMet].map(({ area, around }) => `${area} ${around}`),
+  );
   const everywhere = wordsOf([region.name, ...statesAndCountries].join(' '));
   for (const fraction of writer.write(places, everywhere)) await workspace.checkpoint(STAGE, fraction);
   await workspace.checkpoint(STAGE, 1);

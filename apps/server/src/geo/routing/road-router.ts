@@ -67,7 +67,10 @@ export class RoadRouter {
     return [...first, ...(await this.stretchesOf(onward, signal))];
   }
 
-  private async askEach(points: LatLon[], ask: (source: Source) => Promise<Route | null>): Promise<Route | null> {
+  private async askEach(
+    points: LatLon[],
+    ask: (source: Source) => Promise<Route | null>,
+  ): Promise<Route | null> {
     const sources = await this.sourcesFor(points);
     try {
       for (const source of sources) {

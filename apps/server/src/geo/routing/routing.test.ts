@@ -54,7 +54,9 @@ test.each([
   expect(drawn.map((step) => step.distanceM)).toEqual(
     [eastTown, southTown].map((town) => expect.closeTo(distanceM(town, offRoad), -2)),
   );
-  expect(found.stopPointIndices.map((at, index) => distanceM(path[at], stops[index]) < 5)).toEqual(stops.map(() => true));
+  expect(found.stopPointIndices.map((at, index) => distanceM(path[at], stops[index]) < 5)).toEqual(
+    stops.map(() => true),
+  );
   expect(found.steps.filter(({ type }) => type === 'arrive')).toHaveLength(stops.length + 1);
 });
 

@@ -30,7 +30,11 @@ const anyOf = (starts: string[], wholes: string[]): string =>
   `(${[...starts.map((word) => `"${word}"*`), ...wholes.map((word) => `"${word}"`)].join(' OR ')})`;
 
 /** Each word is in the name or says where, and one at least is in the name. */
-function expressionOf(words: TypedWord[], startsOf: (word: TypedWord) => string[], kind?: Place['kind']): string {
+function expressionOf(
+  words: TypedWord[],
+  startsOf: (word: TypedWord) => string[],
+  kind?: Place['kind'],
+): string {
   const terms = words.map((word) => {
     const starts = word.isNumber ? [] : startsOf(word);
     const wholes = starts.length > 0 ? word.forms : [word.text, ...word.forms];
@@ -68,7 +72,9 @@ class NameSearch {
     const { store, query } = this;
     // House numbers, and words such as a state's name that fit every place, are not in the index.
     const unnumbered = words.filter(({ isNumber, isJoining }) => !isNumber && !isJoining);
-    const particular = unnumbered.filter(({ text }, index) => index === 0 || !store.everywhere.includes(text));
+    const particular = unnumbered.filter(
+      ({ text }, index) => index === 0 || !store.everywhere.includes(text),
+    );
     const readings = new Map([words, unnumbered, particular].map((each) => [each.length, each]));
     readings.delete(0);
     const ids = new Set([...readings.values()].flatMap((each) => this.candidates(each, allowsTypo)));
@@ -86,7 +92,11 @@ class NameSearch {
 
   private candidates(words: TypedWord[], allowsTypo: boolean): number[] {
     const [{ near, kind }, { store }] = [this.query, this];
-    const expression = expressionOf(words, ({ text }) => (allowsTypo ? this.correctionsOf(text) : [text]), kind);
+    const expression = expressionOf(
+      words,
+      ({ text }) => (allowsTypo ? this.correctionsOf(text) : [text]),
+      kind,
+    );
     const all = store.matching(expression, MAX_JUDGED);
     if (all.length < MAX_JUDGED) return all;
     // A village called Pal must not be crowded out by all that only starts so.
@@ -102,7 +112,9 @@ class NameSearch {
   private correctionsOf(text: string): string[] {
     if (!this.corrections.has(text)) {
       const known = text.length < SHORTEST_WITH_TYPO ? [] : this.store.knownStarts(correctionsOf(text));
-      const shortest = known.filter((start) => !known.some((other) => other !== start && start.startsWith(other)));
+      const shortest = known.filter(
+        (start) => !known.some((other) => other !== start && start.startsWith(other)),
+      );
       this.corrections.set(text, shortest.length > 0 ? shortest : [text]);
     }
     return this.corrections.get(text) ?? [];
@@ -118,7 +130,13 @@ class NameSearch {
         street,
         houses
           .filter(({ streetId }) => streetId === street.streetId)
-          .map(({ number, lat, lon }) => ({ ...street, kind: 'address', name: `${number} ${street.name}`, lat, lon })),
+          .map(({ number, lat, lon }) => ({
+            ...street,
+            kind: 'address',
+            name: `${number} ${street.name}`,
+            lat,
+            lon,
+          })),
       ]),
     );
   }

@@ -22,17 +22,31 @@ export interface PlaceStores {
   world: PlaceStore;
 }
 
-function named({ regions, world }: PlaceStores, query: Omit<NameQuery, 'typosBelow'>, allowsTypo = true): Hit[] {
-  const inRegions = regions.flatMap((store) => findByName(store, { ...query, typosBelow: allowsTypo ? 3 : 0 }));
+function named(
+  { regions, world }: PlaceStores,
+  query: Omit<NameQuery, 'typosBelow'>,
+  allowsTypo = true,
+): Hit[] {
+  const inRegions = regions.flatMap((store) =>
+    findByName(store, { ...query, typosBelow: allowsTypo ? 3 : 0 }),
+  );
   const isFound = inRegions.some(({ fit }) => fit > 0);
   const towns = findByName(world, { ...query, typosBelow: Number(allowsTypo && !isFound) });
   return [...hitsOf(inRegions, query.near, IN_REGION_FIT), ...hitsOf(towns, query.near)];
 }
 
-function nearest({ regions }: PlaceStores, { kind }: KindRequest, near: LatLon | null, fit: number, fromM = 0): Hit[] {
+function nearest(
+  { regions }: PlaceStores,
+  { kind }: KindRequest,
+  near: LatLon | null,
+  fit: number,
+  fromM = 0,
+): Hit[] {
   const awayM = (place: IndexedPlace): number => fromM + (near ? distanceM(near, place) : 0);
   return regions
-    .flatMap((store) => (near ? store.nearestOfKind(kind, near, 6 * MAX_RESULTS) : store.sample(kind, MAX_RESULTS)))
+    .flatMap((store) =>
+      near ? store.nearestOfKind(kind, near, 6 * MAX_RESULTS) : store.sample(kind, MAX_RESULTS),
+    )
     .map((place) => ({ place, score: scoreOf(fit, STOP_WEIGHT, awayM(place)) }));
 }
 
@@ -42,7 +56,9 @@ function ofKindAndRest(stores: PlaceStores, request: KindRequest, near: LatLon |
   const branded = stores.regions.flatMap((store) => findByName(store, { typed, near, kind, typosBelow: 0 }));
   const [town] = bestHits(named(stores, { typed, near, kind: 'town' }, false), 1);
   const fit = IN_REGION_FIT + FIT.word + FIT.prefix * typed.length;
-  const inTown = town ? nearest(stores, request, town.place, fit, near ? distanceM(near, town.place) : 0) : [];
+  const inTown = town
+    ? nearest(stores, request, town.place, fit, near ? distanceM(near, town.place) : 0)
+    : [];
   return [
     ...hitsOf(branded, near, IN_REGION_FIT + FIT.word),
     ...inTown.filter(({ place }) => town && distanceM(town.place, place) < IN_TOWN_M),
@@ -63,10 +79,13 @@ export function findPlaces(stores: PlaceStores, query: PlaceQuery): Hit[] {
     return [...stops, ...namesake];
   }
   const hits = named(stores, { typed, near });
-  if (request?.isGuess && !hits.some(isNamesake)) hits.push(...nearest(stores, request, near, IN_REGION_FIT + FIT.typo / 2));
+  if (request?.isGuess && !hits.some(isNamesake))
+    hits.push(...nearest(stores, request, near, IN_REGION_FIT + FIT.typo / 2));
   else if (request && !request.isGuess) hits.push(...ofKindAndRest(stores, request, near));
   if (hits.length > 0) return bestHits(hits);
   // An address outside every region still leads to its town.
   const afterComma = typedWordsOf(query.q.replace(/^[^,]*/, ''));
-  return bestHits(hitsOf(findByName(stores.world, { typed: afterComma, near, typosBelow: 0 }), near, ONLY_THE_TOWN_FIT));
+  return bestHits(
+    hitsOf(findByName(stores.world, { typed: afterComma, near, typosBelow: 0 }), near, ONLY_THE_TOWN_FIT),
+  );
 }

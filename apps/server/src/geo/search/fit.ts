@@ -38,7 +38,10 @@ export function judgeOf(
   const fitsIn = (area = ''): number[] => {
     if (!fitsByArea.has(area)) {
       const words = findingWordsOf(area, '');
-      fitsByArea.set(area, typed.map((each) => bestFit(words, each, allowsTypo)));
+      fitsByArea.set(
+        area,
+        typed.map((each) => bestFit(words, each, allowsTypo)),
+      );
     }
     return fitsByArea.get(area) ?? [];
   };
@@ -71,7 +74,8 @@ export function judgeOf(
     const extraWords = nameWords.filter((word) => !isTyped(word));
     const isWhole =
       extraWords.length === 0 ||
-      (place.kind === 'town' && place.aliases.split(/[;/]/).some((alias) => alias && wordsOf(alias).every(isTyped)));
+      (place.kind === 'town' &&
+        place.aliases.split(/[;/]/).some((alias) => alias && wordsOf(alias).every(isTyped)));
     const wholeness = isWhole ? FIT.wholeName : FIT.perExtraWord * (extraWords.length - 1);
     return isNamed || usesAll ? total + wholeness : -Infinity;
   };

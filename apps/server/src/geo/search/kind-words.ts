@@ -67,11 +67,14 @@ export interface KindRequest {
 
 /** Reads a kind of stop from the start or the end of what was typed. */
 export function kindRequestIn(typed: TypedWord[]): KindRequest | null {
-  const words = typed.filter(({ text }) => !FILLERS.has(text)).map((word) => ({ ...word, isOptional: false }));
+  const words = typed
+    .filter(({ text }) => !FILLERS.has(text))
+    .map((word) => ({ ...word, isOptional: false }));
   const phraseOf = (some: TypedWord[]): string => some.map(({ text }) => singular(text)).join(' ');
   const phrase = phraseOf(words);
   const guess = (fits: (known: string, typed: string) => boolean): KindRequest | null => {
-    const [, kind] = [...KINDS].find(([known]) => fits(known.replaceAll(' ', ''), phrase.replaceAll(' ', ''))) ?? [];
+    const [, kind] =
+      [...KINDS].find(([known]) => fits(known.replaceAll(' ', ''), phrase.replaceAll(' ', ''))) ?? [];
     return kind && phrase.length >= SHORTEST_UNFINISHED ? { kind, rest: [], isGuess: true } : null;
   };
   const unfinished = !KINDS.has(phrase) && guess((known, start) => known.startsWith(start));

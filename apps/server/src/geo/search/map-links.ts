@@ -34,14 +34,23 @@ function pointIn(link: string, patterns: RegExp[]): LatLon | null {
 }
 
 /** Unlike `decodeURIComponent`, this takes a link that was cut off in the middle of an escape. */
-const decoded = (text: string): string => new URLSearchParams(`=${text.replaceAll('&', '%26')}`).get('') ?? '';
+const decoded = (text: string): string =>
+  new URLSearchParams(`=${text.replaceAll('&', '%26')}`).get('') ?? '';
 
 /** As Google's, Apple's and OpenStreetMap's links write them. */
 function stopsIn(link: string, values: URLSearchParams): string[] {
-  const inPath = /\/maps\/dir\/(.*?)(?:\/@|\/data=|\/am=|[?#]|$)/.exec(link)?.[1]?.split('/').map(decoded) ?? [];
-  const named = ['origin', 'saddr', 'source', 'waypoints', 'waypoint', 'destination', 'daddr', 'route'].flatMap(
-    (name) => values.getAll(name).flatMap((value) => value.split(/[|;]| to:/)),
-  );
+  const inPath =
+    /\/maps\/dir\/(.*?)(?:\/@|\/data=|\/am=|[?#]|$)/.exec(link)?.[1]?.split('/').map(decoded) ?? [];
+  const named = [
+    'origin',
+    'saddr',
+    'source',
+    'waypoints',
+    'waypoint',
+    'destination',
+    'daddr',
+    'route',
+  ].flatMap((name) => values.getAll(name).flatMap((value) => value.split(/[|;]| to:/)));
   return [...inPath, ...named].map((stop) => stop.replace(/^'|'$/g, '').trim()).filter(Boolean);
 }
 
@@ -56,12 +65,18 @@ export function readMapLink(text: string): MapLink | null {
     return { text: point ? '' : stop, point };
   });
   const unplaced = stops.filter(({ point }) => !point);
-  const positions = [...link.matchAll(STOP_POSITION)].map(([, lon, lat]) => parseCoordinates(`${lat},${lon}`));
-  if (positions.length === unplaced.length) unplaced.forEach((stop, index) => (stop.point = positions[index] ?? null));
+  const positions = [...link.matchAll(STOP_POSITION)].map(([, lon, lat]) =>
+    parseCoordinates(`${lat},${lon}`),
+  );
+  if (positions.length === unplaced.length)
+    unplaced.forEach((stop, index) => (stop.point = positions[index] ?? null));
   if (stops.length > 0) return { places: stops, view };
   const marked = pointIn(decoded(link), MARKED_PLACE);
   const sought = values.get('q') ?? values.get('query') ?? values.get('address');
   const point = marked ?? (sought ? null : view);
   const inPath = decoded(/\/maps\/(?:place|search)\/([^/?]+)/.exec(link)?.[1] ?? '');
-  return { places: point || sought || inPath ? [{ text: point ? '' : (sought ?? inPath), point }] : [], view };
+  return {
+    places: point || sought || inPath ? [{ text: point ? '' : (sought ?? inPath), point }] : [],
+    view,
+  };
 }

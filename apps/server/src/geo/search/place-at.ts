@@ -1,5 +1,12 @@
 import type { Place } from '@convoy/contract';
-import { cheapest, distanceM, type LatLon, METRES_PER_DEGREE, RADIANS_PER_DEGREE, tileAt } from '@convoy/core';
+import {
+  cheapest,
+  distanceM,
+  type LatLon,
+  METRES_PER_DEGREE,
+  RADIANS_PER_DEGREE,
+  tileAt,
+} from '@convoy/core';
 import type { Atlas } from '../atlas/atlas';
 import { MAX_TILE_ZOOM, projected, TILE_UNITS } from '../atlas/cells';
 import { boundsAround } from '../atlas/place-store';
@@ -16,17 +23,20 @@ function nearestRoad(atlases: Atlas[], point: LatLon): { name: string; awayM: nu
   const [left, top] = tileAt({ lat: north, lon: west }, MAX_TILE_ZOOM);
   const [right, bottom] = tileAt({ lat: south, lon: east }, MAX_TILE_ZOOM);
   const [worldX = 0, worldY = 0] = projected([point.lon, point.lat]);
-  const unitM = (360 * METRES_PER_DEGREE * Math.cos(point.lat * RADIANS_PER_DEGREE)) / (TILE_UNITS << MAX_TILE_ZOOM);
+  const unitM =
+    (360 * METRES_PER_DEGREE * Math.cos(point.lat * RADIANS_PER_DEGREE)) / (TILE_UNITS << MAX_TILE_ZOOM);
   let nearest = { name: '', awayM: 0, cost: WITHIN_M.road };
   for (const column of new Set([left, right])) {
     for (const row of new Set([top, bottom])) {
       const [x, y] = [worldX - column * TILE_UNITS, worldY - row * TILE_UNITS];
-      for (const { style, name, parts } of atlases.flatMap(({ shapes }) => shapes.inTile(MAX_TILE_ZOOM, column, row))) {
+      for (const { style, name, parts } of atlases.flatMap(({ shapes }) =>
+        shapes.inTile(MAX_TILE_ZOOM, column, row),
+      )) {
         for (const line of style.layer === 'transportation_name' ? parts : []) {
           for (let at = 2; at < line.length; at += 2) {
             const awayM = unitM * Math.sqrt(squaredDistance(x, y, line, at - 2, at));
             const cost = awayM * (LESSER_ROADS[style.properties.class ?? ''] ?? 1);
- if (cost < nearest.cost) nearest = { name, awayM, cost };
+            if (cost < nearest.cost) nearest = { name, awayM, cost };
           }
         }
       }
@@ -50,6 +60,8 @@ export function placeAt(world: Atlas, regions: Atlas[], point: LatLon): Place | 
   return (
     nearest(regions, spotM, 'fuel', 'charging', 'cafe', 'food', 'parking', 'place') ??
     nearest(regions, WITHIN_M.landmark, 'pass', 'viewpoint') ??
-    (road ? { ...point, name: road.name, kind: 'street', area: town?.name ?? '', distanceM: road.awayM } : town)
+    (road
+      ? { ...point, name: road.name, kind: 'street', area: town?.name ?? '', distanceM: road.awayM }
+      : town)
   );
 }

@@ -61,11 +61,13 @@ export class PlaceSearch {
   /** Every stop of a link to directions, in order. */
   async stopsOf(query: PlaceQuery): Promise<Place[]> {
     const link = readMapLink(query.q) ?? { places: [], view: null };
-    if (link.places.length > MAX_STOPS + 2) throw invalid(t('A route can have at most {count} stops', { count: MAX_STOPS }), 'q');
+    if (link.places.length > MAX_STOPS + 2)
+      throw invalid(t('A route can have at most {count} stops', { count: MAX_STOPS }), 'q');
     const stops: Place[] = [];
     for (const linked of link.places) {
       const [place] = await this.findLinked(linked, link, stops.at(-1) ?? nearOf(query));
-      if (!place) throw invalid(t('“{name}”, a stop of those directions, was not found.', { name: linked.text }), 'q');
+      if (!place)
+        throw invalid(t('“{name}”, a stop of those directions, was not found.', { name: linked.text }), 'q');
       stops.push(withName({ ...place, distanceM: null }));
     }
     return stops;
@@ -84,7 +86,11 @@ export class PlaceSearch {
     return lookUp('placesWithin', await this.deps.regions.atlasFiles(), bounds, kind);
   }
 
-  private async findLinked({ text, point }: LinkedPlace, { view }: MapLink, near: LatLon | null): Promise<Found[]> {
+  private async findLinked(
+    { text, point }: LinkedPlace,
+    { view }: MapLink,
+    near: LatLon | null,
+  ): Promise<Found[]> {
     const { lat, lon } = view ?? near ?? {};
     return point ? [placeOfPoint(point, text)] : this.find({ q: text, lat, lon });
   }
@@ -94,7 +100,10 @@ export class PlaceSearch {
     if (plusCode) return [await this.findPlusCode(plusCode, near)];
     if (point) return [placeOfPoint(point)];
     if (/\d°.*\d°|\d\.\d.*\d\.\d/.test(query.q))
-      throw invalid(t('Those coordinates could not be read. Write latitude first, like 42.5063, 1.5218.'), 'q');
+      throw invalid(
+        t('Those coordinates could not be read. Write latitude first, like 42.5063, 1.5218.'),
+        'q',
+      );
     const { regions, postal } = this.deps;
     const [own, postalAreas, outside] = await Promise.all([
       lookUp('places', await regions.atlasFiles(), query),
@@ -102,13 +111,17 @@ export class PlaceSearch {
       this.askPhoton(query),
     ]);
     const byCode = postalAreas.map((place) => ({ place, fit: FIT.word + FIT.wholeName }));
-    const hits = [...own, ...hitsOf(byCode, near), ...(outside ?? [])].filter(({ place }) => place.kind === (query.kind ?? place.kind));
+    const hits = [...own, ...hitsOf(byCode, near), ...(outside ?? [])].filter(
+      ({ place }) => place.kind === (query.kind ?? place.kind),
+    );
     if (!outside && hits.length === 0) throw unavailable('Search is unavailable. Try again in a moment.');
     return bestHits(hits).map(({ place }) => place);
   }
 
   private async findPlusCode({ code, town }: PlusCode, near: LatLon | null): Promise<Found> {
-    const [reference] = town ? await lookUp('places', await this.deps.regions.atlasFiles(), { q: town, ...near }) : [];
+    const [reference] = town
+      ? await lookUp('places', await this.deps.regions.atlasFiles(), { q: town, ...near })
+      : [];
     const point = pointOfPlusCode(code, town ? (reference?.place ?? null) : near);
     if (!point) throw invalid(t('That plus code needs its town, like HG4M+G9 Ordino.'), 'q');
     return { ...placeOfPoint(point, code), area: reference?.place.name ?? '' };

@@ -11,11 +11,18 @@ const WITHIN_DEG = 0.004;
 const STRETCH_M = 5000;
 
 /** In the order that they come up, each with its distance along the line. */
-export function placesAlong(regions: Pick<PlaceStore, 'within'>[], polyline: string, kind: RoadsideKind): Place[] {
+export function placesAlong(
+  regions: Pick<PlaceStore, 'within'>[],
+  polyline: string,
+  kind: RoadsideKind,
+): Place[] {
   const line = new RouteLine(drawnRoute(decodePolyline(polyline)));
   const nearby = new Map<string, IndexedPlace>();
   for (let fromM = 0; fromM <= line.lengthM; fromM += STRETCH_M) {
-    const bounds = grown(boundsOf(line.pathBetween(fromM, Math.min(fromM + STRETCH_M, line.lengthM))), WITHIN_DEG);
+    const bounds = grown(
+      boundsOf(line.pathBetween(fromM, Math.min(fromM + STRETCH_M, line.lengthM))),
+      WITHIN_DEG,
+    );
     for (const place of regions.flatMap((store) => store.within(bounds, kind)))
       nearby.set(`${place.lat},${place.lon}`, place);
   }

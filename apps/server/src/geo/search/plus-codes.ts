@@ -7,7 +7,10 @@ const { decode, expand } = createRequire(import.meta.url)('pluscodes') as typeof
 
 const DIGIT = '[2-9CFGHJMPQRVWX]';
 /** Digits beyond the two after the plus are finer than a car needs. */
-const PLUS_CODE = new RegExp(String.raw`(?<![\w+])((?:${DIGIT}{2}){2,4}\+${DIGIT}{2})${DIGIT}*(?![\w+])`, 'i');
+const PLUS_CODE = new RegExp(
+  String.raw`(?<![\w+])((?:${DIGIT}{2}){2,4}\+${DIGIT}{2})${DIGIT}*(?![\w+])`,
+  'i',
+);
 const FULL_LENGTH = 11;
 
 export interface PlusCode {
@@ -19,12 +22,16 @@ export interface PlusCode {
 export function readPlusCode(text: string): PlusCode | null {
   const code = PLUS_CODE.exec(text)?.[1]?.toUpperCase();
   if (!code) return null;
-  return { code, town: code.length === FULL_LENGTH ? '' : text.replace(PLUS_CODE, '').replace(/^[\s,]+/, '') };
+  return {
+    code,
+    town: code.length === FULL_LENGTH ? '' : text.replace(PLUS_CODE, '').replace(/^[\s,]+/, ''),
+  };
 }
 
 /** Null for a short code with nowhere to be near, and for one that is not on Earth. */
 export function pointOfPlusCode(code: string, near: LatLon | null): LatLon | null {
-  const full = code.length === FULL_LENGTH ? code : near && expand(code, { latitude: near.lat, longitude: near.lon });
+  const full =
+    code.length === FULL_LENGTH ? code : near && expand(code, { latitude: near.lat, longitude: near.lon });
   const { latitude: lat = NaN, longitude: lon = NaN } = (full && decode(full)) || {};
   return Math.abs(lat) <= 90 && Math.abs(lon) <= 180 ? { lat, lon } : null;
 }

@@ -2,7 +2,8 @@ import type { IndexedPlace } from '../atlas/place-rows';
 import type { PostalTables } from '../postal/postal-tables';
 
 /** Such as 90210, 17101-1234, AD300 or SE1 4PR. Shorter ones are a house's or a road's number, being typed. */
-const POSTAL_CODE = /^(?=.{4})([A-Z]{0,2}[- ]?\d[\d -]{2,9}|\d{4} ?[A-Z]{2}|[A-Z]{1,2}\d[A-Z\d]? ?[A-Z\d]{3,4})$/i;
+const POSTAL_CODE =
+  /^(?=.{4})([A-Z]{0,2}[- ]?\d[\d -]{2,9}|\d{4} ?[A-Z]{2}|[A-Z]{1,2}\d[A-Z\d]? ?[A-Z\d]{3,4})$/i;
 
 /** The areas of that code, in every country that has a postal table here. */
 export async function postalAreasOf(postal: PostalTables, text: string): Promise<IndexedPlace[]> {

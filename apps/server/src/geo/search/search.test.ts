@@ -83,7 +83,8 @@ test('a plus code is read whole, or short with its town or near the searcher', a
 });
 
 test('a link to directions gives each of its stops, or names the one that is not found', async () => {
-  const stopsOf = (path) => user.api.geo.directionsStops({ q: `https://www.google.com/maps/dir/${path}/@44,-25,12z` });
+  const stopsOf = (path) =>
+    user.api.geo.directionsStops({ q: `https://www.google.com/maps/dir/${path}/@44,-25,12z` });
   const { items } = await stopsOf('Port+Pinion/44.008,-25.001/Gasket+Bay');
   expect(items.map(({ name }) => name)).toEqual(['Port Pinion', '44.008, -25.001', 'Gasket Bay']);
   await expect(stopsOf('Port+Pinion/Quuxweg')).rejects.toThrow(/“Quuxweg”/);
@@ -184,14 +185,18 @@ test('fuel along a route comes in the order that it is passed', async () => {
   const { route } = await planOf(user, eastTown, [summit], harbour);
   const { items } = await user.api.geo.placesAlong({ polyline: route.polyline, kind: 'fuel' });
   expect(items.map(({ name }) => name)).toEqual(['Bay Services', 'Pinion Fuel']);
-  expect((await user.api.geo.placesAlong({ polyline: route.polyline, kind: 'toilets' })).items).toMatchObject([
-    { name: 'Toilets', kind: 'toilets' },
-  ]);
+  expect((await user.api.geo.placesAlong({ polyline: route.polyline, kind: 'toilets' })).items).toMatchObject(
+    [{ name: 'Toilets', kind: 'toilets' }],
+  );
 });
 
 test('the cafés of the first town do not crowd out the one at the pass', () => {
   const cafeAt = (northM) => ({ name: `${northM} m`, kind: 'cafe', ...travel(harbour, 0, northM) });
   const places = [...Array.from({ length: 50 }, (_, index) => cafeAt(20 * index)), cafeAt(30_000)];
-  const found = placesAlong([{ within: () => places }], encodePolyline([harbour, travel(harbour, 0, 40_000)]), 'cafe');
+  const found = placesAlong(
+    [{ within: () => places }],
+    encodePolyline([harbour, travel(harbour, 0, 40_000)]),
+    'cafe',
+  );
   expect([found[0].name, found.at(-1).name, found.length]).toEqual(['0 m', '30000 m', 30]);
 });

@@ -1,5 +1,9 @@
 export const SHORTEST_WITH_TYPO = 4;
-const ALPHABETS = ['abcdefghijklmnopqrstuvwxyz', 'абвгдежзиклмнопрстуфхцчшщъыьэюяіє', 'αβγδεζηθικλμνξοπρσςτυφχψω'];
+const ALPHABETS = [
+  'abcdefghijklmnopqrstuvwxyz',
+  'абвгдежзиклмнопрстуфхцчшщъыьэюяіє',
+  'αβγδεζηθικλμνξοπρσςτυφχψω',
+];
 
 /** Whether `word` starts with `typed`, given one letter that is wrong, missing, extra or swapped with the next. */
 export function startsWithOneTypo(word: string, typed: string): boolean {

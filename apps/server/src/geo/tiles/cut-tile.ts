@@ -23,7 +23,8 @@ export function withoutCopies(byRegion: Shape[][], zoom: number): Shape[] {
   };
   return others.reduce((kept, shapes) => {
     const originals = new Map<string, Shape[]>();
-    for (const shape of kept) if (!originals.get(keyOf(shape))?.push(shape)) originals.set(keyOf(shape), [shape]);
+    for (const shape of kept)
+      if (!originals.get(keyOf(shape))?.push(shape)) originals.set(keyOf(shape), [shape]);
     return kept.concat(
       shapes.filter((shape) => !originals.get(keyOf(shape))?.some((original) => isCopyOf(original, shape))),
     );

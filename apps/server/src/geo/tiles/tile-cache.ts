@@ -17,14 +17,20 @@ export class TileCache {
     this.root = join(deps.settings.DATA_DIR, 'tile-cache');
   }
 
-  async get(atlasFiles: string[], name: string, cut: () => Promise<Uint8Array | null>): Promise<Buffer | null> {
+  async get(
+    atlasFiles: string[],
+    name: string,
+    cut: () => Promise<Uint8Array | null>,
+  ): Promise<Buffer | null> {
     const sources = [CUT_VERSION, ...atlasFiles.map((file) => relative(this.root, file))];
     const edition = createHash('sha256').update(sources.join()).digest('hex').slice(0, 16);
     const file = join(this.root, edition, name);
     if (existsSync(file)) return readFile(file);
     const tile = await cut();
     if (!tile) return null;
-    await this.keep(edition, file, tile).catch((err: unknown) => this.deps.log.warn({ err }, 'keeping a tile failed'));
+    await this.keep(edition, file, tile).catch((err: unknown) =>
+      this.deps.log.warn({ err }, 'keeping a tile failed'),
+    );
     return Buffer.from(tile);
   }
 

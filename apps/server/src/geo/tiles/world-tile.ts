@@ -12,7 +12,8 @@ const SAME_TOWN_M = 2000;
 export function worldShapes(world: Atlas, regions: Atlas[], zoom: number, x: number, y: number): Shape[] {
   const isNamedByRegion = ({ parts: [[across = 0, down = 0] = []] }: Shape): boolean => {
     const lon = (360 * (x + across / TILE_UNITS)) / 2 ** zoom - 180;
-    const lat = Math.atan(Math.sinh(Math.PI * (1 - (2 * (y + down / TILE_UNITS)) / 2 ** zoom))) / RADIANS_PER_DEGREE;
+    const lat =
+      Math.atan(Math.sinh(Math.PI * (1 - (2 * (y + down / TILE_UNITS)) / 2 ** zoom))) / RADIANS_PER_DEGREE;
     return regions.some(({ places }) => places.hasAny(boundsAround({ lat, lon }, SAME_TOWN_M), 'town'));
   };
   return world.shapes

@@ -10,7 +10,8 @@ import { timeZoneBoxes } from './time-zones';
 const MARGIN_DEG = 0.05;
 const ADMIN_COLUMNS = `name text, iso_code text, drive_on_right integer, admin_level integer, parent_admin integer,
   allow_intersection_names integer, default_language text, supported_languages text`;
-const ACCESS_COLUMNS = 'iso_code, trunk, trunk_link, track, footway, pedestrian, bridleway, cycleway, path, motorroad';
+const ACCESS_COLUMNS =
+  'iso_code, trunk, trunk_link, track, footway, pedestrian, bridleway, cycleway, path, motorroad';
 
 const polygonsOf = ([west, south, east, north]: Bounds): Line[][] => [
   [[west, south, east, south, east, north, west, north, west, south]],
@@ -29,7 +30,10 @@ export function writeJurisdictions(file: string, roads: Bounds): void {
   });
   // A road in no country would keep left. Where rows overlap, the last by name counts.
   const elsewhere = countryRow('', 'ZZ', true, polygonsOf([-180, -90, 180, 90]));
-  const zones = timeZoneBoxes(bounds).map((box) => ({ values: [zoneForValhalla(box.timeZone)], polygons: polygonsOf(box.bounds) }));
+  const zones = timeZoneBoxes(bounds).map((box) => ({
+    values: [zoneForValhalla(box.timeZone)],
+    polygons: polygonsOf(box.bounds),
+  }));
   const sqlite = Sqlite.create(file);
   writeSpatialTable(sqlite, 'admins', ADMIN_COLUMNS, [elsewhere, ...countries]);
   writeSpatialTable(sqlite, 'tz_world', 'TZID text', zones);

@@ -27,10 +27,13 @@ function corrected(sample: string, counts: Map<string, number>): string {
   const [country = '', found = ''] = sample.split(' ');
   const own = country ? zonesOf(country) : [];
   const isOwn = (timeZone: string): boolean =>
-    own.includes(timeZone) || own.includes(Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone);
+    own.includes(timeZone) ||
+    own.includes(Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone);
   if (own.length === 0 || isOwn(found)) return found;
   const others = [...counts.keys()].flatMap((each) => (each.startsWith(`${country} `) ? each.slice(3) : []));
-  return cheapest(others.filter(isOwn), (zone) => -(counts.get(`${country} ${zone}`) ?? 0)) ?? own[0] ?? found;
+  return (
+    cheapest(others.filter(isOwn), (zone) => -(counts.get(`${country} ${zone}`) ?? 0)) ?? own[0] ?? found
+  );
 }
 
 function edgesBetween(from: number, to: number): number[] {
@@ -45,7 +48,8 @@ export function timeZoneBoxes([west, south, east, north]: Bounds): ZoneBox[] {
     edges.slice(1).map((edge, index) => (edge + (edges[index] ?? edge)) / 2);
   const rows = middlesOf(lats).map((lat) =>
     middlesOf(lons).map(
-      (lon) => `${iso1A2Code([lon, lat], { level: 'territory' }) ?? ''} ${timeZoneAt(lat, clamp(lon, -180, 180))}`,
+      (lon) =>
+        `${iso1A2Code([lon, lat], { level: 'territory' }) ?? ''} ${timeZoneAt(lat, clamp(lon, -180, 180))}`,
     ),
   );
   const counts = new Map<string, number>();

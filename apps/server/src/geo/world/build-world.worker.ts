@@ -16,7 +16,12 @@ const OUTLINE = { land: 'polygon', lakes: 'polygon', boundaries: 'line' } as con
 /** By the smallest population that is named at each zoom from 2. */
 const TOWN_STYLES = [5e6, 2e6, 7e5, 2e5, 5e4, 1e4, 0].map((population, index) => ({
   leastWeight: Math.log10(population + 1),
-  style: { layer: 'towns', geometry: 'point', minZoom: index + 2, properties: { population } } satisfies Style,
+  style: {
+    layer: 'towns',
+    geometry: 'point',
+    minZoom: index + 2,
+    properties: { population },
+  } satisfies Style,
 }));
 
 function drawOutline(shapes: ShapeWriter): void {
@@ -27,7 +32,8 @@ function drawOutline(shapes: ShapeWriter): void {
   for (const [layer, geometry] of Object.entries(OUTLINE)) {
     const style = { layer, geometry, minZoom: 0, properties: {} };
     for (const feature of sources[layer]?.data.features ?? []) {
-      for (const parts of shapesOfGeoJson(feature.geometry)) shapes.add(style, parts, 0, '', [0, MAX_WORLD_ZOOM]);
+      for (const parts of shapesOfGeoJson(feature.geometry))
+        shapes.add(style, parts, 0, '', [0, MAX_WORLD_ZOOM]);
     }
   }
 }
