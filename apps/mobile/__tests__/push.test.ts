@@ -1,6 +1,6 @@
 import type * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
-import { obtainPushToken, onPushTapped, showPushesWhen } from '@/platform/push';
+import { askForPushes, onPushTapped, registerForPushes, showPushesWhen } from '@/platform/push';
 
 const mockCalls = [];
 let mockHandler: Notifications.NotificationHandler | null = null;
@@ -33,7 +33,10 @@ jest.mock('expo-notifications', (): Partial<typeof Notifications> => {
 });
 
 test('Android’s channels exist before the prompt, and the tap that launched the app opens its screen once', async () => {
-  expect(await obtainPushToken({ messages: 'Messages' })).toBe('ExponentPushToken[project]');
+  await askForPushes({ messages: 'Messages' });
+  const registerPushToken = jest.fn();
+  await registerForPushes({ registerPushToken });
+  expect(registerPushToken.mock.calls).toEqual([[{ token: 'ExponentPushToken[project]' }]]);
   expect(mockCalls).toEqual(Platform.OS === 'android' ? ['messages', 'prompt'] : ['prompt']);
   const open = jest.fn();
   onPushTapped(open)();

@@ -2,6 +2,7 @@ import { clientsClaim } from 'workbox-core';
 import { precacheAndRoute, type PrecacheEntry, PrecacheFallbackPlugin } from 'workbox-precaching';
 import { NavigationRoute, registerRoute } from 'workbox-routing';
 import { NetworkFirst, NetworkOnly } from 'workbox-strategies';
+import { handlePushes } from './pushes';
 
 declare const self: ServiceWorkerGlobalScope;
 /** The app's own files; the web build fills this in. */
@@ -24,6 +25,8 @@ registerRoute(
     plugins: [{ cacheWillUpdate: async () => null }],
   }),
 );
+
+handlePushes();
 
 void self.skipWaiting();
 clientsClaim();

@@ -31,9 +31,11 @@ import { MediaLibrary } from './features/media/media-library';
 import { Uploads } from './features/media/uploads';
 import { Moderation } from './features/moderation/moderation';
 import { SavedRoutes } from './features/navigation/saved-routes';
+import { ExpoPushes } from './features/notifications/expo-pushes';
 import { Notifications } from './features/notifications/notifications';
 import { PushTokens } from './features/notifications/push-tokens';
 import { Pushes } from './features/notifications/pushes';
+import { WebPushes } from './features/notifications/web-pushes';
 import { People } from './features/people/people';
 import { Premium } from './features/premium/premium';
 import { WatchLinks } from './features/watch/watch-links';
@@ -64,7 +66,9 @@ export function createServices(infrastructure: Infrastructure) {
   const media = new MediaLibrary({ ...base, files: mediaFiles });
   const uploads = new Uploads({ ...base, files: mediaFiles });
   const pushTokens = new PushTokens(base);
-  const notifications = new Notifications({ ...base, pushes: new Pushes({ ...base, pushTokens }) });
+  const webPushes = new WebPushes({ ...base, pushTokens });
+  const pushes = new Pushes({ ...base, webPushes, expoPushes: new ExpoPushes({ ...base, pushTokens }) });
+  const notifications = new Notifications({ ...base, pushes });
 
   const convoys = createConvoyServices(base);
   notifyOfConvoys(convoys, notifications);
@@ -103,7 +107,7 @@ export function createServices(infrastructure: Infrastructure) {
 
   return {
     ...{ accounts, auth, dataExport, devices, postal, sessions },
-    ...{ media, mediaAccess, mediaFiles, uploads, notifications, pushTokens },
+    ...{ media, mediaAccess, mediaFiles, uploads, notifications, pushTokens, webPushes },
     ...{ gateway, drives, leaderboards, clubMembership, postedDrives, threads },
     ...reportable,
     ...createGeoServices({ ...infrastructure, postal }),

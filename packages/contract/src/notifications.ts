@@ -1,3 +1,4 @@
+import { t } from '@convoy/words';
 import { z } from 'zod';
 import { ById, Done, get, Id, pageOf, PageQuery, post, put, remove, Timestamp } from './common';
 
@@ -36,7 +37,25 @@ export type PushData = z.output<typeof PushData>;
 export const PushToken = z
   .string()
   .trim()
-  .regex(/^Expo(nent)?PushToken\[[\w-]{1,200}\]$/, 'That is not an Expo push token');
+  .regex(/^Expo(nent)?PushToken\[[\w-]{1,200}\]$/, { error: () => t('That is not an Expo push token') });
+
+/** What a browser's `PushSubscription.toJSON()` gives. */
+export const WebPushSubscription = z.object({
+  endpoint: z.url().max(2000),
+  keys: z.object({
+    p256dh: z.string().regex(/^[\w-]{87}=?$/),
+    auth: z.string().regex(/^[\w-]{22}(==)?$/),
+  }),
+});
+export type WebPushSubscription = z.output<typeof WebPushSubscription>;
+
+/** What the service worker finds in a push once the browser has decrypted it. One replaces another of the same `tag`. */
+export interface WebPushPayload {
+  title: string;
+  body: string;
+  tag: string;
+  data: PushData;
+}
 
 export const notificationsContract = {
   list: get('/notifications').input(PageQuery).output(pageOf(Notification)),
@@ -50,5 +69,8 @@ export const notificationsContract = {
   registerPushToken: put('/me/push-token')
     .input(z.object({ token: PushToken }))
     .output(Done),
+  webPushKey: get('/notifications/web-push-key').output(z.object({ publicKey: z.string() })),
+  subscribeToWebPush: put('/me/web-push').input(WebPushSubscription).output(Done),
+  /** Forgets this session's token or browser subscription. */
   forgetPushToken: remove('/me/push-token').output(Done),
 };

@@ -38,7 +38,7 @@ export function followServerNews(): Unsubscribe {
       outdate(notifications.list.key());
       if (topic !== 'messages') outdate(events.get.key());
     }),
-    live.on('club-changed', () => outdate(clubs.key(), events.key(), chat.key())),
+    live.on('club-changed', () => outdate(clubs.key(), events.key(), chat.key(), notifications.list.key())),
     live.on('convoys-changed', () => outdate(convoys.mine.key(), convoys.invites.key(), clubs.convoys.key())),
     live.on('account-changed', () => {
       outdate(premium.key());

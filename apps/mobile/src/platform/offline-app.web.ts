@@ -1,3 +1,6 @@
+// The browser offers to install only once, and soon after the page loads.
+import './install';
+
 /** Installs the service worker that lets the web app open with no network. */
 export function keepAppForOffline(): void {
   // Browsers refuse one on plain HTTP and on a self-signed certificate; the app then just needs a network to open.

@@ -1,7 +1,16 @@
+import type { Api } from '@convoy/client';
 import { type NotificationTopic, PushData } from '@convoy/contract';
 import Constants from 'expo-constants';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
+import type { PushPermission } from './push-types';
+
+/** A phone app may show the system's question at once, where a browser needs a tap. */
+export const ASKS_WITHOUT_TAP: boolean = true;
+
+/** A build that belongs to no Expo project gets no pushes. */
+const projectId = (Constants.expoConfig?.extra as { eas?: { projectId?: string } } | undefined)?.eas
+  ?.projectId;
 
 /** Decides for pushes that arrive while the app is open; the app's own list has them all. The result undoes it. */
 export function showPushesWhen(isWanted: (data: PushData) => boolean): () => void {
@@ -21,15 +30,20 @@ export function showPushesWhen(isWanted: (data: PushData) => boolean): () => voi
   return () => Notifications.setNotificationHandler(null);
 }
 
-export function clearShownPushes(): Promise<void> {
+export function stopPushes(): Promise<void> {
   return Notifications.dismissAllNotificationsAsync();
 }
 
-/** Null when the user says no, or the build belongs to no Expo project. `channels` gives each topic's name. */
-export async function obtainPushToken(channels: Record<NotificationTopic, string>): Promise<string | null> {
-  const projectId = (Constants.expoConfig?.extra as { eas?: { projectId?: string } } | undefined)?.eas
-    ?.projectId;
-  if (!projectId) return null;
+export async function readPushPermission(): Promise<PushPermission> {
+  if (!projectId) return 'unavailable';
+  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  if (granted) return 'granted';
+  return canAskAgain ? 'can-ask' : 'denied';
+}
+
+/** `channels` gives each topic's name. The system shows no question that it has already had answered. */
+export async function askForPushes(channels: Record<NotificationTopic, string>): Promise<void> {
+  if (!projectId) return;
   // Android shows its prompt only once a channel exists.
   if (Platform.OS === 'android') {
     for (const [topic, name] of Object.entries(channels))
@@ -38,12 +52,16 @@ export async function obtainPushToken(channels: Record<NotificationTopic, string
         importance: Notifications.AndroidImportance.HIGH,
       });
   }
-  const { granted } = await Notifications.requestPermissionsAsync();
-  return granted ? (await Notifications.getExpoPushTokenAsync({ projectId })).data : null;
+  await Notifications.requestPermissionsAsync();
+}
+
+export async function registerForPushes(api: Api['notifications']): Promise<void> {
+  const { data: token } = await Notifications.getExpoPushTokenAsync({ projectId });
+  await api.registerPushToken({ token });
 }
 
 /** Includes the tap that launched the app. The result stops listening. */
-export function onPushTapped(listener: (data: PushData) => void): () => void {
+export function onPushTapped(listener: (data: PushData, isAlreadyOpen?: boolean) => void): () => void {
   const take = (response: Notifications.NotificationResponse | null): void => {
     const { data } = PushData.safeParse(response?.notification.request.content.data);
     if (!data) return;

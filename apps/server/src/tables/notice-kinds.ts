@@ -21,6 +21,7 @@ export const NOTICE_KINDS = {
   'convoy-started': { topic: 'convoyStatus', tie: 'convoy' },
   'convoy-ended': { topic: 'convoyStatus', tie: 'convoy' },
   'convoy-called-off': { topic: 'convoyStatus', tie: 'convoy' },
+  'convoy-handed-over': { topic: 'convoyStatus', tie: 'convoy' },
   'convoy-removed': { topic: 'convoyStatus', tie: 'none' },
   'club-requested': { topic: 'clubRequests', tie: 'requests' },
   'club-approved': { topic: 'clubRequests', tie: 'club' },

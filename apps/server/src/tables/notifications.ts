@@ -1,4 +1,4 @@
-import { NOTIFICATION_TOPICS } from '@convoy/contract';
+import { NOTIFICATION_TOPICS, type WebPushSubscription } from '@convoy/contract';
 import { sql } from 'drizzle-orm';
 import { boolean, index, jsonb, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../database/columns';
@@ -40,14 +40,23 @@ export const silencedTopics = pgTable(
   (table) => [primaryKey({ columns: [table.userId, table.topic] })],
 );
 
-/** A token belongs to a session, so whatever ends the session stops pushes to that phone. */
+/** A token belongs to a session, so whatever ends the session stops pushes to that phone or browser. */
 export const pushTokens = pgTable('push_tokens', {
   id: uuid().primaryKey().defaultRandom(),
   sessionId: uuid()
     .notNull()
     .unique()
     .references(() => sessions.id, { onDelete: 'cascade' }),
+  /** Expo's token, or a browser's address at its push service. */
   token: text().notNull().unique(),
+  browserKeys: jsonb().$type<WebPushSubscription['keys']>(),
 });
 
 export type PushTokenRow = typeof pushTokens.$inferSelect;
+
+/** The one key pair that signs this server's pushes to browsers. Every subscription is bound to it. */
+export const vapidKeys = pgTable('vapid_keys', {
+  isCurrent: boolean().primaryKey().default(true),
+  publicKey: text().notNull(),
+  privateKey: text().notNull(),
+});

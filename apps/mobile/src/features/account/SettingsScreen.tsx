@@ -1,12 +1,11 @@
-import { type AccountChanges, NOTIFICATION_TOPICS } from '@convoy/contract';
+import type { AccountChanges } from '@convoy/contract';
 import { LANGUAGE_NAMES, languageOf, LANGUAGES, t } from '@convoy/words';
-import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { queries, queryClient, useFresh, useUser } from '@/data';
+import { useUser } from '@/data';
 import { driver } from '@/driver';
 import { discardPostDraft } from '@/features/feed/ComposerScreen';
-import { TOPIC_WORDS } from '@/features/notifications/NotificationsScreen';
+import { NotificationSettings } from '@/features/notifications/NotificationSettings';
 import {
   attempt,
   Button,
@@ -14,7 +13,6 @@ import {
   confirm,
   deviceTimeZone,
   Picker,
-  QueryView,
   Row,
   Screen,
   Section,
@@ -23,32 +21,6 @@ import {
 import { ErrorLogRow } from './ErrorLogRow';
 import { ExportRow } from './ExportRow';
 import { EmailSheet, PasswordSheet, VerifySheet } from './account-sheets';
-
-function NotificationSettings(): ReactNode {
-  const options = queries.notifications.toggles.queryOptions();
-  const toggles = useFresh(options);
-  const set = useMutation(
-    queries.notifications.setToggle.mutationOptions({
-      onSuccess: (next) => queryClient.setQueryData(options.queryKey, next),
-    }),
-  );
-  return (
-    <QueryView query={toggles}>
-      {(data) => (
-        <Section title={t('Notifications')}>
-          {NOTIFICATION_TOPICS.map((topic) => (
-            <CheckRow
-              key={topic}
-              title={TOPIC_WORDS[topic]}
-              isOn={data[topic]}
-              onChange={(isOn) => set.mutate({ topic, isOn })}
-            />
-          ))}
-        </Section>
-      )}
-    </QueryView>
-  );
-}
 
 async function askToDeleteAccount(userId: string): Promise<void> {
   const message = t(

@@ -9,6 +9,7 @@ import { driver } from '@/driver';
 import { formatUnread } from '@/features/chat/InboxScreen';
 import { LinkedText } from '@/features/chat/LinkedText';
 import { Photo } from '@/features/media/Photo';
+import { KeepInTouch } from '@/features/notifications/KeepInTouch';
 import { reportAction } from '@/features/safety/report';
 import {
   attempt,
@@ -136,6 +137,7 @@ function ClubBody({ club }: { club: Club }): ReactNode {
         {club.role === 'owner' && club.memberCount === 1 && (
           <Button icon="share-variant" label={t('Invite your members')} onPress={() => shareInvite(club)} />
         )}
+        {club.role && <KeepInTouch />}
       </View>
     </>
   );

@@ -20,6 +20,7 @@ import { driver } from '@/driver';
 import { LinkedText } from '@/features/chat/LinkedText';
 import { CourseMap } from '@/features/map/CourseMap';
 import { describeRoute } from '@/features/navigation/RoutePlanner';
+import { KeepInTouch } from '@/features/notifications/KeepInTouch';
 import { reportAction } from '@/features/safety/report';
 import {
   attempt,
@@ -150,6 +151,7 @@ function EventBody({ event }: { event: EventView }): ReactNode {
         <Notice tone="warning" title={cancelledAt ? t('This event is cancelled') : t('This event is over')} />
       )}
       <Text variant="displaySmall">{title}</Text>
+      {isGoing && !cancelledAt && !isOver && <KeepInTouch />}
       <CourseMap
         destination={plan?.destination ?? { name: event.placeName, lat: event.lat, lon: event.lon }}
         plan={plan}

@@ -1,8 +1,8 @@
-import type { NotificationTopic, PushData } from '@convoy/contract';
-import { router } from 'expo-router';
+import type { NotificationTopic } from '@convoy/contract';
+import { t } from '@convoy/words';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { byCursor, type Cursor, queries, refresh, useFreshPages } from '@/data';
+import { byCursor, type Cursor, queries, useFreshPages } from '@/data';
 import { driver } from '@/driver';
 import {
   attempt,
@@ -10,22 +10,15 @@ import {
   formatAgo,
   IconButton,
   type IconName,
+  layout,
   PagedList,
   Row,
   Screen,
   Tag,
   Text,
 } from '@/ui';
-
-export const TOPIC_WORDS: Record<NotificationTopic, string> = {
-  convoyInvites: 'Convoy invites and club drives',
-  convoyStatus: 'Convoy started and ended',
-  messages: 'Messages',
-  clubRequests: 'Club requests and roles',
-  eventChanges: 'New and changed events',
-  eventReminders: 'Event reminders',
-  moderation: 'Removals by a moderator',
-};
+import { KeepInTouch } from './KeepInTouch';
+import { openNotification, reloadNotifications } from './open-notification';
 
 const ICONS: Record<NotificationTopic, IconName> = {
   convoyInvites: 'email-outline',
@@ -37,37 +30,31 @@ const ICONS: Record<NotificationTopic, IconName> = {
   moderation: 'shield-check-outline',
 };
 
-const reload = (): Promise<void> => refresh(queries.notifications.key());
-
-export function openNotification({ notificationId: id, path }: PushData): void {
-  router.push(path);
-  driver.api.notifications.markRead({ id }).then(reload, () => {});
-}
-
 export function NotificationsScreen(): ReactNode {
   const notifications = useFreshPages(
     queries.notifications.list.infiniteOptions({ ...byCursor, input: (cursor: Cursor) => ({ cursor }) }),
   );
   return (
     <Screen
-      title="Notifications"
+      title={t('Notifications')}
       body="list"
       actions={
         <IconButton
           icon="check-all"
-          label="Mark all as read"
-          onPress={() => attempt(driver.api.notifications.markAllRead().then(reload))}
+          label={t('Mark all as read')}
+          onPress={() => attempt(driver.api.notifications.markAllRead().then(reloadNotifications))}
         />
       }
     >
       <PagedList
         query={notifications}
         keyOf={({ id }) => id}
+        ListHeaderComponent={<KeepInTouch style={layout.padded} />}
         empty={
           <EmptyState
             icon="bell-outline"
-            title="Nothing new"
-            message="Invites, messages and reminders appear here."
+            title={t('Nothing new')}
+            message={t('Invites, messages and reminders appear here.')}
           />
         }
         renderItem={({ item: { id, topic, title, body, path, isRead, createdAt } }) => (
@@ -80,7 +67,7 @@ export function NotificationsScreen(): ReactNode {
                 <Text variant="bodySmall" muted>
                   {formatAgo(createdAt)}
                 </Text>
-                {!isRead && <Tag label="New" color="primary" />}
+                {!isRead && <Tag label={t('New')} color="primary" />}
               </View>
             }
             onPress={() => openNotification({ notificationId: id, path })}

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { newPushToken } from '../../../test/push-service';
+import { webPushService } from '../../../test/web-push-service';
 import { defineWalk } from './walk';
 
 export default defineWalk({
@@ -15,6 +16,8 @@ export default defineWalk({
       input: () => ({ topic: 'messages', isOn: false }),
     },
     'PUT /me/push-token': { allowed: 'signed in', input: () => ({ token: newPushToken() }) },
+    'GET /notifications/web-push-key': { allowed: 'signed in' },
+    'PUT /me/web-push': { allowed: 'signed in', input: () => webPushService.subscribe('').subscription },
     'DELETE /me/push-token': { allowed: 'signed in' },
   },
 });

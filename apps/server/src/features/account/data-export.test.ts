@@ -119,6 +119,7 @@ const UNLINKED = {
   users: 'the account itself',
   clubs: 'its members’',
   one_time_codes: 'a secret, deleted by its address',
+  vapid_keys: 'the server’s own',
   throttle_windows: 'counts under a hashed key',
 };
 

@@ -7,7 +7,7 @@ import type { Infrastructure } from '../../infrastructure';
 import { sessions } from '../../tables/account';
 import { notifications, type PushTokenRow, pushTokens, silencedTopics } from '../../tables/notifications';
 import { findNotices, type WordedNotice } from './find-notices';
-import { hidePlaces } from './hide-places';
+import { wordPush } from './wording';
 
 /** How long a push is worth delivering: "starts in 1 hour" must not reach a phone the next day. */
 const LIFETIME_MS: Record<NotificationTopic, number> = {
@@ -20,10 +20,15 @@ const LIFETIME_MS: Record<NotificationTopic, number> = {
   moderation: 7 * DAY_MS,
 };
 
-/** One notification to one phone. Jobs hold only these ids, so no words or token outlive their rows. */
+/** One notification to one phone or browser. Jobs hold only these ids, so no words or token outlive their rows. */
 export interface Delivery {
   notificationId: string;
   tokenId: string;
+}
+
+export interface SendJob {
+  deliveries: Delivery[];
+  resends: number;
 }
 
 export interface Recipient {
@@ -60,7 +65,7 @@ export async function findDuePushes(
 ): Promise<Push[]> {
   const queued = new Set(deliveries.map(keyOf));
   const ids = deliveries.map(({ notificationId }) => notificationId);
-  const notices = await findNotices(database, { where: isAnyOf(notifications.id, ids) });
+  const notices = await findNotices(database, { where: isAnyOf(notifications.id, ids) }, wordPush);
   const noticesById = new Map(notices.map((notice) => [notice.id, notice]));
   return (await findRecipients(database, ids)).flatMap((recipient): Push[] => {
     const notice = noticesById.get(recipient.delivery.notificationId);
@@ -68,6 +73,6 @@ export async function findDuePushes(
     const { topic, title, body, path, createdAt } = notice;
     const ttlS = Math.floor((createdAt.getTime() + LIFETIME_MS[topic] - clock.now().getTime()) / 1000);
     if (ttlS <= 0) return [];
-    return [{ ...recipient, topic, title: hidePlaces(title), body: hidePlaces(body), path, ttlS }];
+    return [{ ...recipient, topic, title, body, path, ttlS }];
   });
 }

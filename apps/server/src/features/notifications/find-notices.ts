@@ -10,6 +10,7 @@ import { convoys } from '../../tables/convoys';
 import { events } from '../../tables/events';
 import type { KindAndFacts } from '../../tables/notice-kinds';
 import { notifications, quotedSeq } from '../../tables/notifications';
+import { localeOf } from '@convoy/words';
 import { wordNotice } from './wording';
 
 export type WordedNotice = Omit<Notification, 'createdAt'> & { createdAt: Date };
@@ -33,11 +34,12 @@ const applicantHandles = sql<string[]>`array(select applicant.handle from ${club
 export async function findNotices(
   { db }: Database,
   { where, orderBy = [], limit }: { where: SQL | undefined; orderBy?: SQL[]; limit?: number },
+  word: typeof wordNotice = wordNotice,
 ): Promise<WordedNotice[]> {
   const query = db
     .select({
       notice: notifications,
-      timeZone: reader.timeZone,
+      reader,
       actorHandle: sql<string>`coalesce(${actor.handle}, '')`,
       clubId: clubs.id,
       clubName: sql<string>`coalesce(${clubs.name}, '')`,
@@ -60,10 +62,12 @@ export async function findNotices(
     .orderBy(...orderBy)
     .$dynamic();
   const rows = await (limit === undefined ? query : query.limit(limit));
-  return rows.map(
-    ({ notice: { id, topic, isRead, createdAt, kind, facts, subjectId }, timeZone, ...now }) => ({
-      ...{ id, topic, isRead, createdAt },
-      ...wordNotice({ kind, facts } as KindAndFacts, { ...now, subjectId }, { timeZone }),
-    }),
-  );
+  return rows.map(({ notice: { id, topic, isRead, createdAt, kind, facts, subjectId }, reader, ...now }) => ({
+    ...{ id, topic, isRead, createdAt },
+    ...word(
+      { kind, facts } as KindAndFacts,
+      { ...now, subjectId },
+      { timeZone: reader.timeZone, locale: localeOf(reader) },
+    ),
+  }));
 }

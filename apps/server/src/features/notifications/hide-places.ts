@@ -1,3 +1,5 @@
+import { t } from '@convoy/words';
+
 /** A map link can hold a position in any form, even a shortened one. */
 const LINK = /\b(?:https?:\/\/|geo:|www\.)\S+|\b[\w-]+\.[a-z]{2,}\/\S+/gi;
 
@@ -10,10 +12,10 @@ const POSITIONS = [
   // A plus code.
   String.raw`\b[2-9CFGHJMPQRVWX]{4,8}\+[2-9CFGHJMPQRVWX]{2,3}\b`,
 ];
-const POSITION = new RegExp(POSITIONS.join('|'), 'g');
-const BOTH_HALVES = /\(a place\)[\s°,;/NSEW]{1,8}\(a place\)/g;
+const ONE_HALF = `(?:${POSITIONS.join('|')})`;
+const POSITION = new RegExp(String.raw`${ONE_HALF}(?:[\s°,;/NSEW]{1,8}${ONE_HALF})?`, 'g');
 
 /** A push passes through Expo, Apple and Google, and any name or message may have had a position pasted into it. */
 export function hidePlaces(text: string): string {
-  return text.replace(LINK, '(a link)').replace(POSITION, '(a place)').replace(BOTH_HALVES, '(a place)');
+  return text.replace(LINK, t('(a link)')).replace(POSITION, t('(a place)'));
 }

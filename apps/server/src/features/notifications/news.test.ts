@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, fromWallClock } from '@convoy/core';
+import { formatDate } from '@convoy/words';
 import { describe, expect, test } from 'vitest';
 import { join, NEW_CONVOY } from '../../../test/convoys';
 import { noticesOf } from '../../../test/notices';
@@ -46,9 +47,9 @@ describe('news of an event', () => {
     await guest.api.account.update({ timeZone: 'Europe/Berlin' });
     await guest.api.events.setRsvp({ id, isOn: true });
     await host.api.events.update({ ...inDenver('09:00'), id });
-    expect(await wordsTo(guest)).toEqual([expect.stringMatching(/ 09:00 Denver time\.$/i)]);
+    expect(await wordsTo(guest)).toEqual([expect.stringMatching(/ 09:00( AM)? (Denver Time|MT)\.$/)]);
     await guest.api.account.update({ timeZone: 'America/Boise' });
-    expect(await wordsTo(guest)).toEqual([expect.stringMatching(/ 09:00\.$/)]);
+    expect(await wordsTo(guest)).toEqual([expect.stringMatching(/ 09:00( AM)?\.$/)]);
   });
 });
 
@@ -156,6 +157,16 @@ describe('people are told of what is done to them', () => {
     ]);
   });
 
+  test('that the lead has passed to them', async () => {
+    const { leader, member } = await signUpAll(server, 'leader', 'member');
+    const { id, code } = await leader.api.convoys.create(NEW_CONVOY);
+    await join(member, code);
+    await leader.api.convoys.leave({ id });
+    expect(await wordsTo(member)).toEqual(['You now lead this convoy.']);
+    await member.api.convoys.leave({ id });
+    expect(await wordsTo(member)).toEqual([]);
+  });
+
   test('a moderator’s removal of a comment, a post or a profile, but not a dismissed report', async () => {
     const author = await server.signUp();
     const [{ id }, commentId] = [await postAs(author), randomUUID()];
@@ -203,7 +214,14 @@ test('every sentence that 0.1.0 stored reads the same after the upgrade, unless 
   });
   await host.api.clubs.inviteToConvoy({ id: club.id, convoyId: run.id });
 
-  const start = `${new Date(details.startsAt).toLocaleString('en-GB', { weekday: 'short', timeZone: 'UTC' })} 4 Apr, 09:00`;
+  const start = formatDate(details.startsAt, {
+    timeZone: 'Europe/Zurich',
+    weekday: 'short',
+    day: 'numeric',
+    month: 'short',
+    hour: '2-digit',
+    minute: '2-digit',
+  });
   const kept = [
     ['messages', club.name, `@${host.handle}: Now starts`, `/threads/${club.id}`],
     ['clubRequests', club.name, 'You are now an admin.', `/clubs/${club.id}`],

@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { HOUR_MS, MINUTE_MS } from '@convoy/core';
 import { eq } from 'drizzle-orm';
-import { afterEach, expect, test } from 'vitest';
+import { afterEach, describe, expect, test } from 'vitest';
 import { apiAs, TEST_PASSWORD, type TestUser } from '../../../test/accounts';
 import { newPushToken, pushService } from '../../../test/push-service';
 import { newEvent, say } from '../../../test/social';
 import { useTestServer } from '../../../test/test-server';
+import { webPushService } from '../../../test/web-push-service';
 import { pushTokens } from '../../tables/notifications';
 
 const server = useTestServer({ EXPO_ACCESS_TOKEN: 'test-access-token', LOG_LEVEL: 'silent' });
@@ -224,4 +225,93 @@ test('a malformed token is refused and the good one stays, until the account goe
   expect(await isKept(user.phone)).toBe(true);
   await user.api.account.delete();
   expect(await isKept(user.phone)).toBe(false);
+});
+
+describe('in a browser', () => {
+  async function browserOf({ api }: Pick<TestUser, 'api'>, origin?: string) {
+    const browser = webPushService.subscribe((await api.notifications.webPushKey()).publicKey, origin);
+    await api.notifications.subscribeToWebPush(browser.subscription);
+    return browser;
+  }
+  const titlesIn = ({ received }) => received.map(({ title }) => title);
+
+  test('the server makes one key, also when asked at once, and keeps it through a restart', async () => {
+    const user = await server.signUp();
+    const keys = await Promise.all([1, 2, 3].map(() => user.api.notifications.webPushKey()));
+    expect(keys).toEqual(Array(3).fill({ publicKey: keys[0].publicKey }));
+    const browser = await browserOf(user);
+    await server.restart();
+    await notify([user]);
+    expect(browser.received).toHaveLength(1);
+  });
+
+  test.each([
+    'https://fcm.googleapis.com',
+    'https://updates.push.services.mozilla.com',
+    'https://web.push.apple.com',
+    'https://wns2-par02p.notify.windows.com',
+  ])('%s passes on what a phone of the same account gets, until the topic is off', async (origin) => {
+    const user = await userWithPhone();
+    const { token } = await server.services.sessions.begin(user.id);
+    const browser = await browserOf({ api: apiAs(server.url, token) }, origin);
+    await writeTo(user, `Meet at 46.25013, 8.03441 ${'👨‍👩‍👧‍👦'.repeat(900)}`);
+    await user.api.notifications.setToggle({ topic: 'messages', isOn: false });
+    await writeTo(user, 'Silenced');
+    const [{ title, body, data }] = pushService.sentTo(user.phone);
+    expect(body).toMatch(/^Meet at \(a place\)/);
+    expect(browser.received).toEqual([
+      { title, body, data, tag: data.path, ttlS: expect.closeTo(7 * 86_400, -3) },
+    ]);
+  });
+
+  test('any other address, or a broken key, is refused and the good subscription stays', async () => {
+    const user = await server.signUp();
+    const { subscription } = await browserOf(user);
+    const { host } = new URL(server.url);
+    const faults = [
+      ...[
+        `https://${host}/fcm.googleapis.com/`,
+        `https://fcm.googleapis.com@${host}/`,
+        'https://fcm.googleapis.com.invalid/send',
+        'https://fcm.googleapis.com:8443/send',
+        'http://fcm.googleapis.com/send',
+      ].map((endpoint) => ({ endpoint })),
+      { keys: { ...subscription.keys, p256dh: `B${'A'.repeat(86)}` } },
+      { keys: { ...subscription.keys, auth: 'short' } },
+    ];
+    for (const fault of faults)
+      await expect(
+        user.api.notifications.subscribeToWebPush({ ...subscription, ...fault }),
+      ).rejects.toMatchObject({ status: 400 });
+    expect(await isKept(subscription.endpoint)).toBe(true);
+  });
+
+  test('a subscription goes to whoever signs in next, and dies with its session', async () => {
+    const [a, b] = [await server.signUp(), await server.signUp()];
+    const browser = await browserOf(a);
+    await b.api.notifications.subscribeToWebPush(browser.subscription);
+    await notify([a], 'For A');
+    await notify([b], 'For B');
+    expect(titlesIn(browser)).toEqual(['For B']);
+    await b.api.auth.signOut();
+    expect(await isKept(browser.subscription.endpoint)).toBe(false);
+  });
+
+  test('one that its service calls gone is deleted, a passing failure is tried again, and nobody hears twice', async () => {
+    const [users, browsers] = [[], []];
+    for (const failure of [undefined, 404, 410, 400, 429, 503, 'connection lost']) {
+      users.push(await server.signUp());
+      browsers.push(Object.assign(await browserOf(users.at(-1)), { failure }));
+    }
+    const counts = () => browsers.map(({ received }) => received.length);
+    await notify(users);
+    for (const browser of browsers) delete browser.failure;
+    await wait(MINUTE_MS);
+    // The service asked for two minutes' rest.
+    expect(counts()).toEqual([1, 0, 0, 0, 0, 0, 1]);
+    await wait(2 * MINUTE_MS);
+    expect(counts()).toEqual([1, 0, 0, 0, 1, 1, 1]);
+    const kept = await Promise.all(browsers.map(({ subscription }) => isKept(subscription.endpoint)));
+    expect(kept).toEqual([true, false, false, true, true, true, true]);
+  });
 });

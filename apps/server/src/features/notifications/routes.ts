@@ -24,6 +24,12 @@ export const notificationRoutes = {
   registerPushToken: endpoints.registerPushToken.handler(({ input, context: { services, caller } }) =>
     services.pushTokens.register(caller.sessionId, input.token),
   ),
+  webPushKey: endpoints.webPushKey.handler(async ({ context: { services } }) => ({
+    publicKey: await services.webPushes.publicKey(),
+  })),
+  subscribeToWebPush: endpoints.subscribeToWebPush.handler(({ input, context: { services, caller } }) =>
+    services.pushTokens.subscribe(caller.sessionId, input),
+  ),
   forgetPushToken: endpoints.forgetPushToken.handler(({ context: { services, caller } }) =>
     services.pushTokens.forgetOf(caller.sessionId),
   ),
