@@ -13,6 +13,21 @@ const NO_DEVICE = {
   message: 'Only src/platform touches the device.',
 };
 
+const SILENT_HANDLER =
+  ':function:matches([body.body.length=0], [body.raw="null"], [body.type="Identifier"][body.name="undefined"], [body.elements.length=0])';
+const SWALLOWED_ERRORS = [
+  'CatchClause[body.body.length=0]',
+  `CallExpression[callee.property.name="catch"] > ${SILENT_HANDLER}`,
+  `CallExpression[callee.property.name="then"] > ${SILENT_HANDLER}:nth-child(2)`,
+  'ExpressionStatement > :matches(AwaitExpression, UnaryExpression) > CallExpression[callee.property.name="allSettled"]',
+].map((selector) => ({ selector, message: 'Retry, show or log the error: see docs/architecture.md.' }));
+const NO_API_SCHEMAS = {
+  group: ['@convoy/contract'],
+  allowImportNamePattern: '^[A-Z_]+$',
+  allowTypeImports: true,
+  message: 'What the phone stores has schemas of its own.',
+};
+
 /** Lets `files` import the `allowed` workspaces alone, and those only by their package name. */
 function boundary(files, allowed, ...banned) {
   const others = WORKSPACES.filter((name) => !allowed.includes(name)).map((name) => `@convoy/${name}`);
@@ -54,6 +69,7 @@ export default defineConfig(
     ignores: TESTS,
     languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname } },
     rules: {
+      'no-restricted-syntax': ['error', ...SWALLOWED_ERRORS],
       eqeqeq: ['error', 'smart'],
       '@typescript-eslint/await-thenable': 'error',
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
@@ -68,6 +84,13 @@ export default defineConfig(
   boundary('packages/words/**', ['core'], NO_NODE, NO_REACT),
   boundary('packages/contract/**', ['core', 'words'], NO_NODE, NO_REACT),
   boundary('packages/client/**', ['core', 'words', 'contract'], NO_NODE, NO_REACT),
+  boundary(
+    'packages/client/src/storage/**',
+    ['core', 'words', 'contract'],
+    NO_NODE,
+    NO_REACT,
+    NO_API_SCHEMAS,
+  ),
   boundary('packages/sim/**', ['core', 'words', 'contract', 'client'], NO_REACT),
   boundary('apps/server/src/**', ['core', 'words', 'contract']),
   boundary('apps/server/src/demo/**', ['core', 'words', 'contract', 'sim']),

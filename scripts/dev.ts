@@ -1,5 +1,6 @@
 import { spawn } from 'node:child_process';
 import { watch } from 'node:fs';
+import pLimit from 'p-limit';
 import { ensureWebApp, WEB_SOURCES } from './web-build/ensure-web-app';
 
 const SETTLE_MS = 200;
@@ -12,11 +13,11 @@ const server = spawn('tsx', ['watch', '--clear-screen=false', 'apps/server/src/c
 });
 server.on('exit', (code) => process.exit(code ?? 0));
 
-let lastBuild = Promise.resolve();
+const inTurn = pLimit(1);
 let timer: NodeJS.Timeout | undefined;
 for (const source of WEB_SOURCES) {
   watch(source, { recursive: true }, () => {
     clearTimeout(timer);
-    timer = setTimeout(() => (lastBuild = lastBuild.then(build).catch(console.error)), SETTLE_MS);
+    timer = setTimeout(() => inTurn(build).catch(console.error), SETTLE_MS);
   });
 }

@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { cp, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { basename, join, relative, resolve } from 'node:path';
 import { promisify } from 'node:util';
@@ -68,7 +69,8 @@ async function precompress(file: string): Promise<void> {
 export async function ensureWebApp({ reloadsOnChange = false } = {}): Promise<void> {
   const sources = WEB_SOURCES.flatMap(filesUnder).filter((file) => !file.includes('.test.'));
   const buildId = hashFiles(sources) + (reloadsOnChange ? '-dev' : '');
-  if ((await readFile(join(DIST_DIR, BUILD_ID_FILE), 'utf8').catch(() => null)) === buildId) return;
+  const idFile = join(DIST_DIR, BUILD_ID_FILE);
+  if (existsSync(idFile) && (await readFile(idFile, 'utf8')) === buildId) return;
 
   console.error('Building the web app…');
   // Built aside, so that a running server keeps serving the old one and a failed build leaves it whole.

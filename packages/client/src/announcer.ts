@@ -10,7 +10,7 @@ export class Announcer {
   readonly state = createStore(() => ({ areTurnsMuted: false }));
   private readonly startTimes = new Set<{ at: number }>();
 
-  constructor(private readonly ports: Pick<Ports, 'speak' | 'clock'>) {}
+  constructor(private readonly ports: Pick<Ports, 'speak' | 'clock' | 'log'>) {}
 
   get isSpeaking(): boolean {
     return [...this.startTimes].some(({ at }) => this.ports.clock.now() - at < LONGEST_SPEECH_MS);
@@ -30,6 +30,7 @@ export class Announcer {
         text.replace(/@(\w+)/g, (_, handle: string) => handle.replace(/_/g, ' ')),
         kind,
       )
-      .then(finish, finish);
+      .finally(finish)
+      .catch(this.ports.log.failure('speak'));
   }
 }

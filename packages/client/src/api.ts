@@ -1,5 +1,5 @@
 import { API_PREFIX, type Contract, contract, ErrorBody } from '@convoy/contract';
-import { currentReader } from '@convoy/words';
+import { currentReader, t } from '@convoy/words';
 import { createORPCClient, ORPCError } from '@orpc/client';
 import type { ContractRouterClient } from '@orpc/contract';
 import { OpenAPILink } from '@orpc/openapi-client/fetch';
@@ -25,7 +25,7 @@ export interface ApiOptions {
 export function toApiError(status: number, body: unknown): ApiError {
   const { code, message, fields } = ErrorBody.safeParse(body).data ?? {
     code: 'SERVER_ERROR',
-    message: 'The server is not answering properly. Try again in a moment.',
+    message: t('The server is not answering properly. Try again in a moment.'),
   };
   return new ORPCError(code, { status, message, data: fields });
 }

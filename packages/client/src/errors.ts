@@ -1,10 +1,11 @@
 import type { ErrorBody } from '@convoy/contract';
+import { t } from '@convoy/words';
 import { ORPCError } from '@orpc/client';
 
 /** The request got no answer, so it may or may not have taken effect. */
 export class UnreachableError extends Error {
   constructor(cause: unknown) {
-    super('Can’t reach the server. Check your connection.', { cause });
+    super(t('Can’t reach the server. Check your connection.'), { cause });
   }
 }
 
@@ -33,5 +34,5 @@ export function isRefused(error: unknown): boolean {
 
 /** A sentence to show a person. */
 export function describeError(error: unknown): string {
-  return error instanceof Error && error.message ? error.message : 'Something went wrong. Try again.';
+  return error instanceof Error && error.message ? error.message : t('Something went wrong. Try again.');
 }

@@ -1,3 +1,4 @@
+import { t } from '@convoy/words';
 import { z } from 'zod';
 import { createApi } from './api';
 import { isTemporary } from './errors';
@@ -8,7 +9,7 @@ export const ServerAddress = z
   .string()
   .trim()
   .transform((text) => (text.includes('://') ? text : `https://${text}`))
-  .pipe(z.url({ protocol: /^https?$/, error: 'Enter an address like convoy.example.org' }))
+  .pipe(z.url({ protocol: /^https?$/, error: () => t('Enter an address like convoy.example.org') }))
   .transform((url) => new URL(url).origin);
 
 /** Rejects unless one of our servers answers at the address. */
@@ -17,5 +18,5 @@ export async function checkServer(serverUrl: string, fetch: Ports['fetch']): Pro
   const reply = await api.postal.countries().catch((error: unknown) => {
     if (isTemporary(error)) throw error;
   });
-  if (!reply?.items) throw new Error('That address is not a Car Convoy Social server.');
+  if (!reply?.items) throw new Error(t('That address is not a Car Convoy Social server.'));
 }

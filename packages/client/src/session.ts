@@ -116,6 +116,7 @@ export class Session {
       try {
         await this.apiFor(credentials).auth.signOut();
       } catch (error) {
+        this.ports.log.note('end the session', error);
         if (isTemporary(error)) continue;
       }
       await this.save({

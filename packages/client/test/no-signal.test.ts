@@ -1,6 +1,6 @@
 import { HOUR_MS, MINUTE_MS, RouteLine } from '@convoy/core';
-import { ISLAND_PLACES } from '@convoy/sim';
-import { expect, test } from 'vitest';
+import { ISLAND_PLACES, SimulatedPhone } from '@convoy/sim';
+import { expect, onTestFinished, test } from 'vitest';
 import { lobbyOf, NEW_CONVOY } from '../../../apps/server/test/convoys';
 import { planOf } from '../../../apps/server/test/plans';
 import { useIslandServer } from '../../../apps/server/test/regions';
@@ -140,4 +140,22 @@ test('signing out leaves no course, convoy or trip on the phone', async () => {
   await car.driveAlong(line, 0, 120);
   await car.driver.session.signOut();
   await expect.poll(() => [...car.phone.storage.values.keys()].filter((key) => key !== 'log')).toEqual([]);
+});
+
+test('a second tab that gets no fixes costs the first none of its recording', async () => {
+  const { id, cars, line } = await meetingPoint(0);
+  const [car] = cars;
+  const { storage, secureStorage } = car.phone;
+  const tab = Object.assign(new SimulatedPhone(server.url), { storage, secureStorage });
+  onTestFinished(() => tab.kill());
+  tab.network.setOnline(false);
+  const hidden = await tab.launch();
+  await car.user.api.convoys.start({ id });
+  await expect.poll(() => car.phone.location.isTracking).toBe(true);
+  await car.driveAlong(line, 0, 1200);
+  tab.network.setOnline(true);
+  await expect.poll(() => hidden.drive.state.getState().phase).toBe('convoy');
+  await hidden.drive.settle();
+  await car.relaunch();
+  expect(car.driver.recorder.state.getState().distanceM).toEqual(about(1200));
 });

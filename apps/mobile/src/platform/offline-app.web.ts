@@ -1,8 +1,9 @@
 // The browser offers to install only once, and soon after the page loads.
 import './install';
+import { log } from './log';
 
 /** Installs the service worker that lets the web app open with no network. */
 export function keepAppForOffline(): void {
   // Browsers refuse one on plain HTTP and on a self-signed certificate; the app then just needs a network to open.
-  navigator.serviceWorker?.register('/service-worker.js').catch(() => {});
+  navigator.serviceWorker?.register('/service-worker.js').catch(log.failure('keep the app for offline'));
 }

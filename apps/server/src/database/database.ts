@@ -50,7 +50,7 @@ export class Database {
       },
     );
     // A broken connection is also reported to whichever query meets it; unheard, it would end the process.
-    connections.on('error', () => {});
+    connections.on('error', (err) => log.debug({ err }, 'idle database connection lost'));
     connections.on('connect', (client) =>
       client.on('error', (err) => log.warn({ err }, 'database connection lost')),
     );
@@ -86,7 +86,7 @@ export class Database {
       await client
         .query('rollback')
         .catch(this.fail)
-        .catch(() => {});
+        .catch((err: unknown) => this.log.warn({ err }, 'rollback failed'));
       throw error;
     } finally {
       transaction.isOpen = false;

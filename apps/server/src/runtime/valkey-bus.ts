@@ -13,7 +13,10 @@ export class ValkeyBus extends MemoryBus {
   private readonly sender: Valkey;
   private readonly receiver: Valkey;
 
-  private constructor(url: string, log: Log) {
+  private constructor(
+    url: string,
+    private readonly log: Log,
+  ) {
     super();
     // Nothing is queued or sent again: a late position is worthless, and all else is read afresh after a gap.
     const options = {
@@ -34,7 +37,7 @@ export class ValkeyBus extends MemoryBus {
       });
       client.on('ready', () => {
         isReported = false;
-        this.recover().catch(() => {});
+        this.recover().catch(this.noteFailure);
       });
     }
     this.receiver.on('messageBuffer', (channel: Buffer, data: Buffer) => {
@@ -54,28 +57,31 @@ export class ValkeyBus extends MemoryBus {
   }
 
   override publish(topic: string, message: Buffer): void {
-    this.sender.publish(PREFIX + topic, Buffer.concat([this.nodeId, message])).catch(() => {});
+    this.sender.publish(PREFIX + topic, Buffer.concat([this.nodeId, message])).catch(this.noteFailure);
     super.publish(topic, message);
   }
 
   override subscribe(topic: string, listener: BusListener): () => void {
-    if (!this.listeners.has(topic)) this.receiver.subscribe(PREFIX + topic).catch(() => {});
+    if (!this.listeners.has(topic)) this.receiver.subscribe(PREFIX + topic).catch(this.noteFailure);
     return super.subscribe(topic, listener);
   }
 
   override unsubscribe(topic: string, listener: BusListener): void {
     super.unsubscribe(topic, listener);
-    if (!this.listeners.has(topic)) this.receiver.unsubscribe(PREFIX + topic).catch(() => {});
+    if (!this.listeners.has(topic)) this.receiver.unsubscribe(PREFIX + topic).catch(this.noteFailure);
   }
 
   override async settled(): Promise<void> {
-    await this.receiver.ping().catch(() => {});
+    await this.receiver.ping().catch(this.noteFailure);
   }
 
   async close(): Promise<void> {
-    await this.sender.ping().catch(() => {});
+    await this.sender.ping().catch(this.noteFailure);
     for (const client of [this.sender, this.receiver]) client.disconnect();
   }
+
+  /** A lost connection is warned of once, and then fails every command until `recover` makes up for them. */
+  private readonly noteFailure = (err: unknown): void => this.log.debug({ err }, 'Valkey command failed');
 
   private async recover(): Promise<void> {
     if (this.sender.status !== 'ready' || this.receiver.status !== 'ready') return;

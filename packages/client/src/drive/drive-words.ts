@@ -1,35 +1,36 @@
 import type { ConvoyEnding, LocationAccess, SharingStatus } from '@convoy/core';
+import { t } from '@convoy/words';
 
 /** `goesOn` is for a car whose guidance outlasts End. */
 export function describeEnding(ending: ConvoyEnding, goesOn = false): string {
   switch (ending) {
     case 'ended':
       return goesOn
-        ? 'The convoy has ended. Directions go on while the app is open.'
-        : 'The convoy has ended.';
+        ? t('The convoy has ended. Directions go on while the app is open.')
+        : t('The convoy has ended.');
     case 'expired':
-      return 'The convoy has ended, 12 hours after its start.';
+      return t('The convoy has ended, 12 hours after its start.');
     case 'left':
-      return 'You have left the convoy.';
+      return t('You have left the convoy.');
     case 'removed':
-      return 'You were removed from the convoy.';
+      return t('You were removed from the convoy.');
   }
 }
 
 export function describeTakeover(): string {
-  return 'Another of your devices has taken over this drive.';
+  return t('Another of your devices has taken over this drive.');
 }
 
 export function describeSoloRefusal(status: SharingStatus): string {
-  if (status === 'no-convoy') return 'Sign in to record a drive.';
+  if (status === 'no-convoy') return t('Sign in to record a drive.');
   return status === 'passenger'
-    ? 'You are riding in a convoy as a passenger. Leave it to record a drive.'
-    : 'You are driving in a convoy, which already records this drive.';
+    ? t('You are riding in a convoy as a passenger. Leave it to record a drive.')
+    : t('You are driving in a convoy, which already records this drive.');
 }
 
 export function describeNoLocation(access: LocationAccess): string {
-  if (access === 'off') return 'Location is switched off on this phone. Turn it on to record a drive.';
+  if (access === 'off') return t('Location is switched off on this phone. Turn it on to record a drive.');
   return access === 'approximate'
-    ? 'Your location is only approximate. Turn on precise location in your settings to record a drive.'
-    : 'Recording needs your location. Allow it in your settings.';
+    ? t('Your location is only approximate. Turn on precise location in your settings to record a drive.')
+    : t('Recording needs your location. Allow it in your settings.');
 }

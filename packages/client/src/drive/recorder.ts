@@ -174,7 +174,10 @@ export class Recorder {
 
   private async storeLists(): Promise<void> {
     for (const [userId, list] of this.lists) {
-      const recordings = this.tapes.flatMap((tape) => (tape.userId === userId ? tape.recording : []));
+      // A second browser tab is in the convoy too, but hidden it gets no fixes, and must not displace the first's.
+      const recordings = this.tapes.flatMap((tape) =>
+        tape.userId === userId && tape.fixes.length > 0 ? tape.recording : [],
+      );
       await list.keep(recordings.length > 0 ? recordings : null);
     }
   }

@@ -7,6 +7,7 @@ import {
   VOICE_REPLACED_CODE,
 } from '@convoy/contract';
 import { Adpcm, JitterBuffer, MINUTE_MS, SECOND_MS, VOICE_FRAME_MS } from '@convoy/core';
+import pLimit from 'p-limit';
 import { shallow } from 'zustand/shallow';
 import { createStore } from 'zustand/vanilla';
 import type { Announcer } from '../announcer';
@@ -48,7 +49,7 @@ const OFF: VoiceState = {
 };
 
 interface Dependencies {
-  ports: Pick<Ports, 'audio' | 'clock' | 'openSocket'>;
+  ports: Pick<Ports, 'audio' | 'clock' | 'openSocket' | 'log'>;
   session: Session;
   announcer: Announcer;
 }
@@ -65,7 +66,7 @@ export class Voice {
   private pressedAt = 0;
   private playedAt = -Infinity;
   private microphone: 'closed' | 'push-to-talk' | 'hands-free' = 'closed';
-  private microphoneCalls: Promise<void> = Promise.resolve();
+  private readonly inTurn = pLimit(1);
   private cancelRetry: Unsubscribe | null = null;
   private cancelSpeakingCheck: Unsubscribe | null = null;
   private readonly buffers = new Map<number, JitterBuffer>();
@@ -112,7 +113,7 @@ export class Voice {
 
   private set(changes: Partial<VoiceState>): void {
     this.state.setState(changes);
-    this.microphoneCalls = this.microphoneCalls.then(() => this.settleMicrophone());
+    void this.inTurn(() => this.settleMicrophone());
   }
 
   /** An output takes a moment to start, so it is opened before anyone speaks. */
@@ -123,13 +124,14 @@ export class Voice {
   }
 
   private async settleMicrophone(): Promise<void> {
-    const { audio } = this.deps.ports;
+    const { audio, log } = this.deps.ports;
     const { status, isMuted, isPressed, isMusicMode } = this.state.getState();
     const isHandsFree = !isMuted && !isMusicMode;
     const wanted =
       status === 'off' ? 'closed' : isHandsFree ? 'hands-free' : isPressed ? 'push-to-talk' : 'closed';
     if (wanted === this.microphone) return;
-    if (this.microphone !== 'closed') await audio.closeMicrophone().catch(() => {});
+    if (this.microphone !== 'closed')
+      await audio.closeMicrophone().catch(log.failure('close the microphone'));
     this.microphone = wanted;
     if (wanted === 'closed') return;
     const transmitter = new Transmitter();
@@ -140,7 +142,10 @@ export class Voice {
         isHandsFree,
         onStopped,
       })
-      .catch(() => onStopped('failed'));
+      .catch((error: unknown) => {
+        log.note('open the microphone', error);
+        onStopped('failed');
+      });
   }
 
   private transmit(transmitter: Transmitter, samples: Float32Array, rateHz: number): void {

@@ -174,8 +174,9 @@ function takeConvoy(before: DriveState, event: ConvoyEvent, now: number): DriveS
   const isReadyElsewhere = isActive && convoy.isReady && !readiedIds.includes(convoy.id) && !old.mayBeSeen;
   const wasHeldElsewhere = old.isHeldElsewhere && !isTap;
   const own = isTap && before.own?.kind === 'alone' ? null : before.own;
+  const lastConvoy = before.lastConvoy?.id === convoy.id ? null : before.lastConvoy;
   return withMembership(
-    { ...before, own, readiedIds, membership: old },
+    { ...before, own, readiedIds, lastConvoy, membership: old },
     {
       name: convoy.name,
       stage: convoy.stage,

@@ -7,7 +7,7 @@ import { log } from '@/platform/log';
 import { attempt, Row } from '@/ui';
 
 async function shareLog(): Promise<void> {
-  const heading = `Car Convoy Social ${Constants.expoConfig?.version} on ${Platform.OS}`;
+  const heading = [Constants.expoConfig?.name, Constants.expoConfig?.version, Platform.OS].join(' ');
   await saveDocument('car-convoy-social-log.txt', 'text/plain', `${heading}\n${await log.toText()}`);
 }
 

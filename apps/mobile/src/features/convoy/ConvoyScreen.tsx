@@ -1,4 +1,5 @@
 import type { ChannelState } from '@convoy/client';
+import { t } from '@convoy/words';
 import { useQuery } from '@tanstack/react-query';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
@@ -43,21 +44,21 @@ export function ConvoyScreen(): ReactNode {
     return <ConvoySummary id={id} known={convoy} wasRemoved={closed === 'removed'} />;
   if (closed && !invites.isLoading) {
     return (
-      <Screen title={convoy?.name ?? 'Convoy'}>
+      <Screen title={convoy?.name ?? t('Convoy')}>
         <EmptyState
           icon="account-off-outline"
-          title="Not allowed"
-          message="You are not in this convoy, and your location is not being shared with it."
-          actions={[{ label: 'Done', onPress: goBack }]}
+          title={t('Not allowed')}
+          message={t('You are not in this convoy, and your location is not being shared with it.')}
+          actions={[{ label: t('Done'), onPress: goBack }]}
         />
       </Screen>
     );
   }
-  // The app was opened again with no signal.
-  if (!convoy && ending) return <ConvoySummary id={id} known={null} wasRemoved={ending === 'removed'} />;
+  // With no signal, only the phone knows: it was opened again since, or the 12 hours ran out.
+  if (ending) return <ConvoySummary id={id} known={convoy} wasRemoved={ending === 'removed'} />;
   if (!convoy || closed) {
     return (
-      <Screen title="Convoy">
+      <Screen title={t('Convoy')}>
         <ConnectionNotice />
         <Loading />
       </Screen>

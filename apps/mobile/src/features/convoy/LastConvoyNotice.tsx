@@ -1,4 +1,5 @@
 import { describeEnding } from '@convoy/client';
+import { t } from '@convoy/words';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
@@ -14,7 +15,7 @@ export function LastConvoyNotice(): ReactNode {
         icon="flag-checkered"
         title={lastConvoy.name}
         message={describeEnding(lastConvoy.ending, phase === 'alone')}
-        action={{ label: 'Summary', onPress: () => router.navigate(`/convoys/${lastConvoy.id}`) }}
+        action={{ label: t('Summary'), onPress: () => router.navigate(`/convoys/${lastConvoy.id}`) }}
       />
     )
   );

@@ -1,3 +1,4 @@
+import { ownWishesIn } from '@convoy/client';
 import { type Convoy, type ConvoyMember, isAboard } from '@convoy/contract';
 import { formatDistance } from '@convoy/core';
 import { type ReactNode, useState } from 'react';
@@ -30,6 +31,10 @@ function MemberRow({
     );
   });
   const isSpeaking = useStore(driver.voice.state, ({ speakingUserIds }) => speakingUserIds.includes(userId));
+  // One's own Ready shows at once, with or without a signal.
+  const isReady = useStore(driver.convoy.unsent, ({ actions }) =>
+    userId === driver.session.user?.id ? ownWishesIn(convoy, userId, actions).isReady : member.isReady,
+  );
   const words = [
     roleWordOf(convoy, member),
     isSpeaking && 'Speaking',
@@ -46,10 +51,7 @@ function MemberRow({
       trailing={
         <>
           {convoy.state === 'lobby' && userId !== convoy.leaderId && (
-            <Tag
-              label={member.isReady ? 'Ready' : 'Not ready yet'}
-              color={member.isReady ? 'secondary' : undefined}
-            />
+            <Tag label={isReady ? 'Ready' : 'Not ready yet'} color={isReady ? 'secondary' : undefined} />
           )}
           {onManage && (
             <IconButton icon="dots-horizontal" label={`Manage @${person.handle}`} onPress={onManage} />

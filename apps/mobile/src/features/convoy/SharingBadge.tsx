@@ -59,18 +59,18 @@ export function Badge({
 export function WatchLinkControls({ convoyId }: { convoyId: string | null }): ReactNode {
   const hasLink = useStore(driver.watchLink.state, ({ link }) => link !== null);
   return (
-    <Section title="Watch link">
+    <Section title={t('Watch link')}>
       <Row
         icon="link-variant"
-        title={hasLink ? 'Share the watch link again' : 'Make a watch link'}
-        subtitle="Anyone who has it sees you alone and your arrival time, until this drive ends."
+        title={hasLink ? t('Share the watch link again') : t('Make a watch link')}
+        subtitle={t('Anyone who has it sees you alone and your arrival time, until this drive ends.')}
         onPress={() => attempt(shareWatchLink(convoyId))}
       />
       {hasLink && (
         <Row
           icon="link-variant-off"
           color="error"
-          title="Revoke the watch link"
+          title={t('Revoke the watch link')}
           trailing={null}
           onPress={() => attempt(driver.watchLink.revoke())}
         />
@@ -87,9 +87,15 @@ function AudienceList({ convoy, members }: { convoy: Convoy; members: Person[] }
   return (
     <>
       <Text>
-        {members.length > 0 ? `In the convoy: ${listHandles(members)}.` : 'Nobody else is in the convoy yet.'}
+        {members.length > 0
+          ? t('In the convoy: {people}.', { people: listHandles(members) })
+          : t('Nobody else is in the convoy yet.')}
       </Text>
-      {watchers.length > 0 && <Text>{`In ${convoy.clubName}: ${listHandles(watchers)}.`}</Text>}
+      {watchers.length > 0 && (
+        <Text>
+          {t('In {club}: {people}.', { club: convoy.clubName ?? '', people: listHandles(watchers) })}
+        </Text>
+      )}
       {isError && convoy.clubName && (
         <Text>
           {t('Couldn’t check whether anyone else in {club} can see you.', { club: convoy.clubName })}
@@ -114,50 +120,59 @@ export function SharingBadge({ convoy, isBrief }: { convoy: Convoy; isBrief?: bo
   const audience = [
     members[0]
       ? `@${members[0].handle}${members.length > 1 ? ` +${members.length - 1}` : ''}`
-      : 'no member yet',
-    convoy.watcherCount > 0 && `${convoy.watcherCount} in the club`,
-    hasLink && 'your watch link',
+      : t('no member yet'),
+    convoy.watcherCount > 0 && t('{watcherCount} in the club', { watcherCount: convoy.watcherCount }),
+    hasLink && t('your watch link'),
   ]
     .filter(Boolean)
     .join(', ');
+  const seenBy =
+    access === 'foreground' && !isBrief
+      ? t('Seen by {audience}, while the app is open', { audience })
+      : t('Seen by {audience}', { audience });
   const hasSetOff = convoyId === convoy.id && status === 'set-off';
   const describeNotSharing = (): string => {
     if (convoyId === convoy.id && membership?.mayBeSeen)
-      return isPaused ? 'Paused. This phone has stopped sending.' : 'This phone has stopped sending.';
+      return isPaused ? t('Paused. This phone has stopped sending.') : t('This phone has stopped sending.');
     if (convoy.members.some(({ userId, isVisible }) => userId === user.id && isVisible))
       return convoy.drive === 'other-device'
-        ? 'Seen from your other device.'
-        : 'This phone has stopped sending.';
-    return isPaused ? 'Paused. Nobody sees you.' : hasSetOff ? 'Nobody sees you yet.' : 'Nobody sees you.';
+        ? t('Seen from your other device.')
+        : t('This phone has stopped sending.');
+    return isPaused
+      ? t('Paused. Nobody sees you.')
+      : hasSetOff
+        ? t('Nobody sees you yet.')
+        : t('Nobody sees you.');
   };
   const leave = (): void => attempt(driver.convoy.leave(convoy.id));
   return (
     <Badge
       isSeen={isSharing}
-      words={
-        isSharing
-          ? `Seen by ${audience}${access === 'foreground' && !isBrief ? ', while the app is open' : ''}`
-          : describeNotSharing()
-      }
+      words={isSharing ? seenBy : describeNotSharing()}
       onPress={isSharing ? () => setOpen(true) : undefined}
     >
       {(isSharing || isPaused || hasSetOff) && (
         <IconButton
           icon={isPaused ? 'play' : 'pause'}
-          label={isPaused ? 'Resume' : 'Pause'}
+          label={isPaused ? t('Resume') : t('Pause')}
           onPress={() => attempt(driver.convoy.setPaused(convoy.id, !isPaused))}
         />
       )}
       <Button
         kind="quiet"
-        label={convoy.role === 'watcher' ? 'Close' : 'Leave'}
+        label={convoy.role === 'watcher' ? t('Close') : t('Leave')}
         style={styles.action}
         onPress={convoy.role === 'watcher' ? goBack : leave}
       />
       {convoy.role === 'leader' && !isBrief && (
-        <Button kind="quiet" label="End" style={styles.action} onPress={() => attempt(askToEnd(convoy))} />
+        <Button
+          kind="quiet"
+          label={t('End|verb')}
+          style={styles.action}
+          onPress={() => attempt(askToEnd(convoy))}
+        />
       )}
-      <Sheet title="Who can see you" isOpen={isOpen} onClose={() => setOpen(false)}>
+      <Sheet title={t('Who can see you')} isOpen={isOpen} onClose={() => setOpen(false)}>
         <AudienceList {...{ convoy, members }} />
       </Sheet>
     </Badge>

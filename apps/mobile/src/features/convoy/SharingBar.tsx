@@ -1,3 +1,4 @@
+import { t } from '@convoy/words';
 import { router, usePathname } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -35,14 +36,14 @@ export function SharingBar(): ReactNode {
           <IconButton
             icon="navigation"
             color="onPrimary"
-            label={isSolo ? 'Back to the drive' : 'Back to the convoy'}
+            label={isSolo ? t('Back to the drive') : t('Back to the convoy')}
             style={{ backgroundColor: colors.primary }}
             onPress={() => router.navigate(path)}
           />
         ) : (
           <IconButton
             icon="close"
-            label={phase === 'alone' ? 'Stop the directions' : 'Dismiss'}
+            label={phase === 'alone' ? t('Stop the directions') : t('Dismiss')}
             onPress={() => attempt(driver.drive.dismissLastConvoy())}
           />
         )}

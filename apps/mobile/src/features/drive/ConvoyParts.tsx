@@ -1,6 +1,7 @@
 import type { FinishedDrive } from '@convoy/client';
 import type { Drive } from '@convoy/contract';
 import { formatDistance } from '@convoy/core';
+import { t } from '@convoy/words';
 import { useQueries, useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { Fragment, type ReactNode } from 'react';
@@ -43,11 +44,16 @@ export function ConvoyParts({ saved, unsent, isEmpty }: Parts): ReactNode {
   const units = useUnits();
   const count = saved.length + unsent.length;
   const totalM = [...saved, ...unsent].reduce((sum, { distanceM }) => sum + distanceM, 0);
-  if (isEmpty) return <Notice message="No drive of yours was recorded in this convoy." />;
+  if (isEmpty) return <Notice message={t('No drive of yours was recorded in this convoy.')} />;
   return (
     <>
       {count > 1 && (
-        <Text variant="titleMedium">{`You drove ${formatDistance(totalM, units)}, in ${count} parts.`}</Text>
+        <Text variant="titleMedium">
+          {t('You drove {distance}, in {count, plural, one {# part} other {# parts}}.', {
+            distance: formatDistance(totalM, units),
+            count,
+          })}
+        </Text>
       )}
       {saved.map((drive, index) => (
         <Fragment key={drive.id}>
@@ -55,7 +61,7 @@ export function ConvoyParts({ saved, unsent, isEmpty }: Parts): ReactNode {
             <Section>
               <Row
                 icon="steering"
-                title={`Part ${index + 1}`}
+                title={t('Part {number}', { number: index + 1 })}
                 subtitle={startOf(drive)}
                 onPress={() => router.push(`/drives/${drive.id}`)}
               />

@@ -24,8 +24,8 @@ export function StorageNotice(): ReactNode {
   return isFull ? (
     <Notice
       tone="error"
-      title="This phone’s storage is full"
-      message="Keep the app open, or the rest of this drive will be lost."
+      title={t('This phone’s storage is full')}
+      message={t('Keep the app open, or the rest of this drive will be lost.')}
     />
   ) : null;
 }
@@ -45,14 +45,14 @@ export function SoloBadge(): ReactNode {
   const { link, isRevoking } = useStore(driver.watchLink.state);
   const isForegroundOnly = useStore(driver.drive.state, ({ access }) => access === 'foreground');
   const audience = link
-    ? 'Seen by your watch link.'
+    ? t('Seen by your watch link.')
     : isRevoking
-      ? 'This phone has stopped sending.'
-      : 'Nobody sees you.';
-  const words = `${audience} ${isForegroundOnly ? 'Recording while the app is open.' : 'Recording.'}`;
+      ? t('This phone has stopped sending.')
+      : t('Nobody sees you.');
+  const words = `${audience} ${isForegroundOnly ? t('Recording while the app is open.') : t('Recording.')}`;
   return (
     <Badge isSeen={link !== null} words={words} onPress={() => setOpen(true)}>
-      <Sheet title="Who can see you" isOpen={isOpen} onClose={() => setOpen(false)}>
+      <Sheet title={t('Who can see you')} isOpen={isOpen} onClose={() => setOpen(false)}>
         <WatchLinkControls convoyId={null} />
       </Sheet>
     </Badge>
@@ -71,23 +71,29 @@ function SoloView(): ReactNode {
       {isForegroundOnly && CAN_TRACK_IN_BACKGROUND && (
         <Notice
           tone="warning"
-          message="Recording works only while the app is open."
-          action={{ label: 'Change', onPress: () => attempt(askForSoloBackground()) }}
+          message={t('Recording works only while the app is open.')}
+          action={{ label: t('Change'), onPress: () => attempt(askForSoloBackground()) }}
         />
       )}
     </>
   );
   const tools = (
     <>
-      <MapButton icon="magnify" label="Search" onPress={() => setSearching(true)} />
-      <MapButton icon="chevron-down" label="Hide the map" onPress={() => router.dismissTo('/drive')} />
+      <MapButton icon="magnify" label={t('Search')} onPress={() => setSearching(true)} />
+      <MapButton icon="chevron-down" label={t('Hide the map')} onPress={() => router.dismissTo('/drive')} />
     </>
   );
   return (
     <DriveLayout channel={null} badge={<SoloBadge />} {...{ course, notices, tools }}>
       <View style={styles.stack}>
         <LiveFigures />
-        <Button isLarge kind="danger" icon="stop" label="Stop" onPress={() => attempt(stopDrive())} />
+        <Button
+          isLarge
+          kind="danger"
+          icon="stop"
+          label={t('Stop|verb')}
+          onPress={() => attempt(stopDrive())}
+        />
       </View>
       {isSearching && <CarSearch onClose={() => setSearching(false)} />}
     </DriveLayout>
@@ -122,36 +128,39 @@ export function RecordScreen(): ReactNode {
   const nextLevel = levelForXp(xp) + 1;
   return (
     <Screen
-      title="Drive solo"
+      title={t('Drive solo')}
       footer={
         <Button
           isLarge
           icon="record-circle-outline"
-          label="Start recording"
+          label={t('Start recording')}
           isBusy={start.isPending}
           onPress={() => start.mutate()}
         />
       }
     >
       {start.error && <Notice tone="error" message={describeError(start.error)} />}
-      <Text muted>Just drive, or add a destination for directions.</Text>
+      <Text muted>{t('Just drive, or add a destination for directions.')}</Text>
       <CourseField value={draft} onType={setTyped} onChange={setDraft} />
       <Section>
         {course && <OfflineRow owner={SOLO_MAP} {...{ course, spare }} />}
         <Row
           icon="chevron-double-up"
-          title={`${formatDistance(distanceForXp(xpForLevel(nextLevel) - xp), units)} to level ${nextLevel}`}
-          subtitle="Distance earns XP. Speed never does."
+          title={t('{distance} to level {nextLevel}', {
+            distance: formatDistance(distanceForXp(xpForLevel(nextLevel) - xp), units),
+            nextLevel,
+          })}
+          subtitle={t('Distance earns XP. Speed never does.')}
         />
         <Row
           icon="eye-off-outline"
-          title="Private"
-          subtitle="Nobody sees where you are, unless you make a watch link."
+          title={t('Private')}
+          subtitle={t('Nobody sees where you are, unless you make a watch link.')}
         />
         <Row
           icon="signal-off"
-          title="Needs no signal"
-          subtitle="The drive is kept on this phone until it can be sent."
+          title={t('Needs no signal')}
+          subtitle={t('The drive is kept on this phone until it can be sent.')}
         />
       </Section>
     </Screen>

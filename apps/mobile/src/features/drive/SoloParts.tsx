@@ -1,4 +1,5 @@
 import { formatStopwatch, isPrecise, measureDistance, measureSpeed, SECOND_MS } from '@convoy/core';
+import { t } from '@convoy/words';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -17,12 +18,19 @@ function useIsGpsLost(): boolean {
 export function GpsNotice(): ReactNode {
   const isLost = useIsGpsLost();
   const { access, failing } = useStore(driver.drive.state);
-  if (access === 'off') return <Notice tone="error" title="Not recording" message="Turn Location on." />;
+  if (access === 'off')
+    return <Notice tone="error" title={t('Not recording')} message={t('Turn Location on.')} />;
   if (!isPrecise(access))
-    return <Notice tone="error" title="Not recording" message="Allow precise location in your settings." />;
+    return (
+      <Notice
+        tone="error"
+        title={t('Not recording')}
+        message={t('Allow precise location in your settings.')}
+      />
+    );
   if (failing.includes('gps'))
-    return <Notice tone="error" title="Not recording" message="The GPS did not start." />;
-  return isLost ? <Notice tone="warning" icon="crosshairs-off" title="Waiting for GPS" /> : null;
+    return <Notice tone="error" title={t('Not recording')} message={t('The GPS did not start.')} />;
+  return isLost ? <Notice tone="warning" icon="crosshairs-off" title={t('Waiting for GPS')} /> : null;
 }
 
 /** A lone car is led to each stop until it is on its plan, unless its driver says otherwise. */
@@ -30,8 +38,10 @@ export function SkipNotice(): ReactNode {
   const name = useStore(driver.guidance.state, ({ nextStop }) =>
     nextStop?.isSkippable ? nextStop.name : null,
   );
-  const action = { label: 'Skip', onPress: () => driver.guidance.skipStop() };
-  return name === null ? null : <Notice icon="map-marker" title={`Next stop: ${name}`} action={action} />;
+  const action = { label: t('Skip'), onPress: () => driver.guidance.skipStop() };
+  return name === null ? null : (
+    <Notice icon="map-marker" title={t('Next stop: {name}', { name })} action={action} />
+  );
 }
 
 export function LiveFigures(): ReactNode {
@@ -45,8 +55,8 @@ export function LiveFigures(): ReactNode {
   return (
     <>
       <View style={styles.figures}>
-        <Stat label="Distance" variant="displayMedium" {...measureDistance(lengthM, units)} />
-        <Stat label="Time" variant="displayMedium" value={time} />
+        <Stat label={t('Distance')} variant="displayMedium" {...measureDistance(lengthM, units)} />
+        <Stat label={t('Time')} variant="displayMedium" value={time} />
         {!hasCourse && <Stat label={speed.unit} variant="displayMedium" value={isLost ? '–' : speed.value} />}
       </View>
       {hasCourse && <Readings />}

@@ -1,4 +1,5 @@
 import type { Convoy } from '@convoy/contract';
+import { t } from '@convoy/words';
 import { useQuery } from '@tanstack/react-query';
 import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
@@ -30,12 +31,17 @@ function Actions({ driveId, isJustOver }: { driveId: string | undefined; isJustO
   return (
     <View style={layout.wrap}>
       {isJustOver && (
-        <Button kind="secondary" label="Done" style={styles.action} onPress={() => router.dismissTo('/')} />
+        <Button
+          kind="secondary"
+          label={t('Done')}
+          style={styles.action}
+          onPress={() => router.dismissTo('/')}
+        />
       )}
       {driveId && (
         <Button
           icon="share-outline"
-          label="Post this drive"
+          label={t('Post this drive')}
           style={styles.action}
           onPress={() => router.push({ pathname: '/posts/new', params: { driveId } })}
         />
@@ -57,7 +63,7 @@ export function DriveScreen(): ReactNode {
   const drive = query.data;
   return (
     <Screen
-      title="Summary"
+      title={t('Summary')}
       actions={drive && <DriveMenu drive={drive} onDeleted={goBack} />}
       query={query}
       footer={(finished ?? drive) && <Actions driveId={drive?.id} isJustOver={finished !== null} />}
@@ -77,7 +83,7 @@ export function DriveScreen(): ReactNode {
         <Section>
           <Row
             icon="account-group-outline"
-            title="Members and chat"
+            title={t('Members and chat')}
             onPress={() => router.push(`/convoys/${drive.convoyId}`)}
           />
         </Section>
@@ -97,13 +103,13 @@ function PrivateGuidance(): ReactNode {
       <TurnCard />
       <Notice
         icon="eye-off-outline"
-        message="Your guidance goes on. Nobody sees you."
-        action={{ label: 'Stop', onPress: () => attempt(driver.drive.stop()) }}
+        message={t('Your guidance goes on. Nobody sees you.')}
+        action={{ label: t('Stop|verb'), onPress: () => attempt(driver.drive.stop()) }}
       />
       <Button
         kind="secondary"
         icon="navigation"
-        label="Carry on as a solo drive"
+        label={t('Carry on as a solo drive')}
         onPress={() => attempt(carryOn())}
       />
     </>
@@ -136,33 +142,37 @@ export function ConvoySummary({
   useEffect(() => (isOffered ? () => attempt(driver.drive.dismissLastConvoy()) : undefined), [isOffered]);
   const hasEnded = convoy?.state === 'ended' || last?.ending === 'ended' || last?.ending === 'expired';
   const ending = wasRemoved
-    ? 'You were removed from this convoy. Your location is no longer shared.'
+    ? t('You were removed from this convoy. Your location is no longer shared.')
     : hasEnded
-      ? 'The convoy has ended. Your location is no longer shared.'
+      ? t('The convoy has ended. Your location is no longer shared.')
       : isLeaveUnsent
-        ? 'You have left. This phone has stopped sending, and tells the convoy when it has a signal.'
-        : 'You have left. Your location is no longer shared.';
+        ? t('You have left. This phone has stopped sending, and tells the convoy when it has a signal.')
+        : t('You have left. Your location is no longer shared.');
   return (
     <Screen
-      title="Summary"
+      title={t('Summary')}
       actions={only && <DriveMenu drive={only} onDeleted={goBack} />}
       footer={<Actions driveId={only?.id} isJustOver />}
     >
       {isGuided && isFocused && <PrivateGuidance />}
       <View>
         <Text variant="headlineLarge">
-          {(known ?? convoy ?? last)?.name ?? parts.saved[0]?.convoyName ?? 'Convoy'}
+          {(known ?? convoy ?? last)?.name ?? parts.saved[0]?.convoyName ?? t('Convoy')}
         </Text>
         <Text muted>{ending}</Text>
       </View>
       <ConvoyParts {...parts} />
       {convoy && convoy.role !== 'watcher' && (
         <Section>
-          <Row icon="message-outline" title="Convoy chat" onPress={() => router.push(`/threads/${id}`)} />
+          <Row
+            icon="message-outline"
+            title={t('Convoy chat')}
+            onPress={() => router.push(`/threads/${id}`)}
+          />
         </Section>
       )}
       {convoy && (
-        <Section title="Members">
+        <Section title={t('Members')}>
           {convoy.members
             .filter(({ status }) => status !== 'removed' && status !== 'waiting')
             .map((member) => (
@@ -172,7 +182,7 @@ export function ConvoySummary({
                 subtitle={
                   [
                     roleWordOf(convoy, member),
-                    member.status === 'left' && 'Left',
+                    member.status === 'left' && t('Left'),
                     member.car && carName(member.car),
                   ]
                     .filter(Boolean)

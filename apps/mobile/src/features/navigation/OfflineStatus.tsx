@@ -1,5 +1,6 @@
 import { type Course, courseKeyOf } from '@convoy/client';
 import type { Convoy } from '@convoy/contract';
+import { t } from '@convoy/words';
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
@@ -38,31 +39,33 @@ export function OfflineRow({
   const route = course?.plan?.route ?? course?.spare;
   const step = route ? map : spare;
   const notReady = (subtitle: string, onPress?: () => void): ReactNode => (
-    <Row icon="cloud-alert" title="Not ready offline" {...{ subtitle, onPress }} />
+    <Row icon="cloud-alert" title={t('Not ready offline')} {...{ subtitle, onPress }} />
   );
   if (route && (map.data ?? !mappedRouteOf(course))) {
     const subtitle =
       route.kind === 'road'
-        ? 'Route, turns and map are on this phone.'
-        : 'The line is on this phone. There is no road data here, so it has no turns.';
-    return <Row icon="cloud-check-outline" color="secondary" title="Ready offline" subtitle={subtitle} />;
+        ? t('Route, turns and map are on this phone.')
+        : t('The line is on this phone. There is no road data here, so it has no turns.');
+    return (
+      <Row icon="cloud-check-outline" color="secondary" title={t('Ready offline')} subtitle={subtitle} />
+    );
   }
   if (step.error && !step.isFetching)
     return notReady(
       route
-        ? 'The map could not be downloaded. Tap to try again.'
-        : 'The route could not be downloaded. Tap to try again.',
+        ? t('The map could not be downloaded. Tap to try again.')
+        : t('The route could not be downloaded. Tap to try again.'),
       () => void step.refetch(),
     );
-  if (isOffline && !step.isFetching) return notReady('It downloads when there is a signal.');
+  if (isOffline && !step.isFetching) return notReady(t('It downloads when there is a signal.'));
   if (!route && spare.isSuccess && !spare.isFetching)
-    return notReady('Your route starts where you are. Tap to use your location.', () =>
+    return notReady(t('Your route starts where you are. Tap to use your location.'), () =>
       attempt(driver.drive.requestLocation('foreground').then(() => spare.refetch())),
     );
   return (
     <Row
       icon="cloud-download-outline"
-      title="Downloading the route"
+      title={t('Downloading the route')}
       subtitle={`${Math.floor(100 * fraction)}%`}
     />
   );
@@ -74,7 +77,7 @@ export function OfflineStatus({ convoy }: { convoy: Convoy }): ReactNode {
   const isUnstored = useStore(driver.convoy.kept, (state) => state.isUnstored);
   const spare = useSpareRoute(key, course && (() => driver.convoy.fetchSpare(convoy).then(() => true)));
   return isUnstored ? (
-    <Row icon="cloud-alert" title="Not ready offline" subtitle="This phone’s storage is full." />
+    <Row icon="cloud-alert" title={t('Not ready offline')} subtitle={t('This phone’s storage is full.')} />
   ) : (
     <OfflineRow owner={convoy.id} {...{ course, spare }} />
   );

@@ -15,7 +15,7 @@ const MAILS_PER_ADDRESS: Limit = { name: 'mails-per-address', max: 1000, windowM
 const WRONG_GUESSES_PER_ADDRESS: Limit = { name: 'guesses-per-address', max: 300, windowMs: 15 * MINUTE_MS };
 const WRONG_PASSWORDS_PER_EMAIL: Limit = { name: 'passwords-per-email', max: 10, windowMs: 15 * MINUTE_MS };
 
-interface Dependencies extends Pick<Infrastructure, 'database' | 'clock' | 'mailer' | 'throttle'> {
+interface Dependencies extends Pick<Infrastructure, 'database' | 'clock' | 'mailer' | 'throttle' | 'log'> {
   accounts: Accounts;
   sessions: Sessions;
   codes: OneTimeCodes;
@@ -32,8 +32,9 @@ export class Auth {
     await throttle.spend([MAILS_PER_ADDRESS, address]);
     const user = await accounts.create(email, await hash(password));
     // Sign-up works at once, even with mail down: the mailer logs a failure, and a new code can be asked for.
-    const code = await codes.issue(email).catch(() => null);
-    code?.mail().catch(() => {});
+    const note = (err: unknown): undefined => void this.deps.log.info({ err }, 'sign-up code not sent');
+    const code = await codes.issue(email).catch(note);
+    code?.mail().catch(note);
     return sessions.begin(user.id);
   }
 
@@ -133,7 +134,7 @@ export class Auth {
           { handle: user.handle },
         ),
       })
-      .catch(() => {});
+      .catch((err: unknown) => this.deps.log.info({ err }, 'old address not told'));
   }
 
   private async requirePassword({ userId }: Caller, password: string, address: string): Promise<UserRow> {

@@ -15,9 +15,11 @@ async function load(source: string): Promise<Uint8Array> {
   const country = CountryCode.safeParse(source).data;
   if (!country) throw new OperatorError(`${source} is neither a file nor a two-letter country code.`);
   const url = `${DOWNLOADS_URL}/${country}.zip`;
-  const response = await fetch(url).catch(() => null);
-  if (!response?.ok)
-    throw new OperatorError(`Could not download ${url}. Fetch it yourself and pass the file.`);
+  const fail = (reason: string): never => {
+    throw new OperatorError(`Could not download ${url} (${reason}). Fetch it yourself and pass the file.`);
+  };
+  const response = await fetch(url).catch((error: Error) => fail(String(error.cause ?? error.message)));
+  if (!response.ok) fail(`HTTP ${response.status}`);
   return new Uint8Array(await response.arrayBuffer());
 }
 

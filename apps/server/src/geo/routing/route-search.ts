@@ -92,7 +92,7 @@ export class RouteSearch {
     if (!isFromStop || doublingBackS(best) <= worthS) return best;
     // A stop in a dead-end valley: the way on would lead to the head of the valley only to turn there.
     const turned = this.ask({ ...request, from: { ...request.from, heading: null } }, {});
-    return (await turned.catch(() => []))[0] ?? best;
+    return (await turned.catch(() => this.giveUp()))?.[0] ?? best;
   }
 
   private async ask(request: RouteRequest, constraints: Constraints): Promise<Route[]> {
@@ -108,14 +108,18 @@ export class RouteSearch {
     return forward.length > 0 || constraints.blocked ? forward : legs;
   }
 
-  /** There is a route already, so a failure, such as a server's rate limit, only ends the search for a better one. */
   private async askAgain(request: RouteRequest, detour: Detour = {}): Promise<Route | null> {
     try {
       const [leg] = performance.now() < this.giveUpAt ? await this.ask(request, detour) : [];
       return leg && !opposes(endsOf(leg)[1], request.to) ? leg : null;
     } catch {
-      this.giveUpAt = 0;
-      return null;
+      return this.giveUp();
     }
+  }
+
+  /** There is a route already, so a failure, such as a server's rate limit, only ends the search for a better one. */
+  private giveUp(): null {
+    this.giveUpAt = 0;
+    return null;
   }
 }

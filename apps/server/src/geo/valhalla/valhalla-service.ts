@@ -16,7 +16,9 @@ export function embeddedValhalla(graphDir: string): ValhallaService {
   return (action, request, signal) =>
     inTurn(() => {
       signal.throwIfAborted();
-      return (action === 'route' ? actor.route(request) : actor.traceRoute(request)).catch(() => null);
+      return (action === 'route' ? actor.route(request) : actor.traceRoute(request)).catch(
+        (error: Error & { httpCode?: number }) => (error.httpCode === 400 ? null : Promise.reject(error)),
+      );
     });
 }
 

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { Conversation } from '@convoy/client';
 import { expect, test, vi } from 'vitest';
-import { taggedPhoto } from '../../../test/media';
-import { clubOf, signUpAll } from '../../../test/social';
-import { useTestServer } from '../../../test/test-server';
+import { taggedPhoto } from '../../../apps/server/test/media';
+import { clubOf, signUpAll } from '../../../apps/server/test/social';
+import { useTestServer } from '../../../apps/server/test/test-server';
 
 const server = useTestServer();
 const queued = (post, files = []) => ({
