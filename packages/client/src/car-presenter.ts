@@ -12,7 +12,7 @@ import {
 } from '@convoy/core';
 import { createStore } from 'zustand/vanilla';
 import { orderOf } from './convoy/markers';
-import type { Bulletin } from './convoy/run-day';
+import type { Notice } from './convoy/notice-queue';
 import { describeEnding } from './drive/drive-words';
 import type { Driver } from './driver';
 import type { Course } from './navigation/course';
@@ -41,7 +41,7 @@ export interface CarState {
   units: Units;
   /** Who is ahead and behind, in a few words. */
   formation: string;
-  bulletin: Bulletin | null;
+  bulletin: Notice | null;
   /** False while the driver has put a convoy's guidance aside. */
   isGuiding: boolean;
   /** What only the phone's own screen can put right. */
@@ -232,7 +232,7 @@ export class CarPresenter {
       turns: line?.route.kind === 'road' && !isOffRoute ? turns : [],
       units: driver.session.user?.units ?? 'km',
       formation: parts.filter(Boolean).join(' · '),
-      bulletin: driver.runDay.state.getState().bulletin,
+      bulletin: driver.runDay.state.getState().notices[0] ?? null,
       farewell: lastConvoy && describeEnding(lastConvoy.ending, phase === 'alone'),
       problem:
         driver.session.state.getState().isRestored && !driver.session.user

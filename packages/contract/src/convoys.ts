@@ -1,4 +1,5 @@
 import { VISITS } from '@convoy/core';
+import { t } from '@convoy/words';
 import { z } from 'zod';
 import { Person, Visibility } from './account';
 import {
@@ -35,6 +36,7 @@ export const ALERT_KINDS = ['fuel', 'police', 'pull-over', 'regroup', 'hazard', 
 export type AlertKind = (typeof ALERT_KINDS)[number];
 export const STOP_KINDS = ['regroup', 'fuel'] as const satisfies AlertKind[];
 export type StopKind = (typeof STOP_KINDS)[number];
+/** As the convoy's thread stores them. */
 export const ALERT_WORDS: Record<AlertKind, string> = {
   fuel: 'Fuel stop',
   police: 'Police ahead',
@@ -43,6 +45,17 @@ export const ALERT_WORDS: Record<AlertKind, string> = {
   hazard: 'Hazard ahead',
   breakdown: 'Broken down',
 };
+
+export function alertName(kind: AlertKind): string {
+  return {
+    fuel: () => t('Fuel stop'),
+    police: () => t('Police ahead'),
+    'pull-over': () => t('Pull over'),
+    regroup: () => t('Regroup'),
+    hazard: () => t('Hazard ahead'),
+    breakdown: () => t('Broken down'),
+  }[kind]();
+}
 
 export function isAboard(status: MemberStatus): boolean {
   return status === 'joined' || status === 'sharing';

@@ -30,7 +30,7 @@ export const ClientFrame = z.discriminatedUnion('type', [
   z.object({ type: z.literal('subscribe'), channel }),
   z.object({ type: z.literal('unsubscribe'), channel }),
   /** The quick way to send an alert. It gets no answer, so the same alert also goes by HTTP, and counts once. */
-  z.object({ type: z.literal('alert'), channel, alert: NewAlert }),
+  z.object({ type: z.literal('alert'), channel, alert: NewAlert, sentAt: z.number().optional() }),
   z.object({ type: z.literal('heard'), channel, alertId: Id }),
 ]);
 export type ClientFrame = z.output<typeof ClientFrame>;

@@ -29,6 +29,8 @@ export * from './hidden-zones';
 export * from './convoy/advice';
 export * from './convoy/formation';
 export * from './convoy/hazards';
+export * from './convoy/outlook';
+export * from './convoy/shared-road';
 export * from './convoy/road-order';
 export * from './convoy/roll-call';
 export { SPLIT_S } from './convoy/splits';

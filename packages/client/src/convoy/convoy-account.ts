@@ -19,7 +19,7 @@ interface Dependencies {
 export function endingOf({ convoy, closed }: ChannelState): ConvoyEnding | null {
   if (closed === 'removed' || closed === 'not-allowed') return 'removed';
   if (closed === 'left' || convoy?.role === 'left') return 'left';
-  return convoy?.state === 'ended' ? 'ended' : null;
+  return closed === 'ended' || convoy?.state === 'ended' ? 'ended' : null;
 }
 
 /** All that one signed-in account knows of its convoys on this phone, so that none of it reaches the next. */

@@ -42,6 +42,8 @@ export class ConvoyChannel {
   /** By user id, one for each member aboard. Select one, and only that car's changes redraw it. */
   readonly markers = this.cars.byUser;
   readonly group = this.cars.group;
+  /** What gaps between cars are measured along. */
+  readonly road = this.cars.road;
   /** On the server's clock. */
   slotPhaseMs = 0;
 
@@ -79,9 +81,9 @@ export class ConvoyChannel {
   /** Takes a snapshot from the socket, from the reply to an action or from storage. */
   apply(convoy: Convoy): void {
     if (this.state.getState().closed || convoy.revision < (this.convoy?.revision ?? 0)) return;
-    const visibleIds = convoy.members.filter((member) => member.isVisible).map((member) => member.userId);
+    const visibleIds = new Set(convoy.members.filter((member) => member.isVisible).map((member) => member.userId));
     for (const userId of this.cars.positions.keys()) {
-      if (userId !== this.ownUserId && !visibleIds.includes(userId)) this.cars.positions.delete(userId);
+      if (userId !== this.ownUserId && !visibleIds.has(userId)) this.cars.positions.delete(userId);
     }
     this.state.setState({ convoy });
     this.updateMarkers();
@@ -94,6 +96,11 @@ export class ConvoyChannel {
     else this.cars.positions.delete(this.ownUserId ?? '');
     this.ownUserId = own?.userId ?? null;
     this.updateMarkers();
+  }
+
+  /** Tells an alert's sender that this phone has spoken it. */
+  confirmHeard(alertId: string): void {
+    this.socket.send({ type: 'heard', channel: this.name, alertId });
   }
 
   close(reason: ClosedReason): void {

@@ -1,100 +1,101 @@
-import type { Convoy, NamedPoint } from '@convoy/contract';
+import type { Convoy, Person } from '@convoy/contract';
 import {
   type Advice,
-  Attendance,
   type Checkpoint,
-  describeAdvice,
+  type Concern,
   FormationWatch,
+  outlookOf,
   type RollCall,
-  RouteLine,
+  type RouteLine,
 } from '@convoy/core';
-import { type Course, courseKeyOf, destinationOf } from '../navigation/course';
-import type { Guidance } from '../navigation/guidance';
 import { type Marker, orderOf, runningCarsOf } from './markers';
+import { carsOf, type News, peopleIn } from './news';
 
-export interface News {
-  kind: Advice['kind'] | 'alert' | 'all-here' | 'roster' | 'request';
-  text: string;
+/** The exceptions that the leader's and the sweep's screens lead with. All is well with no concern and no gap. */
+export interface RunOutlook {
+  /** The gravest first, and then the furthest behind. */
+  concerns: (Concern & { person: Person })[];
+  gap: { ahead: Person; behindCount: number; gapS: number } | null;
+  /** Its marker says how far behind the leader it is. Null when the convoy has no sweep. */
+  sweep: { person: Person; marker: Marker } | null;
 }
 
-export function handleIn(convoy: Convoy, userId: string | null): string {
-  return `@${convoy.members.find((member) => member.userId === userId)?.person.handle}`;
+export interface Surroundings {
+  convoy: Convoy;
+  markers: Record<string, Marker>;
+  checkpoints: Checkpoint[];
+  rollCall: RollCall | null;
+  sharedLine: RouteLine | null;
+  ownLine: RouteLine | null;
 }
 
-/** Reads one convoy's positions for one member: who is at the stop, and for the leader and sweep, what has gone wrong. */
+/** Reads one convoy's positions for its leader or its sweep: what has just gone wrong, and how things stand. */
 export class Lookout {
   private readonly formation = new FormationWatch();
-  private readonly attendance = new Attendance();
-  private readonly completed = new WeakSet<Checkpoint>();
-  private readonly calledStops: Checkpoint[] = [];
-  private planned: { key: string; line: RouteLine | null; checkpoints: Checkpoint[] } | null = null;
+  /** Stops that were seen with a car missing. One that was full from the first has been told before a restart. */
+  private readonly awaitedIds = new Set<string>();
+  private readonly completedIds = new Set<string>();
 
-  constructor(
-    private readonly deps: { courseOf: (convoy: Convoy) => Course | null; guidance: Guidance },
-    private readonly userId: string,
-  ) {}
+  constructor(private readonly userId: string) {}
 
-  /** A place where the leader has told everyone to stop. */
-  addStop(stop: NamedPoint): void {
-    this.calledStops.push({ ...stop, remainingM: null });
-  }
-
-  observe(
-    convoy: Convoy,
-    markers: Record<string, Marker>,
-    now: number,
-  ): { rollCall: RollCall | null; news: News[] } {
-    const { userId } = this;
-    const { leaderId, sweepId } = convoy;
-    const planned = this.plannedFor(convoy);
-    const checkpoints = [...(planned?.checkpoints ?? []), ...this.calledStops];
-    const cars = Object.entries(markers).map(([id, { position }]) => ({ userId: id, position }));
-    const { line: ownLine, position: ownPosition } = this.deps.guidance.state.getState();
-    // A passenger has no place of their own, and goes by the leader's car or the foremost.
-    const caller =
-      markers[userId]?.position ??
-      ownPosition ??
-      markers[leaderId ?? '']?.position ??
-      orderOf(markers)[0]?.position;
-    const rollCall = this.attendance.call(checkpoints, cars, caller ?? null, now);
-    if (userId !== leaderId && userId !== sweepId) return { rollCall, news: [] };
-
+  observe(surroundings: Surroundings, now: number): { news: News[]; outlook: RunOutlook } {
+    const { convoy, markers, checkpoints, sharedLine, ownLine } = surroundings;
     // Only a phone that is navigating knows the way to a stop outside the plan.
-    const knowsWay = ownLine !== null || this.calledStops.length === 0;
+    const knowsWay = ownLine !== null || !convoy.calledStop;
     const way = {
-      lines: knowsWay ? [planned?.line, ownLine].flatMap((line) => line ?? []) : [],
+      lines: knowsWay ? [sharedLine, ownLine].flatMap((line) => line ?? []) : [],
       stops: checkpoints,
-      destination: destinationOf(convoy),
-      leaderId,
+      destination: { lat: convoy.destLat, lon: convoy.destLon },
+      leaderId: convoy.leaderId,
     };
-    const news = this.formation.observe(runningCarsOf(markers), way, now).flatMap((advice): News[] => {
-      const text = describeAdvice(advice, userId, (id) => (id === userId ? 'you' : handleIn(convoy, id)));
-      return text ? [{ kind: advice.kind, text }] : [];
-    });
-    if (rollCall?.missing.length === 0 && cars.length > 1 && !this.completed.has(rollCall.checkpoint)) {
-      this.completed.add(rollCall.checkpoint);
-      news.push({
-        kind: 'all-here',
-        text: `${cars.length === 2 ? 'Both' : `All ${cars.length}`} cars are here.`,
-      });
-    }
-    return { rollCall, news };
+    const advice = this.formation.observe(runningCarsOf(markers), way, now);
+    return {
+      news: [...advice.flatMap((each) => this.toNews(each, convoy)), ...this.completion(surroundings)],
+      outlook: this.outlook(surroundings),
+    };
   }
 
-  /** Null while this phone has yet to fetch the convoy's present plan. */
-  private plannedFor(convoy: Convoy): Lookout['planned'] {
-    const [key, course] = [courseKeyOf(convoy), this.deps.courseOf(convoy)];
-    if (!course) return null;
-    if (this.planned?.key === key) return this.planned;
-    const { plan, destination } = course;
-    const line = plan && new RouteLine(plan.route);
-    const stops =
-      line?.stopsM.map((stopM, index) => ({
-        ...line.at(stopM),
-        name: plan?.stops[index]?.name ?? '',
-        remainingM: line.lengthM - stopM,
-      })) ?? [];
-    const finish = { ...destination, ...line?.at(line.lengthM), remainingM: 0 };
-    return (this.planned = { key, line, checkpoints: [...stops, finish] });
+  private toNews(advice: Advice, convoy: Convoy): News[] {
+    const others = (userIds: string[]): Person[] => peopleIn(convoy, userIds.filter((id) => id !== this.userId));
+    if (advice.kind === 'split') {
+      const { aheadId, behindIds, gapS } = advice;
+      const isListenerBehind = behindIds.includes(this.userId);
+      return [{ kind: 'split', ahead: others([aheadId])[0] ?? null, behindCount: behindIds.length, gapS, isListenerBehind }];
+    }
+    if (advice.kind === 'regrouped') {
+      const apart = carsOf(convoy).filter(({ userId, status }) => status === 'sharing' && !advice.togetherIds.includes(userId));
+      return [{ kind: 'regrouped', apart: apart.map(({ person }) => person) }];
+    }
+    const people = others(advice.userIds);
+    return people.length > 0 ? [{ kind: advice.kind, people }] : [];
+  }
+
+  private completion({ convoy, checkpoints, rollCall }: Surroundings): News[] {
+    const cars = carsOf(convoy);
+    for (const { id } of checkpoints) if (cars.some(({ visits }) => visits[id] !== 'here')) this.awaitedIds.add(id);
+    if (!rollCall || rollCall.missing.length > 0 || rollCall.hereCount < 2) return [];
+    const { id } = rollCall.checkpoint;
+    if (!this.awaitedIds.has(id) || this.completedIds.has(id)) return [];
+    this.completedIds.add(id);
+    return [{ kind: 'all-here', count: rollCall.hereCount, unheard: peopleIn(convoy, rollCall.unheardIds.filter((each) => each !== this.userId)) }];
+  }
+
+  private outlook({ convoy, markers, rollCall }: Surroundings): RunOutlook {
+    const members = new Map(convoy.members.map((member) => [member.userId, member]));
+    const isHere = (userId: string): boolean => members.get(userId)?.visits[rollCall?.checkpoint.id ?? ''] === 'here';
+    const { concerns, gap } = outlookOf({
+      cars: markers,
+      order: orderOf(markers),
+      viewerId: this.userId,
+      isAtStop: (userId) => isHere(userId) && markers[userId]?.state !== 'lagging',
+      isOffRoute: (userId) => this.formation.isOffRoute(userId),
+    });
+    const [ahead, sweep] = [gap?.aheadId, convoy.sweepId].map((id) => members.get(id ?? '')?.person);
+    const marker = markers[convoy.sweepId ?? ''];
+    return {
+      concerns: concerns.flatMap((concern) => peopleIn(convoy, [concern.userId]).map((person) => ({ ...concern, person }))),
+      gap: gap && ahead ? { ahead, behindCount: gap.behindCount, gapS: gap.gapS } : null,
+      sweep: sweep && marker ? { person: sweep, marker } : null,
+    };
   }
 }

@@ -1,18 +1,20 @@
-import { type Convoy, isAboard } from '@convoy/contract';
+import type { Convoy } from '@convoy/contract';
 import {
   arrivalTimeOf,
   type CarPosition,
   hasArrived,
   lastCarOf,
+  type LatLon,
   paceCarOf,
   type PlacedCar,
   roadOrder,
   type RunningCar,
+  SharedRoad,
   type Standing,
   standingOf,
 } from '@convoy/core';
 import { createStore } from 'zustand/vanilla';
-import { shallow } from 'zustand/vanilla/shallow';
+import { carsOf } from './news';
 
 /** Gaps are rounded, so that the leader's every move does not redraw everyone else. */
 const GAP_STEP_M = 100;
@@ -21,6 +23,8 @@ const GAP_STEP_S = 30;
 export interface Marker extends Standing {
   /** Its `ts` is on this phone's clock. Null while not sharing. */
   position: CarPosition | null;
+  /** The same with the distance and time left along the shared road, which is what cars are compared by. */
+  aligned: CarPosition | null;
 }
 
 export interface Group {
@@ -34,50 +38,69 @@ export interface Group {
 const roundTo = (step: number, value: number | null): number | null =>
   value === null ? null : Math.round(value / step) * step;
 
+const isSameMarker = (a: Marker, b: Marker): boolean =>
+  a.position === b.position && a.aligned?.remainingM === b.aligned?.remainingM && a.state === b.state && a.isOld === b.isOld && a.behindM === b.behindM && a.behindS === b.behindS;
+
 /** Everyone's last position and what follows from them. A marker keeps its identity until it changes. */
 export class Markers {
   readonly byUser = createStore<Record<string, Marker>>(() => ({}));
   readonly group = createStore<Group>(() => ({ arrivalAt: null, lastUserId: null, outUserIds: [] }));
   readonly positions = new Map<string, CarPosition>();
+  readonly road = new SharedRoad();
+  private count = 0;
 
+  /** It runs for every fix and every frame, over every car, so it compares field by field. */
   update(convoy: Convoy | null, now: number): void {
-    const members = convoy?.members.filter((member) => isAboard(member.status) && !member.isPassenger) ?? [];
     const destination = { lat: convoy?.destLat ?? 0, lon: convoy?.destLon ?? 0 };
-    const cars = [...this.positions.values()];
-    const paceCar = paceCarOf(this.positions.get(convoy?.leaderId ?? '') ?? null, cars, now);
+    const alignedById = this.road.align(this.positions);
+    const paceCar = paceCarOf(alignedById.get(convoy?.leaderId ?? '') ?? null, [...alignedById.values()], now);
 
     const previous = this.byUser.getState();
     const markers: Record<string, Marker> = {};
-    for (const { userId } of members) {
+    const members = convoy && convoy.role !== 'waiting' ? carsOf(convoy) : [];
+    let hasChanged = members.length !== this.count;
+    this.count = members.length;
+    for (const { userId, isVisible } of members) {
       const position = this.positions.get(userId) ?? null;
-      const { state, behindM, behindS } = standingOf(position, paceCar, destination, now);
-      const marker = {
+      const aligned = alignedById.get(userId) ?? null;
+      const { state, isOld, behindM, behindS } = standingOf(aligned, paceCar, destination, now);
+      const marker: Marker = {
         position,
-        state,
+        aligned,
+        // A restart of the server forgets the last position of a car that has no signal.
+        state: isVisible && !position ? 'signal-lost' : state,
+        isOld,
         behindM: roundTo(GAP_STEP_M, behindM),
         behindS: roundTo(GAP_STEP_S, behindS),
       };
       const old = previous[userId];
-      markers[userId] = old && shallow(old, marker) ? old : marker;
+      const isSame = old !== undefined && isSameMarker(old, marker);
+      markers[userId] = isSame ? old : marker;
+      hasChanged ||= !isSame;
     }
-    if (!shallow(previous, markers)) this.byUser.setState(markers, true);
+    if (hasChanged) this.byUser.setState(markers, true);
+    this.updateGroup(destination);
+  }
 
-    const lastCar = lastCarOf(cars, destination);
-    const out = [...this.positions].filter(([, car]) => !hasArrived(car, destination));
-    const outUserIds = out.map(([userId]) => userId);
-    const oldGroup = this.group.getState();
-    const group = {
-      arrivalAt: lastCar && arrivalTimeOf(lastCar),
-      lastUserId: out.find(([, car]) => car === lastCar)?.[0] ?? null,
-      outUserIds: shallow(oldGroup.outUserIds, outUserIds) ? oldGroup.outUserIds : outUserIds,
-    };
-    if (!shallow(oldGroup, group)) this.group.setState(group);
+  private updateGroup(destination: LatLon): void {
+    const lastCar = lastCarOf([...this.positions.values()], destination);
+    const arrivalAt = lastCar && arrivalTimeOf(lastCar);
+    const outUserIds: string[] = [];
+    let lastUserId: string | null = null;
+    this.positions.forEach((car, userId) => {
+      if (car === lastCar) lastUserId = userId;
+      if (!hasArrived(car, destination)) outUserIds.push(userId);
+    });
+    const old = this.group.getState();
+    const areSameOut = outUserIds.length === old.outUserIds.length && outUserIds.every((userId, index) => userId === old.outUserIds[index]);
+    if (!areSameOut || arrivalAt !== old.arrivalAt || lastUserId !== old.lastUserId)
+      this.group.setState({ arrivalAt, lastUserId, outUserIds: areSameOut ? old.outUserIds : outUserIds }, true);
   }
 }
 
 export function runningCarsOf(markers: Record<string, Marker>): RunningCar[] {
-  return Object.entries(markers).flatMap(([userId, { position }]) =>
-    position ? [{ userId, position }] : [],
+  return Object.entries(markers).flatMap(([userId, { aligned }]) =>
+    aligned ? [{ userId, position: aligned }] : [],
   );
 }
 

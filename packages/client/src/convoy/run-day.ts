@@ -1,31 +1,28 @@
-import {
-  type Alert,
-  ALERT_WORDS,
-  type AlertKind,
-  type Convoy,
-  type ConvoyMember,
-  isAboard,
-} from '@convoy/contract';
+import { type Alert, type CalledStop, type Convoy, STOP_KINDS, type Visits } from '@convoy/contract';
 import {
   distanceM,
   hazardWarningM,
   type LatLon,
   MINUTE_MS,
   type RollCall,
+  RouteLine,
   SECOND_MS,
-  speakDistance,
 } from '@convoy/core';
-import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import type { Announcer } from '../announcer';
 import type { LiveSocket } from '../live/live-socket';
-import type { Course } from '../navigation/course';
+import { type Course, courseKeyOf } from '../navigation/course';
 import type { Guidance } from '../navigation/guidance';
 import type { Ports, Unsubscribe } from '../ports';
 import type { Session } from '../session';
-import { StoredValue } from '../stored-value';
 import type { ConvoyChannel } from './convoy-channel';
-import { Lookout, type News } from './lookout';
+import { HeardAlerts } from './heard-alerts';
+import { Lookout, type RunOutlook } from './lookout';
+import { orderOf } from './markers';
+import { HAZARD_KINDS, type HazardKind, type News } from './news';
+import { describeNews } from './news-words';
+import { advanceQueue, enqueue, type Notice, urgencyOf } from './notice-queue';
+import { type HeldPlan, RollKeeper } from './roll-keeper';
 import { rosterNews } from './roster-news';
 
 const LATE_ALERT_MS = 2 * MINUTE_MS;
@@ -33,27 +30,27 @@ const HAZARD_LASTS_MS = 30 * MINUTE_MS;
 /** A broken-down car that is later heard this far away is no longer in the road. */
 const DRIVEN_OFF_M = 1000;
 const OBSERVE_EVERY_MS = SECOND_MS;
-const HAZARD_KINDS: AlertKind[] = ['hazard', 'police', 'breakdown'];
-const MAX_REMEMBERED_ALERTS = 50;
+/** Time for an answer to a roll call to come back in the convoy's state, before it is sent again. */
+const ANSWER_AGAIN_AFTER_MS = 5 * SECOND_MS;
 
-export interface Bulletin extends News {
-  at: number;
-}
+export type Hazard = Alert & { kind: HazardKind; place: LatLon };
 
 export interface RunDayState {
-  /** The latest thing that this driver was told. */
-  bulletin: Bulletin | null;
-  hazards: (Alert & { place: LatLon })[];
+  /** What this driver has lately been told. The first is the one to show, and the rest wait their turn. */
+  notices: Notice[];
+  hazards: Hazard[];
   /** This driver's latest alert, and who has heard it. */
   receipt: { alert: Alert; heardByIds: string[] } | null;
-  /** Of the stop or finish where this driver is. */
+  /** Of the stop or finish where this driver is, or else of the called stop. Null with no signal. */
   rollCall: RollCall | null;
+  /** For the leader and the sweep. Null with no signal, when nothing is known of the others. */
+  outlook: RunOutlook | null;
 }
 
-const QUIET: RunDayState = { bulletin: null, hazards: [], receipt: null, rollCall: null };
+const QUIET: RunDayState = { notices: [], hazards: [], receipt: null, rollCall: null, outlook: null };
 
 interface Dependencies {
-  ports: Pick<Ports, 'clock' | 'storage'>;
+  ports: Pick<Ports, 'clock' | 'storage' | 'log'>;
   session: Session;
   live: LiveSocket;
   courseOf: (convoy: Convoy) => Course | null;
@@ -61,30 +58,34 @@ interface Dependencies {
   announcer: Announcer;
 }
 
-export function carsOf(convoy: Convoy): ConvoyMember[] {
-  return convoy.members.filter(({ status, isPassenger }) => isAboard(status) && !isPassenger);
+/** What is kept for as long as this phone is in one convoy. */
+interface Run {
+  channel: ConvoyChannel;
+  userId: string;
+  rolls: RollKeeper;
+  lookout: Lookout;
+  held: (HeldPlan & { key: string }) | null;
+  warnedIds: Set<string>;
+  answeredAt: number;
 }
 
-/** What a driver is told during a run: alerts, hazards as they come up, and for the leader and sweep, splits. */
+/** What a driver is told during a run: alerts, stops, hazards as they come up, and for the leader and sweep, splits. */
 export class RunDay {
   readonly state = createStore<RunDayState>(() => QUIET);
-  private readonly warnedIds = new Set<string>();
-  /** The server repeats recent alerts on each connect, and one heard before a kill must not be spoken again. */
-  private readonly storedHeardIds;
-  private heardIds: Promise<string[]>;
+  private readonly heard: HeardAlerts;
+  private toldCount = 0;
 
   constructor(private readonly deps: Dependencies) {
-    this.storedHeardIds = new StoredValue(deps.ports.storage, 'heard-alerts', z.array(z.string()));
-    this.heardIds = this.storedHeardIds.read().then(
-      (ids) => ids ?? [],
-      () => [],
-    );
+    this.heard = new HeardAlerts(deps.ports);
   }
 
   attach(channel: ConvoyChannel): Unsubscribe {
     const { live, guidance, ports, session } = this.deps;
-    const ownId = session.user?.id ?? '';
-    const lookout = new Lookout(this.deps, ownId);
+    const userId = session.user?.id ?? '';
+    const run: Run = {
+      ...{ channel, userId, rolls: new RollKeeper(userId), lookout: new Lookout(userId) },
+      ...{ held: null, warnedIds: new Set(), answeredAt: -Infinity },
+    };
     let observedAt = -Infinity;
     let cancelTimer: Unsubscribe | null = null;
     // Timers stall in the background, so each new position also prompts a look.
@@ -92,100 +93,163 @@ export class RunDay {
       cancelTimer?.();
       cancelTimer = ports.clock.after(2 * OBSERVE_EVERY_MS, observe);
       observedAt = ports.clock.now();
-      this.observe(channel, lookout);
+      this.observe(run);
     };
     const stops = [
       () => cancelTimer?.(),
-      channel.state.subscribe(({ alerts, convoy }, before) => {
-        for (const alert of alerts)
-          if (!before.alerts.includes(alert)) this.takeAlert(channel, lookout, alert);
-        if (convoy && before.convoy)
-          for (const news of rosterNews(before.convoy, convoy, ownId)) this.tell(news);
+      channel.state.subscribe(({ alerts, convoy, isLive }, before) => {
+        for (const alert of alerts) if (!before.alerts.includes(alert)) this.takeAlert(run, alert);
+        if (convoy && convoy !== before.convoy) this.takeConvoy(run, before.convoy, convoy);
+        if (convoy !== before.convoy || (before.isLive && !isLive)) observe();
       }),
-      live.on('heard', ({ alertId, userId }) => {
-        const { receipt } = this.state.getState();
-        if (receipt?.alert.id === alertId)
-          this.state.setState({
-            receipt: { ...receipt, heardByIds: [...new Set([...receipt.heardByIds, userId])] },
-          });
-      }),
-      guidance.state.subscribe(() => this.warnOfHazards()),
-      channel.markers.subscribe(
-        () => Math.abs(ports.clock.now() - observedAt) >= OBSERVE_EVERY_MS && observe(),
-      ),
+      live.on('heard', (frame) => this.takeReceipt(frame.alertId, frame.userId)),
+      guidance.state.subscribe(() => this.warnOfHazards(run)),
+      channel.markers.subscribe(() => Math.abs(ports.clock.now() - observedAt) >= OBSERVE_EVERY_MS && observe()),
     ];
-    for (const alert of channel.state.getState().alerts) this.takeAlert(channel, lookout, alert);
+    const { alerts, convoy } = channel.state.getState();
+    for (const alert of alerts) this.takeAlert(run, alert);
+    if (convoy) this.takeConvoy(run, null, convoy);
+    observe();
     return () => {
       for (const stop of stops) stop();
       this.state.setState(QUIET);
     };
   }
 
-  private takeAlert(channel: ConvoyChannel, lookout: Lookout, alert: Alert): void {
-    const { session } = this.deps;
-    const { id, kind, sender, place, stop } = alert;
-    const isOwn = sender.id === session.user?.id;
-    const isCallToStop = stop !== null && sender.id === channel.convoy?.leaderId;
-    if (isCallToStop) lookout.addStop(stop);
-    if (place && HAZARD_KINDS.includes(kind))
-      this.state.setState(({ hazards }) => ({ hazards: [...hazards, { ...alert, place }] }));
-    if (isOwn) this.warnedIds.add(id);
-    const isLate = this.ageOf(alert) > LATE_ALERT_MS;
-    // Set at once, since the first receipts follow within milliseconds.
-    if (isOwn && !isLate) this.state.setState({ receipt: { alert, heardByIds: [] } });
-    this.heardIds = this.heardIds.then((ids) => {
-      if (ids.includes(id)) return ids;
-      if (!isOwn && !isLate) {
-        const text = `${ALERT_WORDS[kind]}${stop ? ` at ${stop.name}` : ''} · @${sender.handle}`;
-        this.tell({ kind: 'alert', text });
-        session.api.convoys.confirmAlert({ id: channel.id, alertId: id }).catch(() => {});
-      }
-      const remembered = [...ids, id].slice(-MAX_REMEMBERED_ALERTS);
-      this.storedHeardIds.write(remembered).catch(() => {});
-      return remembered;
-    });
+  dismiss(noticeId: number): void {
+    const others = this.state.getState().notices.filter(({ id }) => id !== noticeId);
+    this.state.setState({ notices: advanceQueue(others, this.deps.ports.clock.now()) });
   }
 
-  private warnOfHazards(): void {
+  private takeConvoy(run: Run, before: Convoy | null, convoy: Convoy): void {
+    if (before) for (const news of rosterNews(before, convoy, run.userId)) this.tell(news);
+    const { calledStop } = convoy;
+    if (calledStop && calledStop.id !== before?.calledStop?.id && calledStop.calledById !== run.userId)
+      this.takeCall(run, calledStop, before?.calledStop ?? null);
+  }
+
+  /** A call comes twice, as an alert and in the convoy's state, and is told by whichever is first. */
+  private takeCall(run: Run, { id, kind, name }: Pick<CalledStop, 'id' | 'kind' | 'name'>, earlier: CalledStop | null): void {
+    const isMove = earlier?.kind === kind && earlier.id !== id;
+    void this.tellOnce(run, id, { kind: isMove ? 'stop-moved' : 'stop-called', stopKind: kind, name });
+  }
+
+  private takeAlert(run: Run, alert: Alert): void {
+    const { id, kind, sender, place, stop } = alert;
+    const isOwn = sender.id === run.userId;
+    const hazardKind = HAZARD_KINDS.find((each) => each === kind);
+    if (place && hazardKind)
+      this.state.setState(({ hazards }) => ({ hazards: [...hazards, { ...alert, kind: hazardKind, place }] }));
+    if (isOwn) run.warnedIds.add(id);
+    const ageMs = this.ageOf(alert);
+    if (ageMs > LATE_ALERT_MS) return;
+    if (isOwn) return this.state.setState({ receipt: { alert, heardByIds: [] } });
+
+    const { convoy } = run.channel;
+    const stopKind = STOP_KINDS.find((each) => each === kind);
+    if (stop && stopKind && sender.id === convoy?.leaderId)
+      return this.takeCall(run, { id, kind: stopKind, name: stop.name }, convoy.calledStop);
+    void this.tellOnce(run, id, { kind: 'alert', alertKind: kind, sender, stop, ageS: ageMs / SECOND_MS });
+  }
+
+  private takeReceipt(alertId: string, userId: string): void {
+    const { receipt } = this.state.getState();
+    if (receipt?.alert.id === alertId && !receipt.heardByIds.includes(userId))
+      this.state.setState({ receipt: { ...receipt, heardByIds: [...receipt.heardByIds, userId] } });
+  }
+
+  private warnOfHazards({ warnedIds }: Run): void {
     const { line, alongM, position, isOffRoute } = this.deps.guidance.state.getState();
     const road = line && !isOffRoute ? { line, alongM } : null;
     for (const { id, kind, place } of this.state.getState().hazards) {
-      const aheadM = position && !this.warnedIds.has(id) ? hazardWarningM(place, position, road) : null;
-      if (aheadM === null) continue;
-      this.warnedIds.add(id);
-      const what = kind === 'breakdown' ? 'Broken-down car' : ALERT_WORDS[kind].replace(' ahead', '');
-      this.tell({
-        kind: 'alert',
-        text: `${what} in ${speakDistance(aheadM, this.deps.session.user?.units ?? 'km')}`,
-      });
+      const inM = position && !warnedIds.has(id) ? hazardWarningM(place, position, road) : null;
+      if (inM === null) continue;
+      warnedIds.add(id);
+      this.tell({ kind: 'hazard-near', hazardKind: kind, inM });
     }
   }
 
-  private observe(channel: ConvoyChannel, lookout: Lookout): void {
-    const { convoy, isLive } = channel.state.getState();
-    const markers = channel.markers.getState();
+  private observe(run: Run): void {
+    const { convoy, isLive } = run.channel.state.getState();
     const now = this.deps.ports.clock.now();
-    const before = this.state.getState();
-    const hazards = before.hazards.filter((hazard) => {
-      const car = hazard.kind === 'breakdown' && markers[hazard.sender.id]?.position;
-      const hasDrivenOff =
-        car && now - car.ts < this.ageOf(hazard) && distanceM(car, hazard.place) > DRIVEN_OFF_M;
-      return this.ageOf(hazard) < HAZARD_LASTS_MS && !hasDrivenOff;
-    });
-    if (hazards.length < before.hazards.length) this.state.setState({ hazards });
+    const isActive = convoy?.state === 'active' && convoy.role !== 'waiting';
+    if (isActive) this.findOwnPlace(run, convoy, now);
     // With no signal everyone else looks silent, and a count would be out of date.
-    const { rollCall = null, news = [] } =
-      convoy?.state === 'active' && isLive ? lookout.observe(convoy, markers, now) : {};
-    if (rollCall !== before.rollCall) this.state.setState({ rollCall });
+    const { rollCall = null, outlook = null, news = [] } = isActive && isLive ? this.lookAround(run, convoy, now) : {};
     for (const item of news) this.tell(item);
+
+    const before = this.state.getState();
+    const lasting = before.hazards.filter((hazard) => this.isStillThere(run, hazard, now));
+    const hazards = lasting.length < before.hazards.length ? lasting : before.hazards;
+    const notices = advanceQueue(before.notices, now);
+    const isSame = notices === before.notices && hazards === before.hazards && rollCall === before.rollCall && outlook === before.outlook;
+    if (!isSame) this.state.setState({ notices, hazards, rollCall, outlook });
+  }
+
+  /** Also with no signal, so that a stop made in a dead zone is answered for afterwards. */
+  private findOwnPlace(run: Run, convoy: Convoy, now: number): void {
+    const { channel, rolls, userId } = run;
+    const guidance = this.deps.guidance.state.getState();
+    const held = this.heldPlan(run, convoy);
+    rolls.locate(convoy, held, guidance);
+    // With no plan, the first route that this car had stands in for it.
+    const road = held?.plan?.route ?? guidance.course?.spare ?? undefined;
+    if (road !== channel.road.line?.route) channel.road.use(held?.line ?? (road ? new RouteLine(road) : null));
+    const position = channel.markers.getState()[userId]?.position;
+    const visits = position && guidance.position && rolls.answer(convoy, position, guidance.remainingM);
+    if (visits && channel.state.getState().isLive) this.answerRollCall(run, visits, now);
+  }
+
+  private answerRollCall(run: Run, visits: Visits, now: number): void {
+    const { session, ports } = this.deps;
+    if (Math.abs(now - run.answeredAt) < ANSWER_AGAIN_AFTER_MS) return;
+    run.answeredAt = now;
+    session.api.convoys.answerRollCall({ id: run.channel.id, visits }).catch(ports.log.failure('answer a roll call'));
+  }
+
+  private lookAround({ channel, rolls, lookout, userId }: Run, convoy: Convoy, now: number): Partial<Pick<RunDayState, 'rollCall' | 'outlook'> & { news: News[] }> {
+    const markers = channel.markers.getState();
+    const { line: ownLine, position } = this.deps.guidance.state.getState();
+    // A passenger has no place of their own, and goes by the leader's car or the foremost.
+    const viewer = markers[userId]?.position ?? position ?? markers[convoy.leaderId ?? '']?.position ?? orderOf(markers)[0]?.position;
+    const rollCall = rolls.call(convoy, markers, viewer ?? null, now);
+    if (userId !== convoy.leaderId && userId !== convoy.sweepId) return { rollCall };
+    const { checkpoints } = rolls;
+    return { rollCall, ...lookout.observe({ convoy, markers, checkpoints, rollCall, sharedLine: channel.road.line, ownLine }, now) };
+  }
+
+  /** Null while this phone has yet to fetch the convoy's present plan. */
+  private heldPlan(run: Run, convoy: Convoy): HeldPlan | null {
+    const [key, course] = [courseKeyOf(convoy), this.deps.courseOf(convoy)];
+    if (!course) return (run.held = null);
+    const { plan } = course;
+    if (run.held?.key !== key) run.held = { key, plan, line: plan && new RouteLine(plan.route) };
+    return run.held;
+  }
+
+  private isStillThere({ channel }: Run, hazard: Hazard, now: number): boolean {
+    const car = hazard.kind === 'breakdown' && channel.markers.getState()[hazard.sender.id]?.position;
+    const hasDrivenOff = car && now - car.ts < this.ageOf(hazard) && distanceM(car, hazard.place) > DRIVEN_OFF_M;
+    return this.ageOf(hazard) < HAZARD_LASTS_MS && !hasDrivenOff;
   }
 
   private ageOf({ sentAt }: Alert): number {
     return this.deps.ports.clock.now() + this.deps.live.clockOffsetMs - Date.parse(sentAt);
   }
 
+  private async tellOnce({ channel }: Run, alertId: string, news: News): Promise<void> {
+    if (!(await this.heard.isNew(alertId))) return;
+    this.tell(news);
+    channel.confirmHeard(alertId);
+  }
+
   private tell(news: News): void {
-    this.state.setState({ bulletin: { ...news, at: this.deps.ports.clock.now() } });
-    this.deps.announcer.say(news.text.replace(' · ', ', from '));
+    const { announcer, ports, session } = this.deps;
+    const { text, speech } = describeNews(news, session.user?.units ?? 'km');
+    const now = ports.clock.now();
+    const at = news.kind === 'alert' ? now - news.ageS * SECOND_MS : now;
+    const notice = { id: ++this.toldCount, news, text, urgency: urgencyOf(news), at, toldAt: now, shownAt: null };
+    this.state.setState(({ notices }) => ({ notices: enqueue(notices, notice, now) }));
+    announcer.say(speech);
   }
 }

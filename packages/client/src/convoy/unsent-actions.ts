@@ -1,4 +1,4 @@
-import { ALERT_KINDS, type Convoy } from '@convoy/contract';
+import { ALERT_KINDS, type Convoy, convoyChannel } from '@convoy/contract';
 import type { LatLon } from '@convoy/core';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
@@ -117,7 +117,10 @@ export class UnsentActions {
         return this.onReply(await convoys.start({ id, ageMs: ageMs(action.tappedAt) }));
       case 'alert': {
         const { alertId, kind, stop, place, tappedAt } = action;
-        await convoys.sendAlert({ id, alertId, kind, stop, place, ageMs: ageMs(tappedAt) });
+        const alert = { alertId, kind, stop, place, ageMs: ageMs(tappedAt) };
+        // The socket is quicker, and the request says whether it arrived.
+        this.deps.live.send({ type: 'alert', channel: convoyChannel(id), alert, sentAt: this.deps.ports.clock.now() + this.deps.live.clockOffsetMs });
+        await convoys.sendAlert({ id, ...alert });
       }
     }
   }

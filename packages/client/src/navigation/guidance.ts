@@ -42,6 +42,7 @@ import {
   type TripRoute,
 } from '../storage/drive-values';
 import type { Course, KeyedCourse } from './course';
+import { speakAnnouncement } from './turn-words';
 
 const SAVE_EVERY_MS = 5 * SECOND_MS;
 
@@ -202,10 +203,10 @@ export class Guidance {
 
   private announce({ navigation }: Trip, line: RouteLine, speedMps: number): void {
     const { session, announcer } = this.deps;
-    const announcement = announcementAt(line, navigation, speedMps, session.user?.units ?? 'km');
+    const announcement = announcementAt(line, navigation, speedMps);
     if (!announcement || announcement.rank <= this.spokenRank) return;
     this.spokenRank = announcement.rank;
-    announcer.sayTurn(announcement.text);
+    announcer.sayTurn(speakAnnouncement(announcement, session.user?.units ?? 'km'));
   }
 
   /** Nothing waits for it: a slow router must never hold up this phone's position. */

@@ -48,6 +48,11 @@ test.each([-1, null, 0])('a speed and heading of %s are worked out from movement
   expect(motionOf({ ...earlier, ...travel(earlier, 90, 4), ts: NOW + 3000 }, earlier).speedMps).toBe(0);
 });
 
+test('a parked phone that wanders a little further than its accuracy has not moved', () => {
+  const parked = { lat: 46, lon: 8, ts: NOW, accuracyM: 6, speedMps: 0, heading: null };
+  expect(motionOf({ ...parked, ...travel(parked, 90, 9), ts: NOW + 3000 }, parked).speedMps).toBe(0);
+});
+
 test('an earlier position wins only over a misdated or stalled one', () => {
   const tenMinutes = 600_000;
   expect(supersedes(NOW - 3000, NOW, NOW, NOW)).toBe(false);

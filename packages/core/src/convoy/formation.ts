@@ -14,15 +14,21 @@ export class FormationWatch {
   private readonly troubles = new TroubleWatch(this.splits);
   private observedAt = -Infinity;
 
+  /** True from when it is reported until it is back on the way. */
+  isOffRoute(userId: string): boolean {
+    return this.troubles.isOffRoute(userId);
+  }
+
   observe(cars: readonly RunningCar[], way: Way, now: number): Advice[] {
     const { splits, troubles } = this;
     if (now - this.observedAt > LONGEST_BREAK_MS)
       for (const watch of [splits, troubles]) watch.forgetSuspicions();
     this.observedAt = now;
     const out = cars.filter(({ position }) => !hasArrived(position, way.destination));
-    const advice = troubles.observe(out, way, now);
+    const advice = troubles.observe(cars, way, now);
     for (const userId of advice.flatMap(({ userIds }) => userIds)) splits.exclude(userId);
     const onWay = out.filter(({ userId }) => !troubles.isAstray(userId));
-    return [...advice, ...splits.observe(onWay, now)];
+    // Once some have arrived, the rest closing up does not make the convoy whole.
+    return [...advice, ...splits.observe(onWay, now).filter(({ kind }) => kind !== 'regrouped' || out.length === cars.length)];
   }
 }

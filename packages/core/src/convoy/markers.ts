@@ -1,7 +1,10 @@
 import { distanceM, type LatLon } from '../geometry';
+import { cheapest } from '../navigation/route-line';
 import { MINUTE_MS, SECOND_MS } from '../time';
 import type { CarPosition } from './position';
 
+/** Nothing older than this is shown as if it were so now. A stopped car reports every 15 s. */
+export const OLD_AFTER_MS = 18 * SECOND_MS;
 export const SIGNAL_LOST_AFTER_MS = MINUTE_MS;
 export const LAGGING_BEYOND_M = 2000;
 export const LAGGING_BEYOND_S = 5 * 60;
@@ -15,10 +18,16 @@ export interface Standing {
   /** How far behind the pace car, negative when ahead; null when either has no route. */
   behindM: number | null;
   behindS: number | null;
+  /** The state may no longer hold, and is drawn greyed. */
+  isOld: boolean;
 }
 
 export function isFresh(position: CarPosition, now: number): boolean {
   return now - position.ts <= SIGNAL_LOST_AFTER_MS;
+}
+
+export function isOld(position: CarPosition, now: number): boolean {
+  return now - position.ts > OLD_AFTER_MS;
 }
 
 /** The road left counts too, so that a loop has not arrived at its start. */
@@ -31,7 +40,7 @@ export function hasArrived(position: CarPosition, destination: LatLon): boolean 
 
 /** The car that lagging is measured against: the leader's, or the foremost when the leader has no fresh position. */
 export function paceCarOf(leader: CarPosition | null, cars: CarPosition[], now: number): CarPosition | null {
-  const candidates = cars.filter((car) => car.remainingM !== null && isFresh(car, now));
+  const candidates = cars.filter((car) => car.remainingM !== null && !isOld(car, now));
   if (leader && candidates.includes(leader)) return leader;
   return candidates.sort((a, b) => (a.remainingM ?? 0) - (b.remainingM ?? 0))[0] ?? null;
 }
@@ -48,12 +57,17 @@ export function standingOf(
 ): Standing {
   const behindM = difference(position?.remainingM, paceCar?.remainingM);
   const behindS = difference(position?.etaS, paceCar?.etaS);
-  const standing = (state: MarkerState): Standing => ({ state, behindM, behindS });
-  if (!position) return standing('not-sharing');
-  if (!isFresh(position, now)) return standing('signal-lost');
-  if (hasArrived(position, destination)) return standing('arrived');
-  if ((behindM ?? 0) > LAGGING_BEYOND_M || (behindS ?? 0) > LAGGING_BEYOND_S) return standing('lagging');
-  return standing(position.isStopped ? 'stopped' : 'driving');
+  const isLagging = (behindM ?? 0) > LAGGING_BEYOND_M || (behindS ?? 0) > LAGGING_BEYOND_S;
+  const state = stateOf(position, isLagging, destination, now);
+  return { state, behindM, behindS, isOld: position !== null && isOld(position, now) };
+}
+
+function stateOf(position: CarPosition | null, isLagging: boolean, destination: LatLon, now: number): MarkerState {
+  if (!position) return 'not-sharing';
+  if (!isFresh(position, now)) return 'signal-lost';
+  if (hasArrived(position, destination)) return 'arrived';
+  if (isLagging) return 'lagging';
+  return position.isStopped ? 'stopped' : 'driving';
 }
 
 export function arrivalTimeOf({ ts, etaS }: CarPosition): number | null {
@@ -62,9 +76,6 @@ export function arrivalTimeOf({ ts, etaS }: CarPosition): number | null {
 
 /** The group arrives when its last car does. Null when no car that is still out has an estimate. */
 export function lastCarOf(cars: CarPosition[], destination: LatLon): CarPosition | null {
-  return (
-    cars
-      .filter((car) => car.etaS !== null && !hasArrived(car, destination))
-      .sort((a, b) => (arrivalTimeOf(b) ?? 0) - (arrivalTimeOf(a) ?? 0))[0] ?? null
-  );
+  const out = cars.filter((car) => car.etaS !== null && !hasArrived(car, destination));
+  return cheapest(out, (car) => -(arrivalTimeOf(car) ?? 0));
 }

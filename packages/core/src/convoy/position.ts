@@ -9,6 +9,9 @@ export const STOPPED_AFTER_MS = 15 * SECOND_MS;
 /** Looser than the limit for measuring a drive: a marker one street off is better than none. */
 export const MAX_SHARED_ACCURACY_M = 100;
 
+const DRIVING_FROM_MPS = 3;
+/** A parked phone wanders by more than its stated accuracy, so it takes this many times that to overrule a speed of 0. */
+const PARKED_DRIFT_RATIO = 3;
 const MAX_REORDERING_MS = MINUTE_MS;
 const MAX_STALL_MS = 30 * SECOND_MS;
 
@@ -45,14 +48,20 @@ export function isShareable({ accuracyM, lat, lon }: Fix): boolean {
 /** Devices report an unknown speed as null, negative or zero, so those are worked out from an earlier fix. */
 export function motionOf(fix: Fix, earlier: Fix | null): Motion {
   const movedM = earlier && fix.ts > earlier.ts ? distanceM(earlier, fix) : 0;
+  const errorM = (fix.accuracyM ?? 0) * (fix.speedMps === 0 ? PARKED_DRIFT_RATIO : 1);
   const derived =
-    earlier && movedM > (fix.accuracyM ?? 0)
+    earlier && movedM > errorM
       ? { speedMps: (movedM * SECOND_MS) / (fix.ts - earlier.ts), heading: bearingDeg(earlier, fix) }
       : { speedMps: 0, heading: null };
   return {
     speedMps: fix.speedMps !== null && fix.speedMps > 0 ? fix.speedMps : derived.speedMps,
     heading: fix.heading !== null && fix.heading > 0 ? fix.heading : derived.heading,
   };
+}
+
+/** Faster than a queue creeps, or a phone is walked round a car park. */
+export function isDriving({ speedMps }: Motion): boolean {
+  return (speedMps ?? 0) >= DRIVING_FROM_MPS;
 }
 
 /** When the present spell under 1 m/s began, or Infinity while the car moves. */

@@ -1,87 +1,102 @@
 import { distanceM, type LatLon } from '../geometry';
+import type { RouteLine } from '../navigation/route-line';
 import { SECOND_MS } from '../time';
-import { arrivalTimeOf, ARRIVED_WITHIN_M, isFresh } from './markers';
-import type { CarPosition } from './position';
+import { arrivalTimeOf, ARRIVED_WITHIN_M, isFresh, isOld } from './markers';
+import { type CarPosition, isDriving, STOPPED_BELOW_MPS } from './position';
 
 /** A car is `here` once it has stopped at a stop, and has `gone-on` once it has driven away or past. */
 export const VISITS = ['here', 'gone-on'] as const;
 export type Visit = (typeof VISITS)[number];
 
 export const AT_STOP_WITHIN_M = 300;
-/** The way out of a car park can be this much longer than the plan from the stop. */
+/** Keeps a car that is parked at the very edge from coming and going. */
+const LEAVING_MARGIN_M = 50;
+/** Further than anyone walks to a café. */
+const WALKED_AT_MOST_M = 1000;
+/** The way out of a car park can be this much longer than the route from the stop. */
 const PARKED_DETOUR_M = 3000;
 
-/** A stop, or the finish. */
-export interface Checkpoint extends LatLon {
-  name: string;
-  /** From there to the end, which tells it from the road that passes below it. Null for a stop outside the plan. */
+/** Where something lies on a route, by what is left from there, which tells it from the road that passes below it. */
+export interface RoutePlace extends LatLon {
   remainingM: number | null;
+  etaS: number | null;
+}
+
+/** A place where cars are counted. */
+export interface Checkpoint extends RoutePlace {
+  id: string;
+  kind: 'planned' | 'called' | 'finish';
+  name: string;
 }
 
 export type Absence =
   | { userId: string; reason: 'due'; dueAt: number }
-  | { userId: string; reason: 'not-sharing' | 'signal-lost' | 'no-route' | 'gone-on' };
+  /** `elsewhere` is for a car that is not known to be coming. */
+  | { userId: string; reason: 'not-sharing' | 'signal-lost' | 'elsewhere' | 'gone-on' };
 
 export interface RollCall {
   checkpoint: Checkpoint;
   hereCount: number;
+  /** Those of them that have since paused or fallen silent, as a phone does indoors. */
+  unheardIds: string[];
   missing: Absence[];
 }
 
-interface CalledCar {
+export interface CalledCar {
   userId: string;
   position: CarPosition | null;
+  visit: Visit | undefined;
 }
 
-function isAt(checkpoint: Checkpoint, position: CarPosition): boolean {
-  const isFinish = checkpoint.remainingM === 0;
-  const withinM = isFinish ? ARRIVED_WITHIN_M : AT_STOP_WITHIN_M;
+export function placeAlong(line: RouteLine, alongM: number): RoutePlace {
+  const { lat, lon } = line.at(alongM);
+  return { lat, lon, remainingM: line.lengthM - alongM, etaS: line.secondsLeftAt(alongM) };
+}
+
+const radiusOf = ({ kind }: Checkpoint): number => (kind === 'finish' ? ARRIVED_WITHIN_M : AT_STOP_WITHIN_M);
+
+export function isNear(checkpoint: Checkpoint, position: CarPosition): boolean {
+  const withinM = radiusOf(checkpoint);
   const byRoadM =
-    checkpoint.remainingM === null ? 0 : Math.abs((position.remainingM ?? Infinity) - checkpoint.remainingM);
-  return (
-    byRoadM <= (position.isStopped && !isFinish ? PARKED_DETOUR_M : withinM) &&
-    distanceM(checkpoint, position) <= withinM
-  );
+    checkpoint.remainingM === null ? 0 : (position.remainingM ?? Infinity) - checkpoint.remainingM;
+  const isParked = position.isStopped && checkpoint.kind !== 'finish';
+  return byRoadM <= (isParked ? PARKED_DETOUR_M : withinM) && distanceM(checkpoint, position) <= withinM;
 }
 
-function absenceOf({ userId, position }: CalledCar, caller: CarPosition, now: number): Absence {
+/** A car's own answer to a roll call. `hasPassed` says that its route, which went by way of the stop, no longer does. */
+export function nextVisit(before: Visit | undefined, checkpoint: Checkpoint, position: CarPosition, hasPassed: boolean): Visit | undefined {
+  if (isNear(checkpoint, position) && (position.speedMps ?? 0) < STOPPED_BELOW_MPS) return 'here';
+  const awayM = distanceM(checkpoint, position);
+  if (awayM <= radiusOf(checkpoint) + LEAVING_MARGIN_M) return before;
+  const hasGone = before === 'here' ? isDriving(position) || awayM > WALKED_AT_MOST_M : hasPassed;
+  return hasGone ? 'gone-on' : before;
+}
+
+function absenceOf({ userId, position, visit }: CalledCar, checkpoint: Checkpoint, now: number): Absence {
+  if (visit === 'gone-on') return { userId, reason: 'gone-on' };
   if (!position) return { userId, reason: 'not-sharing' };
   if (!isFresh(position, now)) return { userId, reason: 'signal-lost' };
   const arrivalAt = arrivalTimeOf(position);
-  if (arrivalAt === null) return { userId, reason: 'no-route' };
-  if ((position.remainingM ?? 0) < (caller.remainingM ?? 0)) return { userId, reason: 'gone-on' };
-  return { userId, reason: 'due', dueAt: Math.max(now, arrivalAt - (caller.etaS ?? 0) * SECOND_MS) };
+  const isComing = (position.remainingM ?? 0) >= (checkpoint.remainingM ?? Infinity) - AT_STOP_WITHIN_M;
+  if (arrivalAt === null || checkpoint.etaS === null || !isComing) return { userId, reason: 'elsewhere' };
+  return { userId, reason: 'due', dueAt: Math.max(now, arrivalAt - checkpoint.etaS * SECOND_MS) };
 }
 
-/** Counts arrivals. A car stays counted when its driver pauses, or takes the phone indoors. */
-export class Attendance {
-  private readonly arrivedIds = new WeakMap<Checkpoint, Set<string>>();
-
-  /** The roll of the checkpoint where `caller` is, if it is at one. */
-  call(
-    checkpoints: readonly Checkpoint[],
-    cars: readonly CalledCar[],
-    caller: CarPosition | null,
-    now: number,
-  ): RollCall | null {
-    for (const checkpoint of checkpoints) {
-      const arrivedIds = this.arrivedIds.get(checkpoint) ?? new Set();
-      this.arrivedIds.set(checkpoint, arrivedIds);
-      for (const { userId, position } of cars)
-        if (position && isAt(checkpoint, position)) arrivedIds.add(userId);
-    }
-    const checkpoint = caller && checkpoints.find((each) => isAt(each, caller));
-    if (!checkpoint) return null;
-    const missing = cars
-      .filter(({ userId }) => !this.arrivedIds.get(checkpoint)?.has(userId))
-      .map((car) => absenceOf(car, caller, now));
-    // The car that the wait depends on comes first.
-    const waitUntil = (absence: Absence): number =>
-      absence.reason === 'due' ? absence.dueAt : absence.reason === 'gone-on' ? 0 : Number.MAX_SAFE_INTEGER;
-    return {
-      checkpoint,
-      hereCount: cars.length - missing.length,
-      missing: missing.sort((a, b) => waitUntil(b) - waitUntil(a)),
-    };
-  }
+/** The count comes from the cars' own answers, so every phone has the same one. */
+export function callRoll(checkpoint: Checkpoint, answering: readonly CalledCar[], now: number): RollCall {
+  // A car that left with no signal is seen far away a moment before it can say so.
+  const cars = answering.map((car): CalledCar =>
+    car.visit === 'here' && car.position && !isOld(car.position, now) ? { ...car, visit: nextVisit('here', checkpoint, car.position, false) } : car,
+  );
+  const here = cars.filter(({ visit }) => visit === 'here');
+  const missing = cars.filter(({ visit }) => visit !== 'here').map((car) => absenceOf(car, checkpoint, now));
+  // The car that the wait depends on comes first.
+  const waitUntil = (absence: Absence): number =>
+    absence.reason === 'due' ? absence.dueAt : absence.reason === 'gone-on' ? 0 : Number.MAX_SAFE_INTEGER;
+  return {
+    checkpoint,
+    hereCount: here.length,
+    unheardIds: here.filter(({ position }) => !position || isOld(position, now)).map(({ userId }) => userId),
+    missing: missing.sort((a, b) => waitUntil(b) - waitUntil(a)),
+  };
 }

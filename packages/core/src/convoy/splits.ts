@@ -2,7 +2,7 @@ import { cheapest } from '../navigation/route-line';
 import { SECOND_MS } from '../time';
 import type { Advice } from './advice';
 import { isOverdue } from './position';
-import { type PlacedCar, roadOrder, type RunningCar, secondsBetween } from './road-order';
+import { type PlacedCar, roadOrder, type RunningCar } from './road-order';
 
 /** A gap of a minute is a split; one of half that has closed. Cars four seconds apart never come near either. */
 export const SPLIT_S = 60;
@@ -10,111 +10,146 @@ const CLOSED_S = 30;
 const HELD_MS = 30 * SECOND_MS;
 const LAST_BACK_AFTER_MS = 10 * SECOND_MS;
 
-interface Split {
-  behindIds: string[];
-  since: number;
-  isTold: boolean;
+/** Cars that follow one another closely, front first. */
+type Pack = [PlacedCar, ...PlacedCar[]];
+
+function packsOf(order: readonly PlacedCar[], isApart: (car: PlacedCar, ahead: PlacedCar) => boolean): Pack[] {
+  const packs: Pack[] = [];
+  order.forEach((car, index) => {
+    const ahead = order[index - 1];
+    if (!ahead || isApart(car, ahead)) packs.push([car]);
+    else packs[packs.length - 1]?.push(car);
+  });
+  return packs;
 }
 
 /** Keeps track of who is driving with the group, and finds the gaps that break it. */
 export class SplitWatch {
-  /** True while a car is with the group. A late joiner, or a car already reported, makes no split until it is. */
-  private readonly isWithGroup = new Map<string, boolean>();
+  /**
+   * The part of the convoy that the listener has been told each car is in. A late joiner, or a car already reported,
+   * is in none, and makes no split until it has come up to one.
+   */
+  private readonly parts = new Map<string, number>();
+  private partsMade = 0;
+  private readonly everIncludedIds = new Set<string>();
   private orderIds: string[] = [];
-  private splits: Split[] = [];
+  /** When each gap that has yet to be told opened, by the car behind it. */
+  private openedAt = new Map<string, number>();
+  /** Cars from both sides of a told split have met, and none is known to be still apart. */
+  private haveSidesMet = false;
   private readonly returned = { userIds: [] as string[], at: 0 };
 
   includes(userId: string): boolean {
-    return this.isWithGroup.get(userId) === true;
+    return this.parts.has(userId);
   }
 
   hasIncluded(userId: string): boolean {
-    return this.isWithGroup.has(userId);
+    return this.everIncludedIds.has(userId);
   }
 
   exclude(userId: string): void {
-    this.isWithGroup.set(userId, false);
+    this.parts.delete(userId);
   }
 
   forgetSuspicions(): void {
-    this.splits = this.splits.filter(({ isTold }) => isTold);
+    this.openedAt.clear();
+    this.returned.userIds = [];
   }
 
   observe(cars: readonly RunningCar[], now: number): Advice[] {
-    const heard = roadOrder(cars.filter(({ position }) => !isOverdue(position, now)));
-    const backIds = this.gather(this.admit(heard), now);
-    const members = heard.filter(({ userId }) => this.includes(userId));
+    const heard = cars.filter(({ position }) => !isOverdue(position, now));
+    if (heard.some(({ userId }) => !this.includes(userId))) this.admit(roadOrder(heard), now);
+    const members = roadOrder(heard.filter(({ userId }) => this.includes(userId)));
     this.arrange(members, cars);
-    const advice = this.observeGaps(members, now);
-    return backIds.length > 0 ? [{ kind: 'back', userIds: backIds }, ...advice] : advice;
+    for (const pack of packsOf(members, ({ gapS }) => gapS >= CLOSED_S)) this.unite(pack, members);
+    const packs = packsOf(members, (car, ahead) => this.isApart(car, ahead));
+    return [...this.returns(now), ...this.newSplits(packs, now), ...this.closing(packs)];
   }
 
-  /** Takes in the cars that have come up to the group, and gives those that had been in it before. */
-  private admit(order: PlacedCar[]): string[] {
-    const groups: string[][] = [];
-    for (const { userId, gapS } of order) {
-      if (gapS >= CLOSED_S || !groups[groups.length - 1]?.push(userId)) groups.push([userId]);
+  private partOf({ userId }: RunningCar): number | undefined {
+    return this.parts.get(userId);
+  }
+
+  private isApart(car: PlacedCar, ahead: PlacedCar): boolean {
+    return car.gapS >= SPLIT_S || this.partOf(car) !== this.partOf(ahead);
+  }
+
+  /** Takes in the cars that have come up to the group. With no group yet, it is the largest pack. */
+  private admit(order: PlacedCar[], now: number): void {
+    const packs = packsOf(order, ({ gapS }) => gapS >= CLOSED_S);
+    const founders = this.orderIds.length === 0 ? cheapest(packs, (pack) => -pack.length) : null;
+    for (const pack of packs) {
+      const joinedPart = pack.map((car) => this.partOf(car)).find((part) => part !== undefined);
+      if (joinedPart === undefined && pack !== founders) continue;
+      for (const { userId } of pack.filter((car) => !this.includes(car.userId))) {
+        if (joinedPart !== undefined && this.hasIncluded(userId)) {
+          this.returned.userIds.push(userId);
+          this.returned.at = now;
+        }
+        this.parts.set(userId, joinedPart ?? this.partsMade);
+        this.everIncludedIds.add(userId);
+      }
     }
-    const admittedIds =
-      this.orderIds.length === 0
-        ? (cheapest(groups, (group) => -group.length) ?? [])
-        : groups.filter((group) => group.some((userId) => this.includes(userId))).flat();
-    const backIds = admittedIds.filter((userId) => this.isWithGroup.get(userId) === false);
-    for (const userId of admittedIds) this.isWithGroup.set(userId, true);
-    return backIds.length < admittedIds.length ? backIds : [];
   }
 
   /** Cars come back one behind another, and are named together once the last is in. */
-  private gather(backIds: string[], now: number): string[] {
-    const { returned } = this;
-    returned.userIds.push(...backIds);
-    if (backIds.length > 0) returned.at = now;
-    return now - returned.at >= LAST_BACK_AFTER_MS ? returned.userIds.splice(0) : [];
+  private returns(now: number): Advice[] {
+    const { userIds, at } = this.returned;
+    return userIds.length > 0 && now - at >= LAST_BACK_AFTER_MS ? [{ kind: 'back', userIds: userIds.splice(0) }] : [];
   }
 
   /** A car that is not being heard, as in a tunnel, keeps the place that it had. */
   private arrange(heard: PlacedCar[], cars: readonly RunningCar[]): void {
-    const before = this.orderIds.filter((userId) => cars.some((car) => car.userId === userId));
+    const presentIds = new Set(cars.map(({ userId }) => userId));
+    const before = this.orderIds.filter((userId) => presentIds.has(userId));
     this.orderIds = heard.map(({ userId }) => userId);
+    const heardIds = new Set(this.orderIds);
     before.forEach((userId, index) => {
-      if (!this.orderIds.includes(userId)) this.orderIds.splice(index, 0, userId);
+      if (!heardIds.has(userId)) this.orderIds.splice(index, 0, userId);
     });
   }
 
-  private observeGaps(heard: PlacedCar[], now: number): Advice[] {
-    const { orderIds, splits: before } = this;
-    const advice: Advice[] = [];
-    const countLeftOf = (split: Split): number =>
-      orderIds.filter((id) => split.behindIds.includes(id)).length;
-    this.splits = [];
-    orderIds.slice(0, -1).forEach((aheadId, index) => {
-      const behindIds = orderIds.slice(index + 1);
-      const [firstId = ''] = behindIds;
-      // Overtaking changes who leads the group behind, so a split is known by any of its first few cars. But once most
-      // of that group has caught up, a gap to the rest is another matter.
-      const known = before.find(
-        (split) =>
-          !this.splits.includes(split) &&
-          split.behindIds.slice(0, 3).includes(firstId) &&
-          2 * behindIds.length > countLeftOf(split),
-      );
-      const [ahead, first] = [aheadId, firstId].map((id) => heard.find(({ userId }) => userId === id));
-      // With a car on either side unheard, the gap neither opens nor closes.
-      if (!ahead || !first) return void (known && this.splits.push(known));
-      const gapS = secondsBetween(ahead, first);
-      if (gapS < (known?.isTold ? CLOSED_S : SPLIT_S)) return;
-      const split = Object.assign(known ?? { since: now, isTold: false }, { behindIds });
-      this.splits.push(split);
-      if (split.isTold || now - split.since < HELD_MS) return;
-      split.isTold = true;
-      advice.push({ kind: 'split', aheadId, behindIds, gapS });
+  /** Where two parts meet, the pack belongs to the one that it holds most of. So a car that crosses a gap closes nothing. */
+  private unite(pack: Pack, order: PlacedCar[]): void {
+    const met = new Set(pack.map((car) => this.partOf(car)));
+    if (met.size === 1) return;
+    const holdsMostOf = (part?: number): boolean =>
+      2 * pack.filter((car) => this.partOf(car) === part).length > this.orderIds.filter((userId) => this.parts.get(userId) === part).length;
+    const part = [...met].find(holdsMostOf) ?? ++this.partsMade;
+    // Those who were following the last of them, if not closely, come along.
+    const [, ...followers] = packsOf(order.slice(order.indexOf(pack[0]) + pack.length - 1), (car, ahead) => this.isApart(car, ahead))[0] ?? [];
+    for (const { userId } of [...pack, ...followers]) this.parts.set(userId, part);
+    this.haveSidesMet = true;
+  }
+
+  private newSplits(packs: Pack[], now: number): Advice[] {
+    const { orderIds, openedAt: before } = this;
+    this.openedAt = new Map();
+    return packs.flatMap((pack, index): Advice[] => {
+      const [[first], ahead] = [pack, packs[index - 1]?.slice(-1)[0]];
+      if (!ahead || !packs.slice(0, index).some(([car]) => this.partOf(car) === this.partOf(first))) return [];
+      // A car that is unheard between them may be filling the gap.
+      const firstIndex = orderIds.indexOf(first.userId);
+      if (orderIds[firstIndex - 1] !== ahead.userId) return [];
+      // Overtaking changes who leads the pack behind.
+      const since = Math.min(...pack.map(({ userId }) => before.get(userId) ?? now));
+      if (now - since < HELD_MS) return (this.openedAt.set(first.userId, since), []);
+      const [oldPart, newPart] = [this.partOf(first), ++this.partsMade];
+      const behindIds = orderIds.slice(firstIndex);
+      for (const userId of behindIds) if (this.parts.get(userId) === oldPart) this.parts.set(userId, newPart);
+      return [{ kind: 'split', aheadId: ahead.userId, behindIds, gapS: first.gapS }];
     });
-    // A gap also vanishes when the cars on one side of it arrive, leave or break down, and that is no regrouping.
-    const hasBothSides = (split: Split): boolean =>
-      countLeftOf(split) > 0 && countLeftOf(split) < orderIds.length;
-    const hasClosed =
-      before.some((split) => split.isTold && hasBothSides(split)) &&
-      !this.splits.some(({ isTold }) => isTold);
-    return hasClosed ? [...advice, { kind: 'regrouped' }] : advice;
+  }
+
+  /**
+   * A gap also vanishes when the cars on one side of it leave, break down or go unheard. So a split has closed only
+   * when its sides have met, and every car of the group is heard in one line.
+   */
+  private closing(packs: Pack[]): Advice[] {
+    if (new Set(packs.map(([first]) => this.partOf(first))).size > 1) this.haveSidesMet = false;
+    if (!this.haveSidesMet || packs[0]?.length !== this.orderIds.length) return [];
+    this.haveSidesMet = false;
+    for (const userId of this.parts.keys()) this.parts.set(userId, this.partsMade);
+    return [{ kind: 'regrouped', togetherIds: [...this.orderIds] }];
   }
 }

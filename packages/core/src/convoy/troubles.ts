@@ -1,11 +1,11 @@
 import { distanceM, type LatLon } from '../geometry';
-import { OFF_ROUTE_M } from '../navigation/navigator';
+import { disagreement, OFF_ROUTE_M } from '../navigation/navigator';
 import type { RouteLine } from '../navigation/route-line';
 import { MINUTE_MS, SECOND_MS } from '../time';
 import { type CarAdvice, type Trouble, TROUBLES } from './advice';
 import { DeadZones } from './dead-zones';
-import { isFresh } from './markers';
-import type { CarPosition } from './position';
+import { hasArrived, isFresh, isOld } from './markers';
+import { type CarPosition, isDriving, isOverdue } from './position';
 import type { RunningCar } from './road-order';
 import { AT_STOP_WITHIN_M } from './roll-call';
 import type { SplitWatch } from './splits';
@@ -21,9 +21,10 @@ const STOPPED_APART_HELD_MS = 2 * MINUTE_MS;
 const GATHERED_WITHIN_MS = 40 * SECOND_MS;
 const OVER_AFTER_MS = 15 * SECOND_MS;
 /** Cars stopped this close together are in a queue. */
-const QUEUE_M = 150;
-/** Faster than a queue creeps, or a phone is walked round a car park. */
-const DRIVING_FROM_MPS = 3;
+export const QUEUE_M = 150;
+/** A car that stands this far short of cars that are waiting is not waiting with them. */
+const LEFT_BEHIND_M = 1000;
+const FOLLOWING_WITHIN_M = 25;
 const TRAIL_STEP_M = 40;
 const MAX_TRAIL_POINTS = 500;
 
@@ -37,7 +38,10 @@ export interface Way {
   leaderId: string | null;
 }
 
-const isDriving = ({ speedMps }: CarPosition): boolean => (speedMps ?? 0) >= DRIVING_FROM_MPS;
+/** Stricter than being on the way, since a car on the hairpin below a route has not joined it, and so cannot leave it. */
+function isFollowing(position: CarPosition, line: RouteLine | undefined): boolean {
+  return line?.matchesNear(position, FOLLOWING_WITHIN_M).some((match) => disagreement(position, match) < 0.25) ?? false;
+}
 
 function mostDriveOn(cars: readonly CarPosition[]): boolean {
   return cars.length > 0 && 2 * cars.filter(isDriving).length >= cars.length;
@@ -47,7 +51,11 @@ function mostDriveOn(cars: readonly CarPosition[]): boolean {
 export class TroubleWatch {
   private line: RouteLine | undefined;
   private readonly wasOnWay = new Set<string>();
+  /** Such a car can stop or fall silent. One that was standing from the first has been told of before a restart. */
+  private readonly wasDrivingOnWay = new Set<string>();
+  private readonly foundOnWay = new WeakSet<CarPosition>();
   private leaderTrail: LatLon[] = [];
+  private readonly offRouteIds = new Set<string>();
   private readonly deadZones = new DeadZones();
   private readonly suspected = new Map<string, { kind: Trouble; since: number }>();
   /** When each was last seen to be in trouble. Whatever else befalls it until then is the same incident. */
@@ -58,6 +66,10 @@ export class TroubleWatch {
   /** Such a car's gap to the others says nothing about a split. */
   isAstray(userId: string): boolean {
     return this.reported.has(userId) || this.suspected.get(userId)?.kind === 'off-route';
+  }
+
+  isOffRoute(userId: string): boolean {
+    return this.offRouteIds.has(userId) && this.reported.has(userId);
   }
 
   forgetSuspicions(): void {
@@ -71,23 +83,28 @@ export class TroubleWatch {
     this.traceLeader(cars.find(({ userId }) => userId === way.leaderId)?.position);
     const before = new Map(this.suspected);
     this.suspected.clear();
-    for (const car of cars) {
+    this.offRouteIds.clear();
+    for (const car of cars.filter(({ position }) => !hasArrived(position, way.destination))) {
       const { userId, position } = car;
       const kind = this.troubleOf(car, cars, way, now);
+      if (kind === 'off-route') this.offRouteIds.add(userId);
       const [earlier, troubledAt] = [before.get(userId), this.reported.get(userId)];
       if (troubledAt === undefined) {
-        if (kind && this.formation.hasIncluded(userId))
+        const isWatched = this.formation.hasIncluded(userId) || (kind !== 'off-route' && this.wasDrivingOnWay.has(userId));
+        if (kind && isWatched)
           this.suspected.set(userId, earlier?.kind === kind ? earlier : { kind, since: now });
       } else if (kind || position.isStopped || !isFresh(position, now)) this.reported.set(userId, now);
       else if (now - troubledAt >= OVER_AFTER_MS) this.reported.delete(userId);
     }
-    return TROUBLES.flatMap((kind) => this.report(kind, now));
+    // A car may have driven on, or found the route again, since it was last heard.
+    const unheardIds = new Set(cars.filter(({ position }) => isOld(position, now) || isOverdue(position, now)).map(({ userId }) => userId));
+    return TROUBLES.flatMap((kind) => this.report(kind, unheardIds, now));
   }
 
-  private report(kind: Trouble, now: number): CarAdvice[] {
+  private report(kind: Trouble, unheardIds: Set<string>, now: number): CarAdvice[] {
     const heldMs = (userId: string): number =>
       kind === 'stopped' && !this.formation.includes(userId) ? STOPPED_APART_HELD_MS : HELD_MS[kind];
-    const suspects = [...this.suspected].filter(([, suspicion]) => suspicion.kind === kind);
+    const suspects = [...this.suspected].filter(([userId, suspicion]) => suspicion.kind === kind && (kind === 'silent' || !unheardIds.has(userId)));
     const due = suspects.filter(([userId, { since }]) => now - since >= heldMs(userId));
     const mayWait =
       due.length < suspects.length && due.every(([, { since }]) => now - since < GATHERED_WITHIN_MS);
@@ -99,24 +116,32 @@ export class TroubleWatch {
 
   private troubleOf(car: RunningCar, cars: readonly RunningCar[], way: Way, now: number): Trouble | null {
     const { userId, position } = car;
-    const others = cars.filter((other) => other !== car).map((other) => other.position);
-    const heard = others.filter((other) => isFresh(other, now));
-    if (!isFresh(position, now))
-      return mostDriveOn(heard) && !this.deadZones.explains(position, others, now) ? 'silent' : null;
-    if (this.isOnWay(car, way)) this.wasOnWay.add(userId);
-    else if (this.wasOnWay.has(userId)) return 'off-route';
+    const othersOf = (): CarPosition[] => cars.filter((other) => other !== car).map((other) => other.position);
+    const heardOf = (): CarPosition[] => othersOf().filter((other) => isFresh(other, now));
+    const isAtStop = way.stops.some((stop) => distanceM(stop, position) <= AT_STOP_WITHIN_M);
+    if (!isFresh(position, now)) {
+      const isMissed = mostDriveOn(heardOf()) || (isDriving(position) && !isAtStop);
+      return isMissed && !this.deadZones.explains(position, othersOf(), now) ? 'silent' : null;
+    }
+    const isOnWay = isAtStop || this.foundOnWay.has(position) || this.isOnWay(car, way);
+    if (isOnWay) this.foundOnWay.add(position);
+    if (!isOnWay && this.wasOnWay.has(userId)) return 'off-route';
+    if (isOnWay && !this.wasOnWay.has(userId) && isFollowing(position, way.lines[0])) this.wasOnWay.add(userId);
+    if (isOnWay && isDriving(position)) this.wasDrivingOnWay.add(userId);
     if (!position.isStopped) return null;
-    const isQueueing = heard.some((other) => !isDriving(other) && distanceM(other, position) <= QUEUE_M);
+    const heard = heardOf();
+    if (heard.some((other) => !isDriving(other) && distanceM(other, position) <= QUEUE_M)) return null;
     // A car that stands in front of the rest is waiting for them.
-    const ahead = heard.filter(({ remainingM }) => (remainingM ?? Infinity) < (position.remainingM ?? 0));
-    return !isQueueing && mostDriveOn(ahead) ? 'stopped' : null;
+    const leadOf = (other: CarPosition): number => (position.remainingM ?? 0) - (other.remainingM ?? Infinity);
+    const ahead = heard.filter((other) => leadOf(other) > 0);
+    const isLeftBehind = !isAtStop && ahead.some((other) => leadOf(other) > LEFT_BEHIND_M);
+    return isLeftBehind || mostDriveOn(ahead) ? 'stopped' : null;
   }
 
-  private isOnWay({ userId, position }: RunningCar, { lines, stops, leaderId }: Way): boolean {
+  private isOnWay({ userId, position }: RunningCar, { lines, leaderId }: Way): boolean {
     return (
       lines[0]?.route.kind !== 'road' ||
       lines.some((line) => line.matchesNear(position, OFF_ROUTE_M).length > 0) ||
-      stops.some((stop) => distanceM(stop, position) <= AT_STOP_WITHIN_M) ||
       (userId !== leaderId && this.leaderTrail.some((point) => distanceM(point, position) <= OFF_ROUTE_M))
     );
   }

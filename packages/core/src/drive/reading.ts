@@ -17,7 +17,7 @@ export interface Reading extends Motion {
   /** When it came and when it was taken, on the phone's clock. */
   heardAt: number;
   takenAt: number;
-  /** From a few seconds back, since in one second a slow car moves less than a receiver's error. */
+  /** From a few seconds back, since a slow car moves less in one than a receiver's error; or from where it halted. */
   baseline: Fix;
   slowSinceTs: number;
 }
@@ -39,7 +39,7 @@ export function nextReading(
     heading: heading ?? last?.heading ?? null,
     heardAt: now,
     takenAt: now - ageMs,
-    baseline: last && Math.abs(fix.ts - last.baseline.ts) < MOVING_INTERVAL_MS ? last.baseline : fix,
+    baseline: last && (speedMps === 0 || Math.abs(fix.ts - last.baseline.ts) < MOVING_INTERVAL_MS) ? last.baseline : fix,
     slowSinceTs: nextSlowSince(last?.slowSinceTs ?? Infinity, fix.ts, speedMps),
   };
 }

@@ -17,6 +17,8 @@ const CELL_COLUMNS = 360 / CELL_DEG;
 /** Segments enter the index at points this far apart, which is less than a cell's width up to 75° of latitude. */
 const INDEX_STEP_M = 120;
 
+const SHORTEST_HEADED_M = 0.5;
+
 /** A place on a line that is close to some point. */
 export interface LineMatch {
   alongM: number;
@@ -85,6 +87,19 @@ export class RouteLine {
   pathBetween(fromM: number, toM: number): LatLon[] {
     const inner = this.path.slice(this.segmentAt(fromM) + 1, this.segmentAt(toM) + 1);
     return [this.at(fromM), ...inner, this.at(toM)];
+  }
+
+  /** How far the line turns over a stretch, clockwise. Going most of the way round is more than 180. */
+  turnDegBetween(fromM: number, toM: number): number {
+    let [turnDeg, heading] = [0, this.at(fromM).heading];
+    for (let index = this.segmentAt(fromM) + 1, last = this.segmentAt(toM); index <= last; index++) {
+      // Where two routes were joined, a segment may be too short to point anywhere.
+      if ((this.pointsM[index + 1] ?? 0) - (this.pointsM[index] ?? 0) < SHORTEST_HEADED_M) continue;
+      const next = this.headings[index] ?? heading;
+      turnDeg += wrapDeg(next - heading);
+      heading = next;
+    }
+    return turnDeg;
   }
 
   secondsLeftAt(alongM: number): number {

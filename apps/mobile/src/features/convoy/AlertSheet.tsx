@@ -1,4 +1,4 @@
-import { ALERT_KINDS, ALERT_WORDS, type AlertKind, type Convoy, type NamedPoint } from '@convoy/contract';
+import { ALERT_KINDS, ALERT_WORDS, type AlertKind, type Convoy, type NamedPoint, type StopKind } from '@convoy/contract';
 import type { LatLon } from '@convoy/core';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -33,15 +33,18 @@ const ICONS: Record<AlertKind, IconName> = {
 export function AlertSheet({
   convoy,
   pin,
+  placing: firstPlacing,
   onClose,
 }: {
   convoy: Convoy;
   pin?: LatLon;
+  /** Opens on the choice of a place for this kind of stop. */
+  placing?: StopKind;
   onClose: () => void;
 }): ReactNode {
   const colors = useColors();
   const isAtTheWheel = useIsAtTheWheel();
-  const [placing, setPlacing] = useState<'fuel' | 'regroup' | null>(null);
+  const [placing, setPlacing] = useState(firstPlacing);
   const [ahead] = useState(routeAhead);
   const send = (kind: AlertKind, stop?: NamedPoint): void => {
     onClose();

@@ -36,13 +36,14 @@ interface CardProps {
 const CarCard = memo(function CarCard({ channel, member, note, width }: CardProps): ReactNode {
   const [colors, units, user] = [useColors(), useUnits(), useUser()];
   const { userId, person } = member;
-  const { state, words, progress, arrival } = useStore(
+  const { state, isOld, words, progress, arrival } = useStore(
     channel.markers,
     useShallow((markers) => {
       const marker = markers[userId];
       const arrivalAt = marker?.position && arrivalTimeOf(marker.position);
       return {
         state: marker?.state ?? 'not-sharing',
+        isOld: marker?.isOld && marker.state !== 'signal-lost',
         words: marker ? describeMarker(marker, units, Date.now()) : '',
         progress: marker?.position?.progress ?? 0,
         arrival: arrivalAt && marker.state !== 'arrived' ? formatClock(arrivalAt) : '',
@@ -61,6 +62,7 @@ const CarCard = memo(function CarCard({ channel, member, note, width }: CardProp
       testID={`member-${person.handle}`}
       style={[
         styles.card,
+        isOld && styles.stale,
         {
           minWidth: width,
           backgroundColor: colors.surface,

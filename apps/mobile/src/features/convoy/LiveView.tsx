@@ -70,8 +70,10 @@ export function LiveView({ convoy }: { convoy: Convoy }): ReactNode {
   const [sheet, setSheet] = useState<OpenSheet>(null);
   const close = (): void => setSheet(null);
   const isMember = convoy.role === 'leader' || convoy.role === 'member';
+  // The leader cancels a called stop for everyone, on its roll call.
+  const isOwnCall = convoy.role === 'leader' && convoy.calledStop !== null;
   const unplannedStop = useStore(driver.guidance.state, ({ nextStop }) =>
-    nextStop?.isUnplanned ? nextStop.name : null,
+    nextStop?.isUnplanned && !isOwnCall ? nextStop.name : null,
   );
   const isSimulated = convoy.members.some(({ person }) => person.isSimulated);
   const notices = (
@@ -113,7 +115,7 @@ export function LiveView({ convoy }: { convoy: Convoy }): ReactNode {
     >
       <View>
         <GroupReadings channel={channel} />
-        <ConvoyStrip {...{ convoy, planLine }} />
+        {convoy.role !== 'waiting' && <ConvoyStrip {...{ convoy, planLine }} />}
       </View>
       {sheet === 'alert' && <AlertSheet convoy={convoy} onClose={close} />}
       {sheet && typeof sheet === 'object' && <AlertSheet convoy={convoy} pin={sheet} onClose={close} />}

@@ -1,16 +1,17 @@
+import type { Urgency } from '@convoy/client';
 import { ALERT_WORDS, type Convoy, isAboard } from '@convoy/contract';
-import { MINUTE_MS, SECOND_MS, type SharingStatus } from '@convoy/core';
+import { formatDuration, MINUTE_MS, OLD_AFTER_MS, SECOND_MS, type SharingStatus } from '@convoy/core';
+import { t } from '@convoy/words';
 import type { ComponentProps, ReactNode } from 'react';
 import { Linking, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { driver } from '@/driver';
 import { CAN_TRACK_IN_BACKGROUND } from '@/platform/location';
-import { attempt, Notice, RADIUS, SPACE, Text, Touchable, useColors, useNow } from '@/ui';
+import { attempt, type ColorRole, Notice, RADIUS, SPACE, Text, Touchable, useColors, useNow } from '@/ui';
 import { askForBackground, askForLocation } from './actions';
 
-const BULLETIN_SHOWN_MS = 20 * SECOND_MS;
 const RECEIPT_SHOWN_MS = MINUTE_MS;
-const GOOD_NEWS = ['regrouped', 'back', 'all-here', 'roster'];
+const GROUNDS: Record<Urgency, ColorRole> = { danger: 'error', warning: 'tertiary', info: 'secondary' };
 
 export function ConnectionNotice(): ReactNode {
   const isReconnecting = useStore(driver.live.state, ({ status }) => status === 'reconnecting');
@@ -27,30 +28,37 @@ export function BlockedNotice({ convoy }: { convoy: Convoy }): ReactNode {
   ) : null;
 }
 
-/** The latest alert or advice, and who has heard this driver's own alert. */
+/** The most urgent alert or advice, and who has heard this driver's own alert. */
 export function Bulletins({ convoy }: { convoy: Convoy }): ReactNode {
   const now = useNow(2 * SECOND_MS);
   const colors = useColors();
-  const { bulletin, receipt } = useStore(driver.runDay.state);
+  // A request to join has a card of its own.
+  const bulletin = useStore(driver.runDay.state, ({ notices }) => notices.find(({ news }) => news.kind !== 'request'));
+  const receipt = useStore(driver.runDay.state, (state) => state.receipt);
   const isWaiting = useStore(driver.convoy.unsent, ({ actions }) =>
     actions.some(({ type }) => type === 'alert'),
   );
   const listenerCount = convoy.members.filter(({ status }) => isAboard(status)).length - 1;
   return (
     <>
-      {bulletin && bulletin.kind !== 'request' && now - bulletin.at < BULLETIN_SHOWN_MS && (
+      {bulletin && (
         <View role="alert">
           <Touchable
             accessibilityHint="Dismisses it"
             style={[
               styles.bulletin,
-              { backgroundColor: colors[GOOD_NEWS.includes(bulletin.kind) ? 'secondary' : 'tertiary'] },
+              { backgroundColor: colors[GROUNDS[bulletin.urgency]] },
             ]}
-            onPress={() => driver.runDay.state.setState({ bulletin: null })}
+            onPress={() => driver.runDay.dismiss(bulletin.id)}
           >
             <Text variant="headlineSmall" color="onPrimary" numberOfLines={3}>
               {bulletin.text}
             </Text>
+            {now - bulletin.at > OLD_AFTER_MS && (
+              <Text variant="titleMedium" color="onPrimary">
+                {t('{time} ago', { time: formatDuration((now - bulletin.at) / SECOND_MS) })}
+              </Text>
+            )}
           </Touchable>
         </View>
       )}

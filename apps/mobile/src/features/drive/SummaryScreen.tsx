@@ -1,11 +1,11 @@
-import type { Convoy } from '@convoy/contract';
+import type { Convoy, ConvoyMember } from '@convoy/contract';
 import { t } from '@convoy/words';
 import { useQuery } from '@tanstack/react-query';
 import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { queries, useFresh } from '@/data';
+import { queries, useFresh, useUser } from '@/data';
 import { driver } from '@/driver';
 import { roleWordOf } from '@/features/convoy/marker-look';
 import { TurnCard } from '@/features/navigation/TurnCard';
@@ -141,6 +141,9 @@ export function ConvoySummary({
   const isOffered = last !== null && !isGuided && isFocused;
   useEffect(() => (isOffered ? () => attempt(driver.drive.dismissLastConvoy()) : undefined), [isOffered]);
   const hasEnded = convoy?.state === 'ended' || last?.ending === 'ended' || last?.ending === 'expired';
+  const ownId = useUser().id;
+  // This phone's copy of a convoy that it has left is from just before.
+  const hasLeft = ({ userId, status }: ConvoyMember): boolean => status === 'left' || (userId === ownId && !hasEnded);
   const ending = wasRemoved
     ? t('You were removed from this convoy. Your location is no longer shared.')
     : hasEnded
@@ -181,8 +184,7 @@ export function ConvoySummary({
                 person={member.person}
                 subtitle={
                   [
-                    roleWordOf(convoy, member),
-                    member.status === 'left' && t('Left'),
+                    hasLeft(member) ? t('Left|has left') : roleWordOf(convoy, member),
                     member.car && carName(member.car),
                   ]
                     .filter(Boolean)

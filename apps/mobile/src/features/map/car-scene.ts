@@ -62,7 +62,7 @@ export class CarScene {
           label: `@${shorten(person.handle)}${detail && `\n${detail}`}`,
           rank,
           tone,
-          opacity: isLive ? 1 : 0.45,
+          opacity: isLive && !marker.isOld ? 1 : 0.45,
         }),
       ];
     });

@@ -1,5 +1,5 @@
 import type { GuidanceState } from '@convoy/client';
-import { measureApproach, measureDistance, type Units } from '@convoy/core';
+import { measureApproach, measureDistance, type Turn, type Units } from '@convoy/core';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -7,20 +7,27 @@ import { useShallow } from 'zustand/react/shallow';
 import { useUnits } from '@/data';
 import { driver } from '@/driver';
 import { Icon, IconButton, type IconName, layout, Panel, RADIUS, SPACE, Text, useColors } from '@/ui';
+import { RoundaboutIcon } from './RoundaboutIcon';
 import { turnIcon, turnWords } from './turn-icon';
 
 /** The turn after is shown when it follows within this distance. */
 const THEN_WITHIN_M = 1000;
 
+/** A number is the angle of a roundabout's exit. */
+type Sign = IconName | number;
+
 interface Card {
-  icon: IconName;
+  icon: Sign;
+  isLeftHand?: boolean;
   value?: string;
   unit?: string;
   words: string;
-  thenIcon?: IconName;
+  thenIcon?: Sign;
   thenWords?: string;
   note?: string;
 }
+
+const signOf = ({ step, roundabout }: Turn): Sign => roundabout?.exitDeg ?? turnIcon(step);
 
 function toCard(state: GuidanceState, units: Units): Card | null {
   const { course, line, turns, remainingM, position, hasArrived, isOffRoute, isUnavailable } = state;
@@ -42,17 +49,23 @@ function toCard(state: GuidanceState, units: Units): Card | null {
   }
   if (isOffRoute)
     return { icon: 'routes', words: isUnavailable ? 'Head back to the route' : 'Finding a new route', note };
+  const isLast = turn.index === line.route.steps.length - 1;
   const then =
     after && after.inM - turn.inM <= THEN_WITHIN_M
-      ? { thenIcon: turnIcon(after.step), thenWords: turnWords(after.step) }
+      ? { thenIcon: signOf(after), thenWords: turnWords(after.step) }
       : {};
   return {
-    icon: turnIcon(turn.step),
+    icon: signOf(turn),
+    isLeftHand: turn.step.isLeftHand,
     ...measureApproach(turn.inM, units),
-    words: turn.step.type === 'arrive' ? (state.nextStop ?? course.destination).name : turnWords(turn.step),
+    words: (turn.step.type === 'arrive' && (isLast ? course.destination : state.nextStop)?.name) || turnWords(turn.step),
     ...then,
     note,
   };
+}
+
+function TurnSign({ sign, isLeftHand = false, ...look }: { sign: Sign; isLeftHand?: boolean; size: number; color: string }): ReactNode {
+  return typeof sign === 'number' ? <RoundaboutIcon exitDeg={sign} isLeftHand={isLeftHand} {...look} /> : <Icon name={sign} {...look} />;
 }
 
 function SpeechSwitch(): ReactNode {
@@ -84,7 +97,7 @@ export function TurnCard(): ReactNode {
     <Panel testID="turn-card">
       <View style={styles.main}>
         <View style={layout.row}>
-          <Icon name={card.icon} size={56} color={colors.secondary} />
+          <TurnSign sign={card.icon} isLeftHand={card.isLeftHand} size={56} color={colors.secondary} />
           <View style={layout.fill}>
             {card.value === undefined ? (
               words
@@ -95,7 +108,7 @@ export function TurnCard(): ReactNode {
               </Text>
             )}
           </View>
-          {card.thenIcon && (
+          {card.thenIcon !== undefined && (
             <View
               accessible
               role="img"
@@ -105,7 +118,7 @@ export function TurnCard(): ReactNode {
               <Text variant="labelLarge" muted>
                 Then
               </Text>
-              <Icon name={card.thenIcon} size={30} color={colors.onSurface} />
+              <TurnSign sign={card.thenIcon} isLeftHand={card.isLeftHand} size={30} color={colors.onSurface} />
             </View>
           )}
           <SpeechSwitch />

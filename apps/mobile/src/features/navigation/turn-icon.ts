@@ -1,4 +1,5 @@
 import type { RouteStep } from '@convoy/core';
+import { t } from '@convoy/words';
 import type { IconName } from '@/ui';
 
 const BY_MODIFIER: Record<NonNullable<RouteStep['modifier']>, IconName> = {
@@ -14,7 +15,6 @@ const BY_MODIFIER: Record<NonNullable<RouteStep['modifier']>, IconName> = {
 
 export function turnIcon({ type, modifier, isLeftHand }: RouteStep): IconName {
   if (type === 'arrive') return 'flag-checkered';
-  if (type === 'roundabout' || type === 'rotary') return isLeftHand ? 'rotate-right' : 'rotate-left';
   if (modifier === 'uturn' && isLeftHand) return 'arrow-u-down-right-bold';
   return type === 'merge' ? 'call-merge' : BY_MODIFIER[modifier ?? 'straight'];
 }
@@ -22,6 +22,6 @@ export function turnIcon({ type, modifier, isLeftHand }: RouteStep): IconName {
 /** The few words under the distance. */
 export function turnWords({ name, type, instruction, roundaboutExit }: RouteStep): string {
   if (roundaboutExit && (type === 'roundabout' || type === 'rotary'))
-    return `Exit ${roundaboutExit}${name && ` · ${name}`}`;
+    return name ? t('Exit {exit} · {road}', { exit: roundaboutExit, road: name }) : t('Exit {exit}', { exit: roundaboutExit });
   return (type !== 'arrive' && name) || instruction.replace(/\.$/, '');
 }

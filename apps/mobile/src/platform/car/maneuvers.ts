@@ -1,3 +1,4 @@
+import { describeTurn } from '@convoy/client';
 import { measureApproach, type RouteStep, type Turn, type Units } from '@convoy/core';
 import type * as AutoPlay from '@iternio/react-native-auto-play';
 
@@ -35,11 +36,12 @@ export function toEstimates(lengthM: number, durationS: number, units: Units): A
 
 export function toManeuver(
   { ManeuverType, TurnType, TrafficSide }: Enums,
-  { step, index, inM }: Turn,
+  turn: Turn,
   speedMps: number,
   units: Units,
 ): AutoPlay.RoutingManeuver {
-  const isRoundabout = step.type === 'roundabout' || step.type === 'rotary';
+  const { step, index, inM } = turn;
+  const isRoundabout = turn.roundabout !== null;
   const modifier = step.modifier ?? 'straight';
   const base = {
     type: 'routing' as const,
@@ -47,7 +49,7 @@ export function toManeuver(
     id: `${index}:${step.instruction}`,
     travelEstimates: toEstimates(inM, inM / speedMps, units),
     trafficSide: TrafficSide.Right,
-    attributedInstructionVariants: [{ text: step.instruction }, { text: step.name || step.instruction }],
+    attributedInstructionVariants: [{ text: describeTurn(turn) }, { text: step.name || step.instruction }],
     symbolImage: {
       type: 'asset' as const,
       image: SYMBOLS[step.type === 'arrive' ? 'arrive' : isRoundabout ? 'roundabout' : modifier],

@@ -1,4 +1,4 @@
-import { type ClosedReason, encodeReport, type LivePosition, type PositionReport } from '@convoy/contract';
+import { type ClosedReason, encodeReport, type LivePosition, type NewAlert, type PositionReport } from '@convoy/contract';
 import {
   maySendPosition,
   requireMaySeePositions,
@@ -10,6 +10,7 @@ import type { ConvoyAlerts } from '../alerts';
 import type { DriveHolds } from '../drive-holds';
 import type { Roster } from '../../../access/roster';
 import { conflict } from '../../../runtime/errors';
+import type { Clock } from '../../../runtime/clock';
 import type { Log } from '../../../runtime/log';
 import type { ChannelFrame, Connection } from '../../../live/connection';
 import type { ChannelKind } from '../../../live/gateway';
@@ -19,7 +20,7 @@ import type { Rooms } from './rooms';
 
 /** Positions in and out, by the channel `convoy:{id}` and by HTTP. */
 export class LiveConvoys implements ChannelKind, ListenerHandlers {
-  constructor(private readonly deps: { rooms: Rooms; holds: DriveHolds; alerts: ConvoyAlerts; log: Log }) {}
+  constructor(private readonly deps: { rooms: Rooms; holds: DriveHolds; alerts: ConvoyAlerts; clock: Clock; log: Log }) {}
 
   async subscribe(connection: Connection, caller: Caller, convoyId: string): Promise<ClosedReason | null> {
     const room = await this.deps.rooms.open(convoyId);
@@ -56,7 +57,7 @@ export class LiveConvoys implements ChannelKind, ListenerHandlers {
     const { alerts, log } = this.deps;
     const done =
       frame.type === 'alert'
-        ? alerts.send(caller.userId, room.convoyId, frame.alert)
+        ? alerts.send(caller.userId, room.convoyId, this.withWait(frame))
         : alerts.confirm(caller.userId, room.convoyId, frame.alertId);
     // The same alert comes by HTTP, which tells its sender of a refusal.
     done.catch((err: unknown) => log.warn({ err }, 'an alert by socket failed'));
@@ -70,6 +71,11 @@ export class LiveConvoys implements ChannelKind, ListenerHandlers {
       .then((isHolder) => isHolder || connection.send({ type: 'drive-held', channel }))
       .catch((err: unknown) => this.deps.log.warn({ err }, 'claiming a drive failed'))
       .finally(() => (listener.isClaiming = false));
+  }
+
+  /** A stalled socket can hold a frame for half a minute, which its alert's age must include. */
+  private withWait({ alert, sentAt = Infinity }: ChannelFrame & { type: 'alert' }): NewAlert {
+    return { ...alert, ageMs: alert.ageMs + Math.max(0, this.deps.clock.now().getTime() - sentAt) };
   }
 
   /** False when another device holds the account's drive. */

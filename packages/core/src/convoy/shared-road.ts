@@ -1,0 +1,89 @@
+import { distanceM } from '../geometry';
+import { disagreement, OFF_ROUTE_M } from '../navigation/navigator';
+import { cheapest, type RouteLine } from '../navigation/route-line';
+import type { CarPosition } from './position';
+
+/** A car whose own distance left puts it this close to where it is, is going by the shared road. */
+const AGREES_WITHIN_M = 30;
+/** Between two positions a car moves along the road by up to this much, plus a multiple of the straight way. */
+const SLACK_M = 100;
+const WINDING_RATIO = 5;
+const WRONG_WAY_COST_M = 25;
+
+interface Place {
+  position: CarPosition;
+  alongM: number;
+}
+
+interface Sighting {
+  position: CarPosition;
+  /** With the distance and time left by the shared road. Null while the car is off it. */
+  onRoad: CarPosition | null;
+  lastPlace: Place | null;
+}
+
+const less = (value: number | null, extra: number): number | null => value && Math.max(0, value - extra);
+
+/** The median of how much more these cars have left by their own routes than by the shared road. */
+function usualExtra(placed: Sighting[], field: 'remainingM' | 'etaS'): number {
+  const extras = placed.map(({ position, onRoad }) => (position[field] ?? 0) - (onRoad?.[field] ?? 0));
+  return extras.sort((a, b) => a - b)[extras.length >> 1] ?? 0;
+}
+
+function placeOn(line: RouteLine, position: CarPosition, last: Place | null): number | null {
+  if (position.remainingM === null) return null;
+  const claimedM = line.lengthM - position.remainingM;
+  if (claimedM >= -AGREES_WITHIN_M && distanceM(line.at(claimedM), position) <= AGREES_WITHIN_M) return claimedM;
+  // Only near its last place, since a loop passes other stretches of itself.
+  if (!last) return null;
+  const reachM = SLACK_M + WINDING_RATIO * distanceM(last.position, position);
+  const match = cheapest(
+    line.matchesBetween(position, Math.max(0, last.alongM - reachM), last.alongM + reachM),
+    (each) => each.offM + WRONG_WAY_COST_M * disagreement(position, each) + (10 * Math.abs(each.alongM - last.alongM)) / reachM,
+  );
+  return match && match.offM <= OFF_ROUTE_M ? match.alongM : null;
+}
+
+/**
+ * Makes cars comparable. Each reports what is left of its own route, so one that is going by way of a stop reads
+ * kilometres behind its neighbour that is not. This measures them all along one road instead.
+ */
+export class SharedRoad {
+  line: RouteLine | null = null;
+  private readonly sightings = new Map<string, Sighting>();
+
+  use(line: RouteLine | null): void {
+    if (line === this.line) return;
+    this.line = line;
+    this.sightings.clear();
+  }
+
+  /** By user id, positions whose distance and time left differ from each other's by the cars' real gaps. */
+  align(cars: ReadonlyMap<string, CarPosition>): ReadonlyMap<string, CarPosition> {
+    const { line, sightings } = this;
+    if (line?.route.kind !== 'road') return cars;
+    for (const userId of sightings.keys()) if (!cars.has(userId)) sightings.delete(userId);
+    cars.forEach((position, userId) => {
+      const before = sightings.get(userId);
+      if (before?.position !== position) sightings.set(userId, sight(line, position, before?.lastPlace ?? null));
+    });
+    const placed = [...sightings.values()].filter(({ onRoad }) => onRoad);
+    if (placed.every(({ position, onRoad }) => position === onRoad)) return cars;
+    // A car that is off the road is taken to be going the way that most are.
+    const [extraM, extraS] = [usualExtra(placed, 'remainingM'), usualExtra(placed, 'etaS')];
+    const aligned = new Map<string, CarPosition>();
+    sightings.forEach(({ position, onRoad }, userId) =>
+      aligned.set(userId, onRoad ?? { ...position, remainingM: less(position.remainingM, extraM), etaS: less(position.etaS, extraS) }),
+    );
+    return aligned;
+  }
+}
+
+function sight(line: RouteLine, position: CarPosition, lastPlace: Place | null): Sighting {
+  const alongM = placeOn(line, position, lastPlace);
+  if (alongM === null) return { position, onRoad: null, lastPlace };
+  const remainingM = line.lengthM - alongM;
+  const agrees = Math.abs(remainingM - (position.remainingM ?? 0)) <= AGREES_WITHIN_M;
+  const onRoad = agrees ? position : { ...position, remainingM, etaS: line.secondsLeftAt(alongM) };
+  return { position, onRoad, lastPlace: { position, alongM } };
+}
