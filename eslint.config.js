@@ -65,7 +65,7 @@ export default defineConfig(
   },
   { files: ['**/*.{ts,tsx,js}'], extends: [typescript.configs.recommended] },
   {
-    files: ['{apps,packages,scripts,bench}/**/*.{ts,tsx}'],
+    files: ['{apps,packages,scripts,bench,simulation}/**/*.{ts,tsx}'],
     ignores: TESTS,
     languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname } },
     rules: {

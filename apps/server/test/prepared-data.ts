@@ -1,7 +1,7 @@
-import { existsSync } from 'node:fs';
+import { existsSync, statSync } from 'node:fs';
 import { mkdtemp, rename, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { basename, join } from 'node:path';
 import { filesUnder, hashFiles } from '../../../scripts/web-build/files';
 import { ensureWorldAtlas } from '../src/geo/world/world-atlas';
 
@@ -33,6 +33,15 @@ export function preparedDatabase(): Promise<string> {
     const { openApplication } = await import('../src/application');
     const { readSettings } = await import('../src/runtime/settings');
     await (await openApplication(readSettings({ DATA_DIR: dataDir }))).close();
+  });
+}
+
+/** A data folder with an OpenStreetMap extract as its one region. Copy it before use. */
+export function preparedRegion(file: string): Promise<string> {
+  const { size, mtimeMs } = statSync(file);
+  return prepared(`${basename(file)}-${size}-${mtimeMs}`, ['apps/server/src/geo'], async (dataDir) => {
+    const { addRegion } = await import('../src/geo/regions/add-region');
+    await addRegion(dataDir, file);
   });
 }
 

@@ -12,7 +12,12 @@ const { harbour, northTown, southTown } = ISLAND_PLACES;
 /** Three cars, 30 m apart near the start of their plan. */
 async function underWay() {
   const plan = await planOf(await server.signUp(), northTown, [], harbour);
-  const { id, leader, members } = await lobbyOf(server, 2, { destName: harbour.name, destLat: harbour.lat, destLon: harbour.lon, plan });
+  const { id, leader, members } = await lobbyOf(server, 2, {
+    destName: harbour.name,
+    destLat: harbour.lat,
+    destLon: harbour.lon,
+    plan,
+  });
   await leader.api.convoys.start({ id });
   const line = new RouteLine(plan.route);
   const cars = await Promise.all([leader, ...members].map((user) => carOf(server, user, id)));
@@ -27,7 +32,10 @@ async function underWay() {
 
 const runOf = ({ driver }) => driver.runDay.state.getState();
 const nextStopsOf = (cars) => cars.map((car) => car.guidance().nextStop?.name);
-const rollOf = (car) => [runOf(car).rollCall?.hereCount, ...(runOf(car).rollCall?.missing.map(({ reason }) => reason) ?? [])];
+const rollOf = (car) => [
+  runOf(car).rollCall?.hereCount,
+  ...(runOf(car).rollCall?.missing.map(({ reason }) => reason) ?? []),
+];
 
 test('a car that drives past a regroup has gone on, on every phone and after every restart', async () => {
   const { id, line, cars, moveTo, callAt } = await underWay();
@@ -36,7 +44,10 @@ test('a car that drives past a regroup has gone on, on every phone and after eve
   await callAt('The lay-by', line.at(1200));
   await expect.poll(() => nextStopsOf([front, second])).toEqual(['The lay-by', 'The lay-by']);
   for (const car of [front, second]) await moveTo(car, 1160, 0);
-  expect(front.guidance()).toMatchObject({ nextStop: { name: 'The lay-by' }, turns: { 0: { step: { type: 'arrive' } } } });
+  expect(front.guidance()).toMatchObject({
+    nextStop: { name: 'The lay-by' },
+    turns: { 0: { step: { type: 'arrive' } } },
+  });
   await expect.poll(() => rollOf(front)[0]).toBe(2);
   await second.driver.convoy.setPaused(id, true);
   await expect.poll(() => front.marker(second.user).position).toBeNull();
@@ -53,7 +64,9 @@ test('a car that drives past a regroup has gone on, on every phone and after eve
   expect(third.phone.spoken.filter((text) => text === 'Regroup at The lay-by')).toHaveLength(1);
 
   await moveTo(third, 1190, 0);
-  await expect.poll(() => front.phone.spoken.at(-1)).toMatch(/^Every car has been here. Nothing since from member/);
+  await expect
+    .poll(() => front.phone.spoken.at(-1))
+    .toMatch(/^Every car has been here. Nothing since from member/);
 });
 
 test('a regroup is moved and cancelled for all, and a neighbour that is still going there is not lagging', async () => {
@@ -66,7 +79,9 @@ test('a regroup is moved and cancelled for all, and a neighbour that is still go
 
   front.driver.guidance.skipStop();
   await Promise.all([moveTo(front, 260), moveTo(second, 230)]);
-  await expect.poll(() => front.marker(second.user).position.remainingM - front.guidance().remainingM).toBeGreaterThan(5000);
+  await expect
+    .poll(() => front.marker(second.user).position.remainingM - front.guidance().remainingM)
+    .toBeGreaterThan(5000);
   expect(front.marker(second.user)).toMatchObject({ state: 'driving', behindM: 0 });
 
   await front.driver.convoy.cancelStop(id, front.channel.convoy.calledStop.id);
@@ -84,7 +99,9 @@ test('the leader’s outlook names who is lagging, stopped or silent, and places
   const [front, second, third] = cars;
   await front.driver.convoy.nameSweep(id, third.user.id);
   const concerns = () => runOf(front).outlook?.concerns.map(({ kind, person }) => `${person.handle} ${kind}`);
-  await expect.poll(() => runOf(front).outlook).toMatchObject({ concerns: [], gap: null, sweep: { marker: { behindM: 100 } } });
+  await expect
+    .poll(() => runOf(front).outlook)
+    .toMatchObject({ concerns: [], gap: null, sweep: { marker: { behindM: 100 } } });
   expect(runOf(second).outlook).toBeNull();
 
   await front.driveAlong(line, 2700, 3300);
@@ -95,5 +112,7 @@ test('the leader’s outlook names who is lagging, stopped or silent, and places
   expect(runOf(front).outlook.sweep.marker.behindM).toBe(3000);
 
   await second.driver.convoy.leave(id);
-  await expect.poll(() => runOf(front).notices.map(({ text }) => text)).toContain(`@${second.user.handle} has left the convoy.`);
+  await expect
+    .poll(() => runOf(front).notices.map(({ text }) => text))
+    .toContain(`@${second.user.handle} has left the convoy.`);
 });

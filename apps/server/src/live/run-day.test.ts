@@ -97,7 +97,9 @@ test('when the leader leaves everyone hears who leads, and a sweep who inherits 
   await leader.api.convoys.nameSweep({ id, userId: members[0].id });
   await expect.poll(() => heir.phone.spoken).toEqual(['You are the sweep, and drive last.']);
   await leader.api.convoys.leave({ id });
-  await expect.poll(() => heir.phone.spoken.slice(1)).toEqual([expect.stringMatching(/^leader.* has left the convoy/), 'You now lead the convoy.']);
+  await expect
+    .poll(() => heir.phone.spoken.slice(1))
+    .toEqual([expect.stringMatching(/^leader.* has left the convoy/), 'You now lead the convoy.']);
   await expect
     .poll(() => other.phone.spoken)
     .toEqual([expect.stringMatching(/^member.* now leads the convoy/)]);

@@ -81,7 +81,9 @@ export class ConvoyChannel {
   /** Takes a snapshot from the socket, from the reply to an action or from storage. */
   apply(convoy: Convoy): void {
     if (this.state.getState().closed || convoy.revision < (this.convoy?.revision ?? 0)) return;
-    const visibleIds = new Set(convoy.members.filter((member) => member.isVisible).map((member) => member.userId));
+    const visibleIds = new Set(
+      convoy.members.filter((member) => member.isVisible).map((member) => member.userId),
+    );
     for (const userId of this.cars.positions.keys()) {
       if (userId !== this.ownUserId && !visibleIds.has(userId)) this.cars.positions.delete(userId);
     }

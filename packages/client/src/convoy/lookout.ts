@@ -56,14 +56,28 @@ export class Lookout {
   }
 
   private toNews(advice: Advice, convoy: Convoy): News[] {
-    const others = (userIds: string[]): Person[] => peopleIn(convoy, userIds.filter((id) => id !== this.userId));
+    const others = (userIds: string[]): Person[] =>
+      peopleIn(
+        convoy,
+        userIds.filter((id) => id !== this.userId),
+      );
     if (advice.kind === 'split') {
       const { aheadId, behindIds, gapS } = advice;
       const isListenerBehind = behindIds.includes(this.userId);
-      return [{ kind: 'split', ahead: others([aheadId])[0] ?? null, behindCount: behindIds.length, gapS, isListenerBehind }];
+      return [
+        {
+          kind: 'split',
+          ahead: others([aheadId])[0] ?? null,
+          behindCount: behindIds.length,
+          gapS,
+          isListenerBehind,
+        },
+      ];
     }
     if (advice.kind === 'regrouped') {
-      const apart = carsOf(convoy).filter(({ userId, status }) => status === 'sharing' && !advice.togetherIds.includes(userId));
+      const apart = carsOf(convoy).filter(
+        ({ userId, status }) => status === 'sharing' && !advice.togetherIds.includes(userId),
+      );
       return [{ kind: 'regrouped', apart: apart.map(({ person }) => person) }];
     }
     const people = others(advice.userIds);
@@ -72,17 +86,28 @@ export class Lookout {
 
   private completion({ convoy, checkpoints, rollCall }: Surroundings): News[] {
     const cars = carsOf(convoy);
-    for (const { id } of checkpoints) if (cars.some(({ visits }) => visits[id] !== 'here')) this.awaitedIds.add(id);
+    for (const { id } of checkpoints)
+      if (cars.some(({ visits }) => visits[id] !== 'here')) this.awaitedIds.add(id);
     if (!rollCall || rollCall.missing.length > 0 || rollCall.hereCount < 2) return [];
     const { id } = rollCall.checkpoint;
     if (!this.awaitedIds.has(id) || this.completedIds.has(id)) return [];
     this.completedIds.add(id);
-    return [{ kind: 'all-here', count: rollCall.hereCount, unheard: peopleIn(convoy, rollCall.unheardIds.filter((each) => each !== this.userId)) }];
+    return [
+      {
+        kind: 'all-here',
+        count: rollCall.hereCount,
+        unheard: peopleIn(
+          convoy,
+          rollCall.unheardIds.filter((each) => each !== this.userId),
+        ),
+      },
+    ];
   }
 
   private outlook({ convoy, markers, rollCall }: Surroundings): RunOutlook {
     const members = new Map(convoy.members.map((member) => [member.userId, member]));
-    const isHere = (userId: string): boolean => members.get(userId)?.visits[rollCall?.checkpoint.id ?? ''] === 'here';
+    const isHere = (userId: string): boolean =>
+      members.get(userId)?.visits[rollCall?.checkpoint.id ?? ''] === 'here';
     const { concerns, gap } = outlookOf({
       cars: markers,
       order: orderOf(markers),
@@ -93,7 +118,9 @@ export class Lookout {
     const [ahead, sweep] = [gap?.aheadId, convoy.sweepId].map((id) => members.get(id ?? '')?.person);
     const marker = markers[convoy.sweepId ?? ''];
     return {
-      concerns: concerns.flatMap((concern) => peopleIn(convoy, [concern.userId]).map((person) => ({ ...concern, person }))),
+      concerns: concerns.flatMap((concern) =>
+        peopleIn(convoy, [concern.userId]).map((person) => ({ ...concern, person })),
+      ),
       gap: gap && ahead ? { ahead, behindCount: gap.behindCount, gapS: gap.gapS } : null,
       sweep: sweep && marker ? { person: sweep, marker } : null,
     };

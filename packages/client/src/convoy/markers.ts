@@ -39,7 +39,12 @@ const roundTo = (step: number, value: number | null): number | null =>
   value === null ? null : Math.round(value / step) * step;
 
 const isSameMarker = (a: Marker, b: Marker): boolean =>
-  a.position === b.position && a.aligned?.remainingM === b.aligned?.remainingM && a.state === b.state && a.isOld === b.isOld && a.behindM === b.behindM && a.behindS === b.behindS;
+  a.position === b.position &&
+  a.aligned?.remainingM === b.aligned?.remainingM &&
+  a.state === b.state &&
+  a.isOld === b.isOld &&
+  a.behindM === b.behindM &&
+  a.behindS === b.behindS;
 
 /** Everyone's last position and what follows from them. A marker keeps its identity until it changes. */
 export class Markers {
@@ -53,7 +58,11 @@ export class Markers {
   update(convoy: Convoy | null, now: number): void {
     const destination = { lat: convoy?.destLat ?? 0, lon: convoy?.destLon ?? 0 };
     const alignedById = this.road.align(this.positions);
-    const paceCar = paceCarOf(alignedById.get(convoy?.leaderId ?? '') ?? null, [...alignedById.values()], now);
+    const paceCar = paceCarOf(
+      alignedById.get(convoy?.leaderId ?? '') ?? null,
+      [...alignedById.values()],
+      now,
+    );
 
     const previous = this.byUser.getState();
     const markers: Record<string, Marker> = {};
@@ -92,9 +101,14 @@ export class Markers {
       if (!hasArrived(car, destination)) outUserIds.push(userId);
     });
     const old = this.group.getState();
-    const areSameOut = outUserIds.length === old.outUserIds.length && outUserIds.every((userId, index) => userId === old.outUserIds[index]);
+    const areSameOut =
+      outUserIds.length === old.outUserIds.length &&
+      outUserIds.every((userId, index) => userId === old.outUserIds[index]);
     if (!areSameOut || arrivalAt !== old.arrivalAt || lastUserId !== old.lastUserId)
-      this.group.setState({ arrivalAt, lastUserId, outUserIds: areSameOut ? old.outUserIds : outUserIds }, true);
+      this.group.setState(
+        { arrivalAt, lastUserId, outUserIds: areSameOut ? old.outUserIds : outUserIds },
+        true,
+      );
   }
 }
 

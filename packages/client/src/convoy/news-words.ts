@@ -17,7 +17,9 @@ const nameOf = ({ handle }: Person): string => `@${handle}`;
 /** Two names are the most that a driver takes in. */
 function namesOf(people: Person[]): string {
   const [name = '', ...more] = people.map(nameOf);
-  return more.length > 1 ? t('{name} and {count} more', { name, count: more.length }) : formatList([name, ...more]);
+  return more.length > 1
+    ? t('{name} and {count} more', { name, count: more.length })
+    : formatList([name, ...more]);
 }
 
 function describeAlert({ alertKind, sender, stop, ageS }: News & { kind: 'alert' }): Wording {
@@ -27,20 +29,31 @@ function describeAlert({ alertKind, sender, stop, ageS }: News & { kind: 'alert'
   const seconds = Math.round(ageS / 10) * 10;
   return {
     text: `${values.alert} · ${values.name}`,
-    speech: ageS > PROMPT_WITHIN_S ? t('{alert}, from {name}, {seconds} seconds ago', { ...values, seconds }) : t('{alert}, from {name}', values),
+    speech:
+      ageS > PROMPT_WITHIN_S
+        ? t('{alert}, from {name}, {seconds} seconds ago', { ...values, seconds })
+        : t('{alert}, from {name}', values),
   };
 }
 
 function describeHazard(kind: HazardKind, distance: string): string {
   if (kind === 'breakdown') return t('Broken-down car in {distance}', { distance });
-  return kind === 'police' ? t('Police in {distance}', { distance }) : t('Hazard in {distance}', { distance });
+  return kind === 'police'
+    ? t('Police in {distance}', { distance })
+    : t('Hazard in {distance}', { distance });
 }
 
 function describeSplit({ ahead, behindCount, gapS, isListenerBehind }: News & { kind: 'split' }): string {
   const size = { count: behindCount, minutes: Math.round(gapS / 60) };
   const split = ahead
-    ? t('Split behind {name}: {count, plural, one {# car} other {# cars}}, {minutes, plural, one {# minute} other {# minutes}} back.', { ...size, name: nameOf(ahead) })
-    : t('Split behind you: {count, plural, one {# car} other {# cars}}, {minutes, plural, one {# minute} other {# minutes}} back.', size);
+    ? t(
+        'Split behind {name}: {count, plural, one {# car} other {# cars}}, {minutes, plural, one {# minute} other {# minutes}} back.',
+        { ...size, name: nameOf(ahead) },
+      )
+    : t(
+        'Split behind you: {count, plural, one {# car} other {# cars}}, {minutes, plural, one {# minute} other {# minutes}} back.',
+        size,
+      );
   return isListenerBehind ? split : `${split} ${t('Wait at the next stop.')}`;
 }
 
@@ -51,9 +64,13 @@ function sentenceOf(news: Exclude<News, { kind: 'alert' }>, units: Units): strin
     case 'hazard-near':
       return describeHazard(news.hazardKind, speakDistance(news.inM, units));
     case 'stop-called':
-      return news.stopKind === 'fuel' ? t('Fuel stop at {place}', { place: news.name }) : t('Regroup at {place}', { place: news.name });
+      return news.stopKind === 'fuel'
+        ? t('Fuel stop at {place}', { place: news.name })
+        : t('Regroup at {place}', { place: news.name });
     case 'stop-moved':
-      return news.stopKind === 'fuel' ? t('The fuel stop has moved to {place}.', { place: news.name }) : t('The regroup has moved to {place}.', { place: news.name });
+      return news.stopKind === 'fuel'
+        ? t('The fuel stop has moved to {place}.', { place: news.name })
+        : t('The regroup has moved to {place}.', { place: news.name });
     case 'stop-off':
       return t('The convoy is no longer stopping at {place}.', { place: news.name });
     case 'all-here':
@@ -63,17 +80,28 @@ function sentenceOf(news: Exclude<News, { kind: 'alert' }>, units: Units): strin
     case 'split':
       return describeSplit(news);
     case 'regrouped':
-      return news.apart.length > 0 ? t('The split has closed, not counting {names}.', { names: namesOf(news.apart) }) : t('The split has closed.');
+      return news.apart.length > 0
+        ? t('The split has closed, not counting {names}.', { names: namesOf(news.apart) })
+        : t('The split has closed.');
     case 'off-route':
-      return t('{count, plural, one {{names} has left the route.} other {{names} have left the route.}}', who);
+      return t(
+        '{count, plural, one {{names} has left the route.} other {{names} have left the route.}}',
+        who,
+      );
     case 'stopped':
       return t('{count, plural, one {{names} has stopped.} other {{names} have stopped.}}', who);
     case 'silent':
       return t('Nothing heard from {names} for over a minute.', who);
     case 'back':
-      return t('{count, plural, one {{names} is back with the convoy.} other {{names} are back with the convoy.}}', who);
+      return t(
+        '{count, plural, one {{names} is back with the convoy.} other {{names} are back with the convoy.}}',
+        who,
+      );
     case 'left':
-      return t('{count, plural, one {{names} has left the convoy.} other {{names} have left the convoy.}}', who);
+      return t(
+        '{count, plural, one {{names} has left the convoy.} other {{names} have left the convoy.}}',
+        who,
+      );
     case 'new-leader':
       return t('{name} now leads the convoy.', { name: nameOf(news.person) });
     case 'request':

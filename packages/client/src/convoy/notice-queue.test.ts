@@ -11,7 +11,13 @@ function shownFor(newsBySecond) {
   const shown = [];
   for (let second = 0; second < 200; second++) {
     const [news, now] = [newsBySecond[second], second * 1000];
-    const notice = news && { news, ...describeNews(news, 'km'), urgency: urgencyOf(news), toldAt: now, shownAt: null };
+    const notice = news && {
+      news,
+      ...describeNews(news, 'km'),
+      urgency: urgencyOf(news),
+      toldAt: now,
+      shownAt: null,
+    };
     queue = notice ? enqueue(queue, notice, now) : advanceQueue(queue, now);
     if (queue[0] && shown.at(-1)?.[0] !== queue[0].text) shown.push([queue[0].text, 0]);
     if (queue[0]) shown.at(-1)[1]++;
@@ -43,12 +49,19 @@ test('news that has been overtaken while it waited is never shown', () => {
       3: { kind: 'stop-off', name: 'The bridge' },
       4: { kind: 'back', people: [ben, cy] },
     }).map(([text]) => text),
-  ).toEqual(['Broken down · @ana', 'The convoy is no longer stopping at The bridge.', '@ben and @cy are back with the convoy.']);
+  ).toEqual([
+    'Broken down · @ana',
+    'The convoy is no longer stopping at The bridge.',
+    '@ben and @cy are back with the convoy.',
+  ]);
 });
 
 test.each([
   [{ ...BREAKDOWN, ageS: 88 }, 'Broken down, from @ana, 90 seconds ago'],
-  [{ kind: 'split', ahead: ana, behindCount: 3, gapS: 70, isListenerBehind: true }, 'Split behind @ana: 3 cars, 1 minute back.'],
+  [
+    { kind: 'split', ahead: ana, behindCount: 3, gapS: 70, isListenerBehind: true },
+    'Split behind @ana: 3 cars, 1 minute back.',
+  ],
   [{ kind: 'regrouped', apart: [ana] }, 'The split has closed, not counting @ana.'],
   [{ kind: 'off-route', people: [ana, ben, cy] }, '@ana and 2 more have left the route.'],
   [{ kind: 'all-here', count: 2, unheard: [] }, 'Both cars are here.'],

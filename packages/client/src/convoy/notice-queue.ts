@@ -58,7 +58,10 @@ function outdates(newer: News, older: News): boolean {
   if ('people' in newer && 'people' in older)
     return older.people.every(({ id }) => newer.people.some((person) => person.id === id));
   const kinds = [newer.kind, older.kind];
-  return (kinds.includes('split') && kinds.includes('regrouped')) || SUBJECTS.some((subject) => kinds.every((kind) => subject.includes(kind)));
+  return (
+    (kinds.includes('split') && kinds.includes('regrouped')) ||
+    SUBJECTS.some((subject) => kinds.every((kind) => subject.includes(kind)))
+  );
 }
 
 /** Drops the notices whose time is up. It gives the same array when nothing has changed. */
@@ -76,8 +79,11 @@ export function advanceQueue(queue: Notice[], now: number): Notice[] {
 /** A notice goes ahead of any that is less urgent, and one that it displaces gets its whole time again. */
 export function enqueue(queue: Notice[], notice: Notice, now: number): Notice[] {
   // A hazard just ahead cannot wait for its turn.
-  const rankOf = ({ news, urgency }: Notice): number => (news.kind === 'hazard-near' ? -1 : URGENCIES.indexOf(urgency));
-  const sorted = [...queue.filter(({ news }) => !outdates(notice.news, news)), notice].sort((a, b) => rankOf(a) - rankOf(b));
+  const rankOf = ({ news, urgency }: Notice): number =>
+    news.kind === 'hazard-near' ? -1 : URGENCIES.indexOf(urgency);
+  const sorted = [...queue.filter(({ news }) => !outdates(notice.news, news)), notice].sort(
+    (a, b) => rankOf(a) - rankOf(b),
+  );
   return advanceQueue(
     sorted.map((each, index) => (index > 0 && each.shownAt !== null ? { ...each, shownAt: null } : each)),
     now,

@@ -26,7 +26,16 @@ export interface HeldPlan {
 function plannedCheckpoints(convoy: Convoy, { plan, line }: HeldPlan): Checkpoint[] {
   const { planRevision, destName, destLat, destLon } = convoy;
   const stops = (line?.stopsM ?? []).flatMap((stopM, index): Checkpoint[] =>
-    line ? [{ id: `${planRevision}:${index}`, kind: 'planned', name: plan?.stops[index]?.name ?? '', ...placeAlong(line, stopM) }] : [],
+    line
+      ? [
+          {
+            id: `${planRevision}:${index}`,
+            kind: 'planned',
+            name: plan?.stops[index]?.name ?? '',
+            ...placeAlong(line, stopM),
+          },
+        ]
+      : [],
   );
   const end = line ? placeAlong(line, line.lengthM) : { lat: destLat, lon: destLon, remainingM: 0, etaS: 0 };
   return [...stops, { id: `${planRevision}:finish`, kind: 'finish', name: destName, ...end }];
@@ -35,7 +44,9 @@ function plannedCheckpoints(convoy: Convoy, { plan, line }: HeldPlan): Checkpoin
 function findOnRoute(checkpoint: Checkpoint, { line, alongM, nextStop }: GuidanceState): RoutePlace | null {
   if (!line || checkpoint.kind === 'finish') return null;
   if (checkpoint.kind === 'called')
-    return nextStop?.isUnplanned && nextStop.name === checkpoint.name ? placeAlong(line, alongM + nextStop.inM) : null;
+    return nextStop?.isUnplanned && nextStop.name === checkpoint.name
+      ? placeAlong(line, alongM + nextStop.inM)
+      : null;
   const stops = line.stopsM.map((stopM) => placeAlong(line, stopM));
   return cheapest(
     stops.filter((stop) => distanceM(stop, checkpoint) <= AT_STOP_WITHIN_M),
@@ -84,9 +95,16 @@ export class RollKeeper {
   }
 
   /** The roll of the stop where `viewer` is, and otherwise of the called one. */
-  call(convoy: Convoy, markers: Record<string, Marker>, viewer: CarPosition | null, now: number): RollCall | null {
+  call(
+    convoy: Convoy,
+    markers: Record<string, Marker>,
+    viewer: CarPosition | null,
+    now: number,
+  ): RollCall | null {
     const latestFirst = [...this.checkpoints].reverse();
-    const checkpoint = latestFirst.find((each) => viewer && isNear(each, viewer)) ?? latestFirst.find(({ kind }) => kind === 'called');
+    const checkpoint =
+      latestFirst.find((each) => viewer && isNear(each, viewer)) ??
+      latestFirst.find(({ kind }) => kind === 'called');
     if (!checkpoint) return null;
     const cars = carsOf(convoy).map(({ userId, visits }) => ({
       userId,

@@ -19,7 +19,8 @@ export function rosterNews(before: Convoy, now: Convoy, userId: string): News[] 
   if (now.sweepId === userId && before.sweepId !== userId) news.push({ kind: 'you-sweep' });
 
   const stop = before.calledStop;
-  const hasGoneOn = stop && now.members.some((member) => member.userId === userId && member.visits[stop.id] === 'gone-on');
+  const hasGoneOn =
+    stop && now.members.some((member) => member.userId === userId && member.visits[stop.id] === 'gone-on');
   // A stop of the same kind in its place is told as a move.
   if (stop && stop.kind !== now.calledStop?.kind && !hasGoneOn && before.leaderId !== userId)
     news.push({ kind: 'stop-off', name: stop.name });

@@ -104,7 +104,9 @@ export class RunDay {
       }),
       live.on('heard', (frame) => this.takeReceipt(frame.alertId, frame.userId)),
       guidance.state.subscribe(() => this.warnOfHazards(run)),
-      channel.markers.subscribe(() => Math.abs(ports.clock.now() - observedAt) >= OBSERVE_EVERY_MS && observe()),
+      channel.markers.subscribe(
+        () => Math.abs(ports.clock.now() - observedAt) >= OBSERVE_EVERY_MS && observe(),
+      ),
     ];
     const { alerts, convoy } = channel.state.getState();
     for (const alert of alerts) this.takeAlert(run, alert);
@@ -129,7 +131,11 @@ export class RunDay {
   }
 
   /** A call comes twice, as an alert and in the convoy's state, and is told by whichever is first. */
-  private takeCall(run: Run, { id, kind, name }: Pick<CalledStop, 'id' | 'kind' | 'name'>, earlier: CalledStop | null): void {
+  private takeCall(
+    run: Run,
+    { id, kind, name }: Pick<CalledStop, 'id' | 'kind' | 'name'>,
+    earlier: CalledStop | null,
+  ): void {
     const isMove = earlier?.kind === kind && earlier.id !== id;
     void this.tellOnce(run, id, { kind: isMove ? 'stop-moved' : 'stop-called', stopKind: kind, name });
   }
@@ -139,7 +145,9 @@ export class RunDay {
     const isOwn = sender.id === run.userId;
     const hazardKind = HAZARD_KINDS.find((each) => each === kind);
     if (place && hazardKind)
-      this.state.setState(({ hazards }) => ({ hazards: [...hazards, { ...alert, kind: hazardKind, place }] }));
+      this.state.setState(({ hazards }) => ({
+        hazards: [...hazards, { ...alert, kind: hazardKind, place }],
+      }));
     if (isOwn) run.warnedIds.add(id);
     const ageMs = this.ageOf(alert);
     if (ageMs > LATE_ALERT_MS) return;
@@ -175,14 +183,22 @@ export class RunDay {
     const isActive = convoy?.state === 'active' && convoy.role !== 'waiting';
     if (isActive) this.findOwnPlace(run, convoy, now);
     // With no signal everyone else looks silent, and a count would be out of date.
-    const { rollCall = null, outlook = null, news = [] } = isActive && isLive ? this.lookAround(run, convoy, now) : {};
+    const {
+      rollCall = null,
+      outlook = null,
+      news = [],
+    } = isActive && isLive ? this.lookAround(run, convoy, now) : {};
     for (const item of news) this.tell(item);
 
     const before = this.state.getState();
     const lasting = before.hazards.filter((hazard) => this.isStillThere(run, hazard, now));
     const hazards = lasting.length < before.hazards.length ? lasting : before.hazards;
     const notices = advanceQueue(before.notices, now);
-    const isSame = notices === before.notices && hazards === before.hazards && rollCall === before.rollCall && outlook === before.outlook;
+    const isSame =
+      notices === before.notices &&
+      hazards === before.hazards &&
+      rollCall === before.rollCall &&
+      outlook === before.outlook;
     if (!isSame) this.state.setState({ notices, hazards, rollCall, outlook });
   }
 
@@ -194,7 +210,8 @@ export class RunDay {
     rolls.locate(convoy, held, guidance);
     // With no plan, the first route that this car had stands in for it.
     const road = held?.plan?.route ?? guidance.course?.spare ?? undefined;
-    if (road !== channel.road.line?.route) channel.road.use(held?.line ?? (road ? new RouteLine(road) : null));
+    if (road !== channel.road.line?.route)
+      channel.road.use(held?.line ?? (road ? new RouteLine(road) : null));
     const position = channel.markers.getState()[userId]?.position;
     const visits = position && guidance.position && rolls.answer(convoy, position, guidance.remainingM);
     if (visits && channel.state.getState().isLive) this.answerRollCall(run, visits, now);
@@ -204,18 +221,34 @@ export class RunDay {
     const { session, ports } = this.deps;
     if (Math.abs(now - run.answeredAt) < ANSWER_AGAIN_AFTER_MS) return;
     run.answeredAt = now;
-    session.api.convoys.answerRollCall({ id: run.channel.id, visits }).catch(ports.log.failure('answer a roll call'));
+    session.api.convoys
+      .answerRollCall({ id: run.channel.id, visits })
+      .catch(ports.log.failure('answer a roll call'));
   }
 
-  private lookAround({ channel, rolls, lookout, userId }: Run, convoy: Convoy, now: number): Partial<Pick<RunDayState, 'rollCall' | 'outlook'> & { news: News[] }> {
+  private lookAround(
+    { channel, rolls, lookout, userId }: Run,
+    convoy: Convoy,
+    now: number,
+  ): Partial<Pick<RunDayState, 'rollCall' | 'outlook'> & { news: News[] }> {
     const markers = channel.markers.getState();
     const { line: ownLine, position } = this.deps.guidance.state.getState();
     // A passenger has no place of their own, and goes by the leader's car or the foremost.
-    const viewer = markers[userId]?.position ?? position ?? markers[convoy.leaderId ?? '']?.position ?? orderOf(markers)[0]?.position;
+    const viewer =
+      markers[userId]?.position ??
+      position ??
+      markers[convoy.leaderId ?? '']?.position ??
+      orderOf(markers)[0]?.position;
     const rollCall = rolls.call(convoy, markers, viewer ?? null, now);
     if (userId !== convoy.leaderId && userId !== convoy.sweepId) return { rollCall };
     const { checkpoints } = rolls;
-    return { rollCall, ...lookout.observe({ convoy, markers, checkpoints, rollCall, sharedLine: channel.road.line, ownLine }, now) };
+    return {
+      rollCall,
+      ...lookout.observe(
+        { convoy, markers, checkpoints, rollCall, sharedLine: channel.road.line, ownLine },
+        now,
+      ),
+    };
   }
 
   /** Null while this phone has yet to fetch the convoy's present plan. */
@@ -229,7 +262,8 @@ export class RunDay {
 
   private isStillThere({ channel }: Run, hazard: Hazard, now: number): boolean {
     const car = hazard.kind === 'breakdown' && channel.markers.getState()[hazard.sender.id]?.position;
-    const hasDrivenOff = car && now - car.ts < this.ageOf(hazard) && distanceM(car, hazard.place) > DRIVEN_OFF_M;
+    const hasDrivenOff =
+      car && now - car.ts < this.ageOf(hazard) && distanceM(car, hazard.place) > DRIVEN_OFF_M;
     return this.ageOf(hazard) < HAZARD_LASTS_MS && !hasDrivenOff;
   }
 
@@ -248,7 +282,15 @@ export class RunDay {
     const { text, speech } = describeNews(news, session.user?.units ?? 'km');
     const now = ports.clock.now();
     const at = news.kind === 'alert' ? now - news.ageS * SECOND_MS : now;
-    const notice = { id: ++this.toldCount, news, text, urgency: urgencyOf(news), at, toldAt: now, shownAt: null };
+    const notice = {
+      id: ++this.toldCount,
+      news,
+      text,
+      urgency: urgencyOf(news),
+      at,
+      toldAt: now,
+      shownAt: null,
+    };
     this.state.setState(({ notices }) => ({ notices: enqueue(notices, notice, now) }));
     announcer.say(speech);
   }

@@ -119,7 +119,12 @@ export class UnsentActions {
         const { alertId, kind, stop, place, tappedAt } = action;
         const alert = { alertId, kind, stop, place, ageMs: ageMs(tappedAt) };
         // The socket is quicker, and the request says whether it arrived.
-        this.deps.live.send({ type: 'alert', channel: convoyChannel(id), alert, sentAt: this.deps.ports.clock.now() + this.deps.live.clockOffsetMs });
+        this.deps.live.send({
+          type: 'alert',
+          channel: convoyChannel(id),
+          alert,
+          sentAt: this.deps.ports.clock.now() + this.deps.live.clockOffsetMs,
+        });
         await convoys.sendAlert({ id, ...alert });
       }
     }

@@ -22,6 +22,7 @@ const asSpoken = (turn: Turn): string => describeTurn(turn).replace(/\.$/, '').r
 
 export function speakAnnouncement({ turn, isEarly, then }: Announcement, units: Units): string {
   const instruction = asSpoken(turn);
-  if (isEarly) return t('In {distance}, {instruction}', { distance: speakDistance(turn.inM, units), instruction });
+  if (isEarly)
+    return t('In {distance}, {instruction}', { distance: speakDistance(turn.inM, units), instruction });
   return then ? t('{instruction}, then {next}', { instruction, next: asSpoken(then) }) : instruction;
 }

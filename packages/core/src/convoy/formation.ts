@@ -29,6 +29,9 @@ export class FormationWatch {
     for (const userId of advice.flatMap(({ userIds }) => userIds)) splits.exclude(userId);
     const onWay = out.filter(({ userId }) => !troubles.isAstray(userId));
     // Once some have arrived, the rest closing up does not make the convoy whole.
-    return [...advice, ...splits.observe(onWay, now).filter(({ kind }) => kind !== 'regrouped' || out.length === cars.length)];
+    return [
+      ...advice,
+      ...splits.observe(onWay, now).filter(({ kind }) => kind !== 'regrouped' || out.length === cars.length),
+    ];
   }
 }

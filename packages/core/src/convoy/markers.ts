@@ -62,7 +62,12 @@ export function standingOf(
   return { state, behindM, behindS, isOld: position !== null && isOld(position, now) };
 }
 
-function stateOf(position: CarPosition | null, isLagging: boolean, destination: LatLon, now: number): MarkerState {
+function stateOf(
+  position: CarPosition | null,
+  isLagging: boolean,
+  destination: LatLon,
+  now: number,
+): MarkerState {
   if (!position) return 'not-sharing';
   if (!isFresh(position, now)) return 'signal-lost';
   if (hasArrived(position, destination)) return 'arrived';

@@ -49,9 +49,13 @@ export function outlookOf({ cars, order, viewerId, isAtStop, isOffRoute }: Scene
   const concerns = Object.entries(cars)
     .flatMap(([userId, car]): Concern[] => {
       const kind = kindOf(userId, car);
-      return kind ? [{ kind, userId, behindM: car.behindM, behindS: car.behindS, heardAt: car.position?.ts ?? null }] : [];
+      return kind
+        ? [{ kind, userId, behindM: car.behindM, behindS: car.behindS, heardAt: car.position?.ts ?? null }]
+        : [];
     })
-    .sort((a, b) => CONCERNS.indexOf(a.kind) - CONCERNS.indexOf(b.kind) || (b.behindM ?? 0) - (a.behindM ?? 0));
+    .sort(
+      (a, b) => CONCERNS.indexOf(a.kind) - CONCERNS.indexOf(b.kind) || (b.behindM ?? 0) - (a.behindM ?? 0),
+    );
 
   const namedIds = new Set(concerns.map(({ userId }) => userId));
   let gap: Outlook['gap'] = null;

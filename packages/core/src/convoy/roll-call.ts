@@ -64,7 +64,12 @@ export function isNear(checkpoint: Checkpoint, position: CarPosition): boolean {
 }
 
 /** A car's own answer to a roll call. `hasPassed` says that its route, which went by way of the stop, no longer does. */
-export function nextVisit(before: Visit | undefined, checkpoint: Checkpoint, position: CarPosition, hasPassed: boolean): Visit | undefined {
+export function nextVisit(
+  before: Visit | undefined,
+  checkpoint: Checkpoint,
+  position: CarPosition,
+  hasPassed: boolean,
+): Visit | undefined {
   if (isNear(checkpoint, position) && (position.speedMps ?? 0) < STOPPED_BELOW_MPS) return 'here';
   const awayM = distanceM(checkpoint, position);
   if (awayM <= radiusOf(checkpoint) + LEAVING_MARGIN_M) return before;
@@ -86,7 +91,9 @@ function absenceOf({ userId, position, visit }: CalledCar, checkpoint: Checkpoin
 export function callRoll(checkpoint: Checkpoint, answering: readonly CalledCar[], now: number): RollCall {
   // A car that left with no signal is seen far away a moment before it can say so.
   const cars = answering.map((car): CalledCar =>
-    car.visit === 'here' && car.position && !isOld(car.position, now) ? { ...car, visit: nextVisit('here', checkpoint, car.position, false) } : car,
+    car.visit === 'here' && car.position && !isOld(car.position, now)
+      ? { ...car, visit: nextVisit('here', checkpoint, car.position, false) }
+      : car,
   );
   const here = cars.filter(({ visit }) => visit === 'here');
   const missing = cars.filter(({ visit }) => visit !== 'here').map((car) => absenceOf(car, checkpoint, now));

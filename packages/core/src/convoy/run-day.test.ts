@@ -1,5 +1,14 @@
 import { expect, test } from 'vitest';
-import { callRoll, encodePolyline, FormationWatch, nextVisit, roadOrder, RouteLine, SharedRoad, travel } from '..';
+import {
+  callRoll,
+  encodePolyline,
+  FormationWatch,
+  nextVisit,
+  roadOrder,
+  RouteLine,
+  SharedRoad,
+  travel,
+} from '..';
 
 const LENGTH_M = 50_000;
 const SPEED_MPS = 20;
@@ -67,9 +76,7 @@ test('cars 50 m apart are seconds apart, however slow the router thinks their tr
 
 test('a split closes when its cars are back, even if the last of them trails a little', () => {
   const drive = convoyOf(5);
-  expect(drive(100, (index) => index >= 2 && STANDING)).toEqual([
-    'split car2,car3,car4',
-  ]);
+  expect(drive(100, (index) => index >= 2 && STANDING)).toEqual(['split car2,car3,car4']);
   expect(drive(60, (index) => index < 2 && STANDING)).toEqual([]);
   expect(drive(40, (index) => (index < 2 && STANDING) || (index === 4 && { speedMps: 4 }))).toEqual([
     'regrouped car0,car1,car2,car3,car4',
@@ -100,10 +107,15 @@ test('cars are compared along the shared road, whatever stops their own routes g
       const position = positionAt(2000 + 20 * ts - 30 * index, ts * 1000);
       return [`car${index}`, { ...position, remainingM: position.remainingM + detourM }];
     });
-    return roadOrder([...road.align(new Map(cars))].map(([userId, position]) => ({ userId, position }))).map(({ userId, gapM }) => `${userId} ${Math.round(gapM)}`);
+    return roadOrder([...road.align(new Map(cars))].map(([userId, position]) => ({ userId, position }))).map(
+      ({ userId, gapM }) => `${userId} ${Math.round(gapM)}`,
+    );
   };
   gapsM(0, [0, 0, 0]);
-  for (const [ts, detoursM] of [[0, 34_000, 34_000], [5000, 0, 4000]].entries())
+  for (const [ts, detoursM] of [
+    [0, 34_000, 34_000],
+    [5000, 0, 4000],
+  ].entries())
     expect(gapsM(3 + ts, detoursM)).toEqual(['car0 0', 'car1 30', 'car2 30']);
 });
 
@@ -146,12 +158,20 @@ const CAFE = { kind: 'planned', ...pointAt(10_000), remainingM: 40_000, etaS: 20
 test.each([
   ['stops there', [[9900], [10_000, STANDING], [10_100]], 'here'],
   ['stops there and drives away', [[10_000, STANDING], [10_500]], 'gone-on'],
-  ['stops there, and its phone is walked to the café', [[10_000, STANDING], [10_000, { asideM: 500, speedMps: 1.5 }]], 'here'],
+  [
+    'stops there, and its phone is walked to the café',
+    [
+      [10_000, STANDING],
+      [10_000, { asideM: 500, speedMps: 1.5 }],
+    ],
+    'here',
+  ],
   ['is driving past', [[9900], [10_100]], undefined],
   ['has driven past', [[9900], [10_100], [10_500]], 'gone-on'],
   ['comes back to it', [[10_500], [10_050, STANDING]], 'here'],
 ])('a car that %s', (_what, places, visit) => {
-  const after = (before, [alongM, how]) => nextVisit(before, CAFE, positionAt(alongM, 0, how), alongM > 10_000);
+  const after = (before, [alongM, how]) =>
+    nextVisit(before, CAFE, positionAt(alongM, 0, how), alongM > 10_000);
   expect(places.reduce(after, undefined)).toBe(visit);
 });
 

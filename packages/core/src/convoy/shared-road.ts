@@ -33,13 +33,17 @@ function usualExtra(placed: Sighting[], field: 'remainingM' | 'etaS'): number {
 function placeOn(line: RouteLine, position: CarPosition, last: Place | null): number | null {
   if (position.remainingM === null) return null;
   const claimedM = line.lengthM - position.remainingM;
-  if (claimedM >= -AGREES_WITHIN_M && distanceM(line.at(claimedM), position) <= AGREES_WITHIN_M) return claimedM;
+  if (claimedM >= -AGREES_WITHIN_M && distanceM(line.at(claimedM), position) <= AGREES_WITHIN_M)
+    return claimedM;
   // Only near its last place, since a loop passes other stretches of itself.
   if (!last) return null;
   const reachM = SLACK_M + WINDING_RATIO * distanceM(last.position, position);
   const match = cheapest(
     line.matchesBetween(position, Math.max(0, last.alongM - reachM), last.alongM + reachM),
-    (each) => each.offM + WRONG_WAY_COST_M * disagreement(position, each) + (10 * Math.abs(each.alongM - last.alongM)) / reachM,
+    (each) =>
+      each.offM +
+      WRONG_WAY_COST_M * disagreement(position, each) +
+      (10 * Math.abs(each.alongM - last.alongM)) / reachM,
   );
   return match && match.offM <= OFF_ROUTE_M ? match.alongM : null;
 }
@@ -65,7 +69,8 @@ export class SharedRoad {
     for (const userId of sightings.keys()) if (!cars.has(userId)) sightings.delete(userId);
     cars.forEach((position, userId) => {
       const before = sightings.get(userId);
-      if (before?.position !== position) sightings.set(userId, sight(line, position, before?.lastPlace ?? null));
+      if (before?.position !== position)
+        sightings.set(userId, sight(line, position, before?.lastPlace ?? null));
     });
     const placed = [...sightings.values()].filter(({ onRoad }) => onRoad);
     if (placed.every(({ position, onRoad }) => position === onRoad)) return cars;
@@ -73,7 +78,14 @@ export class SharedRoad {
     const [extraM, extraS] = [usualExtra(placed, 'remainingM'), usualExtra(placed, 'etaS')];
     const aligned = new Map<string, CarPosition>();
     sightings.forEach(({ position, onRoad }, userId) =>
-      aligned.set(userId, onRoad ?? { ...position, remainingM: less(position.remainingM, extraM), etaS: less(position.etaS, extraS) }),
+      aligned.set(
+        userId,
+        onRoad ?? {
+          ...position,
+          remainingM: less(position.remainingM, extraM),
+          etaS: less(position.etaS, extraS),
+        },
+      ),
     );
     return aligned;
   }

@@ -13,7 +13,10 @@ const LAST_BACK_AFTER_MS = 10 * SECOND_MS;
 /** Cars that follow one another closely, front first. */
 type Pack = [PlacedCar, ...PlacedCar[]];
 
-function packsOf(order: readonly PlacedCar[], isApart: (car: PlacedCar, ahead: PlacedCar) => boolean): Pack[] {
+function packsOf(
+  order: readonly PlacedCar[],
+  isApart: (car: PlacedCar, ahead: PlacedCar) => boolean,
+): Pack[] {
   const packs: Pack[] = [];
   order.forEach((car, index) => {
     const ahead = order[index - 1];
@@ -95,7 +98,9 @@ export class SplitWatch {
   /** Cars come back one behind another, and are named together once the last is in. */
   private returns(now: number): Advice[] {
     const { userIds, at } = this.returned;
-    return userIds.length > 0 && now - at >= LAST_BACK_AFTER_MS ? [{ kind: 'back', userIds: userIds.splice(0) }] : [];
+    return userIds.length > 0 && now - at >= LAST_BACK_AFTER_MS
+      ? [{ kind: 'back', userIds: userIds.splice(0) }]
+      : [];
   }
 
   /** A car that is not being heard, as in a tunnel, keeps the place that it had. */
@@ -114,10 +119,14 @@ export class SplitWatch {
     const met = new Set(pack.map((car) => this.partOf(car)));
     if (met.size === 1) return;
     const holdsMostOf = (part?: number): boolean =>
-      2 * pack.filter((car) => this.partOf(car) === part).length > this.orderIds.filter((userId) => this.parts.get(userId) === part).length;
+      2 * pack.filter((car) => this.partOf(car) === part).length >
+      this.orderIds.filter((userId) => this.parts.get(userId) === part).length;
     const part = [...met].find(holdsMostOf) ?? ++this.partsMade;
     // Those who were following the last of them, if not closely, come along.
-    const [, ...followers] = packsOf(order.slice(order.indexOf(pack[0]) + pack.length - 1), (car, ahead) => this.isApart(car, ahead))[0] ?? [];
+    const [, ...followers] =
+      packsOf(order.slice(order.indexOf(pack[0]) + pack.length - 1), (car, ahead) =>
+        this.isApart(car, ahead),
+      )[0] ?? [];
     for (const { userId } of [...pack, ...followers]) this.parts.set(userId, part);
     this.haveSidesMet = true;
   }
@@ -127,7 +136,8 @@ export class SplitWatch {
     this.openedAt = new Map();
     return packs.flatMap((pack, index): Advice[] => {
       const [[first], ahead] = [pack, packs[index - 1]?.slice(-1)[0]];
-      if (!ahead || !packs.slice(0, index).some(([car]) => this.partOf(car) === this.partOf(first))) return [];
+      if (!ahead || !packs.slice(0, index).some(([car]) => this.partOf(car) === this.partOf(first)))
+        return [];
       // A car that is unheard between them may be filling the gap.
       const firstIndex = orderIds.indexOf(first.userId);
       if (orderIds[firstIndex - 1] !== ahead.userId) return [];

@@ -40,7 +40,10 @@ export interface Way {
 
 /** Stricter than being on the way, since a car on the hairpin below a route has not joined it, and so cannot leave it. */
 function isFollowing(position: CarPosition, line: RouteLine | undefined): boolean {
-  return line?.matchesNear(position, FOLLOWING_WITHIN_M).some((match) => disagreement(position, match) < 0.25) ?? false;
+  return (
+    line?.matchesNear(position, FOLLOWING_WITHIN_M).some((match) => disagreement(position, match) < 0.25) ??
+    false
+  );
 }
 
 function mostDriveOn(cars: readonly CarPosition[]): boolean {
@@ -90,21 +93,28 @@ export class TroubleWatch {
       if (kind === 'off-route') this.offRouteIds.add(userId);
       const [earlier, troubledAt] = [before.get(userId), this.reported.get(userId)];
       if (troubledAt === undefined) {
-        const isWatched = this.formation.hasIncluded(userId) || (kind !== 'off-route' && this.wasDrivingOnWay.has(userId));
+        const isWatched =
+          this.formation.hasIncluded(userId) || (kind !== 'off-route' && this.wasDrivingOnWay.has(userId));
         if (kind && isWatched)
           this.suspected.set(userId, earlier?.kind === kind ? earlier : { kind, since: now });
       } else if (kind || position.isStopped || !isFresh(position, now)) this.reported.set(userId, now);
       else if (now - troubledAt >= OVER_AFTER_MS) this.reported.delete(userId);
     }
     // A car may have driven on, or found the route again, since it was last heard.
-    const unheardIds = new Set(cars.filter(({ position }) => isOld(position, now) || isOverdue(position, now)).map(({ userId }) => userId));
+    const unheardIds = new Set(
+      cars
+        .filter(({ position }) => isOld(position, now) || isOverdue(position, now))
+        .map(({ userId }) => userId),
+    );
     return TROUBLES.flatMap((kind) => this.report(kind, unheardIds, now));
   }
 
   private report(kind: Trouble, unheardIds: Set<string>, now: number): CarAdvice[] {
     const heldMs = (userId: string): number =>
       kind === 'stopped' && !this.formation.includes(userId) ? STOPPED_APART_HELD_MS : HELD_MS[kind];
-    const suspects = [...this.suspected].filter(([userId, suspicion]) => suspicion.kind === kind && (kind === 'silent' || !unheardIds.has(userId)));
+    const suspects = [...this.suspected].filter(
+      ([userId, suspicion]) => suspicion.kind === kind && (kind === 'silent' || !unheardIds.has(userId)),
+    );
     const due = suspects.filter(([userId, { since }]) => now - since >= heldMs(userId));
     const mayWait =
       due.length < suspects.length && due.every(([, { since }]) => now - since < GATHERED_WITHIN_MS);
@@ -116,7 +126,8 @@ export class TroubleWatch {
 
   private troubleOf(car: RunningCar, cars: readonly RunningCar[], way: Way, now: number): Trouble | null {
     const { userId, position } = car;
-    const othersOf = (): CarPosition[] => cars.filter((other) => other !== car).map((other) => other.position);
+    const othersOf = (): CarPosition[] =>
+      cars.filter((other) => other !== car).map((other) => other.position);
     const heardOf = (): CarPosition[] => othersOf().filter((other) => isFresh(other, now));
     const isAtStop = way.stops.some((stop) => distanceM(stop, position) <= AT_STOP_WITHIN_M);
     if (!isFresh(position, now)) {
@@ -126,13 +137,15 @@ export class TroubleWatch {
     const isOnWay = isAtStop || this.foundOnWay.has(position) || this.isOnWay(car, way);
     if (isOnWay) this.foundOnWay.add(position);
     if (!isOnWay && this.wasOnWay.has(userId)) return 'off-route';
-    if (isOnWay && !this.wasOnWay.has(userId) && isFollowing(position, way.lines[0])) this.wasOnWay.add(userId);
+    if (isOnWay && !this.wasOnWay.has(userId) && isFollowing(position, way.lines[0]))
+      this.wasOnWay.add(userId);
     if (isOnWay && isDriving(position)) this.wasDrivingOnWay.add(userId);
     if (!position.isStopped) return null;
     const heard = heardOf();
     if (heard.some((other) => !isDriving(other) && distanceM(other, position) <= QUEUE_M)) return null;
     // A car that stands in front of the rest is waiting for them.
-    const leadOf = (other: CarPosition): number => (position.remainingM ?? 0) - (other.remainingM ?? Infinity);
+    const leadOf = (other: CarPosition): number =>
+      (position.remainingM ?? 0) - (other.remainingM ?? Infinity);
     const ahead = heard.filter((other) => leadOf(other) > 0);
     const isLeftBehind = !isAtStop && ahead.some((other) => leadOf(other) > LEFT_BEHIND_M);
     return isLeftBehind || mostDriveOn(ahead) ? 'stopped' : null;

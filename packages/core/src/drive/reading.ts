@@ -39,7 +39,10 @@ export function nextReading(
     heading: heading ?? last?.heading ?? null,
     heardAt: now,
     takenAt: now - ageMs,
-    baseline: last && (speedMps === 0 || Math.abs(fix.ts - last.baseline.ts) < MOVING_INTERVAL_MS) ? last.baseline : fix,
+    baseline:
+      last && (speedMps === 0 || Math.abs(fix.ts - last.baseline.ts) < MOVING_INTERVAL_MS)
+        ? last.baseline
+        : fix,
     slowSinceTs: nextSlowSince(last?.slowSinceTs ?? Infinity, fix.ts, speedMps),
   };
 }

@@ -9,10 +9,16 @@ const APPROACH_M = 500;
 function throughRoundabout(exitBearingDeg, { isLeftHand = false, hasEntry = true } = {}) {
   const stepDeg = isLeftHand ? 15 : -15;
   const ring = [];
-  for (let bearing = 180; (bearing + 720) % 360 !== exitBearingDeg; bearing += stepDeg) ring.push(travel(CENTRE, bearing, RADIUS_M));
+  for (let bearing = 180; (bearing + 720) % 360 !== exitBearingDeg; bearing += stepDeg)
+    ring.push(travel(CENTRE, bearing, RADIUS_M));
   const outAt = (awayM) => travel(CENTRE, exitBearingDeg, awayM);
   const path = [travel(CENTRE, 180, RADIUS_M + APPROACH_M), ...ring, ...[RADIUS_M, 400, 420, 900].map(outAt)];
-  const step = (type, pointIndex, roundaboutExit = null) => ({ type, pointIndex, roundaboutExit, durationS: 10 });
+  const step = (type, pointIndex, roundaboutExit = null) => ({
+    type,
+    pointIndex,
+    roundaboutExit,
+    durationS: 10,
+  });
   const exitIndex = ring.length + 1;
   const steps = [
     step('depart', 0),
@@ -29,8 +35,12 @@ function throughRoundabout(exitBearingDeg, { isLeftHand = false, hasEntry = true
 test('a roundabout’s exit stays the next turn until the car has taken it', () => {
   const { line, exitM } = throughRoundabout(225);
   const exitsAt = (alongM) => turnsAhead(line, alongM).map(({ step }) => step.roundaboutExit);
-  for (let alongM = 0; alongM < exitM + 10; alongM += 5) expect(exitsAt(alongM), `${alongM} m`).toEqual([5, 2]);
-  expect(turnsAhead(line, exitM - 40)[0]).toMatchObject({ inM: expect.closeTo(40), roundabout: { isInside: true } });
+  for (let alongM = 0; alongM < exitM + 10; alongM += 5)
+    expect(exitsAt(alongM), `${alongM} m`).toEqual([5, 2]);
+  expect(turnsAhead(line, exitM - 40)[0]).toMatchObject({
+    inM: expect.closeTo(40),
+    roundabout: { isInside: true },
+  });
   expect(exitsAt(exitM + 20)).toEqual([2, null]);
 });
 
@@ -40,10 +50,14 @@ test.each([
   [225, false, -135],
   [270, true, -90],
   [135, true, 135],
-])('the exit on a bearing of %i, with left-hand traffic %s, is at %i° both before and inside', (bearing, isLeftHand, exitDeg) => {
-  const { line, exitM } = throughRoundabout(bearing, { isLeftHand });
-  for (const alongM of [100, exitM - 5]) expect(turnsAhead(line, alongM)[0].roundabout.exitDeg).toBeCloseTo(exitDeg, 0);
-});
+])(
+  'the exit on a bearing of %i, with left-hand traffic %s, is at %i° both before and inside',
+  (bearing, isLeftHand, exitDeg) => {
+    const { line, exitM } = throughRoundabout(bearing, { isLeftHand });
+    for (const alongM of [100, exitM - 5])
+      expect(turnsAhead(line, alongM)[0].roundabout.exitDeg).toBeCloseTo(exitDeg, 0);
+  },
+);
 
 test('the exit is announced, and not before the car has passed the one before', () => {
   const { line, exitM } = throughRoundabout(225);

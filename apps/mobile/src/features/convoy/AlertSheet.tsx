@@ -1,4 +1,11 @@
-import { ALERT_KINDS, ALERT_WORDS, type AlertKind, type Convoy, type NamedPoint, type StopKind } from '@convoy/contract';
+import {
+  ALERT_KINDS,
+  ALERT_WORDS,
+  type AlertKind,
+  type Convoy,
+  type NamedPoint,
+  type StopKind,
+} from '@convoy/contract';
 import type { LatLon } from '@convoy/core';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';

@@ -23,7 +23,15 @@ export function useOpenConvoy(id: string): Pick<ChannelState, 'convoy' | 'closed
 }
 
 /** For a convoy that this person never drove in, which has no Summary. */
-function NoConvoy({ convoy, title, hasChat }: { convoy: Convoy | null; title: string; hasChat?: boolean }): ReactNode {
+function NoConvoy({
+  convoy,
+  title,
+  hasChat,
+}: {
+  convoy: Convoy | null;
+  title: string;
+  hasChat?: boolean;
+}): ReactNode {
   const chat = { label: t('Convoy chat'), onPress: () => router.push(`/threads/${convoy?.id}`) };
   return (
     <Screen title={convoy?.name ?? t('Convoy')}>
@@ -46,7 +54,9 @@ export function ConvoyScreen(): ReactNode {
     ({ membership }) => membership?.convoyId === id && membership.setOffAt !== null,
   );
   const ending = useStore(driver.drive.state, ({ lastConvoy }) => lastConvoy?.id === id && lastConvoy.ending);
-  const hasDriven = useStore(driver.recorder.state, ({ finished }) => finished.some(({ convoyId }) => convoyId === id));
+  const hasDriven = useStore(driver.recorder.state, ({ finished }) =>
+    finished.some(({ convoyId }) => convoyId === id),
+  );
   const invites = useQuery(
     queries.convoys.invites.queryOptions({
       input: { limit: 100 },
@@ -57,8 +67,10 @@ export function ConvoyScreen(): ReactNode {
   );
   const invite = closed === 'not-allowed' && invites.data?.items.find((each) => each.id === id);
   if (invite) return <Redirect href={`/join/${invite.code}`} />;
-  if (closed === 'ended') return <NoConvoy convoy={convoy} title={t('The convoy ended before you were let in')} />;
-  if (closed === 'removed' && convoy?.role === 'waiting') return <NoConvoy convoy={convoy} title={t('You were not let in')} />;
+  if (closed === 'ended')
+    return <NoConvoy convoy={convoy} title={t('The convoy ended before you were let in')} />;
+  if (closed === 'removed' && convoy?.role === 'waiting')
+    return <NoConvoy convoy={convoy} title={t('You were not let in')} />;
   // Someone who had set off with no signal has a drive to show all the same.
   if (convoy?.state === 'ended' && !convoy.startedAt && !hasDriven)
     return <NoConvoy convoy={convoy} title={t('This convoy was called off')} hasChat />;

@@ -5,7 +5,20 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { driver } from '@/driver';
-import { attempt, Avatar, Button, formatClock, Icon, layout, Panel, Row, Sheet, SPACE, Text, Touchable } from '@/ui';
+import {
+  attempt,
+  Avatar,
+  Button,
+  formatClock,
+  Icon,
+  layout,
+  Panel,
+  Row,
+  Sheet,
+  SPACE,
+  Text,
+  Touchable,
+} from '@/ui';
 import { AlertSheet } from './AlertSheet';
 import { useIsAtTheWheel, useOwnMember } from './use-convoy';
 
@@ -33,12 +46,24 @@ function describeAbsence(absence: Absence): string {
 
 function describeMissing(missing: Entry[]): string {
   // A line breaks between cars, and never inside a time.
-  const named = missing.slice(0, NAMED_AT_A_GLANCE).map(({ person, words }) => `@${person.handle} ${words}`.replaceAll(' ', '\u00a0'));
+  const named = missing
+    .slice(0, NAMED_AT_A_GLANCE)
+    .map(({ person, words }) => `@${person.handle} ${words}`.replaceAll(' ', '\u00a0'));
   const values = { cars: formatList(named, { style: 'narrow' }), count: missing.length - named.length };
   return values.count > 0 ? t('Missing: {cars} and {count} more', values) : t('Missing: {cars}', values);
 }
 
-function StopControls({ convoy, stop, onMove, onDone }: { convoy: Convoy; stop: CalledStop; onMove: () => void; onDone: () => void }): ReactNode {
+function StopControls({
+  convoy,
+  stop,
+  onMove,
+  onDone,
+}: {
+  convoy: Convoy;
+  stop: CalledStop;
+  onMove: () => void;
+  onDone: () => void;
+}): ReactNode {
   const cancel = async (): Promise<void> => {
     await driver.convoy.cancelStop(convoy.id, stop.id);
     onDone();
@@ -46,7 +71,13 @@ function StopControls({ convoy, stop, onMove, onDone }: { convoy: Convoy; stop: 
   return (
     <View style={styles.controls}>
       <Button isLarge kind="secondary" label={t('Move stop')} style={layout.fill} onPress={onMove} />
-      <Button isLarge kind="danger" label={t('Cancel stop')} style={layout.fill} onPress={() => attempt(cancel())} />
+      <Button
+        isLarge
+        kind="danger"
+        label={t('Cancel stop')}
+        style={layout.fill}
+        onPress={() => attempt(cancel())}
+      />
     </View>
   );
 }
@@ -76,7 +107,10 @@ export function RollCallCard({ convoy }: { convoy: Convoy }): ReactNode {
   const count = t('{here} of {total} here', { here: hereCount, total: hereCount + missing.length });
   return (
     <Panel testID="roll-call">
-      <Touchable style={styles.card} onPress={() => hasMore && setOpened({ sheet: 'roll', stopId: checkpoint.id })}>
+      <Touchable
+        style={styles.card}
+        onPress={() => hasMore && setOpened({ sheet: 'roll', stopId: checkpoint.id })}
+      >
         <View style={layout.row}>
           <Text variant="headlineLarge" color={listed.length === 0 ? 'secondary' : undefined}>
             {count}
@@ -86,7 +120,9 @@ export function RollCallCard({ convoy }: { convoy: Convoy }): ReactNode {
           </Text>
           <Icon name={calledStop ? 'pencil' : hasMore ? 'chevron-right' : 'check-all'} />
         </View>
-        {missing.length > 0 && hereCount > 0 && !isAtTheWheel && <Text variant="titleMedium">{describeMissing(missing)}</Text>}
+        {missing.length > 0 && hereCount > 0 && !isAtTheWheel && (
+          <Text variant="titleMedium">{describeMissing(missing)}</Text>
+        )}
         {unheardIds.length > 0 && (
           <Text variant="titleMedium" muted>
             {t('{count} of them not heard from since', { count: unheardIds.length })}
@@ -94,12 +130,26 @@ export function RollCallCard({ convoy }: { convoy: Convoy }): ReactNode {
         )}
       </Touchable>
       <Sheet title={`${checkpoint.name} · ${count}`} body="rows" isOpen={sheet === 'roll'} onClose={close}>
-        {calledStop && <StopControls convoy={convoy} stop={calledStop} onMove={() => setOpened({ sheet: 'move', stopId: checkpoint.id })} onDone={close} />}
+        {calledStop && (
+          <StopControls
+            convoy={convoy}
+            stop={calledStop}
+            onMove={() => setOpened({ sheet: 'move', stopId: checkpoint.id })}
+            onDone={close}
+          />
+        )}
         {listed.map(({ person, words }) => (
-          <Row key={person.id} leading={<Avatar person={person} />} title={`@${person.handle}`} trailing={<Text variant="headlineSmall">{words}</Text>} />
+          <Row
+            key={person.id}
+            leading={<Avatar person={person} />}
+            title={`@${person.handle}`}
+            trailing={<Text variant="headlineSmall">{words}</Text>}
+          />
         ))}
       </Sheet>
-      {sheet === 'move' && calledStop && <AlertSheet convoy={convoy} placing={calledStop.kind} onClose={close} />}
+      {sheet === 'move' && calledStop && (
+        <AlertSheet convoy={convoy} placing={calledStop.kind} onClose={close} />
+      )}
     </Panel>
   );
 }

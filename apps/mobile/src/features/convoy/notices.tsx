@@ -33,7 +33,9 @@ export function Bulletins({ convoy }: { convoy: Convoy }): ReactNode {
   const now = useNow(2 * SECOND_MS);
   const colors = useColors();
   // A request to join has a card of its own.
-  const bulletin = useStore(driver.runDay.state, ({ notices }) => notices.find(({ news }) => news.kind !== 'request'));
+  const bulletin = useStore(driver.runDay.state, ({ notices }) =>
+    notices.find(({ news }) => news.kind !== 'request'),
+  );
   const receipt = useStore(driver.runDay.state, (state) => state.receipt);
   const isWaiting = useStore(driver.convoy.unsent, ({ actions }) =>
     actions.some(({ type }) => type === 'alert'),
@@ -45,10 +47,7 @@ export function Bulletins({ convoy }: { convoy: Convoy }): ReactNode {
         <View role="alert">
           <Touchable
             accessibilityHint="Dismisses it"
-            style={[
-              styles.bulletin,
-              { backgroundColor: colors[GROUNDS[bulletin.urgency]] },
-            ]}
+            style={[styles.bulletin, { backgroundColor: colors[GROUNDS[bulletin.urgency]] }]}
             onPress={() => driver.runDay.dismiss(bulletin.id)}
           >
             <Text variant="headlineSmall" color="onPrimary" numberOfLines={3}>

@@ -143,7 +143,8 @@ export function ConvoySummary({
   const hasEnded = convoy?.state === 'ended' || last?.ending === 'ended' || last?.ending === 'expired';
   const ownId = useUser().id;
   // This phone's copy of a convoy that it has left is from just before.
-  const hasLeft = ({ userId, status }: ConvoyMember): boolean => status === 'left' || (userId === ownId && !hasEnded);
+  const hasLeft = ({ userId, status }: ConvoyMember): boolean =>
+    status === 'left' || (userId === ownId && !hasEnded);
   const ending = wasRemoved
     ? t('You were removed from this convoy. Your location is no longer shared.')
     : hasEnded

@@ -29,12 +29,21 @@ export function RoundaboutIcon({ exitDeg, isLeftHand, size, color }: Props): Rea
   const isOverHalf = isLeftHand ? angleDeg > 0 : angleDeg < 0;
   const arc = `A${RING} ${RING} 0 ${Number(isOverHalf)} ${Number(isLeftHand)} ${pointAt(RING, angleDeg)}`;
   return (
-    <Svg aria-hidden testID="roundabout-icon" width={size} height={size} viewBox={`0 0 ${2 * CENTRE} ${2 * CENTRE}`}>
+    <Svg
+      aria-hidden
+      testID="roundabout-icon"
+      width={size}
+      height={size}
+      viewBox={`0 0 ${2 * CENTRE} ${2 * CENTRE}`}
+    >
       <G fill="none" stroke={color} strokeWidth={6} strokeLinejoin="round">
         <Circle cx={CENTRE} cy={CENTRE} r={RING} opacity={0.3} />
         <Path d={`M${pointAt(TIP - 1, 180)} L${pointAt(RING, 180)} ${arc} L${pointAt(SHAFT, angleDeg)}`} />
       </G>
-      <Path fill={color} d={`M${pointAt(TIP, angleDeg)} L${pointAt(SHAFT, angleDeg - 27)} L${pointAt(SHAFT, angleDeg + 27)} Z`} />
+      <Path
+        fill={color}
+        d={`M${pointAt(TIP, angleDeg)} L${pointAt(SHAFT, angleDeg - 27)} L${pointAt(SHAFT, angleDeg + 27)} Z`}
+      />
     </Svg>
   );
 }

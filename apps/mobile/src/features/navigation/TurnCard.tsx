@@ -58,14 +58,29 @@ function toCard(state: GuidanceState, units: Units): Card | null {
     icon: signOf(turn),
     isLeftHand: turn.step.isLeftHand,
     ...measureApproach(turn.inM, units),
-    words: (turn.step.type === 'arrive' && (isLast ? course.destination : state.nextStop)?.name) || turnWords(turn.step),
+    words:
+      (turn.step.type === 'arrive' && (isLast ? course.destination : state.nextStop)?.name) ||
+      turnWords(turn.step),
     ...then,
     note,
   };
 }
 
-function TurnSign({ sign, isLeftHand = false, ...look }: { sign: Sign; isLeftHand?: boolean; size: number; color: string }): ReactNode {
-  return typeof sign === 'number' ? <RoundaboutIcon exitDeg={sign} isLeftHand={isLeftHand} {...look} /> : <Icon name={sign} {...look} />;
+function TurnSign({
+  sign,
+  isLeftHand = false,
+  ...look
+}: {
+  sign: Sign;
+  isLeftHand?: boolean;
+  size: number;
+  color: string;
+}): ReactNode {
+  return typeof sign === 'number' ? (
+    <RoundaboutIcon exitDeg={sign} isLeftHand={isLeftHand} {...look} />
+  ) : (
+    <Icon name={sign} {...look} />
+  );
 }
 
 function SpeechSwitch(): ReactNode {
@@ -118,7 +133,12 @@ export function TurnCard(): ReactNode {
               <Text variant="labelLarge" muted>
                 Then
               </Text>
-              <TurnSign sign={card.thenIcon} isLeftHand={card.isLeftHand} size={30} color={colors.onSurface} />
+              <TurnSign
+                sign={card.thenIcon}
+                isLeftHand={card.isLeftHand}
+                size={30}
+                color={colors.onSurface}
+              />
             </View>
           )}
           <SpeechSwitch />

@@ -22,6 +22,8 @@ export function turnIcon({ type, modifier, isLeftHand }: RouteStep): IconName {
 /** The few words under the distance. */
 export function turnWords({ name, type, instruction, roundaboutExit }: RouteStep): string {
   if (roundaboutExit && (type === 'roundabout' || type === 'rotary'))
-    return name ? t('Exit {exit} · {road}', { exit: roundaboutExit, road: name }) : t('Exit {exit}', { exit: roundaboutExit });
+    return name
+      ? t('Exit {exit} · {road}', { exit: roundaboutExit, road: name })
+      : t('Exit {exit}', { exit: roundaboutExit });
   return (type !== 'arrive' && name) || instruction.replace(/\.$/, '');
 }

@@ -1,4 +1,10 @@
-import { type ClosedReason, encodeReport, type LivePosition, type NewAlert, type PositionReport } from '@convoy/contract';
+import {
+  type ClosedReason,
+  encodeReport,
+  type LivePosition,
+  type NewAlert,
+  type PositionReport,
+} from '@convoy/contract';
 import {
   maySendPosition,
   requireMaySeePositions,
@@ -20,7 +26,9 @@ import type { Rooms } from './rooms';
 
 /** Positions in and out, by the channel `convoy:{id}` and by HTTP. */
 export class LiveConvoys implements ChannelKind, ListenerHandlers {
-  constructor(private readonly deps: { rooms: Rooms; holds: DriveHolds; alerts: ConvoyAlerts; clock: Clock; log: Log }) {}
+  constructor(
+    private readonly deps: { rooms: Rooms; holds: DriveHolds; alerts: ConvoyAlerts; clock: Clock; log: Log },
+  ) {}
 
   async subscribe(connection: Connection, caller: Caller, convoyId: string): Promise<ClosedReason | null> {
     const room = await this.deps.rooms.open(convoyId);
