@@ -2,7 +2,7 @@ import sharp from 'sharp';
 import { signUp } from '../apps/server/test/accounts';
 import { postAs } from '../apps/server/test/social';
 import { button, expect, serverUrl, test } from './support/fixtures';
-import { chooseFiles } from './support/scenes';
+import { chooseFiles, tab } from './support/scenes';
 
 test('media: opening the app gives the browser a cookie that only media addresses receive', async ({
   visit,
@@ -112,8 +112,19 @@ test('media: a clip from the composer goes as H.264 with a poster, and plays mut
     )
     .toEqual({ isPlaying: true, muted: true, videoWidth: 320 });
   await expect(page.locator('img[src$="poster.jpg"]').first()).toHaveJSProperty('naturalWidth', 320);
-  const [{ url }] = (await user.api.posts.ofUser({ id: user.id })).items[0].media;
-  expect(await (await fetch(serverUrl() + url)).text()).toContain('avcC');
+  const [post] = (await user.api.posts.ofUser({ id: user.id })).items;
+  const clip = await (await fetch(serverUrl() + post.media[0].url)).blob();
+  expect(await clip.text()).toContain('avcC');
+
+  // One that takes its place plays too, although the same rows are in view.
+  const body = new FormData();
+  body.append('file', clip);
+  const headers = { authorization: `Bearer ${user.token}` };
+  const next = await (await fetch(`${serverUrl()}/api/v1/media`, { method: 'POST', headers, body })).json();
+  await user.api.posts.delete({ id: post.id });
+  await postAs(user, { caption: '', mediaIds: [next.id] });
+  await tab(page, 'Feed').click();
+  await expect(video).toHaveAttribute('src', new RegExp(next.id));
 });
 
 test('media: a clip whose picture this browser cannot decode says so', async ({ visit }) => {
