@@ -3,8 +3,6 @@ import QRCode from 'qrcode';
 import type { Application } from '../application';
 import { HAS_VALHALLA, NO_VALHALLA } from '../geo/valhalla/valhalla';
 import { readSettings } from '../runtime/settings';
-import { startServer } from '../server';
-import { AUTHORITY_PATH, lanAddresses, lanOptions } from './lan';
 import { closeOnSignal } from './signals';
 
 const PUBLIC_MAPS = {
@@ -33,6 +31,8 @@ async function serve({ lan, publicMaps }: { lan?: boolean; publicMaps?: boolean 
     ...process.env,
     ...(lan && { HOST: '0.0.0.0' }),
   });
+  const { startServer } = await import('../server');
+  const { AUTHORITY_PATH, lanAddresses, lanOptions } = await import('./lan');
   const addresses = lan ? lanAddresses() : [];
   const server = await startServer(settings, lan ? await lanOptions(settings.DATA_DIR, addresses) : {});
   closeOnSignal(server.close);

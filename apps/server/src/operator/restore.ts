@@ -6,7 +6,6 @@ import { pipeline } from 'node:stream/promises';
 import { createGunzip } from 'node:zlib';
 import { extract as extractTar } from 'tar';
 import type { z } from 'zod';
-import { openApplication } from '../application';
 import type { Database } from '../database/database';
 import { EXTENSIONS_SQL, migrations, requireKnownVersion } from '../database/migrations';
 import { users } from '../tables/account';
@@ -57,6 +56,7 @@ async function load({ pool }: Database, file: string, statement: string): Promis
 
 /** Replaces the database and media with a backup's, or changes nothing. An older backup is migrated as it loads. */
 export async function restore(settings: Settings, file: string, { isForced = false } = {}): Promise<string> {
+  const { openApplication } = await import('../application');
   const { infrastructure, services, close } = await openApplication(settings);
   const { database } = infrastructure;
   const { pool } = database;

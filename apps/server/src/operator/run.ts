@@ -1,5 +1,4 @@
 import { existsSync } from 'node:fs';
-import { openApplication } from '../application';
 import { embeddedDirOf } from '../database/embedded';
 import { OperatorError } from '../runtime/errors';
 import { connectToLockHolder } from '../runtime/folder-lock';
@@ -16,6 +15,8 @@ export async function runOperatorCommand(settings: Settings, ...command: Operato
     );
   const server = settings.DATABASE_URL ? null : await connectToLockHolder(settings.DATA_DIR);
   if (server) return sendOperatorCommand(server, command);
+  // Loaded only now, since it takes seconds that a command to a running server need not wait.
+  const { openApplication } = await import('../application');
   const application = await openApplication(settings);
   try {
     return await execute(application, command);
