@@ -20,9 +20,25 @@ export default {
       from: { path: '^apps/server/src/[^/]+/', pathNot: '^apps/server/src/(cli|demo|operator)/' },
       to: { path: SERVER_WIRING, dependencyTypesNot: ['type-only'] },
     },
+    {
+      name: 'packages-wiring-is-on-top',
+      comment: 'These files import every folder of their package.',
+      severity: 'error',
+      from: { path: '^packages/([^/]+)/src/[^/]+/' },
+      to: { path: '^packages/$1/src/(index|driver|convoys|car-presenter)\\.ts$' },
+    },
+    {
+      name: 'only-routes-import-screens',
+      comment: 'Move the part that is shared into a file of its own.',
+      severity: 'error',
+      from: { pathNot: '^apps/mobile/app/' },
+      to: { path: '^apps/mobile/src/(features|shell)/.*Screens?\\.tsx$' },
+    },
   ],
   options: {
-    includeOnly: '^apps/server/src/',
+    includeOnly: '^(apps|packages)/[^/]+/(src|app)/',
+    // For the app's `@/` paths.
+    tsConfig: { fileName: 'tsconfig.folders.json' },
     exclude: ['\\.test\\.tsx?$', '/access/walk/'],
     // A type that two folders share ties them together as much as a function does.
     tsPreCompilationDeps: true,

@@ -1,8 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as SecureStore from 'expo-secure-store';
 import { driver } from '@/driver';
-import { ServerScreen } from '@/features/account/ServerScreen';
-import { WelcomeScreen } from '@/features/account/WelcomeScreen';
+import { ServerView } from '@/features/account/ServerView';
+import { WelcomeView } from '@/features/account/WelcomeView';
 import { showScreen } from './support/app';
 
 const press = (label) => fireEvent.press(screen.getByLabelText(label));
@@ -10,7 +10,7 @@ const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label),
 
 test('signing up keeps the session where it can be read on a locked phone', async () => {
   const email = `${driver.ports.randomUuid()}@example.com`;
-  await showScreen(<WelcomeScreen />);
+  await showScreen(<WelcomeView />);
   type('Email', email);
   type('Password', 'long enough');
   press('Create account');
@@ -23,7 +23,7 @@ test('signing up keeps the session where it can be read on a locked phone', asyn
 });
 
 test('another server can be entered, and a wrong address is refused', async () => {
-  await showScreen(<ServerScreen isFirstRun />);
+  await showScreen(<ServerView isFirstRun />);
   type('Server address', 'not an address');
   press('Connect');
   expect(await screen.findByText(/Enter an address like/)).toBeTruthy();

@@ -1,1 +1,1 @@
-export { ServerScreen as default } from '@/features/account/ServerScreen';
+export { ServerView as default } from '@/features/account/ServerView';

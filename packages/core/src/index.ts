@@ -1,5 +1,5 @@
 export * from './convoy/markers';
-export * from './convoy/position';
+export * from './navigation/position';
 export * from './direct-route';
 export * from './convoy/glide';
 export * from './drive/drive-machine';

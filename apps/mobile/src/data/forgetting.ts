@@ -3,7 +3,7 @@ import { partialMatchKey, type Query, type QueryKey } from '@tanstack/react-quer
 import { Image } from 'expo-image';
 import { z } from 'zod';
 import { driver } from '@/driver';
-import { attempt } from '@/ui/toast';
+import { attempt } from './toasts';
 import { editLists } from './cached-items';
 import { viewsOf } from './in-view';
 import { queries, queryClient, reload } from './queries';

@@ -1,3 +1,4 @@
+export { useIsAtTheWheel } from './at-the-wheel';
 export { editItem, itemsOf, startingFromList } from './cached-items';
 export { forget, forgetOthers } from './forgetting';
 export { useFresh, useFreshPages } from './in-view';

@@ -11,7 +11,7 @@ import {
 } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { driver } from '@/driver';
-import { toastError } from '@/ui/toast';
+import { toastError } from './toasts';
 
 /** Options for every endpoint: `useQuery(queries.postal.countries.queryOptions())`. */
 export const queries = createTanstackQueryUtils(driver.api);

@@ -2,7 +2,7 @@ import { notifyManager } from '@tanstack/react-query';
 import pLimit from 'p-limit';
 import { create } from 'zustand';
 import { driver } from '@/driver';
-import { toastError } from '@/ui/toast';
+import { toastError } from './toasts';
 
 /** Taps that the server has not answered yet, laid over every list that holds the thing. */
 const useTaps = create<Record<string, { isOn: boolean } | undefined>>(() => ({}));

@@ -1,7 +1,7 @@
 import { t } from '@convoy/words';
 import { shareLink } from '@/platform/share-link';
 import { driver } from '@/driver';
-import { toast, toastError } from '@/ui/toast';
+import { toast, toastError } from './toasts';
 
 /** The server gives paths, since it cannot know by which address a phone reaches it. */
 export function serverUrlOf(path: string): string {

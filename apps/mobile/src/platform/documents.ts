@@ -1,8 +1,8 @@
 import { failAsUnreachable } from '@convoy/client';
 import * as DocumentPicker from 'expo-document-picker';
 import { File, Paths, UploadType } from 'expo-file-system';
+import { openSystemSheet } from './system-sheet';
 import * as Sharing from 'expo-sharing';
-import { openSystemSheet } from '@/ui/system-sheet';
 
 /** Offers a file to whichever app the user chooses. */
 export async function saveDocument(name: string, mimeType: string, content: string): Promise<void> {

@@ -3,9 +3,9 @@ import { Navigator } from 'expo-router';
 import { type ReactNode, use } from 'react';
 import { queryClient, UserContext } from '@/data';
 import { savedQueriesOf } from '@/data/saved-queries';
-import { NewPasswordScreen } from '@/features/account/NewPasswordScreen';
-import { OnboardingScreen } from '@/features/account/OnboardingScreen';
-import { WelcomeScreen } from '@/features/account/WelcomeScreen';
+import { NewPasswordView } from '@/features/account/NewPasswordView';
+import { OnboardingView } from '@/features/account/OnboardingView';
+import { WelcomeView } from '@/features/account/WelcomeView';
 import { SharingBar } from '@/features/convoy/SharingBar';
 import { FailedSaves } from '@/ui';
 import { ScreenStack } from './ScreenStack';
@@ -18,7 +18,7 @@ export function SignedInLayout(): ReactNode {
     return (
       // It shows none of its screens. With no navigator at all, the router would make up an address from the first file.
       <Navigator>
-        {!user ? <WelcomeScreen /> : user.needsPassword ? <NewPasswordScreen /> : <OnboardingScreen />}
+        {!user ? <WelcomeView /> : user.needsPassword ? <NewPasswordView /> : <OnboardingView />}
       </Navigator>
     );
   return (

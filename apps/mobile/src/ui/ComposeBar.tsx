@@ -5,10 +5,10 @@ import { skipToken, useMutation, useQuery, useQueryClient } from '@tanstack/reac
 import { type ReactNode, type Ref, useRef, useState } from 'react';
 import { Platform, StyleSheet, type TextInput, type TextInputKeyPressEvent, View } from 'react-native';
 import type { z } from 'zod';
+import { toast } from '@/data/toasts';
 import { IconButton } from './Button';
 import { Input } from './Field';
 import { layout, SPACE, TARGET } from './layout';
-import { toast } from './toast';
 
 const MAX_HEIGHT = 136;
 

@@ -1,8 +1,8 @@
 import { type ReactNode, useCallback, useEffect, useEffectEvent, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { toast } from '@/data/toasts';
 import { ErrorPlaces } from './Field';
 import { layout, SPACE } from './layout';
-import { toast } from './toast';
 
 /** An error sits under its field, so most of the room goes above it. */
 const SHARE_ABOVE_ERROR = 0.7;

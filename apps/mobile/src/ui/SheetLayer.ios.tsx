@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
+import { useIsSystemSheetOpen } from '@/platform/system-sheet';
 import type { SheetLayerProps } from './SheetLayer';
-import { useIsSystemSheetOpen } from './system-sheet';
 
 /**
  * Not a `Modal`: on iOS, closing one dismisses whatever was presented on top of it instead, such as another sheet or

@@ -11,10 +11,10 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import type { z } from 'zod';
+import { toastError } from '@/data/toasts';
 import { driver } from '@/driver';
 import type { Action } from './Button';
 import { Notice } from './Notice';
-import { toastError } from './toast';
 import { failedSaveAt, forgetFailedSave, keepFailedSave, whileSaving } from './unfinished-saves';
 
 export interface Form<Values extends FieldValues, Output> extends UseFormReturn<Values, unknown, Output> {

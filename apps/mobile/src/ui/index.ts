@@ -30,6 +30,7 @@ export * from './Text';
 export { type ColorRole, useColors, useIsDark } from './theme';
 export * from './time';
 export * from './toast';
+export { attempt, toast, toastError } from '@/data/toasts';
 export * from './Touchable';
 export * from './DateTimeField';
 export * from './hooks';

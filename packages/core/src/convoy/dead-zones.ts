@@ -1,7 +1,7 @@
 import { distanceM, type LatLon } from '../geometry';
 import { MINUTE_MS } from '../time';
 import { SIGNAL_LOST_AFTER_MS } from './markers';
-import { type CarPosition, isOverdue } from './position';
+import { type CarPosition, isOverdue } from '../navigation/position';
 import type { RunningCar } from './road-order';
 
 const SAME_PLACE_M = 500;

@@ -2,7 +2,7 @@ import { clamp, distanceM, type LatLon, RADIANS_PER_DEGREE, travel, wrapDeg } fr
 import { disagreement } from '../navigation/navigator';
 import { cheapest, type RouteLine } from '../navigation/route-line';
 import { SECOND_MS } from '../time';
-import type { CarPosition } from './position';
+import type { CarPosition } from '../navigation/position';
 
 /** A marker runs ahead of its last position for this long, then waits for news. */
 export const MAX_AHEAD_S = 5;

@@ -1,6 +1,6 @@
 import { bearingDeg, distanceM, type LatLon, wrapDeg } from '../geometry';
 import { cheapest, type RouteLine } from '../navigation/route-line';
-import type { CarPosition } from './position';
+import type { CarPosition } from '../navigation/position';
 
 /** A hazard is spoken this long before a car reaches it, or at this distance for a slow car. */
 const WARNING = { leadS: 25, leastM: 250 };

@@ -1,14 +1,13 @@
 import { distanceM, type LatLon } from '../geometry';
 import { cheapest } from '../navigation/route-line';
 import { MINUTE_MS, SECOND_MS } from '../time';
-import type { CarPosition } from './position';
+import { ARRIVED_WITHIN_M, type CarPosition } from '../navigation/position';
 
 /** Nothing older than this is shown as if it were so now. A stopped car reports every 15 s. */
 export const OLD_AFTER_MS = 18 * SECOND_MS;
 export const SIGNAL_LOST_AFTER_MS = MINUTE_MS;
 export const LAGGING_BEYOND_M = 2000;
 export const LAGGING_BEYOND_S = 5 * 60;
-export const ARRIVED_WITHIN_M = 500;
 
 /** In order of precedence: a marker shows the first that applies. */
 export type MarkerState = 'not-sharing' | 'signal-lost' | 'arrived' | 'lagging' | 'stopped' | 'driving';

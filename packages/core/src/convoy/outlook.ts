@@ -1,5 +1,5 @@
 import type { Standing } from './markers';
-import type { CarPosition } from './position';
+import type { CarPosition } from '../navigation/position';
 import type { PlacedCar } from './road-order';
 import { SPLIT_S } from './splits';
 import { QUEUE_M } from './troubles';

@@ -1,7 +1,7 @@
 import { clamp } from '../geometry';
 import { SECOND_MS } from '../time';
 import { MAX_AHEAD_S } from './glide';
-import type { CarPosition } from './position';
+import type { CarPosition } from '../navigation/position';
 
 /** A router times a farm track or a toll booth at less than walking pace, which would make a car's length a minute. */
 const SLOWEST_MPS = 5;

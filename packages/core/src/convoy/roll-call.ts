@@ -1,8 +1,8 @@
 import { distanceM, type LatLon } from '../geometry';
 import type { RouteLine } from '../navigation/route-line';
 import { SECOND_MS } from '../time';
-import { arrivalTimeOf, ARRIVED_WITHIN_M, isFresh, isOld } from './markers';
-import { type CarPosition, isDriving, STOPPED_BELOW_MPS } from './position';
+import { arrivalTimeOf, isFresh, isOld } from './markers';
+import { ARRIVED_WITHIN_M, type CarPosition, isDriving, STOPPED_BELOW_MPS } from '../navigation/position';
 
 /** A car is `here` once it has stopped at a stop, and has `gone-on` once it has driven away or past. */
 export const VISITS = ['here', 'gone-on'] as const;

@@ -1,7 +1,7 @@
 import { distanceM } from '../geometry';
 import { disagreement, OFF_ROUTE_M } from '../navigation/navigator';
 import { cheapest, type RouteLine } from '../navigation/route-line';
-import type { CarPosition } from './position';
+import type { CarPosition } from '../navigation/position';
 
 /** A car whose own distance left puts it this close to where it is, is going by the shared road. */
 const AGREES_WITHIN_M = 30;

@@ -1,7 +1,7 @@
 import { cheapest } from '../navigation/route-line';
 import { SECOND_MS } from '../time';
 import type { Advice } from './advice';
-import { isOverdue } from './position';
+import { isOverdue } from '../navigation/position';
 import { type PlacedCar, roadOrder, type RunningCar } from './road-order';
 
 /** A gap of a minute is a split; one of half that has closed. Cars four seconds apart never come near either. */

@@ -5,7 +5,7 @@ import { MINUTE_MS, SECOND_MS } from '../time';
 import { type CarAdvice, type Trouble, TROUBLES } from './advice';
 import { DeadZones } from './dead-zones';
 import { hasArrived, isFresh, isOld } from './markers';
-import { type CarPosition, isDriving, isOverdue } from './position';
+import { type CarPosition, isDriving, isOverdue } from '../navigation/position';
 import type { RunningCar } from './road-order';
 import { AT_STOP_WITHIN_M } from './roll-call';
 import type { SplitWatch } from './splits';

@@ -1,4 +1,4 @@
-import { isShareable } from '../convoy/position';
+import { isShareable } from '../navigation/position';
 import type { Fix } from '../fix';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../time';
 import {

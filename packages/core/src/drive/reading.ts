@@ -8,7 +8,7 @@ import {
   nextSlowSince,
   type RouteProgress,
   supersedes,
-} from '../convoy/position';
+} from '../navigation/position';
 import type { Fix } from '../fix';
 
 /** The latest fix that says where this car is, and what follows from those before it. */

@@ -1,5 +1,5 @@
-import { ARRIVED_WITHIN_M } from '../convoy/markers';
 import { distanceM, type LatLon } from '../geometry';
+import { ARRIVED_WITHIN_M } from '../navigation/position';
 
 const METRES_PER_XP = 100;
 export const CONVOY_BONUS_XP = 50;

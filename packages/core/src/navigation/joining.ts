@@ -1,5 +1,4 @@
-import { ARRIVED_WITHIN_M } from '../convoy/markers';
-import type { Motion } from '../convoy/position';
+import { ARRIVED_WITHIN_M, type Motion } from './position';
 import { distanceM, type LatLon } from '../geometry';
 import { decodePolyline, encodePolyline } from '../polyline';
 import type { Route } from '../route';

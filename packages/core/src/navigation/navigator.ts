@@ -1,4 +1,4 @@
-import { type Motion, motionOf } from '../convoy/position';
+import { type Motion, motionOf } from './position';
 import { type Fix, isAccurate } from '../fix';
 import { distanceM, wrapDeg } from '../geometry';
 import { SECOND_MS } from '../time';

@@ -1,8 +1,8 @@
-import { ARRIVED_WITHIN_M } from '../convoy/markers';
 import type { Fix } from '../fix';
 import { distanceM } from '../geometry';
 import { findPlaceOnLine, isTooSoonToFinish, stretchAfter } from '../navigation/joining';
 import { furthestRejoinM, OFF_ROUTE_M, rejoin } from '../navigation/navigator';
+import { ARRIVED_WITHIN_M } from '../navigation/position';
 import { countUpTo, type LineMatch, type RouteLine } from '../navigation/route-line';
 import { SECOND_MS } from '../time';
 import { planReachedM, type Trip } from './trip';

@@ -1,5 +1,4 @@
-import { ARRIVED_WITHIN_M } from '../convoy/markers';
-import { motionOf, STOPPED_BELOW_MPS } from '../convoy/position';
+import { ARRIVED_WITHIN_M, motionOf, STOPPED_BELOW_MPS } from '../navigation/position';
 import type { Fix } from '../fix';
 import { distanceM } from '../geometry';
 import { findPlaceOnLine, spliceRoutes } from '../navigation/joining';

@@ -1,4 +1,4 @@
-import { type Motion, NO_ROUTE_PROGRESS, progressOf, type RouteProgress } from '../convoy/position';
+import { type Motion, NO_ROUTE_PROGRESS, progressOf, type RouteProgress } from '../navigation/position';
 import type { LatLon } from '../geometry';
 import { type Navigation, OFF_ROUTE_M, startNavigation } from '../navigation/navigator';
 import { countUpTo, RouteLine } from '../navigation/route-line';

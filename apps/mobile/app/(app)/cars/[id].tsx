@@ -1,1 +1,1 @@
-export { CarScreen as default } from '@/features/garage/CarScreen';
+export { CarScreen as default } from '@/features/profile/CarScreen';

@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useUser } from '@/data';
 import { driver } from '@/driver';
-import { discardPostDraft } from '@/features/feed/ComposerScreen';
+import { discardPostDraft } from '@/features/feed/post-draft';
 import { NotificationSettings } from '@/features/notifications/NotificationSettings';
 import {
   attempt,

@@ -10,13 +10,12 @@ import { LastConvoyNotice } from '@/features/convoy/LastConvoyNotice';
 import { GroupReadings } from '@/features/convoy/LiveView';
 import { SharingBadge } from '@/features/convoy/SharingBadge';
 import { Bulletins, ConnectionNotice, SharingProblem } from '@/features/convoy/notices';
-import { SoloBadge, stopDrive, StorageNotice } from '@/features/drive/RecordScreen';
-import { GpsNotice, LiveFigures } from '@/features/drive/SoloParts';
+import { GpsNotice, LiveFigures, SoloBadge, stopDrive, StorageNotice } from '@/features/drive/SoloParts';
+import { CarSearch } from '@/features/navigation/CarSearch';
 import { DriveLayout, MapButton } from '@/features/navigation/DriveLayout';
 import { Readings } from '@/features/navigation/Readings';
 import { DriveKey, MuteKey, TalkKey, VoiceNotice } from '@/features/voice/VoiceControls';
 import { attempt, goBack, Text } from '@/ui';
-import { CarSearch } from './CarSearch';
 
 function CarStrip({ convoy }: { convoy: Convoy }): ReactNode {
   return (

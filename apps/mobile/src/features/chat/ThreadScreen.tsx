@@ -2,8 +2,7 @@ import { t } from '@convoy/words';
 import { useMutation } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { queries, refresh, startingFromList, useFresh } from '@/data';
-import { useIsAtTheWheel } from '@/features/convoy/use-convoy';
+import { queries, refresh, startingFromList, useFresh, useIsAtTheWheel } from '@/data';
 import { IconButton, Screen, toast } from '@/ui';
 import { ThreadView } from './ThreadView';
 

@@ -1,19 +1,9 @@
 import type { Club } from '@convoy/contract';
-import { MINUTE_MS } from '@convoy/core';
-import { t } from '@convoy/words';
-import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { queries, useUser } from '@/data';
 import { Photo } from '@/features/media/Photo';
-import { Icon, Picker, plural, RADIUS, Row, useColors } from '@/ui';
-
-/** Undefined until they are loaded, which is not the same as none. */
-export function useOwnClubs(): Club[] | undefined {
-  return useQuery(queries.clubs.ofUser.queryOptions({ input: { id: useUser().id }, staleTime: MINUTE_MS }))
-    .data?.items;
-}
+import { Icon, plural, RADIUS, Row, useColors } from '@/ui';
 
 export const BANNER_ASPECT = 2.4;
 
@@ -46,27 +36,6 @@ export function ClubRow({ club }: { club: Club }): ReactNode {
         (club.role || !club.description ? '' : `\n${club.description.replace(/\s+/g, ' ')}`)
       }
       onPress={() => router.push(`/clubs/${club.id}`)}
-    />
-  );
-}
-
-export function ClubPicker({
-  clubs,
-  ...choice
-}: {
-  /** Undefined until they have loaded. */
-  clubs: Club[] | undefined;
-  value: string | null | undefined;
-  onChange: (clubId: string | null) => void;
-}): ReactNode {
-  return (
-    <Picker
-      label={t('Club')}
-      icon="shield-outline"
-      none={t('No club')}
-      unlisted={clubs ? t('A club that you are no longer in') : t('The club that you chose')}
-      options={clubs ?? []}
-      {...choice}
     />
   );
 }

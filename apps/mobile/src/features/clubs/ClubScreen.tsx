@@ -6,7 +6,7 @@ import { type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { queries, shareScreen, startingFromList, useFresh } from '@/data';
 import { driver } from '@/driver';
-import { formatUnread } from '@/features/chat/InboxScreen';
+import { formatUnread } from '@/features/chat/InboxButtons';
 import { LinkedText } from '@/features/chat/LinkedText';
 import { Photo } from '@/features/media/Photo';
 import { KeepInTouch } from '@/features/notifications/KeepInTouch';

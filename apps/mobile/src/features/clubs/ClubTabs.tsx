@@ -5,7 +5,7 @@ import { router } from 'expo-router';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { byCursor, type Cursor, queries, useFreshPages } from '@/data';
-import { describeConvoy } from '@/features/convoy/DriveTabScreen';
+import { describeConvoy } from '@/features/convoy/words';
 import { EventRow } from '@/features/events/EventRow';
 import { PostList } from '@/features/feed/PostList';
 import {

@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { byCursor, type Cursor, itemsOf, queries, useFresh, useFreshPages, useUser } from '@/data';
-import { InboxButtons } from '@/features/chat/InboxScreen';
+import { InboxButtons } from '@/features/chat/InboxButtons';
 import {
   EmptyState,
   Eyebrow,

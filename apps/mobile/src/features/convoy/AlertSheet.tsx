@@ -9,6 +9,7 @@ import {
 import type { LatLon } from '@convoy/core';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsAtTheWheel } from '@/data';
 import { driver } from '@/driver';
 import { AlongRoute, routeAhead } from '@/features/navigation/AlongRoute';
 import { PlaceSearch } from '@/features/navigation/PlaceSearchField';
@@ -25,7 +26,6 @@ import {
   Touchable,
   useColors,
 } from '@/ui';
-import { useIsAtTheWheel } from './use-convoy';
 
 const ICONS: Record<AlertKind, IconName> = {
   fuel: 'gas-station',

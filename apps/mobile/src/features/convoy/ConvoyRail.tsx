@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useUnits, useUser } from '@/data';
 import { driver } from '@/driver';
+import { MARKER_LOOK } from '@/features/map/marker-look';
 import { Icon, layout, SPACE, Text, useColors } from '@/ui';
-import { MARKER_LOOK } from './marker-look';
 
 const DOT = 10;
 const ROOM_FOR_DOTS = 150;

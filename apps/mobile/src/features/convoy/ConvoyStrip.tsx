@@ -14,10 +14,11 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useUnits, useUser } from '@/data';
 import { driver } from '@/driver';
+import { describeMarker, MARKER_LOOK } from '@/features/map/marker-look';
 import { formatClock, HAIRLINE, Icon, layout, ProgressBar, RADIUS, SPACE, Text, useColors } from '@/ui';
 import { FONT } from '@/ui/fonts';
 import { ConvoyRail } from './ConvoyRail';
-import { describeMarker, MARKER_LOOK, roleWordOf } from './marker-look';
+import { roleWordOf } from './words';
 
 const OWN_WIDTH = 54;
 const GAP_WIDTH = 44;

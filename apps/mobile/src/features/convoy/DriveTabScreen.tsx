@@ -5,33 +5,10 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { queries, refresh, useFresh, useUser } from '@/data';
-import { InboxButtons } from '@/features/chat/InboxScreen';
+import { InboxButtons } from '@/features/chat/InboxButtons';
 import { XpBar } from '@/features/drive/XpBar';
-import {
-  Button,
-  formatClock,
-  formatDay,
-  IconButton,
-  layout,
-  Panel,
-  plural,
-  QueryView,
-  Row,
-  Screen,
-  Section,
-} from '@/ui';
-
-export function describeConvoy({ state, destName, scheduledAt, endedAt, memberCount }: ConvoyCard): string {
-  const when =
-    state === 'active'
-      ? 'Under way'
-      : endedAt
-        ? formatDay(endedAt)
-        : scheduledAt
-          ? `${formatDay(scheduledAt)}, ${formatClock(scheduledAt)}`
-          : 'In the lobby';
-  return `${when} · to ${destName} · ${plural(memberCount, 'member')}`;
-}
+import { Button, IconButton, layout, Panel, QueryView, Row, Screen, Section } from '@/ui';
+import { describeConvoy } from './words';
 
 export function DriveTabScreen(): ReactNode {
   const user = useUser();

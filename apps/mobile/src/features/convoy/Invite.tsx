@@ -3,9 +3,9 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
-import { queries, serverUrlOf, shareScreen, useUser } from '@/data';
+import { queries, serverUrlOf, shareScreen, useIsAtTheWheel, useUser } from '@/data';
 import { driver } from '@/driver';
-import { useOwnClubs } from '@/features/clubs/ClubRow';
+import { useOwnClubs } from '@/features/own-clubs/ClubPicker';
 import {
   attempt,
   Avatar,
@@ -22,7 +22,6 @@ import {
   Tag,
   useDebounced,
 } from '@/ui';
-import { useIsAtTheWheel } from './use-convoy';
 
 function InviteByName({ convoy }: { convoy: Convoy }): ReactNode {
   const user = useUser();

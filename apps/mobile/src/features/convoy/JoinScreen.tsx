@@ -3,8 +3,9 @@ import { t } from '@convoy/words';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { driver } from '@/driver';
-import { CAN_SCAN, QrScanner } from '@/platform/QrScanner';
+import { CAN_SCAN } from '@/platform/CodeCamera';
 import { Button, Field, FormFailure, Screen, useSchemaForm } from '@/ui';
+import { QrScanner } from '@/ui/QrScanner';
 
 export function JoinScreen(): ReactNode {
   const form = useSchemaForm(

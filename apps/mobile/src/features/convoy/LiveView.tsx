@@ -6,10 +6,10 @@ import { router, useIsFocused } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { queries } from '@/data';
+import { queries, useIsAtTheWheel } from '@/data';
 import { driver } from '@/driver';
 import { ThreadView } from '@/features/chat/ThreadView';
-import { StorageNotice } from '@/features/drive/RecordScreen';
+import { StorageNotice } from '@/features/drive/SoloParts';
 import { DriveLayout, MapButton } from '@/features/navigation/DriveLayout';
 import { Readings } from '@/features/navigation/Readings';
 import { DriveKey, MusicModeRow, MuteKey, TalkKey, VoiceNotice } from '@/features/voice/VoiceControls';
@@ -24,7 +24,7 @@ import { OwnSettings } from './OwnSettings';
 import { RollCallCard } from './RollCallCard';
 import { SharingBadge } from './SharingBadge';
 import { BlockedNotice, Bulletins, ConnectionNotice, SharingProblem } from './notices';
-import { useCourse, useIsAtTheWheel, usePlanLine } from './use-convoy';
+import { useCourse, usePlanLine } from './use-convoy';
 
 type OpenSheet = 'alert' | 'chat' | 'convoy' | 'course' | LatLon | null;
 

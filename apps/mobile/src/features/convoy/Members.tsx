@@ -6,9 +6,10 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useUnits } from '@/data';
 import { driver } from '@/driver';
+import { describeMarker } from '@/features/map/marker-look';
 import { attempt, Avatar, Button, carName, IconButton, layout, Row, Section, Tag } from '@/ui';
 import { askToRemove } from './actions';
-import { describeMarker, roleWordOf } from './marker-look';
+import { roleWordOf } from './words';
 
 function MemberRow({
   convoy,

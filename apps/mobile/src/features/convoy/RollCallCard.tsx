@@ -4,6 +4,7 @@ import { formatList, t } from '@convoy/words';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { useIsAtTheWheel } from '@/data';
 import { driver } from '@/driver';
 import {
   attempt,
@@ -20,7 +21,7 @@ import {
   Touchable,
 } from '@/ui';
 import { AlertSheet } from './AlertSheet';
-import { useIsAtTheWheel, useOwnMember } from './use-convoy';
+import { useOwnMember } from './use-convoy';
 
 const NAMED_AT_A_GLANCE = 3;
 

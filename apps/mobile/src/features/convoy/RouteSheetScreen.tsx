@@ -4,8 +4,8 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { queries, serverUrlOf, useUnits } from '@/data';
 import { driver } from '@/driver';
-import { PrintablePage } from '@/platform/PrintablePage';
 import { QueryView, Screen } from '@/ui';
+import { PrintablePage } from './PrintablePage';
 import { routeSheetHtml } from './route-sheet';
 
 function RouteSheet({ convoy }: { convoy: Convoy }): ReactNode {

@@ -7,8 +7,8 @@ import { Controller, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { useUser } from '@/data';
 import { driver } from '@/driver';
-import { ClubPicker, useOwnClubs } from '@/features/clubs/ClubRow';
 import { CourseField, CourseSchema } from '@/features/navigation/CourseField';
+import { ClubPicker, useOwnClubs } from '@/features/own-clubs/ClubPicker';
 import {
   CheckRow,
   DateTimeField,

@@ -6,78 +6,9 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { queries, useUser } from '@/data';
 import { driver } from '@/driver';
-import {
-  attempt,
-  Button,
-  goBack,
-  Icon,
-  IconButton,
-  layout,
-  listHandles,
-  Panel,
-  Row,
-  Section,
-  Sheet,
-  SPACE,
-  TARGET,
-  Text,
-  Touchable,
-  useColors,
-} from '@/ui';
-import { askToEnd, shareWatchLink } from './actions';
-
-/** The frame of the badge that says who can see you. */
-export function Badge({
-  isSeen,
-  words,
-  onPress,
-  children,
-}: {
-  isSeen: boolean;
-  words: string;
-  onPress?: () => void;
-  children?: ReactNode;
-}): ReactNode {
-  const colors = useColors();
-  return (
-    <Panel style={styles.badge}>
-      <Touchable role={onPress ? 'button' : undefined} onPress={onPress} style={styles.words}>
-        <Icon
-          name={isSeen ? 'eye' : 'eye-off-outline'}
-          size={20}
-          color={isSeen ? colors.secondary : undefined}
-        />
-        <Text variant="bodySmall" numberOfLines={3} style={layout.fill}>
-          {words}
-        </Text>
-      </Touchable>
-      {children}
-    </Panel>
-  );
-}
-
-export function WatchLinkControls({ convoyId }: { convoyId: string | null }): ReactNode {
-  const hasLink = useStore(driver.watchLink.state, ({ link }) => link !== null);
-  return (
-    <Section title={t('Watch link')}>
-      <Row
-        icon="link-variant"
-        title={hasLink ? t('Share the watch link again') : t('Make a watch link')}
-        subtitle={t('Anyone who has it sees you alone and your arrival time, until this drive ends.')}
-        onPress={() => attempt(shareWatchLink(convoyId))}
-      />
-      {hasLink && (
-        <Row
-          icon="link-variant-off"
-          color="error"
-          title={t('Revoke the watch link')}
-          trailing={null}
-          onPress={() => attempt(driver.watchLink.revoke())}
-        />
-      )}
-    </Section>
-  );
-}
+import { Badge, WatchLinkControls } from '@/features/drive/Badge';
+import { attempt, Button, goBack, IconButton, listHandles, Sheet, SPACE, TARGET, Text } from '@/ui';
+import { askToEnd } from './actions';
 
 function AudienceList({ convoy, members }: { convoy: Convoy; members: Person[] }): ReactNode {
   const { data, isError } = useQuery(
@@ -180,15 +111,5 @@ export function SharingBadge({ convoy, isBrief }: { convoy: Convoy; isBrief?: bo
 }
 
 const styles = StyleSheet.create({
-  badge: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACE.xs },
-  words: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.s,
-    minHeight: TARGET.parked,
-    paddingLeft: SPACE.s,
-    paddingVertical: 2,
-  },
   action: { paddingHorizontal: SPACE.xs, minWidth: TARGET.parked },
 });

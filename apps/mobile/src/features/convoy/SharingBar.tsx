@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { driver } from '@/driver';
-import { SoloBadge } from '@/features/drive/RecordScreen';
+import { SoloBadge } from '@/features/drive/SoloParts';
 import { AtTheWheel, attempt, IconButton, layout, SPACE, useColors } from '@/ui';
 import { LastConvoyNotice } from './LastConvoyNotice';
 import { SharingBadge } from './SharingBadge';

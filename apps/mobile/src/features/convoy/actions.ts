@@ -1,5 +1,4 @@
 import type { Convoy, ConvoyMember } from '@convoy/contract';
-import { shareScreen } from '@/data';
 import { driver } from '@/driver';
 import { CAN_TRACK_IN_BACKGROUND } from '@/platform/location';
 import { confirm, listHandles } from '@/ui';
@@ -52,8 +51,4 @@ export async function askForBackground(): Promise<void> {
 export async function askForLocation(): Promise<void> {
   if ((await driver.drive.requestLocation('foreground')) === 'foreground' && CAN_TRACK_IN_BACKGROUND)
     await askForBackground();
-}
-
-export async function shareWatchLink(convoyId: string | null): Promise<void> {
-  shareScreen('Follow my drive:', await driver.watchLink.create(convoyId));
 }

@@ -4,7 +4,7 @@ import { escapeXml, formatCoordinates, formatDistance, RouteLine, type Units } f
 import { toString as drawQr } from 'qrcode/lib/browser';
 import { describeRoute } from '@/features/navigation/RoutePlanner';
 import { carName, formatClock, formatDay } from '@/ui';
-import { roleWordOf } from './marker-look';
+import { roleWordOf } from './words';
 
 interface SheetContents {
   convoy: Convoy;

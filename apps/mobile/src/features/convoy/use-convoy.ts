@@ -25,13 +25,6 @@ export function useCourse(convoy: Convoy): Course | null {
   );
 }
 
-/** True while this person is at the wheel of a moving car, when a screen offers no keyboard. */
-export function useIsAtTheWheel(): boolean {
-  return useStore(driver.guidance.state, ({ position }) => (position?.speedMps ?? 0) > WALKING_MPS);
-}
-
-const WALKING_MPS = 2.5;
-
 export function useOwnMember(convoy: Convoy): ConvoyMember | undefined {
   const { id } = useUser();
   return convoy.members.find(({ userId }) => userId === id);

@@ -5,7 +5,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { queries, useFresh, useUser } from '@/data';
-import { ClubPicker, useOwnClubs } from '@/features/clubs/ClubRow';
+import { ClubPicker, useOwnClubs } from '@/features/own-clubs/ClubPicker';
 import {
   Avatar,
   Button,

@@ -8,55 +8,18 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useUser } from '@/data';
 import { driver } from '@/driver';
-import { CarSearch } from '@/features/car/CarSearch';
-import { Badge, WatchLinkControls } from '@/features/convoy/SharingBadge';
 import { confirmBackgroundUse } from '@/features/convoy/actions';
+import { CarSearch } from '@/features/navigation/CarSearch';
 import { type CourseDraft, CourseField } from '@/features/navigation/CourseField';
 import { DriveLayout, MapButton } from '@/features/navigation/DriveLayout';
 import { OfflineRow, useSpareRoute } from '@/features/navigation/OfflineStatus';
 import { SOLO_MAP } from '@/features/navigation/offline-maps';
 import { CAN_TRACK_IN_BACKGROUND } from '@/platform/location';
-import { attempt, Button, Notice, Row, Screen, Section, Sheet, SPACE, Text, useDiscardGuard } from '@/ui';
-import { GpsNotice, LiveFigures, SkipNotice } from './SoloParts';
-
-export function StorageNotice(): ReactNode {
-  const isFull = useStore(driver.drive.state, ({ failing }) => failing.some((step) => step !== 'gps'));
-  return isFull ? (
-    <Notice
-      tone="error"
-      title={t('This phone’s storage is full')}
-      message={t('Keep the app open, or the rest of this drive will be lost.')}
-    />
-  ) : null;
-}
+import { attempt, Button, Notice, Row, Screen, Section, SPACE, Text, useDiscardGuard } from '@/ui';
+import { GpsNotice, LiveFigures, SkipNotice, SoloBadge, stopDrive, StorageNotice } from './SoloParts';
 
 async function askForSoloBackground(): Promise<void> {
   if (await confirmBackgroundUse()) await driver.drive.requestLocation('background');
-}
-
-export async function stopDrive(): Promise<void> {
-  const { recording } = driver.recorder.state.getState();
-  await driver.drive.stop();
-  if (recording) router.replace(`/drives/${recording.id}`);
-}
-
-export function SoloBadge(): ReactNode {
-  const [isOpen, setOpen] = useState(false);
-  const { link, isRevoking } = useStore(driver.watchLink.state);
-  const isForegroundOnly = useStore(driver.drive.state, ({ access }) => access === 'foreground');
-  const audience = link
-    ? t('Seen by your watch link.')
-    : isRevoking
-      ? t('This phone has stopped sending.')
-      : t('Nobody sees you.');
-  const words = `${audience} ${isForegroundOnly ? t('Recording while the app is open.') : t('Recording.')}`;
-  return (
-    <Badge isSeen={link !== null} words={words} onPress={() => setOpen(true)}>
-      <Sheet title={t('Who can see you')} isOpen={isOpen} onClose={() => setOpen(false)}>
-        <WatchLinkControls convoyId={null} />
-      </Sheet>
-    </Badge>
-  );
 }
 
 function SoloView(): ReactNode {

@@ -1,18 +1,56 @@
 import { formatStopwatch, isPrecise, measureDistance, measureSpeed, SECOND_MS } from '@convoy/core';
 import { t } from '@convoy/words';
-import type { ReactNode } from 'react';
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useUnits } from '@/data';
 import { driver } from '@/driver';
 import { Readings } from '@/features/navigation/Readings';
-import { Notice, SPACE, Stat, useNow } from '@/ui';
+import { Notice, Sheet, SPACE, Stat, useNow } from '@/ui';
+import { Badge, WatchLinkControls } from './Badge';
 
 const GPS_LOST_MS = 10 * SECOND_MS;
 
 function useIsGpsLost(): boolean {
   const since = useStore(driver.recorder.state, ({ fixedAt, recording }) => fixedAt ?? recording?.startedAt);
   return useNow(SECOND_MS) - (since ?? Infinity) > GPS_LOST_MS;
+}
+
+export function StorageNotice(): ReactNode {
+  const isFull = useStore(driver.drive.state, ({ failing }) => failing.some((step) => step !== 'gps'));
+  return isFull ? (
+    <Notice
+      tone="error"
+      title={t('This phone’s storage is full')}
+      message={t('Keep the app open, or the rest of this drive will be lost.')}
+    />
+  ) : null;
+}
+
+export async function stopDrive(): Promise<void> {
+  const { recording } = driver.recorder.state.getState();
+  await driver.drive.stop();
+  if (recording) router.replace(`/drives/${recording.id}`);
+}
+
+export function SoloBadge(): ReactNode {
+  const [isOpen, setOpen] = useState(false);
+  const { link, isRevoking } = useStore(driver.watchLink.state);
+  const isForegroundOnly = useStore(driver.drive.state, ({ access }) => access === 'foreground');
+  const audience = link
+    ? t('Seen by your watch link.')
+    : isRevoking
+      ? t('This phone has stopped sending.')
+      : t('Nobody sees you.');
+  const words = `${audience} ${isForegroundOnly ? t('Recording while the app is open.') : t('Recording.')}`;
+  return (
+    <Badge isSeen={link !== null} words={words} onPress={() => setOpen(true)}>
+      <Sheet title={t('Who can see you')} isOpen={isOpen} onClose={() => setOpen(false)}>
+        <WatchLinkControls convoyId={null} />
+      </Sheet>
+    </Badge>
+  );
 }
 
 export function GpsNotice(): ReactNode {

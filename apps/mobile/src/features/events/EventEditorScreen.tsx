@@ -7,9 +7,9 @@ import { type ReactNode, useRef, useState } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
 import { queries, refresh, useUnits } from '@/data';
 import { driver } from '@/driver';
-import { ClubPicker, useOwnClubs } from '@/features/clubs/ClubRow';
 import { PlanField } from '@/features/navigation/CourseField';
 import { PlaceSearchField } from '@/features/navigation/PlaceSearchField';
+import { ClubPicker, useOwnClubs } from '@/features/own-clubs/ClubPicker';
 import {
   DateTimeField,
   deviceTimeZone,

@@ -7,7 +7,7 @@ import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { byCursor, type Cursor, queries, useFresh, useFreshPages } from '@/data';
-import { InboxButtons } from '@/features/chat/InboxScreen';
+import { InboxButtons } from '@/features/chat/InboxButtons';
 import { MapView } from '@/features/map/MapView';
 import { useHomeBounds } from '@/features/navigation/near';
 import { type MapHandle, MAX_FIT_ZOOM } from '@/platform/map/types';

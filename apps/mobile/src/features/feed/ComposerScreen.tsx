@@ -1,4 +1,4 @@
-import { isRefused, KeptFile, StoredPost, StoredValue } from '@convoy/client';
+import { isRefused, KeptFile } from '@convoy/client';
 import { countCharacters, MAX_CAPTION_CHARACTERS, MAX_POST_PHOTOS, PostDetails } from '@convoy/contract';
 import type { Units } from '@convoy/core';
 import { t } from '@convoy/words';
@@ -6,14 +6,12 @@ import { skipToken, useQuery } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
-import { z } from 'zod';
 import { queries, useUser } from '@/data';
 import { driver } from '@/driver';
-import { ClubPicker, useOwnClubs } from '@/features/clubs/ClubRow';
 import { CarPicker, useCarsOf } from '@/features/garage/CarPlate';
 import { MediaTray, useIsPicking } from '@/features/media/MediaTray';
-import { dropKeptFiles } from '@/features/media/uploads';
 import { useOutboxItems } from '@/features/outbox/OutboxStatus';
+import { ClubPicker, useOwnClubs } from '@/features/own-clubs/ClubPicker';
 import {
   attempt,
   CheckRow,
@@ -32,19 +30,9 @@ import {
   useSchemaForm,
 } from '@/ui';
 import { DriveTrace } from './DriveTrace';
-
-const PostDraft = StoredPost.extend({ files: z.array(KeptFile) });
-type PostDraft = z.output<typeof PostDraft>;
+import { discardPostDraft, PostDraft, storedDraftOf } from './post-draft';
 
 const BLANK: PostDraft = { caption: '', files: [], isLocal: true };
-
-const storedDraftOf = (userId: string): StoredValue<PostDraft> =>
-  new StoredValue(driver.ports.storage, `post-draft:${userId}`, PostDraft);
-
-export async function discardPostDraft(userId: string): Promise<void> {
-  await dropKeptFiles((await storedDraftOf(userId).read())?.files ?? []);
-  await storedDraftOf(userId).remove();
-}
 
 const hiddenEnds = (): Record<Units, string> => ({
   km: t('About a kilometre is hidden at each end, and so is your speed.'),

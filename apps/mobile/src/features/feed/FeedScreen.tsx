@@ -4,7 +4,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { router, useScrollToTop } from 'expo-router';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { byCursor, type Cursor, queries, refresh, useFreshPages, useUser } from '@/data';
-import { InboxButtons } from '@/features/chat/InboxScreen';
+import { InboxButtons } from '@/features/chat/InboxButtons';
 import { useOutboxItems } from '@/features/outbox/OutboxStatus';
 import { EmptyState, IconButton, Screen, TabStrip } from '@/ui';
 import { PostList } from './PostList';

@@ -5,8 +5,8 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { editItem, forget, queries, shareScreen, useToggle, useUser } from '@/data';
 import { driver } from '@/driver';
-import { useOwnClubs } from '@/features/clubs/ClubRow';
 import { Gallery } from '@/features/media/Gallery';
+import { useOwnClubs } from '@/features/own-clubs/ClubPicker';
 import { blockAction, reportAction } from '@/features/safety/report';
 import {
   attempt,

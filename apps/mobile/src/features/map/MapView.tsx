@@ -1,5 +1,6 @@
 import { API_PREFIX } from '@convoy/contract';
 import { type Bounds, MINUTE_MS } from '@convoy/core';
+import { t } from '@convoy/words';
 import { useQuery } from '@tanstack/react-query';
 import type { Feature } from 'geojson';
 import { type ReactNode, useEffect, useEffectEvent, useMemo, useState } from 'react';
@@ -9,7 +10,7 @@ import { driver } from '@/driver';
 import { MapSurface } from '@/platform/map/MapSurface';
 import { overlayLayers } from '@/platform/map/overlay-layers';
 import type { MapHandle, MapSurfaceProps, Padding } from '@/platform/map/types';
-import { SPACE, Text, useColors, useIsDark } from '@/ui';
+import { EmptyState, SPACE, Text, useColors, useIsDark } from '@/ui';
 
 interface Props extends Pick<MapSurfaceProps, 'onGesture' | 'onSettle' | 'onPressPin' | 'onLongPress'> {
   lines?: Feature[];
@@ -70,6 +71,13 @@ export function MapView({
       <MapSurface
         styleUrl={hasStyleFailed ? null : styleUrl}
         onStyleFailure={() => setStyleFailed(true)}
+        fallback={
+          <EmptyState
+            icon="map-marker-off"
+            title={t('No map')}
+            message={t('This browser could not load or draw the map.')}
+          />
+        }
         {...{ layers, isInteractive, ...events }}
         onReady={(handle) => {
           setMap(handle);

@@ -10,8 +10,8 @@ import {
 } from '@convoy/core';
 import type { Feature } from 'geojson';
 import { driver } from '@/driver';
-import { describeMarker } from '@/features/convoy/marker-look';
 import { carFeature } from './features';
+import { describeMarker } from './marker-look';
 
 /** States that the leader most needs to see keep their names when cars bunch. */
 const RANKS: Record<MarkerState, number> = {

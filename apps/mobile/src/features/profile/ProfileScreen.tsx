@@ -18,7 +18,7 @@ import {
 import { ClubRow } from '@/features/clubs/ClubRow';
 import { XpBar } from '@/features/drive/XpBar';
 import { PostList } from '@/features/feed/PostList';
-import { Garage } from '@/features/garage/GarageScreen';
+import { Garage } from '@/features/garage/Garage';
 import { blockAction, reportAction } from '@/features/safety/report';
 import {
   Avatar,

@@ -1,7 +1,6 @@
 import { type Bounds, wrapDeg } from '@convoy/core';
 import type * as MapLibre from 'maplibre-gl';
 import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
-import { EmptyState } from '@/ui';
 import { log } from '../log';
 import { BARE_STYLE, layerAbove } from './overlay-layers';
 import { type MapHandle, type MapSurfaceProps, MAX_FIT_ZOOM, OVERLAYS } from './types';
@@ -129,13 +128,6 @@ export function MapSurface(props: MapSurfaceProps): ReactNode {
     };
   }, [styleUrl, layers, isInteractive]);
 
-  if (failure)
-    return (
-      <EmptyState
-        icon="map-marker-off"
-        title="No map"
-        message="This browser could not load or draw the map."
-      />
-    );
+  if (failure) return props.fallback;
   return <div ref={container} data-testid="map" style={{ position: 'absolute', inset: 0 }} />;
 }

@@ -3,12 +3,13 @@ import type {
   LineLayerSpecification,
   SymbolLayerSpecification,
 } from '@maplibre/maplibre-react-native';
-import type { Colors } from '@/ui/theme';
 import type { Overlay } from './types';
 
 export type OverlayLayer = (LineLayerSpecification | CircleLayerSpecification | SymbolLayerSpecification) & {
   source: Overlay;
 };
+
+type Colors = Record<'background' | 'onSurface' | 'outline' | 'primary' | 'secondary' | 'tertiary', string>;
 
 const FONT_STACK = ['Noto Sans Regular'];
 

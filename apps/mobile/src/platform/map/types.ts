@@ -1,5 +1,6 @@
 import type { Bounds, LatLon } from '@convoy/core';
 import type { Feature } from 'geojson';
+import type { ReactNode } from 'react';
 import type { OverlayLayer } from './overlay-layers';
 
 /** What the app draws over the base map. Each is one GeoJSON source. */
@@ -32,6 +33,8 @@ export interface MapSurfaceProps {
   /** Null draws the overlays on nothing. */
   styleUrl: string | null;
   onStyleFailure: () => void;
+  /** Shown in a browser that cannot draw a map. */
+  fallback: ReactNode;
   layers: OverlayLayer[];
   /** False for a picture inside a page that scrolls. */
   isInteractive: boolean;

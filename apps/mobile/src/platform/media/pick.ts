@@ -3,7 +3,7 @@ import { MAX_CLIP_BYTES, MAX_CLIP_S, MAX_PHOTO_BYTES } from '@convoy/contract';
 import { t } from '@convoy/words';
 import { randomUUID } from 'expo-crypto';
 import * as ImagePicker from 'expo-image-picker';
-import { openSystemSheet } from '@/ui/system-sheet';
+import { openSystemSheet } from '../system-sheet';
 import { log } from '../log';
 import { clipSecondsOf, compressClip, renderPoster } from './clips';
 import { bytesOf, files, keepFile, keptFileUri } from './files';

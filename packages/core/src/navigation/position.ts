@@ -6,6 +6,7 @@ export const MOVING_INTERVAL_MS = 3 * SECOND_MS;
 export const STOPPED_INTERVAL_MS = 15 * SECOND_MS;
 export const STOPPED_BELOW_MPS = 1;
 export const STOPPED_AFTER_MS = 15 * SECOND_MS;
+export const ARRIVED_WITHIN_M = 500;
 /** Looser than the limit for measuring a drive: a marker one street off is better than none. */
 export const MAX_SHARED_ACCURACY_M = 100;
 

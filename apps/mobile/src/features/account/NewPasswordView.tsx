@@ -5,7 +5,7 @@ import { driver } from '@/driver';
 import { Button, FormFailure, Screen, Text, useSchemaForm } from '@/ui';
 import { NewPasswordField } from './fields';
 
-export function NewPasswordScreen(): ReactNode {
+export function NewPasswordView(): ReactNode {
   const form = useSchemaForm(PasswordChange, { password: '' }, async (values) => {
     await driver.api.auth.changePassword(values);
     await driver.session.refreshUser();

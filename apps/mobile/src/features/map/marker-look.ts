@@ -1,5 +1,4 @@
 import type { Marker } from '@convoy/client';
-import type { Convoy, ConvoyMember } from '@convoy/contract';
 import {
   formatDistance,
   formatDuration,
@@ -31,10 +30,4 @@ export function describeMarker(
     return `${word} ${formatDuration((now - position.ts) / SECOND_MS)}`;
   if (state !== 'lagging') return word;
   return `${word} +${(behindM ?? 0) > LAGGING_BEYOND_M ? formatDistance(behindM ?? 0, units) : formatDuration(behindS ?? 0)}`;
-}
-
-export function roleWordOf({ leaderId, sweepId }: Convoy, { userId, isPassenger }: ConvoyMember): string {
-  return [userId === leaderId && 'Leader', userId === sweepId && 'Sweep', isPassenger && 'Passenger']
-    .filter(Boolean)
-    .join(', ');
 }

@@ -3,12 +3,13 @@ import { t } from '@convoy/words';
 import { type ReactNode, useState } from 'react';
 import { z } from 'zod';
 import { driver } from '@/driver';
-import { CAN_SCAN, QrScanner } from '@/platform/QrScanner';
+import { CAN_SCAN } from '@/platform/CodeCamera';
 import { Button, Field, FormFailure, goBack, Screen, Sheet, Text, useSchemaForm } from '@/ui';
+import { QrScanner } from '@/ui/QrScanner';
 
 const ServerChoice = z.object({ address: ServerAddress });
 
-export function ServerScreen({ isFirstRun }: { isFirstRun?: boolean }): ReactNode {
+export function ServerView({ isFirstRun }: { isFirstRun?: boolean }): ReactNode {
   const [isScanning, setScanning] = useState(false);
   const form = useSchemaForm(
     ServerChoice,

@@ -7,16 +7,16 @@ import { CAN_CHOOSE_SERVER } from '@/platform/server';
 import { Button, Screen, TabStrip } from '@/ui';
 import { type CodePurpose, CodeSteps } from './CodeSteps';
 import { PasswordForm } from './PasswordForm';
-import { ServerScreen } from './ServerScreen';
+import { ServerView } from './ServerView';
 import { WelcomeHero } from './WelcomeHero';
 
-export function WelcomeScreen(): ReactNode {
+export function WelcomeView(): ReactNode {
   const serverUrl = useStore(driver.session.state, (state) => state.serverUrl);
   const [tab, setTab] = useState<'signUp' | 'signIn'>('signUp');
   const [codeFlow, setCodeFlow] = useState<{ purpose: CodePurpose; email: string } | null>(null);
   const startCodeFlow = (purpose: CodePurpose, email: string): void => setCodeFlow({ purpose, email });
 
-  if (!serverUrl) return <ServerScreen isFirstRun />;
+  if (!serverUrl) return <ServerView isFirstRun />;
   if (codeFlow)
     return (
       <CodeSteps

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
+import { saveDocument } from '@/platform/documents';
 import { attempt, EmptyState } from '@/ui';
-import { saveDocument } from './documents';
 
 export function PrintablePage({ title, html }: { title: string; html: string }): ReactNode {
   const share = {

@@ -7,7 +7,7 @@ import { HomeAreaFields } from './HomeAreaFields';
 import { HandleField } from './fields';
 import { useIdentityForm } from './identity-form';
 
-export function OnboardingScreen(): ReactNode {
+export function OnboardingView(): ReactNode {
   const form = useIdentityForm(useUser());
   return (
     <FormScreen

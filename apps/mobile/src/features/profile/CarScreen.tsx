@@ -5,9 +5,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { byCursor, type Cursor, queries, startingFromList, useFresh, useFreshPages, useUser } from '@/data';
 import { PostList } from '@/features/feed/PostList';
+import { CAR_PHOTO_ASPECT, CarActions, CarSpecs } from '@/features/garage/CarPlate';
 import { Gallery } from '@/features/media/Gallery';
 import { Button, carName, Divider, EmptyState, layout, PersonRow, QueryScreen, Screen } from '@/ui';
-import { CAR_PHOTO_ASPECT, CarActions, CarSpecs } from './CarPlate';
 
 function CarPage({ car }: { car: Car }): ReactNode {
   const { id: carId, ownerId } = car;

@@ -2,9 +2,8 @@ import type { CarPlace } from '@convoy/client';
 import { useQuery } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsAtTheWheel } from '@/data';
 import { carPresenter } from '@/driver';
-import { useIsAtTheWheel } from '@/features/convoy/use-convoy';
-import { useRecentPlaces } from '@/features/navigation/recent-places';
 import {
   attempt,
   Button,
@@ -19,6 +18,7 @@ import {
   Touchable,
   useDebounced,
 } from '@/ui';
+import { useRecentPlaces } from './recent-places';
 
 const STOPS = {
   fuel: { label: 'Fuel', icon: 'gas-station' },
