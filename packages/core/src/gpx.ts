@@ -11,7 +11,7 @@ export function escapeXml(text: string): string {
 /** A GPX file a line at a time, so that a long one can be streamed. */
 export function* gpxLines(
   name: string,
-  track: readonly (TracePoint & { ts?: number })[],
+  track: Iterable<TracePoint & { ts?: number }>,
   places: readonly (LatLon & { name: string })[] = [],
 ): Iterable<string> {
   const at = ({ lat, lon }: LatLon): string => `lat="${lat.toFixed(6)}" lon="${lon.toFixed(6)}"`;

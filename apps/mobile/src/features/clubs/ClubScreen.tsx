@@ -181,10 +181,13 @@ export function ClubScreen(): ReactNode {
     ),
   );
   const club = query.data;
-  const askToLeave = async ({ name }: Club): Promise<void> => {
+  const askToLeave = async ({ name, isPrivate }: Club): Promise<void> => {
     if (
       await confirm({
         title: t('Leave {name}?', { name }),
+        message: isPrivate
+          ? t('You also leave its chat, events and convoys.')
+          : t('You also leave its chat, its members-only events and the convoys to them.'),
         action: t('Leave club'),
         isDestructive: true,
       })

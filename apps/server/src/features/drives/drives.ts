@@ -53,11 +53,15 @@ interface Dependencies extends Pick<Infrastructure, 'database' | 'clock' | 'thro
 
 type DriveView = z.input<typeof Drive>;
 
-export function trackOf({ path, pathBreaks, pathOffsetsMs, startedAt }: DriveRow): TrackPoint[] {
-  return withBreaks(decodePolyline(path), pathBreaks).map((point, index) => ({
-    ...point,
-    ts: startedAt.getTime() + (pathOffsetsMs[index] ?? 0),
-  }));
+/** A point at a time, so that a long drive can be streamed. */
+export function* pointsOf({ path, pathBreaks, pathOffsetsMs, startedAt }: DriveRow): Iterable<TrackPoint> {
+  // Spreading each point into a new object takes several times as long.
+  for (const [index, point] of withBreaks(decodePolyline(path), pathBreaks).entries())
+    yield Object.assign(point, { ts: startedAt.getTime() + (pathOffsetsMs[index] ?? 0) });
+}
+
+export function trackOf(drive: DriveRow): TrackPoint[] {
+  return [...pointsOf(drive)];
 }
 
 /** A stored track as fixes again. Its points were all counted once, so they are marked as exact. */

@@ -6,7 +6,7 @@ import { streamText } from '../../runtime/streams';
 import { convoys } from '../../tables/convoys';
 import { type DriveRow, drives } from '../../tables/drives';
 import type { DataExport } from '../account/data-export';
-import { trackOf } from './drives';
+import { pointsOf } from './drives';
 
 /** A day's drive is about a megabyte. */
 const DRIVES_AT_ONCE = 2;
@@ -16,7 +16,7 @@ type NamedDrive = DriveRow & { convoyName: string | null };
 export const dayOf = ({ startedAt }: DriveRow): string => startedAt.toISOString().slice(0, 10);
 
 export const gpxOf = (drive: NamedDrive): Iterable<string> =>
-  gpxLines(drive.convoyName ?? 'Drive', trackOf(drive));
+  gpxLines(drive.convoyName ?? 'Drive', pointsOf(drive));
 
 export function exportDrives(dataExport: DataExport, { db }: Database): void {
   async function* drivesOf(userId: string): AsyncIterable<NamedDrive & { file: string }> {

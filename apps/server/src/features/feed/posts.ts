@@ -8,7 +8,7 @@ import {
 } from '@convoy/contract';
 import { HOUR_MS } from '@convoy/core';
 import { t } from '@convoy/words';
-import { and, eq, getTableColumns, or, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, type SQL } from 'drizzle-orm';
 import type { z } from 'zod';
 import { requireClubMember } from '../../access/clubs';
 import { mayDeleteComment, maySeeResponse, requireMayDeletePost } from '../../access/posts';
