@@ -310,6 +310,15 @@ test('editing: an unsent comment outlives a block, and its warning goes with its
   await button(page, 'Back').click();
   await button(page, /^\d comments?$/).click();
   await expect(field(page, 'Comment')).toHaveValue('Lovely');
+
+  let held;
+  await page.route('**/comments', (route) => void (held = route));
+  await button(page, 'Send').click();
+  await expect.poll(() => held !== undefined).toBe(true);
+  await button(page, 'Back').click();
+  await expect(field(page, 'Comment')).toBeHidden();
+  await held.abort();
+  await expect(page.getByText(/^What you wrote was not sent/)).toBeVisible();
 });
 
 test('editing: Save brings the field in error into view, and an event shows its whole time and its date', async ({

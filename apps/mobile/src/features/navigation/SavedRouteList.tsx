@@ -1,15 +1,15 @@
 import { formatDistance } from '@convoy/core';
 import { t } from '@convoy/words';
-import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { byCursor, type Cursor, queries, refresh, useUnits } from '@/data';
+import { byCursor, type Cursor, queries, refresh, useFreshPages, useUnits } from '@/data';
 import { confirm, EmptyState, IconButton, PagedList, Row } from '@/ui';
 
 const ROUTES_PER_PAGE = 50;
 
 export function SavedRouteList({ onChoose }: { onChoose: (id: string) => void }): ReactNode {
   const units = useUnits();
-  const saved = useInfiniteQuery(
+  const saved = useFreshPages(
     queries.savedRoutes.list.infiniteOptions({
       ...byCursor,
       input: (cursor: Cursor) => ({ cursor, limit: ROUTES_PER_PAGE }),
