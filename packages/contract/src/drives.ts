@@ -1,3 +1,4 @@
+import { t } from '@convoy/words';
 import { z } from 'zod';
 import { ById, Done, EncodedPath, get, Id, pageOf, PageQuery, post, remove, Timestamp } from './common';
 
@@ -25,7 +26,9 @@ export const NewDrive = z.object({
   convoyId: Id.nullish(),
   fixes: z
     .array(FixSchema)
-    .max(MAX_DRIVE_FIXES, `A drive can hold at most ${MAX_DRIVE_FIXES.toLocaleString('en')} fixes`),
+    .max(MAX_DRIVE_FIXES, {
+      error: () => t('A drive can hold at most {limit, number} fixes', { limit: MAX_DRIVE_FIXES }),
+    }),
 });
 export type NewDrive = z.output<typeof NewDrive>;
 

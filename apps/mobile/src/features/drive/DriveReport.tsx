@@ -12,7 +12,7 @@ import {
   withBreaks,
   xpForDistance,
 } from '@convoy/core';
-import { t } from '@convoy/words';
+import { formatNumber, t } from '@convoy/words';
 import { type ReactNode, useMemo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { downloadDocument, forget, queries, refresh, useUnits } from '@/data';
@@ -52,26 +52,26 @@ function Figures({
       <MapView {...drawing} isInteractive={false} style={[styles.map, { height: height * MAP_SHARE }]} />
       <View style={styles.stats}>
         <View style={styles.stat}>
-          <Stat label="Distance" variant="displayLarge" {...measureDistance(stats.distanceM, units)} />
+          <Stat label={t('Distance')} variant="displayLarge" {...measureDistance(stats.distanceM, units)} />
         </View>
         <View style={styles.stat}>
           <Stat
-            label="Earned"
+            label={t('Earned')}
             variant="displayLarge"
             color="primary"
-            value={`+${earnedXp.toLocaleString('en')}`}
+            value={`+${formatNumber(earnedXp)}`}
             unit="XP"
           />
         </View>
       </View>
       <View style={[styles.stats, styles.lesser]}>
-        <Stat label="Duration" variant="headlineLarge" value={formatDuration(stats.durationS)} />
+        <Stat label={t('Duration')} variant="headlineLarge" value={formatDuration(stats.durationS)} />
         <Stat
-          label="Average"
+          label={t('Average')}
           variant="headlineLarge"
           {...measureSpeed(stats.distanceM / stats.durationS, units)}
         />
-        <Stat label="Top speed" variant="headlineLarge" {...measureSpeed(stats.topSpeedMps, units)} />
+        <Stat label={t('Top speed')} variant="headlineLarge" {...measureSpeed(stats.topSpeedMps, units)} />
       </View>
       {path.some(({ isAfterBreak }) => isAfterBreak) && (
         <Text muted>
@@ -94,7 +94,7 @@ export function SavedReport({ drive }: { drive: Drive }): ReactNode {
     <>
       <Figures path={path} stats={drive} earnedXp={drive.xpEarned} />
       {drive.hasConvoyBonus && (
-        <Text muted>{`Includes ${CONVOY_BONUS_XP} XP for completing the convoy.`}</Text>
+        <Text muted>{t('Includes {bonus} XP for completing the convoy.', { bonus: CONVOY_BONUS_XP })}</Text>
       )}
       <XpBar fromXp={drive.xpBefore} xp={drive.xpBefore + drive.xpEarned} />
     </>
@@ -120,9 +120,11 @@ export function DriveMenu({ drive, onDeleted }: { drive: Drive; onDeleted: () =>
   const askToDelete = async (): Promise<void> => {
     if (
       !(await confirm({
-        title: 'Delete this drive?',
-        message: `Its ${drive.xpEarned} XP and its distance are taken back.`,
-        action: 'Delete',
+        title: t('Delete this drive?'),
+        message: t('Its {xpEarned, number} XP and its distance are taken back.', {
+          xpEarned: drive.xpEarned,
+        }),
+        action: t('Delete'),
         isDestructive: true,
       }))
     )
@@ -137,16 +139,16 @@ export function DriveMenu({ drive, onDeleted }: { drive: Drive; onDeleted: () =>
   };
   return (
     <Menu
-      title="This drive"
+      title={t('This drive')}
       actions={[
         {
-          label: 'Export GPX',
+          label: t('Export GPX'),
           icon: 'export-variant',
           onPress: () =>
             attempt(downloadDocument(`/drives/${drive.id}/gpx`, `drive-${drive.startedAt.slice(0, 10)}.gpx`)),
         },
         {
-          label: 'Delete drive',
+          label: t('Delete drive'),
           icon: 'delete-outline',
           isDestructive: true,
           onPress: () => attempt(askToDelete()),

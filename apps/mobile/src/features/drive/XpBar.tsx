@@ -1,4 +1,5 @@
 import { levelForXp, xpForLevel } from '@convoy/core';
+import { t } from '@convoy/words';
 import { type ReactNode, useEffect, useState } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { layout, ProgressBar, SPACE, Tag, Text } from '@/ui';
@@ -22,15 +23,16 @@ export function XpBar({ xp, fromXp = xp }: { xp: number; fromXp?: number }): Rea
   return (
     <View style={styles.bar}>
       <View style={layout.row}>
-        <Text variant="headlineSmall">Level {level}</Text>
-        {level > levelForXp(fromXp) && <Tag icon="chevron-double-up" label="Level up" color="primary" />}
-        <Text
-          variant="bodySmall"
-          muted
-          style={[layout.fill, styles.count]}
-        >{`${shownXp.toLocaleString('en')} / ${nextXp.toLocaleString('en')} XP`}</Text>
+        <Text variant="headlineSmall">{t('Level {level}', { level })}</Text>
+        {level > levelForXp(fromXp) && <Tag icon="chevron-double-up" label={t('Level up')} color="primary" />}
+        <Text variant="bodySmall" muted style={[layout.fill, styles.count]}>
+          {t('{xp, number} / {nextXp, number} XP', { xp: shownXp, nextXp })}
+        </Text>
       </View>
-      <ProgressBar label="XP towards the next level" fraction={(shownXp - floorXp) / (nextXp - floorXp)} />
+      <ProgressBar
+        label={t('XP towards the next level')}
+        fraction={(shownXp - floorXp) / (nextXp - floorXp)}
+      />
     </View>
   );
 }

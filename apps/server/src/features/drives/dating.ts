@@ -1,4 +1,5 @@
 import { DAY_MS, type Fix, MINUTE_MS } from '@convoy/core';
+import { t } from '@convoy/words';
 import { invalid } from '../../runtime/errors';
 
 /** How far a phone's clock may run ahead of the server's. */
@@ -13,8 +14,8 @@ export function withoutMisdated(fixes: Fix[], now: number): Fix[] {
   const together = fixes.filter(({ ts }) => Math.abs(ts - middleTs) <= DAY_MS);
   const past = together.filter(({ ts }) => ts <= now + CLOCK_SLACK_MS);
   if (middleTs < EARLIEST_TS)
-    throw invalid('This drive is dated before the year 2000. Its times must be in milliseconds.', 'fixes');
+    throw invalid(t('This drive is dated before the year 2000. Its times must be in milliseconds.'), 'fixes');
   if (middleTs > now + CLOCK_SLACK_MS || together.length - past.length > MAX_STRAY_FIXES)
-    throw invalid('This drive ends in the future. Check the phone’s clock, and retry later.', 'fixes');
+    throw invalid(t('This drive ends in the future. Check the phone’s clock, and retry later.'), 'fixes');
   return past;
 }

@@ -21,6 +21,7 @@ import {
   withBreaks,
   xpForDistance,
 } from '@convoy/core';
+import { t } from '@convoy/words';
 import { and, eq, getTableColumns, gt, inArray, lt, ne, sql } from 'drizzle-orm';
 import type { z } from 'zod';
 import { pageByTime } from '../../database/paging';
@@ -87,7 +88,7 @@ export class Drives {
     const driveId = await database.transaction(async () => {
       await lockUser(this.deps.database, userId);
       const [earlier] = await database.db.select().from(driveUploads).where(eq(driveUploads.id, id));
-      if (earlier && earlier.userId !== userId) throw conflict('That id belongs to another drive', 'id');
+      if (earlier && earlier.userId !== userId) throw conflict(t('That id belongs to another drive'), 'id');
       if (earlier) return earlier.driveId;
       const added = await this.add(
         userId,
@@ -108,7 +109,7 @@ export class Drives {
       .from(drives)
       .leftJoin(convoys, eq(convoys.id, drives.convoyId))
       .where(and(eq(drives.id, id), eq(drives.userId, userId)));
-    if (!row) throw notAllowed('that drive is not yours, or was deleted');
+    if (!row) throw notAllowed(t('that drive is not yours, or was deleted'));
     return row;
   }
 
@@ -184,7 +185,7 @@ export class Drives {
           other.endedAt.getTime() > span.startTs,
       )
     )
-      throw conflict('You already have a drive recorded at this time');
+      throw conflict(t('You already have a drive recorded at this time'));
 
     for (const part of parts) await this.takeBack(part);
     const [kept, ...absorbed] = parts.map((part) => part.id);

@@ -84,6 +84,17 @@ test('a position in any notice stays in the list and out of the push', async () 
   ]);
 });
 
+test('a push is worded for its reader’s account, whoever caused it', async () => {
+  const [host, guest] = [await server.signUp(), await userWithPhone()];
+  await guest.api.account.update({ language: 'de', timeZone: 'Europe/Zurich' });
+  const { id } = await host.api.events.create(newEvent());
+  await guest.api.events.setRsvp({ id, isOn: true });
+  const startsAt = `${new Date().getUTCFullYear() + 1}-05-04T13:00:00Z`;
+  await host.api.events.update({ ...newEvent({ startsAt }), id });
+  await jobsDone();
+  expect(pushService.sentTo(guest.phone)).toMatchObject([{ body: expect.stringMatching(/4\. Mai, 15:00/) }]);
+});
+
 test('the service is not contacted without a registered phone, or for a silenced topic', async () => {
   const [webUser, silenced, forgotten] = [
     await server.signUp(),
