@@ -41,6 +41,8 @@ export function findHeadlessShell(): string | undefined {
 }
 
 export const CHROMIUM_FLAGS = [
+  // Otherwise whether a page may speak depends on what Playwright happened to do in it first.
+  '--autoplay-policy=no-user-gesture-required',
   '--disable-background-networking',
   '--disable-component-update',
   '--disable-quic',

@@ -119,8 +119,8 @@ export const ConvoyMember = z.object({
   isVisible: z.boolean(),
   /** Empty for a viewer who may not have this member's position. */
   visits: Visits,
-  /** In the lobby, for the leader and the member alone. Absent until the member's phone has run its check. */
-  failedChecks: FailedChecks.optional(),
+  /** As their phone last reported in the lobby. Null until it has, and for all but the leader and themselves. */
+  failedChecks: FailedChecks.nullable().default(null),
   joinedAt: IsoTime,
   leftAt: IsoTime.nullable(),
 });

@@ -29,8 +29,9 @@ export function unlockWakeLock(): void {
   });
 }
 
-export function useScreenAwake(): void {
+export function useScreenAwake(isWanted = true): void {
   useEffect(() => {
+    if (!isWanted) return;
     holderCount++;
     unlockWakeLock();
     // A browser lets go whenever the page is hidden.
@@ -40,5 +41,5 @@ export function useScreenAwake(): void {
       document.removeEventListener('visibilitychange', unlockWakeLock);
       hold(null).catch(log.failure('let the screen sleep'));
     };
-  }, []);
+  }, [isWanted]);
 }

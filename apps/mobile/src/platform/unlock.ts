@@ -2,6 +2,8 @@
 
 export function unlockForDrive(): void {}
 
-export function useNeedsTap(_isDriveNear: boolean): boolean {
+export function useNeedsTap(): boolean {
   return false;
 }
+
+export function useUnlockOnTap(_isDriveNear: boolean): void {}

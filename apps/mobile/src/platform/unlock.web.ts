@@ -14,17 +14,20 @@ export function unlockForDrive(): void {
   navigator.storage?.persist().catch(log.failure('keep this site’s storage'));
 }
 
-/** Whether the browser is silent for want of a tap, as after a reload. Any tap then unlocks it. */
-export function useNeedsTap(isDriveNear: boolean): boolean {
-  const needsTap = useStore(speechState, ({ isRefused }) => isRefused) && isDriveNear;
+/** Whether the browser is silent for want of a tap, as after a reload. */
+export function useNeedsTap(): boolean {
+  return useStore(speechState, ({ isRefused }) => isRefused);
+}
+
+/** Finds out whether a tap is needed before the first turn is, and lets any tap do. */
+export function useUnlockOnTap(isDriveNear: boolean): void {
+  const needsTap = useNeedsTap();
   useEffect(() => {
     if (isDriveNear) speakSilence().catch(log.failure('unlock speech'));
   }, [isDriveNear]);
   useEffect(() => {
     if (!needsTap) return;
-    const onTap = (): void => unlockForDrive();
-    addEventListener('click', onTap, true);
-    return () => removeEventListener('click', onTap, true);
+    addEventListener('click', unlockForDrive, true);
+    return () => removeEventListener('click', unlockForDrive, true);
   }, [needsTap]);
-  return needsTap;
 }

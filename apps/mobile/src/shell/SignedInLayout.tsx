@@ -10,6 +10,7 @@ import { SharingBar } from '@/features/convoy/SharingBar';
 import { FailedSaves } from '@/ui';
 import { ScreenStack } from './ScreenStack';
 import { useAccountServices } from './use-account-services';
+import { useDriveServices } from './use-drive-services';
 
 /** Sign-in stands in for the screen that was asked for and leaves its address alone, so a link survives sign-up. */
 export function SignedInLayout(): ReactNode {
@@ -30,6 +31,7 @@ export function SignedInLayout(): ReactNode {
 
 function Screens(): ReactNode {
   useAccountServices();
+  useDriveServices();
   return (
     <>
       <ScreenStack />

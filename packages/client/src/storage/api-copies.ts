@@ -6,6 +6,7 @@ import {
   CONVOY_STATES,
   MEMBER_STATUSES,
   type NamedPoint,
+  PHONE_CHECKS,
   type RoutePlan,
   STOP_KINDS,
   type User,
@@ -71,6 +72,7 @@ const member = z.looseObject({
   joinedAt: text,
   leftAt: text.nullable(),
   visits: z.record(text, z.enum(VISITS)).default({}),
+  failedChecks: z.array(z.enum(PHONE_CHECKS)).nullable().default(null),
 });
 
 export const StoredConvoy: z.ZodType<Convoy> = z.looseObject({

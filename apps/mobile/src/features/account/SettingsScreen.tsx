@@ -6,6 +6,7 @@ import { useUser } from '@/data';
 import { driver } from '@/driver';
 import { discardPostDraft } from '@/features/feed/post-draft';
 import { NotificationSettings } from '@/features/notifications/NotificationSettings';
+import { PhoneCheckRow } from '@/features/phone-check/PhoneCheckRow';
 import {
   attempt,
   Button,
@@ -119,6 +120,7 @@ export function SettingsScreen(): ReactNode {
           />
         )}
         <ExportRow />
+        <PhoneCheckRow />
         <ErrorLogRow />
         <Row icon="file-document-outline" title={t('Terms of use')} onPress={() => router.push('/terms')} />
       </Section>

@@ -9,7 +9,12 @@ import { driver } from '@/driver';
 import { CourseMap } from '@/features/map/CourseMap';
 import { OfflineStatus } from '@/features/navigation/OfflineStatus';
 import { describeRoute } from '@/features/navigation/RoutePlanner';
+import { useConvoyReadiness } from '@/features/navigation/offline-readiness';
+import { LobbyCheck } from '@/features/phone-check/LobbyCheck';
+import { OthersPhones } from '@/features/phone-check/OthersPhones';
+import { askForLocation } from '@/features/phone-check/ask-location';
 import { reportAction } from '@/features/safety/report';
+import { unlockForDrive } from '@/platform/unlock';
 import {
   attempt,
   Button,
@@ -28,7 +33,7 @@ import { CourseEditor } from './CourseEditor';
 import { Invite } from './Invite';
 import { Members } from './Members';
 import { OwnSettings } from './OwnSettings';
-import { askForLocation, askToEnd } from './actions';
+import { askToEnd } from './actions';
 import { BlockedNotice, ConnectionNotice } from './notices';
 import { useCourse, useOwnMember } from './use-convoy';
 
@@ -37,6 +42,7 @@ export function LobbyView({ convoy }: { convoy: Convoy }): ReactNode {
   const units = useUnits();
   const own = useOwnMember(convoy);
   const course = useCourse(convoy);
+  const offline = useConvoyReadiness(convoy);
   const [isEditing, setEditing] = useState(false);
   const isLeader = convoy.role === 'leader';
   const isReady = useStore(
@@ -44,8 +50,10 @@ export function LobbyView({ convoy }: { convoy: Convoy }): ReactNode {
     ({ actions }) => ownWishesIn(convoy, own?.userId ?? '', actions).isReady,
   );
   const isOffline = useStore(driver.live.state, ({ status }) => status === 'reconnecting');
-  const goWith = (action: Promise<void>): void =>
+  const goWith = (action: Promise<void>): void => {
+    unlockForDrive();
     attempt(action.then(() => (own?.isPassenger ? undefined : askForLocation())));
+  };
   const maySetOff = !isLeader && isReady && !own?.isPassenger;
   const setOff = (): void => goWith(driver.convoy.setOff(id));
   const actions = (
@@ -105,7 +113,9 @@ export function LobbyView({ convoy }: { convoy: Convoy }): ReactNode {
           ? 'You can set off with no signal. Directions and recording begin at once, and sharing when Start comes through.'
           : 'Nobody sees anyone’s location until Start.'}
       </Text>
-      <Invite convoy={convoy} />
+      {isLeader && <Invite convoy={convoy} />}
+      {own && <LobbyCheck {...{ convoy, own, offline }} />}
+      {isLeader ? <OthersPhones convoy={convoy} /> : <Invite convoy={convoy} />}
       <Members convoy={convoy} />
       {course && <CourseMap {...course} />}
       <Section>
@@ -125,7 +135,7 @@ export function LobbyView({ convoy }: { convoy: Convoy }): ReactNode {
             subtitle="Planned start"
           />
         )}
-        <OfflineStatus convoy={convoy} />
+        {offline.status !== 'missing' && <OfflineStatus {...offline} />}
       </Section>
       <OwnSettings convoy={convoy} />
       {isEditing && course && <CourseEditor {...{ convoy, course }} onClose={() => setEditing(false)} />}

@@ -3,12 +3,12 @@ import { ALERT_WORDS, type Convoy, isAboard } from '@convoy/contract';
 import { formatDuration, MINUTE_MS, OLD_AFTER_MS, SECOND_MS, type SharingStatus } from '@convoy/core';
 import { t } from '@convoy/words';
 import type { ComponentProps, ReactNode } from 'react';
-import { Linking, StyleSheet, View } from 'react-native';
+import { Linking, Platform, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { driver } from '@/driver';
+import { askForBackground, askForLocation } from '@/features/phone-check/ask-location';
 import { CAN_TRACK_IN_BACKGROUND } from '@/platform/location';
 import { attempt, type ColorRole, Notice, RADIUS, SPACE, Text, Touchable, useColors, useNow } from '@/ui';
-import { askForBackground, askForLocation } from './actions';
 
 const RECEIPT_SHOWN_MS = MINUTE_MS;
 const GROUNDS: Record<Urgency, ColorRole> = { danger: 'error', warning: 'tertiary', info: 'secondary' };
@@ -113,6 +113,11 @@ export function SharingProblem({ convoy }: { convoy: Convoy }): ReactNode {
       title: 'Sharing is unavailable',
       message: 'Location is denied for this app, so you can only watch. Allow it in your settings.',
       action: settings,
+    },
+    off: {
+      title: 'Location is switched off',
+      message: 'Turn it on to share and get directions.',
+      action: Platform.OS === 'android' ? { ...allow, label: 'Turn on' } : settings,
     },
     approximate: {
       title: 'Your location is only approximate',

@@ -8,19 +8,17 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useUser } from '@/data';
 import { driver } from '@/driver';
-import { confirmBackgroundUse } from '@/features/convoy/actions';
 import { CarSearch } from '@/features/navigation/CarSearch';
 import { type CourseDraft, CourseField } from '@/features/navigation/CourseField';
 import { DriveLayout, MapButton } from '@/features/navigation/DriveLayout';
-import { OfflineRow, useSpareRoute } from '@/features/navigation/OfflineStatus';
+import { OfflineRow } from '@/features/navigation/OfflineStatus';
+import { useSpareRoute } from '@/features/navigation/offline-readiness';
+import { askForBackground } from '@/features/phone-check/ask-location';
 import { SOLO_MAP } from '@/features/navigation/offline-maps';
 import { CAN_TRACK_IN_BACKGROUND } from '@/platform/location';
+import { unlockForDrive } from '@/platform/unlock';
 import { attempt, Button, Notice, Row, Screen, Section, SPACE, Text, useDiscardGuard } from '@/ui';
 import { GpsNotice, LiveFigures, SkipNotice, SoloBadge, stopDrive, StorageNotice } from './SoloParts';
-
-async function askForSoloBackground(): Promise<void> {
-  if (await confirmBackgroundUse()) await driver.drive.requestLocation('background');
-}
 
 function SoloView(): ReactNode {
   const course = useStore(driver.guidance.state, (state) => state.course);
@@ -35,7 +33,7 @@ function SoloView(): ReactNode {
         <Notice
           tone="warning"
           message={t('Recording works only while the app is open.')}
-          action={{ label: t('Change'), onPress: () => attempt(askForSoloBackground()) }}
+          action={{ label: t('Change'), onPress: () => attempt(askForBackground()) }}
         />
       )}
     </>
@@ -82,7 +80,7 @@ export function RecordScreen(): ReactNode {
         throw new Error(t('Pick a destination from the results, or clear the search'));
       await driver.drive.startSolo(course);
       if (CAN_TRACK_IN_BACKGROUND && driver.drive.state.getState().access === 'foreground')
-        await askForSoloBackground();
+        await askForBackground();
     },
     onError: () => {},
   });
@@ -98,7 +96,7 @@ export function RecordScreen(): ReactNode {
           icon="record-circle-outline"
           label={t('Start recording')}
           isBusy={start.isPending}
-          onPress={() => start.mutate()}
+          onPress={() => (unlockForDrive(), start.mutate())}
         />
       }
     >

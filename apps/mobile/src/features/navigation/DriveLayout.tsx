@@ -8,6 +8,7 @@ import { type CameraMode, DriveMap } from '@/features/map/DriveMap';
 import { useScreenAwake } from '@/platform/keep-awake';
 import { AtTheWheel, HAIRLINE, IconButton, layout, SPACE, TARGET, useColors } from '@/ui';
 import { SpeedPlate } from './Readings';
+import { TapForSound } from './TapForSound';
 import { TurnCard } from './TurnCard';
 
 const SIDE_WIDTH = 360;
@@ -100,7 +101,7 @@ export function DriveLayout({
             {!isWide && <TurnCard />}
             {badge}
           </View>
-          <View style={styles.notices}>{notices}</View>
+          <View style={styles.notices}><TapForSound />{notices}</View>
           <View style={[styles.corner, isWide && { marginBottom: insets.bottom }]}>
             {course && <SpeedPlate />}
           </View>

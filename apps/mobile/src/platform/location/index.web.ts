@@ -16,6 +16,12 @@ export const CAN_TRACK_IN_BACKGROUND: boolean = false;
 /** A browser never starts the app by itself. */
 export function onBackgroundLaunch(_restore: () => Promise<void>): void {}
 
+export async function stopTrackingWhenLocked(): Promise<void> {}
+
+export const isAlwaysAllowed = async (): Promise<boolean> => false;
+
+export async function requestAlways(): Promise<void> {}
+
 export const locationSource: LocationSource = {
   async access() {
     const { state } = await navigator.permissions.query({ name: 'geolocation' });

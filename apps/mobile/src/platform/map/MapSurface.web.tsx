@@ -2,6 +2,7 @@ import { type Bounds, wrapDeg } from '@convoy/core';
 import type * as MapLibre from 'maplibre-gl';
 import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { log } from '../log';
+import { readKeptMaps, throughKeptMaps } from './kept-map.web';
 import { BARE_STYLE, layerAbove } from './overlay-layers';
 import { type MapHandle, type MapSurfaceProps, MAX_FIT_ZOOM, OVERLAYS } from './types';
 
@@ -22,7 +23,11 @@ function loadMapLibre(): Promise<typeof MapLibre> {
       type: 'module',
       src: '/maplibre/load.mjs',
     });
-    script.onload = () => window.maplibre && resolve(window.maplibre);
+    script.onload = () => {
+      if (!window.maplibre) return;
+      readKeptMaps(window.maplibre);
+      resolve(window.maplibre);
+    };
     script.onerror = () => {
       loading = undefined;
       reject(new Error('The map could not be loaded'));
@@ -73,6 +78,7 @@ export function MapSurface(props: MapSurfaceProps): ReactNode {
       const options = {
         container: container.current,
         style: styleUrl ?? BARE_STYLE,
+        transformRequest: throughKeptMaps,
         interactive: isInteractive,
         attributionControl: false,
         fadeDuration: 0,

@@ -141,7 +141,7 @@ export class ConvoyLifecycle {
     const endedAt = clock.now();
     const ofConvoy = eq(convoyMembers.convoyId, convoyId);
     await rosters.writeConvoy(convoyId, { state: 'ended', endedAt, code: null, calledStop: null });
-    await database.db.update(convoyMembers).set({ visits: {} }).where(ofConvoy);
+    await database.db.update(convoyMembers).set({ visits: {}, failedChecks: null }).where(ofConvoy);
     await database.db
       .update(convoyMembers)
       .set({ status: 'joined', driveSessionId: null })

@@ -138,7 +138,7 @@ export class Rosters {
       isPassenger: member.isPassenger,
       visibility: member.visibility,
       visits: member.visits,
-      failedChecks: member.failedChecks ?? undefined,
+      failedChecks: member.failedChecks,
       wasAdmitted: member.wasAdmitted,
       driveSessionId: member.driveSessionId,
       person,

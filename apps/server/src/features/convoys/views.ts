@@ -37,8 +37,6 @@ export function toConvoy(current: Roster, { userId: viewerId, sessionId }: Calle
   const open = new Set(membersOpenTo(roster, viewerId));
   // A leader may call a stop where they stand, which a watcher who cannot see them must not learn.
   const watchesCaller = [...open].some(({ userId }) => userId === roster.calledStop?.calledById);
-  const seesChecksOf = (member: RosterMember): boolean =>
-    roster.details.state === 'lobby' && (role === 'leader' || member === own);
   const holder = own?.driveSessionId;
   return {
     ...roster.details,
@@ -63,7 +61,7 @@ export function toConvoy(current: Roster, { userId: viewerId, sessionId }: Calle
       isBlocked: blocked.has(member.userId),
       isVisible: visible.has(member.userId),
       visits: open.has(member) ? member.visits : {},
-      ...(member.failedChecks && seesChecksOf(member) && { failedChecks: member.failedChecks }),
+      failedChecks: role === 'leader' || member === own ? member.failedChecks : null,
       joinedAt: member.joinedAt,
       leftAt: member.leftAt,
     })),
