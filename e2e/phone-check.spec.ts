@@ -63,6 +63,7 @@ test('phone check: each failure has its remedy, and the leader sees whose phone 
   const member = await visit('tail', { path: '/healthz' });
   const { page, context } = member;
   const id = await lobbyOf(leader, member);
+  await page.addInitScript(imposeSafariRules);
   // A browser with no push, which is then no failure of its owner's.
   await page.addInitScript(() => delete window.PushManager);
   await leader.page.goto(`/convoys/${id}`);

@@ -7,7 +7,7 @@ let mockHandler: Notifications.NotificationHandler | null = null;
 const mockLaunchTap = { notificationId: '7b0c1f5e-2f43-4c57-9a57-0d5f3d8f6a11', path: '/threads/1' };
 jest.mock('expo-constants', () => ({
   __esModule: true,
-  default: { expoConfig: { extra: { eas: { projectId: 'project' } } } },
+  default: { expoConfig: { extra: { eas: { projectId: 'project' }, hasFirebase: true } } },
 }));
 jest.mock('expo-notifications', (): Partial<typeof Notifications> => {
   let last = {
@@ -21,6 +21,7 @@ jest.mock('expo-notifications', (): Partial<typeof Notifications> => {
     AndroidImportance: { HIGH: 6 },
     setNotificationHandler: (handler) => void (mockHandler = handler),
     setNotificationChannelAsync: async (id) => void mockCalls.push(id),
+    getPermissionsAsync: async () => ({ granted: true }),
     requestPermissionsAsync: async () => (mockCalls.push('prompt'), { granted: true }),
     getExpoPushTokenAsync: async ({ projectId }) => ({
       type: 'expo',
@@ -52,4 +53,10 @@ test('a push that reaches the open app is shown with the sound that Android need
   expect(Object.values(await behaviourFor('/threads/1'))).not.toContain(true);
   stop();
   expect(mockHandler).toBeNull();
+});
+
+test('an Android build without Firebase says that it gets no pushes', async () => {
+  jest.resetModules();
+  require('expo-constants').default.expoConfig.extra.hasFirebase = false;
+  expect(await require('@/platform/push').readPushPermission()).toBe(Platform.OS === 'android' ? 'unavailable' : 'granted');
 });

@@ -1,7 +1,7 @@
 import { clientsClaim } from 'workbox-core';
 import { precacheAndRoute, type PrecacheEntry, PrecacheFallbackPlugin } from 'workbox-precaching';
 import { NavigationRoute, registerRoute } from 'workbox-routing';
-import { NetworkFirst, NetworkOnly } from 'workbox-strategies';
+import { NetworkOnly } from 'workbox-strategies';
 import { handlePushes } from './pushes';
 
 declare const self: ServiceWorkerGlobalScope;
@@ -15,16 +15,6 @@ const pages = new NetworkOnly({
 });
 registerRoute(new NavigationRoute(pages, { denylist: [/^\/api\//] }));
 precacheAndRoute(APP_FILES);
-
-// The map along a convoy's route is put in this cache by the lobby; nothing else is added to it.
-registerRoute(
-  ({ url }) => url.pathname.startsWith('/api/v1/maps/'),
-  new NetworkFirst({
-    cacheName: 'route-map',
-    networkTimeoutSeconds: 2,
-    plugins: [{ cacheWillUpdate: async () => null }],
-  }),
-);
 
 handlePushes();
 

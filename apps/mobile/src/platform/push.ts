@@ -8,9 +8,9 @@ import type { PushPermission } from './push-types';
 /** A phone app may show the system's question at once, where a browser needs a tap. */
 export const ASKS_WITHOUT_TAP: boolean = true;
 
-/** A build that belongs to no Expo project gets no pushes. */
-const projectId = (Constants.expoConfig?.extra as { eas?: { projectId?: string } } | undefined)?.eas
-  ?.projectId;
+const build = Constants.expoConfig?.extra as { eas?: { projectId?: string }; hasFirebase?: boolean } | undefined;
+/** A build gets no pushes unless it belongs to an Expo project, and on Android to a Firebase one. */
+const projectId = Platform.OS === 'ios' || build?.hasFirebase ? build?.eas?.projectId : undefined;
 
 /** Decides for pushes that arrive while the app is open; the app's own list has them all. The result undoes it. */
 export function showPushesWhen(isWanted: (data: PushData) => boolean): () => void {

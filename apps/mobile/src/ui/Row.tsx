@@ -8,7 +8,7 @@ import { Touchable } from './Touchable';
 
 interface RowProps {
   title: string;
-  /** The title is never cut short. */
+  /** Its words are never cut short. */
   isWhole?: boolean;
   subtitle?: string;
   icon?: IconName;
@@ -49,7 +49,7 @@ function RowContent({ title, isWhole, subtitle, icon, color, leading }: RowProps
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="bodySmall" muted numberOfLines={3}>
+          <Text variant="bodySmall" muted numberOfLines={isWhole ? undefined : 3}>
             {subtitle}
           </Text>
         ) : null}

@@ -11,7 +11,7 @@ export function OfflineStatus({ status, message, action }: OfflineReadiness): Re
     downloading: { icon: 'cloud-download-outline', title: t('Downloading the route') },
     missing: { icon: 'cloud-alert', title: t('Not ready offline') },
   } as const;
-  return <Row {...looks[status]} subtitle={message} trailing={action && <Button kind="secondary" {...action} />} />;
+  return <Row isWhole {...looks[status]} subtitle={message} trailing={action && <Button kind="secondary" {...action} />} />;
 }
 
 export function OfflineRow({ owner, course, spare }: { owner: string; course: Course | null; spare: UseQueryResult<unknown> }): ReactNode {

@@ -12,6 +12,7 @@ export function FindingRow({ check, finding }: { check: PhoneCheck; finding?: Fi
   const name = nameOfCheck(check);
   return (
     <Row
+      isWhole
       icon={result === 'passed' ? 'check' : CHECK_ICONS[check]}
       color={COLORS[result]}
       title={name}

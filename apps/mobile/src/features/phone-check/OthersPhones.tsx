@@ -31,7 +31,7 @@ export function OthersPhones({ convoy }: { convoy: Convoy }): ReactNode {
   return (
     <Section title={t('{count, plural, one {# phone is not set up} other {# phones are not set up}}', { count: members.length })}>
       {shown.map((member) => (
-        <Row key={member.userId} leading={<Avatar person={member.person} />} title={`@${member.person.handle}`} subtitle={describePhone(member)} />
+        <Row key={member.userId} isWhole leading={<Avatar person={member.person} />} title={`@${member.person.handle}`} subtitle={describePhone(member)} />
       ))}
       {shown.length < members.length && (
         <Row

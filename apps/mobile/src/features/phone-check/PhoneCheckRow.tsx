@@ -19,6 +19,7 @@ function AndroidAutoRow(): ReactNode {
   }, []);
   return (
     <Row
+      isWhole
       icon={isAllowed ? 'check' : 'car-outline'}
       color={isAllowed ? 'secondary' : undefined}
       title={t('Android Auto')}
@@ -51,7 +52,7 @@ export function PhoneCheckRow({ more, ...look }: { more?: Findings } & Partial<C
   const [isOpen, setOpen] = useState(false);
   return (
     <>
-      <Row icon="cellphone-check" title={t('Check this phone')} onPress={() => setOpen(true)} {...look} />
+      <Row isWhole icon="cellphone-check" title={t('Check this phone')} onPress={() => setOpen(true)} {...look} />
       <Sheet title={t('This phone')} body="rows" isOpen={isOpen} onClose={() => setOpen(false)}>
         <AllFindings more={more} />
       </Sheet>

@@ -39,7 +39,7 @@ export function blocked(checkAgain: () => Promise<unknown>): Finding {
   return Platform.OS === 'web'
     ? {
         result: 'failed',
-        message: t('Blocked. Allow it in the menu beside the browser’s address.'),
+        message: t('Blocked. Allow it in the browser’s site settings.'),
         action: action(t('Check again'), checkAgain),
       }
     : { result: 'failed', message: t('Blocked for this app.'), action: toSettings() };

@@ -1,5 +1,6 @@
 import type { LocationScope, LocationSource } from '@convoy/client';
 import type { Fix } from '@convoy/core';
+import { t } from '@convoy/words';
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
 import pLimit from 'p-limit';
@@ -39,12 +40,12 @@ function toFix({ timestamp: ts, coords }: Location.LocationObject): Fix {
 function serviceNotice(scope: LocationScope): Location.LocationTaskServiceOptions {
   return scope === 'background'
     ? {
-        notificationTitle: 'Drive under way',
-        notificationBody: 'Your location is in use until you leave or the drive ends.',
+        notificationTitle: t('Drive under way'),
+        notificationBody: t('Your location is in use until you leave or the drive ends.'),
       }
     : {
-        notificationTitle: 'Connected to your car',
-        notificationBody: 'Your location is in use for the car’s map. It is not shared or recorded.',
+        notificationTitle: t('Connected to your car'),
+        notificationBody: t('Your location is in use for the car’s map. It is not shared or recorded.'),
       };
 }
 
@@ -83,10 +84,10 @@ async function settle(): Promise<void> {
   const { scope } = wanted;
   const access = await locationAccess();
   // Android would start the task without complaint, and never deliver a fix.
-  if (access === 'off') throw new Error('Location is switched off on this phone.');
+  if (access === 'off') throw new Error(t('Location is switched off on this phone.'));
   const mustOutlastScreen = isInCar || (scope === 'background' && access === 'background');
   if (mustOutlastScreen && (await runTask(scope))) return;
-  if (mustOutlastScreen && !isInCar) throw new Error('Location can start only while the app is open.');
+  if (mustOutlastScreen && !isInCar) throw new Error(t('Location can start only while the app is open.'));
   await stopTask();
   if (isAppOnScreen() || isInCar)
     watcher = await Location.watchPositionAsync(

@@ -1,6 +1,6 @@
 import { type RouteLine, tileAt, travel } from '@convoy/core';
 
-/** The service worker answers from this cache when the network does not. */
+/** Maps draw from this cache when the network does not answer. */
 const CACHE = 'route-map';
 /** Each owner's list of what it needs from that cache. */
 const LISTS = 'route-map-lists';
