@@ -1,6 +1,6 @@
 import type { Ports } from '@convoy/client';
 import { SECOND_MS } from '@convoy/core';
-import { currentReader } from '@convoy/words';
+import { currentReader, languageOf } from '@convoy/words';
 import * as Haptics from 'expo-haptics';
 import * as Speech from 'expo-speech';
 import { changeSession } from './audio/session';
@@ -26,7 +26,7 @@ export const speak: Ports['speak'] = async (text, kind) => {
       const deadline = setTimeout(resolve, LONGEST_DUCK_MS);
       const finish = (): void => (clearTimeout(deadline), resolve());
       const onError = (error: Error): void => (log.note('speak', error), finish());
-      Speech.speak(text, { language: currentReader().locale, onDone: finish, onStopped: finish, onError });
+      Speech.speak(text, { language: languageOf(currentReader().locale), onDone: finish, onStopped: finish, onError });
     });
   } finally {
     if (--speakingCount === 0) await setDucking(false);

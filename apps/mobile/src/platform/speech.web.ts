@@ -1,5 +1,5 @@
 import type { Ports } from '@convoy/client';
-import { currentReader } from '@convoy/words';
+import { currentReader, languageOf } from '@convoy/words';
 import { createStore } from 'zustand/vanilla';
 import { log } from './log';
 
@@ -21,7 +21,7 @@ export async function speakSilence(): Promise<void> {
 
 export const speak: Ports['speak'] = (text) =>
   new Promise((resolve) => {
-    const utterance = Object.assign(new SpeechSynthesisUtterance(text), { lang: currentReader().locale });
+    const utterance = Object.assign(new SpeechSynthesisUtterance(text), { lang: languageOf(currentReader().locale) });
     utterance.onend = () => resolve();
     utterance.onerror = ({ error }) => {
       log.note('speak', { code: error.replaceAll('-', '_') });

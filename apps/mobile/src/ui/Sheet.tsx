@@ -1,3 +1,4 @@
+import { t } from '@convoy/words';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -41,7 +42,7 @@ export function Sheet({ title, isOpen, onClose, body = 'padded', children }: She
             <Text role="heading" variant="headlineSmall" numberOfLines={2} style={layout.fill}>
               {title}
             </Text>
-            <IconButton icon="close" label="Close" onPress={onClose} />
+            <IconButton icon="close" label={t('Close')} onPress={onClose} />
           </View>
           <AtTheWheel value={false}>
             {body === 'list' ? (

@@ -1,5 +1,6 @@
 import { ownWishesIn } from '@convoy/client';
 import type { Convoy } from '@convoy/contract';
+import { t } from '@convoy/words';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
@@ -58,27 +59,27 @@ export function LobbyView({ convoy }: { convoy: Convoy }): ReactNode {
   const setOff = (): void => goWith(driver.convoy.setOff(id));
   const actions = (
     <>
-      <IconButton icon="message-outline" label="Chat" onPress={() => router.push(`/threads/${id}`)} />
+      <IconButton icon="message-outline" label={t('Chat')} onPress={() => router.push(`/threads/${id}`)} />
       <Menu
         title={convoy.name}
         actions={[
-          isLeader && { label: 'Change the route', icon: 'map-marker-path', onPress: () => setEditing(true) },
+          isLeader && { label: t('Change the route'), icon: 'map-marker-path', onPress: () => setEditing(true) },
           // The leader may be the one with no signal.
-          maySetOff && { label: 'Set off before Start', icon: 'navigation', onPress: setOff },
+          maySetOff && { label: t('Set off before Start'), icon: 'navigation', onPress: setOff },
           {
-            label: 'Route sheet',
+            label: t('Route sheet'),
             icon: 'printer-outline',
             onPress: () => router.push(`/convoys/${id}/sheet`),
           },
           !isLeader && reportAction('convoy', id),
           {
-            label: 'Leave',
+            label: t('Leave'),
             icon: 'exit-run',
             isDestructive: true,
             onPress: () => attempt(driver.convoy.leave(id).then(goBack)),
           },
           isLeader && {
-            label: 'Call it off',
+            label: t('Call it off'),
             icon: 'cancel',
             isDestructive: true,
             onPress: () => attempt(askToEnd(convoy)),
@@ -88,21 +89,21 @@ export function LobbyView({ convoy }: { convoy: Convoy }): ReactNode {
     </>
   );
   const footer = isLeader ? (
-    <Button label="Start" onPress={() => goWith(driver.convoy.start(id))} />
+    <Button label={t('Start|verb')} onPress={() => goWith(driver.convoy.start(id))} />
   ) : isReady ? (
     <View style={layout.row}>
       <Button
         kind="secondary"
-        label="Not ready"
+        label={t('Not ready')}
         style={layout.fill}
         onPress={() => attempt(driver.convoy.setReady(id, false))}
       />
       {maySetOff && isOffline && (
-        <Button icon="navigation" label="Set off" style={layout.fill} onPress={setOff} />
+        <Button icon="navigation" label={t('Set off')} style={layout.fill} onPress={setOff} />
       )}
     </View>
   ) : (
-    <Button label="I’m ready" onPress={() => goWith(driver.convoy.setReady(id, true))} />
+    <Button label={t('I’m ready')} onPress={() => goWith(driver.convoy.setReady(id, true))} />
   );
   return (
     <Screen title={convoy.name} actions={actions} footer={footer}>
@@ -110,8 +111,8 @@ export function LobbyView({ convoy }: { convoy: Convoy }): ReactNode {
       <BlockedNotice convoy={convoy} />
       <Text muted>
         {isOffline
-          ? 'You can set off with no signal. Directions and recording begin at once, and sharing when Start comes through.'
-          : 'Nobody sees anyone’s location until Start.'}
+          ? t('You can set off with no signal. Directions and recording begin at once, and sharing when Start comes through.')
+          : t('Nobody sees anyone’s location until Start.')}
       </Text>
       {isLeader && <Invite convoy={convoy} />}
       {own && <LobbyCheck {...{ convoy, own, offline }} />}
@@ -124,15 +125,15 @@ export function LobbyView({ convoy }: { convoy: Convoy }): ReactNode {
           title={convoy.destName}
           subtitle={
             course?.plan
-              ? `From ${course.plan.start.name} · ${describeRoute(course.plan.route, units)}`
-              : 'Destination'
+              ? t('From {place} · {route}', { place: course.plan.start.name, route: describeRoute(course.plan.route, units) })
+              : t('Destination')
           }
         />
         {convoy.scheduledAt && (
           <Row
             icon="calendar"
             title={`${formatDay(convoy.scheduledAt)}, ${formatClock(convoy.scheduledAt)}`}
-            subtitle="Planned start"
+            subtitle={t('Planned start')}
           />
         )}
         {offline.status !== 'missing' && <OfflineStatus {...offline} />}

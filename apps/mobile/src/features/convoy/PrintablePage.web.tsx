@@ -1,3 +1,4 @@
+import { t } from '@convoy/words';
 import { type ReactNode, useRef } from 'react';
 import { View } from 'react-native';
 import { Button, layout } from '@/ui';
@@ -14,7 +15,7 @@ export function PrintablePage({ title, html }: { title: string; html: string }):
         style={{ flex: 1, border: 0, background: 'white' }}
       />
       <View style={[layout.column, layout.padded]}>
-        <Button icon="printer-outline" label="Print" onPress={() => frame.current?.contentWindow?.print()} />
+        <Button icon="printer-outline" label={t('Print')} onPress={() => frame.current?.contentWindow?.print()} />
       </View>
     </>
   );
