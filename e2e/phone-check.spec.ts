@@ -9,7 +9,6 @@ import { drawn } from './support/map';
 import { imposeSafariRules, safariState } from './support/safari';
 
 const { harbour, eastTown } = ISLAND_PLACES;
-const shot = (page, name) => page.screenshot({ path: `/tmp/team/scratch/native/${name}.png` }); // SHOT
 
 test.use({
   launchOptions: {
@@ -26,7 +25,9 @@ async function lobbyOf(leader, ...members) {
   return id;
 }
 
-test('safari: I’m ready unlocks speech, voices and the wake lock, and after a reload one tap does', async ({ visit }) => {
+test('safari: I’m ready unlocks speech, voices and the wake lock, and after a reload one tap does', async ({
+  visit,
+}) => {
   const leader = await signUp(serverUrl(), 'lead');
   const member = await visit('tail', { at: harbour, path: '/healthz', permissions: ['microphone'] });
   const { page } = member;
@@ -35,7 +36,12 @@ test('safari: I’m ready unlocks speech, voices and the wake lock, and after a 
     await leader.api.convoys.sendAlert({ id, alertId: randomUUID(), kind });
     await expect
       .poll(() => safariState(page))
-      .toEqual({ spoken: expect.stringContaining(words), isScreenHeld: true, canHearVoices: true, isStoragePersistent: true });
+      .toEqual({
+        spoken: expect.stringContaining(words),
+        isScreenHeld: true,
+        canHearVoices: true,
+        isStoragePersistent: true,
+      });
   };
   await page.addInitScript(imposeSafariRules);
   await page.goto(`/convoys/${id}`);
@@ -49,7 +55,6 @@ test('safari: I’m ready unlocks speech, voices and the wake lock, and after a 
   await page.reload();
   await expect(button(page, 'Tap for sound')).toBeVisible();
   expect(await safariState(page)).toMatchObject({ spoken: '', isScreenHeld: false, canHearVoices: false });
-  await page.waitForTimeout(1500); await shot(page, 'tap'); // SHOT
   await button(page, 'Tap for sound').click();
   await expect(button(page, 'Tap for sound')).toBeHidden();
   await expectAllToWork('fuel', 'Fuel stop');
@@ -58,7 +63,9 @@ test('safari: I’m ready unlocks speech, voices and the wake lock, and after a 
   await expect(page.getByText('On air')).toBeVisible();
 });
 
-test('phone check: each failure has its remedy, and the leader sees whose phone is not set up', async ({ visit }) => {
+test('phone check: each failure has its remedy, and the leader sees whose phone is not set up', async ({
+  visit,
+}) => {
   const leader = await visit('lead', { at: harbour, path: '/healthz' });
   const member = await visit('tail', { path: '/healthz' });
   const { page, context } = member;
@@ -72,7 +79,6 @@ test('phone check: each failure has its remedy, and the leader sees whose phone 
   await page.goto(`/convoys/${id}`);
   await expect(leader.page.getByText('1 phone is not set up')).toBeVisible();
   await expect(leader.page.getByText(/^Precise location, Sound,? and Microphone$/)).toBeVisible();
-  await shot(page, 'member'); await leader.page.getByText('1 phone is not').evaluate((e) => e.scrollIntoView({ block: 'center' })); await shot(leader.page, 'leader'); // SHOT
   await button(page, 'Sound: Test').click();
   await button(page, 'No').click();
   await expect(page.getByText('Turn the volume up')).toBeVisible();
@@ -87,10 +93,11 @@ test('phone check: each failure has its remedy, and the leader sees whose phone 
   await expect(button(page, /This phone is set up/)).toBeVisible();
   await expect(page.getByText('Before you set off')).toBeHidden();
   await expect(leader.page.getByText('1 phone is not set up')).toBeHidden();
-  await shot(page, 'well'); await button(page, /This phone is set up/).click(); await page.waitForTimeout(400); await shot(page, 'sheet'); // SHOT
 });
 
-test('offline map: with no service worker, as under an untrusted certificate, the kept map is still drawn', async ({ visit }) => {
+test('offline map: with no service worker, as under an untrusted certificate, the kept map is still drawn', async ({
+  visit,
+}) => {
   const leader = await visit('lead', { at: harbour, path: '/healthz', serviceWorkers: 'block' });
   const { page, context } = leader;
   await page.goto(`/convoys/${await lobbyOf(leader)}`);

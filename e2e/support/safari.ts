@@ -45,7 +45,10 @@ export function imposeSafariRules() {
   const getUserMedia = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
   navigator.mediaDevices.getUserMedia = async (constraints) => {
     if (navigator.audioSession.type === 'playback')
-      throw new DOMException('AudioSession category is not compatible with audio capture.', 'InvalidStateError');
+      throw new DOMException(
+        'AudioSession category is not compatible with audio capture.',
+        'InvalidStateError',
+      );
     const stream = await getUserMedia(constraints);
     isCapturing = true;
     return stream;
@@ -73,6 +76,7 @@ export const safariState = (page) =>
     spoken: window.safari.spoken.join('\n'),
     isScreenHeld: window.safari.wakeLocks.size > 0,
     canHearVoices:
-      navigator.audioSession.type !== 'auto' && window.safari.contexts.some(({ state }) => state === 'running'),
+      navigator.audioSession.type !== 'auto' &&
+      window.safari.contexts.some(({ state }) => state === 'running'),
     isStoragePersistent: window.safari.isStoragePersistent === true,
   }));

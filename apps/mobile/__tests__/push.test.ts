@@ -58,5 +58,7 @@ test('a push that reaches the open app is shown with the sound that Android need
 test('an Android build without Firebase says that it gets no pushes', async () => {
   jest.resetModules();
   require('expo-constants').default.expoConfig.extra.hasFirebase = false;
-  expect(await require('@/platform/push').readPushPermission()).toBe(Platform.OS === 'android' ? 'unavailable' : 'granted');
+  expect(await require('@/platform/push').readPushPermission()).toBe(
+    Platform.OS === 'android' ? 'unavailable' : 'granted',
+  );
 });

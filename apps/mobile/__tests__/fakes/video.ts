@@ -14,6 +14,7 @@ function play(): void {
 }
 
 export const video: Pick<typeof Video, 'useVideoPlayer'> & { VideoView: () => null } = {
-  useVideoPlayer: () => useState({ play, addListener: (_event, _listener) => ({ remove() {} }) } as Video.VideoPlayer)[0],
+  useVideoPlayer: () =>
+    useState({ play, addListener: (_event, _listener) => ({ remove() {} }) } as Video.VideoPlayer)[0],
   VideoView: () => null,
 };

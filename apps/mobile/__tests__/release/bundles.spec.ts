@@ -187,7 +187,14 @@ describe.each(['android', 'ios'])('the %s bundle', (platform) => {
 test.skipIf(process.platform === 'linux' && process.arch !== 'x64').each(['android', 'ios'])(
   'Hermes’s own compiler accepts the %s bundle',
   (platform) => {
-    const args = ['-w', '-O0', '-emit-binary', '-out', join(EXPORT_DIR, `${platform}.hbc`), bundlePathOf(platform)];
+    const args = [
+      '-w',
+      '-O0',
+      '-emit-binary',
+      '-out',
+      join(EXPORT_DIR, `${platform}.hbc`),
+      bundlePathOf(platform),
+    ];
     expect(spawnSync(HERMES_COMPILER, args, { encoding: 'utf8' })).toMatchObject({ status: 0, stderr: '' });
   },
 );

@@ -8,7 +8,8 @@ import type { PushPermission } from './push-types';
 /** A phone app may show the system's question at once, where a browser needs a tap. */
 export const ASKS_WITHOUT_TAP: boolean = true;
 
-const build = Constants.expoConfig?.extra as { eas?: { projectId?: string }; hasFirebase?: boolean } | undefined;
+const build = Constants.expoConfig?.extra as
+  { eas?: { projectId?: string }; hasFirebase?: boolean } | undefined;
 /** A build gets no pushes unless it belongs to an Expo project, and on Android to a Firebase one. */
 const projectId = Platform.OS === 'ios' || build?.hasFirebase ? build?.eas?.projectId : undefined;
 

@@ -26,7 +26,12 @@ export const speak: Ports['speak'] = async (text, kind) => {
       const deadline = setTimeout(resolve, LONGEST_DUCK_MS);
       const finish = (): void => (clearTimeout(deadline), resolve());
       const onError = (error: Error): void => (log.note('speak', error), finish());
-      Speech.speak(text, { language: languageOf(currentReader().locale), onDone: finish, onStopped: finish, onError });
+      Speech.speak(text, {
+        language: languageOf(currentReader().locale),
+        onDone: finish,
+        onStopped: finish,
+        onError,
+      });
     });
   } finally {
     if (--speakingCount === 0) await setDucking(false);

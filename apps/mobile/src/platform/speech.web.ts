@@ -21,7 +21,9 @@ export async function speakSilence(): Promise<void> {
 
 export const speak: Ports['speak'] = (text) =>
   new Promise((resolve) => {
-    const utterance = Object.assign(new SpeechSynthesisUtterance(text), { lang: languageOf(currentReader().locale) });
+    const utterance = Object.assign(new SpeechSynthesisUtterance(text), {
+      lang: languageOf(currentReader().locale),
+    });
     utterance.onend = () => resolve();
     utterance.onerror = ({ error }) => {
       log.note('speak', { code: error.replaceAll('-', '_') });

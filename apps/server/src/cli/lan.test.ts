@@ -14,7 +14,7 @@ test('a phone that installs the certificate on offer trusts this server, whose k
   const { tls, extend } = await lanOptions(dataDir, ['192.168.1.20']);
   const http = Fastify({ https: tls });
   extend(http);
-  await http.listen({ host: '127.0.0.1' });
+  await http.listen({ host: '127.0.0.1', port: 0 });
   onTestFinished(() => http.close());
 
   const { body: ca, headers } = await http.inject(AUTHORITY_PATH);

@@ -63,7 +63,11 @@ export function LobbyView({ convoy }: { convoy: Convoy }): ReactNode {
       <Menu
         title={convoy.name}
         actions={[
-          isLeader && { label: t('Change the route'), icon: 'map-marker-path', onPress: () => setEditing(true) },
+          isLeader && {
+            label: t('Change the route'),
+            icon: 'map-marker-path',
+            onPress: () => setEditing(true),
+          },
           // The leader may be the one with no signal.
           maySetOff && { label: t('Set off before Start'), icon: 'navigation', onPress: setOff },
           {
@@ -111,7 +115,9 @@ export function LobbyView({ convoy }: { convoy: Convoy }): ReactNode {
       <BlockedNotice convoy={convoy} />
       <Text muted>
         {isOffline
-          ? t('You can set off with no signal. Directions and recording begin at once, and sharing when Start comes through.')
+          ? t(
+              'You can set off with no signal. Directions and recording begin at once, and sharing when Start comes through.',
+            )
           : t('Nobody sees anyone’s location until Start.')}
       </Text>
       {isLeader && <Invite convoy={convoy} />}
@@ -125,7 +131,10 @@ export function LobbyView({ convoy }: { convoy: Convoy }): ReactNode {
           title={convoy.destName}
           subtitle={
             course?.plan
-              ? t('From {place} · {route}', { place: course.plan.start.name, route: describeRoute(course.plan.route, units) })
+              ? t('From {place} · {route}', {
+                  place: course.plan.start.name,
+                  route: describeRoute(course.plan.route, units),
+                })
               : t('Destination')
           }
         />

@@ -15,7 +15,11 @@ export function PrintablePage({ title, html }: { title: string; html: string }):
         style={{ flex: 1, border: 0, background: 'white' }}
       />
       <View style={[layout.column, layout.padded]}>
-        <Button icon="printer-outline" label={t('Print')} onPress={() => frame.current?.contentWindow?.print()} />
+        <Button
+          icon="printer-outline"
+          label={t('Print')}
+          onPress={() => frame.current?.contentWindow?.print()}
+        />
       </View>
     </>
   );

@@ -101,7 +101,10 @@ export function DriveLayout({
             {!isWide && <TurnCard />}
             {badge}
           </View>
-          <View style={styles.notices}><TapForSound />{notices}</View>
+          <View style={styles.notices}>
+            <TapForSound />
+            {notices}
+          </View>
           <View style={[styles.corner, isWide && { marginBottom: insets.bottom }]}>
             {course && <SpeedPlate />}
           </View>

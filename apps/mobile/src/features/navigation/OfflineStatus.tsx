@@ -11,9 +11,24 @@ export function OfflineStatus({ status, message, action }: OfflineReadiness): Re
     downloading: { icon: 'cloud-download-outline', title: t('Downloading the route') },
     missing: { icon: 'cloud-alert', title: t('Not ready offline') },
   } as const;
-  return <Row isWhole {...looks[status]} subtitle={message} trailing={action && <Button kind="secondary" {...action} />} />;
+  return (
+    <Row
+      isWhole
+      {...looks[status]}
+      subtitle={message}
+      trailing={action && <Button kind="secondary" {...action} />}
+    />
+  );
 }
 
-export function OfflineRow({ owner, course, spare }: { owner: string; course: Course | null; spare: UseQueryResult<unknown> }): ReactNode {
+export function OfflineRow({
+  owner,
+  course,
+  spare,
+}: {
+  owner: string;
+  course: Course | null;
+  spare: UseQueryResult<unknown>;
+}): ReactNode {
   return <OfflineStatus {...useOfflineReadiness(owner, course, spare)} />;
 }

@@ -30,7 +30,11 @@ export function useSpareRoute<Result>(
 }
 
 /** Downloads the map along a course, and says when the drive can do without a signal. */
-export function useOfflineReadiness(owner: string, course: Course | null, spare: UseQueryResult<unknown>): OfflineReadiness {
+export function useOfflineReadiness(
+  owner: string,
+  course: Course | null,
+  spare: UseQueryResult<unknown>,
+): OfflineReadiness {
   const map = useOfflineMap(owner, course);
   const fraction = useMapProgress((all) => all[owner] ?? 0);
   const isOffline = useStore(driver.live.state, ({ status }) => status === 'reconnecting');
@@ -42,7 +46,10 @@ export function useOfflineReadiness(owner: string, course: Course | null, spare:
       route.kind === 'road'
         ? t('Route, turns and map are on this phone.')
         : t('The line is on this phone. There is no road data here, so it has no turns.');
-    return { status: 'ready', message: opensOffline ? kept : `${kept} ${t('With no signal, do not reload this page.')}` };
+    return {
+      status: 'ready',
+      message: opensOffline ? kept : `${kept} ${t('With no signal, do not reload this page.')}`,
+    };
   }
   if (step.error && !step.isFetching)
     return {
@@ -50,7 +57,8 @@ export function useOfflineReadiness(owner: string, course: Course | null, spare:
       message: route ? t('The map could not be downloaded.') : t('The route could not be downloaded.'),
       action: { label: t('Try again'), onPress: () => void step.refetch() },
     };
-  if (isOffline && !step.isFetching) return { status: 'missing', message: t('It downloads when there is a signal.') };
+  if (isOffline && !step.isFetching)
+    return { status: 'missing', message: t('It downloads when there is a signal.') };
   if (!route && spare.isSuccess && !spare.isFetching)
     return {
       status: 'missing',
@@ -60,7 +68,10 @@ export function useOfflineReadiness(owner: string, course: Course | null, spare:
         onPress: () => attempt(driver.drive.requestLocation('foreground').then(() => spare.refetch())),
       },
     };
-  return { status: 'downloading', message: formatNumber(Math.floor(100 * fraction) / 100, { style: 'percent' }) };
+  return {
+    status: 'downloading',
+    message: formatNumber(Math.floor(100 * fraction) / 100, { style: 'percent' }),
+  };
 }
 
 export function useConvoyReadiness(convoy: Convoy): OfflineReadiness {

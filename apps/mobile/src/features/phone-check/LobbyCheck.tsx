@@ -27,7 +27,8 @@ function useReport(convoyId: string, own: ConvoyMember, failedChecks: PhoneCheck
     const send = async (): Promise<void> => {
       const { state, members } = driver.convoy.channel(convoyId).convoy ?? {};
       const known = members?.find(({ userId }) => userId === own.userId)?.failedChecks;
-      if (state === 'lobby' && known?.join() !== failedChecks.join()) await driver.convoy.update(convoyId, { failedChecks });
+      if (state === 'lobby' && known?.join() !== failedChecks.join())
+        await driver.convoy.update(convoyId, { failedChecks });
     };
     inTurn(send).catch(log.failure('report this phone’s check'));
   });
@@ -36,7 +37,15 @@ function useReport(convoyId: string, own: ConvoyMember, failedChecks: PhoneCheck
 }
 
 /** The check before setting off: one line when all is well, and otherwise each failure with its remedy. */
-export function LobbyCheck({ convoy, own, offline }: { convoy: Convoy; own: ConvoyMember; offline: OfflineReadiness }): ReactNode {
+export function LobbyCheck({
+  convoy,
+  own,
+  offline,
+}: {
+  convoy: Convoy;
+  own: ConvoyMember;
+  offline: OfflineReadiness;
+}): ReactNode {
   const { install, steps } = useInstall();
   const ofPhone = useFindings(install, own.isPassenger);
   const map: Finding = { ...offline, result: MAP_RESULTS[offline.status] };

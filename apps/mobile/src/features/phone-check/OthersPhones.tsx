@@ -29,9 +29,19 @@ export function OthersPhones({ convoy }: { convoy: Convoy }): ReactNode {
   if (members.length === 0) return null;
   const shown = isWhole ? members : members.slice(0, FIRST_SHOWN);
   return (
-    <Section title={t('{count, plural, one {# phone is not set up} other {# phones are not set up}}', { count: members.length })}>
+    <Section
+      title={t('{count, plural, one {# phone is not set up} other {# phones are not set up}}', {
+        count: members.length,
+      })}
+    >
       {shown.map((member) => (
-        <Row key={member.userId} isWhole leading={<Avatar person={member.person} />} title={`@${member.person.handle}`} subtitle={describePhone(member)} />
+        <Row
+          key={member.userId}
+          isWhole
+          leading={<Avatar person={member.person} />}
+          title={`@${member.person.handle}`}
+          subtitle={describePhone(member)}
+        />
       ))}
       {shown.length < members.length && (
         <Row

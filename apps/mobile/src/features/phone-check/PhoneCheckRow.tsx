@@ -28,7 +28,9 @@ function AndroidAutoRow(): ReactNode {
           ? t('A drive can start from the car.')
           : t('To start a drive with the app closed, it needs location all the time.')
       }
-      trailing={!isAllowed && <Button kind="quiet" label={t('Allow')} onPress={() => attempt(requestAlways())} />}
+      trailing={
+        !isAllowed && <Button kind="quiet" label={t('Allow')} onPress={() => attempt(requestAlways())} />
+      }
     />
   );
 }
@@ -48,11 +50,20 @@ function AllFindings({ more }: { more?: Findings }): ReactNode {
 }
 
 /** Opens every check of this phone, passed ones too. */
-export function PhoneCheckRow({ more, ...look }: { more?: Findings } & Partial<ComponentProps<typeof Row>>): ReactNode {
+export function PhoneCheckRow({
+  more,
+  ...look
+}: { more?: Findings } & Partial<ComponentProps<typeof Row>>): ReactNode {
   const [isOpen, setOpen] = useState(false);
   return (
     <>
-      <Row isWhole icon="cellphone-check" title={t('Check this phone')} onPress={() => setOpen(true)} {...look} />
+      <Row
+        isWhole
+        icon="cellphone-check"
+        title={t('Check this phone')}
+        onPress={() => setOpen(true)}
+        {...look}
+      />
       <Sheet title={t('This phone')} body="rows" isOpen={isOpen} onClose={() => setOpen(false)}>
         <AllFindings more={more} />
       </Sheet>

@@ -34,11 +34,17 @@ async function testSound(): Promise<void> {
 
 function findSound(heard: string | null, needsTap: boolean): Finding {
   if (needsTap)
-    return { result: 'failed', message: t('It is off until you tap.'), action: { label: t('Turn on'), onPress: unlockForDrive } };
+    return {
+      result: 'failed',
+      message: t('It is off until you tap.'),
+      action: { label: t('Turn on'), onPress: unlockForDrive },
+    };
   const test = action(t('Test|verb'), testSound);
   if (heard === 'true') return { result: 'passed', message: t('You heard the test.'), action: test };
   const message =
-    heard === null ? t('Make sure that you will hear turns and alerts.') : t('Turn the volume up, and check silent mode and Bluetooth.');
+    heard === null
+      ? t('Make sure that you will hear turns and alerts.')
+      : t('Turn the volume up, and check silent mode and Bluetooth.');
   return { result: 'failed', message, action: test };
 }
 

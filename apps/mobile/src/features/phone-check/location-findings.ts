@@ -10,11 +10,19 @@ import { action, blocked, type Finding, toSettings } from './finding';
 export function findLocation(access: LocationAccess, hasGpsFailed: boolean): Finding {
   switch (access) {
     case 'undetermined':
-      return { result: 'failed', message: t('Needed for directions, and for the convoy to see you.'), action: action(t('Allow'), askForLocation) };
+      return {
+        result: 'failed',
+        message: t('Needed for directions, and for the convoy to see you.'),
+        action: action(t('Allow'), askForLocation),
+      };
     case 'denied':
       return blocked(askForLocation);
     case 'approximate':
-      return { result: 'failed', message: t('It is only approximate, so it is not shared.'), action: toSettings() };
+      return {
+        result: 'failed',
+        message: t('It is only approximate, so it is not shared.'),
+        action: toSettings(),
+      };
     case 'off':
       return {
         result: 'failed',
@@ -23,7 +31,11 @@ export function findLocation(access: LocationAccess, hasGpsFailed: boolean): Fin
       };
     default:
       return hasGpsFailed
-        ? { result: 'failed', message: t('The GPS did not start.'), action: action(t('Try again'), askForLocation) }
+        ? {
+            result: 'failed',
+            message: t('The GPS did not start.'),
+            action: action(t('Try again'), askForLocation),
+          }
         : { result: 'passed', message: t('Allowed.') };
   }
 }
@@ -41,10 +53,21 @@ export function findLockedScreen(access: LocationAccess, mayScreenSleep: boolean
           message: t('The screen may sleep, which stops sharing. Turn off battery saving.'),
           action: { label: t('Try again'), onPress: unlockForDrive },
         }
-      : { result: 'noted', message: t('A browser shares only while this page is on screen, so keep it open.') };
+      : {
+          result: 'noted',
+          message: t('A browser shares only while this page is on screen, so keep it open.'),
+        };
   if (access === 'background')
-    return { result: 'passed', message: t('Sharing and directions go on.'), action: action(t('Turn off'), forbidWhenLocked) };
+    return {
+      result: 'passed',
+      message: t('Sharing and directions go on.'),
+      action: action(t('Turn off'), forbidWhenLocked),
+    };
   return access === 'foreground'
-    ? { result: 'failed', message: t('Sharing and directions stop when it locks.'), action: action(t('Change'), askForBackground) }
+    ? {
+        result: 'failed',
+        message: t('Sharing and directions stop when it locks.'),
+        action: action(t('Change'), askForBackground),
+      }
     : { result: 'noted', message: t('It needs your location first.') };
 }

@@ -13,9 +13,17 @@ export function findNotifications(status: PushStatus, install: (() => void) | nu
     case 'denied':
       return blocked(enablePushes);
     case 'can-ask':
-      return { result: 'failed', message: t('They tell you when the convoy starts.'), action: action(t('Turn on'), enablePushes) };
+      return {
+        result: 'failed',
+        message: t('They tell you when the convoy starts.'),
+        action: action(t('Turn on'), enablePushes),
+      };
     case 'failed':
-      return { result: 'failed', message: t('Notifications could not be set up.'), action: action(t('Try again'), enablePushes) };
+      return {
+        result: 'failed',
+        message: t('Notifications could not be set up.'),
+        action: action(t('Try again'), enablePushes),
+      };
     case 'needs-install':
       return {
         result: 'failed',

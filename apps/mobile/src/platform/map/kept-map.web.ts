@@ -17,7 +17,8 @@ export function readKeptMaps(maplibre: typeof MapLibre): void {
   maplibre.addProtocol(PROTOCOL, async ({ url: address, type }, { signal }) => {
     const url = address.slice(PREFIX.length);
     const read = async (response: Response): Promise<{ data: object }> => {
-      if (!response.ok) throw new maplibre.AJAXError(response.status, response.statusText, url, await response.blob());
+      if (!response.ok)
+        throw new maplibre.AJAXError(response.status, response.statusText, url, await response.blob());
       return { data: (await (type === 'json' ? response.json() : response.arrayBuffer())) as object };
     };
     const kept = await caches.match(url);
