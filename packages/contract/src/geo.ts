@@ -151,6 +151,8 @@ export const MapCoverage = z.object({
   regions: z.array(
     z.object({ name: z.string(), bounds: z.tuple([Lon, Lat, Lon, Lat]), isFictional: z.boolean() }),
   ),
+  /** Set where the tiles' owner allows only offline downloads that a person starts, each of at most this size. */
+  downloadLimit: z.object({ tiles: z.int(), bytes: z.int() }).nullable(),
 });
 export type MapCoverage = z.output<typeof MapCoverage>;
 

@@ -1,15 +1,10 @@
 import { Command } from 'commander';
 import QRCode from 'qrcode';
 import type { Application } from '../application';
+import { PUBLIC_MAPS } from '../geo/outside/terms';
 import { HAS_VALHALLA, NO_VALHALLA } from '../geo/valhalla/valhalla';
 import { readSettings } from '../runtime/settings';
 import { closeOnSignal } from './signals';
-
-const PUBLIC_MAPS = {
-  VALHALLA_URL: 'https://valhalla1.openstreetmap.de',
-  PHOTON_URL: 'https://photon.komoot.io',
-  TILES_URL: 'https://tiles.openfreemap.org/planet',
-};
 
 const PUBLIC_MAPS_WARNING = `Outside your regions, maps come from public servers, which are for trying the product and not for a club's daily use.
 They see this server's address, and: valhalla1.openstreetmap.de, where each route starts and ends, which includes

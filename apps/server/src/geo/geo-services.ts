@@ -1,5 +1,6 @@
 import type { MapCoverage } from '@convoy/contract';
 import type { Infrastructure } from '../infrastructure';
+import { outsideServicesOf } from './outside/outside-services';
 import type { PostalTables } from './postal/postal-tables';
 import { Regions } from './regions/regions';
 import { RoadRouter } from './routing/road-router';
@@ -17,7 +18,8 @@ export interface GeoServices {
 export function createGeoServices(infrastructure: Infrastructure & { postal: PostalTables }): GeoServices {
   const { DATA_DIR, TILES_URL } = infrastructure.settings;
   const regions = new Regions(DATA_DIR);
-  const deps = { ...infrastructure, regions };
+  const outside = outsideServicesOf(infrastructure);
+  const deps = { ...infrastructure, regions, outside };
   return {
     regions,
     router: new RoadRouter(deps),
@@ -26,6 +28,7 @@ export function createGeoServices(infrastructure: Infrastructure & { postal: Pos
     coverage: async () => ({
       attribution: `© OpenStreetMap contributors · © OpenMapTiles${TILES_URL?.includes('openfreemap') ? ' · OpenFreeMap' : ''} · GeoNames`,
       regions: (await regions.all()).map(({ manifest }) => manifest),
+      downloadLimit: outside.tiles?.terms.downloadLimit ?? null,
     }),
   };
 }

@@ -1,7 +1,10 @@
 import { ROUTE_TIMEOUT_MS, type RouteRequest } from '@convoy/contract';
 import { decodePolyline, directRoute, drawnRoute, type LatLon, type Route, thinPath } from '@convoy/core';
-import { unavailable } from '../../runtime/errors';
+import { t } from '@convoy/words';
+import { invalid, type Refusal, unavailable } from '../../runtime/errors';
 import type { Infrastructure } from '../../infrastructure';
+import { OutsideError } from '../outside/outside-service';
+import type { OutsideServices } from '../outside/outside-services';
 import type { Regions } from '../regions/regions';
 import { endsOf, joinRoutes } from './join-routes';
 import { TrackMatcher } from './match-track';
@@ -12,8 +15,9 @@ const MATCH_SPACING_M = 25;
 /** Under the phone's own 8 s, so that it hears why. */
 const DEADLINE_MS = ROUTE_TIMEOUT_MS - 500;
 
-interface Dependencies extends Pick<Infrastructure, 'settings' | 'log'> {
+interface Dependencies extends Pick<Infrastructure, 'log'> {
   regions: Regions;
+  outside: OutsideServices;
 }
 
 interface Source {
@@ -27,13 +31,31 @@ interface Stretch extends Pick<RouteRequest, 'from' | 'to'> {
   road: Route | null;
 }
 
+function failureOf(error: unknown): OutsideError['code'] | null {
+  return error instanceof OutsideError ? error.code : null;
+}
+
+function refusalFor(error: unknown): Refusal {
+  switch (failureOf(error)) {
+    case 'too-far':
+      return invalid(t('That is too far for the routing service in one go. Add a stop on the way.'));
+    case 'busy':
+      return unavailable(t('The routing service is busy. Try again in a moment.'));
+    case 'barred':
+    case 'declined':
+      return unavailable(t('The routing service refused. Tell whoever runs this server.'));
+    default:
+      return unavailable(t('Route unavailable'));
+  }
+}
+
 /** Routes each leg by the regions that hold it, else by the operator's Valhalla server, else by a direct line. */
 export class RoadRouter {
   constructor(private readonly deps: Dependencies) {}
 
   async route(request: RouteRequest): Promise<Route> {
     const { from, stops = [], to } = request;
-    const stretches = await this.stretchesOf(request, AbortSignal.timeout(DEADLINE_MS));
+    const stretches = await this.stretchesOf(request, AbortSignal.timeout(DEADLINE_MS)).catch(this.refuse);
     if (stretches.every(({ road }) => !road)) return directRoute(from, stops, to);
     const pieces = stretches.map(({ from, to, road }, index) => {
       const [before, after] = [stretches[index - 1]?.road, stretches[index + 1]?.road];
@@ -48,18 +70,27 @@ export class RoadRouter {
     const signal = AbortSignal.timeout(DEADLINE_MS);
     const matched = await this.askEach(path, ({ valhalla, covers }) =>
       new TrackMatcher(valhalla, covers, signal).match(path),
-    );
+    ).catch(this.refuse);
     return matched ?? drawnRoute(path);
   }
 
-  /** A journey that no roads carry whole is halved, until the legs that leave them stand alone. */
+  private readonly refuse = (err: unknown): never => {
+    // An outside service has logged its own.
+    if (!failureOf(err)) this.deps.log.warn({ err }, 'routing failed');
+    throw refusalFor(err);
+  };
+
+  /** A journey that no roads carry whole, or that is too much for a server, is halved until the legs at fault stand alone. */
   private async stretchesOf(request: RouteRequest, signal: AbortSignal): Promise<Stretch[]> {
     const { from, stops = [], to } = request;
-    const road = await this.askEach([from, ...stops, to], async ({ valhalla, share }) =>
-      share === 1 ? new RouteSearch(valhalla, signal).route(request) : null,
-    );
     const half = stops.length >> 1;
     const middle = stops[half];
+    const road = await this.askEach([from, ...stops, to], async ({ valhalla, share }) =>
+      share === 1 ? new RouteSearch(valhalla, signal).route(request) : null,
+    ).catch((error: unknown) => {
+      if (middle && (failureOf(error) === 'too-far' || failureOf(error) === 'declined')) return null;
+      throw error;
+    });
     if (road || !middle) return [{ from, to, road }];
     const first = await this.stretchesOf({ ...request, stops: stops.slice(0, half), to: middle }, signal);
     const arrival = first.at(-1)?.road;
@@ -71,28 +102,22 @@ export class RoadRouter {
     points: LatLon[],
     ask: (source: Source) => Promise<Route | null>,
   ): Promise<Route | null> {
-    const sources = await this.sourcesFor(points);
-    try {
-      for (const source of sources) {
-        const route = await ask(source);
-        if (route) return route;
-      }
-      return null;
-    } catch (err) {
-      this.deps.log.warn({ err }, 'routing failed');
-      throw unavailable('Route unavailable');
+    for (const source of await this.sourcesFor(points)) {
+      const route = await ask(source);
+      if (route) return route;
     }
+    return null;
   }
 
   /** Those that cover most come first, and of those the regions. */
   private async sourcesFor(points: LatLon[]): Promise<Source[]> {
-    const { regions, settings } = this.deps;
+    const { regions, outside } = this.deps;
     const sources = (await regions.graphs()).flatMap(({ contains: covers, valhalla }): Source[] => {
       const share = points.filter(covers).length / points.length;
       return share > 0 ? [{ valhalla: valhalla(), covers, share }] : [];
     });
-    if (settings.VALHALLA_URL)
-      sources.push({ valhalla: remoteValhalla(settings.VALHALLA_URL), covers: () => true, share: 1 });
+    if (outside.routing)
+      sources.push({ valhalla: remoteValhalla(outside.routing), covers: () => true, share: 1 });
     return sources.sort((a, b) => b.share - a.share);
   }
 }

@@ -6,8 +6,9 @@ import { type Detour, isUTurn, MAX_DETOUR_S, withKerbSideHairpinsNamed, withoutU
 import { type Constraints, toValhallaRequest } from './valhalla-request';
 import type { ValhallaService } from '../valhalla/valhalla-service';
 
-/** A Valhalla server takes 20 locations by default: these, the two ends and a point just ahead. */
-const STOPS_PER_REQUEST = 17;
+const DEFAULT_MAX_LOCATIONS = 20;
+/** The two ends and a point just ahead. */
+const LOCATIONS_BESIDE_STOPS = 3;
 const JUST_AHEAD_M = 12;
 const BACKWARDS_FROM_DEG = 120;
 /** The search for ways round stops here, so that a distant server still gives a driver a prompt answer. */
@@ -42,6 +43,7 @@ function passingPlace(leg: Route, to: RouteRequest['to']): Pose | null {
 /** One request's questions to one Valhalla. */
 export class RouteSearch {
   private giveUpAt = Infinity;
+  private retries = 0;
 
   constructor(
     private readonly valhalla: ValhallaService,
@@ -68,9 +70,10 @@ export class RouteSearch {
   /** As Valhalla gives them, for any number of stops. */
   async legs(request: RouteRequest, stopType: Constraints['stopType']): Promise<Route[] | null> {
     const { stops = [] } = request;
-    const [pause, ...later] = stops.slice(STOPS_PER_REQUEST);
+    const maxStops = (this.valhalla.limits?.maxLocations ?? DEFAULT_MAX_LOCATIONS) - LOCATIONS_BESIDE_STOPS;
+    const [pause, ...later] = stops.slice(maxStops);
     const legs = await this.ask(
-      { ...request, stops: stops.slice(0, STOPS_PER_REQUEST), to: pause ?? request.to },
+      { ...request, stops: stops.slice(0, maxStops), to: pause ?? request.to },
       { stopType },
     );
     const last = legs.at(-1);
@@ -109,6 +112,7 @@ export class RouteSearch {
   }
 
   private async askAgain(request: RouteRequest, detour: Detour = {}): Promise<Route | null> {
+    if (this.retries++ === this.valhalla.limits?.maxRetriesPerRoute) this.giveUp();
     try {
       const [leg] = performance.now() < this.giveUpAt ? await this.ask(request, detour) : [];
       return leg && !opposes(endsOf(leg)[1], request.to) ? leg : null;

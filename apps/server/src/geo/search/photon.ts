@@ -1,6 +1,7 @@
 import { Lat, Lon, type PlaceQuery } from '@convoy/contract';
 import { z } from 'zod';
 import type { IndexedPlace } from '../atlas/place-rows';
+import { jsonOf, type OutsideService } from '../outside/outside-service';
 
 const TIMEOUT_MS = 4000;
 
@@ -14,6 +15,7 @@ const Reply = z.object({
           street: z.string(),
           housenumber: z.string(),
           city: z.string(),
+          state: z.string(),
           country: z.string(),
           osm_key: z.string(),
           osm_value: z.string(),
@@ -24,17 +26,22 @@ const Reply = z.object({
 });
 
 /** Asks a Photon server, which is told the searcher's place only to within a kilometre. */
-export async function searchPhoton(baseUrl: string, { q, lat, lon }: PlaceQuery): Promise<IndexedPlace[]> {
+export async function searchPhoton(
+  service: OutsideService,
+  { q, lat, lon }: PlaceQuery,
+): Promise<IndexedPlace[]> {
   const query = new URLSearchParams({
     q,
     limit: '8',
     ...(lat !== undefined && lon !== undefined && { lat: lat.toFixed(2), lon: lon.toFixed(2) }),
   });
-  const response = await fetch(`${baseUrl.replace(/(\/api)?\/?$/, '')}/api?${query}`, {
+  const { features } = await service.ask({
+    url: `${service.url.replace(/(\/api)?\/?$/, '')}/api?${query}`,
     signal: AbortSignal.timeout(TIMEOUT_MS),
+    read: (status, body) => Reply.parse(jsonOf(status, body)),
   });
-  return Reply.parse(await response.json()).features.flatMap(({ geometry, properties }, rank) => {
-    const { name, street, housenumber, city, country, osm_key: key, osm_value: value } = properties;
+  return features.flatMap(({ geometry, properties }, rank) => {
+    const { name, street, housenumber, city, state, country, osm_key: key, osm_value: value } = properties;
     const label = name ?? [housenumber, street].filter(Boolean).join(' ');
     const kind = !name
       ? 'address'
@@ -45,7 +52,7 @@ export async function searchPhoton(baseUrl: string, { q, lat, lon }: PlaceQuery)
           : key === 'highway'
             ? 'street'
             : 'place';
-    const area = [city, country].filter(Boolean).join(', ');
+    const area = [...new Set([city, state, country])].filter(Boolean).join(', ');
     return label
       ? [
           {

@@ -1,11 +1,12 @@
 import { MAX_STOPS, type Place, type PlaceQuery, type RoadsideKind } from '@convoy/contract';
 import { type Bounds, distanceM, formatCoordinates, type LatLon } from '@convoy/core';
 import { t } from '@convoy/words';
-import type { Infrastructure } from '../../infrastructure';
 import { invalid, unavailable } from '../../runtime/errors';
 import type { IndexedPlace } from '../atlas/place-rows';
 import { wordsOf } from '../atlas/words';
 import { lookUp } from '../lookup-thread';
+import { OutsideError } from '../outside/outside-service';
+import type { OutsideServices } from '../outside/outside-services';
 import type { PostalTables } from '../postal/postal-tables';
 import type { Regions } from '../regions/regions';
 import { parseCoordinates } from './coordinates';
@@ -18,7 +19,11 @@ import { bestHits, type Hit, hitsOf, nearOf } from './ranking';
 
 type Found = Omit<Place, 'distanceM'>;
 
-interface Dependencies extends Pick<Infrastructure, 'settings' | 'log'> {
+/** Anything shorter is still being typed. */
+const SHORTEST_LAST_RESORT = 5;
+
+interface Dependencies {
+  outside: OutsideServices;
   regions: Regions;
   postal: PostalTables;
 }
@@ -38,6 +43,11 @@ const withName = (place: Place): Place => ({ ...place, name: place.name || (UNNA
 
 function placeOfPoint(point: LatLon, name = ''): Found {
   return { ...point, name: name.slice(0, 200) || formatCoordinates(point), kind: 'coordinates', area: '' };
+}
+
+function holdsAll({ name, aliases, area }: IndexedPlace, typed: string[]): boolean {
+  const words = wordsOf(`${name} ${aliases} ${area}`);
+  return typed.every((start) => words.some((word) => word.startsWith(start)));
 }
 
 /** Reads what was pasted, or searches the regions, the world's towns, the postal tables and any Photon server. */
@@ -105,16 +115,24 @@ export class PlaceSearch {
         'q',
       );
     const { regions, postal } = this.deps;
+    const finding = lookUp('places', await regions.atlasFiles(), query);
     const [own, postalAreas, outside] = await Promise.all([
-      lookUp('places', await regions.atlasFiles(), query),
+      finding,
       postalAreasOf(postal, query.q),
-      this.askPhoton(query),
+      this.askPhoton(query, finding),
     ]);
     const byCode = postalAreas.map((place) => ({ place, fit: FIT.word + FIT.wholeName }));
-    const hits = [...own, ...hitsOf(byCode, near), ...(outside ?? [])].filter(
-      ({ place }) => place.kind === (query.kind ?? place.kind),
-    );
-    if (!outside && hits.length === 0) throw unavailable('Search is unavailable. Try again in a moment.');
+    const hits = [
+      ...own,
+      ...hitsOf(byCode, near),
+      ...(outside instanceof OutsideError ? [] : outside),
+    ].filter(({ place }) => place.kind === (query.kind ?? place.kind));
+    if (outside instanceof OutsideError && hits.length === 0)
+      throw unavailable(
+        outside.code === 'barred' || outside.code === 'declined'
+          ? t('The search service refused. Tell whoever runs this server.')
+          : t('Search is unavailable. Try again in a moment.'),
+      );
     return bestHits(hits).map(({ place }) => place);
   }
 
@@ -127,17 +145,21 @@ export class PlaceSearch {
     return { ...placeOfPoint(point, code), area: reference?.place.name ?? '' };
   }
 
-  /** Null when it is down. */
-  private async askPhoton(query: PlaceQuery): Promise<Hit[] | null> {
-    const { settings, log } = this.deps;
-    if (!settings.PHOTON_URL) return [];
-    try {
-      const fit = wordsOf(query.q).length;
-      const matches = (await searchPhoton(settings.PHOTON_URL, query)).map((place) => ({ place, fit }));
-      return hitsOf(matches, nearOf(query));
-    } catch (err) {
-      log.warn({ err }, 'place search failed');
-      return null;
+  private async askPhoton(query: PlaceQuery, own: Promise<Hit[]>): Promise<Hit[] | OutsideError> {
+    const { search } = this.deps.outside;
+    const typed = wordsOf(query.q);
+    if (!search) return [];
+    if (search.terms.isLastResort) {
+      const isAnswered = (await own).some(({ place }) => holdsAll(place, typed));
+      if (isAnswered || query.q.length < SHORTEST_LAST_RESORT) return [];
     }
+    return searchPhoton(search, query).then(
+      (places) =>
+        hitsOf(
+          places.map((place) => ({ place, fit: typed.length })),
+          nearOf(query),
+        ),
+      (error: OutsideError) => error,
+    );
   }
 }

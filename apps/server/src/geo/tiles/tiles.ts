@@ -1,25 +1,27 @@
-import { promisify } from 'node:util';
-import { gzip } from 'node:zlib';
+import { t } from '@convoy/words';
 import pLimit from 'p-limit';
-import { z } from 'zod';
 import type { Infrastructure } from '../../infrastructure';
 import { unavailable } from '../../runtime/errors';
 import { lookUp } from '../lookup-thread';
+import type { OutsideError } from '../outside/outside-service';
+import type { OutsideServices } from '../outside/outside-services';
 import type { Regions } from '../regions/regions';
 import { MAX_WORLD_ZOOM } from '../world/world-atlas';
+import { outsideTile } from './outside-tile';
 import { TileCache } from './tile-cache';
 
-const TIMEOUT_MS = 8000;
-const TileJson = z.object({ tiles: z.tuple([z.string()], z.string()) });
+interface Dependencies extends Pick<Infrastructure, 'settings' | 'log'> {
+  regions: Regions;
+  outside: OutsideServices;
+}
 
 /** Gzipped vector tiles; null stands for an empty one. */
 export class Tiles {
-  private remoteTemplate: string | null = null;
   private readonly cache: TileCache;
   /** Tiles share a thread with search, so they queue here, and a search waits for two of them at most. */
   private readonly inTurn = pLimit(2);
 
-  constructor(private readonly deps: Pick<Infrastructure, 'settings' | 'log'> & { regions: Regions }) {
+  constructor(private readonly deps: Dependencies) {
     this.cache = new TileCache(deps);
   }
 
@@ -28,19 +30,18 @@ export class Tiles {
   }
 
   async streets(zoom: number, x: number, y: number): Promise<Buffer | null> {
-    const { settings, log } = this.deps;
+    const { tiles } = this.deps.outside;
+    if (!tiles) return this.cut('streetTile', zoom, x, y);
     // A region's tiles stop at its edge, so a worldwide source comes first, and regions stand in when it is down.
-    if (settings.TILES_URL) {
-      try {
-        return await this.fetchRemote(settings.TILES_URL, zoom, x, y);
-      } catch (err) {
-        log.warn({ err }, 'fetching a tile failed');
-        this.remoteTemplate = null;
-      }
-    }
-    const own = await this.cut('streetTile', zoom, x, y);
-    if (settings.TILES_URL && !own) throw unavailable('The map is unavailable');
-    return own;
+    return outsideTile(tiles, zoom, x, y).catch(async (error: OutsideError) => {
+      const own = await this.cut('streetTile', zoom, x, y);
+      if (own) return own;
+      throw unavailable(
+        error.code === 'busy'
+          ? t('The map service is busy. Try again in a moment.')
+          : t('The map is unavailable'),
+      );
+    });
   }
 
   private async cut(
@@ -54,21 +55,5 @@ export class Tiles {
       const seas = lookup === 'streetTile' ? await regions.seaFiles() : [];
       return this.inTurn(() => lookUp(lookup, [...files, ...seas], ...address));
     });
-  }
-
-  private async fetchRemote(source: string, zoom: number, x: number, y: number): Promise<Buffer | null> {
-    const signal = AbortSignal.timeout(TIMEOUT_MS);
-    this.remoteTemplate ??= source.includes('{z}')
-      ? source
-      : TileJson.parse(await (await fetch(source, { signal })).json()).tiles[0];
-    const url = this.remoteTemplate
-      .replace('{z}', String(zoom))
-      .replace('{x}', String(x))
-      .replace('{y}', String(y));
-    const response = await fetch(url, { signal });
-    const bytes = Buffer.from(await response.arrayBuffer());
-    if (response.status === 404 || response.status === 204) return null;
-    if (!response.ok) throw new Error(`The tile server answered ${response.status}`);
-    return promisify(gzip)(bytes);
   }
 }

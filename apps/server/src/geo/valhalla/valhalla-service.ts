@@ -1,12 +1,15 @@
 import pLimit from 'p-limit';
+import { z } from 'zod';
+import { jsonOf, OutsideError, type OutsideService } from '../outside/outside-service';
+import type { Terms } from '../outside/terms';
 import { openValhalla } from '../valhalla/valhalla';
 
-/** Answers in OSRM's format, or with null when it knows no such route. It rejects when it is down. */
-export type ValhallaService = (
-  action: 'route' | 'trace_route',
-  request: object,
-  signal: AbortSignal,
-) => Promise<unknown>;
+export interface ValhallaService {
+  /** Answers in OSRM's format, or with null when it knows no such route. It rejects when it is down or refuses. */
+  (action: 'route' | 'trace_route', request: object, signal: AbortSignal): Promise<unknown>;
+  /** Only an outside server has them. */
+  limits?: Pick<Terms, 'maxLocations' | 'maxRetriesPerRoute'>;
+}
 
 /** Routes run on Node's pool of four threads, and more than two would keep file reads waiting. */
 const inTurn = pLimit(2);
@@ -22,17 +25,26 @@ export function embeddedValhalla(graphDir: string): ValhallaService {
     });
 }
 
-export function remoteValhalla(baseUrl: string): ValhallaService {
-  return async (action, request, signal) => {
-    const response = await fetch(`${baseUrl.replace(/\/$/, '')}/${action}`, {
-      method: 'POST',
-      headers: { 'content-type': 'application/json', 'x-client-id': 'car-convoy-social' },
-      body: JSON.stringify(request),
+const Routed = z.looseObject({ code: z.literal('Ok') });
+const Declined = z.object({ code: z.string().optional() });
+/** Of all that Valhalla answers with a 400, only these say anything about the roads. */
+const NO_ROAD_CODES = ['NoRoute', 'NoSegment', 'BreakageDistanceExceeded'];
+
+export function remoteValhalla(service: OutsideService): ValhallaService {
+  const valhalla: ValhallaService = (action, request, signal) =>
+    service.ask({
+      url: `${service.url.replace(/\/$/, '')}/${action}`,
+      json: request,
       signal,
+      read(status, body) {
+        if (status !== 400) return Routed.parse(jsonOf(status, body));
+        const { code = '' } = Declined.parse(JSON.parse(body.toString()));
+        const isTooFar = code === 'DistanceExceeded';
+        // A track that gets no match is halved, which also brings it within a limit.
+        if (NO_ROAD_CODES.includes(code) || (isTooFar && action === 'trace_route')) return null;
+        throw new OutsideError(isTooFar ? 'too-far' : 'declined');
+      },
     });
-    if (response.ok) return response.json();
-    await response.body?.cancel();
-    if (response.status === 400) return null;
-    throw new Error(`Valhalla answered ${response.status}`);
-  };
+  valhalla.limits = service.terms;
+  return valhalla;
 }
