@@ -3,12 +3,13 @@ import { startWorker } from '../runtime/worker';
 import type { Answer, Lookups } from './lookup.worker';
 
 let thread: Worker | null = null;
+let crash: unknown;
 
 function startThread(): Worker {
   const worker = startWorker(new URL('./lookup.worker.ts', import.meta.url));
   worker.unref();
   // Its open questions fail as their ports close, and the next one starts a new thread.
-  return worker.on('error', () => {}).on('exit', () => (thread = null));
+  return worker.on('error', (error) => (crash = error)).on('exit', () => (thread = null));
 }
 
 /** Searching and cutting a tile each take some milliseconds, so both stay off the thread that relays positions. */
@@ -19,7 +20,7 @@ export function lookUp<Name extends keyof Lookups>(
   const { port1, port2: port } = new MessageChannel();
   (thread ??= startThread()).postMessage({ name, args, port }, [port]);
   return new Promise((resolve, reject) => {
-    port1.on('close', () => reject(new Error('The lookup thread stopped')));
+    port1.on('close', () => reject(new Error('The lookup thread stopped', { cause: crash })));
     port1.on('message', (answer: Answer<Awaited<ReturnType<Lookups[Name]>>>) =>
       'error' in answer ? reject(answer.error) : resolve(answer.value),
     );

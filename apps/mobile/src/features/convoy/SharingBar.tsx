@@ -13,18 +13,19 @@ import { SharingBadge } from './SharingBadge';
 /** Keeps who can see you on screen after the system's Back, or a link, has led away from the drive. Afterwards it offers the Summary. */
 export function SharingBar(): ReactNode {
   const colors = useColors();
-  const { convoyId, phase, lastConvoy } = useStore(driver.drive.state);
+  const { convoyId, phase, membership, lastConvoy } = useStore(driver.drive.state);
   const isSolo = phase === 'solo';
-  const isDriving = isSolo || phase === 'convoy';
+  // A passenger or a second device hears the convoy too, and needs the way back to it.
+  const isUnderWay = isSolo || phase === 'convoy' || membership?.stage === 'active';
   const pathname = usePathname();
-  const shownId = isDriving ? convoyId : lastConvoy?.id;
+  const shownId = isUnderWay ? convoyId : lastConvoy?.id;
   const path = isSolo ? '/drives/record' : shownId && (`/convoys/${shownId}` as const);
   if (!path || pathname === path || pathname === '/car') return null;
   return (
     <SafeAreaView edges={['bottom', 'left', 'right']} style={{ backgroundColor: colors.background }}>
       <View style={[layout.column, layout.row, styles.bar]}>
         <View style={layout.fill}>
-          {isDriving ? (
+          {isUnderWay ? (
             <AtTheWheel value>
               {convoyId && !isSolo ? <ConvoyBadge convoyId={convoyId} /> : <SoloBadge />}
             </AtTheWheel>
@@ -32,7 +33,7 @@ export function SharingBar(): ReactNode {
             <LastConvoyNotice />
           )}
         </View>
-        {isDriving ? (
+        {isUnderWay ? (
           <IconButton
             icon="navigation"
             color="onPrimary"
