@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
-import { decodePolyline, drawnRoute, formatDistance, HOUR_MS, RouteLine, toGpx, travel } from '@convoy/core';
+import { decodePolyline, drawnRoute, HOUR_MS, RouteLine, toGpx, travel } from '@convoy/core';
 import { ISLAND_PLACES } from '@convoy/sim';
+import { formatDistance } from '@convoy/words';
 import { planOf } from '../apps/server/test/plans';
 import { button, expect, test } from './support/fixtures';
 import { drawn } from './support/map';

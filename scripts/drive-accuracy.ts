@@ -1,13 +1,6 @@
-import {
-  distanceM,
-  type DriveStats,
-  type Fix,
-  formatDistance,
-  isAccurate,
-  measureDrive,
-  SECOND_MS,
-} from '@convoy/core';
+import { distanceM, type DriveStats, type Fix, isAccurate, measureDrive, SECOND_MS } from '@convoy/core';
 import { readRecordings, withFalseZeros, withGaps } from '@convoy/sim';
+import { formatDistance } from '@convoy/words';
 
 // Prints the accuracy tables of docs/drives.md: `npm run accuracy -- <folder of recordings>`.
 

@@ -1,8 +1,6 @@
 import type { AlertKind, Convoy, NamedPoint, Place } from '@convoy/contract';
 import {
   encodePolyline,
-  formatDistance,
-  formatDuration,
   isUnderWay,
   type PlacedCar,
   SECOND_MS,
@@ -10,6 +8,7 @@ import {
   type Turn,
   type Units,
 } from '@convoy/core';
+import { formatDistance, formatDuration } from '@convoy/words';
 import { createStore } from 'zustand/vanilla';
 import { orderOf } from './convoy/markers';
 import type { Notice } from './convoy/notice-queue';

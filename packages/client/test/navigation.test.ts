@@ -70,7 +70,7 @@ test('a loop starts at 0%, speaks each turn once, and arrives only at its end', 
   await drive(() => state().hasArrived);
   expect(requests).not.toHaveBeenCalled();
   expect(phone.spoken).toContainEqual(expect.stringMatching(/^In \d+ metres, .*roundabout/));
-  expect(phone.spoken).toContainEqual(expect.stringMatching(/^Take exit \d/));
+  expect(phone.spoken).toContainEqual(expect.stringMatching(/^Take the \d\w\w exit/));
   expect(phone.spoken.filter((text) => text === 'You have arrived')).toHaveLength(1);
   expect(phone.spoken.filter((text, index) => text === phone.spoken[index - 1])).toEqual([]);
 });

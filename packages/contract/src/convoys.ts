@@ -19,7 +19,7 @@ import {
   requiredText,
 } from './common';
 import { CarLabel } from './garage';
-import { MAX_STOPS, NamedPoint, RoutePlan } from './geo';
+import { MAX_STOPS, NamedPoint, RoutePlan, WordedPlan } from './geo';
 
 export const MAX_CONVOY_MEMBERS = 100;
 export const CONVOY_CODE_LENGTH = 6;
@@ -313,7 +313,7 @@ export const convoysContract = {
   declineInvite: remove('/convoy-invites/{id}').input(ById).output(Done),
   plan: get('/convoys/{id}/plan')
     .input(ById)
-    .output(z.object({ plan: RoutePlan.nullable() })),
+    .output(z.object({ plan: WordedPlan.nullable() })),
   /** The plan drawn on a street map, for printing. Null with no plan. */
   sheetMap: get('/convoys/{id}/sheet-map')
     .input(ById)

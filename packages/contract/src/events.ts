@@ -21,7 +21,7 @@ import {
   Toggle,
 } from './common';
 import { ClientId, editOf, LatestVersion } from './edits';
-import { RoutePlan } from './geo';
+import { RoutePlan, WordedPlan } from './geo';
 
 export const EVENT_TYPES = ['meet', 'coffee', 'cruise'] as const;
 export type EventType = (typeof EVENT_TYPES)[number];
@@ -86,7 +86,7 @@ export const EventView = EventCard.extend({
   description: z.string(),
   organiser: Person,
   clubName: z.string().nullable(),
-  plan: RoutePlan.nullable(),
+  plan: WordedPlan.nullable(),
   canEdit: z.boolean(),
   version: LatestVersion,
   /** The convoy to it that the viewer is in, or else the one that its organisers made. */

@@ -1,4 +1,12 @@
-import { decodePolyline, pathLengthM, type Route, STEP_MODIFIERS, STEP_TYPES } from '@convoy/core';
+import {
+  decodePolyline,
+  manoeuvresOf,
+  pathLengthM,
+  type Route,
+  STEP_MODIFIERS,
+  STEP_TYPES,
+} from '@convoy/core';
+import { describeManoeuvre } from '@convoy/words';
 import { z } from 'zod';
 import {
   ById,
@@ -94,27 +102,41 @@ const FollowablePolyline = Polyline.refine((encoded) => {
   );
 }, 'A route needs two points or more, and can be at most 5,000 km long');
 
+const Step = z.object({
+  type: z.enum(STEP_TYPES),
+  modifier: z.enum(STEP_MODIFIERS).nullable(),
+  name: z.string(),
+  roadNumber: z.string().optional(),
+  signpost: z.string().optional(),
+  junctionNumber: z.string().optional(),
+  roundaboutExit: z.int().nullable(),
+  pointIndex: z.int().nonnegative(),
+  distanceM: z.number().nonnegative(),
+  durationS: z.number().nonnegative(),
+  isLeftHand: z.boolean().optional(),
+  isDrawn: z.boolean().optional(),
+  isFerry: z.boolean().optional(),
+});
+
+const WordedStep = Step.extend({ instruction: z.string() });
+
 export const RouteSchema = z.object({
   kind: z.enum(['road', 'direct']),
   distanceM: z.number().nonnegative(),
   durationS: z.number().nonnegative(),
   polyline: EncodedPath,
-  steps: z.array(
-    z.object({
-      type: z.enum(STEP_TYPES),
-      modifier: z.enum(STEP_MODIFIERS).nullable(),
-      instruction: z.string(),
-      name: z.string(),
-      roundaboutExit: z.int().nullable(),
-      pointIndex: z.int().nonnegative(),
-      distanceM: z.number().nonnegative(),
-      durationS: z.number().nonnegative(),
-      isLeftHand: z.boolean().optional(),
-      isDrawn: z.boolean().optional(),
-    }),
-  ),
+  steps: z.array(Step),
   stopPointIndices: z.array(z.int().nonnegative()),
 }) satisfies z.ZodType<Route>;
+
+/** A route as the API returns it: each step gains an `instruction` in the caller's language, which is never stored. */
+const WordedRoute = RouteSchema.transform((route) => ({
+  ...route,
+  steps: manoeuvresOf(route).map((step): z.input<typeof WordedStep> => ({
+    ...step,
+    instruction: describeManoeuvre(step),
+  })),
+})).pipe(RouteSchema.extend({ steps: z.array(WordedStep) }));
 
 export const RouteName = requiredText('Route name', MAX_ROUTE_NAME_CHARACTERS);
 
@@ -135,6 +157,8 @@ export const RoutePlan = z.object({
   ),
 });
 export type RoutePlan = z.output<typeof RoutePlan>;
+
+export const WordedPlan = RoutePlan.extend({ route: WordedRoute });
 
 export const SavedRoute = z.object({ id: Id, name: z.string(), distanceM: z.number(), createdAt: Timestamp });
 export type SavedRoute = z.output<typeof SavedRoute>;
@@ -158,7 +182,7 @@ export type MapCoverage = z.output<typeof MapCoverage>;
 
 export const savedRoutesContract = {
   list: get('/saved-routes').input(PageQuery).output(pageOf(SavedRoute)),
-  get: get('/saved-routes/{id}').input(ById).output(RoutePlan),
+  get: get('/saved-routes/{id}').input(ById).output(WordedPlan),
   save: post('/saved-routes')
     .input(z.object({ id: ClientId, name: RouteName, plan: RoutePlan }))
     .output(SavedRoute),
@@ -172,7 +196,7 @@ export const geoContract = {
     .output(pageOf(Place)),
   match: post('/routes/match')
     .input(z.object({ polyline: FollowablePolyline }))
-    .output(RouteSchema),
+    .output(WordedRoute),
   searchPlaces: get('/places').input(PlaceQuery).output(pageOf(Place)),
   /** Every stop of a pasted link to directions, in order. */
   directionsStops: post('/places/directions').input(PlaceQuery).output(pageOf(Place)),
@@ -180,5 +204,5 @@ export const geoContract = {
   placeAt: post('/places/at')
     .input(Point)
     .output(z.object({ place: Place.nullable() })),
-  route: post('/routes').input(RouteRequest).output(RouteSchema),
+  route: post('/routes').input(RouteRequest).output(WordedRoute),
 };

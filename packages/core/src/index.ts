@@ -10,6 +10,7 @@ export * from './drive/reading';
 export * from './drive/rewards';
 export { breaksOf, stretchesOf, type TracePoint, type TrackPoint, withBreaks } from './drive/track';
 export * from './navigation/instructions';
+export * from './navigation/manoeuvres';
 export * from './navigation/joining';
 export * from './navigation/navigator';
 export * from './navigation/route-line';

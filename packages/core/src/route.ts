@@ -29,13 +29,18 @@ export const STEP_MODIFIERS = [
   'sharp left',
 ] as const;
 
-/** A manoeuvre, and the stretch from it to the next one. */
+/** A manoeuvre, and the stretch from it to the next one. It holds no sentence, since each car words it for itself. */
 export interface RouteStep {
   type: (typeof STEP_TYPES)[number];
   modifier: (typeof STEP_MODIFIERS)[number] | null;
-  instruction: string;
   /** The road that the manoeuvre leads onto; empty when it has no name. */
   name: string;
+  /** Of a road that has a name too, such as `A39`. */
+  roadNumber?: string;
+  /** Where the signs say that it leads. */
+  signpost?: string;
+  /** Of a motorway's exit. */
+  junctionNumber?: string;
   roundaboutExit: number | null;
   /** Where the manoeuvre is, as an index into the route's decoded polyline. */
   pointIndex: number;
@@ -45,6 +50,7 @@ export interface RouteStep {
   isLeftHand?: boolean;
   /** A stretch of a road route that has no road data, and is followed as it was drawn. */
   isDrawn?: boolean;
+  isFerry?: boolean;
 }
 
 export interface Route {

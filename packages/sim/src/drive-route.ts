@@ -1,4 +1,4 @@
-import { systemClock } from '@convoy/client';
+import { describeTurn, systemClock } from '@convoy/client';
 import {
   isAtEnd,
   isOffRoute,
@@ -51,5 +51,5 @@ export async function driveRoute(
     outcome.wasOffRoute ||= isOffRoute(navigation);
     outcome.worstErrorM = Math.max(outcome.worstErrorM, Math.abs(navigation.alongM - car.alongM));
   }
-  return { ...outcome, skippedTurns: [...unseen.values()].map(({ step }) => step.instruction) };
+  return { ...outcome, skippedTurns: [...unseen.values()].map(describeTurn) };
 }

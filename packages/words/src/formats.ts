@@ -8,7 +8,8 @@ function formatterFor<Options, Formatter>(
 ): (options: Options) => Formatter {
   const made = new Map<string, Formatter>();
   return (options) => {
-    const { locale } = currentReader();
+    // Intl takes English with no region to be American, and ours is British.
+    const locale = currentReader().locale.replace(/^en$/, 'en-GB');
     const key = locale + JSON.stringify(options);
     let formatter = made.get(key);
     if (!formatter) made.set(key, (formatter = make(locale, options)));

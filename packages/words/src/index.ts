@@ -1,3 +1,5 @@
 export * from './formats';
 export * from './languages';
+export * from './manoeuvres';
+export * from './measures';
 export * from './reader';

@@ -1,31 +1,29 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@convoy/core';
-
-type Instant = string | number | Date;
-
-// Making a formatter costs far more than using one.
-const CLOCK = new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-digit' });
-const DAY = new Intl.DateTimeFormat(undefined, { weekday: 'short', day: 'numeric', month: 'short' });
-const DAY_AND_YEAR = new Intl.DateTimeFormat(undefined, { day: 'numeric', month: 'short', year: 'numeric' });
+import { formatDate, type Instant, t } from '@convoy/words';
 
 export function formatClock(at: Instant): string {
-  return CLOCK.format(new Date(at));
+  return formatDate(at, { hour: 'numeric', minute: '2-digit' });
 }
 
 export function formatDay(at: Instant): string {
-  const date = new Date(at);
-  return (date.getFullYear() === new Date().getFullYear() ? DAY : DAY_AND_YEAR).format(date);
+  const isThisYear = new Date(at).getFullYear() === new Date().getFullYear();
+  return formatDate(at, {
+    day: 'numeric',
+    month: 'short',
+    ...(isThisYear ? { weekday: 'short' } : { year: 'numeric' }),
+  });
 }
 
 export function formatAgo(at: Instant): string {
   const ageMs = Date.now() - new Date(at).getTime();
-  if (ageMs < MINUTE_MS) return 'now';
-  if (ageMs < HOUR_MS) return `${Math.floor(ageMs / MINUTE_MS)} min`;
-  if (ageMs < DAY_MS) return `${Math.floor(ageMs / HOUR_MS)} h`;
-  return ageMs < 7 * DAY_MS ? `${Math.floor(ageMs / DAY_MS)} d` : formatDay(at);
+  if (ageMs < MINUTE_MS) return t('now');
+  if (ageMs < HOUR_MS) return t('{minutes} min', { minutes: Math.floor(ageMs / MINUTE_MS) });
+  if (ageMs < DAY_MS) return t('{hours} h', { hours: Math.floor(ageMs / HOUR_MS) });
+  return ageMs < 7 * DAY_MS ? t('{days} d', { days: Math.floor(ageMs / DAY_MS) }) : formatDay(at);
 }
 
 export function deviceTimeZone(): string {
-  return CLOCK.resolvedOptions().timeZone;
+  return new Intl.DateTimeFormat().resolvedOptions().timeZone;
 }
 
 /** The time, with its day unless that is today. */

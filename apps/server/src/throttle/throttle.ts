@@ -1,4 +1,5 @@
-import { formatDuration, SECOND_MS } from '@convoy/core';
+import { SECOND_MS } from '@convoy/core';
+import { formatDuration } from '@convoy/words';
 import { eq, lt, sql } from 'drizzle-orm';
 import type { Database } from '../database/database';
 import { onlyRow } from '../database/queries';

@@ -115,7 +115,6 @@ export const StoredRoute: z.ZodType<Route> = z.looseObject({
     z.looseObject({
       type: z.enum(STEP_TYPES),
       modifier: z.enum(STEP_MODIFIERS).nullable(),
-      instruction: text,
       name: text,
       roundaboutExit: number.nullable(),
       pointIndex: number,

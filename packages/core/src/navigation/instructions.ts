@@ -1,9 +1,8 @@
 import type { RouteStep } from '../route';
-import { type Measure, measureDistance, type Units } from '../units';
+import type { Manoeuvre } from './manoeuvres';
 import { type Navigation, OFF_ROUTE_M } from './navigator';
 import { countUpTo, type RouteLine } from './route-line';
 
-export const FEET_PER_METRE = 3.28084;
 /** A turn is announced this long before it, and again when it is due; the distances are for slow driving. */
 const EARLY = { leadS: 35, leastM: 300 };
 const DUE = { leadS: 7, leastM: 50 };
@@ -19,7 +18,7 @@ const EXIT_HELD_M = 15;
 const APPROACH_M = 25;
 
 export interface Turn {
-  step: RouteStep;
+  step: Manoeuvre;
   index: number;
   /** From the car to it: to a roundabout's entry, and once inside, to its exit. */
   inM: number;
@@ -33,7 +32,7 @@ const leavesRoundabout = (step?: RouteStep): boolean =>
 
 /** Null for a step that asks nothing now. A roundabout is one turn, which lasts from before its entry to its exit. */
 function turnAt(line: RouteLine, index: number, alongM: number): Turn | null {
-  const [before, step, next] = [-1, 0, 1].map((offset) => line.route.steps[index + offset]);
+  const [before, step, next] = [-1, 0, 1].map((offset) => line.manoeuvres[index + offset]);
   if (!step || SILENT_TYPES.includes(step.type)) return null;
   const stepM = (offset: number): number => line.stepsM[index + offset] ?? 0;
   const turn = { step, index, inM: Math.max(0, stepM(0) - alongM), roundabout: null };
@@ -75,14 +74,6 @@ export function turnsAhead(line: RouteLine, alongM: number): Turn[] {
     if (turn) turns.push(turn);
   }
   return turns;
-}
-
-/** The distance to a turn, rounded so that it changes no faster than it can be read. */
-export function measureApproach(lengthM: number, units: Units): Measure {
-  const [short, unit, limit] = units === 'km' ? [lengthM, 'm', 975] : [lengthM * FEET_PER_METRE, 'ft', 975];
-  if (short >= limit) return measureDistance(lengthM, units);
-  const step = short < 200 ? 10 : 50;
-  return { value: String(Math.round(short / step) * step), unit };
 }
 
 export interface Announcement {

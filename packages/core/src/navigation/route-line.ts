@@ -10,6 +10,7 @@ import {
 } from '../geometry';
 import { decodePolyline } from '../polyline';
 import type { Route } from '../route';
+import { type Manoeuvre, manoeuvresOf } from './manoeuvres';
 
 /** Cells of the index are about 550 m tall. */
 const CELL_DEG = 0.005;
@@ -47,6 +48,7 @@ function cellOf(lat: number, lon: number): number {
 export class RouteLine {
   readonly path: LatLon[];
   readonly lengthM: number;
+  readonly manoeuvres: Manoeuvre[];
   /** How far along each manoeuvre and each stop is. */
   readonly stepsM: number[];
   readonly stopsM: number[];
@@ -65,6 +67,7 @@ export class RouteLine {
       lengthM += distanceM(point, next);
     });
     this.lengthM = lengthM;
+    this.manoeuvres = manoeuvresOf(route, this.path);
     this.stepsM = route.steps.map(({ pointIndex }) => this.pointsM[pointIndex] ?? lengthM);
     this.stopsM = route.stopPointIndices.map((pointIndex) => this.pointsM[pointIndex] ?? lengthM);
     let secondsLeft = route.steps.reduce((total, step) => total + step.durationS, 0);

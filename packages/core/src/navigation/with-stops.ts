@@ -6,7 +6,6 @@ import type { RouteLine } from './route-line';
 const STOP: Omit<RouteStep, 'pointIndex' | 'distanceM' | 'durationS'> = {
   type: 'arrive',
   modifier: null,
-  instruction: 'Arrive at your stop',
   name: '',
   roundaboutExit: null,
 };

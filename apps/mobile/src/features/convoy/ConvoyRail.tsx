@@ -1,5 +1,6 @@
 import { type ConvoyChannel, orderOf } from '@convoy/client';
-import { clamp, formatDistance, type RouteLine, SPLIT_S } from '@convoy/core';
+import { clamp, type RouteLine, SPLIT_S } from '@convoy/core';
+import { formatDistance } from '@convoy/words';
 import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';

@@ -1,13 +1,7 @@
 import { carsOf, type ConvoyChannel, orderOf } from '@convoy/client';
 import type { Convoy, ConvoyMember } from '@convoy/contract';
-import {
-  arrivalTimeOf,
-  formatDuration,
-  formatMeasure,
-  measureApproach,
-  type RouteLine,
-  SPLIT_S,
-} from '@convoy/core';
+import { arrivalTimeOf, type RouteLine, SPLIT_S } from '@convoy/core';
+import { formatDuration, formatMeasure, measureApproach } from '@convoy/words';
 import { memo, type ReactNode, useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';

@@ -1,5 +1,5 @@
 import type { ConvoyCard } from '@convoy/contract';
-import { formatDistance } from '@convoy/core';
+import { formatDistance } from '@convoy/words';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';

@@ -1,6 +1,6 @@
 import { ownWishesIn } from '@convoy/client';
 import { type Convoy, type ConvoyMember, isAboard } from '@convoy/contract';
-import { formatDistance } from '@convoy/core';
+import { formatDistance } from '@convoy/words';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';

@@ -1,6 +1,7 @@
 import { isRefused } from '@convoy/client';
 import { WATCH_INTERVAL_MS } from '@convoy/contract';
-import { formatDuration, SECOND_MS, SIGNAL_LOST_AFTER_MS } from '@convoy/core';
+import { SECOND_MS, SIGNAL_LOST_AFTER_MS } from '@convoy/core';
+import { formatDuration } from '@convoy/words';
 import { useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useEffect, useState } from 'react';

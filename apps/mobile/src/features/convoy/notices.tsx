@@ -1,7 +1,7 @@
 import type { Urgency } from '@convoy/client';
 import { ALERT_WORDS, type Convoy, isAboard } from '@convoy/contract';
-import { formatDuration, MINUTE_MS, OLD_AFTER_MS, SECOND_MS, type SharingStatus } from '@convoy/core';
-import { t } from '@convoy/words';
+import { MINUTE_MS, OLD_AFTER_MS, SECOND_MS, type SharingStatus } from '@convoy/core';
+import { formatDuration, t } from '@convoy/words';
 import type { ComponentProps, ReactNode } from 'react';
 import { Linking, Platform, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';

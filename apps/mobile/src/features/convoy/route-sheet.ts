@@ -1,6 +1,7 @@
 import type { Course } from '@convoy/client';
 import { type Convoy, isAboard } from '@convoy/contract';
-import { escapeXml, formatCoordinates, formatDistance, RouteLine, type Units } from '@convoy/core';
+import { escapeXml, formatCoordinates, RouteLine, type Units } from '@convoy/core';
+import { describeManoeuvre, formatDistance } from '@convoy/words';
 import { toString as drawQr } from 'qrcode/lib/browser';
 import { describeRoute } from '@/features/navigation/RoutePlanner';
 import { carName, formatClock, formatDay } from '@/ui';
@@ -35,9 +36,9 @@ export async function routeSheetHtml({
     `<table>${rows.map((cells) => `<tr>${cells.map((cell) => `<td>${escapeXml(cell)}</td>`).join('')}</tr>`).join('')}</table>`;
   const at = (alongM?: number): string => (alongM === undefined ? '' : formatDistance(alongM, units));
   const turns =
-    route?.kind === 'road'
-      ? route.steps.flatMap((step, index) =>
-          step.type.startsWith('exit') ? [] : [[at(line?.stepsM[index]), step.instruction]],
+    line?.route.kind === 'road'
+      ? line.manoeuvres.flatMap((step, index) =>
+          step.type.startsWith('exit') ? [] : [[at(line.stepsM[index]), describeManoeuvre(step)]],
         )
       : [];
   const roster = convoy.members

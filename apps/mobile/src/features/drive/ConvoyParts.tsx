@@ -1,7 +1,6 @@
 import type { FinishedDrive } from '@convoy/client';
 import type { Drive } from '@convoy/contract';
-import { formatDistance } from '@convoy/core';
-import { t } from '@convoy/words';
+import { formatDistance, t } from '@convoy/words';
 import { useQueries, useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { Fragment, type ReactNode } from 'react';

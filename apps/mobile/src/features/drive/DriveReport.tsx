@@ -5,14 +5,11 @@ import {
   CONVOY_BONUS_XP,
   decodePolyline,
   type DriveStats,
-  formatDuration,
-  measureDistance,
-  measureSpeed,
   type TracePoint,
   withBreaks,
   xpForDistance,
 } from '@convoy/core';
-import { formatNumber, t } from '@convoy/words';
+import { formatDuration, formatNumber, measureDistance, measureSpeed, t } from '@convoy/words';
 import { type ReactNode, useMemo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { downloadDocument, forget, queries, refresh, useUnits } from '@/data';

@@ -1,13 +1,6 @@
 import type { DriveCard } from '@convoy/contract';
-import {
-  decodePolyline,
-  formatDistance,
-  formatDuration,
-  measureDistance,
-  stretchesOf,
-  withBreaks,
-} from '@convoy/core';
-import { formatNumber, t } from '@convoy/words';
+import { decodePolyline, stretchesOf, withBreaks } from '@convoy/core';
+import { formatDistance, formatDuration, formatNumber, measureDistance, t } from '@convoy/words';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';

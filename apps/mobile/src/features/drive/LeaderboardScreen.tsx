@@ -1,6 +1,6 @@
 import type { Leaderboard, LeaderboardQuery, LeaderboardRow } from '@convoy/contract';
-import { DAILY_CAP_M, formatDistance } from '@convoy/core';
-import { formatNumber, t } from '@convoy/words';
+import { DAILY_CAP_M } from '@convoy/core';
+import { formatDistance, formatNumber, t } from '@convoy/words';
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';

@@ -1,6 +1,6 @@
 import { describeError } from '@convoy/client';
-import { distanceForXp, formatDistance, type LatLon, levelForXp, type Route, xpForLevel } from '@convoy/core';
-import { t } from '@convoy/words';
+import { distanceForXp, type LatLon, levelForXp, type Route, xpForLevel } from '@convoy/core';
+import { formatDistance, t } from '@convoy/words';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';

@@ -1,5 +1,5 @@
-import { formatStopwatch, isPrecise, measureDistance, measureSpeed, SECOND_MS } from '@convoy/core';
-import { t } from '@convoy/words';
+import { formatStopwatch, isPrecise, SECOND_MS } from '@convoy/core';
+import { measureDistance, measureSpeed, t } from '@convoy/words';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';

@@ -1,6 +1,6 @@
 import type { PostedDrive } from '@convoy/contract';
-import { decodePolyline, measureDistance } from '@convoy/core';
-import { t } from '@convoy/words';
+import { decodePolyline } from '@convoy/core';
+import { measureDistance, t } from '@convoy/words';
 import { type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
 import Svg, { Polyline as SvgLine } from 'react-native-svg';

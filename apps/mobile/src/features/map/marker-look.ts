@@ -1,12 +1,6 @@
 import type { Marker } from '@convoy/client';
-import {
-  formatDistance,
-  formatDuration,
-  LAGGING_BEYOND_M,
-  type MarkerState,
-  SECOND_MS,
-  type Units,
-} from '@convoy/core';
+import { LAGGING_BEYOND_M, type MarkerState, SECOND_MS, type Units } from '@convoy/core';
+import { formatDistance, formatDuration } from '@convoy/words';
 import type { ColorRole, IconName } from '@/ui';
 
 /** Each state has a shape and a word as well as a colour. */

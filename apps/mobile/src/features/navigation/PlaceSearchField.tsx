@@ -1,7 +1,7 @@
 import { describeError, isRefused } from '@convoy/client';
 import type { NamedPoint, Place } from '@convoy/contract';
-import { formatDistance, type LatLon } from '@convoy/core';
-import { t } from '@convoy/words';
+import type { LatLon } from '@convoy/core';
+import { formatDistance, t } from '@convoy/words';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';

@@ -1,4 +1,5 @@
-import { measureDistance, measureSpeed, SECOND_MS } from '@convoy/core';
+import { SECOND_MS } from '@convoy/core';
+import { measureDistance, measureSpeed } from '@convoy/words';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';

@@ -10,17 +10,8 @@ import {
   withPoints,
 } from '@convoy/client';
 import { type NamedPoint, ROUTE_TIMEOUT_MS, type RoutePlan } from '@convoy/contract';
-import {
-  boundsOf,
-  decodePolyline,
-  formatCoordinates,
-  formatDistance,
-  formatDuration,
-  MINUTE_MS,
-  type Route,
-  type Units,
-} from '@convoy/core';
-import { t } from '@convoy/words';
+import { boundsOf, decodePolyline, formatCoordinates, MINUTE_MS, type Route, type Units } from '@convoy/core';
+import { formatDistance, formatDuration, t } from '@convoy/words';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { type ReactNode, useMemo, useState } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';

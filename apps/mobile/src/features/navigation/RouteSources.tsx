@@ -1,7 +1,7 @@
 import { draftOfTrack, type PlanDraft, readUploadReply, toDraft } from '@convoy/client';
 import { API_PREFIX, MAX_STOPS, RouteFile } from '@convoy/contract';
-import { decodePolyline, encodePolyline, formatDistance, pathLengthM, thinPath } from '@convoy/core';
-import { t } from '@convoy/words';
+import { decodePolyline, encodePolyline, pathLengthM, thinPath } from '@convoy/core';
+import { formatDistance, t } from '@convoy/words';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';

@@ -1,5 +1,4 @@
-import { formatDistance } from '@convoy/core';
-import { t } from '@convoy/words';
+import { formatDistance, t } from '@convoy/words';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { byCursor, type Cursor, queries, refresh, useFreshPages, useUnits } from '@/data';

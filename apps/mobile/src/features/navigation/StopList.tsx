@@ -1,6 +1,7 @@
 import { needsStart, ON_THE_LINE_M, type PlanDraft } from '@convoy/client';
 import type { NamedPoint } from '@convoy/contract';
-import { distanceM, formatDistance, formatDuration, HOUR_MS, type Route, RouteLine } from '@convoy/core';
+import { distanceM, HOUR_MS, type Route, RouteLine } from '@convoy/core';
+import { formatDistance, formatDuration } from '@convoy/words';
 import { useQueries } from '@tanstack/react-query';
 import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';

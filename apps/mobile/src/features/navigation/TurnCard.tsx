@@ -1,5 +1,6 @@
 import type { GuidanceState } from '@convoy/client';
-import { measureApproach, measureDistance, type Turn, type Units } from '@convoy/core';
+import type { Turn, Units } from '@convoy/core';
+import { measureApproach, measureDistance } from '@convoy/words';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -38,8 +39,7 @@ function toCard(state: GuidanceState, units: Units): Card | null {
   if (!line || !turn)
     return { icon: 'map-search', words: isUnavailable ? course.destination.name : 'Finding a route', note };
   if (line.route.kind === 'direct') {
-    const words =
-      line.route.steps[0]?.instruction === 'Follow the line' ? 'Follow the line' : course.destination.name;
+    const words = line.manoeuvres[0]?.along === 'drawn line' ? 'Follow the line' : course.destination.name;
     return {
       icon: 'compass-outline',
       ...measureDistance(remainingM ?? 0, units),

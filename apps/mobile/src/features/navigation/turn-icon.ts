@@ -1,5 +1,5 @@
-import type { RouteStep } from '@convoy/core';
-import { t } from '@convoy/words';
+import type { Manoeuvre, RouteStep } from '@convoy/core';
+import { describeManoeuvre, t } from '@convoy/words';
 import type { IconName } from '@/ui';
 
 const BY_MODIFIER: Record<NonNullable<RouteStep['modifier']>, IconName> = {
@@ -20,10 +20,12 @@ export function turnIcon({ type, modifier, isLeftHand }: RouteStep): IconName {
 }
 
 /** The few words under the distance. */
-export function turnWords({ name, type, instruction, roundaboutExit }: RouteStep): string {
+export function turnWords(step: Manoeuvre): string {
+  const { type, roundaboutExit } = step;
+  const name = step.signpost ?? step.name;
   if (roundaboutExit && (type === 'roundabout' || type === 'rotary'))
     return name
       ? t('Exit {exit} · {road}', { exit: roundaboutExit, road: name })
       : t('Exit {exit}', { exit: roundaboutExit });
-  return (type !== 'arrive' && name) || instruction.replace(/\.$/, '');
+  return (type !== 'arrive' && name) || describeManoeuvre(step);
 }

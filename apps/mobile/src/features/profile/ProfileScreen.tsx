@@ -1,6 +1,5 @@
 import type { Profile } from '@convoy/contract';
-import { measureDistance } from '@convoy/core';
-import { formatNumber, t } from '@convoy/words';
+import { formatNumber, measureDistance, t } from '@convoy/words';
 import { useMutation } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';

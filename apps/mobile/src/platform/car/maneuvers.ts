@@ -1,11 +1,12 @@
 import { describeTurn } from '@convoy/client';
-import { measureApproach, type RouteStep, type Turn, type Units } from '@convoy/core';
+import type { RouteStep, Turn, Units } from '@convoy/core';
+import { type Length, measureApproach } from '@convoy/words';
 import type * as AutoPlay from '@iternio/react-native-auto-play';
 
 type Enums = Pick<typeof AutoPlay, 'ManeuverType' | 'TurnType' | 'TrafficSide'>;
 
 export const CARD_COLOR = '#151A1F';
-const UNIT_NAMES: Record<string, AutoPlay.DistanceUnits> = {
+const UNIT_NAMES: Record<Length['unit'], AutoPlay.DistanceUnits> = {
   m: 'meters',
   ft: 'feet',
   km: 'kilometers',
@@ -26,10 +27,10 @@ const SYMBOLS: Record<NonNullable<RouteStep['modifier']> | 'arrive' | 'roundabou
 };
 
 export function toEstimates(lengthM: number, durationS: number, units: Units): AutoPlay.TravelEstimates {
-  const { value, unit } = measureApproach(lengthM, units);
+  const { amount, unit } = measureApproach(lengthM, units);
   const timezone = Intl.DateTimeFormat().resolvedOptions().timeZone;
   return {
-    distanceRemaining: { value: Number(value.replace(',', '')), unit: UNIT_NAMES[unit] ?? 'meters' },
+    distanceRemaining: { value: amount, unit: UNIT_NAMES[unit] },
     timeRemaining: { seconds: Math.round(durationS), timezone },
   };
 }
@@ -43,13 +44,14 @@ export function toManeuver(
   const { step, index, inM } = turn;
   const isRoundabout = turn.roundabout !== null;
   const modifier = step.modifier ?? 'straight';
+  const instruction = describeTurn(turn);
   const base = {
     type: 'routing' as const,
     // CarPlay redraws a card only when its id changes.
-    id: `${index}:${step.instruction}`,
+    id: `${index}:${instruction}`,
     travelEstimates: toEstimates(inM, inM / speedMps, units),
     trafficSide: TrafficSide.Right,
-    attributedInstructionVariants: [{ text: describeTurn(turn) }, { text: step.name || step.instruction }],
+    attributedInstructionVariants: [{ text: instruction }, { text: step.name || instruction }],
     symbolImage: {
       type: 'asset' as const,
       image: SYMBOLS[step.type === 'arrive' ? 'arrive' : isRoundabout ? 'roundabout' : modifier],

@@ -28,13 +28,12 @@ export function angleBetweenDeg(first: Pick<Pose, 'heading'>, second: Pick<Pose,
 
 /** Leaving a joint is no turn, unless it is back the way that the car came, which Valhalla does not say. */
 function departure(step: RouteStep, before: Route, piece: Route): RouteStep {
-  if (piece.kind === 'direct')
-    return { ...step, type: 'continue', instruction: 'Follow the line: no road data here' };
+  if (piece.kind === 'direct') return { ...step, type: 'continue' };
   const turnsRound =
     before.kind === 'road' &&
     Math.min(before.distanceM, piece.distanceM) > 0 &&
     angleBetweenDeg(endsOf(before)[1], endsOf(piece)[0]) > REVERSED_FROM_DEG;
-  return turnsRound ? { ...step, type: 'continue', modifier: 'uturn', instruction: 'Turn around' } : step;
+  return turnsRound ? { ...step, type: 'continue', modifier: 'uturn' } : step;
 }
 
 /** Runs routes together, each starting where the one before ends. */
@@ -55,7 +54,7 @@ export function joinRoutes(pieces: Route[], joints: 'stops' | 'seamless'): Route
       if (step.type === 'depart' && before) steps.push(departure(step, before, piece));
       else if (step.type !== 'arrive' || (isLast && each === piece.steps.at(-1))) steps.push(step);
       else if (joints === 'stops') {
-        steps.push({ ...step, instruction: 'Arrive at your stop' });
+        steps.push(step);
         stopPointIndices.push(step.pointIndex);
       }
     }

@@ -20,11 +20,14 @@ const Leg = z.object({
       duration: z.number(),
       name: z.string().default(''),
       ref: z.string().default(''),
+      /** Such as `A1: Bern, Basel`. */
+      destinations: z.string().optional(),
+      exits: z.string().optional(),
+      mode: z.string().optional(),
       driving_side: z.string().optional(),
       maneuver: z.object({
         type: z.enum(STEP_TYPES).catch('continue'),
         modifier: z.enum(STEP_MODIFIERS).nullable().catch(null),
-        instruction: z.string().default(''),
         exit: z.int().nullable().default(null),
       }),
     }),
@@ -37,17 +40,13 @@ const MatchReply = z.object({
   tracepoints: z.array(z.object({ matchings_index: z.int() }).nullable()).default([]),
 });
 
-/** Valhalla calls a roundabout by its name where it has one, which no driver knows. */
-function plainly(instruction: string): string {
-  return instruction
-    .replace(/^Enter .+? and take the (?=\d)/, 'Enter the roundabout and take the ')
-    .replace(/\. Continue on .*/, '.');
-}
+/** A gantry can list a dozen places, which would still be being read out at the junction. */
+const MAX_SIGNPOST_PLACES = 3;
 
 function toRoute(leg: z.output<typeof Leg>): Route {
   const path: LatLon[] = [];
   const steps = leg.steps.map((step): RouteStep => {
-    const { type, modifier, instruction, exit } = step.maneuver;
+    const { type, modifier, exit } = step.maneuver;
     const pointIndex = Math.max(0, path.length - 1);
     for (const point of decodePolyline(step.geometry)) {
       if (point.lat !== path.at(-1)?.lat || point.lon !== path.at(-1)?.lon) path.push(point);
@@ -55,13 +54,18 @@ function toRoute(leg: z.output<typeof Leg>): Route {
     return {
       type,
       modifier,
-      instruction: type === 'arrive' ? 'Arrive at your destination' : plainly(instruction),
       name: step.name || step.ref,
+      ...(step.name && step.ref && { roadNumber: step.ref }),
+      ...(step.destinations && {
+        signpost: step.destinations.split(/[:,] /, MAX_SIGNPOST_PLACES).join(', '),
+      }),
+      ...(step.exits && { junctionNumber: step.exits }),
       roundaboutExit: exit,
       pointIndex,
       distanceM: step.distance,
       durationS: step.duration,
       ...(step.driving_side === 'left' && { isLeftHand: true }),
+      ...(step.mode === 'ferry' && { isFerry: true }),
     };
   });
   // A route to where the car already stands is still a line.

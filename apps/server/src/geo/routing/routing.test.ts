@@ -1,8 +1,9 @@
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { MAX_STOPS } from '@convoy/contract';
-import { distanceM, encodePolyline, RouteLine, thinPath, travel } from '@convoy/core';
+import { distanceM, encodePolyline, manoeuvresOf, RouteLine, thinPath, travel } from '@convoy/core';
 import { ISLAND_PLACES, islandPoint } from '@convoy/sim';
+import { describeManoeuvre } from '@convoy/words';
 import { describe, expect, test } from 'vitest';
 import { osmXml } from '../../../test/osm-maps';
 import { seededRandom, useIslandServer } from '../../../test/regions';
@@ -64,11 +65,11 @@ test('a stop low in a dead-end valley is left by turning there, and the driver i
   const { foot, inn, search } = await valleyFrom(10, 10);
   const loop = await search.route({ from: foot, stops: [inn], to: foot });
   expect(loop.distanceM).toBeCloseTo(2 * distanceM(foot, inn), -2);
-  expect(loop.steps.slice(1).map(({ instruction }) => instruction)).toEqual([
-    'Arrive at your stop',
-    'Turn around',
-    'Arrive at your destination',
-  ]);
+  expect(
+    manoeuvresOf(loop)
+      .slice(1)
+      .map((step) => describeManoeuvre(step)),
+  ).toEqual(['Arrive at your stop', 'Turn around', 'Arrive at your destination']);
 });
 
 test('a route goes on through a stop, and turns round only at a dead end', async () => {

@@ -9,6 +9,7 @@ const BLOCK_OFFSETS_M = [0, 15, -15];
 const WAY_ROUND_RADII_M = [40, 120, 200, 300, 700];
 const SCOUT_RADII_M = [250, 2000];
 const MAX_JUNCTIONS = 16;
+const HAIRPIN_ARM_M = 15;
 const RING_ANGLES_DEG = [0, 45, -45, 90, -90, 135, -135, 180];
 
 export interface Detour {
@@ -39,12 +40,14 @@ function uTurnsOf(route: Route, offsetM: number): Pose[] {
 
 /** Valhalla also says "U-turn" of a hairpin junction on the kerb side, where the car never crosses the road. */
 export function withKerbSideHairpinsNamed(route: Route): Route {
-  const steps = route.steps.map((step): RouteStep => {
-    const side = step.isLeftHand ? 'left' : 'right';
-    const instruction = step.instruction.replace(`${side} U-turn onto`, `sharp ${side} onto`);
-    return instruction === step.instruction
-      ? step
-      : { ...step, type: 'turn', modifier: `sharp ${side}`, instruction };
+  if (countUTurns(route) === 0) return route;
+  const line = new RouteLine(route);
+  const steps = route.steps.map((step, index): RouteStep => {
+    if (!isUTurn(step) || !step.name || step.name === route.steps[index - 1]?.name) return step;
+    const stepM = line.stepsM[index] ?? 0;
+    const side = line.turnDegBetween(stepM - HAIRPIN_ARM_M, stepM + HAIRPIN_ARM_M) < 0 ? 'left' : 'right';
+    const kerb = step.isLeftHand ? 'left' : 'right';
+    return side === kerb ? { ...step, type: 'turn', modifier: `sharp ${side}` } : step;
   });
   return { ...route, steps };
 }
