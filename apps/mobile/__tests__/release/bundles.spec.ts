@@ -22,6 +22,8 @@ const EXPORT_DIR = 'apps/mobile/.cache/native';
 const PHONE_SOURCE = ['apps/mobile/src', 'packages/core/src', 'packages/contract/src', 'packages/client/src'];
 const HERMES_COMPILER = `node_modules/hermes-compiler/hermesc/${process.platform === 'darwin' ? 'osx' : 'linux64'}-bin/hermesc`;
 const SPEED_MPS = 20;
+/** A few seconds before the first turn is spoken. */
+const SET_OFF_M = 250;
 
 const eventually = (check) => vi.waitFor(check, { timeout: 20_000, interval: 50 });
 
@@ -66,7 +68,7 @@ describe.each(['android', 'ios'])('the %s bundle', (platform) => {
     const line = new RouteLine(content.plan.route);
     const step = async () => {
       const ts = Date.now();
-      const alongM = (SPEED_MPS * (ts - (setOffAt ??= ts))) / 1000;
+      const alongM = SET_OFF_M + (SPEED_MPS * (ts - (setOffAt ??= ts))) / 1000;
       await app.deliverFix({ ...line.at(alongM), ts, accuracyM: 5, speedMps: SPEED_MPS, heading: 90 });
       await check();
     };

@@ -1,6 +1,6 @@
+import { VOICE_FRAME_SAMPLES, VOICE_RATE_HZ } from '@convoy/core';
 import { inert } from './stub';
 
-const RATE_HZ = 16_000;
 const BUFFER_SAMPLES = 320;
 
 /** The native half of react-native-audio-api. */
@@ -26,14 +26,14 @@ export class Audio {
     createAudioContext: () =>
       inert({
         state: 'running',
-        sampleRate: RATE_HZ,
+        sampleRate: VOICE_RATE_HZ,
         get currentTime() {
           return performance.now() / 1000;
         },
         destination: inert(),
-        createBuffer: () => inert(),
         createBufferSource: () => inert({ start: () => this.framesPlayed++ }),
       }),
+    createAudioBuffer: () => inert({ numberOfChannels: 1, length: VOICE_FRAME_SAMPLES }),
     createAudioRecorder: () =>
       inert({
         start: async () => ((this.isRecording = true), { status: 'success' }),
@@ -46,7 +46,7 @@ export class Audio {
     if (!this.isRecording) return;
     const samples = Float32Array.from({ length: BUFFER_SAMPLES }, (_, index) => 0.5 * Math.sin(index / 8));
     const buffer = {
-      sampleRate: RATE_HZ,
+      sampleRate: VOICE_RATE_HZ,
       numberOfChannels: 1,
       length: BUFFER_SAMPLES,
       getChannelData: () => samples,

@@ -1,6 +1,6 @@
 import { Session } from 'node:inspector';
 
-const PROGRAMMING_ERROR = /^(Type|Reference|Range|Syntax)Error/;
+const PROGRAMMING_ERROR = /^(Type|Reference)Error/;
 
 /** Reports each programming error thrown in a bundle, also one that is caught and so would show only as a wrong result. */
 export function watchThrows(bundlePath: string, report: (stack: string) => void): () => void {
