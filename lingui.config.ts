@@ -9,7 +9,7 @@ export default defineConfig({
   catalogs: [
     {
       path: '<rootDir>/packages/words/catalogues/{locale}',
-      include: ['<rootDir>/{apps,packages}/*/src/**/*.{ts,tsx}'],
+      include: ['<rootDir>/{apps,packages}/*/src/**/*.{ts,tsx}', '<rootDir>/apps/mobile/app.config.ts'],
       exclude: ['**/*.test.*', '**/*.d.ts'],
     },
   ],

@@ -1,5 +1,8 @@
 import type { ExpoConfig } from 'expo/config';
 import linkPaths from '../../packages/contract/src/link-paths.json';
+import de from '../../packages/words/catalogues/de.json';
+import es from '../../packages/words/catalogues/es.json';
+import fr from '../../packages/words/catalogues/fr.json';
 
 const APP_ID = process.env.APP_ID ?? 'app.carconvoy.social';
 const BACKGROUND = '#0B0E11';
@@ -10,8 +13,29 @@ const LINK_HOSTS = SERVER_URL?.startsWith('https:') ? [new URL(SERVER_URL).hostn
 const HAS_CARPLAY = process.env.CARPLAY === '1';
 // Android gets pushes only through Firebase.
 const GOOGLE_SERVICES_FILE = process.env.GOOGLE_SERVICES_FILE || undefined;
-const CAMERA_USE = 'The camera scans the QR code of a convoy or a server.';
-const MICROPHONE_USE = 'The microphone carries your voice to your convoy. Nothing is recorded.';
+
+type Use = 'Camera' | 'Microphone' | 'PhotoLibrary' | 'LocationWhenInUse' | 'LocationAlwaysAndWhenInUse';
+
+/** What iOS says when it asks. It reads them from the app's bundle, so every language's are built in. */
+function permissionTexts(t: (message: string) => string): Record<`NS${Use}UsageDescription`, string> {
+  return {
+    NSCameraUsageDescription: t('The camera scans the QR code of a convoy or a server.'),
+    NSMicrophoneUsageDescription: t('The microphone carries your voice to your convoy. Nothing is recorded.'),
+    NSPhotoLibraryUsageDescription: t('Choose photos and clips for your posts and your garage.'),
+    NSLocationWhenInUseUsageDescription: t(
+      'Your location guides you, records your drive and shows you to your convoy.',
+    ),
+    NSLocationAlwaysAndWhenInUseUsageDescription: t(
+      'Guidance, recording and your convoy go on with the screen off, until the drive ends.',
+    ),
+  };
+}
+
+const ENGLISH = permissionTexts((message) => message);
+const { NSCameraUsageDescription: CAMERA_USE, NSMicrophoneUsageDescription: MICROPHONE_USE } = ENGLISH;
+const TRANSLATED = Object.entries<Record<string, string>>({ de, fr, es }).map(
+  ([language, catalogue]) => [language, { ios: permissionTexts((message) => catalogue[message] ?? message) }] as const,
+);
 
 const config: ExpoConfig = {
   name: 'Car Convoy Social',
@@ -45,18 +69,17 @@ const config: ExpoConfig = {
     hasFirebase: GOOGLE_SERVICES_FILE !== undefined,
     ...(process.env.EAS_PROJECT_ID && { eas: { projectId: process.env.EAS_PROJECT_ID } }),
   },
+  locales: Object.fromEntries(TRANSLATED),
   web: { output: 'single', favicon: './public/icon-192.png' },
   plugins: [
     'expo-router',
     'expo-font',
-    'expo-localization',
+    ['expo-localization', { supportedLocales: ['en', ...TRANSLATED.map(([language]) => language)] }],
     [
       'expo-location',
       {
-        locationWhenInUsePermission:
-          'Your location guides you, records your drive and shows you to your convoy.',
-        locationAlwaysAndWhenInUsePermission:
-          'Guidance, recording and your convoy go on with the screen off, until the drive ends.',
+        locationWhenInUsePermission: ENGLISH.NSLocationWhenInUseUsageDescription,
+        locationAlwaysAndWhenInUsePermission: ENGLISH.NSLocationAlwaysAndWhenInUseUsageDescription,
         locationAlwaysPermission: false,
         isIosBackgroundLocationEnabled: true,
         // Asked for only by those who want Android Auto to start sharing from a pocket.
@@ -85,7 +108,7 @@ const config: ExpoConfig = {
     [
       'expo-image-picker',
       {
-        photosPermission: 'Choose photos and clips for your posts and your garage.',
+        photosPermission: ENGLISH.NSPhotoLibraryUsageDescription,
         cameraPermission: CAMERA_USE,
         microphonePermission: MICROPHONE_USE,
       },

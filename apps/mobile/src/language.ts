@@ -4,6 +4,7 @@ import { createStore } from 'zustand/vanilla';
 import { driver } from '@/driver';
 import { loadCatalogue } from '@/platform/catalogues';
 import { log } from '@/platform/log';
+import { declareLanguage } from '@/platform/page-language';
 
 /** The language of this phone's screens, speech and car display. It is null until the first one has loaded. */
 export const reading = createStore<{ reader: Reader | null }>(() => ({ reader: null }));
@@ -32,6 +33,7 @@ async function tellAccountOfDevice(): Promise<void> {
 
 // The account's chosen language is followed, else the device's.
 findReaderWith(() => reading.getState().reader ?? undefined);
+reading.subscribe(({ reader }) => reader && declareLanguage(reader.language));
 const load = (): void => void loadWantedLanguage();
 driver.session.state.subscribe(load);
 driver.connectivity.subscribe(load);

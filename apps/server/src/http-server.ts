@@ -1,5 +1,6 @@
 import { API_PREFIX } from '@convoy/contract';
 import { HOUR_MS, MINUTE_MS } from '@convoy/core';
+import { t } from '@convoy/words';
 import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import Fastify, { type FastifyInstance } from 'fastify';
@@ -75,7 +76,7 @@ export async function createHttpServer(
   await http.register(rateLimit, {
     max: MAX_REQUESTS_PER_MINUTE,
     timeWindow: MINUTE_MS,
-    errorResponseBuilder: () => tooMany('Too many requests. Try again in a minute.'),
+    errorResponseBuilder: () => tooMany(t('Too many requests. Try again in a minute.')),
   });
   await serveMetrics(http, application);
   http.setErrorHandler((error, _request, reply) => {
@@ -84,7 +85,7 @@ export async function createHttpServer(
   });
   http.setNotFoundHandler((request, reply) => {
     if (request.url.startsWith(API_PREFIX) || !isAppPage(request))
-      throw notFound('There is nothing at this address');
+      throw notFound(t('There is nothing at this address'));
     return reply.sendFile('index.html');
   });
 

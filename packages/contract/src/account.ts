@@ -1,5 +1,5 @@
 import { UNITS } from '@convoy/core';
-import { LANGUAGES, chooseLocale } from '@convoy/words';
+import { chooseLocale, LANGUAGES, t } from '@convoy/words';
 import { z } from 'zod';
 import {
   Done,
@@ -21,24 +21,26 @@ export const Email = z
   .string()
   .trim()
   .toLowerCase()
-  .max(254, 'That email address is too long')
-  .pipe(z.email({ pattern: z.regexes.html5Email, error: 'Enter an email address, like name@example.com' }));
+  .max(254, { error: () => t('That email address is too long') })
+  .pipe(z.email({ pattern: z.regexes.html5Email, error: () => t('Enter an email address, like name@example.com') }));
+
+const PASSWORD_TOO_LONG = { error: () => t('A password can be at most 256 characters') };
 
 export const NewPassword = z
   .string()
-  .min(8, 'Use at least 8 characters for the password')
-  .max(256, 'A password can be at most 256 characters');
+  .min(8, { error: () => t('Use at least 8 characters for the password') })
+  .max(256, PASSWORD_TOO_LONG);
 
 export const Handle = z
   .string()
   .trim()
   .overwrite((handle) => handle.replace(/^@/, ''))
-  .regex(/^\w{3,20}$/, 'A handle is 3 to 20 letters, digits or underscores');
+  .regex(/^\w{3,20}$/, { error: () => t('A handle is 3 to 20 letters, digits or underscores') });
 
 export const OneTimeCode = z
   .string()
   .overwrite((code) => code.replace(/[\s-]/g, ''))
-  .regex(/^\d{6}$/, 'Enter the 6 digits from the email');
+  .regex(/^\d{6}$/, { error: () => t('Enter the 6 digits from the email') });
 
 export const VISIBILITIES = ['members', 'members_club'] as const;
 export const Visibility = z.enum(VISIBILITIES);
@@ -94,7 +96,7 @@ export const AccountChanges = z
     /** Null or empty clears the home area. */
     homePostal: PostalCode.nullable(),
     /** The home area where a country has no postal table. */
-    homeTown: Point.extend({ name: requiredText('Town', 120) }),
+    homeTown: Point.extend({ name: requiredText(120, () => t('Town is required')) }),
     timeZone: TimeZone,
     language: z.enum(LANGUAGES).nullable(),
     deviceLocale: z
@@ -109,7 +111,7 @@ export const AccountChanges = z
 export type AccountChanges = z.output<typeof AccountChanges>;
 
 export const SignUp = z.object({ email: Email, password: NewPassword });
-export const SignIn = z.object({ email: Email, password: z.string().min(1, 'Enter your password').max(256) });
+export const SignIn = z.object({ email: Email, password: z.string().min(1, { error: () => t('Enter your password') }).max(256, PASSWORD_TOO_LONG) });
 export const CodeRequest = z.object({ email: Email });
 export const CodeSignIn = z.object({ email: Email, code: OneTimeCode });
 export const PasswordReset = CodeSignIn.extend({ password: NewPassword });

@@ -1,3 +1,4 @@
+import { t } from '@convoy/words';
 import { z } from 'zod';
 import { Person } from './account';
 import {
@@ -27,7 +28,7 @@ const Seq = z
 export const MAX_UNREAD_COUNTED = 100;
 export const PREVIEW_CHARACTERS = 120;
 
-export const MessageBody = optionalText('Message', 4000);
+export const MessageBody = optionalText(4000);
 export const NewMessage = z.object({
   messageId: Id,
   body: MessageBody.default(''),
@@ -87,7 +88,7 @@ export const MessageQuery = ById.extend({
   limit: PageQuery.shape.limit.default(50),
   cursor: z
     .string()
-    .regex(/^\d{1,9}$/, 'That cursor did not come from this list')
+    .regex(/^\d{1,9}$/, { error: () => t('That cursor did not come from this list') })
     .optional(),
   after: Seq.optional(),
 });

@@ -1,3 +1,4 @@
+import { t } from '@convoy/words';
 import { z } from 'zod';
 import { Person } from './account';
 import {
@@ -31,8 +32,8 @@ export const CLUB_STATUSES = ['pending', 'active', 'banned'] as const;
 export type ClubStatus = (typeof CLUB_STATUSES)[number];
 
 export const ClubDetails = z.object({
-  name: requiredText('Club name', 60),
-  description: optionalText('Description', 1000).default(''),
+  name: requiredText(60, () => t('Club name is required')),
+  description: optionalText(1000).default(''),
   isPrivate: z.boolean().default(false),
   /** Absent keeps the banner, and null removes it. */
   bannerId: Id.nullish(),
@@ -74,7 +75,7 @@ export type ClubMember = z.output<typeof ClubMember>;
 /** The owner comes first, then admins, then members, each by handle. */
 export const MemberQuery = PageById.extend({
   status: z.enum(CLUB_STATUSES).default('active'),
-  q: optionalText('Search', 60).default(''),
+  q: optionalText(60).default(''),
 });
 export type MemberQuery = z.output<typeof MemberQuery>;
 
@@ -104,7 +105,7 @@ export type ClubConvoy = z.output<typeof ClubConvoy>;
 export const clubsContract = {
   /** Largest first. */
   search: get('/clubs')
-    .input(PageQuery.extend({ q: optionalText('Search', 60).default('') }))
+    .input(PageQuery.extend({ q: optionalText(60).default('') }))
     .output(pageOf(Club)),
   ofUser: get('/users/{id}/clubs').input(ById).output(pageOf(Club)),
   create: post('/clubs')

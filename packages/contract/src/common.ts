@@ -1,3 +1,4 @@
+import { t } from '@convoy/words';
 import { type HTTPMethod, oc } from '@orpc/contract';
 import { countGraphemes } from 'unicode-segmenter/grapheme';
 import { z } from 'zod';
@@ -33,7 +34,7 @@ export const Done = z
   .transform(() => ({}))
   .pipe(z.object({}));
 
-export const TimeZone = z.string().max(64).refine(isTimeZone, 'That is not a known time zone');
+export const TimeZone = z.string().max(64).refine(isTimeZone, { error: () => t('That is not a known time zone') });
 
 function isTimeZone(timeZone: string): boolean {
   try {
@@ -53,22 +54,22 @@ export const countCharacters: (text: string) => number = countGraphemes;
 const VISIBLE_CHARACTER = /[^\p{White_Space}\p{Cc}\p{Default_Ignorable_Code_Point}\u2800]/u;
 
 /** Trimmed text whose length counts what a reader sees as one character. With nothing to see, it is empty. */
-export function optionalText(label: string, maxCharacters: number): z.ZodString {
+export function optionalText(maxCharacters: number): z.ZodString {
   return z
     .string()
     .trim()
-    .refine((text) => !text.includes('\0'), `${label} holds a character that cannot be stored`)
+    .refine((text) => !text.includes('\0'), { error: () => t('This holds a character that cannot be stored') })
     .refine(
       (text) =>
         text.length <= maxCharacters * MAX_CODE_UNITS_PER_CHARACTER && countCharacters(text) <= maxCharacters,
-      `${label} can be at most ${maxCharacters.toLocaleString('en')} characters`,
+      { error: () => t('This can be at most {limit, number} characters', { limit: maxCharacters }) },
     )
     .overwrite((text) => (VISIBLE_CHARACTER.test(text) ? text : ''))
     .meta({ maxLength: maxCharacters });
 }
 
-export function requiredText(label: string, maxCharacters: number): z.ZodString {
-  return optionalText(label, maxCharacters).min(1, `${label} is required`);
+export function requiredText(maxCharacters: number, whenEmpty: () => string): z.ZodString {
+  return optionalText(maxCharacters).min(1, { error: whenEmpty });
 }
 
 export const PageQuery = z.object({

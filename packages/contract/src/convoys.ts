@@ -186,8 +186,8 @@ export type Audience = z.output<typeof Audience>;
 export const NewConvoy = z.object({
   /** Makes a retry give the same convoy. */
   id: Id.optional(),
-  name: requiredText('Convoy name', 60),
-  destName: requiredText('Destination', 200),
+  name: requiredText(60, () => t('Convoy name is required')),
+  destName: requiredText(200, () => t('Destination is required')),
   destLat: Lat,
   destLon: Lon,
   visibility: Visibility.default('members'),

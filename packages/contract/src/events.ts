@@ -1,4 +1,5 @@
 import { DAY_MS } from '@convoy/core';
+import { t } from '@convoy/words';
 import { z } from 'zod';
 import { Person } from './account';
 import { AgendaQuery } from './clubs';
@@ -31,15 +32,15 @@ export const EVENT_VISIBILITIES = ['public', 'club'] as const;
 export const EVENT_HORIZON_MS = 14 * DAY_MS;
 export const MAX_EVENTS_IN_VIEW = 500;
 
-const ZonedTime = z.iso.datetime({ offset: true, error: 'Give a date and time with its zone' });
+const ZonedTime = z.iso.datetime({ offset: true, error: () => t('Give a date and time with its zone') });
 
 export const EventDetails = Point.extend({
-  title: requiredText('Title', 100),
+  title: requiredText(100, () => t('Title is required')),
   type: z.enum(EVENT_TYPES),
   startsAt: ZonedTime,
   endsAt: ZonedTime,
-  placeName: requiredText('Place', 200),
-  description: optionalText('Description', 2000).default(''),
+  placeName: requiredText(200, () => t('Place is required')),
+  description: optionalText(2000).default(''),
   visibility: z.enum(EVENT_VISIBILITIES).default('public'),
   clubId: Id.nullish(),
   /** The drive that goes with it, such as a cruise's. */
@@ -55,12 +56,12 @@ export function checkEventTimes(
   earlierStartTs?: number,
 ): { field: 'startsAt' | 'endsAt'; message: string } | null {
   if (startTs !== earlierStartTs && startTs <= now)
-    return { field: 'startsAt', message: 'The start time must be in the future' };
+    return { field: 'startsAt', message: t('The start time must be in the future') };
   if (startTs > now + 2 * 366 * DAY_MS)
-    return { field: 'startsAt', message: 'The start can be at most two years away' };
-  if (endTs <= startTs) return { field: 'endsAt', message: 'The end time must be after the start' };
+    return { field: 'startsAt', message: t('The start can be at most two years away') };
+  if (endTs <= startTs) return { field: 'endsAt', message: t('The end time must be after the start') };
   return endTs - startTs > 31 * DAY_MS
-    ? { field: 'endsAt', message: 'An event can last at most 31 days' }
+    ? { field: 'endsAt', message: t('An event can last at most 31 days') }
     : null;
 }
 

@@ -1,3 +1,4 @@
+import { t } from '@convoy/words';
 import { z } from 'zod';
 import {
   ById,
@@ -24,19 +25,19 @@ export const CAR_ROLES = ['daily', 'project', 'show'] as const;
 const FIRST_CAR_YEAR = 1885;
 /** Makers sell a model year well before it begins. */
 const MAX_YEARS_AHEAD = 2;
-const YEAR_RULE = 'Enter the year, like 1994';
+const YEAR_RULE = { error: () => t('Enter the year, like 1994') };
 
 export const CarDetails = z.object({
-  make: requiredText('Make', 40),
-  model: requiredText('Model', 60),
+  make: requiredText(40, () => t('Make is required')),
+  model: requiredText(60, () => t('Model is required')),
   year: z
     .int(YEAR_RULE)
     .min(FIRST_CAR_YEAR, YEAR_RULE)
-    .refine((year) => year <= new Date().getFullYear() + MAX_YEARS_AHEAD, 'That year is too far ahead'),
-  nickname: optionalText('Nickname', 40).nullable().default(null),
+    .refine((year) => year <= new Date().getFullYear() + MAX_YEARS_AHEAD, { error: () => t('That year is too far ahead') }),
+  nickname: optionalText(40).nullable().default(null),
   role: z.enum(CAR_ROLES).default('daily'),
-  tags: z.array(requiredText('A tag', 30)).max(MAX_CAR_TAGS, `Use at most ${MAX_CAR_TAGS} tags`).default([]),
-  mediaIds: z.array(Id).max(MAX_CAR_PHOTOS, `Use at most ${MAX_CAR_PHOTOS} photos`).default([]),
+  tags: z.array(requiredText(30, () => t('A tag cannot be empty'))).max(MAX_CAR_TAGS, { error: () => t('Use at most {limit} tags', { limit: MAX_CAR_TAGS }) }).default([]),
+  mediaIds: z.array(Id).max(MAX_CAR_PHOTOS, { error: () => t('Use at most {limit} photos', { limit: MAX_CAR_PHOTOS }) }).default([]),
 });
 export type CarDetails = z.output<typeof CarDetails>;
 

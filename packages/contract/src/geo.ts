@@ -6,7 +6,7 @@ import {
   STEP_MODIFIERS,
   STEP_TYPES,
 } from '@convoy/core';
-import { describeManoeuvre } from '@convoy/words';
+import { describeManoeuvre, t } from '@convoy/words';
 import { z } from 'zod';
 import {
   ById,
@@ -31,7 +31,7 @@ export const ROUTE_TIMEOUT_MS = 8000;
 export const MAX_STOPS = 25;
 export const MAX_ROUTE_NAME_CHARACTERS = 80;
 
-export const NamedPoint = Point.extend({ name: requiredText('Place name', 200) });
+export const NamedPoint = Point.extend({ name: requiredText(200, () => t('Place name is required')) });
 export type NamedPoint = z.output<typeof NamedPoint>;
 
 /** What a driver looks for by kind, near a point or along a route. */
@@ -61,7 +61,7 @@ export type Place = z.output<typeof Place>;
 
 export const PlaceQuery = z.object({
   /** Long enough for a pasted link to directions. */
-  q: requiredText('Search', 4000),
+  q: requiredText(4000, () => t('Type something to search for')),
   lat: Lat.optional(),
   lon: Lon.optional(),
   /** Searches by name among this kind alone. */
@@ -75,7 +75,7 @@ export const RouteRequest = z.object({
   from: DirectedPoint,
   /** With a heading, the route arrives facing that way. */
   to: DirectedPoint,
-  stops: z.array(Point).max(MAX_STOPS, `A route can have at most ${MAX_STOPS} stops`).optional(),
+  stops: z.array(Point).max(MAX_STOPS, { error: () => t('A route can have at most {count} stops', { count: MAX_STOPS }) }).optional(),
   avoidMotorways: z.boolean().optional(),
   avoidTolls: z.boolean().optional(),
 });
@@ -87,9 +87,9 @@ export const MAX_ROUTE_M = 5_000_000;
 export const MAX_ROUTE_FILE_BYTES = 20_000_000;
 export const MAX_ROUTE_FILE_POINTS = 200_000;
 
-export const Polyline = EncodedPath.max(MAX_POLYLINE_CHARACTERS, 'That route is too long').regex(
+export const Polyline = EncodedPath.max(MAX_POLYLINE_CHARACTERS, { error: () => t('That route is too long') }).regex(
   /^[?-~]*$/,
-  'That is not a polyline',
+  { error: () => t('That is not a polyline') },
 );
 
 /** A polyline that came from outside, and that phones will have to follow. */
@@ -100,7 +100,7 @@ const FollowablePolyline = Polyline.refine((encoded) => {
     path.every(({ lat, lon }) => Math.abs(lat) <= 90 && Math.abs(lon) <= 180) &&
     pathLengthM(path) <= MAX_ROUTE_M
   );
-}, 'A route needs two points or more, and can be at most 5,000 km long');
+}, { error: () => t('A route needs two points or more, and can be at most 5,000 km long') });
 
 const Step = z.object({
   type: z.enum(STEP_TYPES),
@@ -138,14 +138,14 @@ const WordedRoute = RouteSchema.transform((route) => ({
   })),
 })).pipe(RouteSchema.extend({ steps: z.array(WordedStep) }));
 
-export const RouteName = requiredText('Route name', MAX_ROUTE_NAME_CHARACTERS);
+export const RouteName = requiredText(MAX_ROUTE_NAME_CHARACTERS, () => t('Route name is required'));
 
 /** The way that a group has chosen to drive. Its start is a meeting point, never someone's GPS fix. */
 export const RoutePlan = z.object({
   /** What it was saved as. */
   name: RouteName.optional(),
   start: NamedPoint,
-  stops: z.array(NamedPoint).max(MAX_STOPS, `A route can have at most ${MAX_STOPS} stops`),
+  stops: z.array(NamedPoint).max(MAX_STOPS, { error: () => t('A route can have at most {count} stops', { count: MAX_STOPS }) }),
   destination: NamedPoint,
   avoidMotorways: z.boolean(),
   avoidTolls: z.boolean(),
@@ -153,7 +153,7 @@ export const RoutePlan = z.object({
   isTrack: z.boolean().optional(),
   route: RouteSchema.extend({ polyline: FollowablePolyline }).refine(
     (route) => !JSON.stringify(route.steps).includes('\\u0000'),
-    'A step holds a character that cannot be stored',
+    { error: () => t('A step holds a character that cannot be stored') },
   ),
 });
 export type RoutePlan = z.output<typeof RoutePlan>;

@@ -19,7 +19,7 @@ export type ListedPerson = z.output<typeof ListedPerson>;
 export const peopleContract = {
   /** With no `q`, suggestions. */
   search: get('/users')
-    .input(z.object({ q: optionalText('Search', 40).default('') }))
+    .input(z.object({ q: optionalText(40).default('') }))
     .output(pageOf(ListedPerson)),
   get: get('/users/{id}').input(ById).output(Profile),
   followers: get('/users/{id}/followers').input(PageById).output(pageOf(ListedPerson)),

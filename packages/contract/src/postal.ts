@@ -1,3 +1,4 @@
+import { t } from '@convoy/words';
 import { z } from 'zod';
 import { pageOf, publicEndpoint } from './common';
 
@@ -6,9 +7,9 @@ export const CountryCode = z
   .trim()
   .toUpperCase()
   .overwrite((code) => (code === 'UK' ? 'GB' : code))
-  .regex(/^[A-Z]{2}$/, 'A country is two letters, like US');
+  .regex(/^[A-Z]{2}$/, { error: () => t('A country is two letters, like US') });
 
-export const PostalCode = z.string().trim().max(20, 'That is too long for a postal code');
+export const PostalCode = z.string().trim().max(20, { error: () => t('That is too long for a postal code') });
 
 export const PostalRecord = z.object({
   'post code': z.string(),

@@ -1,3 +1,4 @@
+import { t } from '@convoy/words';
 import { z } from 'zod';
 import { Person } from './account';
 import {
@@ -26,7 +27,7 @@ export const LOCAL_FEED_M = 50_000;
 
 export const PostDetails = z.object({
   id: Id,
-  caption: optionalText('Caption', MAX_CAPTION_CHARACTERS).default(''),
+  caption: optionalText(MAX_CAPTION_CHARACTERS).default(''),
   carId: Id.nullish(),
   clubId: Id.nullish(),
   driveId: Id.nullish(),
@@ -36,7 +37,7 @@ export const PostDetails = z.object({
 export type PostDetails = z.output<typeof PostDetails>;
 
 export const NewPost = PostDetails.extend({
-  mediaIds: z.array(Id).max(MAX_POST_PHOTOS, `Use at most ${MAX_POST_PHOTOS} photos`).default([]),
+  mediaIds: z.array(Id).max(MAX_POST_PHOTOS, { error: () => t('Use at most {limit} photos', { limit: MAX_POST_PHOTOS }) }).default([]),
 });
 export type NewPost = z.output<typeof NewPost>;
 
@@ -62,7 +63,7 @@ export const Post = z.object({
 });
 export type Post = z.output<typeof Post>;
 
-export const NewComment = z.object({ commentId: Id, body: requiredText('Comment', 1000) });
+export const NewComment = z.object({ commentId: Id, body: requiredText(1000, () => t('Write a comment first')) });
 export type NewComment = z.output<typeof NewComment>;
 
 export const PostComment = z.object({ id: Id, author: Person, body: z.string(), createdAt: Timestamp });

@@ -1,3 +1,4 @@
+import { t } from '@convoy/words';
 import { z } from 'zod';
 import { Person } from './account';
 import { ById, Done, get, Id, pageOf, PageQuery, post, requiredText, Timestamp } from './common';
@@ -9,7 +10,7 @@ export type ReportKind = (typeof REPORT_KINDS)[number];
 export const NewReport = z.object({
   kind: z.enum(REPORT_KINDS),
   targetId: Id,
-  reason: requiredText('Reason', 500),
+  reason: requiredText(500, () => t('Reason is required')),
 });
 export type NewReport = z.output<typeof NewReport>;
 

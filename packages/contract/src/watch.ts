@@ -19,7 +19,7 @@ export type WatchView = z.output<typeof WatchView>;
 
 export const NewWatchLink = z.object({
   convoyId: Id.nullish(),
-  destName: optionalText('Destination', 200).nullish(),
+  destName: optionalText(200).nullish(),
 });
 export type NewWatchLink = z.output<typeof NewWatchLink>;
 

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { fromWallClock, nameTimeZone, parseTimeOfDay, toWallClock } from './zoned-time';
+import { fromWallClock, parseTimeOfDay, toWallClock } from './zoned-time';
 
 test('a venue’s time is right across a change of clocks', () => {
   expect(new Date(fromWallClock('2027-04-04', '09:00', 'America/Denver')).toISOString()).toBe(
@@ -22,19 +22,18 @@ test('an hour that comes twice in autumn is its first, and a zone a day ahead or
 });
 
 test.each([
-  ['America/Argentina/Buenos_Aires', 'Buenos Aires time'],
-  ['Etc/GMT+2', 'UTC−2'],
-  ['Etc/GMT-12', 'UTC+12'],
-  ['Etc/GMT', 'UTC'],
-])('the zone %s is called %s', (zone, name) => expect(nameTimeZone(zone)).toBe(name));
-
-test.each([
   ['9', '09:00'],
   [' 9:30 ', '09:30'],
   ['09.30', '09:30'],
   ['930', '09:30'],
   ['1430', '14:30'],
   ['9h30', '09:30'],
+  ['9.30 Uhr', '09:30'],
+  ['9 Uhr 30', '09:30'],
+  ['21 h', '21:00'],
+  ['9 heures 15', '09:15'],
+  ['14:30 h.', '14:30'],
+  ['2:30 p. m.', '14:30'],
   ['2:30 PM', '14:30'],
   ['12am', '00:00'],
   ['24:00', null],

@@ -27,19 +27,13 @@ export function fromWallClock(day: string, time: string, timeZone: string): numb
   return candidates.find((ts) => asUtc(toWallClock(ts, timeZone)) === wanted) ?? null;
 }
 
-/** Reads `9`, `9:30`, `09.30`, `930`, `9h30` and `9:30 pm` as `HH:MM`. */
+const HOUR_WORD = /uhr|h(?:eures?|oras?|r?s)?\.?/i;
+
+/** Reads `9`, `9:30`, `09.30`, `930`, `9h30`, `9.30 Uhr` and `9:30 pm` as `HH:MM`. */
 export function parseTimeOfDay(text: string): string | null {
   const [, hours, minutes = '00', half] =
-    /^(\d{1,2})\s*[:.,h ]?\s*([0-5]\d)?\s*(?:([ap])\.?\s?m?\.?)?$/i.exec(text.trim()) ?? [];
+    /^(\d{1,2})\s*[:., ]?\s*([0-5]\d)?\s*(?:([ap])\.?\s?m?\.?)?$/i.exec(text.replace(HOUR_WORD, ' ').trim()) ?? [];
   const hour = Number(hours);
   if (!(half ? hour >= 1 && hour <= 12 : hour <= 23)) return null;
   return `${String(half ? (hour % 12) + (/p/i.test(half) ? 12 : 0) : hour).padStart(2, '0')}:${minutes}`;
-}
-
-/** As "Denver time". The zones of the open sea are named with their sign reversed: `Etc/GMT+2` is behind UTC. */
-export function nameTimeZone(timeZone: string): string {
-  const atSea = /^Etc\/(?:GMT|UTC)(?:([+-])(\d+))?$/.exec(timeZone);
-  if (!atSea) return `${timeZone.split('/').at(-1)?.replace(/_/g, ' ')} time`;
-  const [, sign, hours] = atSea;
-  return hours ? `UTC${sign === '+' ? '−' : '+'}${hours}` : 'UTC';
 }

@@ -3,3 +3,4 @@ export * from './languages';
 export * from './manoeuvres';
 export * from './measures';
 export * from './reader';
+export * from './time-zones';

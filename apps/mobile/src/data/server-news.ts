@@ -1,6 +1,7 @@
 import type { Unsubscribe } from '@convoy/client';
 import type { Message } from '@convoy/contract';
 import { driver } from '@/driver';
+import { reading } from '@/language';
 import { log } from '@/platform/log';
 import { editAnswers, editLists } from './cached-items';
 import { forget } from './forgetting';
@@ -25,6 +26,8 @@ export function followServerNews(): Unsubscribe {
       catchUp();
       refreshAccount();
     }),
+    // The server words notices, countries and kinds of place.
+    reading.subscribe(() => outdate([])),
     live.on('message', takeMessage),
     live.on('thread-read', takeReading),
     live.on('message-deleted', ({ threadId, seq }) => {

@@ -1,4 +1,5 @@
 import type { Store } from '@convoy/contract';
+import { t } from '@convoy/words';
 import Constants from 'expo-constants';
 import * as Iap from 'expo-iap';
 import { Platform } from 'react-native';
@@ -12,9 +13,7 @@ const PERIOD_UNITS: Record<string, string> = { D: 'day', W: 'week', M: 'month', 
 /** The store is told only after the server has the purchase, so one that was missed comes back next time. */
 async function settle(purchase: Iap.Purchase, verify: Verify): Promise<void> {
   if (purchase.purchaseState === 'pending' || !purchase.purchaseToken)
-    throw new Error(
-      'The store is still processing the payment. Premium starts when you open the app after that.',
-    );
+    throw new Error(t('The store is still processing the payment. Premium starts when you open the app after that.'));
   await verify(purchase.purchaseToken);
   await Iap.finishTransaction({ purchase, isConsumable: false });
 }
@@ -22,7 +21,7 @@ async function settle(purchase: Iap.Purchase, verify: Verify): Promise<void> {
 async function findProduct(productId: string): Promise<Iap.ProductSubscription> {
   await Iap.initConnection();
   const [product] = (await Iap.fetchProducts({ skus: [productId], type: 'subs' })) ?? [];
-  if (!product) throw new Error('The store does not offer Premium right now.');
+  if (!product) throw new Error(t('The store does not offer Premium right now.'));
   return product as Iap.ProductSubscription;
 }
 
@@ -35,7 +34,11 @@ export async function priceOf(productId: string): Promise<string> {
     product.platform === 'ios'
       ? [product.subscriptionPeriodNumberIOS, product.subscriptionPeriodUnitIOS]
       : [phase?.billingPeriod.slice(1, -1), PERIOD_UNITS[phase?.billingPeriod.slice(-1) ?? '']];
-  return `${phase?.formattedPrice ?? product.displayPrice} ${count === '1' ? `a ${unit}` : `every ${count} ${unit}s`}`;
+  const values = { price: phase?.formattedPrice ?? product.displayPrice, count: Number(count) };
+  if (unit === 'day') return t('{price} {count, plural, one {a day} other {every # days}}', values);
+  if (unit === 'week') return t('{price} {count, plural, one {a week} other {every # weeks}}', values);
+  if (unit === 'year') return t('{price} {count, plural, one {a year} other {every # years}}', values);
+  return t('{price} {count, plural, one {a month} other {every # months}}', values);
 }
 
 /** The account's id goes into the purchase, which binds it to that account. */
@@ -65,7 +68,7 @@ export async function restorePurchases(productId: string, verify: Verify): Promi
   const purchases = (await Iap.getAvailablePurchases()).filter(
     (purchase) => purchase.productId === productId,
   );
-  if (purchases.length === 0) throw new Error('This store account has no Premium subscription.');
+  if (purchases.length === 0) throw new Error(t('This store account has no Premium subscription.'));
   for (const purchase of purchases) await settle(purchase, verify);
 }
 

@@ -42,17 +42,21 @@ export async function readPushPermission(): Promise<PushPermission> {
   return canAskAgain ? 'can-ask' : 'denied';
 }
 
+/** Android lists these in the system's settings. Naming one again changes only its name. */
+export async function nameChannels(names: Record<NotificationTopic, string>): Promise<void> {
+  if (Platform.OS !== 'android') return;
+  for (const [topic, name] of Object.entries(names))
+    await Notifications.setNotificationChannelAsync(topic, {
+      name,
+      importance: Notifications.AndroidImportance.HIGH,
+    });
+}
+
 /** `channels` gives each topic's name. The system shows no question that it has already had answered. */
 export async function askForPushes(channels: Record<NotificationTopic, string>): Promise<void> {
   if (!projectId) return;
   // Android shows its prompt only once a channel exists.
-  if (Platform.OS === 'android') {
-    for (const [topic, name] of Object.entries(channels))
-      await Notifications.setNotificationChannelAsync(topic, {
-        name,
-        importance: Notifications.AndroidImportance.HIGH,
-      });
-  }
+  await nameChannels(channels);
   await Notifications.requestPermissionsAsync();
 }
 

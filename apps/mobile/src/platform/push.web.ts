@@ -15,6 +15,9 @@ export async function readPushPermission(): Promise<PushPermission> {
   return Notification.permission === 'default' ? 'can-ask' : Notification.permission;
 }
 
+/** A browser has no channels. */
+export async function nameChannels(_names: Record<NotificationTopic, string>): Promise<void> {}
+
 /** Safari and Firefox ask only when this is called straight from a tap. */
 export async function askForPushes(_channels: Record<NotificationTopic, string>): Promise<void> {
   await Notification.requestPermission();

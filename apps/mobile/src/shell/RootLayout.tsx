@@ -1,4 +1,5 @@
 import { describeError } from '@convoy/client';
+import { t } from '@convoy/words';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { Stack, ThemeProvider } from 'expo-router';
@@ -46,9 +47,9 @@ export function RootLayout(): ReactNode {
             {startError ? (
               <EmptyState
                 icon="alert-circle-outline"
-                title="Can’t read this phone’s storage"
+                title={t('Can’t read this phone’s storage')}
                 message={describeError(startError)}
-                actions={[{ label: 'Retry', onPress: start }]}
+                actions={[{ label: t('Retry'), onPress: start }]}
               />
             ) : (
               <Stack key={locale} screenOptions={{ headerShown: false }} />

@@ -1,3 +1,4 @@
+import { t } from '@convoy/words';
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -5,12 +6,12 @@ import { FONT, Icon, type IconName, useColors } from '@/ui';
 
 const TAB_BAR_HEIGHT = 60;
 
-const TABS: { name: string; title: string; icon: IconName }[] = [
-  { name: 'index', title: 'Feed', icon: 'image-multiple-outline' },
-  { name: 'events', title: 'Events', icon: 'map-marker-star-outline' },
-  { name: 'drive', title: 'Drive', icon: 'steering' },
-  { name: 'clubs', title: 'Clubs', icon: 'shield-outline' },
-  { name: 'me', title: 'Profile', icon: 'account-circle-outline' },
+const tabs = (): { name: string; title: string; icon: IconName }[] => [
+  { name: 'index', title: t('Feed'), icon: 'image-multiple-outline' },
+  { name: 'events', title: t('Events'), icon: 'map-marker-star-outline' },
+  { name: 'drive', title: t('Drive'), icon: 'steering' },
+  { name: 'clubs', title: t('Clubs'), icon: 'shield-outline' },
+  { name: 'me', title: t('Profile'), icon: 'account-circle-outline' },
 ];
 
 export function TabsLayout(): ReactNode {
@@ -29,7 +30,7 @@ export function TabsLayout(): ReactNode {
         tabBarAllowFontScaling: false,
       }}
     >
-      {TABS.map(({ name, title, icon }) => (
+      {tabs().map(({ name, title, icon }) => (
         <Tabs.Screen
           key={name}
           name={name}

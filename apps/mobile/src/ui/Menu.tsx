@@ -1,3 +1,4 @@
+import { t } from '@convoy/words';
 import { type ComponentProps, type ReactNode, useState } from 'react';
 import { IconButton } from './Button';
 import { ActionSheet } from './Sheet';
@@ -10,7 +11,7 @@ export function Menu({
   const [isOpen, setOpen] = useState(false);
   return (
     <>
-      <IconButton icon="dots-horizontal" label={`More: ${title}`} onPress={() => setOpen(true)} />
+      <IconButton icon="dots-horizontal" label={t('More: {title}', { title })} onPress={() => setOpen(true)} />
       <ActionSheet {...{ title, actions, isOpen }} onClose={() => setOpen(false)} />
     </>
   );

@@ -1,4 +1,5 @@
 import type { Person } from '@convoy/contract';
+import { t } from '@convoy/words';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Avatar } from './Avatar';
@@ -18,7 +19,7 @@ export function PersonRow({
   subtitle?: string;
   trailing?: ReactNode;
 }): ReactNode {
-  const words = [subtitle ?? `Level ${person.level}`, person.isSimulated && 'Simulated']
+  const words = [subtitle ?? t('Level {level}', { level: person.level }), person.isSimulated && t('Simulated')]
     .filter(Boolean)
     .join(' · ');
   return (

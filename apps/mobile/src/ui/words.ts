@@ -1,4 +1,5 @@
 import type { CarLabel } from '@convoy/contract';
+import { t } from '@convoy/words';
 
 export function plural(count: number, noun: string): string {
   return `${count.toLocaleString('en')} ${noun}${count === 1 ? '' : 's'}`;
@@ -6,11 +7,9 @@ export function plural(count: number, noun: string): string {
 
 /** Names the first few and counts the rest. */
 export function listHandles(people: { handle: string }[], most = Infinity): string {
-  const named = people
-    .slice(0, most)
-    .map(({ handle }) => `@${handle}`)
-    .join(', ');
-  return people.length > most ? `${named} and ${people.length - most} more` : named;
+  const named = people.slice(0, most).map(({ handle }) => `@${handle}`);
+  const count = people.length - named.length;
+  return count > 0 ? t('{people} and {count, plural, other {# more}}', { people: named.join(', '), count }) : named.join(', ');
 }
 
 export function carName({ year, make, model, nickname }: CarLabel): string {

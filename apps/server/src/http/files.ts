@@ -1,5 +1,6 @@
 import type { Readable } from 'node:stream';
 import { API_PREFIX, Id } from '@convoy/contract';
+import { t } from '@convoy/words';
 import type { MultipartFile } from '@fastify/multipart';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { Application } from '../application';
@@ -10,7 +11,7 @@ import { bearerTokenOf, requireCaller } from './endpoints';
 
 export async function requireFilePart(request: FastifyRequest): Promise<MultipartFile> {
   const part = request.isMultipart() ? await request.file() : undefined;
-  if (part?.fieldname !== 'file') throw invalid('Send the file in a multipart field named “file”', 'file');
+  if (part?.fieldname !== 'file') throw invalid(t('Send the file in a multipart field named “file”'), 'file');
   return part;
 }
 
@@ -38,11 +39,11 @@ export function serveDownload(
   http.get<{ Params: { id: string } }>(API_PREFIX + path, async (request, reply) => {
     const { userId } = await requireCaller(services, bearerTokenOf(request));
     const id = Id.safeParse(request.params.id).data;
-    if (!id) throw invalid('That is not an id', 'id');
+    if (!id) throw invalid(t('That is not an id'), 'id');
     const { name, type, content } = await make(userId, id);
     return sendStream(reply, infrastructure.log, {
       name,
-      type: `${type}; charset=utf-8`,
+      type: t('{type}; charset=utf-8', { type }),
       content: streamText(content),
     });
   });

@@ -1,7 +1,8 @@
 import type { ErrorBody } from '@convoy/contract';
+import { t } from '@convoy/words';
 import { ORPCError, ValidationError } from '@orpc/server';
 import { isDatabaseDown, postgresErrorOf } from '../database/queries';
-import { DISK_FULL_MESSAGE } from '../runtime/disk';
+import { diskFull } from '../runtime/disk';
 import { conflict, invalid, type Refusal, tooLarge, unavailable } from '../runtime/errors';
 import type { Log } from '../runtime/log';
 
@@ -15,8 +16,7 @@ function describeInvalidInput({ issues }: ValidationError): Refusal {
   const fields: Record<string, string> = {};
   for (const { path = [], message } of issues.slice(0, MAX_FIELDS_REPORTED)) {
     const field = path.map((part) => String(typeof part === 'object' ? part.key : part)).join('.');
-    // Zod's stock messages do not say which input they are about; ours do.
-    fields[field] ??= field && /^(Invalid|Too (big|small))/.test(message) ? `${field}: ${message}` : message;
+    fields[field] ??= message;
   }
   return new ORPCError('BAD_REQUEST', { message: Object.values(fields).join('. '), data: fields });
 }
@@ -27,20 +27,20 @@ export function toRefusal(error: unknown, log: Log): Refusal {
     return error.cause instanceof ValidationError ? describeInvalidInput(error.cause) : error;
   }
   const { statusCode = 500, code } = (error ?? {}) as { statusCode?: number; code?: string };
-  if (statusCode === 413) return tooLarge('That request is too large');
+  if (statusCode === 413) return tooLarge(t('That request is too large'));
   if (statusCode < 500)
     return new ORPCError('BAD_REQUEST', { status: statusCode, message: (error as Error).message });
 
   const sqlState = postgresErrorOf(error)?.code;
-  if (sqlState?.startsWith(DATA_EXCEPTION_CLASS)) return invalid('That holds a value that cannot be stored');
-  if (sqlState === FOREIGN_KEY_VIOLATION) return conflict('Something that this refers to no longer exists');
-  if (sqlState === UNIQUE_VIOLATION) return conflict('That already exists');
+  if (sqlState?.startsWith(DATA_EXCEPTION_CLASS)) return invalid(t('That holds a value that cannot be stored'));
+  if (sqlState === FOREIGN_KEY_VIOLATION) return conflict(t('Something that this refers to no longer exists'));
+  if (sqlState === UNIQUE_VIOLATION) return conflict(t('That already exists'));
   log.error({ err: error }, 'request failed');
-  if (code === 'ENOSPC' || sqlState === DISK_FULL) return unavailable(DISK_FULL_MESSAGE);
+  if (code === 'ENOSPC' || sqlState === DISK_FULL) return diskFull();
   if (isDatabaseDown(error))
-    return unavailable('The server’s database is not answering. Try again in a minute.');
+    return unavailable(t('The server’s database is not answering. Try again in a minute.'));
   return new ORPCError('INTERNAL_SERVER_ERROR', {
-    message: 'Something went wrong on the server. Try again.',
+    message: t('Something went wrong on the server. Try again.'),
   });
 }
 

@@ -1,4 +1,5 @@
 import type { ErrorBody } from '@convoy/contract';
+import { t } from '@convoy/words';
 import { ORPCError } from '@orpc/server';
 
 /** Something that whoever runs the `convoy` command can put right; shown without a stack trace. */
@@ -15,12 +16,12 @@ export function invalid(message: string, field?: string): Refusal {
   return new ORPCError('BAD_REQUEST', aboutField(message, field));
 }
 
-export function unauthenticated(message = 'Sign in to continue'): Refusal {
+export function unauthenticated(message = t('Sign in to continue')): Refusal {
   return new ORPCError('UNAUTHORIZED', { message });
 }
 
 export function notAllowed(reason?: string): Refusal {
-  return new ORPCError('FORBIDDEN', { message: reason ? `Not allowed: ${reason}` : 'Not allowed' });
+  return new ORPCError('FORBIDDEN', { message: reason ? t('Not allowed: {reason}', { reason }) : t('Not allowed') });
 }
 
 export function notFound(message: string, field?: string): Refusal {

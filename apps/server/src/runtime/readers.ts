@@ -12,6 +12,8 @@ import de from '@convoy/words/catalogues/de.json' with { type: 'json' };
 import es from '@convoy/words/catalogues/es.json' with { type: 'json' };
 import fr from '@convoy/words/catalogues/fr.json' with { type: 'json' };
 import Negotiator from 'negotiator';
+import { z } from 'zod';
+import { wordStockIssue } from './stock-issues';
 
 const CATALOGUES: Record<Language, Catalogue> = { en: {}, de, fr, es };
 
@@ -19,6 +21,7 @@ const CATALOGUES: Record<Language, Catalogue> = { en: {}, de, fr, es };
 const readers = new Map<string, Reader>();
 const reading = new AsyncLocalStorage<Reader>();
 findReaderWith(() => reading.getStore());
+z.config({ customError: (issue) => reading.getStore() && wordStockIssue(issue) });
 
 /** All that `work` puts into words, now or after a wait, is in this locale. */
 export function readIn<Result>(locale: string, work: () => Result): Result {

@@ -1,5 +1,5 @@
 import { SECOND_MS } from '@convoy/core';
-import { formatDuration } from '@convoy/words';
+import { formatDuration, t } from '@convoy/words';
 import { eq, lt, sql } from 'drizzle-orm';
 import type { Database } from '../database/database';
 import { onlyRow } from '../database/queries';
@@ -52,7 +52,7 @@ export class Throttle {
         .then(onlyRow);
       if (window.count > limit.max) {
         const waitS = (window.endsAt.getTime() - now.getTime()) / SECOND_MS;
-        throw tooMany(`Too many tries. Try again in ${formatDuration(waitS)}.`);
+        throw tooMany(t('Too many tries. Try again in {duration}.', { duration: formatDuration(waitS) }));
       }
     }
   }

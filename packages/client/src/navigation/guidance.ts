@@ -29,6 +29,7 @@ import {
   type Turn,
   turnsAhead,
 } from '@convoy/core';
+import { t } from '@convoy/words';
 import { createStore } from 'zustand/vanilla';
 import type { Announcer } from '../announcer';
 import type { LiveSocket } from '../live/live-socket';
@@ -183,7 +184,7 @@ export class Guidance {
     const { line, planLine, navigation, ask, hasArrived, isUnavailable } = trip;
     if (line !== before?.line) this.spokenRank = -1;
     if (ask && ask !== before?.ask) void this.fetchRoute(ask);
-    if (hasArrived && !before?.hasArrived) announcer.sayTurn('You have arrived');
+    if (hasArrived && !before?.hasArrived) announcer.sayTurn(t('You have arrived'));
     if (line && navigation.fix && !hasArrived) this.announce(trip, line, position?.speedMps ?? 0);
     const isRerouted =
       line !== before?.line || trip.course !== before.course || trip.place.detour !== before.place.detour;

@@ -1,4 +1,5 @@
 import { MINUTE_MS, SECOND_MS } from '@convoy/core';
+import { t } from '@convoy/words';
 import pLimit from 'p-limit';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
@@ -58,7 +59,7 @@ export class Outbox {
 
   /** Resolves once it is stored. An item with the id of a draft takes its place. */
   async add(item: OutboxItem): Promise<void> {
-    if (!this.owner) throw new Error('Sign in to continue');
+    if (!this.owner) throw new Error(t('Sign in to continue'));
     await this.addFor(this.owner.userId, item);
   }
 

@@ -1,14 +1,16 @@
 import type { Club } from '@convoy/contract';
+import { t } from '@convoy/words';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Photo } from '@/features/media/Photo';
-import { Icon, plural, RADIUS, Row, useColors } from '@/ui';
+import { Icon, RADIUS, Row, useColors } from '@/ui';
 
 export const BANNER_ASPECT = 2.4;
 
 export function describeClub({ memberCount, isPrivate }: Club): string {
-  return `${plural(memberCount, 'member')}${isPrivate ? ' · Private' : ''}`;
+  const members = t('{count, plural, one {# member} other {# members}}', { count: memberCount });
+  return isPrivate ? `${members} · ${t('Private')}` : members;
 }
 
 export function ClubRow({ club }: { club: Club }): ReactNode {
@@ -22,9 +24,9 @@ export function ClubRow({ club }: { club: Club }): ReactNode {
   );
   const note =
     club.status === 'pending'
-      ? ' · Requested'
+      ? ` · ${t('Requested')}`
       : club.pendingCount > 0
-        ? ` · ${plural(club.pendingCount, 'request')}`
+        ? ` · ${t('{count, plural, one {# request} other {# requests}}', { count: club.pendingCount })}`
         : '';
   return (
     <Row

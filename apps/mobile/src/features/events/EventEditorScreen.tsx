@@ -1,6 +1,5 @@
 import { type EventView, isClubStaff } from '@convoy/contract';
-import { nameTimeZone } from '@convoy/core';
-import { t } from '@convoy/words';
+import { nameTimeZone, t } from '@convoy/words';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useRef, useState } from 'react';

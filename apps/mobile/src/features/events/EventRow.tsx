@@ -1,6 +1,6 @@
 import type { EventCard, EventType } from '@convoy/contract';
-import { nameTimeZone, toWallClock } from '@convoy/core';
-import { formatDate, t } from '@convoy/words';
+import { toWallClock } from '@convoy/core';
+import { formatDate, nameTimeZone, t } from '@convoy/words';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';

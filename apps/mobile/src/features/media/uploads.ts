@@ -46,7 +46,7 @@ async function uploadCropped(file: PickedFile, aspect: number, options: UploadOp
     options,
   ).finally(() => dropKeptFiles([cropped]));
   // The rest of the save must not go out under an account that has signed in meanwhile.
-  if (token !== driver.session.token) throw new Error('You signed out before this was saved.');
+  if (token !== driver.session.token) throw new Error(t('You signed out before this was saved.'));
   sent.set(file.name, { focus: file.focus, media });
   return media;
 }

@@ -1,7 +1,7 @@
 import { needsStart, ON_THE_LINE_M, type PlanDraft } from '@convoy/client';
 import type { NamedPoint } from '@convoy/contract';
 import { distanceM, HOUR_MS, type Route, RouteLine } from '@convoy/core';
-import { formatDistance, formatDuration } from '@convoy/words';
+import { formatDistance, formatDuration, t } from '@convoy/words';
 import { useQueries } from '@tanstack/react-query';
 import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -29,16 +29,16 @@ function useRoadless(points: NamedPoint[]): boolean[] {
 }
 
 /** The same marks as the map's pins. */
-function Mark({ role, index }: { role: string; index: number }): ReactNode {
+function Mark({ isFinish, index }: { isFinish: boolean; index: number }): ReactNode {
   const colors = useColors();
   return (
     <View
       aria-hidden
-      style={[styles.mark, { backgroundColor: role === 'Finish' ? colors.primary : colors.onSurface }]}
+      style={[styles.mark, { backgroundColor: isFinish ? colors.primary : colors.onSurface }]}
     >
-      {role === 'Finish' || index === 0 ? (
+      {isFinish || index === 0 ? (
         <Icon
-          name={role === 'Finish' ? 'flag-checkered' : 'car-multiple'}
+          name={isFinish ? 'flag-checkered' : 'car-multiple'}
           size={17}
           color={colors.background}
         />
@@ -61,12 +61,13 @@ export function StopList({ draft, route, onChange }: Props): ReactNode {
   if (points.length === 0) return null;
 
   const last = points.length - 1;
+  const isFinish = (index: number): boolean => needsStart(draft) || (index > 0 && index === last && !isLoop);
   const roleOf = (index: number): string =>
-    needsStart(draft) || (index > 0 && index === last && !isLoop)
-      ? 'Finish'
+    isFinish(index)
+      ? t('Finish|noun')
       : index === 0
-        ? 'Meeting point'
-        : `Stop ${index}`;
+        ? t('Meeting point')
+        : t('Stop {number}', { number: index });
   const describe = (point: NamedPoint, index: number): { text: string; warning: string | false } => {
     if (!line) return { text: roleOf(index), warning: false };
     const alongM = index === 0 ? 0 : (line.stopsM[index - 1] ?? line.lengthM);
@@ -77,8 +78,8 @@ export function StopList({ draft, route, onChange }: Props): ReactNode {
     return {
       text: index === 0 ? roleOf(index) : `${formatDistance(alongM, units)} · ${formatDuration(afterS)}`,
       warning: roadless[index]
-        ? 'No road data near here'
-        : offM > ON_THE_LINE_M && `${formatDistance(offM, units)} from the road`,
+        ? t('No road data near here')
+        : offM > ON_THE_LINE_M && t('{distance} from the road', { distance: formatDistance(offM, units) }),
     };
   };
   const move = (label: string, to: number): { label: string; onPress: () => void } => ({
@@ -93,7 +94,7 @@ export function StopList({ draft, route, onChange }: Props): ReactNode {
           return (
             <Row
               key={index}
-              leading={<Mark role={roleOf(index)} index={index} />}
+              leading={<Mark isFinish={isFinish(index)} index={index} />}
               title={point.name}
               color={warning ? 'tertiary' : undefined}
               subtitle={warning ? `${text}\n${warning}` : text}
@@ -103,14 +104,14 @@ export function StopList({ draft, route, onChange }: Props): ReactNode {
                   {!isTrack && index > 0 && (
                     <IconButton
                       icon="arrow-up"
-                      label={`Move ${point.name} earlier`}
+                      label={t('Move {name} earlier', { name: point.name })}
                       onPress={() => onChange(moved(points, index, index - 1))}
                     />
                   )}
                   {(!isTrack || (index > 0 && index < last)) && (
                     <IconButton
                       icon="close"
-                      label={`Remove ${point.name}`}
+                      label={t('Remove {name}', { name: point.name })}
                       onPress={() => onChange(points.filter((_, other) => other !== index))}
                     />
                   )}
@@ -125,12 +126,12 @@ export function StopList({ draft, route, onChange }: Props): ReactNode {
         isOpen={chosen >= 0}
         onClose={() => setChosen(-1)}
         actions={[
-          chosen > 0 && { icon: 'car-multiple', ...move('Meet here', 0) },
-          chosen > 0 && { icon: 'arrow-up', ...move('Move earlier', chosen - 1) },
-          chosen < last && { icon: 'arrow-down', ...move('Move later', chosen + 1) },
+          chosen > 0 && { icon: 'car-multiple', ...move(t('Meet here'), 0) },
+          chosen > 0 && { icon: 'arrow-up', ...move(t('Move earlier'), chosen - 1) },
+          chosen < last && { icon: 'arrow-down', ...move(t('Move later'), chosen + 1) },
           chosen < last && {
             icon: 'flag-checkered',
-            ...move(isLoop ? 'Stop here last' : 'Finish here', last),
+            ...move(isLoop ? t('Stop here last') : t('Finish here'), last),
           },
         ]}
       />

@@ -2,7 +2,7 @@ import pLimit from 'p-limit';
 import { create } from 'zustand';
 import { driver } from '@/driver';
 import { log } from '@/platform/log';
-import { askForPushes, readPushPermission, registerForPushes, stopPushes } from '@/platform/push';
+import { askForPushes, nameChannels, readPushPermission, registerForPushes, stopPushes } from '@/platform/push';
 import type { PushPermission } from '@/platform/push-types';
 import { topicNames } from './topics';
 
@@ -24,6 +24,8 @@ export function checkPushes(): Promise<void> {
   return inTurn(async () => {
     const permission = await readPushPermission();
     if (permission !== 'granted') return usePushStatus.setState(permission);
+    // The language may have changed.
+    await nameChannels(topicNames());
     if (usePushStatus.getState() === 'on') return;
     usePushStatus.setState('checking');
     try {

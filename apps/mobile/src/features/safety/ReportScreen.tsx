@@ -18,7 +18,7 @@ const reasonWords = (): Record<string, string> => ({
 
 const ReportForm = z.object({
   reason: z.string().min(1, { error: () => t('Choose a reason') }),
-  details: optionalText('Details', 450),
+  details: optionalText(450),
 });
 
 export function ReportScreen(): ReactNode {

@@ -1,5 +1,6 @@
 import type { AudioDevice } from '@convoy/client';
 import { VOICE_FRAME_SAMPLES, VOICE_RATE_HZ } from '@convoy/core';
+import { t } from '@convoy/words';
 import { Platform } from 'react-native';
 import {
   AudioContext,
@@ -52,7 +53,7 @@ export const audio: AudioDevice = {
   cancelsEcho: false,
 
   async openMicrophone(onSamples, { isHandsFree, onStopped }) {
-    if (!(await requestMicrophone())) throw new Error('The microphone is not allowed');
+    if (!(await requestMicrophone())) throw new Error(t('The microphone is not allowed'));
     const recorder = new AudioRecorder();
     const subscription =
       Platform.OS === 'android'
@@ -74,8 +75,8 @@ export const audio: AudioDevice = {
     // Android records in the background only while this notification shows.
     if (Platform.OS === 'android' && isHandsFree)
       await RecordingNotificationManager.show({
-        title: 'Your convoy can hear you',
-        pauseActionTitle: 'Mute',
+        title: t('Your convoy can hear you'),
+        pauseActionTitle: t('Mute'),
         paused: false,
       });
     const result = await recorder.start();

@@ -1,4 +1,5 @@
 import { type Bounds, wrapDeg } from '@convoy/core';
+import { t } from '@convoy/words';
 import type * as MapLibre from 'maplibre-gl';
 import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { log } from '../log';
@@ -30,7 +31,7 @@ function loadMapLibre(): Promise<typeof MapLibre> {
     };
     script.onerror = () => {
       loading = undefined;
-      reject(new Error('The map could not be loaded'));
+      reject(new Error(t('The map could not be loaded')));
     };
     document.head.append(
       script,

@@ -1,4 +1,5 @@
 import { type Files, posterNameOf } from '@convoy/client';
+import { t } from '@convoy/words';
 import { createStore, delMany, get, set } from 'idb-keyval';
 import { useEffect, useState } from 'react';
 
@@ -23,7 +24,7 @@ export const files: Files = {
       for (const [header, value] of Object.entries(headers)) request.setRequestHeader(header, value);
       request.upload.onprogress = ({ loaded, total }) => total > 0 && onProgress(loaded / total);
       request.onload = () => resolve({ status: request.status, body: request.responseText });
-      request.onerror = request.onabort = () => reject(new Error('The upload was interrupted'));
+      request.onerror = request.onabort = () => reject(new Error(t('The upload was interrupted')));
       signal.addEventListener('abort', () => request.abort(), { once: true });
       request.send(body);
     });

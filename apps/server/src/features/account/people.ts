@@ -1,5 +1,6 @@
 import type { Person } from '@convoy/contract';
 import { levelForXp } from '@convoy/core';
+import { t } from '@convoy/words';
 import { eq, sql } from 'drizzle-orm';
 import type { Database } from '../../database/database';
 import { notFound } from '../../runtime/errors';
@@ -17,6 +18,6 @@ export const personColumns = {
 /** Makes one account's changes take turns until the surrounding transaction ends. */
 export async function lockUser({ db }: Database, userId: string): Promise<UserRow> {
   const [user] = await db.select().from(users).where(eq(users.id, userId)).for('no key update');
-  if (!user) throw notFound('That driver does not exist');
+  if (!user) throw notFound(t('That driver does not exist'));
   return user;
 }

@@ -1,4 +1,5 @@
 import { gpxLines } from '@convoy/core';
+import { t } from '@convoy/words';
 import { eq } from 'drizzle-orm';
 import type { Database } from '../../database/database';
 import { everyRow } from '../../database/paging';
@@ -16,7 +17,7 @@ type NamedDrive = DriveRow & { convoyName: string | null };
 export const dayOf = ({ startedAt }: DriveRow): string => startedAt.toISOString().slice(0, 10);
 
 export const gpxOf = (drive: NamedDrive): Iterable<string> =>
-  gpxLines(drive.convoyName ?? 'Drive', pointsOf(drive));
+  gpxLines(drive.convoyName ?? t('Drive|noun'), pointsOf(drive));
 
 export function exportDrives(dataExport: DataExport, { db }: Database): void {
   async function* drivesOf(userId: string): AsyncIterable<NamedDrive & { file: string }> {

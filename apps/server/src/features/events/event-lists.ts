@@ -9,6 +9,7 @@ import {
   type PageQuery,
   type Person,
 } from '@convoy/contract';
+import { t } from '@convoy/words';
 import { and, asc, between, eq, getTableColumns, gt, gte, isNull, lte, or, sql, type SQL } from 'drizzle-orm';
 import type { z } from 'zod';
 import { requireMaySeeClubContent, runsEvent } from '../../access/clubs';
@@ -87,7 +88,7 @@ export class EventLists {
       .innerJoin(users, eq(users.id, events.creatorId))
       .leftJoin(clubs, eq(clubs.id, events.clubId))
       .where(and(eq(events.id, id), isEventShownTo(viewerId)));
-    if (!event) throw notAllowed('you cannot see this event, or it was deleted');
+    if (!event) throw notAllowed(t('you cannot see this event, or it was deleted'));
     return {
       ...event,
       version: versionOf(detailsOf(event)),

@@ -1,4 +1,5 @@
 import type { ReportKind } from '@convoy/contract';
+import { t } from '@convoy/words';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { requireRole } from '../../access/convoys';
 import { wasSentTo } from '../../access/threads';
@@ -109,7 +110,7 @@ export function reportablesOf(services: ReportableServices): Record<ReportKind, 
       source: sql`select id, leader_id as author_id, name as text from ${convoys} where leader_id is not null`,
       requireVisible: async (viewerId, id) => requireRole(await rosters.get(id), viewerId),
       // Only the name goes: ending it could strand cars on the road.
-      remove: (id) => rosters.change(id, () => rosters.writeConvoy(id, { name: 'Convoy' })),
+      remove: (id) => rosters.change(id, () => rosters.writeConvoy(id, { name: t('Convoy') })),
     },
   };
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { ConvoyDetails, LivePosition, NewWatchLink, PositionReport, WatchView } from '@convoy/contract';
 import { HOUR_MS, MINUTE_MS } from '@convoy/core';
+import { t } from '@convoy/words';
 import { and, eq, gt, isNull, type SQL } from 'drizzle-orm';
 import { requireAboard } from '../../access/convoys';
 import { notAllowed, notFound } from '../../runtime/errors';
@@ -94,7 +95,7 @@ export class WatchLinks {
       isNull(watchLinks.convoyId),
       gt(watchLinks.expiresAt, clock.now()),
     );
-    if ((await database.db.$count(watchLinks, isOwnSoloLink)) === 0) throw notAllowed('that link has ended');
+    if ((await database.db.$count(watchLinks, isOwnSoloLink)) === 0) throw notAllowed(t('that link has ended'));
     this.publish(id, { lat, lon, heading, remainingM, etaS, ts: clock.now().getTime() - ageMs });
   }
 
@@ -110,7 +111,7 @@ export class WatchLinks {
       .where(and(eq(watchLinks.tokenHash, hashToken(token)), gt(watchLinks.expiresAt, clock.now())));
     // A phone that takes the drive over knows nothing of the link, and its badge would not count it.
     if (!found || (found.driveSessionId ?? found.link.sessionId) !== found.link.sessionId)
-      throw notFound('This link has ended');
+      throw notFound(t('This link has ended'));
     const { link } = found;
     const inConvoy = link.convoyId ? await convoys.live.sightingOf(link.convoyId, link.userId) : null;
     const sighting = inConvoy ? inConvoy.position : this.soloPositions.get(link.id);

@@ -1,5 +1,6 @@
 import { API_PREFIX, MAX_ROUTE_FILE_BYTES, type RouteFile } from '@convoy/contract';
 import { HOUR_MS } from '@convoy/core';
+import { currentReader, t } from '@convoy/words';
 import multipart from '@fastify/multipart';
 import type { FastifyInstance } from 'fastify';
 import pLimit from 'p-limit';
@@ -28,9 +29,10 @@ export async function serveRouteImport(
       await infrastructure.throttle.spend([IMPORTS_PER_ACCOUNT, userId]);
       const part = await requireFilePart(request);
       const bytes = await part.toBuffer();
-      if (part.file.truncated) throw tooLarge(`A route file can be at most ${MAX_ROUTE_FILE_BYTES / 1e6} MB`);
+      if (part.file.truncated) throw tooLarge(t('A route file can be at most {limit} MB', { limit: MAX_ROUTE_FILE_BYTES / 1e6 }));
+      const { locale } = currentReader();
       const result = await inTurn(() =>
-        runWorker<RouteFile | string>(new URL('./read-route-file.worker.ts', import.meta.url), bytes),
+        runWorker<RouteFile | string>(new URL('./read-route-file.worker.ts', import.meta.url), { bytes, locale }),
       );
       if (typeof result === 'string') throw invalid(result, 'file');
       return result;

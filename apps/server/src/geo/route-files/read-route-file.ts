@@ -1,5 +1,6 @@
 import { MAX_ROUTE_FILE_BYTES, MAX_ROUTE_FILE_POINTS, Point, type RouteFile } from '@convoy/contract';
 import { encodePolyline, formatCoordinates, type LatLon, pathLengthM } from '@convoy/core';
+import { t } from '@convoy/words';
 import { gpx, kml } from '@tmcw/togeojson';
 import { DOMParser } from '@xmldom/xmldom';
 import { type UnzipFileInfo, unzipSync } from 'fflate';
@@ -8,7 +9,7 @@ import type { Feature, Geometry, Position } from 'geojson';
 /** Its message is for the person who chose the file. */
 export class RouteFileError extends Error {}
 
-const NOT_A_ROUTE = 'That is not a GPX, KML or KMZ file';
+const notARoute = (): string => t('That is not a GPX, KML or KMZ file');
 const MAX_NAME_LENGTH = 120;
 const ELEMENTS = new Map(
   'gpx wpt rte rtept trk trkseg trkpt name kml Placemark MultiGeometry LineString Point coordinates'
@@ -19,7 +20,7 @@ const ELEMENTS = new Map(
 function checkPointCount(count: number): void {
   if (count > MAX_ROUTE_FILE_POINTS)
     throw new RouteFileError(
-      `A route file can hold at most ${MAX_ROUTE_FILE_POINTS.toLocaleString('en')} points`,
+      t('A route file can hold at most {limit, number} points', { limit: MAX_ROUTE_FILE_POINTS }),
     );
 }
 
@@ -29,9 +30,9 @@ function unzipKml(bytes: Uint8Array): Uint8Array {
   unzipSync(bytes, { filter: (entry) => (entries.push(entry), false) });
   const documents = entries.filter(({ name }) => /\.(kml|gpx)$/i.test(name) && !name.startsWith('__MACOSX'));
   const main = documents.find(({ name }) => name.toLowerCase() === 'doc.kml') ?? documents[0];
-  if (!main) throw new RouteFileError('That archive holds no KML or GPX file');
+  if (!main) throw new RouteFileError(t('That archive holds no KML or GPX file'));
   if (main.originalSize > MAX_ROUTE_FILE_BYTES)
-    throw new RouteFileError(`Unzipped, a route file can be at most ${MAX_ROUTE_FILE_BYTES / 1e6} MB`);
+    throw new RouteFileError(t('Unzipped, a route file can be at most {limit} MB', { limit: MAX_ROUTE_FILE_BYTES / 1e6 }));
   return unzipSync(bytes, { filter: ({ name }) => name === main.name })[main.name] ?? new Uint8Array();
 }
 
@@ -46,8 +47,8 @@ function decodeXml(bytes: Uint8Array): string {
   } catch {
     throw new RouteFileError(
       /^\s*</.test(new TextDecoder(decoder.encoding).decode(bytes.subarray(0, 200)))
-        ? `The file is not valid ${decoder.encoding.toUpperCase()}. Export it again as UTF-8.`
-        : NOT_A_ROUTE,
+        ? t('The file is not valid {encoding}. Export it again as UTF-8.', { encoding: decoder.encoding.toUpperCase() })
+        : notARoute(),
     );
   }
 }
@@ -63,7 +64,7 @@ function respelled(xml: string): string {
       const degrees = value.trim().replace(',', '.');
       if (degrees === '' || Number.isNaN(Number(degrees)))
         throw new RouteFileError(
-          `The file holds a point that cannot be read: ${name}="${value.slice(0, 30)}"`,
+          t('The file holds a point that cannot be read: {point}', { point: `${name}="${value.slice(0, 30)}"` }),
         );
       return ` ${name.toLowerCase()}="${degrees}"`;
     })
@@ -71,8 +72,8 @@ function respelled(xml: string): string {
 }
 
 function toFeatures(text: string): Feature<Geometry | null>[] {
-  if (text === '') throw new RouteFileError('That file is empty');
-  if (!/<(\w+:)?(gpx|kml)[\s>/]/i.test(text)) throw new RouteFileError(NOT_A_ROUTE);
+  if (text === '') throw new RouteFileError(t('That file is empty'));
+  if (!/<(\w+:)?(gpx|kml)[\s>/]/i.test(text)) throw new RouteFileError(notARoute());
   // Counted first as well, since parsing this many elements takes seconds.
   checkPointCount(text.match(/<(trkpt|rtept|wpt|gpxx:rpt|gx:coord)\b/gi)?.length ?? 0);
   const document = new DOMParser({ onError: () => {} }).parseFromString(respelled(text), 'text/xml');
@@ -83,7 +84,7 @@ function toFeatures(text: string): Feature<Geometry | null>[] {
   }
   const { features } = document.documentElement?.localName === 'gpx' ? gpx(document) : kml(document);
   if (text.includes('<NetworkLink') && !features.some(({ geometry }) => geometry))
-    throw new RouteFileError('That file only links to a map online. Export the map again with its data.');
+    throw new RouteFileError(t('That file only links to a map online. Export the map again with its data.'));
   return features;
 }
 
@@ -96,7 +97,7 @@ export function readRouteFile(bytes: Uint8Array): RouteFile {
       const point = Point.safeParse({ lat, lon }).data;
       if (!point)
         throw new RouteFileError(
-          `The file holds a point that is not on Earth: latitude ${lat}, longitude ${lon}`,
+          t('The file holds a point that is not on Earth: latitude {lat}, longitude {lon}', { lat: String(lat), lon: String(lon) }),
         );
       return point;
     });
@@ -119,7 +120,7 @@ export function readRouteFile(bytes: Uint8Array): RouteFile {
     for (const path of lines.map(toPoints)) {
       if (path.length >= 2)
         file.lines.push({
-          name: name || `Line ${file.lines.length + 1}`,
+          name: name || t('Line {number}', { number: file.lines.length + 1 }),
           distanceM: pathLengthM(path),
           polyline: encodePolyline(path),
         });
@@ -135,7 +136,7 @@ export function readRouteFile(bytes: Uint8Array): RouteFile {
           .slice(0, MAX_NAME_LENGTH),
       );
   } catch (error) {
-    throw error instanceof RouteFileError ? error : new RouteFileError('That file is damaged or cut off');
+    throw error instanceof RouteFileError ? error : new RouteFileError(t('That file is damaged or cut off'));
   }
   return file;
 }

@@ -1,5 +1,6 @@
 import { Point } from '@convoy/contract';
 import type { LatLon } from '@convoy/core';
+import { currentReader, type Language } from '@convoy/words';
 
 const NUMBER = String.raw`\d+(?:[.,]\d+)?`;
 const SIZE = String.raw`((?:\d+ ){0,2}${NUMBER})`;
@@ -11,6 +12,9 @@ const PAIRS = [
   `([-+]?)(${NUMBER})()(?: ?[,;/] ?| )([-+]?)(${NUMBER})()`,
   `([-+]?)${SIZE}() ?[,;] ([-+]?)${SIZE}()`,
 ].map((pattern) => new RegExp(`^${pattern}$`));
+
+/** Ost, ouest and oeste. To an English reader it could be either, so it stays unread. */
+const MEANING_OF_O: Record<Language, string> = { en: 'O', de: 'E', fr: 'W', es: 'W' };
 
 function angleOf(sign: string, size: string): number {
   const [degrees = 0, minutes = 0, seconds = 0] = size.replace(',', '.').split(' ').map(Number);
@@ -27,6 +31,7 @@ export function parseCoordinates(text: string): LatLon | null {
     .toUpperCase()
     .replace(/[−–]/g, '-')
     .replace(/(LAT(ITUDE)?|LON(G|GITUDE)?|LNG)\b|[\s\p{Cf}°º˚'′’"″”():=]/gu, ' ')
+    .replace(/O/g, MEANING_OF_O[currentReader().language])
     .replace(/ +/g, ' ')
     .trim();
   const parts = PAIRS.map((pattern) => pattern.exec(plain)?.slice(1)).find(Boolean);

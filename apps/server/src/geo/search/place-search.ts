@@ -7,6 +7,7 @@ import { wordsOf } from '../atlas/words';
 import { lookUp } from '../lookup-thread';
 import { OutsideError } from '../outside/outside-service';
 import type { OutsideServices } from '../outside/outside-services';
+import { withReadersCountryName } from '../postal/countries';
 import type { PostalTables } from '../postal/postal-tables';
 import type { Regions } from '../regions/regions';
 import { parseCoordinates } from './coordinates';
@@ -56,7 +57,7 @@ export class PlaceSearch {
 
   /** So that the first search and the first tile do not wait for their thread to start. */
   async warmUp(): Promise<void> {
-    await lookUp('places', await this.deps.regions.atlasFiles(), { q: 'main street' });
+    await lookUp('places', await this.deps.regions.atlasFiles(), { q: 'street' });
   }
 
   async search(query: PlaceQuery): Promise<Place[]> {
@@ -133,7 +134,7 @@ export class PlaceSearch {
           ? t('The search service refused. Tell whoever runs this server.')
           : t('Search is unavailable. Try again in a moment.'),
       );
-    return bestHits(hits).map(({ place }) => place);
+    return bestHits(hits).map(({ place }) => ({ ...place, area: withReadersCountryName(place.area) }));
   }
 
   private async findPlusCode({ code, town }: PlusCode, near: LatLon | null): Promise<Found> {

@@ -1,4 +1,5 @@
 import { API_PREFIX } from '@convoy/contract';
+import { t } from '@convoy/words';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import { notoGlyphFallback } from 'smp-noto-glyphs';
 import { z } from 'zod';
@@ -18,7 +19,7 @@ const SpriteName = z.object({ theme: Theme, double: z.string().optional(), forma
 
 function parse<Value>(schema: z.ZodType<Value>, given: unknown): Value {
   const { data } = schema.safeParse(given);
-  if (data === undefined) throw notFound('The map has nothing at this address');
+  if (data === undefined) throw notFound(t('The map has nothing at this address'));
   return data;
 }
 
