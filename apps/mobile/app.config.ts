@@ -34,7 +34,8 @@ function permissionTexts(t: (message: string) => string): Record<`NS${Use}UsageD
 const ENGLISH = permissionTexts((message) => message);
 const { NSCameraUsageDescription: CAMERA_USE, NSMicrophoneUsageDescription: MICROPHONE_USE } = ENGLISH;
 const TRANSLATED = Object.entries<Record<string, string>>({ de, fr, es }).map(
-  ([language, catalogue]) => [language, { ios: permissionTexts((message) => catalogue[message] ?? message) }] as const,
+  ([language, catalogue]) =>
+    [language, { ios: permissionTexts((message) => catalogue[message] ?? message) }] as const,
 );
 
 const config: ExpoConfig = {

@@ -9,13 +9,13 @@ import {
 // Each gives what the server would now answer, and changes nothing when it is repeated.
 
 export function threadWith(thread: Thread, message: Message, viewerId: string): Thread {
-  const { seq, senderId, sender, kind, createdAt } = message;
+  const { seq, senderId, sender, kind, alertKind, createdAt } = message;
   if (seq <= (thread.lastMessage?.seq ?? 0)) return thread;
   const body = [...message.body].slice(0, PREVIEW_CHARACTERS).join('');
   const isUnread = senderId !== viewerId && seq > thread.readSeq;
   return {
     ...thread,
-    lastMessage: { seq, senderId, senderHandle: sender.handle, kind, body },
+    lastMessage: { seq, senderId, senderHandle: sender.handle, kind, body, alertKind },
     lastMessageAt: createdAt,
     unreadCount: Math.min(MAX_UNREAD_COUNTED, thread.unreadCount + Number(isUnread)),
   };

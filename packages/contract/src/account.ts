@@ -22,7 +22,12 @@ export const Email = z
   .trim()
   .toLowerCase()
   .max(254, { error: () => t('That email address is too long') })
-  .pipe(z.email({ pattern: z.regexes.html5Email, error: () => t('Enter an email address, like name@example.com') }));
+  .pipe(
+    z.email({
+      pattern: z.regexes.html5Email,
+      error: () => t('Enter an email address, like name@example.com'),
+    }),
+  );
 
 const PASSWORD_TOO_LONG = { error: () => t('A password can be at most 256 characters') };
 
@@ -111,7 +116,13 @@ export const AccountChanges = z
 export type AccountChanges = z.output<typeof AccountChanges>;
 
 export const SignUp = z.object({ email: Email, password: NewPassword });
-export const SignIn = z.object({ email: Email, password: z.string().min(1, { error: () => t('Enter your password') }).max(256, PASSWORD_TOO_LONG) });
+export const SignIn = z.object({
+  email: Email,
+  password: z
+    .string()
+    .min(1, { error: () => t('Enter your password') })
+    .max(256, PASSWORD_TOO_LONG),
+});
 export const CodeRequest = z.object({ email: Email });
 export const CodeSignIn = z.object({ email: Email, code: OneTimeCode });
 export const PasswordReset = CodeSignIn.extend({ password: NewPassword });

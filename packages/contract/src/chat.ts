@@ -15,6 +15,7 @@ import {
   Timestamp,
   Toggle,
 } from './common';
+import { ALERT_KINDS, alertName } from './convoys';
 import { Media } from './media';
 
 export const THREAD_KINDS = ['direct', 'convoy', 'club'] as const;
@@ -46,6 +47,8 @@ export const Message = z.object({
   sender: Person,
   kind: z.enum(MESSAGE_KINDS),
   body: z.string(),
+  /** Of an alert, which each reader words for themselves. */
+  alertKind: z.enum(ALERT_KINDS).nullable().default(null),
   imageUrl: z.string().nullable(),
   image: Media.nullable(),
   /** The message that it answers. Readers fetch that one themselves, so a quote never outlives a deletion or a block. */
@@ -53,6 +56,11 @@ export const Message = z.object({
   createdAt: z.iso.datetime(),
 });
 export type Message = z.output<typeof Message>;
+
+/** What someone wrote, or an alert in the reader's language. */
+export function textOf({ body, alertKind }: Pick<Message, 'body' | 'alertKind'>): string {
+  return alertKind ? alertName(alertKind) : body;
+}
 
 /** A convoy's or a club's thread has that convoy's or club's id. */
 export const Thread = z.object({
@@ -65,7 +73,7 @@ export const Thread = z.object({
   /** The newest message's first words, after its sender's name where that is not plain. */
   preview: z.string(),
   /** The newest that the viewer may see, with only the start of its body. */
-  lastMessage: Message.pick({ seq: true, senderId: true, kind: true, body: true })
+  lastMessage: Message.pick({ seq: true, senderId: true, kind: true, body: true, alertKind: true })
     .extend({ senderHandle: z.string() })
     .nullable(),
   /** The viewer has read up to this message. */

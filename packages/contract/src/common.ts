@@ -34,7 +34,10 @@ export const Done = z
   .transform(() => ({}))
   .pipe(z.object({}));
 
-export const TimeZone = z.string().max(64).refine(isTimeZone, { error: () => t('That is not a known time zone') });
+export const TimeZone = z
+  .string()
+  .max(64)
+  .refine(isTimeZone, { error: () => t('That is not a known time zone') });
 
 function isTimeZone(timeZone: string): boolean {
   try {
@@ -58,7 +61,9 @@ export function optionalText(maxCharacters: number): z.ZodString {
   return z
     .string()
     .trim()
-    .refine((text) => !text.includes('\0'), { error: () => t('This holds a character that cannot be stored') })
+    .refine((text) => !text.includes('\0'), {
+      error: () => t('This holds a character that cannot be stored'),
+    })
     .refine(
       (text) =>
         text.length <= maxCharacters * MAX_CODE_UNITS_PER_CHARACTER && countCharacters(text) <= maxCharacters,

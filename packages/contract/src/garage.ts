@@ -33,11 +33,19 @@ export const CarDetails = z.object({
   year: z
     .int(YEAR_RULE)
     .min(FIRST_CAR_YEAR, YEAR_RULE)
-    .refine((year) => year <= new Date().getFullYear() + MAX_YEARS_AHEAD, { error: () => t('That year is too far ahead') }),
+    .refine((year) => year <= new Date().getFullYear() + MAX_YEARS_AHEAD, {
+      error: () => t('That year is too far ahead'),
+    }),
   nickname: optionalText(40).nullable().default(null),
   role: z.enum(CAR_ROLES).default('daily'),
-  tags: z.array(requiredText(30, () => t('A tag cannot be empty'))).max(MAX_CAR_TAGS, { error: () => t('Use at most {limit} tags', { limit: MAX_CAR_TAGS }) }).default([]),
-  mediaIds: z.array(Id).max(MAX_CAR_PHOTOS, { error: () => t('Use at most {limit} photos', { limit: MAX_CAR_PHOTOS }) }).default([]),
+  tags: z
+    .array(requiredText(30, () => t('A tag cannot be empty')))
+    .max(MAX_CAR_TAGS, { error: () => t('Use at most {limit} tags', { limit: MAX_CAR_TAGS }) })
+    .default([]),
+  mediaIds: z
+    .array(Id)
+    .max(MAX_CAR_PHOTOS, { error: () => t('Use at most {limit} photos', { limit: MAX_CAR_PHOTOS }) })
+    .default([]),
 });
 export type CarDetails = z.output<typeof CarDetails>;
 

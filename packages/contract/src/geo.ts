@@ -75,7 +75,10 @@ export const RouteRequest = z.object({
   from: DirectedPoint,
   /** With a heading, the route arrives facing that way. */
   to: DirectedPoint,
-  stops: z.array(Point).max(MAX_STOPS, { error: () => t('A route can have at most {count} stops', { count: MAX_STOPS }) }).optional(),
+  stops: z
+    .array(Point)
+    .max(MAX_STOPS, { error: () => t('A route can have at most {count} stops', { count: MAX_STOPS }) })
+    .optional(),
   avoidMotorways: z.boolean().optional(),
   avoidTolls: z.boolean().optional(),
 });
@@ -87,20 +90,22 @@ export const MAX_ROUTE_M = 5_000_000;
 export const MAX_ROUTE_FILE_BYTES = 20_000_000;
 export const MAX_ROUTE_FILE_POINTS = 200_000;
 
-export const Polyline = EncodedPath.max(MAX_POLYLINE_CHARACTERS, { error: () => t('That route is too long') }).regex(
-  /^[?-~]*$/,
-  { error: () => t('That is not a polyline') },
-);
+export const Polyline = EncodedPath.max(MAX_POLYLINE_CHARACTERS, {
+  error: () => t('That route is too long'),
+}).regex(/^[?-~]*$/, { error: () => t('That is not a polyline') });
 
 /** A polyline that came from outside, and that phones will have to follow. */
-const FollowablePolyline = Polyline.refine((encoded) => {
-  const path = decodePolyline(encoded);
-  return (
-    path.length >= 2 &&
-    path.every(({ lat, lon }) => Math.abs(lat) <= 90 && Math.abs(lon) <= 180) &&
-    pathLengthM(path) <= MAX_ROUTE_M
-  );
-}, { error: () => t('A route needs two points or more, and can be at most 5,000 km long') });
+const FollowablePolyline = Polyline.refine(
+  (encoded) => {
+    const path = decodePolyline(encoded);
+    return (
+      path.length >= 2 &&
+      path.every(({ lat, lon }) => Math.abs(lat) <= 90 && Math.abs(lon) <= 180) &&
+      pathLengthM(path) <= MAX_ROUTE_M
+    );
+  },
+  { error: () => t('A route needs two points or more, and can be at most 5,000 km long') },
+);
 
 const Step = z.object({
   type: z.enum(STEP_TYPES),
@@ -145,7 +150,9 @@ export const RoutePlan = z.object({
   /** What it was saved as. */
   name: RouteName.optional(),
   start: NamedPoint,
-  stops: z.array(NamedPoint).max(MAX_STOPS, { error: () => t('A route can have at most {count} stops', { count: MAX_STOPS }) }),
+  stops: z
+    .array(NamedPoint)
+    .max(MAX_STOPS, { error: () => t('A route can have at most {count} stops', { count: MAX_STOPS }) }),
   destination: NamedPoint,
   avoidMotorways: z.boolean(),
   avoidTolls: z.boolean(),

@@ -9,7 +9,10 @@ export const CountryCode = z
   .overwrite((code) => (code === 'UK' ? 'GB' : code))
   .regex(/^[A-Z]{2}$/, { error: () => t('A country is two letters, like US') });
 
-export const PostalCode = z.string().trim().max(20, { error: () => t('That is too long for a postal code') });
+export const PostalCode = z
+  .string()
+  .trim()
+  .max(20, { error: () => t('That is too long for a postal code') });
 
 export const PostalRecord = z.object({
   'post code': z.string(),

@@ -37,7 +37,10 @@ export const PostDetails = z.object({
 export type PostDetails = z.output<typeof PostDetails>;
 
 export const NewPost = PostDetails.extend({
-  mediaIds: z.array(Id).max(MAX_POST_PHOTOS, { error: () => t('Use at most {limit} photos', { limit: MAX_POST_PHOTOS }) }).default([]),
+  mediaIds: z
+    .array(Id)
+    .max(MAX_POST_PHOTOS, { error: () => t('Use at most {limit} photos', { limit: MAX_POST_PHOTOS }) })
+    .default([]),
 });
 export type NewPost = z.output<typeof NewPost>;
 
@@ -63,7 +66,10 @@ export const Post = z.object({
 });
 export type Post = z.output<typeof Post>;
 
-export const NewComment = z.object({ commentId: Id, body: requiredText(1000, () => t('Write a comment first')) });
+export const NewComment = z.object({
+  commentId: Id,
+  body: requiredText(1000, () => t('Write a comment first')),
+});
 export type NewComment = z.output<typeof NewComment>;
 
 export const PostComment = z.object({ id: Id, author: Person, body: z.string(), createdAt: Timestamp });

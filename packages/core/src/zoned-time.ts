@@ -32,7 +32,9 @@ const HOUR_WORD = /uhr|h(?:eures?|oras?|r?s)?\.?/i;
 /** Reads `9`, `9:30`, `09.30`, `930`, `9h30`, `9.30 Uhr` and `9:30 pm` as `HH:MM`. */
 export function parseTimeOfDay(text: string): string | null {
   const [, hours, minutes = '00', half] =
-    /^(\d{1,2})\s*[:., ]?\s*([0-5]\d)?\s*(?:([ap])\.?\s?m?\.?)?$/i.exec(text.replace(HOUR_WORD, ' ').trim()) ?? [];
+    /^(\d{1,2})\s*[:., ]?\s*([0-5]\d)?\s*(?:([ap])\.?\s?m?\.?)?$/i.exec(
+      text.replace(HOUR_WORD, ' ').trim(),
+    ) ?? [];
   const hour = Number(hours);
   if (!(half ? hour >= 1 && hour <= 12 : hour <= 23)) return null;
   return `${String(half ? (hour % 12) + (/p/i.test(half) ? 12 : 0) : hour).padStart(2, '0')}:${minutes}`;

@@ -13,7 +13,9 @@ const PERIOD_UNITS: Record<string, string> = { D: 'day', W: 'week', M: 'month', 
 /** The store is told only after the server has the purchase, so one that was missed comes back next time. */
 async function settle(purchase: Iap.Purchase, verify: Verify): Promise<void> {
   if (purchase.purchaseState === 'pending' || !purchase.purchaseToken)
-    throw new Error(t('The store is still processing the payment. Premium starts when you open the app after that.'));
+    throw new Error(
+      t('The store is still processing the payment. Premium starts when you open the app after that.'),
+    );
   await verify(purchase.purchaseToken);
   await Iap.finishTransaction({ purchase, isConsumable: false });
 }

@@ -11,7 +11,11 @@ export function Menu({
   const [isOpen, setOpen] = useState(false);
   return (
     <>
-      <IconButton icon="dots-horizontal" label={t('More: {title}', { title })} onPress={() => setOpen(true)} />
+      <IconButton
+        icon="dots-horizontal"
+        label={t('More: {title}', { title })}
+        onPress={() => setOpen(true)}
+      />
       <ActionSheet {...{ title, actions, isOpen }} onClose={() => setOpen(false)} />
     </>
   );

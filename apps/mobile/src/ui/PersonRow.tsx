@@ -19,7 +19,10 @@ export function PersonRow({
   subtitle?: string;
   trailing?: ReactNode;
 }): ReactNode {
-  const words = [subtitle ?? t('Level {level}', { level: person.level }), person.isSimulated && t('Simulated')]
+  const words = [
+    subtitle ?? t('Level {level}', { level: person.level }),
+    person.isSimulated && t('Simulated'),
+  ]
     .filter(Boolean)
     .join(' · ');
   return (

@@ -9,7 +9,9 @@ export function plural(count: number, noun: string): string {
 export function listHandles(people: { handle: string }[], most = Infinity): string {
   const named = people.slice(0, most).map(({ handle }) => `@${handle}`);
   const count = people.length - named.length;
-  return count > 0 ? t('{people} and {count, plural, other {# more}}', { people: named.join(', '), count }) : named.join(', ');
+  return count > 0
+    ? t('{people} and {count, plural, other {# more}}', { people: named.join(', '), count })
+    : named.join(', ');
 }
 
 export function carName({ year, make, model, nickname }: CarLabel): string {

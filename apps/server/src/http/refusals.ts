@@ -32,8 +32,10 @@ export function toRefusal(error: unknown, log: Log): Refusal {
     return new ORPCError('BAD_REQUEST', { status: statusCode, message: (error as Error).message });
 
   const sqlState = postgresErrorOf(error)?.code;
-  if (sqlState?.startsWith(DATA_EXCEPTION_CLASS)) return invalid(t('That holds a value that cannot be stored'));
-  if (sqlState === FOREIGN_KEY_VIOLATION) return conflict(t('Something that this refers to no longer exists'));
+  if (sqlState?.startsWith(DATA_EXCEPTION_CLASS))
+    return invalid(t('That holds a value that cannot be stored'));
+  if (sqlState === FOREIGN_KEY_VIOLATION)
+    return conflict(t('Something that this refers to no longer exists'));
   if (sqlState === UNIQUE_VIOLATION) return conflict(t('That already exists'));
   log.error({ err: error }, 'request failed');
   if (code === 'ENOSPC' || sqlState === DISK_FULL) return diskFull();

@@ -21,7 +21,9 @@ export function unauthenticated(message = t('Sign in to continue')): Refusal {
 }
 
 export function notAllowed(reason?: string): Refusal {
-  return new ORPCError('FORBIDDEN', { message: reason ? t('Not allowed: {reason}', { reason }) : t('Not allowed') });
+  return new ORPCError('FORBIDDEN', {
+    message: reason ? t('Not allowed: {reason}', { reason }) : t('Not allowed'),
+  });
 }
 
 export function notFound(message: string, field?: string): Refusal {

@@ -1,4 +1,4 @@
-import { MESSAGE_KINDS, THREAD_KINDS } from '@convoy/contract';
+import { ALERT_KINDS, MESSAGE_KINDS, THREAD_KINDS } from '@convoy/contract';
 import { boolean, index, integer, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../database/columns';
 import { ownedByUser, users } from './account';
@@ -44,6 +44,7 @@ export const messages = pgTable(
     senderId: ownedByUser(),
     kind: text({ enum: MESSAGE_KINDS }).notNull(),
     body: text().notNull(),
+    alertKind: text({ enum: ALERT_KINDS }),
     replyToSeq: integer(),
     createdAt: instant().notNull(),
   },

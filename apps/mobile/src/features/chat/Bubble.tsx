@@ -1,5 +1,5 @@
 import type { Conversation, OutboxItem } from '@convoy/client';
-import type { Message } from '@convoy/contract';
+import { type Message, textOf } from '@convoy/contract';
 import { clamp } from '@convoy/core';
 import { t } from '@convoy/words';
 import { memo, type ReactNode } from 'react';
@@ -33,12 +33,13 @@ function shapeOf(image: { width: number; height: number }): {
   return { width: IMAGE_WIDTH, aspectRatio: clamp(image.width / image.height, 0.6, 2), borderRadius: 4 };
 }
 
-function AlertLine({ message: { body, sender, createdAt } }: { message: Message }): ReactNode {
+function AlertLine({ message }: { message: Message }): ReactNode {
+  const { sender, createdAt } = message;
   return (
     <View style={styles.alert}>
       <Icon name="bullhorn" size={18} color={useColors().tertiary} />
       <Text variant="labelLarge" color="tertiary" style={layout.shrink}>
-        {body}
+        {textOf(message)}
         <Text variant="bodySmall" muted>{` · @${sender.handle} · ${formatClock(createdAt)}`}</Text>
       </Text>
     </View>

@@ -1,4 +1,4 @@
-import type { Thread } from '@convoy/contract';
+import { textOf, type Thread } from '@convoy/contract';
 import { t } from '@convoy/words';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -27,7 +27,7 @@ const PICTURE_SIZE = 48;
 
 function previewOf({ kind, lastMessage }: Thread, userId: string): string {
   if (!lastMessage) return t('No messages yet');
-  const words = lastMessage.body.replace(/\s+/g, ' ') || t('Photo');
+  const words = textOf(lastMessage).replace(/\s+/g, ' ') || t('Photo');
   if (lastMessage.senderId === userId) return t('You: {words}', { words });
   return kind === 'direct' ? words : `@${lastMessage.senderHandle}: ${words}`;
 }

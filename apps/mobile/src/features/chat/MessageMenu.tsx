@@ -1,4 +1,4 @@
-import type { Message } from '@convoy/contract';
+import { type Message, textOf } from '@convoy/contract';
 import { t } from '@convoy/words';
 import { type ReactNode, useState } from 'react';
 import { useUser } from '@/data';
@@ -15,7 +15,8 @@ interface Props {
 }
 
 export function MessageMenu({ message, canModerate, onReply, onDelete, onClose }: Props): ReactNode {
-  const { id, sender, body, createdAt } = message;
+  const { id, sender, createdAt } = message;
+  const body = textOf(message);
   const isOwn = useUser().id === sender.id;
   // Asked in this sheet, because iOS cannot show the app's own question over the chat drawer.
   const [isAsking, setAsking] = useState(false);

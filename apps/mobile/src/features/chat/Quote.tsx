@@ -1,4 +1,5 @@
 import type { Conversation } from '@convoy/client';
+import { textOf } from '@convoy/contract';
 import { t } from '@convoy/words';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
@@ -30,7 +31,7 @@ export function Quote({ conversation, seq }: { conversation: Conversation; seq: 
       )}
       <Text variant="bodySmall" muted numberOfLines={2}>
         {message
-          ? message.body || t('Photo')
+          ? textOf(message) || t('Photo')
           : message === null
             ? t('This message is not available')
             : t('An earlier message')}

@@ -37,11 +37,7 @@ function Mark({ isFinish, index }: { isFinish: boolean; index: number }): ReactN
       style={[styles.mark, { backgroundColor: isFinish ? colors.primary : colors.onSurface }]}
     >
       {isFinish || index === 0 ? (
-        <Icon
-          name={isFinish ? 'flag-checkered' : 'car-multiple'}
-          size={17}
-          color={colors.background}
-        />
+        <Icon name={isFinish ? 'flag-checkered' : 'car-multiple'} size={17} color={colors.background} />
       ) : (
         <Text variant="labelLarge" color="background" allowFontScaling={false}>
           {index}

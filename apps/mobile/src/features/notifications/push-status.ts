@@ -2,7 +2,13 @@ import pLimit from 'p-limit';
 import { create } from 'zustand';
 import { driver } from '@/driver';
 import { log } from '@/platform/log';
-import { askForPushes, nameChannels, readPushPermission, registerForPushes, stopPushes } from '@/platform/push';
+import {
+  askForPushes,
+  nameChannels,
+  readPushPermission,
+  registerForPushes,
+  stopPushes,
+} from '@/platform/push';
 import type { PushPermission } from '@/platform/push-types';
 import { topicNames } from './topics';
 

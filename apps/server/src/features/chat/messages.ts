@@ -1,4 +1,4 @@
-import { ALERT_WORDS, type Message, type MessageQuery, type NewMessage, type Page } from '@convoy/contract';
+import { type Message, type MessageQuery, type NewMessage, type Page, textOf } from '@convoy/contract';
 import { MINUTE_MS } from '@convoy/core';
 import { t } from '@convoy/words';
 import { and, asc, desc, eq, getTableColumns, gt, isNull, lt, sql, type SQL } from 'drizzle-orm';
@@ -8,6 +8,7 @@ import { maySeeMessage, requireMayDeleteMessage } from '../../access/threads';
 import { onlyRow } from '../../database/queries';
 import type { Devices } from '../../live/devices';
 import { conflict, invalid, notAllowed } from '../../runtime/errors';
+import { readIn } from '../../runtime/readers';
 import type { Infrastructure } from '../../infrastructure';
 import type { Limit } from '../../throttle/throttle';
 import { personColumns } from '../account/people';
@@ -40,14 +41,18 @@ export class Messages {
         (await db.$count(messages, and(eq(messages.id, ownerId ?? viewerId), maySeeMessage(viewerId)))) > 0,
     );
     deps.convoyHooks.alerted.add(({ convoy, alert }) =>
-      this.append({
-        id: alert.id,
-        threadId: convoy.id,
-        senderId: alert.sender.id,
-        kind: 'alert',
-        body: ALERT_WORDS[alert.kind],
-        createdAt: new Date(alert.sentAt),
-      }),
+      // One frame goes to every reader, so its body must not be in the sender's language.
+      readIn('en', () =>
+        this.append({
+          id: alert.id,
+          threadId: convoy.id,
+          senderId: alert.sender.id,
+          kind: 'alert',
+          body: '',
+          alertKind: alert.kind,
+          createdAt: new Date(alert.sentAt),
+        }),
+      ),
     );
   }
 
@@ -193,7 +198,13 @@ export class Messages {
     );
     return rows.map((row) => {
       const [image = null] = imagesOf(row.id);
-      return { ...row, image, imageUrl: image?.url ?? null, createdAt: row.createdAt.toISOString() };
+      return {
+        ...row,
+        body: textOf(row),
+        image,
+        imageUrl: image?.url ?? null,
+        createdAt: row.createdAt.toISOString(),
+      };
     });
   }
 }

@@ -3,6 +3,7 @@ import {
   type Page,
   type PageQuery,
   PREVIEW_CHARACTERS,
+  textOf,
   type Thread,
   type UnreadThreads,
 } from '@convoy/contract';
@@ -52,13 +53,13 @@ const unreadOf = (viewerId: string): SQL =>
     and ${messages.senderId} <> ${viewerId} and ${maySeeMessage(viewerId)}`;
 const lastMessageFor = (viewerId: string): SQL<Thread['lastMessage']> =>
   sql`(select json_build_object('seq', ${messages.seq}, 'senderId', sender.id, 'senderHandle', sender.handle,
-      'kind', ${messages.kind}, 'body', left(${messages.body}, ${PREVIEW_CHARACTERS}))
+      'kind', ${messages.kind}, 'alertKind', ${messages.alertKind}, 'body', left(${messages.body}, ${PREVIEW_CHARACTERS}))
     from ${messages} join ${users} sender on sender.id = ${messages.senderId}
     where ${messages.threadId} = ${threads.id} and ${maySeeMessage(viewerId)} order by ${messages.seq} desc limit 1)`;
 
 function previewOf({ kind, lastMessage }: Pick<Thread, 'kind' | 'lastMessage'>, viewerId: string): string {
   if (!lastMessage) return '';
-  const words = lastMessage.body || t('Photo');
+  const words = textOf(lastMessage) || t('Photo');
   if (lastMessage.senderId === viewerId) return t('You: {words}', { words });
   return kind === 'direct' ? words : `@${lastMessage.senderHandle}: ${words}`;
 }

@@ -76,7 +76,7 @@ export function reportablesOf(services: ReportableServices): Record<ReportKind, 
       remove: (id) => db.delete(comments).where(eq(comments.id, id)),
     },
     message: {
-      source: sql`select id, sender_id as author_id, body as text from ${messages}`,
+      source: sql`select id, sender_id as author_id, coalesce(alert_kind, body) as text from ${messages}`,
       mediaOwner: 'message',
       async requireVisible(viewerId, id) {
         if ((await db.$count(messages, and(eq(messages.id, id), wasSentTo(viewerId)))) === 0)

@@ -95,7 +95,8 @@ export class WatchLinks {
       isNull(watchLinks.convoyId),
       gt(watchLinks.expiresAt, clock.now()),
     );
-    if ((await database.db.$count(watchLinks, isOwnSoloLink)) === 0) throw notAllowed(t('that link has ended'));
+    if ((await database.db.$count(watchLinks, isOwnSoloLink)) === 0)
+      throw notAllowed(t('that link has ended'));
     this.publish(id, { lat, lon, heading, remainingM, etaS, ts: clock.now().getTime() - ageMs });
   }
 

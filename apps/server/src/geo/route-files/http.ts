@@ -29,10 +29,14 @@ export async function serveRouteImport(
       await infrastructure.throttle.spend([IMPORTS_PER_ACCOUNT, userId]);
       const part = await requireFilePart(request);
       const bytes = await part.toBuffer();
-      if (part.file.truncated) throw tooLarge(t('A route file can be at most {limit} MB', { limit: MAX_ROUTE_FILE_BYTES / 1e6 }));
+      if (part.file.truncated)
+        throw tooLarge(t('A route file can be at most {limit} MB', { limit: MAX_ROUTE_FILE_BYTES / 1e6 }));
       const { locale } = currentReader();
       const result = await inTurn(() =>
-        runWorker<RouteFile | string>(new URL('./read-route-file.worker.ts', import.meta.url), { bytes, locale }),
+        runWorker<RouteFile | string>(new URL('./read-route-file.worker.ts', import.meta.url), {
+          bytes,
+          locale,
+        }),
       );
       if (typeof result === 'string') throw invalid(result, 'file');
       return result;

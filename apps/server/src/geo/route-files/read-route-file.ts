@@ -32,7 +32,9 @@ function unzipKml(bytes: Uint8Array): Uint8Array {
   const main = documents.find(({ name }) => name.toLowerCase() === 'doc.kml') ?? documents[0];
   if (!main) throw new RouteFileError(t('That archive holds no KML or GPX file'));
   if (main.originalSize > MAX_ROUTE_FILE_BYTES)
-    throw new RouteFileError(t('Unzipped, a route file can be at most {limit} MB', { limit: MAX_ROUTE_FILE_BYTES / 1e6 }));
+    throw new RouteFileError(
+      t('Unzipped, a route file can be at most {limit} MB', { limit: MAX_ROUTE_FILE_BYTES / 1e6 }),
+    );
   return unzipSync(bytes, { filter: ({ name }) => name === main.name })[main.name] ?? new Uint8Array();
 }
 
@@ -47,7 +49,9 @@ function decodeXml(bytes: Uint8Array): string {
   } catch {
     throw new RouteFileError(
       /^\s*</.test(new TextDecoder(decoder.encoding).decode(bytes.subarray(0, 200)))
-        ? t('The file is not valid {encoding}. Export it again as UTF-8.', { encoding: decoder.encoding.toUpperCase() })
+        ? t('The file is not valid {encoding}. Export it again as UTF-8.', {
+            encoding: decoder.encoding.toUpperCase(),
+          })
         : notARoute(),
     );
   }
@@ -64,7 +68,9 @@ function respelled(xml: string): string {
       const degrees = value.trim().replace(',', '.');
       if (degrees === '' || Number.isNaN(Number(degrees)))
         throw new RouteFileError(
-          t('The file holds a point that cannot be read: {point}', { point: `${name}="${value.slice(0, 30)}"` }),
+          t('The file holds a point that cannot be read: {point}', {
+            point: `${name}="${value.slice(0, 30)}"`,
+          }),
         );
       return ` ${name.toLowerCase()}="${degrees}"`;
     })
@@ -97,7 +103,10 @@ export function readRouteFile(bytes: Uint8Array): RouteFile {
       const point = Point.safeParse({ lat, lon }).data;
       if (!point)
         throw new RouteFileError(
-          t('The file holds a point that is not on Earth: latitude {lat}, longitude {lon}', { lat: String(lat), lon: String(lon) }),
+          t('The file holds a point that is not on Earth: latitude {lat}, longitude {lon}', {
+            lat: String(lat),
+            lon: String(lon),
+          }),
         );
       return point;
     });
