@@ -1,19 +1,13 @@
 import { readFileSync } from 'node:fs';
-import { decodePolyline, drawnRoute, HOUR_MS, RouteLine, toGpx, travel } from '@convoy/core';
+import { decodePolyline, drawnRoute, RouteLine, toGpx, travel } from '@convoy/core';
 import { ISLAND_PLACES } from '@convoy/sim';
 import { formatDistance } from '@convoy/words';
 import { planOf } from '../apps/server/test/plans';
 import { button, expect, test } from './support/fixtures';
 import { drawn } from './support/map';
-import { chooseFiles, choosePlace, doubleTap, driveAlong, rowOf, shown } from './support/scenes';
+import { chooseFiles, choosePlace, doubleTap, driveAlong, rewind, rowOf, shown } from './support/scenes';
 
 const { harbour, summit, northTown, southTown, eastTown } = ISLAND_PLACES;
-
-/** A drive cannot lie in the future, so the page's clock starts some hours back. */
-async function rewind({ page }, path) {
-  await page.clock.install({ time: Date.now() - 3 * HOUR_MS });
-  await page.goto(path);
-}
 
 test('acceptance 8: a solo drive of 5.2 km earns 52 XP', async ({ visit }) => {
   const line = new RouteLine(drawnRoute([southTown, travel(southTown, 10, 5200)]));
@@ -124,7 +118,7 @@ test('navigation: the planner takes a file’s line or places, a pin and a saved
   await expect(page.getByText(/no road data/i)).toBeHidden();
   await button(page, 'Remove line').click();
   await page.getByTestId('map').click({ delay: 900 });
-  await expect(page.getByText(/^Pin at/)).toBeVisible();
+  await expect(button(page, /^Remove (Near \w+|Flywheel Expressway|Coast Road)/)).toBeVisible();
 
   await chooseFiles(page, 'Import a file', file(toGpx('Sights', [], [northTown, summit])));
   await button(page, /^Use its 2 places as stops/).click();

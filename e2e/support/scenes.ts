@@ -1,4 +1,4 @@
-import { RouteLine } from '@convoy/core';
+import { HOUR_MS, RouteLine } from '@convoy/core';
 import { ISLAND_PLACES } from '@convoy/sim';
 import { taggedPhoto } from '../../apps/server/test/media';
 import { planOf } from '../../apps/server/test/plans';
@@ -32,6 +32,12 @@ export async function underWay(visit, { leaderM = 4000, memberM = 3900, stops = 
   await Promise.all([leader, member].map(({ page }) => page.goto(`/convoys/${id}`)));
   await expect(rowOf(member, leader)).not.toContainText('Not sharing');
   return { leader, member, id, line };
+}
+
+/** A drive cannot lie in the future, so the page's clock starts some hours back. */
+export async function rewind({ page }, path) {
+  await page.clock.install({ time: Date.now() - 3 * HOUR_MS });
+  await page.goto(path);
 }
 
 /** Drives a visitor whose page has a fake clock, which jumps by each step's driving time. */

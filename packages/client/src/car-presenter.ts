@@ -15,6 +15,7 @@ import type { Notice } from './convoy/notice-queue';
 import { describeEnding } from './drive/drive-words';
 import type { Driver } from './driver';
 import type { Course } from './navigation/course';
+import { measuredFrom, roughly } from './navigation/search-origin';
 import type { Unsubscribe } from './ports';
 
 const REHEARSAL_MPS = 15;
@@ -169,14 +170,9 @@ export class CarPresenter {
 
   private async findNearby(q: string): Promise<Place[]> {
     const { api, guidance, session } = this.driver;
-    const { position } = guidance.state.getState();
-    const rounded = (degrees?: number | null): number | undefined =>
-      degrees == null ? undefined : Number(degrees.toFixed(2));
-    const near = {
-      lat: rounded(position?.lat ?? session.user?.homeLat),
-      lon: rounded(position?.lon ?? session.user?.homeLon),
-    };
-    return (await api.geo.searchPlaces({ q, ...near })).items;
+    const { homeLat: lat, homeLon: lon } = session.user ?? {};
+    const near = guidance.state.getState().position ?? (lat == null || lon == null ? null : { lat, lon });
+    return measuredFrom(near, (await api.geo.searchPlaces({ q, ...roughly(near) })).items);
   }
 
   private offer(places: Place[], suffix: string, choose: (place: NamedPoint) => Promise<void>): CarPlace[] {

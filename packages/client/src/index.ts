@@ -16,6 +16,7 @@ export { type Course, courseKeyOf } from './navigation/course';
 export type { GuidanceState } from './navigation/guidance';
 export * from './navigation/plan-draft';
 export { describeTurn } from './navigation/turn-words';
+export * from './navigation/search-origin';
 export { KeptFile, type OutboxItem } from './outbox/items';
 export { Transmitter } from './voice/transmitter';
 export * from './live/live-socket';

@@ -1,5 +1,6 @@
 import { readdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { gzipSync } from 'node:zlib';
 import { MAX_ROUTE_FILE_BYTES, MAX_ROUTE_FILE_POINTS } from '@convoy/contract';
 import { encodePolyline, toGpx } from '@convoy/core';
 import { ISLAND_PLACES, islandPoint, testIslandOsm } from '@convoy/sim';
@@ -20,6 +21,14 @@ test('the map names a region’s streets, and the world’s towns elsewhere', as
   expect(await namesAround(server, harbour, 14, 'streets/transportation_name')).toContain('High Street');
   expect(await namesAround(server, { lat: 48.85, lon: 2.35 }, 5, 'world/towns')).toContain('Paris');
   expect((await server.request('GET', '/maps/streets/3/8/0')).status).toBe(404);
+});
+
+test('a tile is cut once, and then served from the disk', async () => {
+  await namesAround(server, harbour, 12, 'streets/place');
+  const folder = join(server.settings.DATA_DIR, 'tile-cache');
+  const kept = (await readdir(folder, { recursive: true })).find((name) => name.includes('streetTile-12-'));
+  await writeFile(join(folder, kept), gzipSync(''));
+  expect(await namesAround(server, harbour, 12, 'streets/place')).toEqual([]);
 });
 
 test('the sea is drawn beyond the coast, and not inland', async () => {

@@ -5,6 +5,7 @@ import { driveRoute } from '@convoy/sim';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { seededRandom } from '../../test/regions';
 import { copyOfFreshDataDir, scratchDir, useTestServer } from '../../test/test-server';
+import { featuresAround, namesAround } from '../../test/tiles';
 import { addRegion } from './regions/add-region';
 import { regionsDirOf } from './regions/layout';
 import { readRouteFile } from './route-files/read-route-file';
@@ -95,6 +96,17 @@ describe.runIf(DATA)('real extracts', () => {
     );
     expect((await first('barcelona')).area).toBe('Spain');
     expect((await first('300 N 2nd St, Harrisburg, PA 17101')).name).toBe('North 2nd Street');
+  });
+
+  test('a town is named once on the map, and a larger one ranks first', async () => {
+    const ordino = { lat: 42.556, lon: 1.533 };
+    const worldTowns = await namesAround(server, ordino, 8, 'world/towns');
+    expect(['Ax-les-Thermes', 'Ordino'].filter((name) => worldTowns.includes(name))).toEqual([
+      'Ax-les-Thermes',
+    ]);
+    const towns = await featuresAround(server, ordino, 8, 'streets/place');
+    const rankOf = (name) => towns.find(({ properties }) => properties.name === name).properties.rank;
+    expect(rankOf('Andorra la Vella')).toBeLessThan(rankOf('Ordino'));
   });
 
   test('an extract with no country boundary still drives on the right', async () => {

@@ -1,4 +1,4 @@
-import { describeError, isRefused } from '@convoy/client';
+import { describeError, isRefused, measuredFrom, roughly } from '@convoy/client';
 import type { NamedPoint, Place } from '@convoy/contract';
 import type { LatLon } from '@convoy/core';
 import { formatDistance, t } from '@convoy/words';
@@ -6,21 +6,27 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { queries, useUnits } from '@/data';
-import { IconButton, type IconName, Input, layout, QueryView, Row, Section, Text, useDebounced } from '@/ui';
+import { IconButton, Input, layout, QueryView, Row, Section, Text, useDebounced } from '@/ui';
+import { PastedDirections } from './PastedDirections';
 import { useNearby } from './near';
 import { KINDS } from './place-kinds';
 import { useRecentPlaces } from './recent-places';
 
 export function PlaceRows({
   places,
-  suffix = '',
+  isAlong,
   onChoose,
 }: {
   places: Place[];
-  suffix?: string;
+  /** The distances are along a route. */
+  isAlong?: boolean;
   onChoose: (place: NamedPoint) => void;
 }): ReactNode {
   const units = useUnits();
+  const describeDistance = (awayM: number): string => {
+    const distance = formatDistance(awayM, units);
+    return isAlong ? t('{distance} along', { distance }) : distance;
+  };
   if (places.length === 0)
     return <Text muted>{t('Nothing found. Try a nearby town, or paste coordinates.')}</Text>;
   return (
@@ -30,7 +36,7 @@ export function PlaceRows({
           key={`${name}${kind}${lat},${lon}`}
           icon={KINDS[kind].icon}
           title={name}
-          subtitle={[KINDS[kind].word(), area, awayM !== null && formatDistance(awayM, units) + suffix]
+          subtitle={[KINDS[kind].word(), area, awayM !== null && describeDistance(awayM)]
             .filter(Boolean)
             .join(' · ')}
           trailing={null}
@@ -54,6 +60,8 @@ interface SearchProps {
   /** For a form in which the place is optional, and which must not take a typed name for none. */
   onType?: (text: string) => void;
   onChoose: (place: NamedPoint) => void;
+  /** With this, a pasted link to directions offers all its stops. */
+  onChooseDirections?: (stops: NamedPoint[]) => void;
 }
 
 export function PlaceSearch({
@@ -65,6 +73,7 @@ export function PlaceSearch({
   compact,
   onType,
   onChoose,
+  onChooseDirections,
 }: SearchProps): ReactNode {
   const [text, showText] = useState('');
   const setText = (typed: string): void => {
@@ -73,12 +82,13 @@ export function PlaceSearch({
   };
   const q = useDebounced(text.trim());
   const nearby = useNearby();
-  const { lat, lon } = near ?? nearby ?? {};
+  const origin = near ?? nearby;
+  const input = { q, ...roughly(origin), kind: isForTowns ? ('town' as const) : undefined };
   const { recents, remember } = useRecentPlaces();
   const isSearching = text.trim().length >= 2;
   const places = useQuery(
     queries.geo.searchPlaces.queryOptions({
-      input: { q, lat, lon },
+      input,
       enabled: q.length >= 2,
       placeholderData: keepPreviousData,
       meta: { isSaved: false },
@@ -117,16 +127,20 @@ export function PlaceSearch({
           )
         }
       />
+      {onChooseDirections && isSearching && compact?.isOpen !== false && /https?:/.test(q) && (
+        <PastedDirections
+          link={input}
+          onChoose={(stops) => {
+            setText('');
+            onChooseDirections(stops);
+          }}
+        />
+      )}
       {compact?.isOpen === false ? null : isSearching && isRefused(places.error) ? (
         <Text muted>{describeError(places.error)}</Text>
       ) : isSearching ? (
         <QueryView query={places}>
-          {({ items }) => (
-            <PlaceRows
-              places={items.filter(({ kind }) => !isForTowns || kind === 'town')}
-              onChoose={choose}
-            />
-          )}
+          {({ items }) => <PlaceRows places={measuredFrom(origin, items)} onChoose={choose} />}
         </QueryView>
       ) : (
         !isForTowns &&

@@ -10,7 +10,15 @@ import {
   withPoints,
 } from '@convoy/client';
 import { type NamedPoint, ROUTE_TIMEOUT_MS, type RoutePlan } from '@convoy/contract';
-import { boundsOf, decodePolyline, formatCoordinates, MINUTE_MS, type Route, type Units } from '@convoy/core';
+import {
+  boundsOf,
+  decodePolyline,
+  formatCoordinates,
+  type LatLon,
+  MINUTE_MS,
+  type Route,
+  type Units,
+} from '@convoy/core';
 import { formatDistance, formatDuration, t } from '@convoy/words';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { type ReactNode, useMemo, useState } from 'react';
@@ -18,6 +26,7 @@ import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { queries, useUnits } from '@/data';
 import { MapView } from '@/features/map/MapView';
 import { coursePins, lineFeature, pinFeature } from '@/features/map/features';
+import { log } from '@/platform/log';
 import {
   ActionSheet,
   Button,
@@ -35,12 +44,13 @@ import {
   useColors,
   useDiscardGuard,
 } from '@/ui';
-import { AlongRoute } from './AlongRoute';
+import { OnTheWay } from './OnTheWay';
 import { PlaceSearch } from './PlaceSearchField';
 import { RouteKeeping } from './RouteKeeping';
 import { RouteSources } from './RouteSources';
 import { StopList } from './StopList';
 import { useHomeBounds } from './near';
+import { nameOfPin } from './pin-name';
 
 interface Props {
   plan: RoutePlan | null;
@@ -85,7 +95,7 @@ export function RoutePlanner({ plan: given, destination, onDone, onClose }: Prop
   /** A draft that can be had again, from a file, the saved routes or the form behind. */
   const [replaceable, setReplaceable] = useState(given ? null : opened);
   const [mode, setMode] = useState<'list' | 'map' | 'search'>('list');
-  const [sheet, setSheet] = useState<'fuel' | 'cafe' | 'leave' | null>(null);
+  const [isLeaving, setIsLeaving] = useState(false);
   const { points, fixedRoute, isTrack } = draft;
   const outline = useMemo(() => outlineOf(draft), [draft]);
   const computed = useQuery(
@@ -122,7 +132,6 @@ export function RoutePlanner({ plan: given, destination, onDone, onClose }: Prop
     setMode('list');
   };
   const add = (place: NamedPoint, source: 'search' | 'pin' | 'route'): void => {
-    setSheet(null);
     if (source === 'search') stopSearching();
     const refusal = refusalOf(draft, place);
     if (refusal) return toast(refusal);
@@ -131,11 +140,24 @@ export function RoutePlanner({ plan: given, destination, onDone, onClose }: Prop
       keepsView: source === 'pin',
     });
   };
+  const dropPin = async (point: LatLon): Promise<void> => {
+    const pin = { ...point, name: t('Pin at {coordinates}', { coordinates: formatCoordinates(point) }) };
+    add(pin, 'pin');
+    const named = { ...pin, name: (await nameOfPin(pin)) ?? pin.name };
+    setEdit((edit) => {
+      const renamed = edit.draft.points.map((each) => (each === pin ? named : each));
+      return renamed.includes(named) ? { ...edit, draft: { ...edit.draft, points: renamed } } : edit;
+    });
+  };
+  const takeDirections = (stops: NamedPoint[]): void => {
+    stopSearching();
+    void replace({ ...toDraft(null), points: stops, hasFinish: true });
+  };
   const hasUnsavedWork = draft !== opened && points.length > 0;
   useDiscardGuard(hasUnsavedWork);
   const close = (): void => {
     if (mode !== 'list') stopSearching();
-    else if (hasUnsavedWork) setSheet('leave');
+    else if (hasUnsavedWork) setIsLeaving(true);
     else onClose();
   };
   const caveat = route && caveatOf(route, units);
@@ -150,12 +172,7 @@ export function RoutePlanner({ plan: given, destination, onDone, onClose }: Prop
             fit={keepsView ? null : (drawing.fit ?? homeBounds)}
             padding={CLEAR_OF_BUTTON}
             style={layout.fill}
-            onLongPress={(point) =>
-              add(
-                { ...point, name: t('Pin at {coordinates}', { coordinates: formatCoordinates(point) }) },
-                'pin',
-              )
-            }
+            onLongPress={(point) => void dropPin(point).catch(log.failure('name a pin'))}
           />
           <IconButton
             icon={mode === 'map' ? 'arrow-collapse' : 'arrow-expand'}
@@ -175,6 +192,7 @@ export function RoutePlanner({ plan: given, destination, onDone, onClose }: Prop
               near={points.at(-1)}
               compact={{ isOpen: mode === 'search', open: () => setMode('search'), close: stopSearching }}
               onChoose={(place) => add(place, 'search')}
+              onChooseDirections={takeDirections}
             />
             {mode === 'list' && (
               <>
@@ -184,24 +202,7 @@ export function RoutePlanner({ plan: given, destination, onDone, onClose }: Prop
                   </Text>
                 )}
                 <StopList {...{ draft, route }} onChange={(next) => setDraft(withPoints(draft, next))} />
-                {outline && (
-                  <View style={layout.wrap}>
-                    <Button
-                      kind="secondary"
-                      icon="gas-station"
-                      label={t('Fuel')}
-                      style={styles.grow}
-                      onPress={() => setSheet('fuel')}
-                    />
-                    <Button
-                      kind="secondary"
-                      icon="coffee"
-                      label={t('Coffee')}
-                      style={styles.grow}
-                      onPress={() => setSheet('cafe')}
-                    />
-                  </View>
-                )}
+                {outline && <OnTheWay polyline={route?.polyline} onChoose={(place) => add(place, 'route')} />}
                 {isTrack && (
                   <Notice
                     message={t('Everyone follows this line from your file. Stops can be added along it.')}
@@ -272,19 +273,10 @@ export function RoutePlanner({ plan: given, destination, onDone, onClose }: Prop
           )}
         </View>
       )}
-      {route && (sheet === 'fuel' || sheet === 'cafe') && (
-        <Sheet
-          title={sheet === 'fuel' ? t('Fuel on the way') : t('Coffee on the way')}
-          isOpen
-          onClose={() => setSheet(null)}
-        >
-          <AlongRoute polyline={route.polyline} kind={sheet} onChoose={(place) => add(place, 'route')} />
-        </Sheet>
-      )}
       <ActionSheet
         title={t('Leave the planner?')}
-        isOpen={sheet === 'leave'}
-        onClose={() => setSheet(null)}
+        isOpen={isLeaving}
+        onClose={() => setIsLeaving(false)}
         actions={[
           plan && { label: t('Keep the route'), icon: 'check', onPress: () => onDone(plan) },
           { label: t('Discard the changes'), icon: 'delete-outline', isDestructive: true, onPress: onClose },
@@ -297,7 +289,6 @@ export function RoutePlanner({ plan: given, destination, onDone, onClose }: Prop
 const styles = StyleSheet.create({
   map: { height: '42%' },
   resize: { position: 'absolute', top: SPACE.s, right: SPACE.s },
-  grow: { flexGrow: 1, flexBasis: 130 },
   footer: { paddingHorizontal: SPACE.l, paddingVertical: SPACE.m, borderTopWidth: HAIRLINE },
   use: { maxWidth: '55%' },
 });

@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 import { queries, useUser } from '@/data';
 import { driver } from '@/driver';
 
-/** Where searches are made from: the car if it is under way, else the phone if it may say, else the home area. */
+/** Where searches are made from: the car if it is under way, else the phone if it may say, else the home area. Send it only `roughly`. */
 export function useNearby(): LatLon | null {
   const { homeLat, homeLon } = useUser();
   const here = useQuery({
@@ -14,8 +14,7 @@ export function useNearby(): LatLon | null {
     gcTime: MINUTE_MS,
     async queryFn() {
       const point = driver.guidance.state.getState().position ?? (await driver.tracking.locate());
-      // A kilometre is near enough to rank results, and it keeps the exact spot out of addresses and proxy logs.
-      return point && { lat: Number(point.lat.toFixed(2)), lon: Number(point.lon.toFixed(2)) };
+      return point && { lat: point.lat, lon: point.lon };
     },
   }).data;
   return useMemo(

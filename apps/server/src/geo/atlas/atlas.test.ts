@@ -40,7 +40,7 @@ test('an .osm.pbf file reads back as it was written', () => {
     const writer = new OsmPbfWriter(freshFile()).writeHeader();
     for (const element of byType.flat()) writer.add(element);
     writer.flush();
-    expect(pbfBlocks(writer.file).flatMap((block) => block())).toEqual(byType.flat());
+    expect(pbfBlocks(writer.file).flatMap((block) => [...block()])).toEqual(byType.flat());
   });
   fc.assert(roundTrip, RUNS);
 });
@@ -53,6 +53,18 @@ test('the node store finds every node that it was given, and no other', () => {
       expect(store.runsOf([id])).toEqual(given.includes(id) ? [[1, (id % 1e8) / 1e7]] : []);
   });
   fc.assert(findsAll, RUNS);
+});
+
+test('the node store gives back the marked nodes of many pages', () => {
+  const store = new NodeStore();
+  const nodeOf = (id) => ({ type: 'node', id, latE7: 1 - id, lonE7: 7 * id, tags: null });
+  for (let id = 1; id <= 140_000; id++) store.add(nodeOf(id));
+  const wanted = [1, 32, 33, 65_535, 65_536, 65_537, 70_000, 140_000];
+  store.mark(wanted, 0);
+  store.mark([2, 33], 1);
+  const marked = [];
+  expect([...store.visitMarked(0, (node) => marked.push(node))]).toHaveLength(3);
+  expect(marked).toEqual(wanted.map(nodeOf));
 });
 
 test('at any zoom, a tile shows water just where a lake with an island has it', async () => {

@@ -27,3 +27,6 @@ export const columnOf = (lon: number): number =>
 /** The full-text index holds a name's words as they are, and these beside them. */
 export const areaToken = (word: string): string => `_${word}`;
 export const kindToken = (kind: Place['kind']): string => `__${kind}`;
+
+/** Asking for a longer start of a word costs time for each place that has it. */
+export const LONGEST_INDEXED_START = 7;

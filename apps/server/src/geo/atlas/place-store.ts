@@ -93,6 +93,11 @@ export class PlaceStore {
     return this.sqlite.rows<[string]>(sql, JSON.stringify(starts)).flat();
   }
 
+  wordsStarting(start: string, limit: number): string[] {
+    const sql = `select word from vocabulary where word >= ?1 and word < ?1 || char(1114111) limit ${limit}`;
+    return this.sqlite.rows<[string]>(sql, start).flat();
+  }
+
   /** The houses of these streets whose number starts with these digits. */
   houses(streetIds: number[], digits: string): House[] {
     const sql = `select street_id, number, lat, lon from houses

@@ -6,6 +6,7 @@ import {
   IDS_PER_ROW,
   type IndexedPlace,
   kindToken,
+  LONGEST_INDEXED_START,
   rowOf,
 } from './place-rows';
 import type { Sqlite } from './sqlite';
@@ -13,8 +14,9 @@ import { findingWordsOf } from './words';
 
 /** These are found by a few letters from any distance. */
 const PROMINENT_FROM_WEIGHT = 4;
-const PLACES_PER_STEP = 5000;
-const FULL_TEXT = `fts5(tokens, content = '', columnsize = 0, detail = none, prefix = '1 2 3',
+export const PLACES_PER_STEP = 5000;
+const STARTS = Array.from({ length: LONGEST_INDEXED_START }, (_, index) => index + 1).join(' ');
+const FULL_TEXT = `fts5(tokens, content = '', columnsize = 0, detail = none, prefix = '${STARTS}',
   tokenize = "ascii tokenchars '_'")`;
 
 export class PlaceWriter {
@@ -25,6 +27,8 @@ export class PlaceWriter {
       create table houses (street_id integer, number text, lat real, lon real, primary key (street_id, number))
         without rowid;
       create virtual table words using ${FULL_TEXT};
+      -- Small pages let a query skip most of a common word's places.
+      insert into words (words, rank) values ('pgsz', 400);
       create table prominent (rank integer primary key, place_id integer);
       create virtual table prominent_words using ${FULL_TEXT};
       create table vocabulary (word text primary key) without rowid;
@@ -74,6 +78,8 @@ export class PlaceWriter {
       JSON.stringify([...vocabulary].sort()),
     );
     sqlite.run('insert into everywhere select distinct value from json_each(?)', JSON.stringify(everywhere));
-    sqlite.exec('create index places_by_kind on places (kind)');
+    sqlite.exec(
+      `create index places_by_kind on places (kind); insert into words (words) values ('optimize')`,
+    );
   }
 }

@@ -12,7 +12,7 @@ export class Sqlite {
   /** A file is written once, aside, and moved into place whole, so it needs no journal. */
   static create(file: string): Sqlite {
     const sqlite = new Sqlite(new Database(file));
-    sqlite.exec('pragma journal_mode = off; pragma cache_size = -64000; begin');
+    sqlite.exec('pragma journal_mode = off; pragma cache_size = -32000; begin');
     return sqlite;
   }
 

@@ -31,4 +31,4 @@ export interface OsmRelation {
 export type OsmElement = OsmNode | OsmWay | OsmRelation;
 
 /** Each reads a few thousand elements when called. Together they hold nodes, ways and relations, each by rising id. */
-export type OsmBlocks = (() => OsmElement[])[];
+export type OsmBlocks = (() => Iterable<OsmElement>)[];

@@ -41,27 +41,50 @@ function readDeltas(pbf: PbfReader): number[] {
   return values;
 }
 
+function readDenseNodes(pbf: PbfReader): Record<'ids' | 'lats' | 'lons' | 'keysAndValues', number[]> {
+  const nodes: ReturnType<typeof readDenseNodes> = { ids: [], lats: [], lons: [], keysAndValues: [] };
+  pbf.readMessage((field) => {
+    if (field === 1) nodes.ids = readDeltas(pbf);
+    else if (field === 8) nodes.lats = readDeltas(pbf);
+    else if (field === 9) nodes.lons = readDeltas(pbf);
+    else if (field === 10) pbf.readPackedVarint(nodes.keysAndValues);
+  }, null);
+  return nodes;
+}
+
 class BlockReader {
-  readonly elements: OsmElement[] = [];
+  private readonly groups: Uint8Array[] = [];
   private readonly strings: string[] = [];
   private granularity = 100;
   private latOffset = 0;
   private lonOffset = 0;
 
   constructor(bytes: Uint8Array) {
-    const groups: Uint8Array[] = [];
     new PbfReader(bytes).readFields((field, _, pbf) => {
       if (field === 1) pbf.readMessage(() => this.strings.push(pbf.readString()), null);
-      else if (field === 2) groups.push(pbf.readBytes());
+      else if (field === 2) this.groups.push(pbf.readBytes());
       else if (field === 17) this.granularity = pbf.readVarint();
       else if (field === 19) this.latOffset = pbf.readVarint(true);
       else if (field === 20) this.lonOffset = pbf.readVarint(true);
     }, null);
-    for (const group of groups) {
-      new PbfReader(group).readFields((field, _, pbf) => {
-        if (field === 2) this.readDenseNodes(pbf);
-        else if (field <= 4) this.readElement(pbf, field === 1 ? 'node' : field === 3 ? 'way' : 'relation');
-      }, null);
+  }
+
+  /** One at a time, so that each is collected young. A whole block of them would outlive that, and swell the heap. */
+  *[Symbol.iterator](): Generator<OsmElement> {
+    for (const group of this.groups) {
+      const pbf = new PbfReader(group);
+      for (let field = pbf.nextField(); field; field = pbf.nextField()) {
+        if (field === 2) {
+          const { ids, lats, lons, keysAndValues } = readDenseNodes(pbf);
+          for (let index = 0, at = 0; index < ids.length; index++, at++) {
+            let tags: Tags | null = null;
+            while (keysAndValues[at])
+              (tags ??= {})[this.text(keysAndValues[at++])] = this.text(keysAndValues[at++]);
+            yield this.node(ids[index] ?? 0, lats[index] ?? 0, lons[index] ?? 0, tags);
+          }
+        } else if (field <= 4)
+          yield this.readElement(pbf, field === 1 ? 'node' : field === 3 ? 'way' : 'relation');
+      }
     }
   }
 
@@ -69,30 +92,13 @@ class BlockReader {
     return this.strings[index] ?? '';
   }
 
-  private addNode(id: number, lat: number, lon: number, tags: Tags | null): void {
+  private node(id: number, lat: number, lon: number, tags: Tags | null): OsmElement {
     const latE7 = Math.round((this.latOffset + this.granularity * lat) / NANODEGREES_PER_E7);
     const lonE7 = Math.round((this.lonOffset + this.granularity * lon) / NANODEGREES_PER_E7);
-    this.elements.push({ type: 'node', id, latE7, lonE7, tags });
+    return { type: 'node', id, latE7, lonE7, tags };
   }
 
-  private readDenseNodes(pbf: PbfReader): void {
-    let [ids, lats, lons]: [number[], number[], number[]] = [[], [], []];
-    const keysAndValues: number[] = [];
-    pbf.readMessage((field) => {
-      if (field === 1) ids = readDeltas(pbf);
-      else if (field === 8) lats = readDeltas(pbf);
-      else if (field === 9) lons = readDeltas(pbf);
-      else if (field === 10) pbf.readPackedVarint(keysAndValues);
-    }, null);
-    for (let index = 0, at = 0; index < ids.length; index++, at++) {
-      let tags: Tags | null = null;
-      while (keysAndValues[at])
-        (tags ??= {})[this.text(keysAndValues[at++])] = this.text(keysAndValues[at++]);
-      this.addNode(ids[index] ?? 0, lats[index] ?? 0, lons[index] ?? 0, tags);
-    }
-  }
-
-  private readElement(pbf: PbfReader, type: OsmElement['type']): void {
+  private readElement(pbf: PbfReader, type: OsmElement['type']): OsmElement {
     let [id, lat, lon] = [0, 0, 0];
     let refs: number[] = [];
     const keys: number[] = [];
@@ -112,16 +118,14 @@ class BlockReader {
     }, null);
     const tags: Tags = {};
     for (let index = 0; index < keys.length; index++) tags[this.text(keys[index])] = this.text(values[index]);
-    if (type === 'node') this.addNode(id, lat, lon, keys.length > 0 ? tags : null);
-    else if (type === 'way') this.elements.push({ type, id, refs, tags });
-    else {
-      const members = refs.map((ref, index) => ({
-        type: ELEMENT_TYPES[types[index] ?? 0] ?? 'node',
-        ref,
-        role: this.text(roles[index]),
-      }));
-      this.elements.push({ type, id, members, tags });
-    }
+    if (type === 'node') return this.node(id, lat, lon, keys.length > 0 ? tags : null);
+    if (type === 'way') return { type, id, refs, tags };
+    const members = refs.map((ref, index) => ({
+      type: ELEMENT_TYPES[types[index] ?? 0] ?? 'node',
+      ref,
+      role: this.text(roles[index]),
+    }));
+    return { type, id, members, tags };
   }
 }
 
@@ -139,8 +143,7 @@ export function pbfBlocks(file: string): OsmBlocks {
     const start = position + 4 + headerBytes;
     position = start + blobBytes;
     if (position > size || !type) throw new Error('The last block is cut off');
-    if (type === 'OSMData')
-      blocks.push(() => new BlockReader(inflate(readRange(file, start, blobBytes))).elements);
+    if (type === 'OSMData') blocks.push(() => new BlockReader(inflate(readRange(file, start, blobBytes))));
   }
   return blocks;
 }

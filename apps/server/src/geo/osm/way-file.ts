@@ -24,16 +24,20 @@ export class WayFile {
     this.isEmpty = false;
   }
 
-  async finish(tagsByNode = new Map<number, Tags>()): Promise<void> {
+  async finish(
+    tagsByNode = new Map<number, Tags>(),
+    checkpoint?: (fraction: number) => Promise<void>,
+  ): Promise<void> {
     const head = new OsmPbfWriter(this.file).writeHeader();
     // Both come by rising id, and walking them in step is much quicker than a lookup for each node.
     const tagged = tagsByNode.entries();
     let next = tagged.next().value;
-    this.nodes.forEachMarked(this.mark, (node) => {
+    const writing = this.nodes.visitMarked(this.mark, (node) => {
       while (next && next[0] < node.id) next = tagged.next().value;
       if (next?.[0] === node.id) node.tags = next[1];
       head.add(node);
     });
+    for (const fraction of writing) await checkpoint?.(fraction);
     head.flush();
     if (this.isEmpty) return;
     this.tail.flush();

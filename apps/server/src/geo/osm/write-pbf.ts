@@ -5,7 +5,7 @@ import { ELEMENT_TYPES, type OsmElement, type OsmNode, type OsmRelation, type Os
 
 // The numbers of fields are those of the format's fileformat.proto and osmformat.proto.
 
-const ELEMENTS_PER_BLOCK = 4000;
+const ELEMENTS_PER_BLOCK = 2000;
 
 type Intern = (text?: string) => number;
 

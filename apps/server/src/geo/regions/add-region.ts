@@ -26,7 +26,8 @@ export async function fillOrders(
   const groups = await changeRegions(dataDir, options, async (present, workspace) => {
     let wanted = present;
     for (const order of orders) {
-      const others = wanted.filter((region) => !isNamed(region, order.name));
+      const names = [order.name, ...(order.keys ?? [])];
+      const others = wanted.filter((region) => !names.some((name) => isNamed(region, name)));
       const { region, placeCount } = await buildRegion(workspace, order, others, options.reserveBytes);
       lines.push(`Added ${order.name}, with ${placeCount.toLocaleString('en')} places.`);
       wanted = [...others, region];

@@ -24,6 +24,8 @@ export interface RegionOrder {
   /** A URL, or a file's full path. */
   location: string;
   isFictional: boolean;
+  /** Other names under which the same extract may have been added. */
+  keys?: string[];
 }
 
 /** Fetches and reads an extract into a folder of the workspace, and finds which of `others` it touches. */

@@ -12,6 +12,8 @@ import type { Workspace } from './workspace';
 const STAGE = 'Building roads';
 /** Each thread holds a tile of the graph, so more of them need more memory. */
 const MAX_THREADS = 4;
+/** For each thread. With the server's own small cache, a build would read each tile again and again. */
+const CACHE_BYTES = 200e6;
 /** Words of Valhalla's log, and how far along a large build is when they appear. */
 const MILESTONES: [words: string, fraction: number][] = [
   ['Parsing relations', 0.3],
@@ -38,7 +40,12 @@ export async function buildRoads(
   const jurisdictions = join(cwd, 'jurisdictions.sqlite');
   writeJurisdictions(jurisdictions, bounds);
   const concurrency = Math.min(MAX_THREADS, availableParallelism());
-  const config = configFor(groupDir, { admin: jurisdictions, timezone: jurisdictions, concurrency });
+  const config = configFor(groupDir, {
+    admin: jurisdictions,
+    timezone: jurisdictions,
+    concurrency,
+    max_cache_size: CACHE_BYTES,
+  });
   await writeFile(
     join(cwd, 'config.json'),
     JSON.stringify({ ...config, logging: { type: 'std_err', color: false } }),

@@ -79,6 +79,15 @@ function toExtract({ id, name, urls, 'iso3166-1:alpha2': countries }: z.output<t
   return { name: names[0] ?? name, location: urls.pbf, path, keys };
 }
 
+/** Georgia is a country and a state, and adding one must not replace the other. */
+function toldApart(extract: Extract, all: Extract[]): Extract {
+  const isOwn = (key: string): boolean =>
+    all.every((other) => other === extract || !other.keys.includes(key));
+  const within = titleOf(extract.path.split('/').at(-2) ?? '');
+  const name = isOwn(searchKey(extract.name)) ? extract.name : `${extract.name} (${within})`;
+  return { ...extract, name, keys: extract.keys.filter(isOwn) };
+}
+
 /** The share of their pairs of letters that two names have in common. */
 function likeness(a: string, b: string): number {
   const pairsOf = (text: string): Set<string> =>
@@ -105,7 +114,7 @@ export async function findAtGeofabrik(typed: string, baseUrl = GEOFABRIK_URL): P
     });
   const [extracts, key] = [index.features.map(({ properties }) => toExtract(properties)), searchKey(typed)];
   const exact = extracts.filter(({ keys }) => keys.includes(key));
-  const [only] = exact;
+  const [only] = exact.map((extract) => toldApart(extract, extracts));
   // It keeps the name that was typed, so that `region remove` takes the same.
   if (only && exact.length === 1)
     return typed.includes('/') || searchKey(only.name) === key

@@ -16,7 +16,10 @@ import type { Workspace } from './workspace';
 import { writePlaces } from './write-places';
 
 /** How long a block of ways takes to read, against one of nodes. */
-const WAY_BLOCK_COST = 60;
+const WAY_BLOCK_COST = 70;
+
+/** The rest of the time goes on writing the roads. */
+const READING_SHARE = 0.85;
 
 const pointOf = (line: Line, at: number): LatLon => ({ lat: line[at + 1] ?? 0, lon: line[at] ?? 0 });
 
@@ -117,8 +120,8 @@ class ExtractReader {
     }
   }
 
-  async finish(): Promise<void> {
-    await this.roads.finish(this.roadTagsByNode);
+  async finish(checkpoint: (fraction: number) => Promise<void>): Promise<void> {
+    await this.roads.finish(this.roadTagsByNode, checkpoint);
     await this.coast.finish();
   }
 }
@@ -128,7 +131,7 @@ function firstWayBlock(blocks: OsmBlocks): number {
   let [low, high] = [0, blocks.length];
   while (low < high) {
     const middle = (low + high) >> 1;
-    if (blocks[middle]?.().at(-1)?.type === 'node') low = middle + 1;
+    if ([...(blocks[middle]?.() ?? [])].at(-1)?.type === 'node') low = middle + 1;
     else high = middle;
   }
   return low;
@@ -140,21 +143,21 @@ async function readExtract(
   checkpoint: (fraction: number) => Promise<void>,
 ): Promise<Pick<ExtractReader, 'bounds' | 'places'>> {
   for (const block of blocks.toReversed()) {
-    const elements = block();
+    const elements = [...block()];
     for (const element of elements) if (element.type === 'relation') reader.foresee(element);
     if (elements.some(({ type }) => type !== 'relation')) break;
   }
   const nodeBlocks = firstWayBlock(blocks);
   const costOf = (count: number): number => count + (WAY_BLOCK_COST - 1) * Math.max(0, count - nodeBlocks);
   for (const [index, block] of blocks.entries()) {
-    await checkpoint((0.9 * costOf(index)) / costOf(blocks.length));
+    await checkpoint((READING_SHARE * costOf(index)) / costOf(blocks.length));
     for (const element of block()) {
       if (element.type === 'node') reader.addNode(element);
       else if (element.type === 'way') reader.addWay(element);
       else reader.addRelation(element);
     }
   }
-  await reader.finish();
+  await reader.finish((fraction) => checkpoint(READING_SHARE + (1 - READING_SHARE) * fraction));
   await checkpoint(1);
   return { bounds: reader.bounds, places: reader.places };
 }

@@ -47,9 +47,16 @@ const ROADS = new Map<string | undefined, RoadStyles>([
   ['service', road('service', 14)],
   ['track', road('track', 14)],
 ]);
-const SETTLEMENTS = new Map<string | undefined, Style>(
+/** A threefold population is about one rank better. The first style of each class is for a place that gives none. */
+const LAST_RANK = 15;
+const SETTLEMENTS = new Map<string | undefined, Style[]>(
   Object.entries({ city: FIRST_TILE_ZOOM, town: 8, village: 10, suburb: 12, hamlet: 12 }).map(
-    ([place, minZoom]) => [place, style('place', 'point', minZoom, { class: place })],
+    ([place, minZoom]) => [
+      place,
+      Array.from({ length: LAST_RANK }, (_, size) =>
+        style('place', 'point', minZoom, { class: place, rank: LAST_RANK - size }),
+      ),
+    ],
   ),
 );
 const PASS = style('mountain_peak', 'point', 11, { class: 'saddle' });
@@ -62,8 +69,12 @@ const BUILDING = style('building', 'polygon', MAX_TILE_ZOOM);
 export const SEA = style('water', 'polygon', 7, { class: 'ocean' });
 
 export const roadOf = ({ highway }: Tags): RoadStyles | undefined => ROADS.get(highway);
-export const settlementOf = ({ place }: Tags): Style | undefined => SETTLEMENTS.get(place);
 export const isPass = (tags: Tags): boolean => Boolean(tags.mountain_pass) && tags.mountain_pass !== 'no';
+
+export function settlementOf({ place, population = '' }: Tags): Style | undefined {
+  const bySize = SETTLEMENTS.get(place);
+  return bySize?.[Math.round(2 * Math.log10(parseInt(population.replace(/[ ,.]/g, ''))))] ?? bySize?.[0];
+}
 
 export function pointStyleOf(tags: Tags): Style | undefined {
   return settlementOf(tags) ?? (isPass(tags) ? PASS : undefined);

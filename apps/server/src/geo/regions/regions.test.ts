@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 import { cp, mkdir, readdir, readFile, rm, truncate, writeFile } from 'node:fs/promises';
 import { createServer } from 'node:http';
+import { Session } from 'node:inspector/promises';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { distanceM } from '@convoy/core';
@@ -227,6 +228,7 @@ describe('downloads', () => {
     expect(await updateRegions(dataDir, ['bavaria'])).toEqual(['Bavaria is up to date.']);
     edition = '"tuesday"';
     expect((await updateRegions(dataDir, ['bavaria']))[0]).toMatch(/^Added Bavaria/);
+    expect((await add('europe/germany/bayern'))[0]).toMatch(/^Added Bayern/);
     expect(await readdir(regionsDirOf(dataDir))).toHaveLength(1);
   });
 
@@ -261,6 +263,26 @@ describe('downloads', () => {
     await exited;
     await expect.poll(() => readdir(regionsDirOf(dataDir))).toEqual([]);
   });
+});
+
+test('regions that come and go under a running server never get each other’s roads', async () => {
+  const inspector = new Session();
+  inspector.connect();
+  onTestFinished(() => inspector.disconnect());
+  const sides = [];
+  for (const [side, from] of Object.entries(BORDER_TOWNS)) {
+    const builtIn = await scratchDir();
+    await addRegion(builtIn, await borderExtract(folder, side));
+    sides.push({ builtIn, from });
+  }
+  for (const { builtIn, from } of [...sides, ...sides, ...sides, ...sides]) {
+    await cp(regionsDirOf(builtIn), regionsDirOf(dataDir), { recursive: true });
+    for (const lat of [16.694, 16.696, 16.698, 16.7])
+      expect(await kindOfRoute(from, { ...from, lat })).toBe('road');
+    await rm(regionsDirOf(dataDir), { recursive: true });
+    await server.services.regions.graphs();
+    await inspector.post('HeapProfiler.collectGarbage');
+  }
 });
 
 test('a build that is called off while Valhalla runs changes nothing', async () => {

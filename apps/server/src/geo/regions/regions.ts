@@ -55,7 +55,10 @@ export class Regions {
   }
 
   async graphs(): Promise<RoadGraph[]> {
-    const regions = await this.all();
+    // One from format 1 has no time zones and joins no neighbour, so it is asked last.
+    const regions = (await this.all()).sort(
+      (a, b) => Number(!a.manifest.source) - Number(!b.manifest.source),
+    );
     const groups = groupsOf(regions).filter(({ hasRoads }) => hasRoads && HAS_VALHALLA);
     for (const dir of this.routers.keys())
       if (!groups.some((group) => group.dir === dir)) this.routers.delete(dir);

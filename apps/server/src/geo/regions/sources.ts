@@ -14,7 +14,7 @@ function nameOfFile(path: string): string {
 export async function locate(
   source: string,
   geofabrikUrl?: string,
-): Promise<{ name: string; location: string }> {
+): Promise<{ name: string; location: string; keys?: string[] }> {
   if (isUrl(source)) return { name: nameOfFile(source), location: source };
   if (statSync(source, { throwIfNoEntry: false })?.isFile())
     return { name: nameOfFile(source), location: resolve(source) };

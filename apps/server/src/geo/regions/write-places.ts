@@ -1,7 +1,7 @@
 import type { Bounds } from '@convoy/core';
 import { readAtlas } from '../atlas/atlas';
 import type { IndexedPlace } from '../atlas/place-rows';
-import type { PlaceWriter } from '../atlas/place-writer';
+import { PLACES_PER_STEP, type PlaceWriter } from '../atlas/place-writer';
 import { grown } from '../atlas/plane';
 import { wordsOf } from '../atlas/words';
 import { ensureWorldAtlas } from '../world/world-atlas';
@@ -9,6 +9,8 @@ import { Surroundings } from './surroundings';
 import type { Workspace } from './workspace';
 
 const STAGE = 'Indexing places';
+/** Of the stage's time, for finding each place's town. */
+const PLACING_SHARE = 0.15;
 /** A suburb's addresses name a city whose centre may be this far outside the extract. */
 const NEIGHBOURS_DEG = 0.3;
 
@@ -24,7 +26,9 @@ export async function writePlaces(
     places.filter(({ kind }) => kind === 'town'),
     readAtlas(await ensureWorldAtlas(), (world) => world.places.within(grown(region.bounds, NEIGHBOURS_DEG))),
   );
-  for (const place of places) {
+  for (const [index, place] of places.entries()) {
+    if (index % PLACES_PER_STEP === 0)
+      await workspace.checkpoint(STAGE, (PLACING_SHARE * index) / places.length);
     const { town = region.name, around } = surroundings.of(place);
     place.area = place.kind === 'town' ? region.name : town;
     place.around = around;
@@ -33,6 +37,7 @@ export async function writePlaces(
     [...surroundings.worldTownsMet].map(({ area, around }) => `${area} ${around}`),
   );
   const everywhere = wordsOf([region.name, ...statesAndCountries].join(' '));
-  for (const fraction of writer.write(places, everywhere)) await workspace.checkpoint(STAGE, fraction);
+  for (const fraction of writer.write(places, everywhere))
+    await workspace.checkpoint(STAGE, PLACING_SHARE + (1 - PLACING_SHARE) * fraction);
   await workspace.checkpoint(STAGE, 1);
 }

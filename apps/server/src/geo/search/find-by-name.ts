@@ -1,15 +1,15 @@
 import type { Place } from '@convoy/contract';
 import type { LatLon } from '@convoy/core';
-import { areaToken, type IndexedPlace, kindToken } from '../atlas/place-rows';
+import type { IndexedPlace } from '../atlas/place-rows';
 import type { PlaceStore } from '../atlas/place-store';
+import { Expressions } from './expressions';
 import { judgeOf } from './fit';
 import type { TypedWord } from './typed-words';
-import { correctionsOf, SHORTEST_WITH_TYPO } from './typos';
 
 /** With more matches than this, only the nearest and the most prominent are judged. */
-const MAX_JUDGED = 120;
-const NEAREST = 60;
-const MOST_PROMINENT = 20;
+const MAX_JUDGED = 100;
+const NEAREST = 45;
+const MOST_PROMINENT = 15;
 
 export interface Match {
   place: IndexedPlace;
@@ -25,37 +25,17 @@ export interface NameQuery {
   typosBelow: number;
 }
 
-/** Words hold only letters and digits, so quoting them is enough to keep them text. */
-const anyOf = (starts: string[], wholes: string[]): string =>
-  `(${[...starts.map((word) => `"${word}"*`), ...wholes.map((word) => `"${word}"`)].join(' OR ')})`;
-
-/** Each word is in the name or says where, and one at least is in the name. */
-function expressionOf(
-  words: TypedWord[],
-  startsOf: (word: TypedWord) => string[],
-  kind?: Place['kind'],
-): string {
-  const terms = words.map((word) => {
-    const starts = word.isNumber ? [] : startsOf(word);
-    const wholes = starts.length > 0 ? word.forms : [word.text, ...word.forms];
-    return { name: anyOf(starts, wholes), area: anyOf(starts.map(areaToken), wholes.map(areaToken)) };
-  });
-  return [
-    `(${terms.map(({ name }) => name).join(' OR ')})`,
-    ...(terms.length > 1 ? terms.map(({ name, area }) => `(${name} OR ${area})`) : []),
-    ...(kind ? [`"${kindToken(kind)}"`] : []),
-  ].join(' AND ');
-}
-
 /** One search of one atlas. The index narrows it to a few hundred places at most, which are then judged. */
 class NameSearch {
   private readonly matchesById = new Map<number, Match[]>();
-  private readonly corrections = new Map<string, string[]>();
+  private readonly expressions: Expressions;
 
   constructor(
     private readonly store: PlaceStore,
     private readonly query: NameQuery,
-  ) {}
+  ) {
+    this.expressions = new Expressions(store);
+  }
 
   run(): Match[] {
     const { typed, typosBelow } = this.query;
@@ -92,32 +72,20 @@ class NameSearch {
 
   private candidates(words: TypedWord[], allowsTypo: boolean): number[] {
     const [{ near, kind }, { store }] = [this.query, this];
-    const expression = expressionOf(
-      words,
-      ({ text }) => (allowsTypo ? this.correctionsOf(text) : [text]),
-      kind,
-    );
+    const expression = this.expressions.starting(words, allowsTypo, kind);
     const all = store.matching(expression, MAX_JUDGED);
     if (all.length < MAX_JUDGED) return all;
-    // A village called Pal must not be crowded out by all that only starts so.
-    const whole = expressionOf(words, () => [], kind);
-    return [
-      ...(near ? store.nearestMatching(expression, near, NEAREST) : all.slice(0, NEAREST)),
-      ...store.mostProminentMatching(expression, MOST_PROMINENT),
-      ...(allowsTypo ? [] : store.mostProminentMatching(whole, MOST_PROMINENT)),
-      ...(allowsTypo || !near ? [] : store.nearestMatching(whole, near, MOST_PROMINENT)),
+    const bestOf = (crowded: string, first: number[], count: number): number[] => [
+      ...(near ? store.nearestMatching(crowded, near, count) : first.slice(0, count)),
+      ...store.mostProminentMatching(crowded, MOST_PROMINENT),
     ];
-  }
-
-  private correctionsOf(text: string): string[] {
-    if (!this.corrections.has(text)) {
-      const known = text.length < SHORTEST_WITH_TYPO ? [] : this.store.knownStarts(correctionsOf(text));
-      const shortest = known.filter(
-        (start) => !known.some((other) => other !== start && start.startsWith(other)),
-      );
-      this.corrections.set(text, shortest.length > 0 ? shortest : [text]);
-    }
-    return this.corrections.get(text) ?? [];
+    // A village called Pal must not be crowded out by all that only starts so, or only lies in it.
+    const whole = this.expressions.naming(words, kind);
+    const named = allowsTypo ? [] : store.matching(whole, MOST_PROMINENT);
+    return [
+      ...bestOf(expression, all, NEAREST),
+      ...(named.length < MOST_PROMINENT ? named : bestOf(whole, named, MOST_PROMINENT)),
+    ];
   }
 
   private housesOn(places: IndexedPlace[]): Map<IndexedPlace, IndexedPlace[]> {

@@ -34,6 +34,12 @@ export type MapTheme = keyof typeof PALETTES;
 const OUTLINE_FADE = [7, 9] as const;
 const FONT = ['Noto Sans Regular'];
 
+const LARGEST_FIRST = [
+  '+',
+  ['match', ['get', 'class'], 'city', 0, 'town', 100, 'village', 200, 300],
+  ['to-number', ['get', 'rank']],
+];
+
 const byZoom = (...stops: (number | string)[]): unknown[] => [
   'interpolate',
   ['exponential', 1.5],
@@ -125,7 +131,11 @@ export function mapStyle(theme: MapTheme, mapsUrl: string): object {
         'towns',
         'streets/place',
         colors.town,
-        { 'text-size': ['match', ['get', 'class'], ['city', 'town'], 16, 13], 'text-padding': 12 },
+        {
+          'text-size': ['match', ['get', 'class'], ['city', 'town'], 16, 13],
+          'text-padding': 12,
+          'symbol-sort-key': LARGEST_FIRST,
+        },
         { filter: ofClass('city', 'town', 'village', 'suburb', 'hamlet') },
       ),
     ],

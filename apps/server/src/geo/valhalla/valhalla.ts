@@ -25,7 +25,12 @@ export function configFor(groupDir: string, more: object = {}): object {
   return { ...template, mjolnir: { ...template.mjolnir, tile_dir: join(groupDir, 'roads'), ...more } };
 }
 
+/** Never let go: Valhalla knows each by its address, so a new one in a collected one's place would get its roads. */
+const actors = new Map<string, Valhalla.Actor>();
+
 export function openValhalla(groupDir: string): Valhalla.Actor {
   const { Actor } = createRequire(import.meta.url)(PACKAGE) as typeof Valhalla;
-  return new Actor(configFor(groupDir));
+  const actor = actors.get(groupDir) ?? new Actor(configFor(groupDir));
+  actors.set(groupDir, actor);
+  return actor;
 }
