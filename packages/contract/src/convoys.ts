@@ -67,7 +67,7 @@ export const ConvoyCode = z
   .max(500)
   .overwrite((text) => /\/join\/([^/?#\s]+)/.exec(text)?.[1] ?? text)
   .overwrite((code) => code.replace(/[\s\u2010-\u2015-]/g, '').toUpperCase())
-  .regex(/^[A-Z\d]{6}$/, 'A convoy code is 6 letters and digits');
+  .regex(/^[A-Z\d]{6}$/, { error: () => t('A convoy code is 6 letters and digits') });
 
 const IsoTime = z.iso.datetime();
 
@@ -195,7 +195,7 @@ export const NewConvoy = z.object({
   eventId: Id.nullish(),
   plan: RoutePlan.nullish(),
   scheduledAt: z.iso
-    .datetime({ offset: true, error: 'Give the start as a date and time with its zone' })
+    .datetime({ offset: true, error: () => t('Give the start as a date and time with its zone') })
     .nullish(),
 });
 export type NewConvoy = z.output<typeof NewConvoy>;
@@ -203,7 +203,7 @@ export type NewConvoyInput = z.input<typeof NewConvoy>;
 
 export const JoinConvoy = z.object({
   code: ConvoyCode,
-  consent: z.literal(true, 'Agree to share your location with this convoy to join it'),
+  consent: z.literal(true, { error: () => t('Agree to share your location with this convoy to join it') }),
   /** The account's default when absent. */
   visibility: Visibility.optional(),
 });
@@ -334,7 +334,7 @@ export const convoysContract = {
       ById.extend({
         visits: Visits.refine(
           (visits) => Object.keys(visits).length <= MAX_VISITS,
-          'That is more stops than a convoy has',
+          { error: () => t('That is more stops than a convoy has') },
         ),
       }),
     )

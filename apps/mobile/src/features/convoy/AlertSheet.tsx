@@ -1,12 +1,13 @@
 import {
   ALERT_KINDS,
-  ALERT_WORDS,
+  alertName,
   type AlertKind,
   type Convoy,
   type NamedPoint,
   type StopKind,
 } from '@convoy/contract';
 import type { LatLon } from '@convoy/core';
+import { t } from '@convoy/words';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsAtTheWheel } from '@/data';
@@ -59,11 +60,11 @@ export function AlertSheet({
   };
   const note =
     convoy.role === 'leader'
-      ? 'It becomes everyone’s next stop.'
-      : 'Everyone hears where. Only the leader’s changes the route.';
+      ? t('It becomes everyone’s next stop.')
+      : t('Everyone hears where. Only the leader’s changes the route.');
   if (pin) {
     return (
-      <Sheet title="Stop at this pin" isOpen onClose={onClose}>
+      <Sheet title={t('Stop at this pin')} isOpen onClose={onClose}>
         <Text muted>{note}</Text>
         {(['regroup', 'fuel'] as const).map((kind) => (
           <Button
@@ -71,7 +72,7 @@ export function AlertSheet({
             isLarge
             kind="secondary"
             icon={ICONS[kind]}
-            label={ALERT_WORDS[kind]}
+            label={alertName(kind)}
             onPress={() => send(kind, { ...pin, name: 'the pin on the map' })}
           />
         ))}
@@ -80,7 +81,7 @@ export function AlertSheet({
   }
   if (placing) {
     return (
-      <Sheet title={`${ALERT_WORDS[placing]} at…`} isOpen onClose={onClose}>
+      <Sheet title={placing === 'fuel' ? t('Fuel stop at…') : t('Regroup at…')} isOpen onClose={onClose}>
         <Text muted>{note}</Text>
         {ahead && (
           <AlongRoute
@@ -89,23 +90,23 @@ export function AlertSheet({
             onChoose={(stop) => send(placing, stop)}
           />
         )}
-        {!isAtTheWheel && <PlaceSearch label="Somewhere else" onChoose={(stop) => send(placing, stop)} />}
+        {!isAtTheWheel && <PlaceSearch label={t('Somewhere else')} onChoose={(stop) => send(placing, stop)} />}
       </Sheet>
     );
   }
   return (
-    <Sheet title="Alert the convoy" isOpen onClose={onClose}>
+    <Sheet title={t('Alert the convoy')} isOpen onClose={onClose}>
       <View style={styles.grid}>
         {ALERT_KINDS.map((kind) => (
           <Touchable
             key={kind}
-            aria-label={ALERT_WORDS[kind]}
+            aria-label={alertName(kind)}
             style={[styles.tile, { backgroundColor: colors.surfaceVariant }]}
             onPress={() => send(kind)}
           >
             <Icon name={ICONS[kind]} size={36} color={colors.tertiary} />
             <Text variant="headlineMedium" style={layout.centredText}>
-              {ALERT_WORDS[kind]}
+              {alertName(kind)}
             </Text>
           </Touchable>
         ))}
@@ -114,14 +115,14 @@ export function AlertSheet({
         <Button
           kind="secondary"
           icon="map-marker"
-          label="Fuel at…"
+          label={t('Fuel at…')}
           style={layout.fill}
           onPress={() => setPlacing('fuel')}
         />
         <Button
           kind="secondary"
           icon="map-marker"
-          label="Regroup at…"
+          label={t('Regroup at…')}
           style={layout.fill}
           onPress={() => setPlacing('regroup')}
         />

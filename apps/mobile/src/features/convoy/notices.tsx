@@ -1,5 +1,5 @@
 import type { Urgency } from '@convoy/client';
-import { ALERT_WORDS, type Convoy, isAboard } from '@convoy/contract';
+import { alertName, type Convoy, isAboard } from '@convoy/contract';
 import { MINUTE_MS, OLD_AFTER_MS, SECOND_MS, type SharingStatus } from '@convoy/core';
 import { formatDuration, t } from '@convoy/words';
 import type { ComponentProps, ReactNode } from 'react';
@@ -65,7 +65,7 @@ export function Bulletins({ convoy }: { convoy: Convoy }): ReactNode {
       {receipt && now - Date.parse(receipt.alert.sentAt) + driver.live.clockOffsetMs < RECEIPT_SHOWN_MS && (
         <Notice
           icon="check-all"
-          title={`${ALERT_WORDS[receipt.alert.kind]}: heard by ${receipt.heardByIds.length} of ${listenerCount}`}
+          title={t('{alert}: heard by {count} of {total}', { alert: alertName(receipt.alert.kind), count: receipt.heardByIds.length, total: listenerCount })}
         />
       )}
     </>

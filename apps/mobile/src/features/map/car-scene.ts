@@ -1,5 +1,5 @@
 import type { ConvoyChannel } from '@convoy/client';
-import { ALERT_WORDS } from '@convoy/contract';
+import { alertName } from '@convoy/contract';
 import {
   type CarPosition,
   Glide,
@@ -70,7 +70,7 @@ export class CarScene {
     return [
       ...cars,
       ...hazards.map(({ place, kind }) =>
-        carFeature({ ...place, heading: 0 }, { icon: 'hazard', label: ALERT_WORDS[kind], tone: 'warning' }),
+        carFeature({ ...place, heading: 0 }, { icon: 'hazard', label: alertName(kind), tone: 'warning' }),
       ),
     ];
   }

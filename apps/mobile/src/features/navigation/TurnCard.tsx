@@ -1,6 +1,6 @@
 import type { GuidanceState } from '@convoy/client';
 import type { Turn, Units } from '@convoy/core';
-import { measureApproach, measureDistance } from '@convoy/words';
+import { measureApproach, measureDistance, t } from '@convoy/words';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -34,21 +34,21 @@ function toCard(state: GuidanceState, units: Units): Card | null {
   const { course, line, turns, remainingM, position, hasArrived, isOffRoute, isUnavailable } = state;
   if (!course || !position) return null;
   const [turn, after] = turns;
-  const note = isUnavailable ? 'Route unavailable' : undefined;
-  if (hasArrived) return { icon: 'flag-checkered', value: 'Arrived', words: course.destination.name };
+  const note = isUnavailable ? t('Route unavailable') : undefined;
+  if (hasArrived) return { icon: 'flag-checkered', value: t('Arrived'), words: course.destination.name };
   if (!line || !turn)
-    return { icon: 'map-search', words: isUnavailable ? course.destination.name : 'Finding a route', note };
+    return { icon: 'map-search', words: isUnavailable ? course.destination.name : t('Finding a route'), note };
   if (line.route.kind === 'direct') {
-    const words = line.manoeuvres[0]?.along === 'drawn line' ? 'Follow the line' : course.destination.name;
+    const words = line.manoeuvres[0]?.along === 'drawn line' ? t('Follow the line') : course.destination.name;
     return {
       icon: 'compass-outline',
       ...measureDistance(remainingM ?? 0, units),
       words,
-      note: note ?? 'Direct line: no road data here',
+      note: note ?? t('Direct line: no road data here'),
     };
   }
   if (isOffRoute)
-    return { icon: 'routes', words: isUnavailable ? 'Head back to the route' : 'Finding a new route', note };
+    return { icon: 'routes', words: isUnavailable ? t('Head back to the route') : t('Finding a new route'), note };
   const isLast = turn.index === line.route.steps.length - 1;
   const then =
     after && after.inM - turn.inM <= THEN_WITHIN_M
@@ -88,7 +88,7 @@ function SpeechSwitch(): ReactNode {
   return (
     <IconButton
       icon={areTurnsMuted ? 'volume-off' : 'volume-high'}
-      label={areTurnsMuted ? 'Speak turns' : 'Silence turns'}
+      label={areTurnsMuted ? t('Speak turns') : t('Silence turns')}
       color={areTurnsMuted ? 'tertiary' : 'onSurfaceVariant'}
       onPress={() => driver.announcer.state.setState({ areTurnsMuted: !areTurnsMuted })}
     />
@@ -127,12 +127,10 @@ export function TurnCard(): ReactNode {
             <View
               accessible
               role="img"
-              aria-label={`Then ${card.thenWords}`}
+              aria-label={t('Then {thenWords}', { thenWords: card.thenWords })}
               style={[styles.then, { backgroundColor: colors.surfaceVariant }]}
             >
-              <Text variant="labelLarge" muted>
-                Then
-              </Text>
+              <Text variant="labelLarge" muted>{t('Then')}</Text>
               <TurnSign
                 sign={card.thenIcon}
                 isLeftHand={card.isLeftHand}

@@ -1,5 +1,5 @@
 import { type CarPresenter, describeError } from '@convoy/client';
-import { ALERT_KINDS, ALERT_WORDS } from '@convoy/contract';
+import { ALERT_KINDS, alertName } from '@convoy/contract';
 import type * as AutoPlay from '@iternio/react-native-auto-play';
 import type { CarLibrary } from './library';
 
@@ -68,7 +68,7 @@ export class CarMenus {
   openAlerts(): Promise<void> {
     return this.openList(
       'Alert the convoy',
-      ALERT_KINDS.map((kind) => this.choice(ALERT_WORDS[kind], '', () => this.presenter.sendAlert(kind))),
+      ALERT_KINDS.map((kind) => this.choice(alertName(kind), '', () => this.presenter.sendAlert(kind))),
     );
   }
 

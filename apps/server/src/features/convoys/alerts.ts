@@ -1,5 +1,6 @@
 import { type Alert, type CalledStop, type NewAlert, STOP_KINDS } from '@convoy/contract';
 import { DAY_MS, type LatLon, MINUTE_MS, SECOND_MS } from '@convoy/core';
+import { t } from '@convoy/words';
 import timeZoneAt from '@photostructure/tz-lookup';
 import { isSharing, requireAboard } from '../../access/convoys';
 import { publishToRooms } from './rooms/bus-messages';
@@ -79,7 +80,7 @@ export class ConvoyAlerts {
   private publish({ convoyId, alerts }: Room, alert: Alert, isCall: boolean): void {
     if (alerts.find(alert.id)) return;
     if (alerts.countFrom(alert.sender.id) >= ALERTS_PER_ACCOUNT.max)
-      throw tooMany('Too many alerts. Try again in a minute.');
+      throw tooMany(t('Too many alerts. Try again in a minute.'));
     publishToRooms(this.deps.bus, convoyId, { type: 'alert', alert, isCall });
   }
 

@@ -1,6 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { CONVOY_CODE_LENGTH } from '@convoy/contract';
 import { MINUTE_MS } from '@convoy/core';
+import { t } from '@convoy/words';
 import { eq } from 'drizzle-orm';
 import { notFound, type Refusal } from '../../runtime/errors';
 import type { Infrastructure } from '../../infrastructure';
@@ -14,7 +15,7 @@ const GUESSES_PER_ACCOUNT: Limit = { name: 'convoy-codes-per-account', max: 10, 
 const GUESSES_PER_ADDRESS: Limit = { name: 'convoy-codes-per-address', max: 200, windowMs: 15 * MINUTE_MS };
 
 export function unknownCode(): Refusal {
-  return notFound('No convoy has that code. It may have ended, or its code may have changed.', 'code');
+  return notFound(t('No convoy has that code. It may have ended, or its code may have changed.'), 'code');
 }
 
 export class ConvoyCodes {

@@ -1,3 +1,4 @@
+import { t } from '@convoy/words';
 import { and, eq } from 'drizzle-orm';
 import { requireAboard } from '../../access/convoys';
 import { violates } from '../../database/queries';
@@ -38,7 +39,7 @@ export class DriveHolds {
 
   async takeOver(caller: Caller, convoyId: string): Promise<Roster> {
     const roster = await this.move(caller, convoyId, await this.holdOf(caller.userId));
-    if (!roster) throw conflict('Another of your devices took over at the same moment. Try again.');
+    if (!roster) throw conflict(t('Another of your devices took over at the same moment. Try again.'));
     return roster;
   }
 
@@ -69,7 +70,7 @@ export class DriveHolds {
         let isHolder = false;
         const roster = await rosters.change(convoyId, async (before) => {
           const { driveSessionId } = requireAboard(before, userId);
-          if (before.details.state !== 'active') throw conflict('This convoy is not under way');
+          if (before.details.state !== 'active') throw conflict(t('This convoy is not under way'));
           isHolder = [null, sessionId, from?.sessionId].includes(driveSessionId);
           if (isHolder)
             await rosters.writeMember(convoyId, userId, { status: 'sharing', driveSessionId: sessionId });

@@ -1,5 +1,6 @@
 import type { NewConvoy } from '@convoy/contract';
 import { CONVOY_LASTS_MS, DAY_MS, READY_LASTS_MS } from '@convoy/core';
+import { t } from '@convoy/words';
 import { and, eq } from 'drizzle-orm';
 import { requireClubAdmin, requireClubMember } from '../../access/clubs';
 import { requireLeader } from '../../access/convoys';
@@ -43,7 +44,7 @@ export class ConvoyLifecycle {
     const { database, clock, throttle, codes, rosters, hooks } = this.deps;
     const earlier = input.id ? await rosters.find(input.id) : null;
     if (earlier && memberOf(earlier, leaderId)?.seat === FOUNDER_SEAT) return earlier;
-    if (earlier) throw conflict('That id belongs to another convoy');
+    if (earlier) throw conflict(t('That id belongs to another convoy'));
     const now = clock.now();
     const scheduledAt = input.scheduledAt ? new Date(input.scheduledAt) : null;
     await this.checkNew(leaderId, input, scheduledAt);
@@ -183,12 +184,12 @@ export class ConvoyLifecycle {
   private async checkNew(userId: string, input: NewConvoy, scheduledAt: Date | null): Promise<void> {
     const { database, clock } = this.deps;
     const { visibility, clubId, eventId } = input;
-    if (visibility === 'members_club' && !clubId) throw invalid('Choose the club that may watch', 'clubId');
+    if (visibility === 'members_club' && !clubId) throw invalid(t('Choose the club that may watch'), 'clubId');
     if (scheduledAt) {
       const aheadMs = scheduledAt.getTime() - clock.now().getTime();
-      if (aheadMs <= 0) throw invalid('The start must be in the future', 'scheduledAt');
+      if (aheadMs <= 0) throw invalid(t('The start must be in the future'), 'scheduledAt');
       if (aheadMs > MAX_SCHEDULED_AHEAD_MS)
-        throw invalid('The start can be at most a year away', 'scheduledAt');
+        throw invalid(t('The start can be at most a year away'), 'scheduledAt');
     }
     if (clubId) await (scheduledAt ? requireClubAdmin : requireClubMember)(database, userId, clubId);
     if (eventId) await requireMaySeeEvent(database, userId, eventId);

@@ -1,4 +1,5 @@
 import { isAboard, type JoinConvoy, MAX_CONVOY_MEMBERS, type MemberChanges } from '@convoy/contract';
+import { t } from '@convoy/words';
 import { eq, sql } from 'drizzle-orm';
 import { asLeftNow } from '../../access/as-left';
 import { requireAboard, requireLeader, requireMayJoin } from '../../access/convoys';
@@ -37,7 +38,7 @@ interface Dependencies extends Pick<Infrastructure, 'database' | 'clock'> {
 
 function requireRoom(roster: Roster): void {
   if (membersAboard(roster).length >= MAX_CONVOY_MEMBERS) {
-    throw conflict(`This convoy is full: it has ${MAX_CONVOY_MEMBERS} members`);
+    throw conflict(t('This convoy is full: it has {limit} members', { limit: MAX_CONVOY_MEMBERS }));
   }
 }
 
@@ -103,7 +104,7 @@ export class ConvoyMembership {
     return rosters.change(convoyId, async (roster) => {
       requireLeader(roster, leaderId);
       const member = memberOf(roster, userId);
-      if (!member || !isPresent(member)) throw notFound('That driver is not waiting to join');
+      if (!member || !isPresent(member)) throw notFound(t('That driver is not waiting to join'));
       if (member.status !== 'waiting') return;
       requireMayJoin(roster, userId);
       requireRoom(roster);
@@ -122,7 +123,7 @@ export class ConvoyMembership {
   async leave(userId: string, convoyId: string, heirId?: string | null): Promise<void> {
     await this.deps.rosters.change(convoyId, async (roster) => {
       const member = memberOf(roster, userId);
-      if (!member) throw notAllowed('you are not in this convoy');
+      if (!member) throw notAllowed(t('you are not in this convoy'));
       if (!isPresent(member) || roster.details.state === 'ended') return;
       await this.part(roster, member, 'left', heirId);
     });
@@ -133,9 +134,9 @@ export class ConvoyMembership {
     return this.deps.rosters.change(convoyId, async (roster) => {
       requireLeader(roster, leaderId);
       requireNotEnded(roster);
-      if (userId === leaderId) throw invalid('Use Leave to hand the convoy on');
+      if (userId === leaderId) throw invalid(t('Use Leave to hand the convoy on'));
       const member = memberOf(roster, userId);
-      if (!member) throw notFound('That driver is not in this convoy');
+      if (!member) throw notFound(t('That driver is not in this convoy'));
       await this.throwOut(roster, member);
     });
   }
@@ -171,7 +172,7 @@ export class ConvoyMembership {
         ({ userId, isPassenger }) => userId === sweepId && !isPassenger,
       );
       if (sweepId !== null && (!isDriver || sweepId === leaderId))
-        throw invalid('The sweep must be another driver in this convoy', 'userId');
+        throw invalid(t('The sweep must be another driver in this convoy'), 'userId');
       await rosters.writeConvoy(convoyId, { sweepId });
     });
   }
@@ -222,7 +223,7 @@ export class ConvoyMembership {
       .returning({ seat: convoys.seatsGiven })
       .then(onlyRow);
     if (seat > MAX_SEATS)
-      throw conflict('Too many people have joined this convoy. Ask its leader for a new one.');
+      throw conflict(t('Too many people have joined this convoy. Ask its leader for a new one.'));
     return seat;
   }
 

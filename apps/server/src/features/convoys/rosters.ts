@@ -1,3 +1,4 @@
+import { t } from '@convoy/words';
 import { and, eq, inArray, lte, ne, sql, type SQL } from 'drizzle-orm';
 import { publishToRooms } from './rooms/bus-messages';
 import { notAllowed } from '../../runtime/errors';
@@ -49,7 +50,7 @@ export class Rosters {
   /** A convoy that does not exist is refused like any other that the caller is not in. */
   async get(convoyId: string): Promise<Roster> {
     const roster = await this.find(convoyId);
-    if (!roster) throw notAllowed('you are not in this convoy');
+    if (!roster) throw notAllowed(t('you are not in this convoy'));
     return roster;
   }
 

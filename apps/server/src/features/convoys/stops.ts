@@ -1,5 +1,6 @@
 import type { CalledStop, Visits } from '@convoy/contract';
 import type { Visit } from '@convoy/core';
+import { t } from '@convoy/words';
 import type { Caller } from '../../access/caller';
 import { isSharing, requireLeader, requireMaySendPosition } from '../../access/convoys';
 import { memberOf, type Roster, type RosterMember } from '../../access/roster';
@@ -52,7 +53,7 @@ export class ConvoyStops {
     await rosters.change(convoyId, async (roster) => {
       requireMaySendPosition(roster, userId);
       if ((memberOf(roster, userId)?.driveSessionId ?? sessionId) !== sessionId)
-        throw conflict('Another of your devices is sharing your location, and answers for your car.');
+        throw conflict(t('Another of your devices is sharing your location, and answers for your car.'));
       await rosters.writeMember(convoyId, userId, { visits });
       if (endsCalledStop(roster, userId, visits)) await rosters.writeConvoy(convoyId, { calledStop: null });
     });

@@ -5,6 +5,7 @@ import {
   type NewAlert,
   type PositionReport,
 } from '@convoy/contract';
+import { t } from '@convoy/words';
 import {
   maySendPosition,
   requireMaySeePositions,
@@ -45,7 +46,7 @@ export class LiveConvoys implements ChannelKind, ListenerHandlers {
     const room = await this.deps.rooms.require(convoyId);
     requireMaySendPosition(room.roster, caller.userId);
     if (!(await this.claimAndPublish(room, caller, Buffer.from(encodeReport(convoyId, report))))) {
-      throw conflict('Another of your devices is sharing your location. Take over to share from this one.');
+      throw conflict(t('Another of your devices is sharing your location. Take over to share from this one.'));
     }
   }
 

@@ -1,5 +1,6 @@
 import { HEARTBEAT_MS } from '@convoy/contract';
 import { MINUTE_MS } from '@convoy/core';
+import { t } from '@convoy/words';
 import type { Roster } from '../../../access/roster';
 import type { Rosters } from '../rosters';
 import type { Infrastructure } from '../../../infrastructure';
@@ -40,7 +41,7 @@ export class Rooms {
   /** A convoy that does not exist is refused like any other that the caller is not in. */
   async require(convoyId: string): Promise<Room> {
     const room = await this.open(convoyId);
-    if (!room) throw notAllowed('you are not in this convoy');
+    if (!room) throw notAllowed(t('you are not in this convoy'));
     return room;
   }
 
