@@ -332,10 +332,9 @@ export const convoysContract = {
   answerRollCall: put('/convoys/{id}/me/visits')
     .input(
       ById.extend({
-        visits: Visits.refine(
-          (visits) => Object.keys(visits).length <= MAX_VISITS,
-          { error: () => t('That is more stops than a convoy has') },
-        ),
+        visits: Visits.refine((visits) => Object.keys(visits).length <= MAX_VISITS, {
+          error: () => t('That is more stops than a convoy has'),
+        }),
       }),
     )
     .output(Done),

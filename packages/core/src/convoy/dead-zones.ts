@@ -13,12 +13,15 @@ const MAX_SILENCES = 200;
 
 /** Learns where a tunnel or a valley silences every car, so that those are not reported one by one. */
 export class DeadZones {
-  private readonly lastPositions = new Map<string, CarPosition>();
+  private lastPositions = new Map<string, CarPosition>();
   private silences: { from: LatLon; durationMs: number }[] = [];
 
+  /** A car that was missing from the last call had paused, or the watcher had no signal, which says nothing of the road. */
   observe(cars: readonly RunningCar[]): void {
+    const before = this.lastPositions;
+    this.lastPositions = new Map();
     for (const { userId, position } of cars) {
-      const from = this.lastPositions.get(userId) ?? position;
+      const from = before.get(userId) ?? position;
       const durationMs = position.ts - from.ts;
       const drivenM = (from.remainingM ?? 0) - (position.remainingM ?? 0);
       // A phone that got no further in that time was indoors, which says nothing of the road.

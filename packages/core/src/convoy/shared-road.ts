@@ -1,7 +1,7 @@
 import { distanceM } from '../geometry';
 import { disagreement, OFF_ROUTE_M } from '../navigation/navigator';
 import { cheapest, type RouteLine } from '../navigation/route-line';
-import type { CarPosition } from '../navigation/position';
+import { ARRIVED_WITHIN_M, type CarPosition } from '../navigation/position';
 
 /** A car whose own distance left puts it this close to where it is, is going by the shared road. */
 const AGREES_WITHIN_M = 30;
@@ -30,13 +30,22 @@ function usualExtra(placed: Sighting[], field: 'remainingM' | 'etaS'): number {
   return extras.sort((a, b) => a - b)[extras.length >> 1] ?? 0;
 }
 
+/** Null where the road passes more than once, and on a loop, whose last stretch is also the way to its start. */
+function onlyPlaceOn(line: RouteLine, position: CarPosition): number | null {
+  if (distanceM(line.at(0), line.at(line.lengthM)) <= ARRIVED_WITHIN_M) return null;
+  const matches = line
+    .matchesNear(position, AGREES_WITHIN_M)
+    .filter((match) => disagreement(position, match) < 0.25);
+  const nearestM = cheapest(matches, ({ offM }) => offM)?.alongM ?? null;
+  return matches.every(({ alongM }) => Math.abs(alongM - (nearestM ?? 0)) <= SLACK_M) ? nearestM : null;
+}
+
 function placeOn(line: RouteLine, position: CarPosition, last: Place | null): number | null {
   if (position.remainingM === null) return null;
   const claimedM = line.lengthM - position.remainingM;
   if (claimedM >= -AGREES_WITHIN_M && distanceM(line.at(claimedM), position) <= AGREES_WITHIN_M)
     return claimedM;
-  // Only near its last place, since a loop passes other stretches of itself.
-  if (!last) return null;
+  if (!last) return onlyPlaceOn(line, position);
   const reachM = SLACK_M + WINDING_RATIO * distanceM(last.position, position);
   const match = cheapest(
     line.matchesBetween(position, Math.max(0, last.alongM - reachM), last.alongM + reachM),

@@ -59,6 +59,8 @@ export class TroubleWatch {
   private readonly foundOnWay = new WeakSet<CarPosition>();
   private leaderTrail: LatLon[] = [];
   private readonly offRouteIds = new Set<string>();
+  /** In a car park or a side street there, from which the way on may be long. */
+  private readonly besideStopIds = new Set<string>();
   private readonly deadZones = new DeadZones();
   private readonly suspected = new Map<string, { kind: Trouble; since: number }>();
   /** When each was last seen to be in trouble. Whatever else befalls it until then is the same incident. */
@@ -68,7 +70,11 @@ export class TroubleWatch {
 
   /** Such a car's gap to the others says nothing about a split. */
   isAstray(userId: string): boolean {
-    return this.reported.has(userId) || this.suspected.get(userId)?.kind === 'off-route';
+    return (
+      this.reported.has(userId) ||
+      this.besideStopIds.has(userId) ||
+      this.suspected.get(userId)?.kind === 'off-route'
+    );
   }
 
   isOffRoute(userId: string): boolean {
@@ -77,6 +83,7 @@ export class TroubleWatch {
 
   forgetSuspicions(): void {
     this.suspected.clear();
+    this.deadZones.observe([]);
   }
 
   observe(cars: readonly RunningCar[], way: Way, now: number): CarAdvice[] {
@@ -87,6 +94,7 @@ export class TroubleWatch {
     const before = new Map(this.suspected);
     this.suspected.clear();
     this.offRouteIds.clear();
+    this.besideStopIds.clear();
     for (const car of cars.filter(({ position }) => !hasArrived(position, way.destination))) {
       const { userId, position } = car;
       const kind = this.troubleOf(car, cars, way, now);
@@ -134,9 +142,10 @@ export class TroubleWatch {
       const isMissed = mostDriveOn(heardOf()) || (isDriving(position) && !isAtStop);
       return isMissed && !this.deadZones.explains(position, othersOf(), now) ? 'silent' : null;
     }
-    const isOnWay = isAtStop || this.foundOnWay.has(position) || this.isOnWay(car, way);
+    const isOnWay = this.foundOnWay.has(position) || this.isOnWay(car, way);
     if (isOnWay) this.foundOnWay.add(position);
-    if (!isOnWay && this.wasOnWay.has(userId)) return 'off-route';
+    else if (isAtStop) this.besideStopIds.add(userId);
+    if (!isOnWay && !isAtStop && this.wasOnWay.has(userId)) return 'off-route';
     if (isOnWay && !this.wasOnWay.has(userId) && isFollowing(position, way.lines[0]))
       this.wasOnWay.add(userId);
     if (isOnWay && isDriving(position)) this.wasDrivingOnWay.add(userId);

@@ -90,7 +90,9 @@ export function AlertSheet({
             onChoose={(stop) => send(placing, stop)}
           />
         )}
-        {!isAtTheWheel && <PlaceSearch label={t('Somewhere else')} onChoose={(stop) => send(placing, stop)} />}
+        {!isAtTheWheel && (
+          <PlaceSearch label={t('Somewhere else')} onChoose={(stop) => send(placing, stop)} />
+        )}
       </Sheet>
     );
   }

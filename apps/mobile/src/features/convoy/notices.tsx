@@ -65,7 +65,11 @@ export function Bulletins({ convoy }: { convoy: Convoy }): ReactNode {
       {receipt && now - Date.parse(receipt.alert.sentAt) + driver.live.clockOffsetMs < RECEIPT_SHOWN_MS && (
         <Notice
           icon="check-all"
-          title={t('{alert}: heard by {count} of {total}', { alert: alertName(receipt.alert.kind), count: receipt.heardByIds.length, total: listenerCount })}
+          title={t('{alert}: heard by {count} of {total}', {
+            alert: alertName(receipt.alert.kind),
+            count: receipt.heardByIds.length,
+            total: listenerCount,
+          })}
         />
       )}
     </>

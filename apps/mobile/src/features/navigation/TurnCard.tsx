@@ -37,7 +37,11 @@ function toCard(state: GuidanceState, units: Units): Card | null {
   const note = isUnavailable ? t('Route unavailable') : undefined;
   if (hasArrived) return { icon: 'flag-checkered', value: t('Arrived'), words: course.destination.name };
   if (!line || !turn)
-    return { icon: 'map-search', words: isUnavailable ? course.destination.name : t('Finding a route'), note };
+    return {
+      icon: 'map-search',
+      words: isUnavailable ? course.destination.name : t('Finding a route'),
+      note,
+    };
   if (line.route.kind === 'direct') {
     const words = line.manoeuvres[0]?.along === 'drawn line' ? t('Follow the line') : course.destination.name;
     return {
@@ -48,7 +52,11 @@ function toCard(state: GuidanceState, units: Units): Card | null {
     };
   }
   if (isOffRoute)
-    return { icon: 'routes', words: isUnavailable ? t('Head back to the route') : t('Finding a new route'), note };
+    return {
+      icon: 'routes',
+      words: isUnavailable ? t('Head back to the route') : t('Finding a new route'),
+      note,
+    };
   const isLast = turn.index === line.route.steps.length - 1;
   const then =
     after && after.inM - turn.inM <= THEN_WITHIN_M
@@ -127,10 +135,12 @@ export function TurnCard(): ReactNode {
             <View
               accessible
               role="img"
-              aria-label={t('Then {thenWords}', { thenWords: card.thenWords })}
+              aria-label={t('Then {turn}', { turn: card.thenWords ?? '' })}
               style={[styles.then, { backgroundColor: colors.surfaceVariant }]}
             >
-              <Text variant="labelLarge" muted>{t('Then')}</Text>
+              <Text variant="labelLarge" muted>
+                {t('Then')}
+              </Text>
               <TurnSign
                 sign={card.thenIcon}
                 isLeftHand={card.isLeftHand}

@@ -184,7 +184,8 @@ export class ConvoyLifecycle {
   private async checkNew(userId: string, input: NewConvoy, scheduledAt: Date | null): Promise<void> {
     const { database, clock } = this.deps;
     const { visibility, clubId, eventId } = input;
-    if (visibility === 'members_club' && !clubId) throw invalid(t('Choose the club that may watch'), 'clubId');
+    if (visibility === 'members_club' && !clubId)
+      throw invalid(t('Choose the club that may watch'), 'clubId');
     if (scheduledAt) {
       const aheadMs = scheduledAt.getTime() - clock.now().getTime();
       if (aheadMs <= 0) throw invalid(t('The start must be in the future'), 'scheduledAt');

@@ -46,7 +46,9 @@ export class LiveConvoys implements ChannelKind, ListenerHandlers {
     const room = await this.deps.rooms.require(convoyId);
     requireMaySendPosition(room.roster, caller.userId);
     if (!(await this.claimAndPublish(room, caller, Buffer.from(encodeReport(convoyId, report))))) {
-      throw conflict(t('Another of your devices is sharing your location. Take over to share from this one.'));
+      throw conflict(
+        t('Another of your devices is sharing your location. Take over to share from this one.'),
+      );
     }
   }
 
