@@ -25,7 +25,7 @@ export default {
       comment: 'These files import every folder of their package.',
       severity: 'error',
       from: { path: '^packages/([^/]+)/src/[^/]+/' },
-      to: { path: '^packages/$1/src/(index|driver|convoys|car-presenter)\\.ts$' },
+      to: { path: '^packages/$1/src/(index|driver|convoys|car-presenter|car-choices)\\.ts$' },
     },
     {
       name: 'only-routes-import-screens',

@@ -18,6 +18,9 @@ test('car: alone, the map shows where you are, and Coffee guides you to the near
   await button(page, /^The Idle Cup 0\.\d km away/).click();
   await expect(page.getByTestId('turn-card')).toContainText(/\d+ m/);
   await button(page, 'Stop').click();
+  await button(page, 'Keep driving').click();
+  await button(page, 'Stop').click();
+  await button(page, 'Stop drive').click();
   await expect(page.getByText('Too short to keep')).toBeVisible();
   await expect(page.getByText(/reaches 200 m\. This one was 1?\d?\d m\./)).toBeVisible();
 });

@@ -72,6 +72,7 @@ test('acceptance 6: Leave takes a member’s marker off the others’ maps', asy
   const { leader, member, id } = await underWay(visit, { memberM: 4050 });
   await expect.poll(() => markerOf(leader, member)).toBeDefined();
   await button(member.page, 'Leave').click();
+  await button(member.page, 'Leave convoy').click();
   await expect.poll(() => markerOf(leader, member), { timeout: 10_000 }).toBeUndefined();
   expect(
     (await leader.api.convoys.get({ id })).members.find(({ userId }) => userId === member.id).status,
@@ -210,7 +211,14 @@ test('car: the landscape screen shows the convoy, sends an alert and changes the
   await expect(member.page.getByText(`Regroup · @${leader.handle}`)).toBeVisible();
   await button(leader.page, 'Search').click();
   await choosePlace(leader.page, 'Destination', 'north tap', 'North Tappet');
+  await expect(leader.page.getByText('Gasket Bay and all stops are dropped')).toBeVisible();
+  expect((await member.api.convoys.get({ id })).destName).toBe('Gasket Bay');
+  await button(leader.page, /^Replace everyone’s route/).click();
   await expect.poll(async () => (await member.api.convoys.get({ id })).destName).toBe('North Tappet');
+  const late = await signUp(serverUrl(), 'late');
+  await late.api.convoys.join({ code: (await leader.api.convoys.get({ id })).code, consent: true });
+  await button(leader.page, 'Let in').click();
+  await expect(rowOf(leader, late)).toBeAttached();
 });
 
 test('run day: in a convoy of 25 the strip shows you and the car ahead', async ({ visit }) => {

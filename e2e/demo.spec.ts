@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '@convoy/core';
 import { spawnServer } from '../apps/server/test/server-process';
-import { expect, test } from './support/fixtures';
+import { button, expect, test } from './support/fixtures';
+import { tab } from './support/scenes';
 
 test('demo: it opens on eight simulated cars under way, one falling behind, with the visitor’s car driven for them', async ({
   page,
@@ -21,8 +22,16 @@ test('demo: it opens on eight simulated cars under way, one falling behind, with
       await expect(page.getByText('5 of 8 here')).toBeVisible({ timeout: 2 * MINUTE_MS });
       await expect(page.getByText('The split has closed')).toBeVisible({ timeout: 4 * MINUTE_MS });
     }
-    await page.goto(demo.url);
+    await button(page, 'Hide the map').click();
+    await tab(page, 'Feed').click();
     await expect(page.getByTestId('post').first()).toContainText('Simulated');
+
+    await tab(page, 'Profile').click();
+    await button(page, 'Settings').click();
+    await button(page, 'Sign out').click();
+    await page.getByRole('link', { name: 'Back to the demo' }).click();
+    await expect(page.getByText(/^Seen by @sim_/)).toBeVisible();
+    await expect(page.getByTestId('turn-card')).toBeVisible();
   } finally {
     await demo.stop();
   }

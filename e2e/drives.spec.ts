@@ -23,6 +23,7 @@ test('acceptance 8: a solo drive of 5.2 km earns 52 XP', async ({ visit }) => {
   await driveAlong(visitor, line, 2600, 5200);
   await expect(page.getByText('5.2 km')).toBeVisible();
   await doubleTap(page, button(page, 'Stop'));
+  await doubleTap(page, button(page, 'Stop drive'));
   await expect(page.getByText('52 / 100 XP')).toBeVisible();
   for (const text of ['5.2 km', '+52 XP']) await expect(shown(page, text)).toBeVisible();
   await expect(page.getByRole('progressbar', { name: 'XP towards the next level' })).toHaveAttribute(

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { CHROMIUM_FLAGS, findHeadlessShell } from '../scripts/chromium';
 import { button, expect, test } from './support/fixtures';
 import { convoyCommand } from './support/operator';
-import { rowOf, underWay } from './support/scenes';
+import { rowOf, tab, underWay } from './support/scenes';
 
 const RATE_HZ = 48_000;
 
@@ -130,7 +130,38 @@ test('voice: speech crosses, and is silent under mute, music mode and after Leav
   await button(member.page, 'Leave music mode').click();
   await expectSpeech(member);
   await button(member.page, 'Leave').click();
+  await button(member.page, 'Leave convoy').click();
   await expectSilence(member);
+});
+
+test('voice: on the tabs the speaker is named and an open microphone shows, with Mute; an unplugged one says so', async ({
+  visit,
+}) => {
+  const { leader, member } = await underWay(visit);
+  const { page } = leader;
+  await page.evaluate(() => {
+    const open = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
+    navigator.mediaDevices.getUserMedia = async (wishes) => (window.microphone = await open(wishes));
+  });
+  await button(page, 'Unmute').click();
+  const speaker = member.page.getByRole('img', { name: `Speaking: @${leader.handle}` });
+  await expect(speaker).toBeInViewport();
+  for (const each of [leader, member]) {
+    await button(each.page, 'Hide the map').click();
+    await tab(each.page, 'Clubs').click();
+  }
+  await expect(speaker).toBeInViewport();
+  await expect(page.getByText('Your microphone is on')).toBeVisible();
+  await button(page, 'Mute').click();
+  await expect.poll(() => page.evaluate(() => window.microphone.active)).toBe(false);
+  await expect(speaker).toBeHidden();
+
+  await button(page, 'Back to the convoy').click();
+  await button(page, 'Unmute').click();
+  await expect(speaker).toBeInViewport();
+  await page.evaluate(() => window.microphone.getTracks()[0].dispatchEvent(new Event('ended')));
+  await expect(page.getByText('The microphone is not working')).toBeVisible();
+  await expect(button(page, 'Unmute')).toBeVisible();
 });
 
 test('voice: a removed member hears no more', async ({ visit }) => {

@@ -48,7 +48,7 @@ test('signed out, it says what to do', async () => {
 });
 
 test('with no screen opened, a place picked in the car starts guidance, and the car can stop it', async () => {
-  const { car, search, fix } = await plugIn(await newUser());
+  const { car, press, pick, search, fix } = await plugIn(await newUser());
   await eventually(() => expect(device.isTaskFed).toBe(true));
   await deliverFixes(fixAt(HARBOUR));
   expect(driver.guidance.state.getState().position).toMatchObject(HARBOUR);
@@ -62,10 +62,16 @@ test('with no screen opened, a place picked in the car starts guidance, and the 
   });
   expect(car.estimates.distanceRemaining).toEqual({ unit: 'kilometers', value: expect.closeTo(12, -1) });
   car.map.onStopNavigation();
+  expect(car.alerts).toEqual(['This drive is still being recorded.']);
+  press('Drive');
+  await pick('End this drive');
+  await eventually(() => expect(car.rows[0].title.text).toBe('Keep driving'));
+  expect(driver.drive.state.getState().phase).toBe('solo');
+  await pick('Stop drive');
   await eventually(() =>
     expect([car.trip, driver.recorder.state.getState().recording]).toEqual([null, null]),
   );
-  expect(car.alerts).toEqual([]);
+  expect(car.alerts).toHaveLength(1);
   car.listeners.get('didDisconnect')();
   await eventually(() => expect(device.registered).toBeNull());
 });
@@ -122,6 +128,9 @@ test('it finds the convoy under way, shows who is near, trades alerts, and lets 
 
   car.ask(undefined, 'north tappet');
   await pick('North Tappet');
+  await eventually(() => expect(car.rows[0].title.text).toBe('Regroup there'));
+  expect((await member.api.convoys.get({ id })).destName).toBe('Gasket Bay');
+  await pick('Replace everyone’s route');
   await eventually(() => expect(car.trip.routeChoice.steps[1].name).toBe('North Tappet'));
   expect((await member.api.convoys.get({ id })).destName).toBe('North Tappet');
   car.listeners.get('didDisconnect')();

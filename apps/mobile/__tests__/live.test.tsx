@@ -52,6 +52,7 @@ test('Convoy Live draws the route and the other car on the native map, speaks al
     expect(Speech.speak).toHaveBeenCalledWith(`Regroup, from ${leader.handle}`, expect.anything()),
   );
   fireEvent.press(screen.getByLabelText('Leave'));
+  fireEvent.press(await screen.findByLabelText('Leave convoy'));
   expect(await screen.findByText(/You have left/)).toBeTruthy();
   expect(device.watcher).toBeNull();
   screen.unmount();

@@ -8,8 +8,16 @@ import {
   type Turn,
   type Units,
 } from '@convoy/core';
-import { formatDistance, formatDuration } from '@convoy/words';
+import { formatDistance, formatDuration, t } from '@convoy/words';
 import { createStore } from 'zustand/vanilla';
+import {
+  type CarChoice,
+  type CarQuestion,
+  choicesAt,
+  convoyChoices,
+  stopAt,
+  stopChoices,
+} from './car-choices';
 import { orderOf } from './convoy/markers';
 import type { Notice } from './convoy/notice-queue';
 import { describeEnding } from './drive/drive-words';
@@ -27,7 +35,8 @@ const UNSEEN: SharingStatus[] = ['needs-permission', 'denied', 'off', 'approxima
 /** A search result, and what picking it does. */
 export interface CarPlace extends NamedPoint {
   detail: string;
-  choose: () => Promise<void>;
+  /** Gives a question instead of acting, where a route could be lost. */
+  choose: () => Promise<CarQuestion | null>;
 }
 
 export interface CarState {
@@ -42,7 +51,8 @@ export interface CarState {
   /** Who is ahead and behind, in a few words. */
   formation: string;
   bulletin: Notice | null;
-  /** False while the driver has put a convoy's guidance aside. */
+  isSolo: boolean;
+  /** False while the driver has put the guidance aside. */
   isGuiding: boolean;
   /** What only the phone's own screen can put right. */
   problem: string | null;
@@ -61,6 +71,7 @@ export class CarPresenter {
     units: 'km',
     formation: '',
     bulletin: null,
+    isSolo: false,
     isGuiding: true,
     problem: null,
     farewell: null,
@@ -95,6 +106,8 @@ export class CarPresenter {
       for (const stop of stops) stop();
       follow(null);
       this.setGuiding(true);
+      // The phone's own search also asks here, and must not find a convoy that has since ended.
+      if (driver.drive.state.getState().displayCount === 0) this.state.setState({ convoy: null });
     };
   }
 
@@ -106,38 +119,50 @@ export class CarPresenter {
   async findStops(kind: 'fuel' | 'cafe'): Promise<CarPlace[]> {
     const { api, guidance } = this.driver;
     const { course, line, alongM } = guidance.state.getState();
-    const stopAt = (place: NamedPoint): Promise<void> =>
-      this.stopAt(place, kind === 'fuel' ? 'fuel' : 'regroup');
+    const stopThere = (place: NamedPoint): Promise<null> =>
+      stopAt(this.driver, this.state.getState().convoy, place, kind === 'fuel' ? 'fuel' : 'regroup').then(
+        () => null,
+      );
     if (line) {
       const polyline = encodePolyline(line.pathBetween(alongM, line.lengthM));
       const { items } = await api.geo.placesAlong({ polyline, kind });
-      if (items.length > 0) return this.offer(items, 'ahead', stopAt);
+      if (items.length > 0) return this.offer(items, 'ahead', stopThere);
     }
     const q = kind === 'fuel' ? 'fuel' : 'coffee';
     return course || this.state.getState().convoy
-      ? this.offer(await this.findNearby(q), 'away', stopAt)
+      ? this.offer(await this.findNearby(q), 'away', stopThere)
       : this.search(q);
   }
 
-  /** Alone, it starts guidance. A leader changes the convoy's destination, and a member goes by way of the place. */
-  async goTo(destination: NamedPoint): Promise<void> {
+  /** With nowhere to go yet, it starts guidance. Otherwise it changes nothing, and asks. */
+  async goTo(destination: NamedPoint): Promise<CarQuestion | null> {
     const { convoy } = this.state.getState();
-    if (!convoy) await this.driver.drive.startSolo({ destination, plan: null });
-    else if (convoy.role === 'leader')
-      await this.driver.convoy.changeCourse(convoy.id, { destination, plan: null });
-    else this.driver.guidance.addStop(destination);
+    if (convoy || this.driver.guidance.state.getState().course)
+      return { title: destination.name, choices: choicesAt(this.driver, convoy, destination) };
+    await this.driver.drive.startSolo({ destination, plan: null });
+    return null;
+  }
+
+  /** What can be done about the drive under way, short of stopping it. */
+  driveChoices(): CarChoice[] {
+    const { convoy } = this.state.getState();
+    return [...(convoy ? convoyChoices(this.driver, convoy) : []), ...stopChoices(this.driver, convoy)];
+  }
+
+  async admit(userId: string): Promise<void> {
+    const { convoy } = this.state.getState();
+    if (convoy) await this.driver.convoy.admit(convoy.id, userId);
   }
 
   async sendAlert(kind: AlertKind): Promise<void> {
     const { convoy } = this.state.getState();
-    if (!convoy) throw new Error('Alerts need a convoy that is under way.');
+    if (!convoy) throw new Error(t('Alerts need a convoy that is under way.'));
     await this.driver.convoy.sendAlert(convoy.id, kind);
   }
 
-  /** Ends a solo drive, or a convoy's guidance. A convoy is left on the phone, where that cannot happen by accident. */
-  async stop(): Promise<void> {
-    if (this.state.getState().convoy) this.setGuiding(false);
-    await this.driver.drive.stop();
+  /** Ends a solo drive, or the guidance that went on after End. A convoy is left on the phone. */
+  stop(): Promise<void> {
+    return this.driver.drive.stop();
   }
 
   setGuiding(isGuiding: boolean): void {
@@ -175,11 +200,17 @@ export class CarPresenter {
     return measuredFrom(near, (await api.geo.searchPlaces({ q, ...roughly(near) })).items);
   }
 
-  private offer(places: Place[], suffix: string, choose: (place: NamedPoint) => Promise<void>): CarPlace[] {
+  private offer(
+    places: Place[],
+    where: 'ahead' | 'away',
+    choose: (place: NamedPoint) => Promise<CarQuestion | null>,
+  ): CarPlace[] {
+    const describe = (distance: string): string =>
+      where === 'ahead' ? t('{distance} ahead', { distance }) : t('{distance} away', { distance });
     const units = this.driver.session.user?.units ?? 'km';
     return places.slice(0, MAX_PLACES).map(({ name, lat, lon, area, distanceM }) => ({
       ...{ name, lat, lon },
-      detail: [distanceM !== null && `${formatDistance(distanceM, units)} ${suffix}`, area]
+      detail: [distanceM !== null && describe(formatDistance(distanceM, units)), area]
         .filter(Boolean)
         .join(' · '),
       choose: () => {
@@ -189,13 +220,6 @@ export class CarPresenter {
     }));
   }
 
-  /** A leader's stop becomes everyone's. */
-  private async stopAt(place: NamedPoint, kind: AlertKind): Promise<void> {
-    const { convoy } = this.state.getState();
-    if (convoy?.role === 'leader') await this.driver.convoy.sendAlert(convoy.id, kind, place);
-    else this.driver.guidance.addStop(place);
-  }
-
   private update(): void {
     const { driver } = this;
     const { membership, status, phase, lastConvoy } = driver.drive.state.getState();
@@ -203,37 +227,40 @@ export class CarPresenter {
     const channel = isShown ? driver.convoy.channel(membership.convoyId) : null;
     const convoy = channel?.convoy ?? null;
     const { course, line, turns, remainingM, etaS, isOffRoute } = driver.guidance.state.getState();
-    if (!convoy) this.setGuiding(true);
+    if (!convoy && !course) this.setGuiding(true);
     const order = orderOf(channel?.markers.getState() ?? {});
     const index = convoy ? order.findIndex(({ userId }) => userId === driver.session.user?.id) : -1;
     const describe = (
       car: PlacedCar | undefined,
       gap: PlacedCar | undefined,
-      side: string,
-    ): string | undefined =>
-      car &&
-      gap &&
-      `@${convoy?.members.find(({ userId }) => userId === car.userId)?.person.handle} ${formatDuration(gap.gapS)} ${side}`;
+      side: 'ahead' | 'behind',
+    ): string | null => {
+      const handle = convoy?.members.find(({ userId }) => userId === car?.userId)?.person.handle;
+      if (!handle || !gap) return null;
+      const values = { handle, time: formatDuration(gap.gapS) };
+      return side === 'ahead' ? t('@{handle} {time} ahead', values) : t('@{handle} {time} behind', values);
+    };
     const parts =
       index < 0
         ? []
         : [
-            `${index + 1} of ${order.length}`,
+            t('{place} of {count}', { place: index + 1, count: order.length }),
             describe(order[index - 1], order[index], 'ahead'),
             describe(order[index + 1], order[index + 1], 'behind'),
           ];
     this.state.setState({
       ...{ convoy, course, remainingM, etaS },
       turns: line?.route.kind === 'road' && !isOffRoute ? turns : [],
+      isSolo: phase === 'solo',
       units: driver.session.user?.units ?? 'km',
       formation: parts.filter(Boolean).join(' · '),
       bulletin: driver.runDay.state.getState().notices[0] ?? null,
       farewell: lastConvoy && describeEnding(lastConvoy.ending, phase === 'alone'),
       problem:
         driver.session.state.getState().isRestored && !driver.session.user
-          ? 'When you have parked, sign in on your phone.'
+          ? t('When you have parked, sign in on your phone.')
           : convoy && UNSEEN.includes(status)
-            ? 'The convoy cannot see you. When you have parked, open the app.'
+            ? t('The convoy cannot see you. When you have parked, open the app.')
             : null,
     });
   }

@@ -1,6 +1,8 @@
 export * from './api';
 export type { ChannelState, ConvoyChannel } from './convoy/convoy-channel';
 export * from './car-presenter';
+export { heirsOf } from './convoy/heirs';
+export type { CarChoice, CarQuestion } from './car-choices';
 export { type Marker, orderOf } from './convoy/markers';
 export type { DriveView } from './drive/active-drive';
 export { ownWishesIn } from './drive/convoy-facts';

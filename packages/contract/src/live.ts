@@ -26,6 +26,7 @@ const channel = z.string().max(100);
 
 export const ClientFrame = z.discriminatedUnion('type', [
   z.object({ type: z.literal('hello'), token: z.string().max(200) }),
+  z.object({ type: z.literal('ping') }),
   z.object({ type: z.literal('pong') }),
   z.object({ type: z.literal('subscribe'), channel }),
   z.object({ type: z.literal('unsubscribe'), channel }),
@@ -62,6 +63,7 @@ export type ClosedReason = (typeof CLOSED_REASONS)[number];
 export const ServerFrame = z.discriminatedUnion('type', [
   z.object({ type: z.literal('welcome'), serverTime: z.number() }),
   z.object({ type: z.literal('ping'), serverTime: z.number() }),
+  z.object({ type: z.literal('pong') }),
   z.object({ type: z.literal('closed'), channel, reason: z.enum(CLOSED_REASONS) }),
   /** Slots open whenever the server's clock, modulo 3 s, equals `slotPhaseMs`. */
   z.object({ type: z.literal('state'), channel, convoy: Convoy, slotPhaseMs: z.number() }),

@@ -45,6 +45,8 @@ export class SimulatedNetwork implements Network {
   isOnline = true;
   /** Like a proxy that passes HTTP alone. */
   blocksSockets = false;
+  /** As in a tunnel: sockets stay open, and carry nothing. */
+  losesFrames = false;
   private readonly listeners = new Set<(isOnline: boolean) => void>();
 
   watch(listener: (isOnline: boolean) => void): Unsubscribe {

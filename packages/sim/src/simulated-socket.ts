@@ -13,5 +13,9 @@ export function openSimulatedSocket(network: SimulatedNetwork, url: string, even
   const socket = new WebSocket(url);
   const stopWatching = network.watch((isOnline) => isOnline || socket.terminate());
   socket.on('close', stopWatching);
-  return adaptWebSocket(socket, events);
+  const { send, close } = adaptWebSocket(socket, {
+    ...events,
+    onMessage: (data) => network.losesFrames || events.onMessage(data),
+  });
+  return { send: (data) => network.losesFrames || send(data), close };
 }

@@ -6,8 +6,9 @@ import { savedQueriesOf } from '@/data/saved-queries';
 import { NewPasswordView } from '@/features/account/NewPasswordView';
 import { OnboardingView } from '@/features/account/OnboardingView';
 import { WelcomeView } from '@/features/account/WelcomeView';
-import { SharingBar } from '@/features/convoy/SharingBar';
-import { FailedSaves } from '@/ui';
+import { DriveBanner } from '@/features/convoy/DriveBanner';
+import { DriveBar } from '@/features/convoy/DriveBar';
+import { FailedSaves, SheetBanner } from '@/ui';
 import { ScreenStack } from './ScreenStack';
 import { useAccountServices } from './use-account-services';
 import { useDriveServices } from './use-drive-services';
@@ -29,14 +30,16 @@ export function SignedInLayout(): ReactNode {
   );
 }
 
+const BANNER = <DriveBanner />;
+
 function Screens(): ReactNode {
   useAccountServices();
   useDriveServices();
   return (
-    <>
+    <SheetBanner value={BANNER}>
       <ScreenStack />
       <FailedSaves />
-      <SharingBar />
-    </>
+      <DriveBar />
+    </SheetBanner>
   );
 }

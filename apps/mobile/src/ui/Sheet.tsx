@@ -1,5 +1,5 @@
 import { t } from '@convoy/words';
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode, use } from 'react';
 import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { type Action, IconButton } from './Button';
@@ -11,19 +11,32 @@ import { AtTheWheel, Text } from './Text';
 import { useColors } from './theme';
 import { ToastHost } from './toast';
 
+/** What must not be missed behind an open sheet. */
+export const SheetBanner = createContext<ReactNode>(null);
+
 interface SheetProps {
   title: string;
   isOpen: boolean;
   onClose: () => void;
   /** `padded` and `rows` scroll and fit their content; `list` is tall and leaves scrolling to its children. */
   body?: 'padded' | 'rows' | 'list';
+  /** For a sheet that shows the same itself. */
+  hasNoBanner?: boolean;
   children: ReactNode;
 }
 
 /** A modal panel from the bottom edge. */
-export function Sheet({ title, isOpen, onClose, body = 'padded', children }: SheetProps): ReactNode {
+export function Sheet({
+  title,
+  isOpen,
+  onClose,
+  body = 'padded',
+  hasNoBanner,
+  children,
+}: SheetProps): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const banner = use(SheetBanner);
   if (!isOpen) return null;
   const surface = {
     backgroundColor: colors.background,
@@ -37,6 +50,9 @@ export function Sheet({ title, isOpen, onClose, body = 'padded', children }: She
         style={[styles.backdrop, { backgroundColor: colors.backdrop }]}
       >
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <View style={[layout.column, styles.banner, { marginTop: insets.top }]}>
+          {!hasNoBanner && banner}
+        </View>
         <View style={[layout.column, styles.sheet, body === 'list' && layout.fill, surface]}>
           <View style={styles.header}>
             <Text role="heading" variant="headlineSmall" numberOfLines={2} style={layout.fill}>
@@ -100,7 +116,9 @@ export function ActionSheet({
 
 const styles = StyleSheet.create({
   backdrop: { flex: 1, justifyContent: 'flex-end' },
+  banner: { padding: SPACE.xs, pointerEvents: 'box-none' },
   sheet: {
+    flexShrink: 1,
     maxHeight: '88%',
     borderTopLeftRadius: RADIUS,
     borderTopRightRadius: RADIUS,

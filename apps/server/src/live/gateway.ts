@@ -125,6 +125,7 @@ export class Gateway implements SocketPath {
     }
     if (frame.type === 'alert' || frame.type === 'heard')
       connection.subscriptions.find(({ channel }) => channel === frame.channel)?.hear(frame);
+    if (frame.type === 'ping') connection.send({ type: 'pong' });
     if (frame.type === 'unsubscribe') connection.unsubscribe(frame.channel);
     if (frame.type === 'subscribe') {
       const reason = await this.subscribe(connection, caller, frame.channel);

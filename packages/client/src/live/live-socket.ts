@@ -10,6 +10,7 @@ import { SECOND_MS } from '@convoy/core';
 import { createStore } from 'zustand/vanilla';
 import type { Ports, Unsubscribe } from '../ports';
 import type { Session } from '../session';
+import { SilenceWatch } from './silence-watch';
 import type { Socket } from './socket-port';
 
 const FIRST_RETRY_MS = 500;
@@ -40,13 +41,19 @@ export class LiveSocket {
   /** When the socket is given up on or, with no socket, when the next try is due. */
   private deadline = Infinity;
   private cancelTimer: Unsubscribe | null = null;
+  private readonly silence: SilenceWatch;
   private readonly frameListeners = new Set<(frame: ServerFrame) => void>();
   private readonly binaryListeners = new Set<(frame: Uint8Array) => void>();
 
   constructor(
     private readonly ports: Pick<Ports, 'clock' | 'openSocket'>,
     private readonly session: Session,
-  ) {}
+  ) {
+    this.silence = new SilenceWatch(ports.clock, {
+      ping: () => this.send({ type: 'ping' }),
+      giveUp: () => this.retryLater(),
+    });
+  }
 
   get isLive(): boolean {
     return this.state.getState().status === 'live';
@@ -73,7 +80,13 @@ export class LiveSocket {
     this.checkDeadline();
     if (!this.isLive) return false;
     this.socket?.send(frame instanceof Uint8Array ? frame : JSON.stringify(frame));
+    if (frame instanceof Uint8Array || frame.type !== 'pong') this.silence.expectAnswer();
     return true;
+  }
+
+  /** For when something else suggests that the signal has gone. */
+  doubt(): void {
+    if (this.isLive) this.silence.pingNow();
   }
 
   /** Connects as this session, or not at all for null. */
@@ -122,6 +135,7 @@ export class LiveSocket {
 
   private receive(data: string | Uint8Array): void {
     this.deadline = this.ports.clock.now() + MAX_SILENCE_MS;
+    this.silence.stop();
     if (typeof data !== 'string') return this.binaryListeners.forEach((listener) => listener(data));
     // A frame that this release does not know is skipped.
     const frame = ServerFrame.safeParse(JSON.parse(data)).data;
@@ -144,6 +158,7 @@ export class LiveSocket {
   private drop(): void {
     this.socket?.close();
     this.socket = null;
+    this.silence.stop();
     this.cancelTimer?.();
     this.deadline = Infinity;
   }

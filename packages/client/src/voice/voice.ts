@@ -7,15 +7,19 @@ import {
   VOICE_REPLACED_CODE,
 } from '@convoy/contract';
 import { Adpcm, JitterBuffer, MINUTE_MS, SECOND_MS, VOICE_FRAME_MS } from '@convoy/core';
+import { t } from '@convoy/words';
 import pLimit from 'p-limit';
+import { z } from 'zod';
 import { shallow } from 'zustand/shallow';
 import { createStore } from 'zustand/vanilla';
 import type { Announcer } from '../announcer';
 import type { ConvoyChannel } from '../convoy/convoy-channel';
-import { retryDelayMs } from '../live/live-socket';
+import { type LiveSocket, retryDelayMs } from '../live/live-socket';
 import type { Socket } from '../live/socket-port';
 import type { Ports, Unsubscribe } from '../ports';
 import type { Session } from '../session';
+import { StoredValue } from '../stored-value';
+import { AirCheck } from './air-check';
 import { Transmitter } from './transmitter';
 
 /** Where the phone has no echo cancellation, it stays silent for this long after playing someone else. */
@@ -35,6 +39,7 @@ export interface VoiceState {
   hasMicrophoneFailed: boolean;
   /** The last speech could not be played, as in a browser before its first tap. */
   isOutputBlocked: boolean;
+  /** This driver is among them only while the server is known to hear the phone. */
   speakingUserIds: string[];
 }
 
@@ -49,7 +54,8 @@ const OFF: VoiceState = {
 };
 
 interface Dependencies {
-  ports: Pick<Ports, 'audio' | 'clock' | 'openSocket' | 'log'>;
+  ports: Pick<Ports, 'audio' | 'clock' | 'openSocket' | 'log' | 'storage'>;
+  live: LiveSocket;
   session: Session;
   announcer: Announcer;
 }
@@ -72,8 +78,17 @@ export class Voice {
   private readonly buffers = new Map<number, JitterBuffer>();
   private readonly spokeAt = new Map<string, number>();
   private readonly decoder = new Adpcm();
+  private air = new AirCheck();
+  /** The convoy in which music mode is on. */
+  private readonly storedMusicMode: StoredValue<string>;
 
-  constructor(private readonly deps: Dependencies) {}
+  constructor(private readonly deps: Dependencies) {
+    const { ports, session } = deps;
+    this.storedMusicMode = new StoredValue(ports.storage, 'music-mode', z.string());
+    session.state.subscribe(() => {
+      if (this.state.getState().isMusicMode && !session.user?.isPremium) this.setMusicMode(false);
+    });
+  }
 
   /** Enters a convoy's room, or with null leaves it. */
   use(channel: ConvoyChannel | null): void {
@@ -84,8 +99,9 @@ export class Voice {
     this.cancelSpeakingCheck = null;
     this.failures = 0;
     this.set({ ...OFF, status: channel ? 'connecting' : 'off' });
-    if (channel) void this.connect(channel);
-    else this.settleOutput();
+    if (!channel) return this.settleOutput();
+    this.restoreMusicMode(channel).catch(this.deps.ports.log.failure('read music mode'));
+    void this.connect(channel);
   }
 
   setMuted(isMuted: boolean): void {
@@ -98,10 +114,15 @@ export class Voice {
     this.set({ isPressed, ...(isPressed && { hasMicrophoneFailed: false }) });
   }
 
+  /** Either way it mutes, so that leaving it never opens the microphone unasked. */
   setMusicMode(isMusicMode: boolean): void {
-    if (isMusicMode && !this.deps.session.user?.isPremium) throw new Error('Music mode comes with Premium.');
-    this.set({ isMusicMode });
+    const { session, ports } = this.deps;
+    if (isMusicMode && !session.user?.isPremium) throw new Error(t('Music mode comes with Premium.'));
+    this.set({ isMusicMode, isMuted: true });
     this.settleOutput();
+    this.storedMusicMode
+      .keep(isMusicMode && this.channel ? this.channel.id : null)
+      .catch(ports.log.failure('store music mode'));
   }
 
   /** For when the network or the convoy's own socket returns, which needs no timer. */
@@ -109,6 +130,12 @@ export class Voice {
     if (!this.channel) return;
     this.disconnect();
     void this.connect(this.channel);
+  }
+
+  private async restoreMusicMode(channel: ConvoyChannel): Promise<void> {
+    const convoyId = await this.storedMusicMode.read();
+    if (convoyId === channel.id && channel === this.channel)
+      this.setMusicMode(this.deps.session.user?.isPremium ?? false);
   }
 
   private set(changes: Partial<VoiceState>): void {
@@ -135,6 +162,7 @@ export class Voice {
     this.microphone = wanted;
     if (wanted === 'closed') return;
     const transmitter = new Transmitter();
+    this.air = new AirCheck();
     const onStopped = (reason: 'muted' | 'failed'): void =>
       this.set({ hasMicrophoneFailed: reason === 'failed', isMuted: true, isPressed: false });
     await audio
@@ -152,6 +180,7 @@ export class Voice {
     const { ports, announcer, session } = this.deps;
     const now = ports.clock.now();
     if (this.state.getState().isPressed && now - this.pressedAt > LONGEST_PRESS_MS) this.setPressed(false);
+    this.checkAir(now);
     const { status, isPressed, isMuted, isMusicMode } = this.state.getState();
     const wouldEcho = !ports.audio.cancelsEcho && now - this.playedAt < ECHO_TAIL_MS;
     const mode =
@@ -164,8 +193,22 @@ export class Voice {
             : 'gated';
     for (const frame of transmitter.encode(samples, rateHz, mode, now)) {
       this.socket?.send(frame);
-      this.noteSpeaking(session.user?.id);
+      if (this.air.verdict === 'on-air') this.noteSpeaking(session.user?.id);
     }
+  }
+
+  private checkAir(now: number): void {
+    if (this.state.getState().status !== 'live' || !this.air.takePing(now)) return;
+    if (this.air.verdict === 'doubtful') this.deps.live.doubt();
+    if (this.air.verdict === 'dead') this.retryLater();
+    else this.socket?.send('ping');
+  }
+
+  private retryLater(): void {
+    this.disconnect();
+    this.state.setState({ status: 'unavailable' });
+    const delayMs = retryDelayMs(this.failures++, Math.random());
+    this.cancelRetry = this.deps.ports.clock.after(delayMs, () => this.reconnect());
   }
 
   private receive(frame: Uint8Array): void {
@@ -212,13 +255,7 @@ export class Voice {
     const { ports, session } = this.deps;
     const attempt = (this.attempt = {});
     const fail = (): void => {
-      if (attempt !== this.attempt) return;
-      this.disconnect();
-      this.state.setState({ status: 'unavailable' });
-      this.cancelRetry = ports.clock.after(
-        retryDelayMs(this.failures++, Math.random()),
-        () => void this.connect(channel),
-      );
+      if (attempt === this.attempt) this.retryLater();
     };
     this.cancelRetry = ports.clock.after(CONNECT_TIMEOUT_MS, fail);
     const reply = await session.api.voice.token({ id: channel.id }).catch(fail);
@@ -233,6 +270,8 @@ export class Voice {
       },
       onMessage: (data) => {
         if (typeof data !== 'string') return this.receive(data);
+        if (data === 'pong') return this.air.takePong();
+        this.air = new AirCheck();
         this.cancelRetry?.();
         this.failures = 0;
         this.state.setState({ status: 'live' });

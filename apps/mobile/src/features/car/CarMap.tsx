@@ -1,11 +1,14 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { ThemeProvider as PaperThemeProvider } from 'react-native-paper';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { queryClient } from '@/data';
 import { carPresenter, driver } from '@/driver';
 import { DriveMap } from '@/features/map/DriveMap';
+import { Speakers } from '@/features/voice/Speakers';
+import { SPACE } from '@/ui';
 import { darkTheme } from '@/ui/theme';
 
 /** The turn card of the car's own template covers the leading third. */
@@ -26,7 +29,10 @@ export function CarMap({ window }: { window: { width: number } }): ReactNode {
           mode="follow"
           {...{ course, padding }}
         />
+        <View style={styles.speakers}>{convoy && <Speakers convoy={convoy} />}</View>
       </PaperThemeProvider>
     </QueryClientProvider>
   );
 }
+
+const styles = StyleSheet.create({ speakers: { position: 'absolute', right: SPACE.l, bottom: SPACE.l } });

@@ -1,28 +1,44 @@
-import type { Convoy } from '@convoy/contract';
+import { t } from '@convoy/words';
 import { type ReactNode, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
+import { useUser } from '@/data';
 import { carPresenter, driver } from '@/driver';
 import { AlertSheet } from '@/features/convoy/AlertSheet';
-import { ConvoyStrip } from '@/features/convoy/ConvoyStrip';
 import { LastConvoyNotice } from '@/features/convoy/LastConvoyNotice';
-import { GroupReadings } from '@/features/convoy/LiveView';
+import { RunNotices } from '@/features/convoy/RunNotices';
+import { RunPanel } from '@/features/convoy/RunPanel';
 import { SharingBadge } from '@/features/convoy/SharingBadge';
-import { Bulletins, ConnectionNotice, SharingProblem } from '@/features/convoy/notices';
-import { GpsNotice, LiveFigures, SoloBadge, stopDrive, StorageNotice } from '@/features/drive/SoloParts';
+import { ConnectionNotice } from '@/features/convoy/notices';
+import {
+  askToStopDrive,
+  GpsNotice,
+  LiveFigures,
+  SkipNotice,
+  SoloBadge,
+  StorageNotice,
+} from '@/features/drive/SoloParts';
 import { CarSearch } from '@/features/navigation/CarSearch';
 import { DriveLayout, MapButton } from '@/features/navigation/DriveLayout';
+import { NoticeStack } from '@/features/navigation/NoticeStack';
 import { Readings } from '@/features/navigation/Readings';
-import { DriveKey, MuteKey, TalkKey, VoiceNotice } from '@/features/voice/VoiceControls';
+import { TapForSound } from '@/features/navigation/TapForSound';
+import { Speakers } from '@/features/voice/Speakers';
+import { DriveKey, MuteKey, TalkKey } from '@/features/voice/VoiceControls';
+import { unlockForDrive } from '@/platform/unlock';
 import { attempt, goBack, Text } from '@/ui';
 
-function CarStrip({ convoy }: { convoy: Convoy }): ReactNode {
+/** While it is on, the Mute key is the way out of it. */
+function MusicButton(): ReactNode {
+  const { isPremium } = useUser();
+  const mayBegin = useStore(
+    driver.voice.state,
+    ({ status, isMusicMode }) => status !== 'off' && !isMusicMode,
+  );
+  const begin = (): void => driver.voice.setMusicMode(true);
   return (
-    <View>
-      <GroupReadings channel={driver.convoy.channel(convoy.id)} />
-      <ConvoyStrip convoy={convoy} planLine={useStore(driver.guidance.state, (state) => state.planLine)} />
-    </View>
+    isPremium && mayBegin && <MapButton isCarSize icon="music" label={t('Music mode')} onPress={begin} />
   );
 }
 
@@ -33,37 +49,39 @@ export function CarScreen(): ReactNode {
     useShallow((state) => ({ convoy: state.convoy, course: state.course })),
   );
   const phase = useStore(driver.drive.state, (state) => state.phase);
+  const planLine = useStore(driver.guidance.state, (state) => state.planLine);
   const isSolo = phase === 'solo';
   const [sheet, setSheet] = useState<'search' | 'alert' | null>(null);
   useEffect(() => carPresenter.connect(), []);
-  const search = { icon: 'magnify', label: 'Search', onPress: () => setSheet('search') } as const;
-  const notices = (
-    <>
-      <ConnectionNotice />
+  const search = { icon: 'magnify', label: t('Search'), onPress: () => setSheet('search') } as const;
+  const notices = convoy ? (
+    <RunNotices convoy={convoy} />
+  ) : (
+    <NoticeStack>
+      <TapForSound />
       <StorageNotice />
-      <LastConvoyNotice />
       {isSolo && <GpsNotice />}
-      {convoy && <SharingProblem convoy={convoy} />}
-      {convoy && <VoiceNotice />}
-      {convoy && <Bulletins convoy={convoy} />}
-    </>
+      <LastConvoyNotice />
+      <SkipNotice />
+      <ConnectionNotice />
+    </NoticeStack>
   );
   const keys = convoy ? (
     <>
       <TalkKey />
-      <DriveKey icon="bullhorn" label="Alert" ground="primary" onPress={() => setSheet('alert')} />
+      <DriveKey icon="bullhorn" label={t('Alert')} ground="primary" onPress={() => setSheet('alert')} />
       <MuteKey />
     </>
   ) : (
     <>
       <DriveKey {...search} ground={course ? undefined : 'primary'} />
       {isSolo ? (
-        <DriveKey icon="stop" label="Stop" onPress={() => attempt(stopDrive())} />
+        <DriveKey icon="stop" label={t('Stop|verb')} onPress={() => attempt(askToStopDrive())} />
       ) : (
         <DriveKey
           icon="record-circle-outline"
-          label="Record"
-          onPress={() => attempt(driver.drive.carryOn())}
+          label={t('Record|verb')}
+          onPress={() => (unlockForDrive(), attempt(driver.drive.carryOn()))}
         />
       )}
     </>
@@ -73,23 +91,31 @@ export function CarScreen(): ReactNode {
       channel={convoy && driver.convoy.channel(convoy.id)}
       {...{ course, notices, keys }}
       badge={convoy ? <SharingBadge convoy={convoy} /> : isSolo && <SoloBadge />}
+      plates={convoy && <Speakers convoy={convoy} />}
       isCarSize
       tools={
         <>
           {convoy && <MapButton isCarSize {...search} />}
-          <MapButton isCarSize icon="close" label="Close the car display" onPress={goBack} />
+          <MusicButton />
+          <MapButton isCarSize icon="close" label={t('Close the car display')} onPress={goBack} />
         </>
       }
     >
       {!convoy && !course && (
         <View>
-          <Text variant="displayMedium">{isSolo ? 'Recording' : 'Where to?'}</Text>
+          <Text variant="displayMedium">{isSolo ? t('Recording') : t('Where to?')}</Text>
           <Text variant="headlineSmall" muted>
-            {isSolo ? 'Search for directions.' : 'Your convoy shows here once it starts.'}
+            {isSolo ? t('Search for directions.') : t('Your convoy shows here once it starts.')}
           </Text>
         </View>
       )}
-      {convoy ? <CarStrip convoy={convoy} /> : isSolo ? <LiveFigures /> : phase === 'alone' && <Readings />}
+      {convoy ? (
+        <RunPanel {...{ convoy, planLine }} />
+      ) : isSolo ? (
+        <LiveFigures />
+      ) : (
+        phase === 'alone' && <Readings />
+      )}
       {sheet === 'search' && <CarSearch onClose={() => setSheet(null)} />}
       {sheet === 'alert' && convoy && <AlertSheet convoy={convoy} onClose={() => setSheet(null)} />}
     </DriveLayout>

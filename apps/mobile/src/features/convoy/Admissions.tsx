@@ -1,4 +1,5 @@
 import type { Convoy } from '@convoy/contract';
+import { t } from '@convoy/words';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { driver } from '@/driver';
@@ -13,14 +14,16 @@ export function Admissions({ convoy }: { convoy: Convoy }): ReactNode {
   return (
     <Panel role="alert" style={styles.request}>
       <Text variant="titleMedium" style={layout.fill}>
-        {`${name} asks to join${more.length > 0 ? `, then ${more.length} more` : ''}`}
+        {more.length > 0
+          ? t('{name} asks to join, then {count} more', { name, count: more.length })
+          : t('{name} asks to join', { name })}
       </Text>
       <IconButton
         icon="close"
-        label={`Turn ${name} away`}
+        label={t('Turn {name} away', { name })}
         onPress={() => attempt(askToRemove(convoy, first))}
       />
-      <Button label="Let in" onPress={() => attempt(driver.convoy.admit(convoy.id, first.userId))} />
+      <Button label={t('Let in')} onPress={() => attempt(driver.convoy.admit(convoy.id, first.userId))} />
     </Panel>
   );
 }

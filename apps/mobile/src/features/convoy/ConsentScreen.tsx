@@ -1,11 +1,22 @@
 import type { ConvoyPreview } from '@convoy/contract';
+import { t } from '@convoy/words';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { queries, useUser } from '@/data';
 import { driver } from '@/driver';
 import { CarPicker } from '@/features/garage/CarPlate';
-import { Button, CheckRow, goBack, Notice, plural, QueryView, Row, Screen, Section, Text } from '@/ui';
+import { Button, CheckRow, goBack, Notice, QueryView, Row, Screen, Section, Text } from '@/ui';
+
+function describeAudience(club: string | null, needsAdmission: boolean): string {
+  if (club === null)
+    return needsAdmission
+      ? t('Only its members see it, from when the leader lets you in.')
+      : t('Only its members see it, from Start.');
+  return needsAdmission
+    ? t('Its members and {club} see it, from when the leader lets you in.', { club })
+    : t('Its members and {club} see it, from Start.', { club });
+}
 
 function Consent({ preview }: { preview: ConvoyPreview }): ReactNode {
   const { id, code, name, destName, leader, needsAdmission, clubName, visibility, memberCount } = preview;
@@ -25,19 +36,19 @@ function Consent({ preview }: { preview: ConvoyPreview }): ReactNode {
     <>
       <Text variant="displaySmall">{name}</Text>
       <Section>
-        <Row icon="flag-checkered" title={destName} subtitle="Destination" />
+        <Row icon="flag-checkered" title={destName} subtitle={t('Destination')} />
         {leader && (
           <Row
             icon="account-star-outline"
             title={`@${leader.handle}`}
-            subtitle={`Leader · ${plural(memberCount, 'member')}`}
+            subtitle={t('Leader · {memberCount, plural, one {# member} other {# members}}', { memberCount })}
           />
         )}
         <CarPicker value={carId} onChange={setCarId} />
         {isOpenToClub && (
           <CheckRow
             icon="eye-outline"
-            title={`Let ${clubName} watch me`}
+            title={t('Let {clubName} watch me', { clubName })}
             isOn={allowsClub}
             onChange={setAllowsClub}
           />
@@ -45,11 +56,11 @@ function Consent({ preview }: { preview: ConvoyPreview }): ReactNode {
       </Section>
       <Notice
         icon="eye-outline"
-        title="Share your location with this convoy until you leave or it ends."
-        message={`${allowsClub ? `Its members and ${clubName}` : 'Only its members'} see it, from ${needsAdmission ? 'when the leader lets you in' : 'Start'}.`}
+        title={t('Share your location with this convoy until you leave or it ends.')}
+        message={describeAudience(allowsClub ? clubName : null, needsAdmission)}
       />
-      <Button label="Agree and join" isBusy={join.isPending} onPress={() => join.mutate()} />
-      <Button kind="secondary" label="Not now" onPress={goBack} />
+      <Button label={t('Agree and join')} isBusy={join.isPending} onPress={() => join.mutate()} />
+      <Button kind="secondary" label={t('Not now')} onPress={goBack} />
     </>
   );
 }
@@ -60,7 +71,7 @@ export function ConsentScreen(): ReactNode {
     queries.convoys.preview.queryOptions({ input: { code }, gcTime: 0, meta: { isSaved: false } }),
   );
   return (
-    <Screen title="Join a convoy">
+    <Screen title={t('Join a convoy')}>
       <QueryView query={preview}>{(data) => <Consent preview={data} />}</QueryView>
     </Screen>
   );

@@ -1,7 +1,7 @@
 import { carsOf, type ConvoyChannel, orderOf } from '@convoy/client';
 import type { Convoy, ConvoyMember } from '@convoy/contract';
 import { arrivalTimeOf, type RouteLine, SPLIT_S } from '@convoy/core';
-import { formatDuration, formatMeasure, measureApproach } from '@convoy/words';
+import { formatDuration, formatMeasure, measureApproach, t } from '@convoy/words';
 import { memo, type ReactNode, useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -51,7 +51,7 @@ const CarCard = memo(function CarCard({ channel, member, note, width }: CardProp
   const ink = isOwn || isSpeaking ? 'primary' : color;
   const details = isOwn
     ? [note || words]
-    : [arrival, isSpeaking ? 'Speaking' : state === 'driving' ? note : words];
+    : [arrival, isSpeaking ? t('Speaking') : state === 'driving' ? note : words];
   return (
     <View
       testID={`member-${person.handle}`}
@@ -75,11 +75,11 @@ const CarCard = memo(function CarCard({ channel, member, note, width }: CardProp
           color={ink}
           style={{ maxWidth: width - 2 * (CARD_PADDING + HAIRLINE) }}
         >
-          {isOwn ? 'You' : person.handle}
+          {isOwn ? t('You') : person.handle}
         </Text>
       </View>
       <ProgressBar
-        label={`Progress of @${person.handle}`}
+        label={t('Progress of @{handle}', { handle: person.handle })}
         fraction={progress}
         color={state === 'lagging' ? 'tertiary' : isOwn ? 'primary' : 'secondary'}
       />
@@ -140,7 +140,7 @@ export function ConvoyStrip({ convoy, planLine }: { convoy: Convoy; planLine: Ro
         ref={scroller}
         horizontal
         tabIndex={0}
-        aria-label="Cars in road order, last first"
+        aria-label={t('Cars in road order, last first')}
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.cars}
         onLayout={({ nativeEvent }) => setStripWidth(nativeEvent.layout.width)}

@@ -1,12 +1,12 @@
 import type { Convoy, ConvoyMember } from '@convoy/contract';
 import { t } from '@convoy/words';
-import { useQuery } from '@tanstack/react-query';
 import { router, useIsFocused } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { queries, useUser } from '@/data';
+import { queries, useFresh, useUser } from '@/data';
 import { driver } from '@/driver';
+import { askToStopDirections } from './actions';
 import { roleWordOf } from './words';
 import { TurnCard } from '@/features/navigation/TurnCard';
 import { attempt, Button, carName, goBack, Notice, PersonRow, Row, Screen, Section, Text } from '@/ui';
@@ -26,7 +26,7 @@ function PrivateGuidance(): ReactNode {
       <Notice
         icon="eye-off-outline"
         message={t('Your guidance goes on. Nobody sees you.')}
-        action={{ label: t('Stop|verb'), onPress: () => attempt(driver.drive.stop()) }}
+        action={{ label: t('Stop|verb'), onPress: () => attempt(askToStopDirections()) }}
       />
       <Button
         kind="secondary"
@@ -48,7 +48,7 @@ export function ConvoySummary({
   known: Convoy | null;
   wasRemoved: boolean;
 }): ReactNode {
-  const fetched = useQuery(
+  const fetched = useFresh(
     queries.convoys.get.queryOptions({ input: { id }, enabled: !known && !wasRemoved }),
   ).data;
   const convoy = wasRemoved ? null : (known ?? fetched);

@@ -6,7 +6,7 @@ import { Controller } from 'react-hook-form';
 import { z } from 'zod';
 import { driver } from '@/driver';
 import { CourseField, CourseSchema } from '@/features/navigation/CourseField';
-import { FormSheet, useSchemaForm } from '@/ui';
+import { attempt, confirm, FormSheet, useSchemaForm } from '@/ui';
 
 /** The leader's way to change the destination or the stops, before or during the drive. */
 export function CourseEditor({
@@ -24,8 +24,21 @@ export function CourseEditor({
     (values) => driver.convoy.changeCourse(convoy.id, values.course),
     { onSaved: onClose, notSaved: t('The route was not changed') },
   );
+  const submit = async (): Promise<void> => {
+    const question = {
+      title: t('Replace everyone’s route?'),
+      message: t('Every car is rerouted now, and any called stop is cancelled.'),
+      action: t('Replace the route'),
+    };
+    if (convoy.state === 'lobby' || !(await form.trigger()) || (await confirm(question))) form.submit();
+  };
   return (
-    <FormSheet title={t('Change the route')} form={form} action={t('Send to everyone')} onClose={onClose}>
+    <FormSheet
+      title={t('Change the route')}
+      form={{ ...form, submit: () => attempt(submit()) }}
+      action={t('Send to everyone')}
+      onClose={onClose}
+    >
       <Controller
         control={form.control}
         name="course"

@@ -1,5 +1,5 @@
 import type { ConvoyCard } from '@convoy/contract';
-import { formatDistance } from '@convoy/words';
+import { formatDistance, t } from '@convoy/words';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -33,29 +33,29 @@ export function DriveTabScreen(): ReactNode {
     />
   );
   return (
-    <Screen title="Drive" isTab query={convoys} actions={<InboxButtons />}>
+    <Screen title={t('Drive')} isTab query={convoys} actions={<InboxButtons />}>
       <Button
         isLarge
         icon="flag-checkered"
-        label="Start a convoy"
+        label={t('Start a convoy')}
         onPress={() => router.push('/convoys/new')}
       />
       <View style={layout.row}>
         <Button
           kind="secondary"
-          label="Join with a code"
+          label={t('Join with a code')}
           style={layout.fill}
           onPress={() => router.push('/join')}
         />
         <Button
           kind="secondary"
-          label="Drive solo"
+          label={t('Drive solo')}
           style={layout.fill}
           onPress={() => router.push('/drives/record')}
         />
       </View>
       {invites.length > 0 && (
-        <Section title="Invitations">
+        <Section title={t('Invitations')}>
           {invites.map((invite) => (
             <Row
               key={invite.id}
@@ -65,7 +65,7 @@ export function DriveTabScreen(): ReactNode {
               trailing={
                 <IconButton
                   icon="close"
-                  label={`Decline ${invite.name}`}
+                  label={t('Decline {name}', { name: invite.name })}
                   onPress={() => decline.mutate({ id: invite.id })}
                 />
               }
@@ -75,7 +75,7 @@ export function DriveTabScreen(): ReactNode {
         </Section>
       )}
       <QueryView query={convoys}>
-        {({ items }) => items.length > 0 && <Section title="Your convoys">{items.map(rowOf)}</Section>}
+        {({ items }) => items.length > 0 && <Section title={t('Your convoys')}>{items.map(rowOf)}</Section>}
       </QueryView>
       <Panel style={layout.padded}>
         <XpBar xp={user.xp} />
@@ -83,19 +83,19 @@ export function DriveTabScreen(): ReactNode {
       <Section>
         <Row
           icon="history"
-          title="Your drives"
-          subtitle={`${formatDistance(user.totalDistanceM, user.units)} in all`}
+          title={t('Your drives')}
+          subtitle={t('{distance} in all', { distance: formatDistance(user.totalDistanceM, user.units) })}
           onPress={() => router.push('/drives')}
         />
-        <Row icon="podium" title="Leaderboards" onPress={() => router.push('/leaderboards')} />
+        <Row icon="podium" title={t('Leaderboards')} onPress={() => router.push('/leaderboards')} />
         <Row
           icon="car-outline"
-          title="Car display"
-          subtitle="A landscape screen for the dash"
+          title={t('Car display')}
+          subtitle={t('A landscape screen for the dash')}
           onPress={() => router.push('/car')}
         />
       </Section>
-      {past.length > 0 && <Section title="Recent convoys">{past.map(rowOf)}</Section>}
+      {past.length > 0 && <Section title={t('Recent convoys')}>{past.map(rowOf)}</Section>}
     </Screen>
   );
 }

@@ -1,9 +1,10 @@
-import type { Convoy } from '@convoy/contract';
+import { type Convoy, isAboard } from '@convoy/contract';
+import { t } from '@convoy/words';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
-import { queries, serverUrlOf, shareScreen, useIsAtTheWheel, useUser } from '@/data';
+import { queries, serverUrlOf, shareScreen, useFresh, useIsAtTheWheel, useUser } from '@/data';
 import { driver } from '@/driver';
 import { useOwnClubs } from '@/features/own-clubs/ClubPicker';
 import {
@@ -13,7 +14,6 @@ import {
   Input,
   layout,
   Panel,
-  plural,
   QueryView,
   Row,
   Section,
@@ -31,7 +31,7 @@ function InviteByName({ convoy }: { convoy: Convoy }): ReactNode {
   const found = useQuery(
     queries.people.search.queryOptions({ input: { q }, enabled: q !== '', meta: { isSaved: false } }),
   );
-  const following = useQuery(queries.people.following.queryOptions({ input: { id: user.id, limit: 50 } }));
+  const following = useFresh(queries.people.following.queryOptions({ input: { id: user.id, limit: 50 } }));
   const clubs = useOwnClubs() ?? [];
   const isAtTheWheel = useIsAtTheWheel();
   const invite = useMutation({
@@ -42,25 +42,27 @@ function InviteByName({ convoy }: { convoy: Convoy }): ReactNode {
     onSuccess: (_reply, { id }) => setSentIds((ids) => [...ids, id]),
   });
   const button = (id: string, name: string, isClub?: boolean): ReactNode =>
-    sentIds.includes(id) ? (
-      <Tag label="Invited" color="secondary" />
+    convoy.members.some(({ userId, status }) => userId === id && isAboard(status)) ? (
+      <Tag label={t('Joined')} />
+    ) : sentIds.includes(id) ? (
+      <Tag label={t('Invited')} color="secondary" />
     ) : (
       <Button
         kind="secondary"
-        label="Invite"
-        accessibleName={`Invite ${name}`}
+        label={t('Invite')}
+        accessibleName={t('Invite {name}', { name })}
         onPress={() => invite.mutate({ id, isClub })}
       />
     );
   return (
     <>
       {clubs.length > 0 && (
-        <Section title="A whole club">
+        <Section title={t('A whole club')}>
           {clubs.map(({ id, name, memberCount }) => (
             <Row
               key={id}
               title={name}
-              subtitle={plural(memberCount, 'member')}
+              subtitle={t('{memberCount, plural, one {# member} other {# members}}', { memberCount })}
               trailing={button(id, name, true)}
             />
           ))}
@@ -68,7 +70,7 @@ function InviteByName({ convoy }: { convoy: Convoy }): ReactNode {
       )}
       {!isAtTheWheel && (
         <Input
-          label="Find by handle"
+          label={t('Find by handle')}
           icon="magnify"
           autoCapitalize="none"
           autoCorrect={false}
@@ -105,12 +107,12 @@ export function Invite({ convoy }: { convoy: Convoy }): ReactNode {
     <Panel style={[layout.padded, layout.stack]}>
       <View style={layout.row}>
         <View style={[layout.fill, layout.stack]}>
-          <Stat label="Invite code" value={convoy.code} variant="displayMedium" color="primary" />
+          <Stat label={t('Invite code')} value={convoy.code} variant="displayMedium" color="primary" />
           <Button
             kind="secondary"
             icon="share-variant"
-            label="Share link"
-            onPress={() => shareScreen(`Join ${convoy.name}:`, path)}
+            label={t('Share link')}
+            onPress={() => shareScreen(t('Join {name}:', { name: convoy.name }), path)}
           />
         </View>
         <QRCode value={serverUrlOf(path)} size={128} quietZone={10} />
@@ -120,20 +122,20 @@ export function Invite({ convoy }: { convoy: Convoy }): ReactNode {
           <Button
             kind="secondary"
             icon="account-plus-outline"
-            label="Invite"
+            label={t('Invite')}
             style={layout.fill}
             onPress={() => setInviting(true)}
           />
           <Button
             kind="secondary"
             icon="refresh"
-            label="New code"
+            label={t('New code')}
             style={layout.fill}
             onPress={() => attempt(driver.convoy.changeCode(convoy.id))}
           />
         </View>
       )}
-      <Sheet title="Invite" isOpen={isInviting} onClose={() => setInviting(false)}>
+      <Sheet title={t('Invite')} isOpen={isInviting} onClose={() => setInviting(false)}>
         <InviteByName convoy={convoy} />
       </Sheet>
     </Panel>

@@ -1,42 +1,28 @@
-import type { ConvoyChannel } from '@convoy/client';
 import type { Convoy } from '@convoy/contract';
 import type { LatLon } from '@convoy/core';
+import { t } from '@convoy/words';
 import { useQuery } from '@tanstack/react-query';
 import { router, useIsFocused } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { queries, useIsAtTheWheel } from '@/data';
 import { driver } from '@/driver';
 import { ThreadView } from '@/features/chat/ThreadView';
-import { StorageNotice } from '@/features/drive/SoloParts';
 import { DriveLayout, MapButton } from '@/features/navigation/DriveLayout';
-import { Readings } from '@/features/navigation/Readings';
-import { DriveKey, MusicModeRow, MuteKey, TalkKey, VoiceNotice } from '@/features/voice/VoiceControls';
-import { formatClock, layout, Row, Section, Sheet, Tag } from '@/ui';
-import { Admissions } from './Admissions';
+import { Speakers } from '@/features/voice/Speakers';
+import { DriveKey, MusicModeRow, MuteKey, TalkKey } from '@/features/voice/VoiceControls';
+import { Row, Section, Sheet, Tag } from '@/ui';
 import { AlertSheet } from './AlertSheet';
-import { ConvoyStrip } from './ConvoyStrip';
 import { CourseEditor } from './CourseEditor';
 import { Invite } from './Invite';
 import { Members } from './Members';
 import { OwnSettings } from './OwnSettings';
-import { RollCallCard } from './RollCallCard';
+import { RunNotices } from './RunNotices';
+import { RunPanel } from './RunPanel';
 import { SharingBadge } from './SharingBadge';
-import { BlockedNotice, Bulletins, ConnectionNotice, SharingProblem } from './notices';
 import { useCourse, usePlanLine } from './use-convoy';
 
 type OpenSheet = 'alert' | 'chat' | 'convoy' | 'course' | LatLon | null;
-
-export function GroupReadings({ channel }: { channel: ConvoyChannel }): ReactNode {
-  return (
-    <Readings
-      groupArrivalAt={useStore(channel.group, ({ arrivalAt }) =>
-        arrivalAt === null ? null : formatClock(arrivalAt),
-      )}
-    />
-  );
-}
 
 function ChatButton({ convoy, onPress }: { convoy: Convoy; onPress: () => void }): ReactNode {
   const hasUnread = Boolean(
@@ -46,7 +32,7 @@ function ChatButton({ convoy, onPress }: { convoy: Convoy; onPress: () => void }
     <MapButton
       icon={hasUnread ? 'message-badge' : 'message-outline'}
       color={hasUnread ? 'primary' : undefined}
-      label="Chat"
+      label={t('Chat')}
       onPress={onPress}
     />
   );
@@ -57,7 +43,7 @@ function ChatDrawer({ convoy, onClose }: { convoy: Convoy; onClose: () => void }
   // A sheet would stay on top of the screen that a message's link opens.
   const isFocused = useIsFocused();
   return (
-    <Sheet title="Chat" body="list" isOpen={isFocused} onClose={onClose}>
+    <Sheet title={t('Chat')} body="list" isOpen={isFocused} onClose={onClose}>
       <ThreadView threadId={convoy.id} isAtTheWheel={isAtTheWheel} />
     </Sheet>
   );
@@ -76,47 +62,35 @@ export function LiveView({ convoy }: { convoy: Convoy }): ReactNode {
     nextStop?.isUnplanned && !isOwnCall ? nextStop.name : null,
   );
   const isSimulated = convoy.members.some(({ person }) => person.isSimulated);
-  const notices = (
+  const plates = (
     <>
-      <ConnectionNotice />
-      <SharingProblem convoy={convoy} />
-      <StorageNotice />
-      <VoiceNotice />
-      <BlockedNotice convoy={convoy} />
-      <Admissions convoy={convoy} />
-      <Bulletins convoy={convoy} />
-      <RollCallCard convoy={convoy} />
-      {isSimulated && (
-        <View style={layout.row}>
-          <Tag icon="robot-outline" label="Simulated drivers" color="onSurface" />
-        </View>
-      )}
+      <Speakers convoy={convoy} />
+      {isSimulated && <Tag icon="robot-outline" label={t('Simulated drivers')} color="onSurface" />}
     </>
   );
   const ownTools = (
     <>
       {isMember && <ChatButton convoy={convoy} onPress={() => setSheet('chat')} />}
-      <MapButton icon="account-group-outline" label="Convoy" onPress={() => setSheet('convoy')} />
+      <MapButton icon="account-group-outline" label={t('Convoy')} onPress={() => setSheet('convoy')} />
     </>
   );
   const keys = isMember && (
     <>
       <TalkKey />
-      <DriveKey icon="bullhorn" label="Alert" ground="primary" onPress={() => setSheet('alert')} />
+      <DriveKey icon="bullhorn" label={t('Alert')} ground="primary" onPress={() => setSheet('alert')} />
       <MuteKey />
     </>
   );
   return (
     <DriveLayout
-      {...{ channel, course, notices, keys }}
+      {...{ channel, course, plates, keys }}
+      notices={<RunNotices convoy={convoy} />}
+      onHide={() => router.dismissTo('/drive')}
       tools={ownTools}
       badge={<SharingBadge convoy={convoy} />}
       onLongPress={isMember ? setSheet : undefined}
     >
-      <View>
-        <GroupReadings channel={channel} />
-        {convoy.role !== 'waiting' && <ConvoyStrip {...{ convoy, planLine }} />}
-      </View>
+      <RunPanel {...{ convoy, planLine }} />
       {sheet === 'alert' && <AlertSheet convoy={convoy} onClose={close} />}
       {sheet && typeof sheet === 'object' && <AlertSheet convoy={convoy} pin={sheet} onClose={close} />}
       {sheet === 'chat' && <ChatDrawer convoy={convoy} onClose={close} />}
@@ -127,7 +101,7 @@ export function LiveView({ convoy }: { convoy: Convoy }): ReactNode {
             {unplannedStop !== null && (
               <Row
                 icon="map-marker-off"
-                title={`Skip ${unplannedStop}`}
+                title={t('Skip {unplannedStop}', { unplannedStop })}
                 trailing={null}
                 onPress={() => (close(), driver.guidance.skipStop())}
               />
@@ -136,13 +110,13 @@ export function LiveView({ convoy }: { convoy: Convoy }): ReactNode {
             {convoy.role === 'leader' && <ChangeCourseRow onPress={() => setSheet('course')} />}
             <Row
               icon="car-outline"
-              title="Car display"
-              subtitle="A landscape screen for the dash"
+              title={t('Car display')}
+              subtitle={t('A landscape screen for the dash')}
               onPress={() => (close(), router.push('/car'))}
             />
             <Row
               icon="printer-outline"
-              title="Route sheet"
+              title={t('Route sheet')}
               onPress={() => (close(), router.push(`/convoys/${convoy.id}/sheet`))}
             />
           </Section>
@@ -160,8 +134,8 @@ function ChangeCourseRow({ onPress }: { onPress: () => void }): ReactNode {
   return (
     <Row
       icon="map-marker-path"
-      title="Change the route"
-      subtitle={isAtTheWheel ? 'Once you have stopped' : undefined}
+      title={t('Change the route')}
+      subtitle={isAtTheWheel ? t('Once you have stopped') : undefined}
       onPress={isAtTheWheel ? undefined : onPress}
     />
   );

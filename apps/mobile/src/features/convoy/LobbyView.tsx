@@ -32,6 +32,7 @@ import {
 } from '@/ui';
 import { CourseEditor } from './CourseEditor';
 import { Invite } from './Invite';
+import { LeaveSheet } from './LeaveSheet';
 import { Members } from './Members';
 import { OwnSettings } from './OwnSettings';
 import { askToEnd } from './actions';
@@ -45,6 +46,7 @@ export function LobbyView({ convoy }: { convoy: Convoy }): ReactNode {
   const course = useCourse(convoy);
   const offline = useConvoyReadiness(convoy);
   const [isEditing, setEditing] = useState(false);
+  const [isLeaving, setLeaving] = useState(false);
   const isLeader = convoy.role === 'leader';
   const isReady = useStore(
     driver.convoy.unsent,
@@ -80,7 +82,7 @@ export function LobbyView({ convoy }: { convoy: Convoy }): ReactNode {
             label: t('Leave'),
             icon: 'exit-run',
             isDestructive: true,
-            onPress: () => attempt(driver.convoy.leave(id).then(goBack)),
+            onPress: () => setLeaving(true),
           },
           isLeader && {
             label: t('Call it off'),
@@ -149,6 +151,7 @@ export function LobbyView({ convoy }: { convoy: Convoy }): ReactNode {
       </Section>
       <OwnSettings convoy={convoy} />
       {isEditing && course && <CourseEditor {...{ convoy, course }} onClose={() => setEditing(false)} />}
+      {isLeaving && <LeaveSheet convoy={convoy} onClose={() => setLeaving(false)} onLeft={goBack} />}
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import { ownWishesIn } from '@convoy/client';
 import { type Convoy, type ConvoyMember, isAboard } from '@convoy/contract';
-import { formatDistance } from '@convoy/words';
+import { formatDistance, t } from '@convoy/words';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -28,7 +28,9 @@ function MemberRow({
     const { remainingM = null } = marker.position ?? {};
     return (
       describeMarker(marker, units, Date.now()) +
-      (remainingM === null ? '' : ` · ${formatDistance(remainingM, units)} to go`)
+      (remainingM === null
+        ? ''
+        : ` · ${t('{distance} to go', { distance: formatDistance(remainingM, units) })}`)
     );
   });
   const isSpeaking = useStore(driver.voice.state, ({ speakingUserIds }) => speakingUserIds.includes(userId));
@@ -38,11 +40,11 @@ function MemberRow({
   );
   const words = [
     roleWordOf(convoy, member),
-    isSpeaking && 'Speaking',
+    isSpeaking && t('Speaking'),
     status,
     car && carName(car),
-    member.isBlocked && 'Blocked',
-    person.isSimulated && 'Simulated',
+    member.isBlocked && t('Blocked'),
+    person.isSimulated && t('Simulated'),
   ];
   return (
     <Row
@@ -52,10 +54,17 @@ function MemberRow({
       trailing={
         <>
           {convoy.state === 'lobby' && userId !== convoy.leaderId && (
-            <Tag label={isReady ? 'Ready' : 'Not ready yet'} color={isReady ? 'secondary' : undefined} />
+            <Tag
+              label={isReady ? t('Ready') : t('Not ready yet')}
+              color={isReady ? 'secondary' : undefined}
+            />
           )}
           {onManage && (
-            <IconButton icon="dots-horizontal" label={`Manage @${person.handle}`} onPress={onManage} />
+            <IconButton
+              icon="dots-horizontal"
+              label={t('Manage @{handle}', { handle: person.handle })}
+              onPress={onManage}
+            />
           )}
         </>
       }
@@ -69,7 +78,7 @@ export function Members({ convoy, onAsk }: { convoy: Convoy; onAsk?: () => void 
   const members = convoy.members.filter(({ status }) => isAboard(status));
   const canManage = convoy.role === 'leader' && convoy.state !== 'ended';
   return (
-    <Section title={`Members · ${members.length}`}>
+    <Section title={t('Members · {count}', { count: members.length })}>
       {members.map((member) => {
         const { userId } = member;
         const isSweep = userId === convoy.sweepId;
@@ -85,13 +94,13 @@ export function Members({ convoy, onAsk }: { convoy: Convoy; onAsk?: () => void 
                 {!member.isPassenger && (
                   <Button
                     kind="secondary"
-                    label={isSweep ? 'No longer sweep' : 'Make sweep'}
+                    label={isSweep ? t('No longer sweep') : t('Make sweep')}
                     onPress={() => attempt(driver.convoy.nameSweep(convoy.id, isSweep ? null : userId))}
                   />
                 )}
                 <Button
                   kind="danger"
-                  label="Remove from convoy"
+                  label={t('Remove from convoy')}
                   onPress={() => (onAsk?.(), attempt(askToRemove(convoy, member)))}
                 />
               </View>

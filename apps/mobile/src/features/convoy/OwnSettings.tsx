@@ -1,4 +1,5 @@
 import type { Convoy } from '@convoy/contract';
+import { t } from '@convoy/words';
 import type { ReactNode } from 'react';
 import { driver } from '@/driver';
 import { CarPicker } from '@/features/garage/CarPlate';
@@ -12,19 +13,19 @@ export function OwnSettings({ convoy }: { convoy: Convoy }): ReactNode {
     attempt(driver.convoy.update(convoy.id, changes));
   if (!own) return null;
   return (
-    <Section title="You">
+    <Section title={t('You')}>
       {!own.isPassenger && <CarPicker value={own.carId} onChange={(carId) => update({ carId })} />}
       <CheckRow
         icon="seat-passenger"
-        title="Ride as a passenger"
-        subtitle="Watch, chat and talk, with no location or distance."
+        title={t('Ride as a passenger')}
+        subtitle={t('Watch, chat and talk, with no location or distance.')}
         isOn={own.isPassenger}
         onChange={(isPassenger) => update({ isPassenger })}
       />
       {convoy.visibility === 'members_club' && !own.isPassenger && (
         <CheckRow
           icon="eye-outline"
-          title={`Let ${convoy.clubName} watch me`}
+          title={t('Let {clubName} watch me', { clubName: convoy.clubName ?? '' })}
           isOn={own.visibility === 'members_club'}
           onChange={(isOn) => update({ visibility: isOn ? 'members_club' : 'members' })}
         />

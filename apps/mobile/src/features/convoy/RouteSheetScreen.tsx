@@ -1,8 +1,8 @@
 import type { Convoy } from '@convoy/contract';
-import { useQuery } from '@tanstack/react-query';
+import { t } from '@convoy/words';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { queries, serverUrlOf, useUnits } from '@/data';
+import { queries, serverUrlOf, useFresh, useUnits } from '@/data';
 import { driver } from '@/driver';
 import { QueryView, Screen } from '@/ui';
 import { PrintablePage } from './PrintablePage';
@@ -11,7 +11,7 @@ import { routeSheetHtml } from './route-sheet';
 function RouteSheet({ convoy }: { convoy: Convoy }): ReactNode {
   const units = useUnits();
   const joinUrl = convoy.code && serverUrlOf(`/join/${convoy.code}`);
-  const html = useQuery({
+  const html = useFresh({
     queryKey: ['route-sheet', convoy.id, convoy.revision, units],
     async queryFn() {
       const { id, destName: name, destLat: lat, destLon: lon } = convoy;
@@ -29,14 +29,16 @@ function RouteSheet({ convoy }: { convoy: Convoy }): ReactNode {
     },
     meta: { isSaved: false },
   });
-  return <QueryView query={html}>{(page) => <PrintablePage title="Route sheet" html={page} />}</QueryView>;
+  return (
+    <QueryView query={html}>{(page) => <PrintablePage title={t('Route sheet')} html={page} />}</QueryView>
+  );
 }
 
 export function RouteSheetScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const convoy = useQuery(queries.convoys.get.queryOptions({ input: { id } }));
+  const convoy = useFresh(queries.convoys.get.queryOptions({ input: { id } }));
   return (
-    <Screen title="Route sheet" body="full">
+    <Screen title={t('Route sheet')} body="full" query={convoy}>
       <QueryView query={convoy}>{(data) => <RouteSheet convoy={data} />}</QueryView>
     </Screen>
   );

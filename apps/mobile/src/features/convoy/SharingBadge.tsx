@@ -9,6 +9,7 @@ import { driver } from '@/driver';
 import { Badge, WatchLinkControls } from '@/features/drive/Badge';
 import { attempt, Button, goBack, IconButton, listHandles, Sheet, SPACE, TARGET, Text } from '@/ui';
 import { askToEnd } from './actions';
+import { LeaveSheet } from './LeaveSheet';
 
 function AudienceList({ convoy, members }: { convoy: Convoy; members: Person[] }): ReactNode {
   const { data, isError } = useQuery(
@@ -41,6 +42,7 @@ function AudienceList({ convoy, members }: { convoy: Convoy; members: Person[] }
 export function SharingBadge({ convoy, isBrief }: { convoy: Convoy; isBrief?: boolean }): ReactNode {
   const user = useUser();
   const [isOpen, setOpen] = useState(false);
+  const [isLeaving, setLeaving] = useState(false);
   const { convoyId, status, access, membership } = useStore(driver.drive.state);
   const hasLink = useStore(driver.watchLink.state, ({ link, isRevoking }) => link !== null || isRevoking);
   const members = convoy.members
@@ -75,10 +77,11 @@ export function SharingBadge({ convoy, isBrief }: { convoy: Convoy; isBrief?: bo
         ? t('Nobody sees you yet.')
         : t('Nobody sees you.');
   };
-  const leave = (): void => attempt(driver.convoy.leave(convoy.id));
+  const leave = (): void => setLeaving(true);
   return (
     <Badge
       isSeen={isSharing}
+      isCrowded={convoy.role === 'leader' && !isBrief}
       words={isSharing ? seenBy : describeNotSharing()}
       onPress={isSharing ? () => setOpen(true) : undefined}
     >
@@ -106,6 +109,7 @@ export function SharingBadge({ convoy, isBrief }: { convoy: Convoy; isBrief?: bo
       <Sheet title={t('Who can see you')} isOpen={isOpen} onClose={() => setOpen(false)}>
         <AudienceList {...{ convoy, members }} />
       </Sheet>
+      {isLeaving && <LeaveSheet convoy={convoy} onClose={() => setLeaving(false)} />}
     </Badge>
   );
 }

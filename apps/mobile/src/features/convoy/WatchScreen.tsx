@@ -1,7 +1,7 @@
 import { isRefused } from '@convoy/client';
 import { WATCH_INTERVAL_MS } from '@convoy/contract';
 import { SECOND_MS, SIGNAL_LOST_AFTER_MS } from '@convoy/core';
-import { formatDuration } from '@convoy/words';
+import { formatDuration, t } from '@convoy/words';
 import { useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useEffect, useState } from 'react';
@@ -38,8 +38,8 @@ export function WatchScreen(): ReactNode {
       <Screen>
         <EmptyState
           icon="link-variant-off"
-          title="This link has ended"
-          message="The drive is over, or its driver has stopped sharing."
+          title={t('This link has ended')}
+          message={t('The drive is over, or its driver has stopped sharing.')}
         />
       </Screen>
     );
@@ -47,26 +47,34 @@ export function WatchScreen(): ReactNode {
     position?.etaS == null ? null : query.dataUpdatedAt - position.ageMs + position.etaS * SECOND_MS;
   const footer = query.data && (
     <>
-      {query.error && <Notice tone="warning" icon="wifi-off" title="Reconnecting" />}
-      {!position && <Notice message="No position is being shared right now." />}
+      {query.error && <Notice tone="warning" icon="wifi-off" title={t('Reconnecting')} />}
+      {!position && <Notice message={t('No position is being shared right now.')} />}
       {position && isLost && (
-        <Notice tone="warning" message={`Last heard ${formatDuration(position.ageMs / SECOND_MS)} ago.`} />
+        <Notice
+          tone="warning"
+          message={t('Last heard {duration} ago.', { duration: formatDuration(position.ageMs / SECOND_MS) })}
+        />
       )}
       {arrivalAt !== null && (
         <Stat
-          label={destName ? `Arrives at ${destName}` : 'Arrives'}
+          label={destName ? t('Arrives at {destName}', { destName }) : t('Arrives')}
           value={formatClock(arrivalAt)}
           variant="displayMedium"
         />
       )}
       {!isFollowing && (
-        <Button kind="secondary" icon="crosshairs-gps" label="Recentre" onPress={() => setFollowing(true)} />
+        <Button
+          kind="secondary"
+          icon="crosshairs-gps"
+          label={t('Recentre')}
+          onPress={() => setFollowing(true)}
+        />
       )}
     </>
   );
   return (
     <Screen
-      title={handle ? `@${handle} is driving` : 'Watch a drive'}
+      title={handle ? t('@{handle} is driving', { handle }) : t('Watch a drive')}
       onBack={null}
       body="full"
       footer={footer}

@@ -1,4 +1,5 @@
 import type { Convoy, ConvoyMember } from '@convoy/contract';
+import { t } from '@convoy/words';
 import { driver } from '@/driver';
 import { confirm, listHandles } from '@/ui';
 
@@ -9,13 +10,13 @@ export async function askToEnd({ id, members, leaderId }: Convoy): Promise<void>
     .map(({ person }) => person);
   const message =
     out.length > 0
-      ? `Still on the road: ${listHandles(out, 8)}. Their guidance goes on, unshared.`
-      : 'Sharing stops for everyone.';
+      ? t('Still on the road: {people}. Their guidance goes on, unshared.', { people: listHandles(out, 8) })
+      : t('Sharing stops for everyone.');
   if (
     await confirm({
-      title: 'End the convoy?',
+      title: t('End the convoy?'),
       message,
-      action: 'End convoy',
+      action: t('End convoy'),
       isDestructive: true,
       isLarge: true,
     })
@@ -25,9 +26,20 @@ export async function askToEnd({ id, members, leaderId }: Convoy): Promise<void>
 
 export async function askToRemove({ id }: Convoy, { userId, person }: ConvoyMember): Promise<void> {
   const question = {
-    title: `Remove @${person.handle}?`,
-    message: 'They cannot rejoin, and the code changes.',
+    title: t('Remove @{handle}?', { handle: person.handle }),
+    message: t('They cannot rejoin, and the code changes.'),
   };
-  if (await confirm({ ...question, action: 'Remove', isDestructive: true }))
+  if (await confirm({ ...question, action: t('Remove'), isDestructive: true }))
     await driver.convoy.remove(id, userId);
+}
+
+/** For the guidance that went on after End. */
+export async function askToStopDirections(): Promise<void> {
+  const question = {
+    title: t('Stop the directions?'),
+    message: t('The convoy has ended, so they cannot be started again.'),
+    action: t('Stop the directions'),
+    cancel: t('Keep driving'),
+  };
+  if (await confirm({ ...question, isDestructive: true, isLarge: true })) await driver.drive.stop();
 }

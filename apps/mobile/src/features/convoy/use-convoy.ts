@@ -34,3 +34,8 @@ export function usePlanLine(course: Course | null): RouteLine | null {
   const route = course?.plan?.route;
   return useMemo(() => (route ? new RouteLine(route) : null), [route]);
 }
+
+/** False for a convoy that is only being looked at, to which this phone's news and voice do not belong. */
+export function useIsOwnDrive(convoy: Convoy): boolean {
+  return useStore(driver.drive.state, ({ convoyId }) => convoyId === convoy.id);
+}

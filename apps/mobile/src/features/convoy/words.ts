@@ -1,20 +1,25 @@
 import type { Convoy, ConvoyCard, ConvoyMember } from '@convoy/contract';
-import { formatClock, formatDay, plural } from '@/ui';
+import { t } from '@convoy/words';
+import { formatClock, formatDay } from '@/ui';
 
 export function describeConvoy({ state, destName, scheduledAt, endedAt, memberCount }: ConvoyCard): string {
   const when =
     state === 'active'
-      ? 'Under way'
+      ? t('Under way')
       : endedAt
         ? formatDay(endedAt)
         : scheduledAt
           ? `${formatDay(scheduledAt)}, ${formatClock(scheduledAt)}`
-          : 'In the lobby';
-  return `${when} · to ${destName} · ${plural(memberCount, 'member')}`;
+          : t('In the lobby');
+  return t('{when} · to {destName} · {memberCount, plural, one {# member} other {# members}}', {
+    when,
+    destName,
+    memberCount,
+  });
 }
 
 export function roleWordOf({ leaderId, sweepId }: Convoy, { userId, isPassenger }: ConvoyMember): string {
-  return [userId === leaderId && 'Leader', userId === sweepId && 'Sweep', isPassenger && 'Passenger']
+  return [userId === leaderId && t('Leader'), userId === sweepId && t('Sweep'), isPassenger && t('Passenger')]
     .filter(Boolean)
     .join(', ');
 }

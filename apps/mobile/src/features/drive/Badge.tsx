@@ -9,11 +9,14 @@ import { attempt, Icon, layout, Panel, Row, Section, SPACE, TARGET, Text, Toucha
 /** The frame of the badge that says who can see you. */
 export function Badge({
   isSeen,
+  isCrowded,
   words,
   onPress,
   children,
 }: {
   isSeen: boolean;
+  /** Gives the open eye's room to the words. */
+  isCrowded?: boolean;
   words: string;
   onPress?: () => void;
   children?: ReactNode;
@@ -22,11 +25,13 @@ export function Badge({
   return (
     <Panel style={styles.badge}>
       <Touchable role={onPress ? 'button' : undefined} onPress={onPress} style={styles.words}>
-        <Icon
-          name={isSeen ? 'eye' : 'eye-off-outline'}
-          size={20}
-          color={isSeen ? colors.secondary : undefined}
-        />
+        {!(isCrowded && isSeen) && (
+          <Icon
+            name={isSeen ? 'eye' : 'eye-off-outline'}
+            size={20}
+            color={isSeen ? colors.secondary : undefined}
+          />
+        )}
         <Text variant="bodySmall" numberOfLines={3} style={layout.fill}>
           {words}
         </Text>
@@ -37,7 +42,7 @@ export function Badge({
 }
 
 async function shareWatchLink(convoyId: string | null): Promise<void> {
-  shareScreen('Follow my drive:', await driver.watchLink.create(convoyId));
+  shareScreen(t('Follow my drive:'), await driver.watchLink.create(convoyId));
 }
 
 export function WatchLinkControls({ convoyId }: { convoyId: string | null }): ReactNode {

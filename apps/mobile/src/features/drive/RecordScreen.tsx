@@ -11,21 +11,24 @@ import { driver } from '@/driver';
 import { CarSearch } from '@/features/navigation/CarSearch';
 import { type CourseDraft, CourseField } from '@/features/navigation/CourseField';
 import { DriveLayout, MapButton } from '@/features/navigation/DriveLayout';
+import { NoticeStack } from '@/features/navigation/NoticeStack';
 import { OfflineRow } from '@/features/navigation/OfflineStatus';
 import { useSpareRoute } from '@/features/navigation/offline-readiness';
+import { TapForSound } from '@/features/navigation/TapForSound';
 import { askForBackground } from '@/features/phone-check/ask-location';
 import { SOLO_MAP } from '@/features/navigation/offline-maps';
 import { CAN_TRACK_IN_BACKGROUND } from '@/platform/location';
 import { unlockForDrive } from '@/platform/unlock';
 import { attempt, Button, Notice, Row, Screen, Section, SPACE, Text, useDiscardGuard } from '@/ui';
-import { GpsNotice, LiveFigures, SkipNotice, SoloBadge, stopDrive, StorageNotice } from './SoloParts';
+import { GpsNotice, LiveFigures, SkipNotice, SoloBadge, askToStopDrive, StorageNotice } from './SoloParts';
 
 function SoloView(): ReactNode {
   const course = useStore(driver.guidance.state, (state) => state.course);
   const isForegroundOnly = useStore(driver.drive.state, ({ access }) => access === 'foreground');
   const [isSearching, setSearching] = useState(false);
   const notices = (
-    <>
+    <NoticeStack>
+      <TapForSound />
       <StorageNotice />
       <GpsNotice />
       <SkipNotice />
@@ -36,16 +39,16 @@ function SoloView(): ReactNode {
           action={{ label: t('Change'), onPress: () => attempt(askForBackground()) }}
         />
       )}
-    </>
+    </NoticeStack>
   );
-  const tools = (
-    <>
-      <MapButton icon="magnify" label={t('Search')} onPress={() => setSearching(true)} />
-      <MapButton icon="chevron-down" label={t('Hide the map')} onPress={() => router.dismissTo('/drive')} />
-    </>
-  );
+  const tools = <MapButton icon="magnify" label={t('Search')} onPress={() => setSearching(true)} />;
   return (
-    <DriveLayout channel={null} badge={<SoloBadge />} {...{ course, notices, tools }}>
+    <DriveLayout
+      channel={null}
+      badge={<SoloBadge />}
+      {...{ course, notices, tools }}
+      onHide={() => router.dismissTo('/drive')}
+    >
       <View style={styles.stack}>
         <LiveFigures />
         <Button
@@ -53,7 +56,7 @@ function SoloView(): ReactNode {
           kind="danger"
           icon="stop"
           label={t('Stop|verb')}
-          onPress={() => attempt(stopDrive())}
+          onPress={() => attempt(askToStopDrive())}
         />
       </View>
       {isSearching && <CarSearch onClose={() => setSearching(false)} />}

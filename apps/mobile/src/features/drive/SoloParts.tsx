@@ -7,7 +7,7 @@ import { useStore } from 'zustand';
 import { useUnits } from '@/data';
 import { driver } from '@/driver';
 import { Readings } from '@/features/navigation/Readings';
-import { Notice, Sheet, SPACE, Stat, useNow } from '@/ui';
+import { confirm, Notice, Sheet, SPACE, Stat, useNow } from '@/ui';
 import { Badge, WatchLinkControls } from './Badge';
 
 const GPS_LOST_MS = 10 * SECOND_MS;
@@ -28,7 +28,16 @@ export function StorageNotice(): ReactNode {
   ) : null;
 }
 
-export async function stopDrive(): Promise<void> {
+export async function askToStopDrive(): Promise<void> {
+  const question = {
+    title: t('Stop this drive?'),
+    message: t('Recording and directions end.'),
+    action: t('Stop drive'),
+    cancel: t('Keep driving'),
+  };
+  if (!(await confirm({ ...question, isDestructive: true, isLarge: true }))) return;
+  // A convoy may have started while the question was open.
+  if (driver.drive.state.getState().phase !== 'solo') return;
   const { recording } = driver.recorder.state.getState();
   await driver.drive.stop();
   if (recording) router.replace(`/drives/${recording.id}`);
@@ -53,7 +62,7 @@ export function SoloBadge(): ReactNode {
   );
 }
 
-export function GpsNotice(): ReactNode {
+export function GpsNotice({ isBrief }: { isBrief?: boolean }): ReactNode {
   const isLost = useIsGpsLost();
   const { access, failing } = useStore(driver.drive.state);
   if (access === 'off')
@@ -68,13 +77,15 @@ export function GpsNotice(): ReactNode {
     );
   if (failing.includes('gps'))
     return <Notice tone="error" title={t('Not recording')} message={t('The GPS did not start.')} />;
-  return isLost ? <Notice tone="warning" icon="crosshairs-off" title={t('Waiting for GPS')} /> : null;
+  return isLost && !isBrief ? (
+    <Notice tone="warning" icon="crosshairs-off" title={t('Waiting for GPS')} />
+  ) : null;
 }
 
-/** A lone car is led to each stop until it is on its plan, unless its driver says otherwise. */
-export function SkipNotice(): ReactNode {
+/** For a stop that the driver added, or one that a lone car is led to before it is on its plan. */
+export function SkipNotice({ except }: { except?: string }): ReactNode {
   const name = useStore(driver.guidance.state, ({ nextStop }) =>
-    nextStop?.isSkippable ? nextStop.name : null,
+    nextStop?.isSkippable && nextStop.name !== except ? nextStop.name : null,
   );
   const action = { label: t('Skip'), onPress: () => driver.guidance.skipStop() };
   return name === null ? null : (

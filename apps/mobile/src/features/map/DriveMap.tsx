@@ -1,27 +1,32 @@
 import type { ConvoyChannel, Course } from '@convoy/client';
-import { boundsOf, decodePolyline, type LatLon, SECOND_MS, wrapDeg } from '@convoy/core';
+import { type Bounds, decodePolyline, type LatLon, SECOND_MS, wrapDeg } from '@convoy/core';
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { useStore } from 'zustand';
+import { createStore, useStore } from 'zustand';
 import { driver } from '@/driver';
 import type { MapHandle, Padding } from '@/platform/map/types';
 import { layout, SPACE, useColors } from '@/ui';
 import { MapView } from './MapView';
 import { CarScene } from './car-scene';
 import { carFeature, coursePins, lineFeature, traceFeatures } from './features';
+import { cornersOf, frameOf, middleOf, nameSideOf, withMargin } from './overview';
 
 const FRAME_MS = 100;
 const REDUCED_MOTION_FRAME_MS = 1000;
 /** About the last half hour of a drive with no route. */
 const TRACED_POINTS = 2000;
 const ARROW_SIZE = 48;
+/** Half of a car, and half of a place's name. */
+const MARGIN = { car: 20, place: 64 };
 /** The share of the free map that lies ahead of the car. */
 const AHEAD_SHARE = 0.68;
 /** The map turns towards the car's heading at this share of the difference each second. */
 const TURN_RATE = 2.5;
 /** Closer in town, wider at speed. */
 const zoomFor = (speedMps: number): number => 16.6 - Math.min(2.2, speedMps / 12);
+
+const NO_MARKERS: ConvoyChannel['markers'] = createStore(() => ({}));
 
 export type CameraMode = 'follow' | 'overview' | 'free';
 
@@ -32,12 +37,22 @@ interface Props {
   mode: CameraMode;
   /** What the panels cover. */
   padding: Padding;
+  /** The same with the notices and buttons, which an overview keeps clear of too. */
+  clutter?: Padding;
   onGesture?: () => void;
   onLongPress?: (point: LatLon) => void;
 }
 
 /** The map of a drive: the route, every car gliding along it, and a camera that follows this one. */
-export function DriveMap({ channel, course, mode, padding, onGesture, onLongPress }: Props): ReactNode {
+export function DriveMap({
+  channel,
+  course,
+  mode,
+  padding,
+  clutter = padding,
+  onGesture,
+  onLongPress,
+}: Props): ReactNode {
   const colors = useColors();
   const [map, setMap] = useState<MapHandle | null>(null);
   const [size, setSize] = useState({ width: 0, height: 0 });
@@ -46,7 +61,19 @@ export function DriveMap({ channel, course, mode, padding, onGesture, onLongPres
   const hasOwnCar = useStore(driver.guidance.state, (state) => state.position !== null);
   const scene = useMemo(() => new CarScene(channel), [channel]);
   const planPath = useMemo(() => course?.plan && decodePolyline(course.plan.route.polyline), [course]);
-  const pins = useMemo(() => (course ? coursePins(course) : []), [course]);
+  const isFollowing = mode === 'follow' && hasOwnCar;
+  const hasOtherCars = useStore(channel?.markers ?? NO_MARKERS, (markers) =>
+    Object.entries(markers).some(([userId, { position }]) => position && userId !== driver.session.user?.id),
+  );
+  const isFramingCars = hasOtherCars && !isFollowing && mode !== 'free';
+  // A frame round the cars falls anywhere across the places, and would cut their names.
+  const pins = useMemo(
+    () =>
+      (course ? coursePins(course) : []).map((pin) =>
+        isFramingCars ? { ...pin, properties: { ...pin.properties, name: '' } } : pin,
+      ),
+    [course, isFramingCars],
+  );
   const lines = useMemo(
     () => [
       ...(planPath ? [lineFeature(planPath, line ? 'other' : 'route')] : []),
@@ -54,7 +81,7 @@ export function DriveMap({ channel, course, mode, padding, onGesture, onLongPres
     ],
     [planPath, line],
   );
-  const isFollowing = mode === 'follow' && hasOwnCar;
+  const { top: clutterTop, right: clutterRight, bottom: clutterBottom } = clutter;
   const { top, right, bottom, left } = padding;
   const carX = (left + size.width - right) / 2;
   const carY = top + (size.height - top - bottom) * AHEAD_SHARE;
@@ -68,12 +95,24 @@ export function DriveMap({ channel, course, mode, padding, onGesture, onLongPres
   useEffect(() => {
     if (!map) return;
     let camera: { bearing: number; zoom: number } | null = null;
-    let [fittedCount, tracedCount, drawn, drawnAt] = [-1, 0, '', 0];
+    let framed: Bounds | null = null;
+    let [tracedCount, drawn, drawnAt] = [0, '', 0];
+    const route =
+      isFollowing || isFramingCars
+        ? []
+        : cornersOf([...(line?.path ?? planPath ?? []), ...(course ? [course.destination] : [])]);
     const drawFrame = (): void => {
       const now = (drawnAt = Date.now());
       const own = scene.ownPose(now + (isFollowing ? frameMs : 0));
       const trace = channel || course ? null : driver.recorder.track;
-      const cars = [...scene.others(now), ...(own && !isFollowing ? [carFeature(own, { icon: 'own' })] : [])];
+      const points =
+        isFollowing || mode === 'free' ? [] : [...scene.positions(), ...(own ? [own] : []), ...route];
+      const bounds = points.length > 0 ? frameOf(points, framed) : null;
+      const middle = bounds ? middleOf(bounds) : own;
+      const cars = [
+        ...scene.others(now, (car) => nameSideOf(car, middle ?? car, camera?.bearing ?? 0)),
+        ...(own && !isFollowing ? [carFeature(own, { icon: 'own' })] : []),
+      ];
       // A parked convoy costs no drawing.
       const frame = JSON.stringify([cars, own, camera?.bearing.toFixed(), camera?.zoom.toFixed(2)]);
       if (frame === drawn) return;
@@ -100,21 +139,10 @@ export function DriveMap({ channel, course, mode, padding, onGesture, onLongPres
           durationMs,
           padding: { left, right, top: 2 * carY - size.height + below, bottom: below },
         });
-      } else if (mode !== 'free' && cars.length !== fittedCount) {
-        fittedCount = cars.length;
-        const points = [
-          ...scene.positions(),
-          ...(own ? [own] : []),
-          ...(line?.path ?? planPath ?? []),
-          ...(course ? [course.destination] : []),
-        ];
-        if (points.length > 0)
-          map.fit(boundsOf(points), {
-            top: top + 30,
-            right: right + 90,
-            bottom: bottom + 30,
-            left: left + 50,
-          });
+      } else if (bounds && bounds !== framed) {
+        const covered = { top: clutterTop, right: clutterRight, bottom: clutterBottom, left };
+        const [x, y] = isFramingCars ? [MARGIN.car, MARGIN.car] : [MARGIN.place, 2 * MARGIN.car];
+        map.fit((framed = bounds), withMargin(covered, x, y, size.height));
       }
     };
     drawFrame();
@@ -136,6 +164,10 @@ export function DriveMap({ channel, course, mode, padding, onGesture, onLongPres
     planPath,
     mode,
     isFollowing,
+    isFramingCars,
+    clutterTop,
+    clutterRight,
+    clutterBottom,
     frameMs,
     size.height,
     carY,

@@ -86,7 +86,9 @@ export function MapView({
       />
       <View style={[styles.credit, { backgroundColor: colors.background }, creditStyle]}>
         <Text muted allowFontScaling={false} style={styles.creditText}>
-          {fictional ? `${fictional.name} is fictional · ${hasOnlyFiction ? 'GeoNames' : credit}` : credit}
+          {fictional
+            ? `${t('{region} is fictional', { region: fictional.name })} · ${hasOnlyFiction ? 'GeoNames' : credit}`
+            : credit}
         </Text>
       </View>
     </View>

@@ -1,4 +1,4 @@
-import type { ConvoyChannel } from '@convoy/client';
+import type { ConvoyChannel, Marker } from '@convoy/client';
 import { alertName } from '@convoy/contract';
 import {
   type CarPosition,
@@ -8,6 +8,7 @@ import {
   type Pose,
   type RouteLine,
 } from '@convoy/core';
+import { t } from '@convoy/words';
 import type { Feature } from 'geojson';
 import { driver } from '@/driver';
 import { carFeature } from './features';
@@ -22,6 +23,8 @@ const RANKS: Record<MarkerState, number> = {
   arrived: 5,
   'not-sharing': 6,
 };
+
+const rankOf = ({ state, isOld }: Marker): number => RANKS[isOld ? 'signal-lost' : state];
 
 const MAX_NAME_LENGTH = 13;
 const shorten = (handle: string): string =>
@@ -39,12 +42,18 @@ export class CarScene {
   }
 
   /** Everyone but this car, and the hazards. */
-  others(now: number): Feature[] {
+  others(now: number, nameSideOf: (place: LatLon) => 'left' | 'right'): Feature[] {
     const { convoy, isLive = false } = this.channel?.state.getState() ?? {};
     const { planLine, line, position: own } = driver.guidance.state.getState();
     const { speakingUserIds } = driver.voice.state.getState();
     const { id: ownId, units = 'km' } = driver.session.user ?? {};
     const markers = this.channel?.markers.getState() ?? {};
+    // Neighbours in trouble take turns above and below the road, so that each keeps its name.
+    const troubled = Object.values(markers)
+      .filter((marker) => rankOf(marker) < RANKS.driving)
+      .sort((a, b) => (b.behindM ?? 0) - (a.behindM ?? 0));
+    const rowOf = (marker: Marker): 'above' | 'level' | 'below' =>
+      !troubled.includes(marker) ? 'level' : troubled.indexOf(marker) % 2 === 0 ? 'above' : 'below';
     const cars = (convoy?.members ?? []).flatMap(({ userId, person }) => {
       const marker = markers[userId];
       if (!marker?.position || marker.state === 'not-sharing' || (own && userId === ownId)) return [];
@@ -53,13 +62,19 @@ export class CarScene {
       const pose =
         isLive && state !== 'signal-lost' ? this.poseOf(userId, position, planLine ?? line, now) : position;
       const isSpeaking = speakingUserIds.includes(userId);
-      const detail = isSpeaking ? 'Speaking' : state === 'driving' ? '' : describeMarker(marker, units, now);
+      const detail = isSpeaking
+        ? t('Speaking')
+        : state === 'driving'
+          ? ''
+          : describeMarker(marker, units, now);
       const tone = isSpeaking ? 'speaking' : state === 'lagging' ? 'warning' : 'plain';
-      const rank = isSpeaking || userId === convoy?.leaderId ? 0 : RANKS[state];
+      const rank = isSpeaking || userId === convoy?.leaderId ? 0 : rankOf(marker);
       return [
         carFeature(pose, {
           icon: state,
           label: `@${shorten(person.handle)}${detail && `\n${detail}`}`,
+          nameSide: nameSideOf(pose),
+          nameRow: rowOf(marker),
           rank,
           tone,
           opacity: isLive && !marker.isOld ? 1 : 0.45,
@@ -70,7 +85,10 @@ export class CarScene {
     return [
       ...cars,
       ...hazards.map(({ place, kind }) =>
-        carFeature({ ...place, heading: 0 }, { icon: 'hazard', label: alertName(kind), tone: 'warning' }),
+        carFeature(
+          { ...place, heading: 0 },
+          { icon: 'hazard', label: alertName(kind), tone: 'warning', nameSide: nameSideOf(place) },
+        ),
       ),
     ];
   }

@@ -49,6 +49,8 @@ export function coursePins({
 interface CarLook {
   icon: Exclude<MarkerState, 'not-sharing'> | 'own' | 'hazard';
   label?: string;
+  nameSide?: 'left' | 'right';
+  nameRow?: 'above' | 'level' | 'below';
   /** Lower ranks keep their names when there is no room for all. */
   rank?: number;
   tone?: 'plain' | 'warning' | 'speaking';
@@ -69,6 +71,8 @@ const BODIES: Record<CarLook['icon'], string> = {
 export function carFeature(pose: LatLon & { heading: number | null }, look: CarLook): Feature {
   return pointFeature(pose, {
     label: '',
+    nameSide: 'left',
+    nameRow: 'level',
     rank: 0,
     tone: 'plain',
     opacity: 1,

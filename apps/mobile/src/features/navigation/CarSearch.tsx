@@ -1,4 +1,5 @@
-import type { CarPlace } from '@convoy/client';
+import type { CarPlace, CarQuestion } from '@convoy/client';
+import { t } from '@convoy/words';
 import { useQuery } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -21,13 +22,36 @@ import {
 import { useRecentPlaces } from './recent-places';
 
 const STOPS = {
-  fuel: { label: 'Fuel', icon: 'gas-station' },
-  cafe: { label: 'Coffee', icon: 'coffee' },
+  fuel: { label: () => t('Fuel'), icon: 'gas-station' },
+  cafe: { label: () => t('Coffee'), icon: 'coffee' },
 } as const;
+
+interface RowProps {
+  label: string;
+  detail: string;
+  isDestructive?: boolean;
+  onPress: () => void;
+}
+
+function CarRow({ label, detail, isDestructive, onPress }: RowProps): ReactNode {
+  return (
+    <Touchable style={styles.place} onPress={onPress}>
+      <Text variant="headlineLarge" color={isDestructive ? 'error' : undefined} numberOfLines={2}>
+        {label}
+      </Text>
+      {detail ? (
+        <Text variant="headlineSmall" muted numberOfLines={2}>
+          {detail}
+        </Text>
+      ) : null}
+    </Touchable>
+  );
+}
 
 export function CarSearch({ onClose }: { onClose: () => void }): ReactNode {
   const [text, setText] = useState('');
   const [stop, setStop] = useState<keyof typeof STOPS | null>(null);
+  const [question, setQuestion] = useState<CarQuestion | null>(null);
   const isAtTheWheel = useIsAtTheWheel();
   const { recents, remember } = useRecentPlaces();
   const q = useDebounced(text.trim());
@@ -43,34 +67,36 @@ export function CarSearch({ onClose }: { onClose: () => void }): ReactNode {
   const list = (places: CarPlace[], title?: string): ReactNode => (
     <Section title={title}>
       {places.map(({ name, lat, lon, detail, choose }) => (
-        <Touchable
+        <CarRow
           key={`${name}${lat},${lon}`}
-          style={styles.place}
+          label={name}
+          detail={detail}
           onPress={() => {
             if (!stop) remember({ name, lat, lon });
-            attempt(choose().then(onClose));
+            attempt(choose().then((asked) => (asked ? setQuestion(asked) : onClose())));
           }}
-        >
-          <Text variant="headlineLarge" numberOfLines={1}>
-            {name}
-          </Text>
-          {detail ? (
-            <Text variant="headlineSmall" muted numberOfLines={1}>
-              {detail}
-            </Text>
-          ) : null}
-        </Touchable>
+        />
       ))}
     </Section>
   );
+  if (question)
+    return (
+      <Sheet title={question.title} isOpen onClose={onClose}>
+        {question.choices.map(({ choose, ...choice }) => (
+          <Section key={choice.label}>
+            <CarRow {...choice} onPress={() => attempt(Promise.resolve(choose()).then(onClose))} />
+          </Section>
+        ))}
+      </Sheet>
+    );
   return (
-    <Sheet title={stop ? STOPS[stop].label : 'Where to?'} isOpen onClose={onClose}>
+    <Sheet title={stop ? STOPS[stop].label() : t('Where to?')} isOpen onClose={onClose}>
       {!isAtTheWheel && !stop && (
         <Input
-          label="Destination"
+          label={t('Destination')}
           isLabelHidden
           icon="magnify"
-          placeholder="Search"
+          placeholder={t('Search')}
           style={styles.input}
           value={text}
           onChangeText={setText}
@@ -83,7 +109,7 @@ export function CarSearch({ onClose }: { onClose: () => void }): ReactNode {
               list(places)
             ) : (
               <Text variant="headlineSmall" muted>
-                Nothing found.
+                {t('Nothing found.')}
               </Text>
             )
           }
@@ -96,7 +122,8 @@ export function CarSearch({ onClose }: { onClose: () => void }): ReactNode {
                 key={kind}
                 isLarge
                 kind="secondary"
-                {...STOPS[kind]}
+                icon={STOPS[kind].icon}
+                label={STOPS[kind].label()}
                 style={layout.fill}
                 onPress={() => setStop(kind)}
               />
@@ -105,7 +132,7 @@ export function CarSearch({ onClose }: { onClose: () => void }): ReactNode {
           {recents.length > 0 &&
             list(
               recents.map((place) => ({ ...place, detail: '', choose: () => carPresenter.goTo(place) })),
-              'Recent',
+              t('Recent'),
             )}
         </>
       )}

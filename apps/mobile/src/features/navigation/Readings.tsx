@@ -1,5 +1,5 @@
 import { SECOND_MS } from '@convoy/core';
-import { measureDistance, measureSpeed } from '@convoy/words';
+import { measureDistance, measureSpeed, t } from '@convoy/words';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -28,8 +28,8 @@ export function Readings({ groupArrivalAt }: { groupArrivalAt?: string | null })
   return (
     <View style={styles.readings}>
       {reading(left, units)}
-      {reading(arrival, groupArrivalAt ? 'you' : 'arrival')}
-      {reading(groupArrivalAt, 'last car')}
+      {reading(arrival, groupArrivalAt ? t('you|your arrival time') : t('arrival'))}
+      {reading(groupArrivalAt, t('last car'))}
     </View>
   );
 }
@@ -58,7 +58,6 @@ const styles = StyleSheet.create({
     minWidth: 56,
     minHeight: 56,
     alignItems: 'center',
-    alignSelf: 'flex-start',
     paddingHorizontal: SPACE.xs,
   },
 });

@@ -1,3 +1,4 @@
+import { t } from '@convoy/words';
 import { type ComponentProps, type ReactNode, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
@@ -43,14 +44,21 @@ export function DriveKey({ icon, label, ground, style, ...props }: KeyProps): Re
   );
 }
 
-const TALK_GROUNDS = { Talk: undefined, Wait: 'tertiary', 'On air': 'secondary' } as const;
+const TALK_LOOKS = {
+  idle: { label: () => t('Talk'), ground: undefined },
+  waiting: { label: () => t('Wait'), ground: 'tertiary' },
+  'on-air': { label: () => t('On air'), ground: 'secondary' },
+  unheard: { label: () => t('Not heard'), ground: 'error' },
+} as const;
 
 export function TalkKey(): ReactNode {
   const { id } = useUser();
   // A press sends nothing until the microphone is open, nor while the phone itself speaks.
-  const label = useStore(driver.voice.state, ({ isPressed, speakingUserIds }) =>
-    !isPressed ? 'Talk' : speakingUserIds.includes(id) ? 'On air' : 'Wait',
-  );
+  const talk = useStore(driver.voice.state, ({ isPressed, status, speakingUserIds }) => {
+    if (!isPressed) return 'idle';
+    if (status === 'unavailable' || status === 'elsewhere' || status === 'off') return 'unheard';
+    return speakingUserIds.includes(id) ? 'on-air' : 'waiting';
+  });
   useEffect(() => {
     // No release comes once the app has lost focus.
     const release = (): void => driver.voice.setPressed(false);
@@ -60,15 +68,15 @@ export function TalkKey(): ReactNode {
   return (
     <DriveKey
       icon="radio-handheld"
-      label={label}
-      aria-label="Talk"
-      ground={TALK_GROUNDS[label]}
+      label={TALK_LOOKS[talk].label()}
+      aria-label={t('Talk')}
+      ground={TALK_LOOKS[talk].ground}
       // A thumb slides about on a rough road.
       cancelable={false}
       pressRetentionOffset={TARGET.driving}
       onPressIn={() => driver.voice.setPressed(true)}
       onPressOut={() => driver.voice.setPressed(false)}
-      onPress={() => toast('Hold Talk while you speak.')}
+      onPress={() => toast(t('Hold Talk while you speak.'))}
       onLongPress={() => {}}
     />
   );
@@ -83,8 +91,8 @@ export function MuteKey(): ReactNode {
     return (
       <DriveKey
         icon="music"
-        label="Music"
-        aria-label="Leave music mode"
+        label={t('Music')}
+        aria-label={t('Leave music mode')}
         ground="secondary"
         onPress={() => driver.voice.setMusicMode(false)}
       />
@@ -92,7 +100,7 @@ export function MuteKey(): ReactNode {
   return (
     <DriveKey
       icon={isMuted ? 'microphone-off' : 'microphone'}
-      label={isMuted ? 'Unmute' : 'Mute'}
+      label={isMuted ? t('Unmute') : t('Mute')}
       ground={isMuted ? undefined : 'secondary'}
       onPress={() => driver.voice.setMuted(!isMuted)}
     />
@@ -103,15 +111,24 @@ export function MusicModeRow({ onNeedsPremium }: { onNeedsPremium: () => void })
   const { isPremium } = useUser();
   const isOn = useStore(driver.voice.state, (state) => state.isMusicMode);
   const subtitle = isPremium
-    ? 'Silences voice. Turns and alerts still speak, and Talk still works.'
-    : 'Comes with Premium.';
+    ? t('Silences voice. Turns and alerts still speak, and Talk still works.')
+    : t('Comes with Premium.');
   return (
     <CheckRow
       icon="music"
-      title="Music mode"
+      title={t('Music mode')}
       {...{ subtitle, isOn }}
       onChange={(next) => (isPremium || !next ? driver.voice.setMusicMode(next) : onNeedsPremium())}
     />
+  );
+}
+
+/** For screens that have no Mute key. */
+export function OpenMicrophoneNotice(): ReactNode {
+  const isOpen = useStore(driver.voice.state, ({ isMuted, isMusicMode }) => !isMuted && !isMusicMode);
+  const mute = { label: t('Mute'), onPress: () => driver.voice.setMuted(true) };
+  return (
+    isOpen && <Notice tone="warning" icon="microphone" title={t('Your microphone is on')} action={mute} />
   );
 }
 
@@ -133,8 +150,8 @@ export function VoiceNotice(): ReactNode {
     return (
       <Notice
         icon="volume-off"
-        message="Voice has moved to another tab."
-        action={{ label: 'Use here', onPress: () => driver.voice.reconnect() }}
+        message={t('Voice has moved to another tab.')}
+        action={{ label: t('Use here'), onPress: () => driver.voice.reconnect() }}
       />
     );
   if (problem === 'microphone')
@@ -142,21 +159,26 @@ export function VoiceNotice(): ReactNode {
       <Notice
         tone="warning"
         icon="microphone-off"
-        title="The microphone did not open"
-        message="Allow it in your settings. You can still listen."
+        title={t('The microphone is not working')}
+        message={t('Check that it is connected and allowed.')}
         action={{ label: 'OK', onPress: () => driver.voice.setMuted(true) }}
       />
     );
   if (problem === 'output')
     return (
-      <Notice tone="warning" icon="volume-off" title="Someone is speaking" message="Tap anywhere to hear." />
+      <Notice
+        tone="warning"
+        icon="volume-off"
+        title={t('Someone is speaking')}
+        message={t('Tap anywhere to hear.')}
+      />
     );
   return problem && !isOffline ? (
     <Notice
       tone="warning"
       icon="volume-off"
-      title="Voice unavailable"
-      message="Trying again. Chat and alerts still work."
+      title={t('Voice unavailable')}
+      message={t('Trying again. Chat and alerts still work.')}
     />
   ) : null;
 }

@@ -88,8 +88,10 @@ export const audio: AudioDevice = {
   }),
   cancelsEcho: true,
 
-  async openMicrophone(onSamples) {
+  async openMicrophone(onSamples, { onStopped }) {
     const { stream, release } = await capture();
+    // It was unplugged, or its permission was taken back.
+    for (const track of stream.getTracks()) track.addEventListener('ended', () => onStopped('failed'));
     const context = new AudioContext();
     closeCapture = () => (release(), context.close());
     await context.audioWorklet.addModule('/microphone-worklet.js');

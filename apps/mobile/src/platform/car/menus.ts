@@ -1,5 +1,6 @@
-import { type CarPresenter, describeError } from '@convoy/client';
+import { type CarPresenter, type CarQuestion, describeError } from '@convoy/client';
 import { ALERT_KINDS, alertName } from '@convoy/contract';
+import { t } from '@convoy/words';
 import type * as AutoPlay from '@iternio/react-native-auto-play';
 import type { CarLibrary } from './library';
 
@@ -28,16 +29,18 @@ export class CarMenus {
     let isFinding = false;
     // A moving car locks its keyboard, so these need none.
     const shortcuts = [
-      rowOf('Fuel', '', () => show(() => presenter.findStops('fuel'))),
-      rowOf('Coffee', '', () => show(() => presenter.findStops('cafe'))),
+      rowOf(t('Fuel'), '', () => show(() => presenter.findStops('fuel'))),
+      rowOf(t('Coffee'), '', () => show(() => presenter.findStops('cafe'))),
     ];
     const rowsFrom = (find: Finder): Promise<Row[]> =>
       find().then(
         (places) =>
           places.length > 0
-            ? places.map(({ name, detail, choose }) => this.choice(name, detail, choose))
-            : [rowOf('Nothing found', '', () => show(null))],
-        (error: unknown) => [rowOf(describeError(error), 'Tap to try again', () => show(find))],
+            ? places.map(({ name, detail, choose }) =>
+                this.choice(name, detail, () => choose().then((question) => question && this.ask(question))),
+              )
+            : [rowOf(t('Nothing found'), '', () => show(null))],
+        (error: unknown) => [rowOf(describeError(error), t('Tap to try again'), () => show(find))],
       );
     // One search at a time, and then the latest, stands in for a debounce timer.
     const refresh = async (): Promise<void> => {
@@ -53,8 +56,8 @@ export class CarMenus {
     };
     const onText = (text: string): void => show(text.trim().length < 2 ? null : () => presenter.search(text));
     const template = new this.library.SearchTemplate({
-      title: { text: 'Where to?' },
-      searchHint: 'Where to?',
+      title: { text: t('Where to?') },
+      searchHint: t('Where to?'),
       initialSearchText: spoken,
       headerActions: this.back(),
       results: { type: 'default', items: shortcuts },
@@ -67,12 +70,19 @@ export class CarMenus {
 
   openAlerts(): Promise<void> {
     return this.openList(
-      'Alert the convoy',
+      t('Alert the convoy'),
       ALERT_KINDS.map((kind) => this.choice(alertName(kind), '', () => this.presenter.sendAlert(kind))),
     );
   }
 
-  openList(title: string, items: Row[]): Promise<void> {
+  ask({ title, choices }: CarQuestion): Promise<void> {
+    return this.openList(
+      title,
+      choices.map(({ label, detail, choose }) => this.choice(label, detail, choose)),
+    );
+  }
+
+  private openList(title: string, items: Row[]): Promise<void> {
     return new this.library.ListTemplate({
       title: { text: title },
       headerActions: this.back(),
@@ -81,7 +91,7 @@ export class CarMenus {
   }
 
   /** It goes back to the map first, and all the way: CarPlay puts a submitted search's results on a screen of their own. */
-  choice(title: string, detail: string, act: () => unknown): Row {
+  private choice(title: string, detail: string, act: () => unknown): Row {
     return rowOf(title, detail, () => this.run(this.library.HybridAutoPlay.popToRootTemplate().then(act)));
   }
 

@@ -1,6 +1,14 @@
-import { type CarPresenter, type CarState, describeError, type Unsubscribe } from '@convoy/client';
+import {
+  type CarChoice,
+  type CarPresenter,
+  type CarState,
+  describeError,
+  type RunNotice,
+  type Unsubscribe,
+} from '@convoy/client';
 import { formatCoordinates } from '@convoy/core';
 import type * as AutoPlay from '@iternio/react-native-auto-play';
+import { t } from '@convoy/words';
 import { setInCar } from '../location';
 import type { CarLibrary } from './library';
 import { CARD_COLOR, toEstimates, toManeuver } from './maneuvers';
@@ -9,6 +17,7 @@ import { CarMenus } from './menus';
 export type CarMapComponent = AutoPlay.MapTemplateConfig['component'];
 
 const ALERT_SHOWN_MS = 8000;
+const DANGER_SHOWN_MS = 20_000;
 
 /** One connection to a car's screen. It runs on location and socket events alone, since a locked iPhone stops timers. */
 class CarSession {
@@ -29,9 +38,9 @@ class CarSession {
       title,
       onPress: () => this.run(open()),
     });
-    const search = action('Search', () => this.menus.openSearch());
-    const drive = action('Drive', () => this.openDrive());
-    const alert = action('Alert', () => this.menus.openAlerts());
+    const search = action(t('Search'), () => this.menus.openSearch());
+    const drive = action(t('Drive'), () => this.openDrive());
+    const alert = action(t('Alert'), () => this.menus.openAlerts());
     this.map = new library.MapTemplate({
       component,
       headerActions: {
@@ -67,7 +76,7 @@ class CarSession {
         this.show(state);
         if (state.farewell && !before.farewell) this.tell(state.farewell);
         if (state.problem && state.problem !== before.problem) this.tell(state.problem);
-        if (state.bulletin && state.bulletin !== before.bulletin) this.tell(state.bulletin.text);
+        if (state.bulletin && state.bulletin.id !== before.bulletin?.id) this.tellNews(state.bulletin);
       }),
     );
   }
@@ -106,33 +115,69 @@ class CarSession {
     );
   }
 
-  /** The car ended guidance, or another app took it over. A convoy goes on, silently, until it is asked for again. */
+  /** The car ended guidance, or another app took it over. A convoy or a recording goes on, since neither can be had back. */
   private onStopNavigation(): void {
+    const { presenter } = this;
     this.map.stopNavigation();
     this.tripId = null;
-    this.run(this.presenter.stop());
+    presenter.setGuiding(false);
+    if (presenter.state.getState().isSolo)
+      this.tell(t('This drive is still being recorded.'), {
+        label: t('Stop drive'),
+        choose: () => presenter.stop(),
+      });
   }
 
   private openDrive(): Promise<void> {
     const { presenter, menus } = this;
-    const { convoy, course, isGuiding } = presenter.state.getState();
-    if (!convoy && !course) return menus.openSearch();
-    const stop = (): Promise<void> => presenter.stop();
-    return menus.openList(convoy?.name ?? 'This drive', [
-      !convoy
-        ? menus.choice('End this drive', '', stop)
-        : isGuiding
-          ? menus.choice('Stop guidance', 'You stay in the convoy', stop)
-          : menus.choice('Resume guidance', '', () => presenter.setGuiding(true)),
-    ]);
+    const { convoy, course, isGuiding, isSolo } = presenter.state.getState();
+    if (!convoy && !course && !isSolo) return menus.openSearch();
+    const guidance = {
+      label: isGuiding ? t('Stop guidance') : t('Resume guidance'),
+      detail: convoy && isGuiding ? t('You stay in the convoy') : '',
+      choose: () => presenter.setGuiding(!isGuiding),
+    };
+    const ending = { label: t('End this drive'), detail: '', choose: () => this.askToStop() };
+    return menus.ask({
+      title: convoy?.name ?? t('This drive'),
+      choices: [
+        ...presenter.driveChoices(),
+        ...(convoy || course ? [guidance] : []),
+        ...(convoy ? [] : [ending]),
+      ],
+    });
   }
 
-  private tell(text: string): void {
+  private askToStop(): Promise<void> {
+    return this.menus.ask({
+      title: t('Stop this drive?'),
+      choices: [
+        { label: t('Keep driving'), detail: '', choose: () => {} },
+        { label: t('Stop drive'), detail: '', choose: () => this.presenter.stop() },
+      ],
+    });
+  }
+
+  private tellNews({ text, news, urgency }: RunNotice): void {
+    const admit =
+      news.kind === 'request'
+        ? { label: t('Let in'), choose: () => this.presenter.admit(news.person.id) }
+        : null;
+    this.tell(text, admit, urgency === 'danger' ? DANGER_SHOWN_MS : ALERT_SHOWN_MS);
+  }
+
+  private tell(
+    text: string,
+    offer: Omit<CarChoice, 'detail'> | null = null,
+    durationMs = ALERT_SHOWN_MS,
+  ): void {
+    const dismiss = { title: offer ? t('Not now') : t('OK'), onPress: () => {} };
+    const accept = offer && { title: offer.label, onPress: () => this.run(Promise.resolve(offer.choose())) };
     this.map.showAlert({
       id: ++this.alertCount,
       title: { text },
-      primaryAction: { title: 'OK', onPress: () => {} },
-      durationMs: ALERT_SHOWN_MS,
+      ...(accept ? { primaryAction: accept, secondaryAction: dismiss } : { primaryAction: dismiss }),
+      durationMs,
       priority: 'high',
     });
   }

@@ -73,34 +73,6 @@ export function overlayLayers(colors: Colors): OverlayLayer[] {
       },
     },
     {
-      id: 'car-names',
-      source: 'cars',
-      type: 'symbol',
-      // Where cars bunch, a name moves to a free side, and those that matter least give way.
-      layout: {
-        'text-field': ['get', 'label'],
-        'text-font': FONT_STACK,
-        'text-size': 16,
-        'text-variable-anchor': ['right', 'left'],
-        'text-radial-offset': 1.5,
-        'text-justify': 'auto',
-        'symbol-sort-key': ['get', 'rank'],
-      },
-      paint: {
-        'text-color': [
-          'match',
-          ['get', 'tone'],
-          'warning',
-          colors.tertiary,
-          'speaking',
-          colors.primary,
-          colors.onSurface,
-        ],
-        'text-opacity': ['get', 'opacity'],
-        ...halo,
-      },
-    },
-    {
       id: 'car-bodies',
       source: 'cars',
       type: 'symbol',
@@ -129,6 +101,42 @@ export function overlayLayers(colors: Colors): OverlayLayer[] {
         'icon-ignore-placement': true,
       },
       paint: { 'icon-opacity': ['get', 'opacity'] },
+    },
+    {
+      id: 'car-names',
+      source: 'cars',
+      type: 'symbol',
+      // Where cars bunch, the names that matter least give way.
+      layout: {
+        'text-field': ['get', 'label'],
+        'text-font': FONT_STACK,
+        'text-size': 16,
+        'text-anchor': [
+          'match',
+          ['get', 'nameRow'],
+          'above',
+          ['match', ['get', 'nameSide'], 'right', 'bottom-left', 'bottom-right'],
+          'below',
+          ['match', ['get', 'nameSide'], 'right', 'top-left', 'top-right'],
+          ['match', ['get', 'nameSide'], 'right', 'left', 'right'],
+        ],
+        'text-justify': ['match', ['get', 'nameSide'], 'right', 'left', 'right'],
+        'text-radial-offset': 1.25,
+        'symbol-sort-key': ['get', 'rank'],
+      },
+      paint: {
+        'text-color': [
+          'match',
+          ['get', 'tone'],
+          'warning',
+          colors.tertiary,
+          'speaking',
+          colors.primary,
+          colors.onSurface,
+        ],
+        'text-opacity': ['get', 'opacity'],
+        ...halo,
+      },
     },
   ];
 }

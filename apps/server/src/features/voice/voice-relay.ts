@@ -122,9 +122,11 @@ export class VoiceRelay implements SocketPath {
       this.rooms.delete(convoyId);
     });
     socket.on('message', (frame: Buffer, isBinary) => {
+      const isPing = !isBinary && frame.toString() === 'ping';
       // Never an acknowledgement: losing those would leave its sender deaf.
-      if ((++activity.count > MAX_FRAMES_PER_BEAT && isBinary) || member.seat < 0) return;
-      if (!isBinary) member.unacknowledged = Math.max(0, member.unacknowledged - FRAMES_PER_ACK);
+      if ((++activity.count > MAX_FRAMES_PER_BEAT && (isBinary || isPing)) || member.seat < 0) return;
+      if (isPing) socket.send('pong');
+      else if (!isBinary) member.unacknowledged = Math.max(0, member.unacknowledged - FRAMES_PER_ACK);
       else if (frame.length !== VOICE_FRAME_BYTES || frame[VOICE_FIELD.codec] !== CODEC_IMA_ADPCM)
         socket.close(CLOSE_CODES.badFrame, 'Bad frame');
       else {
