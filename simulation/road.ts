@@ -20,7 +20,7 @@ export function metresBetween(from: Spot, to: Spot): number {
 
 interface RouterReply {
   polyline: string;
-  steps: { pointIndex: number; durationS: number }[];
+  steps: { pointIndex: number; durationS: number; timeMarks?: number[][] }[];
 }
 
 /** A stretch of real road, with the router's time for it. */
@@ -38,10 +38,15 @@ export class Road {
     }));
     this.lengthM = atM;
     let startS = 0;
-    route.steps.forEach(({ pointIndex, durationS }, index) => {
+    route.steps.forEach(({ pointIndex, durationS, timeMarks = [] }, index) => {
       const stretch = this.nodes.slice(pointIndex, (route.steps[index + 1]?.pointIndex ?? pointIndex) + 1);
       const [fromM = 0, toM = 0] = [stretch[0]?.atM, stretch.at(-1)?.atM];
-      for (const node of stretch) node.atS = startS + (durationS * (node.atM - fromM)) / (toM - fromM || 1);
+      const marks = [[0, 0], ...timeMarks, [toM - fromM, durationS]];
+      for (const node of stretch) {
+        const last = marks.findLastIndex(([afterM = 0]) => afterM <= node.atM - fromM);
+        const [[lastM = 0, lastS = 0] = [], [nextM = lastM, nextS = lastS] = []] = marks.slice(last);
+        node.atS = startS + lastS + ((nextS - lastS) * (node.atM - fromM - lastM)) / (nextM - lastM || 1);
+      }
       startS += durationS;
     });
   }

@@ -118,6 +118,7 @@ const Step = z.object({
   pointIndex: z.int().nonnegative(),
   distanceM: z.number().nonnegative(),
   durationS: z.number().nonnegative(),
+  timeMarks: z.array(z.tuple([z.number().nonnegative(), z.number().nonnegative()])).optional(),
   isLeftHand: z.boolean().optional(),
   isDrawn: z.boolean().optional(),
   isFerry: z.boolean().optional(),

@@ -20,6 +20,8 @@ export * from './geometry';
 export * from './fix';
 export * from './levels';
 export * from './polyline';
+export * from './roads/bends';
+export * from './roads/pace';
 export * from './route';
 export * from './time';
 export * from './trip/rerouting';

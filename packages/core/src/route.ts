@@ -29,6 +29,9 @@ export const STEP_MODIFIERS = [
   'sharp left',
 ] as const;
 
+/** A place in a step, by its distance and time from the step's start. */
+export type TimeMark = [afterM: number, afterS: number];
+
 /** A manoeuvre, and the stretch from it to the next one. It holds no sentence, since each car words it for itself. */
 export interface RouteStep {
   type: (typeof STEP_TYPES)[number];
@@ -46,6 +49,8 @@ export interface RouteStep {
   pointIndex: number;
   distanceM: number;
   durationS: number;
+  /** Where the pace changes, as from a valley road to hairpins. It is even between them, and where there are none. */
+  timeMarks?: TimeMark[];
   /** Traffic keeps left here, so roundabouts and U-turns go clockwise. */
   isLeftHand?: boolean;
   /** A stretch of a road route that has no road data, and is followed as it was drawn. */

@@ -1,4 +1,4 @@
-import { measureDrive } from '@convoy/core';
+import { ACCELERATION_MPS2, CORNERING_MPS2, measureDrive, RADIANS_PER_DEGREE, wrapDeg } from '@convoy/core';
 import { describe, expect, test } from 'vitest';
 import { readRecordings, withFalseZeros, withGaps } from './recordings';
 
@@ -46,6 +46,36 @@ describe.runIf(folder)('real recordings', () => {
         )
         .reduce((mean, error, _, all) => mean + error / all.length, 0);
     expect(meanError((fix) => fix)).toBeLessThan(meanError((fix) => ({ ...fix, heading: null })));
+  });
+
+  test('corner, brake and gather speed about as hard as route times assume', () => {
+    const moments = recordings.flatMap(({ fixes }) =>
+      fixes.slice(1).flatMap((fix, index) => {
+        const before = fixes[index];
+        const elapsedS = (fix.ts - before.ts) / 1000;
+        const isMeasured = [before, fix].every(({ speedMps, heading }) => speedMps > 3 && heading);
+        if (!isMeasured || elapsedS < 0.9 || elapsedS > 7) return [];
+        const turnRate = (Math.abs(wrapDeg(fix.heading - before.heading)) * RADIANS_PER_DEGREE) / elapsedS;
+        return {
+          radiusM: fix.speedMps / turnRate,
+          sidewaysMps2: fix.speedMps * turnRate,
+          forwardsMps2: Math.abs(fix.speedMps - before.speedMps) / elapsedS,
+        };
+      }),
+    );
+    const quantile = (values, share) => values.sort((a, b) => a - b)[Math.floor(share * values.length)];
+    const inBends = moments.filter(({ radiusM }) => radiusM >= 15 && radiusM <= 175);
+    const sidewaysMps2 = quantile(
+      inBends.map((moment) => moment.sidewaysMps2),
+      0.9,
+    );
+    const forwardsMps2 = quantile(
+      moments.map((moment) => moment.forwardsMps2),
+      0.95,
+    );
+    console.log(`${inBends.length} fixes in bends:`, { sidewaysMps2, forwardsMps2 });
+    expect(Math.abs(sidewaysMps2 / CORNERING_MPS2 - 1)).toBeLessThan(0.25);
+    expect(Math.abs(forwardsMps2 / ACCELERATION_MPS2 - 1)).toBeLessThan(0.25);
   });
 
   test('have a top speed within 2%', () => {

@@ -76,6 +76,15 @@ describe.runIf(DATA)('real extracts', () => {
     expect(faults).toEqual([]);
   });
 
+  test('18 km of hairpins up to Port de Cabús take over 20 minutes', async () => {
+    const { distanceM, durationS } = await server.services.router.route({
+      from: { lat: 42.545, lon: 1.5148 },
+      to: { lat: 42.5464, lon: 1.4197 },
+    });
+    expect(distanceM).toBeCloseTo(18_200, -2);
+    expect(durationS / 60).toSatisfy((minutes) => minutes > 20 && minutes < 26);
+  });
+
   test('search finds real places as people type them', async () => {
     const { api } = await server.signUp();
     const first = async (q) => (await api.geo.searchPlaces({ q, lat: 42.5, lon: 1.52 })).items[0];

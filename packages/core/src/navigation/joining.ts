@@ -1,7 +1,7 @@
 import { ARRIVED_WITHIN_M, type Motion } from './position';
 import { distanceM, type LatLon } from '../geometry';
 import { decodePolyline, encodePolyline } from '../polyline';
-import type { Route } from '../route';
+import type { Route, TimeMark } from '../route';
 import { disagreement, OFF_ROUTE_M } from './navigator';
 import { cheapest, type LineMatch, type RouteLine } from './route-line';
 
@@ -71,6 +71,12 @@ export function spliceRoutes(leadIn: Route, shared: RouteLine, joinM: number): R
           ...step,
           distanceM: step.distanceM + nextStepM - joinM,
           durationS: step.durationS + shared.secondsLeftAt(joinM) - shared.secondsLeftAt(nextStepM),
+          timeMarks: [
+            ...(step.timeMarks ?? []),
+            ...[[0, 0] as const, ...shared.timeMarksBetween(joinM, nextStepM)].map(
+              ([afterM, afterS]): TimeMark => [step.distanceM + afterM, step.durationS + afterS],
+            ),
+          ],
         },
   );
   return {

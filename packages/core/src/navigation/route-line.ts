@@ -9,7 +9,7 @@ import {
   wrapDeg,
 } from '../geometry';
 import { decodePolyline } from '../polyline';
-import type { Route } from '../route';
+import type { Route, TimeMark } from '../route';
 import { type Manoeuvre, manoeuvresOf } from './manoeuvres';
 
 /** Cells of the index are about 550 m tall. */
@@ -54,7 +54,10 @@ export class RouteLine {
   readonly stopsM: number[];
   private readonly pointsM: number[] = [];
   private readonly headings: number[] = [];
-  private readonly secondsAfterStep: number[] = [];
+  /** How far along, and how long after the start, each step and each of its time marks is, and lastly the end. */
+  private readonly marksM: number[] = [];
+  private readonly marksS: number[] = [];
+  private readonly durationS: number;
   private cells: Map<number, number[]> | null = null;
 
   constructor(readonly route: Route) {
@@ -70,8 +73,18 @@ export class RouteLine {
     this.manoeuvres = manoeuvresOf(route, this.path);
     this.stepsM = route.steps.map(({ pointIndex }) => this.pointsM[pointIndex] ?? lengthM);
     this.stopsM = route.stopPointIndices.map((pointIndex) => this.pointsM[pointIndex] ?? lengthM);
-    let secondsLeft = route.steps.reduce((total, step) => total + step.durationS, 0);
-    for (const step of route.steps) this.secondsAfterStep.push((secondsLeft -= step.durationS));
+    let startS = 0;
+    route.steps.forEach(({ timeMarks = [], durationS }, index) => {
+      const [startM = 0, endM = lengthM] = [this.stepsM[index], this.stepsM[index + 1]];
+      for (const [afterM, afterS] of [[0, 0] as const, ...timeMarks]) {
+        this.marksM.push(Math.min(endM, startM + afterM));
+        this.marksS.push(startS + Math.min(durationS, afterS));
+      }
+      startS += durationS;
+    });
+    this.durationS = startS;
+    this.marksM.push(lengthM);
+    this.marksS.push(startS);
   }
 
   /** The index of the point that begins the segment holding this distance. */
@@ -106,13 +119,21 @@ export class RouteLine {
   }
 
   secondsLeftAt(alongM: number): number {
-    const index = Math.max(0, countUpTo(this.stepsM, alongM) - 1);
-    const [startM = 0, endM = this.lengthM] = [this.stepsM[index], this.stepsM[index + 1]];
-    const share = endM > startM ? clamp((endM - alongM) / (endM - startM), 0, 1) : 0;
-    return Math.max(
-      0,
-      (this.secondsAfterStep[index] ?? 0) + share * (this.route.steps[index]?.durationS ?? 0),
-    );
+    const index = Math.max(0, countUpTo(this.marksM, alongM) - 1);
+    const [startM = 0, endM = startM] = [this.marksM[index], this.marksM[index + 1]];
+    const [startS = 0, endS = startS] = [this.marksS[index], this.marksS[index + 1]];
+    const share = endM > startM ? clamp((alongM - startM) / (endM - startM), 0, 1) : 1;
+    return Math.max(0, this.durationS - startS - share * (endS - startS));
+  }
+
+  /** The time marks of a step that would run over this stretch. */
+  timeMarksBetween(fromM: number, toM: number): TimeMark[] {
+    return this.marksM
+      .slice(countUpTo(this.marksM, fromM), countUpTo(this.marksM, toM - 1))
+      .map((atM) => [
+        Math.floor(atM - fromM),
+        Math.floor(this.secondsLeftAt(fromM) - this.secondsLeftAt(atM)),
+      ]);
   }
 
   /** The closest place of each segment within a stretch of the line. */

@@ -29,8 +29,10 @@ export function withStopsAt(line: RouteLine, stopsM: readonly number[]): Route {
     .sort((a, b) => a.step.pointIndex - b.step.pointIndex)
     .map(({ step, atM }, index, all) => {
       const nextM = all[index + 1]?.atM ?? atM;
+      const timeMarks = line.timeMarksBetween(atM, nextM);
       return {
         ...step,
+        timeMarks: timeMarks.length > 0 ? timeMarks : undefined,
         distanceM: Math.max(0, nextM - atM),
         durationS: Math.max(0, line.secondsLeftAt(atM) - line.secondsLeftAt(nextM)),
       };

@@ -9,10 +9,18 @@ import {
 } from '@convoy/core';
 import { z } from 'zod';
 import { joinRoutes } from './join-routes';
+import { type Link, timedForBends } from './step-times';
+
+/** A junction, and the road from it to the next. */
+const Intersection = z.object({
+  geometry_index: z.int(),
+  /** The last of a step has none. */
+  duration: z.number().optional(),
+  turn_duration: z.number().default(0),
+});
 
 const Leg = z.object({
   distance: z.number(),
-  duration: z.number(),
   steps: z.array(
     z.object({
       geometry: z.string(),
@@ -25,6 +33,7 @@ const Leg = z.object({
       exits: z.string().optional(),
       mode: z.string().optional(),
       driving_side: z.string().optional(),
+      intersections: z.array(Intersection),
       maneuver: z.object({
         type: z.enum(STEP_TYPES).catch('continue'),
         modifier: z.enum(STEP_MODIFIERS).nullable().catch(null),
@@ -45,12 +54,23 @@ const MAX_SIGNPOST_PLACES = 3;
 
 function toRoute(leg: z.output<typeof Leg>): Route {
   const path: LatLon[] = [];
-  const steps = leg.steps.map((step): RouteStep => {
+  const links: Link[][] = [];
+  const untimed = leg.steps.map((step): RouteStep => {
     const { type, modifier, exit } = step.maneuver;
     const pointIndex = Math.max(0, path.length - 1);
-    for (const point of decodePolyline(step.geometry)) {
+    const pointIndices = decodePolyline(step.geometry).map((point) => {
       if (point.lat !== path.at(-1)?.lat || point.lon !== path.at(-1)?.lon) path.push(point);
-    }
+      return path.length - 1;
+    });
+    const firstIndex = step.intersections[0]?.geometry_index ?? 0;
+    const lastS = step.intersections.reduce((leftS, { duration = 0 }) => leftS - duration, step.duration);
+    links.push(
+      step.intersections.map((junction) => ({
+        pointIndex: pointIndices[junction.geometry_index - firstIndex] ?? path.length - 1,
+        drivingS: (junction.duration ?? lastS) - junction.turn_duration,
+        waitingS: junction.turn_duration,
+      })),
+    );
     return {
       type,
       modifier,
@@ -70,10 +90,11 @@ function toRoute(leg: z.output<typeof Leg>): Route {
   });
   // A route to where the car already stands is still a line.
   if (path.length === 1) path.push(...path);
+  const steps = timedForBends(untimed, links, path);
   return {
     kind: 'road',
     distanceM: leg.distance,
-    durationS: leg.duration,
+    durationS: steps.reduce((totalS, { durationS }) => totalS + durationS, 0),
     polyline: encodePolyline(path),
     steps,
     stopPointIndices: [],
