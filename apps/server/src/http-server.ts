@@ -14,7 +14,7 @@ import { serveMaps } from './geo/tiles/http';
 import { serveSockets } from './live/socket-paths';
 import { router } from './router';
 import { notFound, tooMany } from './runtime/errors';
-import { localeAskedFor, readIn } from './runtime/readers';
+import { answerInLanguage } from './runtime/readers';
 import { serveApi } from './http/api';
 import { drainBeforeClose } from './http/drain';
 import { serveLinkAssociations } from './http/link-associations';
@@ -57,7 +57,7 @@ export async function createHttpServer(
   http.addHook('onRoute', ({ method, url }) =>
     [method].flat().forEach((each) => options.onRoute?.({ method: each, url })),
   );
-  http.addHook('onRequest', (request, _reply, done) => readIn(localeAskedFor(request), done));
+  http.addHook('onRequest', (_request, reply, done) => answerInLanguage(reply.raw, done));
 
   await http.register(helmet, {
     contentSecurityPolicy: {

@@ -1,5 +1,5 @@
 import { AsyncLocalStorage } from 'node:async_hooks';
-import type { IncomingHttpHeaders } from 'node:http';
+import type { IncomingHttpHeaders, ServerResponse } from 'node:http';
 import {
   type Catalogue,
   chooseLocale,
@@ -23,11 +23,32 @@ const reading = new AsyncLocalStorage<Reader>();
 findReaderWith(() => reading.getStore());
 z.config({ customError: (issue) => reading.getStore() && wordStockIssue(issue) });
 
-/** All that `work` puts into words, now or after a wait, is in this locale. */
+let holdCount = 0;
+
+/** While it is on, Node 20 runs a hook for every promise and socket write in the process. */
+function release(): void {
+  if (--holdCount === 0) reading.disable();
+}
+
+/** All that `work` puts into words before it ends is in this locale. */
 export function readIn<Result>(locale: string, work: () => Result): Result {
   let reader = readers.get(locale);
   if (!reader) readers.set(locale, (reader = new Reader(locale, CATALOGUES[languageOf(locale) ?? 'en'])));
-  return reading.run(reader, work);
+  holdCount++;
+  let result: Result | undefined;
+  try {
+    return (result = reading.run(reader, work));
+  } finally {
+    if (result instanceof Promise) result.then(release, release);
+    else release();
+  }
+}
+
+/** Has `next`, and all that follows from it until the reply has gone, use the language that was asked for. */
+export function answerInLanguage(response: ServerResponse, next: () => void): void {
+  holdCount++;
+  response.once('close', release);
+  readIn(localeAskedFor(response.req), next);
 }
 
 export function localeAskedFor(request: { headers: IncomingHttpHeaders }): string {
