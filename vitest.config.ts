@@ -21,6 +21,7 @@ export default defineConfig({
           setupFiles: 'apps/server/test/file-setup.ts',
           // Loading the server's libraries takes longer than most files' tests, so files share a worker's.
           isolate: false,
+          execArgv: ['--max-semi-space-size=64'],
           testTimeout,
           hookTimeout: 120_000,
           expect: { poll: { timeout: 10_000 } },

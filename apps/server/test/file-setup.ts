@@ -1,4 +1,5 @@
 import { afterAll, vi } from 'vitest';
+import './compiled-postgres';
 import { pushService } from './push-service';
 import { webPushService } from './web-push-service';
 
