@@ -68,8 +68,8 @@ const Settings = z
     GOOGLE_KEY_FILE: ExistingFile,
     /** Takes every call meant for Google, the exchange of tokens included. */
     GOOGLE_PLAY_URL: urlOf(/^https?$/, 'https://google-proxy.example.org'),
-    /** Sandbox and licence-tester purchases cost nothing, so they count only when this is set. */
-    ALLOW_TEST_PURCHASES: z.stringbool('must be true or false').default(false),
+    /** They cost nothing. Unless this is set, only Apple's count, since App Review buys in the sandbox. */
+    ALLOW_TEST_PURCHASES: z.stringbool('must be true or false').optional(),
     /** How many proxies stand in front; `true` means one, since trusting all lets callers choose their address. */
     TRUST_PROXY: z
       .union(
@@ -89,6 +89,10 @@ const Settings = z
   .refine(({ VALKEY_URL, DATABASE_URL }) => !VALKEY_URL || DATABASE_URL, {
     path: ['VALKEY_URL'],
     error: 'needs DATABASE_URL too, since nodes must share one database',
+  })
+  .refine((given) => !given.APPLE_ROOT_CERT_FILE || given.APPLE_APP_ID || given.ALLOW_TEST_PURCHASES, {
+    path: ['APPLE_ROOT_CERT_FILE'],
+    error: 'needs APPLE_APP_ID too, or every real purchase would be refused',
   });
 
 export type Settings = z.output<typeof Settings>;

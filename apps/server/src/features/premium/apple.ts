@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { t } from '@convoy/words';
 import {
   Environment,
   type JWSTransactionDecodedPayload,
@@ -20,7 +21,7 @@ export class AppleStore {
     const roots = [readFileSync(rootCertificateFile)];
     const environments = [
       ...(settings.APPLE_APP_ID ? [Environment.PRODUCTION] : []),
-      ...(settings.ALLOW_TEST_PURCHASES ? [Environment.SANDBOX] : []),
+      ...(settings.ALLOW_TEST_PURCHASES === false ? [] : [Environment.SANDBOX]),
     ];
     this.verifiers = environments.map(
       (environment) =>
@@ -52,7 +53,7 @@ export class AppleStore {
 
   private verify<Result>(read: (verifier: SignedDataVerifier) => Promise<Result>): Promise<Result> {
     return Promise.any(this.verifiers.map(read)).catch(() => {
-      throw invalid('The App Store did not sign that for this app', 'receipt');
+      throw invalid(t('The App Store did not sign that for this app'), 'receipt');
     });
   }
 

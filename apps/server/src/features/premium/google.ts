@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { t } from '@convoy/words';
 import type { androidpublisher_v3 } from '@googleapis/androidpublisher';
 import { z } from 'zod';
 import { invalid, unavailable } from '../../runtime/errors';
@@ -11,19 +12,22 @@ const ENTITLING_STATES = ['ACTIVE', 'IN_GRACE_PERIOD', 'CANCELED'].map(
   (state) => `SUBSCRIPTION_STATE_${state}`,
 );
 
-const AboutPurchase = z.object({ purchaseToken: z.string() }).optional();
+const SUBSCRIPTION_PURCHASED = 4;
+
+const AboutPurchase = z.object({ purchaseToken: z.string(), notificationType: z.int().optional() }).optional();
 const PlayNotification = z.object({
   subscriptionNotification: AboutPurchase,
   voidedPurchaseNotification: AboutPurchase,
 });
 
 /** A notification is only a prompt to ask Google, so it needs no signature. */
-export function purchaseTokenIn(base64: string): string | undefined {
+export function purchaseIn(base64: string): { token: string; isNew: boolean } | undefined {
   try {
     const message = PlayNotification.parse(JSON.parse(Buffer.from(base64, 'base64').toString()));
-    return (message.subscriptionNotification ?? message.voidedPurchaseNotification)?.purchaseToken;
+    const about = message.subscriptionNotification ?? message.voidedPurchaseNotification;
+    return about && { token: about.purchaseToken, isNew: about.notificationType === SUBSCRIPTION_PURCHASED };
   } catch {
-    throw invalid('That is not a Google Play notification');
+    throw invalid(t('That is not a Google Play notification'));
   }
 }
 
@@ -36,31 +40,43 @@ export class GoogleStore {
   ) {}
 
   async readReceipt(token: string): Promise<Entitlement | null> {
-    const { settings, clock, log } = this.deps;
+    const { settings, clock } = this.deps;
     const statedAt = clock.now();
-    const { data } = await (
-      await (this.publisher ??= this.connect())
-    ).purchases.subscriptionsv2
-      .get({ packageName: settings.APP_ID, token })
-      .catch((err: { status?: number }) => {
-        if ([400, 404, 410].includes(err.status ?? 0))
-          throw invalid('Google Play does not know that purchase', 'receipt');
-        log.warn({ err }, 'asking Google Play failed');
-        throw unavailable('Google Play is not answering. Try again in a moment.');
-      });
+    const { purchases } = await (this.publisher ??= this.connect());
+    const purchase = { packageName: settings.APP_ID, token };
+    const { data } = await purchases.subscriptionsv2.get(purchase).catch((err: { status?: number }) => {
+      if ([400, 404, 410].includes(err.status ?? 0))
+        throw invalid(t('Google Play does not know that purchase'), 'receipt');
+      return this.fail(err);
+    });
     const item = data.lineItems?.find(({ productId }) => productId === settings.PREMIUM_PRODUCT_ID);
     if (!item || (data.testPurchase && !settings.ALLOW_TEST_PURCHASES)) return null;
     const expiresAt = new Date(
       ENTITLING_STATES.includes(data.subscriptionState ?? '') ? (item.expiryTime ?? 0) : 0,
     );
+    const expired = data.outOfAppPurchaseContext;
+    const acknowledge = async (userId: string): Promise<void> => {
+      // Google takes an account here only for a resubscription.
+      const requestBody = expired ? { externalAccountIds: { obfuscatedAccountId: userId } } : {};
+      await purchases.subscriptions
+        .acknowledge({ ...purchase, subscriptionId: settings.PREMIUM_PRODUCT_ID, requestBody })
+        .catch(this.fail);
+    };
     return {
       store: 'google',
       key: token,
       accountId: data.externalAccountIdentifiers?.obfuscatedExternalAccountId ?? undefined,
       expiresAt,
       statedAt,
+      formerKey: expired?.expiredPurchaseToken ?? data.linkedPurchaseToken ?? undefined,
+      ...(data.acknowledgementState === 'ACKNOWLEDGEMENT_STATE_PENDING' && { acknowledge }),
     };
   }
+
+  private readonly fail = (err: unknown): never => {
+    this.deps.log.warn({ err }, 'asking Google Play failed');
+    throw unavailable(t('Google Play is not answering. Try again in a moment.'));
+  };
 
   /** Loaded only where it is used: the library is large. */
   private async connect(): Promise<androidpublisher_v3.Androidpublisher> {

@@ -5,11 +5,14 @@ import { readFileSync } from 'node:fs';
 import { writeFile } from 'node:fs/promises';
 import { createServer } from 'node:http';
 import { join } from 'node:path';
+import { json } from 'node:stream/consumers';
 import { DAY_MS } from '@convoy/core';
 import { afterAll, expect, test } from 'vitest';
 import { REFUSED, signUpAll } from '../../../test/social';
 import { scratchDir, useTestServer } from '../../../test/test-server';
 import { runOperatorCommand } from '../../operator/run';
+import { readSettings } from '../../runtime/settings';
+import { AppleStore } from './apple';
 
 const APP = { bundleId: 'app.carconvoy.social', appAppleId: 42, environment: 'Production' };
 
@@ -63,7 +66,15 @@ async function createSigner() {
 }
 
 const playPurchases = new Map();
-const play = createServer((request, response) => {
+const play = createServer(async (request, response) => {
+  const acknowledged = playPurchases.get(/\/subscriptions\/premium\/tokens\/(\w+):acknowledge$/.exec(request.url)?.[1]);
+  if (acknowledged) {
+    const { externalAccountIds } = await json(request);
+    acknowledged.acknowledgementState = 'ACKNOWLEDGEMENT_STATE_ACKNOWLEDGED';
+    acknowledged.externalAccountIdentifiers ??= { obfuscatedExternalAccountId: externalAccountIds?.obfuscatedAccountId };
+    delete acknowledged.outOfAppPurchaseContext;
+    return response.writeHead(204).end();
+  }
   if (request.url.endsWith('/token'))
     return response
       .writeHead(200, { 'content-type': 'application/json' })
@@ -127,7 +138,7 @@ const notification = (notificationType, transaction, more) => ({
   }),
 });
 
-test('forged, unsigned, sandbox, other-product and other-account receipts are refused', async () => {
+test('forged, unsigned, other-product and other-account receipts are refused', async () => {
   const { buyer, thief } = await signUpAll(server, 'buyer', 'thief');
   const genuine = apple.signJws(transactionOf(buyer));
   const [header, , signature] = genuine.split('.');
@@ -136,7 +147,7 @@ test('forged, unsigned, sandbox, other-product and other-account receipts are re
     [header, Buffer.from(JSON.stringify(transactionOf(thief))).toString('base64url'), signature].join('.'),
     (await createSigner()).signJws(transactionOf(thief)),
     (await createSigner()).signJws(transactionOf(thief, { environment: 'Xcode' })),
-    apple.signJws(transactionOf(thief, { environment: 'Sandbox' })),
+    (await createSigner()).signJws(transactionOf(thief, { environment: 'Sandbox' })),
     apple.signJws(transactionOf(thief, { productId: 'other' })),
     apple.signJws(transactionOf(thief, { bundleId: 'org.other.app' })),
     'nonsense',
@@ -212,6 +223,59 @@ test('Google is asked about each purchase and each notification', async () => {
   purchase.subscriptionState = 'SUBSCRIPTION_STATE_EXPIRED';
   await server.signedOut.premium.googleNotification(voided);
   expect(await isPremium(buyer)).toBe(false);
+});
+
+test('App Review’s sandbox purchase counts, unless the operator says no', async () => {
+  const reviewer = await server.signUp();
+  const receipt = apple.signJws(transactionOf(reviewer, { environment: 'Sandbox' }));
+  expect(await redeem(reviewer, receipt)).toMatchObject({ isPremium: true });
+  const strict = new AppleStore({ ...server.settings, ALLOW_TEST_PURCHASES: false }, apple.rootFile);
+  await expect(strict.readReceipt(receipt)).rejects.toThrow(/did not sign/);
+});
+
+test('Apple’s certificate without the app’s number is refused at start', () => {
+  expect(() => readSettings({ APPLE_ROOT_CERT_FILE: apple.rootFile })).toThrow(/needs APPLE_APP_ID/);
+});
+
+test('an offer code, which names no account, goes to the first who brings it, and its refund follows', async () => {
+  const { first, second } = await signUpAll(server, 'first', 'second');
+  const offer = transactionOf(first, { appAccountToken: undefined });
+  expect(await redeem(first, apple.signJws(offer))).toMatchObject({ isPremium: true });
+  await expect(redeem(second, apple.signJws({ ...offer, signedDate: now() + 1 }))).rejects.toThrow(/another account/);
+  await server.signedOut.premium.appleNotification(
+    notification('REFUND', { ...offer, revocationDate: now() - 1, signedDate: now() + 2 }),
+  );
+  expect([await isPremium(first), await isPremium(second)]).toEqual([false, false]);
+});
+
+test('a resubscription in the Play Store is granted and acknowledged with the app closed', async () => {
+  const buyer = await server.signUp();
+  const running = {
+    subscriptionState: 'SUBSCRIPTION_STATE_ACTIVE',
+    acknowledgementState: 'ACKNOWLEDGEMENT_STATE_PENDING',
+    lineItems: [{ productId: 'premium', expiryTime: new Date(now() + DAY_MS).toISOString() }],
+  };
+  const account = { obfuscatedExternalAccountId: buyer.id };
+  const tell = (notificationType, purchaseToken) =>
+    server.signedOut.premium.googleNotification({
+      message: { data: btoa(JSON.stringify({ subscriptionNotification: { notificationType, purchaseToken } })) },
+    });
+  playPurchases.set('before', { ...running, externalAccountIdentifiers: account });
+  await redeem(buyer, 'before', 'google');
+  playPurchases.get('before').subscriptionState = 'SUBSCRIPTION_STATE_EXPIRED';
+  await tell(13, 'before');
+  expect(await isPremium(buyer)).toBe(false);
+  playPurchases.set('again', {
+    ...running,
+    outOfAppPurchaseContext: { expiredPurchaseToken: 'before', expiredExternalAccountIdentifiers: account },
+  });
+  await tell(4, 'again');
+  expect(await isPremium(buyer)).toBe(true);
+  expect(playPurchases.get('again')).toMatchObject({
+    acknowledgementState: 'ACKNOWLEDGEMENT_STATE_ACKNOWLEDGED',
+    externalAccountIdentifiers: account,
+  });
+  expect(await redeem(buyer, 'again', 'google')).toMatchObject({ isPremium: true });
 });
 
 test('a renewal carries Premium on, once however often it is sent, and it lapses by itself', async () => {

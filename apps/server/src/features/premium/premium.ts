@@ -1,5 +1,6 @@
 import { Id, type PremiumStatus, type Store, STORES } from '@convoy/contract';
 import { HOUR_MS } from '@convoy/core';
+import { t } from '@convoy/words';
 import { and, desc, eq, gt, isNull, lt, or } from 'drizzle-orm';
 import type { z } from 'zod';
 import type { Devices } from '../../live/devices';
@@ -11,10 +12,11 @@ import type { DataExport } from '../account/data-export';
 import { lockUser } from '../account/people';
 import { users } from '../../tables/account';
 import { AppleStore } from './apple';
-import { GoogleStore, purchaseTokenIn } from './google';
+import { GoogleStore, purchaseIn } from './google';
 import { subscriptions } from '../../tables/premium';
 
 const CHECKS_PER_ACCOUNT: Limit = { name: 'purchase-checks', max: 30, windowMs: HOUR_MS };
+const UNKNOWN_PURCHASES: Limit = { name: 'unknown-purchases', max: 600, windowMs: HOUR_MS };
 
 /** What a store says of one subscription. */
 export interface Entitlement {
@@ -22,8 +24,12 @@ export interface Entitlement {
   key: string;
   /** The account that the app put into the purchase. */
   accountId: string | undefined;
+  /** Of the subscription that this one follows on from. */
+  formerKey?: string;
   expiresAt: Date;
   statedAt: Date;
+  /** Set while the store waits to hear that it was granted. Google refunds it after three days. */
+  acknowledge?: (userId: string) => Promise<void>;
 }
 
 interface Dependencies extends Pick<
@@ -68,12 +74,12 @@ export class Premium {
   async verify(userId: string, store: Store, receipt: string): Promise<z.input<typeof PremiumStatus>> {
     await this.deps.throttle.spend([CHECKS_PER_ACCOUNT, userId]);
     const entitlement = await this.requireStore(store).readReceipt(receipt);
-    if (!entitlement) throw invalid('That purchase is not Premium', 'receipt');
-    if (entitlement.accountId !== userId) throw notAllowed('that purchase belongs to another account');
+    if (!entitlement) throw invalid(t('That purchase is not Premium'), 'receipt');
+    if (await this.isAnothers(userId, entitlement)) throw notAllowed('that purchase belongs to another account');
     // A receipt tells of one period, and nothing of a grace period after it, so only a notification shortens Premium.
-    if (entitlement.expiresAt > this.deps.clock.now()) await this.record(userId, entitlement);
+    if (entitlement.expiresAt > this.deps.clock.now()) await this.grant(userId, entitlement);
     const status = await this.status(userId);
-    if (!status.isPremium) throw conflict('That subscription has ended or was refunded');
+    if (!status.isPremium) throw conflict(t('That subscription has ended or was refunded'));
     return status;
   }
 
@@ -83,15 +89,14 @@ export class Premium {
 
   async hearFromGoogle(base64: string): Promise<void> {
     const google = this.requireStore('google');
-    const token = purchaseTokenIn(base64);
-    // Anyone can post here, so Google is asked only about a purchase that is already known.
-    const isKnown =
-      token &&
-      (await this.deps.database.db.$count(
-        subscriptions,
-        and(eq(subscriptions.store, 'google'), eq(subscriptions.key, token)),
-      )) > 0;
-    if (isKnown) await this.hear(await google.readReceipt(token));
+    const purchase = purchaseIn(base64);
+    if (!purchase) return;
+    // Anyone can post here, so of purchases that are not known Google is asked only about new ones, and not too often.
+    if (!(await this.subscriptionOf('google', purchase.token))) {
+      if (!purchase.isNew) return;
+      await this.deps.throttle.spend([UNKNOWN_PURCHASES, 'google']);
+    }
+    await this.hear(await google.readReceipt(purchase.token));
   }
 
   setGranted(userId: string, isGranted: boolean): Promise<void> {
@@ -109,9 +114,32 @@ export class Premium {
   }
 
   private async hear(entitlement: Entitlement | null): Promise<void> {
-    const userId = Id.safeParse(entitlement?.accountId).data;
-    if (entitlement && userId && (await this.deps.database.db.$count(users, eq(users.id, userId))) > 0)
-      await this.record(userId, entitlement);
+    if (!entitlement) return;
+    const { store, key, formerKey = key, accountId } = entitlement;
+    const known = (await this.subscriptionOf(store, key)) ?? (await this.subscriptionOf(store, formerKey));
+    const userId = Id.safeParse(accountId ?? known?.userId).data;
+    if (userId && (await this.deps.database.db.$count(users, eq(users.id, userId))) > 0)
+      await this.grant(userId, entitlement);
+  }
+
+  /** One that names no account, as when it was bought in the store itself, is for the first who brings it. */
+  private async isAnothers(userId: string, { store, key, accountId }: Entitlement): Promise<boolean> {
+    if (accountId) return accountId !== userId;
+    const known = await this.subscriptionOf(store, key);
+    return known?.expiresAt != null && known.userId !== userId && known.expiresAt > this.deps.clock.now();
+  }
+
+  private async subscriptionOf(store: Store, key: string): Promise<typeof subscriptions.$inferSelect | undefined> {
+    const [subscription] = await this.deps.database.db
+      .select()
+      .from(subscriptions)
+      .where(and(eq(subscriptions.store, store), eq(subscriptions.key, key)));
+    return subscription;
+  }
+
+  private async grant(userId: string, entitlement: Entitlement): Promise<void> {
+    await this.record(userId, entitlement);
+    if (entitlement.expiresAt > this.deps.clock.now()) await entitlement.acknowledge?.(userId);
   }
 
   private record(userId: string, { store, key, expiresAt, statedAt }: Entitlement): Promise<void> {
@@ -144,7 +172,7 @@ export class Premium {
 
   private requireStore<Name extends Store>(name: Name): NonNullable<Premium['stores'][Name]> {
     const store = this.stores[name];
-    if (!store) throw conflict('This server is not set up for that store');
+    if (!store) throw conflict(t('This server is not set up for that store'));
     return store;
   }
 }
