@@ -5,7 +5,7 @@ import { Controller, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { queries } from '@/data';
 import { PlaceSearchField } from '@/features/navigation/PlaceSearchField';
-import { Field, layout, Row, Section } from '@/ui';
+import { Button, Field, layout, Row, Section } from '@/ui';
 import { CountrySheet } from './CountrySheet';
 import type { IdentityForm } from './identity-form';
 
@@ -15,6 +15,7 @@ export function HomeAreaFields({ form: { control, change } }: { form: IdentityFo
   const home = useWatch({ control, name: 'home' });
   const { country: code, postal, town } = home;
   const [isChoosing, setChoosing] = useState(false);
+  const [prefersTown, setPrefersTown] = useState(town !== null);
   const countries = useQuery(queries.postal.countries.queryOptions());
   const country = countries.data?.items.find((each) => each.code === code);
   const found = useQuery(
@@ -29,6 +30,11 @@ export function HomeAreaFields({ form: { control, change } }: { form: IdentityFo
     if (next !== code) change('home', { country: next, postal: '', town: null, typedTown: '' });
     setChoosing(false);
   };
+  const asksForTown = town !== null || prefersTown || country?.hasPostalTable === false;
+  const askOtherWay = (): void => {
+    change('home', { country: code, postal: '', town: null, typedTown: '' });
+    setPrefersTown(!asksForTown);
+  };
   return (
     <View style={layout.stack}>
       <Section>
@@ -39,7 +45,7 @@ export function HomeAreaFields({ form: { control, change } }: { form: IdentityFo
           onPress={() => setChoosing(true)}
         />
       </Section>
-      {town || country?.hasPostalTable === false ? (
+      {asksForTown ? (
         <Controller
           control={control}
           name="home.typedTown"
@@ -64,6 +70,13 @@ export function HomeAreaFields({ form: { control, change } }: { form: IdentityFo
           autoComplete="postal-code"
           autoCapitalize="characters"
           hint={found && [found['place name'], found.state].filter(Boolean).join(', ')}
+        />
+      )}
+      {country?.hasPostalTable && (
+        <Button
+          kind="quiet"
+          label={asksForTown ? t('Enter a postal code instead') : t('Pick a town instead')}
+          onPress={askOtherWay}
         />
       )}
       <CountrySheet

@@ -4,6 +4,7 @@ import { dirname } from 'node:path';
 import { CountryCode } from '@convoy/contract';
 import { unzipSync } from 'fflate';
 import { OperatorError } from '../../runtime/errors';
+import { userAgent } from '../outside/user-agent';
 import { countryName } from './countries';
 import { parseGeoNames, type PostalTable } from './geonames';
 import { postalTablePath } from './postal-tables';
@@ -18,7 +19,7 @@ async function load(source: string): Promise<Uint8Array> {
   const fail = (reason: string): never => {
     throw new OperatorError(`Could not download ${url} (${reason}). Fetch it yourself and pass the file.`);
   };
-  const response = await fetch(url).catch((error: Error) => fail(String(error.cause ?? error.message)));
+  const response = await fetch(url, { headers: { 'user-agent': userAgent() } }).catch((error: Error) => fail(String(error.cause ?? error.message)));
   if (!response.ok) fail(`HTTP ${response.status}`);
   return new Uint8Array(await response.arrayBuffer());
 }

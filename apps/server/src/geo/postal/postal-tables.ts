@@ -2,6 +2,7 @@ import { statSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Country } from '@convoy/contract';
+import { t } from '@convoy/words';
 import { packageEntryDir } from '../../runtime/paths';
 import { COUNTRY_CODES, countryName } from './countries';
 import { parseGeoNames, type PostalArea, postalKey, type PostalTable } from './geonames';
@@ -16,6 +17,20 @@ const LISTED_PART: Record<string, RegExp> = {
   AR: /^[A-Z](\d{4})(?:[A-Z]{3})?$/,
   MT: /^([A-Z]{3})\d{4}$/,
 };
+
+/** Where GeoNames lists only the first code of each town's range: a full code, and the part that names its region. */
+const RANGED_CODE: Record<string, RegExp> = {
+  BR: /^(\d)\d{7}$/,
+  CL: /^(\d\d)\d{5}$/,
+  CN: /^(\d\d)\d{4}$/,
+};
+
+function startOfRange(table: PostalTable, country: string, key: string): PostalArea | undefined {
+  const region = RANGED_CODE[country]?.exec(key)?.[1];
+  if (!region) return undefined;
+  const before = [...table.keys()].filter((listed) => listed.startsWith(region) && listed <= key);
+  return table.get(before.sort().at(-1) ?? '');
+}
 
 export function postalTablePath(dataDir: string, country: string): string {
   return join(dataDir, 'postal', `${country}.txt`);
@@ -43,17 +58,19 @@ export class PostalTables {
 
   async find(country: string, code: string): Promise<PostalArea | undefined> {
     const table = await this.tableOf(country);
+    if (!table) return undefined;
     const key = postalKey(code);
     const listedPart = LISTED_PART[country]?.exec(key)?.[1] ?? key;
     // Some codes are written both with and without their country: AD500, DE-10115.
     const candidates = [key, listedPart, country + key, key.replace(new RegExp(`^${country}(?=\\d)`), '')];
-    return candidates.map((candidate) => table?.get(candidate)).find(Boolean);
+    return candidates.map((candidate) => table.get(candidate)).find(Boolean) ?? startOfRange(table, country, key);
   }
 
   async explainMiss(country: string): Promise<string> {
+    const name = countryName(country);
     return (await this.fileOf(country))
-      ? `That postal code was not found in ${countryName(country)}. Check it and try again.`
-      : `This server has no postal codes for ${countryName(country)}. Pick a town instead.`;
+      ? t('That postal code was not found in {country}. Check it, or pick a town instead.', { country: name })
+      : t('This server has no postal codes for {country}. Pick a town instead.', { country: name });
   }
 
   private async fileOf(country: string): Promise<{ path: string; modifiedMs: number } | null> {

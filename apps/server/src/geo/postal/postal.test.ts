@@ -44,6 +44,16 @@ test('a table added while the server runs resolves full codes however they are t
   expect(items).toContainEqual({ code: 'GB', name: 'United Kingdom', hasPostalTable: true });
 });
 
+test.each([
+  ['BR', ['01000-000', '06000-000'], '01310-100', '90010-150'],
+  ['CL', ['8320000', '8380000'], '8340518', '2340025'],
+  ['CN', ['100000', '101100'], '100080', '200120'],
+])('in %s a code resolves to the listed one that begins its range', async (country, listed, typed, elsewhere) => {
+  await add(listed.map((code) => row(country, code, 'Town', 10, 10)).join('\n'));
+  expect((await lookUp(country, typed))['post code']).toBe(listed[0]);
+  await expect(lookUp(country, elsewhere)).rejects.toThrow(/pick a town/);
+});
+
 test('a file whose cells a spreadsheet quoted imports', async () => {
   await add(`"${row('FR', '01000', 'Bourg-en-Bresse', 46.2, 5.2).replaceAll('\t', '"\t"')}"`);
   expect((await lookUp('FR', '01000')).places).toMatchObject([
