@@ -1,5 +1,6 @@
 import fs from 'node:fs';
 import { join } from 'node:path';
+import { DAY_MS } from '@convoy/core';
 import { sql } from 'drizzle-orm';
 import { expect, test, vi } from 'vitest';
 import { copyOfFreshDataDir, useTestServer } from '../../test/test-server';
@@ -50,6 +51,18 @@ test('a second server on the same embedded database is refused', async () => {
   await expect(startServer(settings)).rejects.toThrow(/already using/);
   await first.close();
   await (await startServer(settings)).close();
+});
+
+test('a start makes up for the nights that were missed, and takes up a job that a kill cut off', async () => {
+  const { id } = await server.signUp();
+  const rowsOf = async (query) => (await server.infrastructure.database.pool.query(query, [id])).rows;
+  await rowsOf('update users set is_premium = true where id = $1');
+  await rowsOf(`insert into pgboss.job (name, data, state, started_on, retry_limit)
+    values ('review-premium', jsonb_build_object('userId', $1::text), 'active', now(), 8)`);
+  await server.advanceClock(181 * DAY_MS);
+  await server.restart();
+  await expect.poll(() => rowsOf('select from sessions where user_id = $1')).toEqual([]);
+  await expect.poll(() => rowsOf('select is_premium from users where id = $1')).toEqual([{ is_premium: false }]);
 });
 
 test('a failed transaction undoes its queries and drops its effects, while others go on', async () => {

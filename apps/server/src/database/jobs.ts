@@ -13,9 +13,12 @@ interface Definition {
   run: (data: never) => Promise<unknown>;
 }
 
-const RETRY = { retryLimit: 8, retryDelay: 10, retryBackoff: true };
+/** A job whose node has died is taken over once it has expired. */
+const RETRY = { retryLimit: 8, retryDelay: 10, retryBackoff: true, expireInMinutes: 3 };
 /** A job that waits for months, such as an event's reminder, counts its retention from when it is due. */
 const RETENTION = { retentionMinutes: 7 * 24 * 60 };
+
+const isAtLeastHourly = (cron: string): boolean => cron.endsWith(' * * * *');
 
 /** Durable timed work. A job that throws is retried with backoff, so handlers must be safe to repeat. */
 export class Jobs {
@@ -26,6 +29,7 @@ export class Jobs {
   constructor(
     private readonly database: Database,
     private readonly log: Log,
+    private readonly isOnlyNode: boolean,
   ) {
     this.boss = new PgBoss({ db: { executeSql: (text, values) => database.pool.query(text, values) } });
     this.boss.on('error', (err) => log.error({ err }, 'job queue failed'));
@@ -41,7 +45,10 @@ export class Jobs {
     };
   }
 
-  /** Runs on one node at each time that the cron expression gives, in UTC. */
+  /**
+   * Runs on one node at each time that the cron expression gives, in UTC. pg-boss never makes up for a time that passed
+   * while the server was off, so a job that is rarer than hourly also runs at each start.
+   */
   every(name: string, cron: string, run: () => Promise<unknown>): void {
     this.definitions.push({ name, cron, run });
   }
@@ -56,9 +63,15 @@ export class Jobs {
   }
 
   async work(): Promise<void> {
+    // With no other node, a job that is still active was cut off by a kill.
+    if (this.isOnlyNode)
+      await this.database.pool.query(
+        `update pgboss.job set state = 'retry' where state = 'active' and retry_count < retry_limit`,
+      );
     for (const definition of this.definitions) {
       const { name, cron } = definition;
       if (cron) await this.boss.schedule(name, cron);
+      if (cron && !isAtLeastHourly(cron)) await this.boss.send(name, {});
       const options = { pollingIntervalSeconds: cron ? 30 : 2 };
       this.workerIds.set(
         name,
