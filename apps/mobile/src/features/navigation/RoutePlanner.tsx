@@ -1,6 +1,6 @@
 import {
   describeError,
-  isTemporary,
+  isApiError,
   needsStart,
   outlineOf,
   type PlanDraft,
@@ -248,7 +248,7 @@ export function RoutePlanner({ plan: given, destination, onDone, onClose }: Prop
           {computed.error && !route ? (
             <Notice
               tone="error"
-              message={isTemporary(computed.error) ? t('Route unavailable') : describeError(computed.error)}
+              message={isApiError(computed.error) ? describeError(computed.error) : t('Route unavailable')}
               action={{ label: t('Retry'), onPress: () => void computed.refetch() }}
             />
           ) : (

@@ -1,4 +1,5 @@
 import type { Course } from '@convoy/client';
+import type { MapCoverage } from '@convoy/contract';
 import { type Route, RouteLine } from '@convoy/core';
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import pLimit from 'p-limit';
@@ -8,6 +9,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { driver } from '@/driver';
 import { useMapStyleUrl } from '@/features/map/MapView';
 import { log } from '@/platform/log';
+import { Allowance } from '@/platform/map/allowance';
 import { dropMapsExcept, keepMapAlong } from '@/platform/map/offline-map';
 
 /** A map belongs to a convoy, by its id, or to the latest solo route. */
@@ -15,6 +17,7 @@ export const SOLO_MAP = 'solo';
 
 /** Maps share tiles, so none is dropped while another is being fetched. */
 const inTurn = pLimit(1);
+const askedFor = new Set<string>();
 
 /** From 0 to 1, by owner. */
 export const useMapProgress = create<Record<string, number | undefined>>(() => ({}));
@@ -32,15 +35,28 @@ export function mappedRouteOf(course: Course | null): Route | null {
   return route && (route.kind === 'road' || course?.plan?.isTrack) ? route : null;
 }
 
-/** Downloads the map along a course, and again when the signal returns if that failed. */
-export function useOfflineMap(owner: string, course: Course | null): UseQueryResult<true> {
+/** Lets the owner's next download go ahead, where the tiles' terms want a person to start it. */
+export function askForMap(owner: string): void {
+  askedFor.add(owner);
+}
+
+/**
+ * Downloads the map along a course, and again when the signal returns if that failed. It gives false where the map is
+ * not whole, and waits for `askForMap`.
+ */
+export function useOfflineMap(owner: string, course: Course | null): UseQueryResult<boolean> {
   const styleUrl = useMapStyleUrl();
   const route = mappedRouteOf(course);
-  const download = async (line: RouteLine): Promise<true> => {
+  const download = async (line: RouteLine): Promise<boolean> => {
+    const isAskedFor = askedFor.delete(owner);
     const onProgress = (fraction: number): void => useMapProgress.setState({ [owner]: fraction });
+    const keepWithin = (limit: MapCoverage['downloadLimit']): Promise<boolean> =>
+      inTurn(() => keepMapAlong(owner, line, styleUrl, new Allowance(limit), onProgress));
     onProgress(0);
-    await inTurn(() => keepMapAlong(owner, line, styleUrl, onProgress));
-    return true;
+    // A map that is already whole needs no signal to say so.
+    if (await keepWithin({ tiles: 0, bytes: 0 })) return true;
+    const { downloadLimit } = await driver.api.geo.coverage();
+    return (isAskedFor || !downloadLimit) && keepWithin(downloadLimit);
   };
   return useQuery({
     queryKey: ['offline-map', owner, route?.polyline],

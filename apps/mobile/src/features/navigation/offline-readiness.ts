@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 import { driver } from '@/driver';
 import { useOpensOffline } from '@/platform/offline-app';
 import { type Action, attempt } from '@/ui';
-import { mappedRouteOf, useMapProgress, useOfflineMap } from './offline-maps';
+import { askForMap, mappedRouteOf, useMapProgress, useOfflineMap } from './offline-maps';
 
 export interface OfflineReadiness {
   status: 'ready' | 'downloading' | 'missing';
@@ -41,6 +41,10 @@ export function useOfflineReadiness(
   const opensOffline = useOpensOffline();
   const route = course?.plan?.route ?? course?.spare;
   const step = route ? map : spare;
+  const download = (): void => {
+    askForMap(owner);
+    void step.refetch();
+  };
   if (route && (map.data ?? !mappedRouteOf(course))) {
     const kept =
       route.kind === 'road'
@@ -55,7 +59,13 @@ export function useOfflineReadiness(
     return {
       status: 'missing',
       message: route ? t('The map could not be downloaded.') : t('The route could not be downloaded.'),
-      action: { label: t('Try again'), onPress: () => void step.refetch() },
+      action: { label: t('Try again'), onPress: download },
+    };
+  if (map.data === false && !map.isFetching)
+    return {
+      status: 'missing',
+      message: fraction > 0 ? t('The map is large, so it comes in parts.') : t('The map is not on this phone yet.'),
+      action: { label: fraction > 0 ? t('Next part') : t('Download'), onPress: download },
     };
   if (isOffline && !step.isFetching)
     return { status: 'missing', message: t('It downloads when there is a signal.') };

@@ -1,4 +1,5 @@
 import { type RouteLine, tileAt, travel } from '@convoy/core';
+import type { Allowance } from './allowance';
 
 /** Maps draw from this cache when the network does not answer. */
 const CACHE = 'route-map';
@@ -51,22 +52,28 @@ async function changeLists(change: (lists: Cache) => Promise<unknown>): Promise<
   for (const address of before) if (!after.has(address)) await cache.delete(address);
 }
 
-/** Keeps the map along a route in the browser. The owner's last map is dropped only once this one is whole. */
+/** Keeps the map along a route in the browser, and says whether it is whole. Only then is the owner's last map dropped. */
 export async function keepMapAlong(
   owner: string,
   line: RouteLine,
   styleUrl: string,
+  allowance: Allowance,
   onProgress: (fraction: number) => void,
-): Promise<void> {
+): Promise<boolean> {
   const cache = await caches.open(CACHE);
   const wanted = addressesAlong(line, styleUrl);
   const held = new Set((await cache.keys()).map(({ url }) => url));
   const missing = wanted.filter((address) => !held.has(address));
   while (missing.length > 0) {
-    await cache.addAll(missing.splice(0, AT_ONCE));
+    const batch = missing.splice(0, AT_ONCE);
+    if (!allowance.covers(batch.length)) return false;
+    await cache.addAll(batch);
+    for (const kept of await Promise.all(batch.map((address) => cache.match(address))))
+      allowance.spend(1, Number(kept?.headers.get('content-length') ?? 0));
     onProgress(1 - missing.length / wanted.length);
   }
   await changeLists((lists) => lists.put(listUrlOf(owner), new Response(JSON.stringify(wanted))));
+  return true;
 }
 
 /** What is on no list, from 0.1.0 or a download that broke off, stays until no map is wanted. */

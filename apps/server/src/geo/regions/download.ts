@@ -3,6 +3,7 @@ import { mkdir, open, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { setTimeout } from 'node:timers/promises';
 import { OperatorError } from '../../runtime/errors';
+import { userAgent } from '../outside/user-agent';
 import { formatBytes } from './disk-room';
 import { regionsDirOf } from './layout';
 import type { Workspace } from './workspace';
@@ -26,7 +27,7 @@ class DownloadError extends OperatorError {
 
 export async function request(url: string, init: RequestInit = {}): Promise<Response> {
   try {
-    const response = await fetch(url, init);
+    const response = await fetch(url, { ...init, headers: { ...init.headers, 'user-agent': userAgent() } });
     if (response.ok) return response;
     await response.body?.cancel();
     throw new Error(`HTTP ${response.status}`);

@@ -27,6 +27,8 @@ export async function outsideTile(
     read(status, body) {
       if (status === 404 || status === 204) return null;
       if (status !== 200) throw new OutsideError('declined');
+      // A web page, as from a wrong address or a firewall's challenge. No vector tile begins so.
+      if (/^\s*</.test(body.toString('utf8', 0, 16))) throw new OutsideError('garbled');
       return promisify(gzip)(body);
     },
   });
