@@ -6,6 +6,8 @@ import { join } from 'node:path';
 import { signUp } from '../apps/server/test/accounts';
 import { spawnServer } from '../apps/server/test/server-process';
 import manifest from '../package.json' with { type: 'json' };
+import { checkHosting } from './package-checks/hosting';
+import { checkImageLibraries } from './package-checks/image-libraries';
 
 // Installs the product as an operator would, from `npm pack` and from git, and uses what only a bundle could break.
 const root = await mkdtemp(join(tmpdir(), 'convoy-package-'));
@@ -37,8 +39,8 @@ async function checkServer(program: string): Promise<void> {
       (await fetch(`${server.url}/api/v1/routes/import`, { method: 'POST', headers, body })).status,
       200,
     );
-    for (const path of ['postal/US/90210', 'maps/world/0/0/0', 'maps/fonts/Noto/0-255'])
-      assert.equal((await fetch(`${server.url}/api/v1/${path}`)).status, 200);
+    for (const path of ['postal/US/90210', 'maps/world/0/0/0', 'maps/fonts/Noto/0-255', 'places?q=zurich'])
+      assert.equal((await fetch(`${server.url}/api/v1/${path}`, { headers })).status, 200);
   } finally {
     await server.stop();
   }
@@ -63,6 +65,10 @@ try {
     const program = await install(name, source);
     await Promise.all([checkServer(program), checkDemo(program)]);
     console.log(`Installed from ${name}: the server, web app and demo run.`);
+    if (name === 'git') continue;
+    if (process.platform === 'linux') checkImageLibraries(program);
+    await checkHosting(program, root);
+    console.log('Behind Caddy: routes, positions, voice and the largest clip get through.');
   }
 } finally {
   await rm(root, { recursive: true, force: true });

@@ -12,6 +12,13 @@ export const operatorCommands = {
 
   backUp,
 
+  async measureDatabase({ infrastructure }: Application): Promise<string> {
+    const { rows } = await infrastructure.database.pool.query(
+      'select pg_size_pretty(pg_database_size(current_database())) as size',
+    );
+    return (rows[0] as { size: string }).size;
+  },
+
   async setPremium({ services }: Application, typed: string, change: string): Promise<string> {
     const { id, handle } = await services.accounts.getByHandle(typed);
     await services.premium.setGranted(id, change === 'grant');

@@ -1,5 +1,5 @@
 import { t } from '@convoy/words';
-import { createTransport } from 'nodemailer';
+import { createTransport, type Transporter } from 'nodemailer';
 import { invalid, type Refusal, unavailable } from './errors';
 import type { Log } from './log';
 import type { Settings } from './settings';
@@ -35,22 +35,29 @@ function explain({ command, responseCode = 0 }: SmtpFailure): Refusal {
     : unavailable(t('Email is not working here. Tell whoever runs this server.'));
 }
 
-export function createMailer({ SMTP_URL, MAIL_FROM, PUBLIC_URL }: Settings, log: Log): Mailer {
-  if (!SMTP_URL) return terminalMailer;
-  const transport = createTransport({
+/** Null where no mail server is set. */
+export function smtpTransport({ SMTP_URL, MAIL_FROM, PUBLIC_URL }: Settings): Transporter | null {
+  if (!SMTP_URL) return null;
+  const from =
+    MAIL_FROM ?? `Car Convoy Social <no-reply@${PUBLIC_URL ? new URL(PUBLIC_URL).hostname : 'localhost'}>`;
+  const connection = {
     url: SMTP_URL,
     // Otherwise anyone on the path could strip STARTTLS from the greeting, and be sent the password.
     requireTLS: new URL(SMTP_URL).username !== '',
     connectionTimeout: SMTP_TIMEOUT_MS,
     greetingTimeout: SMTP_TIMEOUT_MS,
     socketTimeout: SMTP_TIMEOUT_MS,
-  });
-  const from =
-    MAIL_FROM ?? `Car Convoy Social <no-reply@${PUBLIC_URL ? new URL(PUBLIC_URL).hostname : 'localhost'}>`;
+  };
+  return createTransport(connection, { from });
+}
+
+export function createMailer(settings: Settings, log: Log): Mailer {
+  const transport = smtpTransport(settings);
+  if (!transport) return terminalMailer;
   return {
     async send(mail) {
       try {
-        await transport.sendMail({ ...mail, from });
+        await transport.sendMail(mail);
       } catch (err) {
         log.error({ err }, 'mail could not be sent');
         throw explain(err as SmtpFailure);

@@ -3,10 +3,10 @@ import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import type * as Valhalla from '@valhallajs/valhallajs';
 import { packageEntryDir } from '../../runtime/paths';
+import { whyItCannotRun } from './load-fault';
 import template from './valhalla-config.json' with { type: 'json' };
 
 const PACKAGE = '@valhallajs/valhallajs';
-export const NO_VALHALLA = `Valhalla has no build for ${process.platform} on ${process.arch}, so routes are direct lines. Set VALHALLA_URL for road routes.`;
 
 function findToolsDir(): string | null {
   try {
@@ -19,7 +19,11 @@ function findToolsDir(): string | null {
 }
 
 export const TOOLS_DIR = findToolsDir();
-export const HAS_VALHALLA = TOOLS_DIR !== null;
+const fault = TOOLS_DIR
+  ? whyItCannotRun(TOOLS_DIR)
+  : `Valhalla has no build for ${process.platform} on ${process.arch}, so routes are direct lines. Set VALHALLA_URL for road routes.`;
+export const HAS_VALHALLA = fault === null;
+export const NO_VALHALLA = fault ?? '';
 
 export function configFor(groupDir: string, more: object = {}): object {
   return { ...template, mjolnir: { ...template.mjolnir, tile_dir: join(groupDir, 'roads'), ...more } };
