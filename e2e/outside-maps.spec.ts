@@ -2,7 +2,9 @@ import { ISLAND_PLACES } from '@convoy/sim';
 import { planOf } from '../apps/server/test/plans';
 import { button, expect, test } from './support/fixtures';
 
-test('offline map: where the tiles’ terms say so, it waits for a tap and keeps within their size', async ({ visit }) => {
+test('offline map: where the tiles’ terms say so, it waits for a tap and keeps within their size', async ({
+  visit,
+}) => {
   const { harbour, summit } = ISLAND_PLACES;
   const visitor = await visit('lead', { at: harbour, path: '/terms' });
   const { page, api } = visitor;
@@ -34,7 +36,9 @@ test('home area: a town can be picked in a country that has postal codes', async
   const { page, api } = await visit('mover', { path: '/settings/profile', locale: 'en-US' });
   await button(page, 'Pick a town instead').click();
   await page.getByRole('textbox', { name: 'Town', exact: true }).fill('Asheville');
-  await button(page, /^Asheville/).first().click();
+  await button(page, /^Asheville/)
+    .first()
+    .click();
   await button(page, 'Save').click();
   await expect.poll(() => api.account.get()).toMatchObject({ homeCountry: 'US', homePlace: 'Asheville' });
 });

@@ -4,7 +4,13 @@ import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 /** Its own certificate authority, on loopback alone: it asks no outside host, and changes no trust store. */
-const TEST_OPTIONS = ['admin off', 'local_certs', 'skip_install_trust', 'auto_https disable_redirects', 'ocsp_stapling off'];
+const TEST_OPTIONS = [
+  'admin off',
+  'local_certs',
+  'skip_install_trust',
+  'auto_https disable_redirects',
+  'ocsp_stapling off',
+];
 
 export interface Caddy {
   authorityFile: string;
@@ -13,7 +19,12 @@ export interface Caddy {
 }
 
 /** Runs a Caddyfile as it is shipped, but for its two addresses and where its certificate comes from. */
-export async function startCaddy(caddyfile: string, home: string, port: number, serverPort: string): Promise<Caddy> {
+export async function startCaddy(
+  caddyfile: string,
+  home: string,
+  port: number,
+  serverPort: string,
+): Promise<Caddy> {
   const config = (await readFile(caddyfile, 'utf8'))
     .replace('{', ['{', ...TEST_OPTIONS].join('\n\t'))
     .replace('convoy.example.org {', `localhost:${port} {\n\tbind 127.0.0.1`)
@@ -29,7 +40,8 @@ export async function startCaddy(caddyfile: string, home: string, port: number, 
   await new Promise<void>((resolve, reject) => {
     child.stderr.setEncoding('utf8').on('data', (text: string) => {
       log += text;
-      if (log.includes('certificate obtained successfully') && log.includes('serving initial configuration')) resolve();
+      if (log.includes('certificate obtained successfully') && log.includes('serving initial configuration'))
+        resolve();
     });
     closed.then(
       () => reject(new Error(`Caddy stopped:\n${log}`)),

@@ -59,10 +59,15 @@ export async function checkHosting(program: string, root: string): Promise<void>
     await run(program, [...settingsFile, 'backup', join(folder, 'new.tar.gz')], { env });
 
     await server.stop();
-    const search = get(`${settings.PUBLIC_URL}/api/v1/places?q=hideaway`, { ca: await readFile(caddy.authorityFile) });
+    const search = get(`${settings.PUBLIC_URL}/api/v1/places?q=hideaway`, {
+      ca: await readFile(caddy.authorityFile),
+    });
     const [response] = (await once(search, 'response')) as [IncomingMessage];
     assert.equal(response.resume().statusCode, 502);
-    await assert.rejects(run(program, [...settingsFile, 'doctor'], { env }), { code: 1, stdout: /FAIL +Server/ });
+    await assert.rejects(run(program, [...settingsFile, 'doctor'], { env }), {
+      code: 1,
+      stdout: /FAIL +Server/,
+    });
     const log = await caddy.stop();
     assert.match(log, /"status":502/);
     assert.doesNotMatch(log, /hideaway/);

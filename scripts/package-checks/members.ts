@@ -23,7 +23,10 @@ assert.equal(route.kind, 'road');
 const { id, code } = await leader.api.convoys.create(NEW_CONVOY);
 await join(member, code ?? '');
 await leader.api.convoys.start({ id });
-const [front, back] = [await TestSocket.inConvoy(url, leader.token, id), await TestSocket.inConvoy(url, member.token, id)];
+const [front, back] = [
+  await TestSocket.inConvoy(url, leader.token, id),
+  await TestSocket.inConvoy(url, member.token, id),
+];
 front.report(id, { lat: 46.5 });
 while (back.latitudes.length === 0) await setTimeout(50);
 assert.deepEqual(back.latitudes, [46.5]);

@@ -3,7 +3,9 @@ import { Command } from 'commander';
 const INDENT = 16;
 
 export const doctorCommand = new Command('doctor')
-  .description('check settings, disk, database, routing, mail and the public address, and say how to mend each')
+  .description(
+    'check settings, disk, database, routing, mail and the public address, and say how to mend each',
+  )
   .option('--mail-to <address>', 'also send a test mail')
   .action(async ({ mailTo }: { mailTo?: string }) => {
     const { examine } = await import('../doctor/doctor');

@@ -20,7 +20,11 @@ function loadSettings(file: string): void {
 
 const program = new Command('convoy')
   .description('Run and look after a Car Convoy Social server')
-  .option('--settings <file>', 'read settings from NAME=value lines; the environment comes first', loadSettings)
+  .option(
+    '--settings <file>',
+    'read settings from NAME=value lines; the environment comes first',
+    loadSettings,
+  )
   .addCommand(serveCommand)
   .addCommand(doctorCommand)
   .addCommand(demoCommand)

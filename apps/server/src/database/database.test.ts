@@ -62,7 +62,9 @@ test('a start makes up for the nights that were missed, and takes up a job that 
   await server.advanceClock(181 * DAY_MS);
   await server.restart();
   await expect.poll(() => rowsOf('select from sessions where user_id = $1')).toEqual([]);
-  await expect.poll(() => rowsOf('select is_premium from users where id = $1')).toEqual([{ is_premium: false }]);
+  await expect
+    .poll(() => rowsOf('select is_premium from users where id = $1'))
+    .toEqual([{ is_premium: false }]);
 });
 
 test('a failed transaction undoes its queries and drops its effects, while others go on', async () => {

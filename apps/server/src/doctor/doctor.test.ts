@@ -15,7 +15,13 @@ const server = useIslandServer();
 
 function examineWith(changes, mailTo) {
   const { DATA_DIR, SMTP_URL, DATABASE_URL } = server.settings;
-  const healthy = { DATA_DIR, SMTP_URL, DATABASE_URL, PORT: String(server.running.port), PUBLIC_URL: server.url };
+  const healthy = {
+    DATA_DIR,
+    SMTP_URL,
+    DATABASE_URL,
+    PORT: String(server.running.port),
+    PUBLIC_URL: server.url,
+  };
   return examine({ ...healthy, ...changes }, mailTo);
 }
 
@@ -37,13 +43,21 @@ test('a healthy server passes, having really routed and sent mail', async () => 
   expect(findings.filter(({ verdict }) => verdict === 'FAIL')).toEqual([]);
   expect(findings.map(({ found }) => found)).toEqual(
     expect.arrayContaining(
-      matching(/free in/, /^(Embedded, \d+|Postgres \d+)/, /gives routes/, /test was sent/, /voice get through/),
+      matching(
+        /free in/,
+        /^(Embedded, \d+|Postgres \d+)/,
+        /gives routes/,
+        /test was sent/,
+        /voice get through/,
+      ),
     ),
   );
 });
 
 test('each wrong setting is named', async () => {
-  expect(await failuresWith({ PORT: 'http', SMTP_URL: 'mail' })).toEqual(matching(/PORT: must/, /SMTP_URL: must/));
+  expect(await failuresWith({ PORT: 'http', SMTP_URL: 'mail' })).toEqual(
+    matching(/PORT: must/, /SMTP_URL: must/),
+  );
 });
 
 test('whatever does not answer gets its remedy, and no password is printed', async () => {
@@ -81,7 +95,9 @@ test('a proxy that passes pages, but no sockets or large uploads, is found out',
 test('a half-copied region, a wrong data folder and a public server without mail are found out', async () => {
   const DATA_DIR = await dataDirWithIsland();
   await truncate(Region.allIn(DATA_DIR)[0].atlasFile, 1000);
-  expect(await failuresWith({ DATA_DIR, SMTP_URL: '' })).toEqual(matching(/Finish copying/, /codes are printed/));
+  expect(await failuresWith({ DATA_DIR, SMTP_URL: '' })).toEqual(
+    matching(/Finish copying/, /codes are printed/),
+  );
   const elsewhere = join(DATA_DIR, 'elsewhere');
   expect(await failuresWith({ DATA_DIR: elsewhere })).toEqual(matching(/does not exist/));
   expect(existsSync(elsewhere)).toBe(false);

@@ -4,7 +4,8 @@ import { failed, type Finding, passed, reasonOf, rootCauseOf, warned } from './f
 
 const REMEDIES: Record<string, string> = {
   EAUTH: 'Check the user and password in SMTP_URL. Write @ as %40, / as %2F and # as %23 in them.',
-  EENVELOPE: 'Set MAIL_FROM to an address that your mail provider lets you send from, and check the recipient.',
+  EENVELOPE:
+    'Set MAIL_FROM to an address that your mail provider lets you send from, and check the recipient.',
 };
 const CONNECTING =
   'Check SMTP_URL: smtps:// for port 465, smtp:// for 587. Many hosts block mail ports until you ask them.';
@@ -13,7 +14,12 @@ export async function checkMail(settings: Settings, mailTo?: string): Promise<Fi
   const transport = smtpTransport(settings);
   if (!transport) {
     const report = settings.PUBLIC_URL ? failed : warned;
-    return [report('No mail is sent: sign-in codes are printed in the server’s log.', 'Set SMTP_URL and MAIL_FROM.')];
+    return [
+      report(
+        'No mail is sent: sign-in codes are printed in the server’s log.',
+        'Set SMTP_URL and MAIL_FROM.',
+      ),
+    ];
   }
   try {
     await transport.verify();

@@ -17,13 +17,15 @@ const TIMEOUT_MS = 30_000;
 
 async function checkRegion(region: Region): Promise<Finding> {
   const [{ name }, group] = [region, region.group()];
-  if (!region.isWhole() || !group) return failed(`${name} is incomplete.`, 'Finish copying it, or add it again.');
+  if (!region.isWhole() || !group)
+    return failed(`${name} is incomplete.`, 'Finish copying it, or add it again.');
   if (!group.hasRoads) return failed(`${name} has no road graph.`, 'Run: convoy region update');
   const valhalla = embeddedValhalla(group.dir);
   const streets = readAtlas(region.atlasFile, ({ places }) => places.sample('street', TRIED_STREETS));
   for (const [index, from] of streets.entries()) {
     const request = toValhallaRequest({ from, to: streets.at(index - 1) ?? from });
-    if (await valhalla('route', request, AbortSignal.timeout(TIMEOUT_MS))) return passed(`${name} gives routes.`);
+    if (await valhalla('route', request, AbortSignal.timeout(TIMEOUT_MS)))
+      return passed(`${name} gives routes.`);
   }
   return failed(`${name} gives no route between its own streets.`, 'Add it again.');
 }
@@ -32,14 +34,20 @@ export async function checkRouting({ DATA_DIR, VALHALLA_URL }: Settings): Promis
   if (!HAS_VALHALLA) return VALHALLA_URL ? [] : [failed(NO_VALHALLA)];
   const regions = Region.allIn(DATA_DIR);
   if (regions.length === 0 && !VALHALLA_URL)
-    return [warned('There is no road data, so routes are direct lines.', 'Run: convoy region add <your area>')];
+    return [
+      warned('There is no road data, so routes are direct lines.', 'Run: convoy region add <your area>'),
+    ];
   return Promise.all(regions.map(checkRegion));
 }
 
 export async function checkOutsideMaps(settings: Settings): Promise<Finding[]> {
   const { routing, search, tiles } = outsideServicesOf({ settings, log: createLog({ LOG_LEVEL: 'silent' }) });
   const probes: [setting: string, OutsideService | null, (service: OutsideService) => Promise<unknown>][] = [
-    ['VALHALLA_URL', routing, (service) => service.ask({ url: service.url.replace(/\/?$/, '/status'), read: jsonOf })],
+    [
+      'VALHALLA_URL',
+      routing,
+      (service) => service.ask({ url: service.url.replace(/\/?$/, '/status'), read: jsonOf }),
+    ],
     ['PHOTON_URL', search, (service) => searchPhoton(service, { q: 'Berlin' })],
     ['TILES_URL', tiles, (service) => outsideTile(service, 0, 0, 0)],
   ];
@@ -50,7 +58,10 @@ export async function checkOutsideMaps(settings: Settings): Promise<Finding[]> {
       return probe(service).then(
         () => passed(`${host} answers.`),
         (error: OutsideError) =>
-          failed(`${host}: ${error.message}. ${error.cause ? reasonOf(error) : ''}`, `Check ${setting}, and any key in it.`),
+          failed(
+            `${host}: ${error.message}. ${error.cause ? reasonOf(error) : ''}`,
+            `Check ${setting}, and any key in it.`,
+          ),
       );
     }),
   );

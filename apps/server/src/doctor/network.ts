@@ -12,7 +12,12 @@ const LOOPBACK = ['127.0.0.1', '::1', 'localhost'];
 
 export async function checkProxySettings({ PUBLIC_URL, TRUST_PROXY, HOST }: Settings): Promise<Finding[]> {
   if (PUBLIC_URL?.startsWith('https:') && TRUST_PROXY === 0)
-    return [failed('All members seem to come from the proxy’s address, and share its limits.', 'Set TRUST_PROXY=1.')];
+    return [
+      failed(
+        'All members seem to come from the proxy’s address, and share its limits.',
+        'Set TRUST_PROXY=1.',
+      ),
+    ];
   if (TRUST_PROXY > 0 && !LOOPBACK.includes(HOST))
     return [
       warned(
@@ -29,7 +34,9 @@ export async function checkListening({ HOST, PORT }: Settings): Promise<Finding[
     await once(socket, 'connect', { signal: AbortSignal.timeout(TIMEOUT_MS) });
     return [passed(`Listening on ${HOST}:${PORT}.`)];
   } catch (error) {
-    return [failed(reasonOf(error), 'Start the server. Under systemd, see why it stopped: journalctl -u convoy')];
+    return [
+      failed(reasonOf(error), 'Start the server. Under systemd, see why it stopped: journalctl -u convoy'),
+    ];
   } finally {
     socket.destroy();
   }
@@ -37,14 +44,19 @@ export async function checkListening({ HOST, PORT }: Settings): Promise<Finding[
 
 function remedyForUnreachable(error: unknown): string {
   const code = String(rootCauseOf(error).code);
-  if (/ENOTFOUND|EAI_AGAIN/.test(code)) return 'Point the name’s DNS record at this machine, and wait for it to spread.';
-  if (/CERT|SSL|TLS|SIGNATURE/.test(code)) return 'The proxy has no valid certificate. See why: journalctl -u caddy';
+  if (/ENOTFOUND|EAI_AGAIN/.test(code))
+    return 'Point the name’s DNS record at this machine, and wait for it to spread.';
+  if (/CERT|SSL|TLS|SIGNATURE/.test(code))
+    return 'The proxy has no valid certificate. See why: journalctl -u caddy';
   return 'Start the proxy, open ports 80 and 443, and check that the name points at this machine.';
 }
 
 async function checkAnswer(url: string): Promise<Finding> {
   try {
-    const response = await fetch(`${url}/healthz`, { signal: AbortSignal.timeout(TIMEOUT_MS), redirect: 'manual' });
+    const response = await fetch(`${url}/healthz`, {
+      signal: AbortSignal.timeout(TIMEOUT_MS),
+      redirect: 'manual',
+    });
     return (await response.text()) === '{"status":"ok"}'
       ? passed(`${url} answers.`)
       : failed(
@@ -65,7 +77,10 @@ async function checkSockets(url: string): Promise<Finding> {
     }
     return passed('Sockets for positions and voice get through.');
   } catch (error) {
-    return failed(`Positions and voice do not get through: ${reasonOf(error)}`, 'Have the proxy pass WebSockets.');
+    return failed(
+      `Positions and voice do not get through: ${reasonOf(error)}`,
+      'Have the proxy pass WebSockets.',
+    );
   }
 }
 

@@ -14,7 +14,9 @@ const OLDEST_POSTGRES = 15;
 
 export async function checkDisk({ DATA_DIR, DISK_RESERVE_MB }: Settings): Promise<Finding[]> {
   if (!existsSync(DATA_DIR))
-    return [failed(`${DATA_DIR} does not exist.`, 'Set DATA_DIR as the server has it, or start the server once.')];
+    return [
+      failed(`${DATA_DIR} does not exist.`, 'Set DATA_DIR as the server has it, or start the server once.'),
+    ];
   try {
     await access(DATA_DIR, constants.R_OK | constants.W_OK);
   } catch (error) {
@@ -31,7 +33,9 @@ export async function checkDisk({ DATA_DIR, DISK_RESERVE_MB }: Settings): Promis
       : spareBytes < LOW_BYTES
         ? warned(room, makeRoom)
         : passed(room),
-    ...(isShared ? [warned('Every user of this machine can look into it.', `Run: chmod 700 ${DATA_DIR}`)] : []),
+    ...(isShared
+      ? [warned('Every user of this machine can look into it.', `Run: chmod 700 ${DATA_DIR}`)]
+      : []),
   ];
 }
 
@@ -40,7 +44,10 @@ async function checkEmbedded(dataDir: string): Promise<Finding> {
   const server = existsSync(dataDir) ? await connectToLockHolder(dataDir) : null;
   return server
     ? passed(`Embedded, ${await sendOperatorCommand(server, ['measureDatabase'])}.`)
-    : warned('The embedded database is not open, so it was not checked.', 'Start the server, and run this again.');
+    : warned(
+        'The embedded database is not open, so it was not checked.',
+        'Start the server, and run this again.',
+      );
 }
 
 async function checkPostgres(connectionString: string): Promise<Finding> {
@@ -52,7 +59,10 @@ async function checkPostgres(connectionString: string): Promise<Finding> {
     const { major, hasExtensions } = rows[0] as { major: number; hasExtensions: boolean };
     return major >= OLDEST_POSTGRES && hasExtensions
       ? passed(`Postgres ${major}.`)
-      : failed(`Postgres ${major} will not do.`, `Use ${OLDEST_POSTGRES} or later, with pg_trgm and unaccent.`);
+      : failed(
+          `Postgres ${major} will not do.`,
+          `Use ${OLDEST_POSTGRES} or later, with pg_trgm and unaccent.`,
+        );
   } catch (error) {
     return failed(`Postgres: ${reasonOf(error)}`, 'Check DATABASE_URL, and that Postgres is running.');
   } finally {

@@ -64,7 +64,8 @@ export function useOfflineReadiness(
   if (map.data === false && !map.isFetching)
     return {
       status: 'missing',
-      message: fraction > 0 ? t('The map is large, so it comes in parts.') : t('The map is not on this phone yet.'),
+      message:
+        fraction > 0 ? t('The map is large, so it comes in parts.') : t('The map is not on this phone yet.'),
       action: { label: fraction > 0 ? t('Next part') : t('Download'), onPress: download },
     };
   if (isOffline && !step.isFetching)

@@ -18,7 +18,12 @@ function tileCountOf([west, south, east, north]: Bounds): number {
 }
 
 /** Gives the pack's id once it is whole, or null if the allowance does not cover it. Packs that overlap share their tiles. */
-async function keepPack(owner: string, mapStyle: string, bounds: Bounds, allowance: Allowance): Promise<string | null> {
+async function keepPack(
+  owner: string,
+  mapStyle: string,
+  bounds: Bounds,
+  allowance: Allowance,
+): Promise<string | null> {
   const key = `${owner} ${mapStyle} ${bounds.join()}`;
   for (const pack of await OfflineManager.getPacks())
     if (pack.metadata.key === key && (await pack.status()).state === 'complete') return pack.id;
@@ -27,10 +32,10 @@ async function keepPack(owner: string, mapStyle: string, bounds: Bounds, allowan
     OfflineManager.createPack(
       { mapStyle, bounds, ...ZOOMS, metadata: { key, owner } },
       ({ id }, { state, completedTileCount, completedTileSize }) => {
- if (state !== 'complete') return;
- allowance.spend(completedTileCount, completedTileSize);
- resolve(id);
- },
+        if (state !== 'complete') return;
+        allowance.spend(completedTileCount, completedTileSize);
+        resolve(id);
+      },
       (_pack, { message }) => reject(new Error(message)),
     ).catch(reject);
   });
@@ -50,10 +55,10 @@ export async function keepMapAlong(
     const bounds: Bounds = [west - MARGIN_DEG, south - MARGIN_DEG, east + MARGIN_DEG, north + MARGIN_DEG];
     // Dusk may change the theme in a dead zone. Both styles share the tiles, so one pack brings the rest of the other.
     for (const theme of fromM === 0 ? ['dark', 'light'] : ['dark']) {
- const id = await keepPack(owner, styleUrl.replace(/\w+$/, theme), bounds, allowance);
- if (id === null) return false;
- kept.add(id);
- }
+      const id = await keepPack(owner, styleUrl.replace(/\w+$/, theme), bounds, allowance);
+      if (id === null) return false;
+      kept.add(id);
+    }
     onProgress(Math.min(1, (fromM + STRETCH_M) / line.lengthM));
   }
   for (const { id, metadata } of await OfflineManager.getPacks())

@@ -14,7 +14,9 @@ const ENTITLING_STATES = ['ACTIVE', 'IN_GRACE_PERIOD', 'CANCELED'].map(
 
 const SUBSCRIPTION_PURCHASED = 4;
 
-const AboutPurchase = z.object({ purchaseToken: z.string(), notificationType: z.int().optional() }).optional();
+const AboutPurchase = z
+  .object({ purchaseToken: z.string(), notificationType: z.int().optional() })
+  .optional();
 const PlayNotification = z.object({
   subscriptionNotification: AboutPurchase,
   voidedPurchaseNotification: AboutPurchase,

@@ -67,11 +67,15 @@ async function createSigner() {
 
 const playPurchases = new Map();
 const play = createServer(async (request, response) => {
-  const acknowledged = playPurchases.get(/\/subscriptions\/premium\/tokens\/(\w+):acknowledge$/.exec(request.url)?.[1]);
+  const acknowledged = playPurchases.get(
+    /\/subscriptions\/premium\/tokens\/(\w+):acknowledge$/.exec(request.url)?.[1],
+  );
   if (acknowledged) {
     const { externalAccountIds } = await json(request);
     acknowledged.acknowledgementState = 'ACKNOWLEDGEMENT_STATE_ACKNOWLEDGED';
-    acknowledged.externalAccountIdentifiers ??= { obfuscatedExternalAccountId: externalAccountIds?.obfuscatedAccountId };
+    acknowledged.externalAccountIdentifiers ??= {
+      obfuscatedExternalAccountId: externalAccountIds?.obfuscatedAccountId,
+    };
     delete acknowledged.outOfAppPurchaseContext;
     return response.writeHead(204).end();
   }
@@ -241,7 +245,9 @@ test('an offer code, which names no account, goes to the first who brings it, an
   const { first, second } = await signUpAll(server, 'first', 'second');
   const offer = transactionOf(first, { appAccountToken: undefined });
   expect(await redeem(first, apple.signJws(offer))).toMatchObject({ isPremium: true });
-  await expect(redeem(second, apple.signJws({ ...offer, signedDate: now() + 1 }))).rejects.toThrow(/another account/);
+  await expect(redeem(second, apple.signJws({ ...offer, signedDate: now() + 1 }))).rejects.toThrow(
+    /another account/,
+  );
   await server.signedOut.premium.appleNotification(
     notification('REFUND', { ...offer, revocationDate: now() - 1, signedDate: now() + 2 }),
   );
@@ -258,7 +264,9 @@ test('a resubscription in the Play Store is granted and acknowledged with the ap
   const account = { obfuscatedExternalAccountId: buyer.id };
   const tell = (notificationType, purchaseToken) =>
     server.signedOut.premium.googleNotification({
-      message: { data: btoa(JSON.stringify({ subscriptionNotification: { notificationType, purchaseToken } })) },
+      message: {
+        data: btoa(JSON.stringify({ subscriptionNotification: { notificationType, purchaseToken } })),
+      },
     });
   playPurchases.set('before', { ...running, externalAccountIdentifiers: account });
   await redeem(buyer, 'before', 'google');

@@ -75,7 +75,8 @@ export class Premium {
     await this.deps.throttle.spend([CHECKS_PER_ACCOUNT, userId]);
     const entitlement = await this.requireStore(store).readReceipt(receipt);
     if (!entitlement) throw invalid(t('That purchase is not Premium'), 'receipt');
-    if (await this.isAnothers(userId, entitlement)) throw notAllowed('that purchase belongs to another account');
+    if (await this.isAnothers(userId, entitlement))
+      throw notAllowed('that purchase belongs to another account');
     // A receipt tells of one period, and nothing of a grace period after it, so only a notification shortens Premium.
     if (entitlement.expiresAt > this.deps.clock.now()) await this.grant(userId, entitlement);
     const status = await this.status(userId);
@@ -129,7 +130,10 @@ export class Premium {
     return known?.expiresAt != null && known.userId !== userId && known.expiresAt > this.deps.clock.now();
   }
 
-  private async subscriptionOf(store: Store, key: string): Promise<typeof subscriptions.$inferSelect | undefined> {
+  private async subscriptionOf(
+    store: Store,
+    key: string,
+  ): Promise<typeof subscriptions.$inferSelect | undefined> {
     const [subscription] = await this.deps.database.db
       .select()
       .from(subscriptions)

@@ -19,7 +19,9 @@ async function load(source: string): Promise<Uint8Array> {
   const fail = (reason: string): never => {
     throw new OperatorError(`Could not download ${url} (${reason}). Fetch it yourself and pass the file.`);
   };
-  const response = await fetch(url, { headers: { 'user-agent': userAgent() } }).catch((error: Error) => fail(String(error.cause ?? error.message)));
+  const response = await fetch(url, { headers: { 'user-agent': userAgent() } }).catch((error: Error) =>
+    fail(String(error.cause ?? error.message)),
+  );
   if (!response.ok) fail(`HTTP ${response.status}`);
   return new Uint8Array(await response.arrayBuffer());
 }

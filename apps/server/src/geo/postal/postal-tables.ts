@@ -2,7 +2,7 @@ import { statSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Country } from '@convoy/contract';
-import { t } from '@convoy/words';
+import { currentReader, t } from '@convoy/words';
 import { packageEntryDir } from '../../runtime/paths';
 import { COUNTRY_CODES, countryName } from './countries';
 import { parseGeoNames, type PostalArea, postalKey, type PostalTable } from './geonames';
@@ -53,7 +53,7 @@ export class PostalTables {
         hasPostalTable: (await this.fileOf(code)) !== null,
       })),
     );
-    return countries.sort((a, b) => a.name.localeCompare(b.name, 'en'));
+    return countries.sort((a, b) => a.name.localeCompare(b.name, currentReader().locale));
   }
 
   async find(country: string, code: string): Promise<PostalArea | undefined> {
@@ -63,7 +63,9 @@ export class PostalTables {
     const listedPart = LISTED_PART[country]?.exec(key)?.[1] ?? key;
     // Some codes are written both with and without their country: AD500, DE-10115.
     const candidates = [key, listedPart, country + key, key.replace(new RegExp(`^${country}(?=\\d)`), '')];
-    return candidates.map((candidate) => table.get(candidate)).find(Boolean) ?? startOfRange(table, country, key);
+    return (
+      candidates.map((candidate) => table.get(candidate)).find(Boolean) ?? startOfRange(table, country, key)
+    );
   }
 
   async explainMiss(country: string): Promise<string> {

@@ -48,11 +48,14 @@ test.each([
   ['BR', ['01000-000', '06000-000'], '01310-100', '90010-150'],
   ['CL', ['8320000', '8380000'], '8340518', '2340025'],
   ['CN', ['100000', '101100'], '100080', '200120'],
-])('in %s a code resolves to the listed one that begins its range', async (country, listed, typed, elsewhere) => {
-  await add(listed.map((code) => row(country, code, 'Town', 10, 10)).join('\n'));
-  expect((await lookUp(country, typed))['post code']).toBe(listed[0]);
-  await expect(lookUp(country, elsewhere)).rejects.toThrow(/pick a town/);
-});
+])(
+  'in %s a code resolves to the listed one that begins its range',
+  async (country, listed, typed, elsewhere) => {
+    await add(listed.map((code) => row(country, code, 'Town', 10, 10)).join('\n'));
+    expect((await lookUp(country, typed))['post code']).toBe(listed[0]);
+    await expect(lookUp(country, elsewhere)).rejects.toThrow(/pick a town/);
+  },
+);
 
 test('a file whose cells a spreadsheet quoted imports', async () => {
   await add(`"${row('FR', '01000', 'Bourg-en-Bresse', 46.2, 5.2).replaceAll('\t', '"\t"')}"`);
