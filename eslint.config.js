@@ -1,6 +1,7 @@
 import { defineConfig, globalIgnores } from 'eslint/config';
 import expo from 'eslint-config-expo/flat.js';
 import typescript from 'typescript-eslint';
+import { NO_WORDS_AT_IMPORT, serverText, userText } from './scripts/words/eslint.js';
 
 const TESTS = ['**/*.test.{ts,tsx}', 'e2e/**', 'packages/*/test/**', 'apps/mobile/__tests__/**'];
 const WORKSPACES = ['core', 'words', 'contract', 'client', 'sim', 'server', 'mobile'];
@@ -69,7 +70,7 @@ export default defineConfig(
     ignores: TESTS,
     languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname } },
     rules: {
-      'no-restricted-syntax': ['error', ...SWALLOWED_ERRORS],
+      'no-restricted-syntax': ['error', ...SWALLOWED_ERRORS, NO_WORDS_AT_IMPORT],
       eqeqeq: ['error', 'smart'],
       '@typescript-eslint/await-thenable': 'error',
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
@@ -80,6 +81,8 @@ export default defineConfig(
   },
   { files: ['apps/mobile/**/*.js', ...TESTS], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   { files: ['apps/mobile/**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  userText,
+  serverText,
   boundary('packages/core/**', [], NO_NODE, NO_REACT),
   boundary('packages/words/**', ['core'], NO_NODE, NO_REACT),
   boundary('packages/contract/**', ['core', 'words'], NO_NODE, NO_REACT),

@@ -1,38 +1,59 @@
 import lingui from 'eslint-plugin-lingui';
 
-/** Finds text that a user would read and that bypasses `t`. */
+const NOT_WORDS = [
+  // Keys, paths and constants: one word that does not start as a sentence does, or all capitals.
+  '^(?![A-Z])\\S+$',
+  '^[^a-z]+$',
+  // GeoJSON, SVG, CSS and fonts.
+  '^(Feature|FeatureCollection|LineString|Point)$',
+  '^(M-?\\d|xMid|(translate|rgba)?\\([\\w-]+[:, ].*\\)$|Barlow|Noto Sans)',
+  // HTTP headers.
+  '^(Bearer |attachment; |(private|public), )|; charset=',
+  // A step's type and modifier, and a list's order.
+  '^((sharp|slight) (left|right)?|(on|off) ramp|exit (roundabout|rotary)|roundabout turn|new name|end of road|(drawn|straight) line)$',
+  '^(oldest|newest) first$',
+  // The credit that the map's licence asks for.
+  '^© OpenStreetMap',
+];
+
+const NOT_FOR_USERS = ['console.*', '*log.*', 'OperatorError', 'require', '*.describe', 'sql', 'sql.*', '*.for', '*.query', '*.prepare', '*.exec'];
+
+function rule(...ignoreFunctions) {
+  const options = {
+    ignore: NOT_WORDS,
+    ignoreFunctions: [...NOT_FOR_USERS, ...ignoreFunctions],
+    ignoreNames: ['testID', 'd'],
+  };
+  return { 'lingui/no-unlocalized-strings': ['error', options] };
+}
+
+/** Finds text that a user would read and that bypasses `t`. A screen shows any error's message, so that counts too. */
 export const userText = {
-  files: ['apps/{mobile,server}/src/**/*.{ts,tsx}', 'packages/{core,contract,client}/src/**/*.ts'],
-  // Operators read English.
+  files: ['apps/{mobile,server}/{app,src}/**/*.{ts,tsx}', 'packages/{core,contract,client}/src/**/*.ts'],
   ignores: [
     '**/*.{test,cases,d}.{ts,tsx}',
-    'apps/server/src/{cli,operator,database,tables,demo,access/walk}/**',
-    'apps/server/src/runtime/settings.ts',
+    // Operators and programmers read English.
+    'apps/server/src/{cli,doctor,operator,database,tables,demo,access/walk}/**',
+    'apps/server/src/{server,runtime/settings,http/{description,metrics,link-associations}}.ts',
+    'apps/server/src/geo/{atlas,osm,outside,regions,valhalla,world}/**',
+    'apps/server/src/geo/postal/{add-postal-table,geonames}.ts',
+    'packages/client/src/phone-log.ts',
+    // What people type, in every language at once.
+    'apps/server/src/geo/search/{kind,typed}-words.ts',
+    'apps/mobile/src/features/garage/makes.ts',
+    // XML.
+    'apps/server/src/{geo/tiles/sprites,features/convoys/sheet-map}.ts',
+    'packages/core/src/gpx.ts',
   ],
   plugins: { lingui },
-  rules: {
-    'lingui/no-unlocalized-strings': [
-      'error',
-      {
-        // Keys, paths and constants: one word that does not start as a sentence does, or all capitals.
-        ignore: ['^(?![A-Z])\\S+$', '^[^a-z]+$'],
-        ignoreFunctions: [
-          'Error',
-          'OperatorError',
-          'sql',
-          'sql.*',
-          'console.*',
-          '*log.*',
-          'require',
-          '*.for',
-          '*.query',
-          '*.prepare',
-          '*.exec',
-        ],
-        ignoreNames: ['testID', 'fontFamily', 'd'],
-      },
-    ],
-  },
+  rules: rule(),
+};
+
+/** The server's errors go only to its log, and no screen shows the reason that it gives for closing a socket. */
+export const serverText = {
+  ...userText,
+  files: ['apps/server/src/**/*.ts'],
+  rules: rule('Error', '*.close'),
 };
 
 /** At import nobody is reading yet, so the text would stay English. */

@@ -43,7 +43,7 @@ export function serveDownload(
     const { name, type, content } = await make(userId, id);
     return sendStream(reply, infrastructure.log, {
       name,
-      type: t('{type}; charset=utf-8', { type }),
+      type: `${type}; charset=utf-8`,
       content: streamText(content),
     });
   });

@@ -1,6 +1,7 @@
 import type { Announcement, Turn, Units } from '@convoy/core';
 import { describeManoeuvre, measureApproach, t } from '@convoy/words';
 
+/** Only for use after "in", whose case the German takes. */
 export function speakDistance(lengthM: number, units: Units): string {
   const { amount, unit } = measureApproach(lengthM, units);
   if (unit === 'ft') return t('{amount, plural, one {# foot} other {# feet}}', { amount });
@@ -13,19 +14,8 @@ export function describeTurn({ step, roundabout }: Turn): string {
   return describeManoeuvre(step, { isInside: roundabout?.isInside });
 }
 
-/** Not made from `speakDistance`, since German declines the unit after "in". */
-function speakAhead(turn: Turn, units: Units): string {
-  const { amount, unit } = measureApproach(turn.inM, units);
-  const values = { amount, instruction: describeTurn(turn) };
-  if (unit === 'ft') return t('In {amount, plural, one {# foot} other {# feet}}, {instruction}', values);
-  if (unit === 'mi') return t('In {amount, plural, one {# mile} other {# miles}}, {instruction}', values);
-  if (unit === 'km')
-    return t('In {amount, plural, one {# kilometre} other {# kilometres}}, {instruction}', values);
-  return t('In {amount, plural, one {# metre} other {# metres}}, {instruction}', values);
-}
-
 export function speakAnnouncement({ turn, isEarly, then }: Announcement, units: Units): string {
-  if (isEarly) return speakAhead(turn, units);
   const instruction = describeTurn(turn);
+  if (isEarly) return t('In {distance}, {instruction}', { distance: speakDistance(turn.inM, units), instruction });
   return then ? t('{instruction}, then {next}', { instruction, next: describeTurn(then) }) : instruction;
 }
