@@ -8,13 +8,15 @@ import { fixesOf, uploadDrive } from '../apps/server/test/drives';
 import { NEW_CAR, newEvent, postAs, say } from '../apps/server/test/social';
 import { button, expect, serverUrl, test } from './support/fixtures';
 import { inspect } from './support/inspect';
+import { SCREENS_IN, worded } from './support/language';
 import { choosePlace, underWay } from './support/scenes';
 
 const { harbour, eastTown } = ISLAND_PLACES;
 const LONG_NAME = 'Oberwalliser Bergstraßenfahrgemeinschaft and its friends';
 const LONG_TEXT = `${'Meet at the foot of the pass with a full tank. '.repeat(8)}https://example.org/${'route'.repeat(20)}`;
+const SEEN_BY = new RegExp(worded('Seen by {audience}', { audience: '' }));
 
-test.use({ colorScheme: 'light' });
+test.use({ colorScheme: 'light', ...(SCREENS_IN && { locale: SCREENS_IN }) });
 test.describe.configure({ mode: 'parallel', timeout: 12 * MINUTE_MS });
 
 /** Each screen is its address, and optionally the buttons to press there. */
@@ -26,7 +28,8 @@ async function tour(page, prefix, screens) {
       await (typeof press === 'function'
         ? press()
         : page.getByRole('tab', { name: press }).or(button(page, press)).first().click());
-    if (prefix !== 'loading') await expect(page.getByLabel('Loading', { exact: true })).toHaveCount(0);
+    if (prefix !== 'loading')
+      await expect(page.getByLabel(worded('Loading'), { exact: true })).toHaveCount(0);
     await page.waitForTimeout(500);
     await inspect(page, `${prefix}-${name}`);
   }
@@ -34,7 +37,7 @@ async function tour(page, prefix, screens) {
 
 const LISTS = {
   feed: ['/'],
-  events: ['/events', 'List'],
+  events: ['/events', worded('List')],
   drive: ['/drive'],
   clubs: ['/clubs'],
   profile: ['/me'],
@@ -104,15 +107,15 @@ async function busyFriends(visit) {
 test('screens: signed out and onboarding', async ({ page }) => {
   await tour(page, 'out', {
     'sign-up': ['/'],
-    'sign-in': ['/', 'I have an account'],
+    'sign-in': ['/', worded('I have an account')],
     terms: ['/terms'],
     missing: ['/nowhere'],
   });
   const signUpByForm = async () => {
-    await page.getByLabel('Email').first().fill(`${randomUUID()}@example.com`);
-    await page.getByLabel('Password').fill('long enough');
-    await button(page, 'Create account').click();
-    await page.getByLabel('Handle').waitFor();
+    await page.getByLabel(worded('Email')).first().fill(`${randomUUID()}@example.com`);
+    await page.getByLabel(worded('Password')).fill('long enough');
+    await button(page, worded('Create account')).click();
+    await page.getByLabel(worded('Handle')).waitFor();
   };
   await tour(page, 'out', { onboarding: ['/', signUpByForm] });
 });
@@ -127,9 +130,9 @@ test('screens: forms', async ({ visit }) => {
     convoy: ['/convoys/new'],
     planner: [
       '/convoys/new',
-      /Plan the route/,
-      () => choosePlace(page, 'Add the meeting point', 'port pin', harbour.name),
-      () => choosePlace(page, 'Add a place', 'gasket', eastTown.name),
+      new RegExp(worded('Plan the route')),
+      () => choosePlace(page, worded('Add the meeting point'), 'port pin', harbour.name),
+      () => choosePlace(page, worded('Add a place'), 'gasket', eastTown.name),
     ],
     join: ['/join'],
     record: ['/drives/record'],
@@ -153,13 +156,13 @@ test('screens: details with very long content', async ({ visit }) => {
   const { page, friend, club, car, post, event, thread, drive, lobby, invited } = await busyFriends(visit);
   await tour(page, 'long', {
     post: [`/posts/${post.id}`],
-    photo: [`/posts/${post.id}`, /^Open: /],
+    photo: [`/posts/${post.id}`, new RegExp(`^${worded('Open: {name}', { name: '' })}`)],
     car: [`/cars/${car.id}`],
     'car-editor': [`/garage/${car.id}`],
     driver: [`/drivers/${friend.id}`],
     follows: [`/drivers/${friend.id}/follows`],
     club: [`/clubs/${club.id}`],
-    'club-drives': [`/clubs/${club.id}`, 'Drives'],
+    'club-drives': [`/clubs/${club.id}`, worded('Drives')],
     'club-admin': [`/clubs/${club.id}/admin`],
     event: [`/events/${event.id}`],
     thread: [`/threads/${thread.id}`],
@@ -175,10 +178,10 @@ test('screens: driving', async ({ visit }) => {
   const live = `/convoys/${id}`;
   await tour(leader.page, 'drive', {
     live: [live],
-    alert: [live, 'Alert'],
-    convoy: [live, 'Convoy'],
-    chat: [live, 'Chat'],
-    badge: [live, /Seen by/],
+    alert: [live, worded('Alert')],
+    convoy: [live, worded('Convoy')],
+    chat: [live, worded('Chat')],
+    badge: [live, SEEN_BY],
     car: ['/car'],
     sheet: [`${live}/sheet`],
     elsewhere: ['/drive'],
@@ -189,16 +192,16 @@ test('screens: a watch link, the end of a convoy and a solo drive', async ({ vis
   const { leader, member, id } = await underWay(visit, {
     permissions: ['clipboard-read', 'clipboard-write'],
   });
-  await button(member.page, /Seen by/).click();
-  await button(member.page, /Make a watch link/).click();
-  await expect(member.page.getByText('Link copied')).toBeVisible();
+  await button(member.page, SEEN_BY).click();
+  await button(member.page, new RegExp(worded('Make a watch link'))).click();
+  await expect(member.page.getByText(worded('Link copied'))).toBeVisible();
   await page.goto(await member.page.evaluate(() => navigator.clipboard.readText()));
-  await expect(page.getByText('Arrives at Gasket Bay')).toBeVisible();
+  await expect(page.getByText(worded('Arrives at {destName}', { destName: eastTown.name }))).toBeVisible();
   await inspect(page, 'drive-watch');
   await leader.api.convoys.end({ id });
   await tour(leader.page, 'drive', {
     ended: [`/convoys/${id}`],
-    solo: ['/drives/record', 'Start recording'],
+    solo: ['/drives/record', worded('Start recording')],
   });
 });
 
@@ -223,6 +226,12 @@ for (const [state, answer] of Object.entries({
   test(`screens: lists that are ${state}`, async ({ visit }) => {
     const { page } = await visit('new', { path: '/terms' });
     await page.route('**/api/v1/**', answer);
-    await tour(page, state, process.env.LONG_TESTS ? { ...LISTS, ...DETAILS } : { feed: LISTS.feed });
+    await tour(
+      page,
+      state,
+      process.env.LONG_TESTS || (SCREENS_IN && state === 'empty')
+        ? { ...LISTS, ...DETAILS }
+        : { feed: LISTS.feed },
+    );
   });
 }

@@ -1,8 +1,10 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test } from './fixtures';
+import { OWN_WORDS, SCREENS_IN } from './language';
 
 const PHONE = { width: 390, height: 844 };
 const SMALL = { width: 360, height: 640 };
+const SMALL_IPHONE = { width: 375, height: 667 };
 const DESKTOP = { width: 1280, height: 800 };
 
 const LOOKS = [
@@ -62,6 +64,28 @@ function clippedTexts() {
     .map((text) => text.textContent.slice(0, 40));
 }
 
+/** Runs in the page. A translation that is too long ends in an ellipsis, or has a word broken over two lines. */
+function crampedTexts(ownWords) {
+  const known = new Set(ownWords);
+  const wordsOf = (text) => [...text.matchAll(/\p{L}+/gu)];
+  const isBroken = (node) =>
+    wordsOf(node.data).some(({ 0: word, index }) => {
+      const range = new Range();
+      range.setStart(node, index);
+      range.setEnd(node, index + word.length);
+      return known.has(word) && new Set([...range.getClientRects()].map(({ top }) => top)).size > 1;
+    });
+  const isCutShort = (text) =>
+    getComputedStyle(text).overflowX !== 'visible' &&
+    (text.scrollWidth > text.clientWidth || text.scrollHeight > text.clientHeight + 8) &&
+    wordsOf(text.textContent).every(([word]) => known.has(word));
+  const root = [...document.querySelectorAll('[role=dialog]')].at(-1) ?? document.body;
+  return [...root.querySelectorAll('[dir=auto]')]
+    .filter((text) => text.checkVisibility() && wordsOf(text.textContent).length > 0)
+    .filter((text) => isCutShort(text) || [...text.childNodes].some((node) => node.data && isBroken(node)))
+    .map((text) => text.textContent.slice(0, 60));
+}
+
 /** Checks what is on screen in each look and with 200% text, and leaves a screenshot of each in `test-results`. */
 export async function inspect(page, name) {
   const check = async (look) => {
@@ -76,6 +100,11 @@ export async function inspect(page, name) {
     await page.screenshot({ path: `${test.info().project.outputDir}/screens/${look}/${name}.png` });
     expect.soft(await page.evaluate(clippedTexts), `${name}, ${look}: clipped`).toEqual([]);
   };
+  if (SCREENS_IN) {
+    await page.setViewportSize(SMALL_IPHONE);
+    await check(SCREENS_IN);
+    return expect.soft(await page.evaluate(crampedTexts, OWN_WORDS), `${name}: cramped`).toEqual([]);
+  }
   for (const [colorScheme, viewport] of LOOKS) {
     await page.emulateMedia({ colorScheme });
     await page.setViewportSize(viewport);

@@ -32,6 +32,8 @@ const faults = config.locales.flatMap((language) => {
   return faultsOf(messages, catalogue).map((fault) => `${language}: ${fault}`);
 });
 if (faults.length > 0) {
-  console.error(`${faults.join('\n')}\nRun npm run words, and fill in the catalogues: see docs/languages.md.`);
+  console.error(
+    `${faults.join('\n')}\nRun npm run words, and fill in the catalogues: see docs/languages.md.`,
+  );
   process.exitCode = 1;
 }

@@ -7,16 +7,28 @@ const NOT_WORDS = [
   // GeoJSON, SVG, CSS and fonts.
   '^(Feature|FeatureCollection|LineString|Point)$',
   '^(M-?\\d|xMid|(translate|rgba)?\\([\\w-]+[:, ].*\\)$|Barlow|Noto Sans)',
-  // HTTP headers.
-  '^(Bearer |attachment; |(private|public), )|; charset=',
+  // HTTP, mail and calendar headers.
+  '^(Bearer|PRODID:|Car Convoy Social <|attachment; |(private|public), )|; charset=',
   // A step's type and modifier, and a list's order.
   '^((sharp|slight) (left|right)?|(on|off) ramp|exit (roundabout|rotary)|roundabout turn|new name|end of road|(drawn|straight) line)$',
   '^(oldest|newest) first$',
-  // The credit that the map's licence asks for.
-  '^© OpenStreetMap',
+  // The credits that the map's licences ask for.
+  '^(© OpenStreetMap|GeoNames$| ?· OpenFreeMap$)',
 ];
 
-const NOT_FOR_USERS = ['console.*', '*log.*', 'OperatorError', 'require', '*.describe', 'sql', 'sql.*', '*.for', '*.query', '*.prepare', '*.exec'];
+const NOT_FOR_USERS = [
+  'console.*',
+  '*log.*',
+  'OperatorError',
+  'require',
+  '*.describe',
+  'sql',
+  'sql.*',
+  '*.for',
+  '*.query',
+  '*.prepare',
+  '*.exec',
+];
 
 function rule(...ignoreFunctions) {
   const options = {
@@ -41,7 +53,8 @@ export const userText = {
     // What people type, in every language at once.
     'apps/server/src/geo/search/{kind,typed}-words.ts',
     'apps/mobile/src/features/garage/makes.ts',
-    // XML.
+    // Markup.
+    'apps/mobile/src/features/convoy/sheet-html.ts',
     'apps/server/src/{geo/tiles/sprites,features/convoys/sheet-map}.ts',
     'packages/core/src/gpx.ts',
   ],

@@ -76,6 +76,7 @@ export class StoredValue<Value> {
 
   private upgrade(stored: unknown): unknown {
     const { $version, value } = Versioned.safeParse(stored).data ?? { $version: 1, value: stored };
+    // eslint-disable-next-line lingui/no-unlocalized-strings -- for the log
     if ($version > 1 + this.upgrades.length) throw new RangeError('A newer release stored this');
     return this.upgrades.slice($version - 1).reduce((older, next) => next(older), value);
   }

@@ -36,15 +36,6 @@ export const ALERT_KINDS = ['fuel', 'police', 'pull-over', 'regroup', 'hazard', 
 export type AlertKind = (typeof ALERT_KINDS)[number];
 export const STOP_KINDS = ['regroup', 'fuel'] as const satisfies AlertKind[];
 export type StopKind = (typeof STOP_KINDS)[number];
-/** As the convoy's thread stores them. */
-export const ALERT_WORDS: Record<AlertKind, string> = {
-  fuel: 'Fuel stop',
-  police: 'Police ahead',
-  'pull-over': 'Pull over',
-  regroup: 'Regroup',
-  hazard: 'Hazard ahead',
-  breakdown: 'Broken down',
-};
 
 export function alertName(kind: AlertKind): string {
   return {

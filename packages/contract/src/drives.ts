@@ -24,18 +24,16 @@ const FixSchema = z.object({
 export const NewDrive = z.object({
   id: Id,
   convoyId: Id.nullish(),
-  fixes: z
-    .array(FixSchema)
-    .max(MAX_DRIVE_FIXES, {
-      error: () => t('A drive can hold at most {limit, number} fixes', { limit: MAX_DRIVE_FIXES }),
-    }),
+  fixes: z.array(FixSchema).max(MAX_DRIVE_FIXES, {
+    error: () => t('A drive can hold at most {limit, number} fixes', { limit: MAX_DRIVE_FIXES }),
+  }),
 });
 export type NewDrive = z.output<typeof NewDrive>;
 
 const Breaks = z
   .array(z.int())
   .default([])
-  .meta({ description: 'Indexes of the points that no line joins to the one before' });
+  .describe('Indexes of the points that no line joins to the one before');
 
 export const DriveCard = z.object({
   id: Id,

@@ -9,6 +9,7 @@ export const UserContext = createContext<User | null>(null);
 
 export function useUser(): User {
   const user = use(UserContext);
+  // eslint-disable-next-line lingui/no-unlocalized-strings -- for programmers
   if (!user) throw new Error('useUser needs a signed-in screen');
   return user;
 }

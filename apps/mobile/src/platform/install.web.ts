@@ -7,7 +7,7 @@ interface InstallPrompt extends Event {
 
 // An iPad calls itself a Mac, and only its touch screen gives it away.
 const { userAgent, maxTouchPoints } = navigator;
-const isIos = /iPhone|iPad/.test(userAgent) || (userAgent.includes('Macintosh') && maxTouchPoints > 1);
+const isIos = /iPhone|iPad/.test(userAgent) || (/Macintosh/.test(userAgent) && maxTouchPoints > 1);
 const isInstalled = matchMedia('(display-mode: standalone)').matches;
 
 export const installing = createStore<Installing>(() => ({

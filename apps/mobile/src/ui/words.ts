@@ -1,10 +1,6 @@
 import type { CarLabel } from '@convoy/contract';
 import { t } from '@convoy/words';
 
-export function plural(count: number, noun: string): string {
-  return `${count.toLocaleString('en')} ${noun}${count === 1 ? '' : 's'}`;
-}
-
 /** Names the first few and counts the rest. */
 export function listHandles(people: { handle: string }[], most = Infinity): string {
   const named = people.slice(0, most).map(({ handle }) => `@${handle}`);

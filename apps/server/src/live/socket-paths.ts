@@ -2,6 +2,7 @@ import { type IncomingMessage, ServerResponse } from 'node:http';
 import type { Socket } from 'node:net';
 import type { Duplex } from 'node:stream';
 import { CLOSE_CODES } from '@convoy/contract';
+import { t } from '@convoy/words';
 import type { FastifyInstance } from 'fastify';
 import { type WebSocket, WebSocketServer } from 'ws';
 import { invalid } from '../runtime/errors';
@@ -37,7 +38,7 @@ export function serveSockets(http: FastifyInstance, paths: SocketPath[]): void {
   for (const { handler, server } of served) {
     http.get(handler.path, ({ raw: request }, reply) => {
       const head = upgradeHeads.get(request);
-      if (!head) throw invalid('Open this address as a WebSocket');
+      if (!head) throw invalid(t('Open this address as a WebSocket'));
       const stream = request.socket.off('error', ignore);
       reply.hijack().raw.detachSocket(stream);
       server.handleUpgrade(request, stream, head, (socket) => {

@@ -16,6 +16,7 @@ export function describeTurn({ step, roundabout }: Turn): string {
 
 export function speakAnnouncement({ turn, isEarly, then }: Announcement, units: Units): string {
   const instruction = describeTurn(turn);
-  if (isEarly) return t('In {distance}, {instruction}', { distance: speakDistance(turn.inM, units), instruction });
+  if (isEarly)
+    return t('In {distance}, {instruction}', { distance: speakDistance(turn.inM, units), instruction });
   return then ? t('{instruction}, then {next}', { instruction, next: describeTurn(then) }) : instruction;
 }

@@ -161,7 +161,7 @@ export function VoiceNotice(): ReactNode {
         icon="microphone-off"
         title={t('The microphone is not working')}
         message={t('Check that it is connected and allowed.')}
-        action={{ label: 'OK', onPress: () => driver.voice.setMuted(true) }}
+        action={{ label: t('OK'), onPress: () => driver.voice.setMuted(true) }}
       />
     );
   if (problem === 'output')

@@ -9,6 +9,7 @@ import {
   thinPath,
   wrapDeg,
 } from '@convoy/core';
+import { t } from '@convoy/words';
 import { VectorTile, type VectorTileFeature } from '@mapbox/vector-tile';
 import { PbfReader } from 'pbf';
 import { MAX_TILE_ZOOM } from '../../geo/atlas/cells';
@@ -105,9 +106,9 @@ export async function drawSheetMap(
   const line = new RouteLine(route);
   const path = thinPath(line.path, line.lengthM / 2000);
   const places = [
-    { ...start, mark: 'S' },
+    { ...start, mark: t('S|initial of the start') },
     ...stops.map((stop, index) => ({ ...stop, mark: String(index + 1) })),
-    { ...destination, mark: 'F' },
+    { ...destination, mark: t('F|initial of the finish') },
   ];
   // Web Mercator, counted from the start so that a route may cross the 180th meridian.
   const inWorld = ({ lat, lon }: LatLon): Xy => [

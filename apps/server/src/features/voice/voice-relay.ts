@@ -10,6 +10,7 @@ import {
   VOICE_REPLACED_CODE,
 } from '@convoy/contract';
 import { MINUTE_MS, SECOND_MS, VOICE_FRAME_MS } from '@convoy/core';
+import { t } from '@convoy/words';
 import { and, eq, gt } from 'drizzle-orm';
 import { WebSocket } from 'ws';
 import { mayUseVoice } from '../../access/convoys';
@@ -55,7 +56,7 @@ export class VoiceRelay implements SocketPath {
   async issueToken({ userId, sessionId }: Caller, convoyId: string): Promise<{ token: string }> {
     const { database, clock, rosters } = this.deps;
     if (!mayUseVoice(await rosters.get(convoyId), userId))
-      throw notAllowed('voice is for the members of a convoy that is under way');
+      throw notAllowed(t('voice is for the members of a convoy that is under way'));
     const token = newToken();
     const row = {
       userId,

@@ -12,6 +12,7 @@ export class RouteFileError extends Error {}
 const notARoute = (): string => t('That is not a GPX, KML or KMZ file');
 const MAX_NAME_LENGTH = 120;
 const ELEMENTS = new Map(
+  // eslint-disable-next-line lingui/no-unlocalized-strings -- XML
   'gpx wpt rte rtept trk trkseg trkpt name kml Placemark MultiGeometry LineString Point coordinates'
     .split(' ')
     .map((name) => [name.toLowerCase(), name]),
