@@ -4,16 +4,18 @@ import { OperatorError } from '../../runtime/errors';
 import { boxesMeet, grown } from '../atlas/plane';
 import { searchKey } from '../atlas/words';
 import { overlap } from '../osm/merge';
-import { openOsm } from '../osm/osm-file';
 import { formatBytes, requireRoom } from './disk-room';
 import { download } from './download';
 import { indexExtract } from './index-extract';
+import { indexInThread } from './index-in-thread';
 import { ATLAS, MANIFEST, type RegionManifest, ROADS } from './layout';
 import { Region } from './region';
 import { editionAt, isUrl } from './sources';
 import type { Workspace } from './workspace';
 
 export const MAX_EXTRACT_BYTES = 1_500_000_000;
+/** A smaller extract is read in less time than a thread takes to start. */
+export const THREAD_FROM_BYTES = 1e6;
 /** For the region and for building its roads. */
 const DISK_PER_EXTRACT_BYTE = 7;
 /** Extracts that were cut exactly at the border stop this far short of each other. */
@@ -48,11 +50,13 @@ export async function buildRegion(
     ? download(workspace, location, downloaded, admit)
     : editionAt(location));
   const file = isUrl(location) ? downloaded : location;
-  await admit((await stat(file)).size);
+  const { size } = await stat(file);
+  await admit(size);
   const addedAt = new Date();
   const dir = join(workspace.folder, `${slug}-${addedAt.getTime()}`);
   await mkdir(dir);
-  const { bounds, placeCount } = await indexExtract(workspace, await openOsm(file), name, dir);
+  const index = size < THREAD_FROM_BYTES ? indexExtract : indexInThread;
+  const { bounds, placeCount } = await index(workspace, { file, name, dir });
   await rm(downloaded, { force: true });
   const touched = others.filter(
     (other) =>

@@ -7,6 +7,7 @@ import { boxOf, type Line, ringContains } from '../atlas/plane';
 import { E7, type OsmBlocks, type OsmNode, type OsmRelation, type OsmWay, type Tags } from '../osm/elements';
 import { joinRings } from '../osm/multipolygon';
 import { NodeStore } from '../osm/node-store';
+import { openOsm } from '../osm/osm-file';
 import { WayFile } from '../osm/way-file';
 import { ATLAS, COAST, ROADS } from './layout';
 import { areaStyleOf, lineStyleOf, pointStyleOf, roadOf } from './map-schema';
@@ -162,13 +163,24 @@ async function readExtract(
   return { bounds: reader.bounds, places: reader.places };
 }
 
-/** Reads an extract once, into a region's atlas and its files of roads and coast. The bounds are those of its roads. */
-export function indexExtract(
-  workspace: Workspace,
-  blocks: OsmBlocks,
-  name: string,
-  dir: string,
-): Promise<{ bounds: Bounds; placeCount: number }> {
+export interface IndexOrder {
+  file: string;
+  name: string;
+  dir: string;
+}
+
+export interface Indexed {
+  /** Of its roads. */
+  bounds: Bounds;
+  placeCount: number;
+}
+
+/** Reads an extract once, into a region's atlas and its files of roads and coast. */
+export async function indexExtract(
+  workspace: Pick<Workspace, 'checkpoint'>,
+  { file, name, dir }: IndexOrder,
+): Promise<Indexed> {
+  const blocks = await openOsm(file);
   return writeAtlas(join(dir, ATLAS), async (atlas) => {
     const { bounds, places } = await readExtract(new ExtractReader(atlas, dir), blocks, (fraction) =>
       workspace.checkpoint(`Reading ${name}`, fraction),

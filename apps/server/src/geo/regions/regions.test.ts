@@ -17,7 +17,7 @@ import { progressBar } from '../../cli/region';
 import { shapesOfGeoJson } from '../atlas/geojson';
 import { ringContains } from '../atlas/plane';
 import { addRegion } from './add-region';
-import { MAX_EXTRACT_BYTES } from './build-region';
+import { MAX_EXTRACT_BYTES, THREAD_FROM_BYTES } from './build-region';
 import { regionsDirOf } from './layout';
 import { listRegions, removeRegions, updateRegions } from './manage-regions';
 import { zoneForValhalla } from '../valhalla/merged-zones';
@@ -297,6 +297,18 @@ test('what a power cut left is cleared when the server starts', async () => {
   await mkdir(join(regionsDirOf(dataDir), '.building-abc/roads'), { recursive: true });
   await new Regions(dataDir).all();
   expect(await readdir(regionsDirOf(dataDir))).toEqual([]);
+});
+
+test('a large extract reports each stage, or why it is refused', async () => {
+  const [file, stages] = [join(folder, 'large.osm'), new Set()];
+  const add = async (drawn) => {
+    await writeFile(file, osmXml(drawn).padEnd(THREAD_FROM_BYTES));
+    return addRegion(dataDir, file, { onProgress: (stage) => stages.add(stage) });
+  };
+  await expect(add([])).rejects.toThrow('The extract of Large holds no roads');
+  await add(borderland());
+  expect([...stages]).toEqual(['Reading Large', 'Indexing places', 'Building roads']);
+  expect(await kindOfRoute(west, east)).toBe('road');
 });
 
 test('an extract over the limit is refused before it is read', async () => {

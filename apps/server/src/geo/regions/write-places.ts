@@ -16,7 +16,7 @@ const NEIGHBOURS_DEG = 0.3;
 
 /** Gives each place its town, and makes them searchable. */
 export async function writePlaces(
-  workspace: Workspace,
+  workspace: Pick<Workspace, 'checkpoint'>,
   writer: PlaceWriter,
   places: IndexedPlace[],
   region: { name: string; bounds: Bounds },
