@@ -205,6 +205,31 @@ test('screens: a watch link, the end of a convoy and a solo drive', async ({ vis
   });
 });
 
+test('screens: sheets and questions', async ({ visit }) => {
+  test.skip(!process.env.LONG_TESTS && !SCREENS_IN, 'Only in the long run');
+  const { page, club, event, lobby } = await busyFriends(visit);
+  const row = (title) => new RegExp(worded(title));
+  await tour(page, 'sheet', {
+    language: ['/settings', row('Same as this device')],
+    'phone-check': ['/settings', row('Check this phone')],
+    password: ['/settings', row('Change password')],
+    email: ['/settings', row('Change email')],
+    'delete-account': ['/settings', row('Delete account')],
+    'club-editor': [`/clubs/${club.id}/edit`],
+    'club-members': [`/clubs/${club.id}`, worded('Members')],
+    'event-editor': [`/events/${event.id}/edit`],
+    calendar: ['/events/new', worded('{label} date', { label: worded('Start|noun') })],
+    invite: [`/convoys/${lobby.id}`, worded('Invite')],
+  });
+  const { leader, id } = await underWay(visit);
+  await tour(leader.page, 'sheet', {
+    regroup: [`/convoys/${id}`, worded('Alert'), worded('Regroup at…')],
+    leave: [`/convoys/${id}`, worded('Leave')],
+  });
+  await leader.api.convoys.sendAlert({ id, alertId: randomUUID(), kind: 'regroup', stop: eastTown });
+  await tour(leader.page, 'drive', { 'called-stop': [`/convoys/${id}`, worded('Convoy')] });
+});
+
 const DETAILS = Object.fromEntries(
   ['posts', 'clubs', 'events', 'drivers', 'drives', 'threads', 'convoys'].map((kind) => [
     `one-of-${kind}`,

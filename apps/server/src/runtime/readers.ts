@@ -46,6 +46,8 @@ export function readIn<Result>(locale: string, work: () => Result): Result {
 
 /** Has `next`, and all that follows from it until the reply has gone, use the language that was asked for. */
 export function answerInLanguage(response: ServerResponse, next: () => void): void {
+  // A socket carries no words, and its response never closes.
+  if (response.req.headers.upgrade?.toLowerCase() === 'websocket') return next();
   holdCount++;
   response.once('close', release);
   readIn(localeAskedFor(response.req), next);
