@@ -224,7 +224,7 @@ test('screens: sheets and questions', async ({ visit }) => {
   const { leader, id } = await underWay(visit);
   await tour(leader.page, 'sheet', {
     regroup: [`/convoys/${id}`, worded('Alert'), worded('Regroup at…')],
-    leave: [`/convoys/${id}`, worded('Leave')],
+    leave: [`/convoys/${id}`, worded('Leave|short')],
   });
   await leader.api.convoys.sendAlert({ id, alertId: randomUUID(), kind: 'regroup', stop: eastTown });
   await tour(leader.page, 'drive', { 'called-stop': [`/convoys/${id}`, worded('Convoy')] });

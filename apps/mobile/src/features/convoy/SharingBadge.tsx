@@ -94,14 +94,14 @@ export function SharingBadge({ convoy, isBrief }: { convoy: Convoy; isBrief?: bo
       )}
       <Button
         kind="quiet"
-        label={convoy.role === 'watcher' ? t('Close') : t('Leave')}
+        label={convoy.role === 'watcher' ? t('Close') : t('Leave|short')}
         style={styles.action}
         onPress={convoy.role === 'watcher' ? goBack : leave}
       />
       {convoy.role === 'leader' && !isBrief && (
         <Button
           kind="quiet"
-          label={t('End|verb')}
+          label={t('End|short verb')}
           style={styles.action}
           onPress={() => attempt(askToEnd(convoy))}
         />

@@ -27,5 +27,6 @@ export function turnWords(step: Manoeuvre): string {
     return name
       ? t('Exit {exit} · {road}', { exit: roundaboutExit, road: name })
       : t('Exit {exit}', { exit: roundaboutExit });
+  if (step.isDrawn && type !== 'arrive') return t('Follow the line');
   return (type !== 'arrive' && name) || describeManoeuvre(step);
 }
