@@ -1,4 +1,5 @@
 import type { Driver } from '@convoy/client';
+import type { Fix } from '@convoy/core';
 import { GpsNoise } from '@convoy/sim';
 import type { SideRoad } from './outing';
 import type { Signal, StagePhone } from './phone';
@@ -59,6 +60,9 @@ export class Car {
   /** Of the router's. */
   readonly pace: number;
   private readonly headwayS: number;
+  /** A phone whose screen is off hands its fixes over a few at a time. */
+  private readonly batchSize: number;
+  private readonly batch: Fix[] = [];
   private readonly noise: GpsNoise;
   private excursion: (Excursion & { isReturning: boolean }) | null = null;
 
@@ -72,6 +76,7 @@ export class Car {
     this.pace = random.between(0.7, 1.4);
     this.headwayS = random.between(2, 4);
     this.noise = new GpsNoise(random.whole(0, 2 ** 31), GPS_SPREAD_M);
+    this.batchSize = random.chance(0.2) ? 1 : 3;
   }
 
   get name(): string {
@@ -122,9 +127,9 @@ export class Car {
       isLinked,
       hasFix,
     });
-    if (!hasFix) return;
+    if (!hasFix) return void this.batch.splice(0);
     const blurred = this.noise.blur({ lat, lon });
-    await phone.location.deliver({
+    this.batch.push({
       lat: blurred.lat,
       lon: blurred.lon,
       ts: phone.clock.now(),
@@ -132,6 +137,7 @@ export class Car {
       speedMps,
       heading: speedMps === 0 ? null : (heading + (excursion?.isReturning ? 180 : 0)) % 360,
     });
+    if (this.batch.length >= this.batchSize) await phone.location.deliver(...this.batch.splice(0));
   }
 
   private moveAside(excursion: Excursion & { isReturning: boolean }): void {

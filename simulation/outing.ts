@@ -3,7 +3,7 @@ import type { NamedPoint, RoutePlan } from '@convoy/contract';
 import type { Random } from './random';
 import { metresBetween, Road, type Spot } from './road';
 
-const LENGTH_M = { least: 4500, most: 7000 };
+const LENGTH_M = { least: 4000, most: 6000 };
 const LONGEST_S = 560;
 const SIDE_ROAD_M = { least: 350, most: 700 };
 const MAX_TRIES = 200;

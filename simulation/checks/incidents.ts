@@ -111,7 +111,9 @@ function hasSeenTogether(truth: Truth, listener: Car, cars: Car[], second: numbe
       truth.widestGapS(heard, then) < 20
     );
   };
-  return spellsOf(launchedS, second, isTogether).some(({ fromS, toS }) => toS - fromS >= WINDOW_S);
+  for (let fromS = launchedS; fromS + WINDOW_S <= second; fromS += 5)
+    if (truth.always(fromS, fromS + WINDOW_S, isTogether)) return true;
+  return false;
 }
 
 function spellsOf(
