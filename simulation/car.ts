@@ -11,6 +11,7 @@ const ACCELERATION_MPS2 = 2;
 const BRAKING_MPS2 = 2.5;
 const GPS_SPREAD_M = 3;
 const SLOWEST_CRUISE_MPS = 5;
+export const PACE = { least: 0.7, most: 1.4 };
 export const PARKED_APART_M = 5;
 
 /** What was really so of a car in one second. */
@@ -58,7 +59,7 @@ export class Car {
   speedMps = 0;
   sideM = 0;
   /** Of the router's. */
-  readonly pace: number;
+  pace: number;
   private readonly headwayS: number;
   /** A phone whose screen is off hands its fixes over a few at a time. */
   private readonly batchSize: number;
@@ -73,7 +74,7 @@ export class Car {
     public roadM: number,
     random: Random,
   ) {
-    this.pace = random.between(0.7, 1.4);
+    this.pace = random.between(PACE.least, PACE.most);
     this.headwayS = random.between(2, 4);
     this.noise = new GpsNoise(random.whole(0, 2 ** 31), GPS_SPREAD_M);
     this.batchSize = random.chance(0.2) ? 1 : 3;

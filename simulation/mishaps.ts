@@ -1,6 +1,6 @@
 import type { Driver } from '@convoy/client';
 import type { StopKind } from '@convoy/contract';
-import { type Car, PARKED_APART_M } from './car';
+import { type Car, PACE, PARKED_APART_M } from './car';
 import type { Signal } from './phone';
 import type { Random } from './random';
 import { gatherAt } from './stops';
@@ -150,7 +150,10 @@ export const MISHAPS: Record<string, Mishap> = {
         world.told.flatMap(({ news }) => (news.kind === 'split' && news.ahead ? [news.ahead.id] : []))[0];
       yield () => splitOf() !== undefined;
       const car = world.cars.find(({ account }) => account.id === splitOf());
-      if (car) yield* pullOver(world, car, random.whole(60, 200));
+      if (!car) return;
+      // Those behind press on, and come up to it before its stop is news.
+      for (const other of world.cars) if (other.roadM < car.roadM) other.pace = PACE.most;
+      yield* pullOver(world, car, random.whole(60, 200));
     },
   },
 

@@ -8,7 +8,7 @@ import {
   type ServerFrameOf,
   withChanges,
 } from '@convoy/contract';
-import { type CarPosition, SECOND_MS } from '@convoy/core';
+import { type CarPosition, isOverdue, type RouteLine, SECOND_MS } from '@convoy/core';
 import { createStore } from 'zustand/vanilla';
 import type { LiveSocket } from '../live/live-socket';
 import type { Clock, Unsubscribe } from '../ports';
@@ -42,14 +42,14 @@ export class ConvoyChannel {
   /** By user id, one for each member aboard. Select one, and only that car's changes redraw it. */
   readonly markers = this.cars.byUser;
   readonly group = this.cars.group;
-  /** What gaps between cars are measured along. */
-  readonly road = this.cars.road;
   /** On the server's clock. */
   slotPhaseMs = 0;
 
   private readonly name: string;
   /** The socket's own copy, which its changes build on. The reply to an action may be newer. */
   private streamed: Convoy | null = null;
+  /** The cars in the last `pos` frame, dated when it came. */
+  private lastHeard: CarPosition[] = [];
   private holds = 0;
   private stops: Unsubscribe[] = [];
   private stopAgeing: Unsubscribe | null = null;
@@ -66,6 +66,16 @@ export class ConvoyChannel {
 
   get convoy(): Convoy | null {
     return this.state.getState().convoy;
+  }
+
+  /** What gaps between cars are measured along. */
+  get road(): RouteLine | null {
+    return this.cars.road.line;
+  }
+
+  useRoad(line: RouteLine | null): void {
+    this.cars.road.use(line);
+    this.updateMarkers();
   }
 
   /** Subscribes until every hold is released: `useEffect(() => channel.hold(), [channel])`. */
@@ -170,6 +180,7 @@ export class ConvoyChannel {
   }
 
   private subscribe(): void {
+    this.lastHeard = [];
     if (!this.state.getState().closed) this.socket.send({ type: 'subscribe', channel: this.name });
   }
 
@@ -184,6 +195,10 @@ export class ConvoyChannel {
     const { convoy, closed } = this.state.getState();
     const frame = decodePositions(data, this.clock.now());
     if (!convoy || closed || frame?.tag !== convoyTag(this.id)) return;
+    // A frame that sat in a stalled socket is older than it says, so after a silence the true ages are asked for.
+    const now = this.clock.now();
+    if (this.lastHeard.some((position) => isOverdue(position, now))) this.subscribe();
+    this.lastHeard = frame.entries.map(({ position }) => ({ ...position, ts: now }));
     for (const { seat, position } of frame.entries) {
       const member = convoy.members.find((each) => each.seat === seat);
       if (member?.isVisible && member.userId !== this.ownUserId)

@@ -82,13 +82,16 @@ export class RollKeeper {
   }
 
   /** All of this car's answers, or null when the convoy's state already has them. `remainingM` is by its present route. */
-  answer(convoy: Convoy, position: CarPosition, remainingM: number | null): Visits | null {
+  answer(convoy: Convoy, { position, aligned }: Marker, remainingM: number | null): Visits | null {
+    if (!position || !aligned) return null;
     const stored = convoy.members.find(({ userId }) => userId === this.userId)?.visits ?? {};
     const visits: Visits = {};
     for (const checkpoint of this.checkpoints) {
       const { id } = checkpoint;
       const hasPassed = (remainingM ?? Infinity) < (this.onRoute.get(id)?.remainingM ?? 0);
-      const visit = nextVisit(this.answers[id] ?? stored[id], checkpoint, position, hasPassed);
+      // A car can be at the finish while its own route still leads back to a stop.
+      const car = checkpoint.kind === 'finish' ? aligned : position;
+      const visit = nextVisit(this.answers[id] ?? stored[id], checkpoint, car, hasPassed);
       if (visit) visits[id] = this.answers[id] = visit;
     }
     return this.checkpoints.every(({ id }) => visits[id] === stored[id]) ? null : visits;

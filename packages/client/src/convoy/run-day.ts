@@ -210,10 +210,10 @@ export class RunDay {
     rolls.locate(convoy, held, guidance);
     // With no plan, the first route that this car had stands in for it.
     const road = held?.plan?.route ?? guidance.course?.spare ?? undefined;
-    if (road !== channel.road.line?.route)
-      channel.road.use(held?.line ?? (road ? new RouteLine(road) : null));
-    const position = channel.markers.getState()[userId]?.position;
-    const visits = position && guidance.position && rolls.answer(convoy, position, guidance.remainingM);
+    if (road !== channel.road?.route)
+      channel.useRoad(held?.line ?? (road ? new RouteLine(road) : null));
+    const own = channel.markers.getState()[userId];
+    const visits = own && guidance.position && rolls.answer(convoy, own, guidance.remainingM);
     if (visits && channel.state.getState().isLive) this.answerRollCall(run, visits, now);
   }
 
@@ -245,7 +245,7 @@ export class RunDay {
     return {
       rollCall,
       ...lookout.observe(
-        { convoy, markers, checkpoints, rollCall, sharedLine: channel.road.line, ownLine },
+        { convoy, markers, checkpoints, rollCall, sharedLine: channel.road, ownLine },
         now,
       ),
     };

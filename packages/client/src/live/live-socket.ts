@@ -140,7 +140,12 @@ export class LiveSocket {
     // A frame that this release does not know is skipped.
     const frame = ServerFrame.safeParse(JSON.parse(data)).data;
     if (!frame) return;
-    if ('serverTime' in frame) this.clockOffsetMs = frame.serverTime - this.ports.clock.now();
+    if ('serverTime' in frame) {
+      const offsetMs = frame.serverTime - this.ports.clock.now();
+      // A ping that sat in a stalled socket would put the server's clock back by that long.
+      const lateMs = frame.type === 'ping' ? this.clockOffsetMs - offsetMs : 0;
+      if (lateMs <= 0 || lateMs > MAX_SILENCE_MS) this.clockOffsetMs = offsetMs;
+    }
     if (frame.type === 'ping') this.send({ type: 'pong' });
     if (frame.type === 'welcome') {
       this.failures = 0;

@@ -11,6 +11,7 @@ const car = (changes = {}) => ({
 test.each([
   ['driving', { remainingM: 12_000, etaS: 900 }],
   ['lagging', { remainingM: 12_001 }],
+  ['driving', { remainingM: 12_100, ts: NOW - 16_000 }],
   ['lagging', { etaS: 901 }],
   ['lagging', { remainingM: 13_000, isStopped: true }],
   ['stopped', { isStopped: true }],

@@ -1,7 +1,7 @@
-import { distanceM, type LatLon } from '../geometry';
+import { clamp, distanceM, type LatLon } from '../geometry';
 import { cheapest } from '../navigation/route-line';
 import { MINUTE_MS, SECOND_MS } from '../time';
-import { ARRIVED_WITHIN_M, type CarPosition } from '../navigation/position';
+import { ARRIVED_WITHIN_M, type CarPosition, MOVING_INTERVAL_MS } from '../navigation/position';
 
 /** Nothing older than this is shown as if it were so now. A stopped car reports every 15 s. */
 export const OLD_AFTER_MS = 18 * SECOND_MS;
@@ -44,6 +44,12 @@ export function paceCarOf(leader: CarPosition | null, cars: CarPosition[], now: 
   return candidates.sort((a, b) => (a.remainingM ?? 0) - (b.remainingM ?? 0))[0] ?? null;
 }
 
+/** A car that has missed a few reports has not fallen behind by the way that it drove meanwhile. */
+function remainingByNowM({ remainingM, speedMps, ts }: CarPosition, now: number): number | null {
+  const missedS = clamp(now - ts - 2 * MOVING_INTERVAL_MS, 0, OLD_AFTER_MS) / SECOND_MS;
+  return remainingM && Math.max(0, remainingM - (speedMps ?? 0) * missedS);
+}
+
 function difference(own: number | null | undefined, pace: number | null | undefined): number | null {
   return own == null || pace == null ? null : own - pace;
 }
@@ -54,7 +60,7 @@ export function standingOf(
   destination: LatLon,
   now: number,
 ): Standing {
-  const behindM = difference(position?.remainingM, paceCar?.remainingM);
+  const behindM = difference(position && remainingByNowM(position, now), paceCar && remainingByNowM(paceCar, now));
   const behindS = difference(position?.etaS, paceCar?.etaS);
   const isLagging = (behindM ?? 0) > LAGGING_BEYOND_M || (behindS ?? 0) > LAGGING_BEYOND_S;
   const state = stateOf(position, isLagging, destination, now);

@@ -3,6 +3,7 @@ import {
   callRoll,
   encodePolyline,
   FormationWatch,
+  hazardWarningM,
   nextVisit,
   roadOrder,
   RouteLine,
@@ -151,6 +152,13 @@ test('cars that follow one another off the route are one incident, and following
     'back car4,car5,car6,car7',
   ]);
   expect(convoyOf(8)(90, (_index, alongM) => turnOff(alongM))).toEqual(['off-route car0']);
+});
+
+test('a hazard that a car has passed is not ahead on the next hairpin', () => {
+  const hairpin = encodePolyline([pointAt(0), pointAt(200), pointAt(200, 20), pointAt(0, 20)]);
+  const road = { line: new RouteLine({ ...line.route, polyline: hairpin }), alongM: 150 };
+  expect(hazardWarningM(pointAt(100), positionAt(150, 0), road)).toBeNull();
+  expect(hazardWarningM(pointAt(100, 20), positionAt(150, 0), road)).toBeCloseTo(170, 0);
 });
 
 const CAFE = { kind: 'planned', ...pointAt(10_000), remainingM: 40_000, etaS: 2000 };
