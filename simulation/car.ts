@@ -28,6 +28,7 @@ export interface Moment extends Spot {
   /** Its app is running, and can reach the server. */
   isLinked: boolean;
   hasFix: boolean;
+  isPulledOver: boolean;
 }
 
 /** A way down a side road and back. The car turns round at `turnM`, once `mustWait` lets it. */
@@ -127,6 +128,7 @@ export class Car {
       isPaused,
       isLinked,
       hasFix,
+      isPulledOver: this.holds.size > 0,
     });
     if (!hasFix) return void this.batch.splice(0);
     const blurred = this.noise.blur({ lat, lon });

@@ -104,9 +104,10 @@ export class RollKeeper {
     viewer: CarPosition | null,
     now: number,
   ): RollCall | null {
+    const aligned = markers[this.userId]?.aligned;
     const latestFirst = [...this.checkpoints].reverse();
     const checkpoint =
-      latestFirst.find((each) => viewer && isNear(each, viewer)) ??
+      latestFirst.find((each) => viewer && isNear(each, (each.kind === 'finish' && aligned) || viewer)) ??
       latestFirst.find(({ kind }) => kind === 'called');
     if (!checkpoint) return null;
     const cars = carsOf(convoy).map(({ userId, visits }) => ({

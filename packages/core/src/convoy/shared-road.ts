@@ -8,6 +8,7 @@ const AGREES_WITHIN_M = 30;
 /** Between two positions a car moves along the road by up to this much, plus a multiple of the straight way. */
 const SLACK_M = 100;
 const WINDING_RATIO = 5;
+const WAY_BACK = { windingRatio: 1.5, speedMps: 10 };
 const WRONG_WAY_COST_M = 25;
 
 interface Place {
@@ -82,22 +83,25 @@ export class SharedRoad {
         sightings.set(userId, sight(line, position, before?.lastPlace ?? null));
     });
     const placed = [...sightings.values()].filter(({ onRoad }) => onRoad);
-    if (placed.every(({ position, onRoad }) => position === onRoad)) return cars;
-    // A car that is off the road is taken to be going the way that most are.
-    const [extraM, extraS] = [usualExtra(placed, 'remainingM'), usualExtra(placed, 'etaS')];
+    if (placed.length === cars.size && placed.every(({ position, onRoad }) => position === onRoad)) return cars;
+    const extra = { extraM: usualExtra(placed, 'remainingM'), extraS: usualExtra(placed, 'etaS') };
     const aligned = new Map<string, CarPosition>();
-    sightings.forEach(({ position, onRoad }, userId) =>
-      aligned.set(
-        userId,
-        onRoad ?? {
-          ...position,
-          remainingM: less(position.remainingM, extraM),
-          etaS: less(position.etaS, extraS),
-        },
-      ),
-    );
+    sightings.forEach((sighting, userId) => aligned.set(userId, sighting.onRoad ?? offRoad(line, sighting, extra)));
     return aligned;
   }
+}
+
+/**
+ * A car that is off the road is taken to be going by way of whatever most are. But it is no further behind than
+ * turning back would leave it, although its own route may go far round to avoid that.
+ */
+function offRoad(line: RouteLine, { position, lastPlace }: Sighting, { extraM, extraS }: { extraM: number; extraS: number }): CarPosition {
+  const byOwnRoute = { ...position, remainingM: less(position.remainingM, extraM), etaS: less(position.etaS, extraS) };
+  if (!lastPlace) return byOwnRoute;
+  const backM = WAY_BACK.windingRatio * distanceM(lastPlace.position, position);
+  const remainingM = line.lengthM - lastPlace.alongM + backM;
+  if (remainingM >= (byOwnRoute.remainingM ?? 0)) return byOwnRoute;
+  return { ...position, remainingM, etaS: line.secondsLeftAt(lastPlace.alongM) + backM / WAY_BACK.speedMps };
 }
 
 function sight(line: RouteLine, position: CarPosition, lastPlace: Place | null): Sighting {
