@@ -130,7 +130,9 @@ export class Car {
       hasFix,
       isPulledOver: this.holds.size > 0,
     });
-    if (!hasFix) return void this.batch.splice(0);
+    // Fixes that a killed app had yet to be handed are ones that it never had.
+    if (!this.driver) for (const moment of this.moments.slice(-1 - this.batch.splice(0).length)) moment.hasFix = false;
+    if (!hasFix) return this.handOver(1);
     const blurred = this.noise.blur({ lat, lon });
     this.batch.push({
       lat: blurred.lat,
@@ -140,7 +142,11 @@ export class Car {
       speedMps,
       heading: speedMps === 0 ? null : (heading + (excursion?.isReturning ? 180 : 0)) % 360,
     });
-    if (this.batch.length >= this.batchSize) await phone.location.deliver(...this.batch.splice(0));
+    await this.handOver(this.batchSize);
+  }
+
+  private async handOver(leastCount: number): Promise<void> {
+    if (this.batch.length >= leastCount) await this.phone.location.deliver(...this.batch.splice(0));
   }
 
   private moveAside(excursion: Excursion & { isReturning: boolean }): void {
