@@ -55,8 +55,9 @@ function* call(world: World, stop: Stop, kind: StopKind): Script {
 }
 
 function* cancel(world: World, stop: Stop): Script {
+  // The leader may have to drive out of a dead zone first.
+  stop.halts = () => false;
   yield* asLeader(world, ({ convoy }) => {
-    stop.halts = () => false;
     const stopId = world.viewOf(world.leader)?.calledStop?.id;
     if (!stopId) return;
     world.deeds.push({ kind: 'cancel', stop, car: world.leader, second: world.second });
@@ -87,8 +88,8 @@ const CALLS: Mishap['script'][] = [
     yield* call(world, first, 'regroup');
     yield random.whole(5, 40);
     const stop = layByAt(world, 'The bridge', first.roadM + random.between(400, 1200), () => true);
-    yield* call(world, stop, 'regroup');
     first.halts = () => false;
+    yield* call(world, stop, 'regroup');
     yield* gatherAt(world, stop, () => true);
     stop.halts = () => false;
   },

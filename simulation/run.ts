@@ -120,5 +120,7 @@ export async function simulateRun(stage: Stage, outing: Outing, random: Random):
   checkIncidents(truth);
   await checkDrives(truth);
   for (const { phone } of world.cars) phone.kill();
+  // A convoy that was left open would be joined by the next run's phones.
+  if (world.endS === Infinity) await world.leader.account.api.convoys.end({ id: world.convoyId });
   return world;
 }
