@@ -77,7 +77,7 @@ export function nextVisit(
   return hasGone ? 'gone-on' : before;
 }
 
-function absenceOf({ userId, position, visit }: CalledCar, checkpoint: Checkpoint, now: number): Absence {
+function absenceOf({ userId, position, visit }: CalledCar, checkpoint: RoutePlace, now: number): Absence {
   if (visit === 'gone-on') return { userId, reason: 'gone-on' };
   if (!position) return { userId, reason: 'not-sharing' };
   if (!isFresh(position, now)) return { userId, reason: 'signal-lost' };
@@ -96,7 +96,9 @@ export function callRoll(checkpoint: Checkpoint, answering: readonly CalledCar[]
       : car,
   );
   const here = cars.filter(({ visit }) => visit === 'here');
-  const missing = cars.filter(({ visit }) => visit !== 'here').map((car) => absenceOf(car, checkpoint, now));
+  // A stop that was called where the leader stands was never on their route, so the cars that are there place it.
+  const place = checkpoint.remainingM === null ? (here.find(({ position }) => position)?.position ?? checkpoint) : checkpoint;
+  const missing = cars.filter(({ visit }) => visit !== 'here').map((car) => absenceOf(car, place, now));
   // The car that the wait depends on comes first.
   const waitUntil = (absence: Absence): number =>
     absence.reason === 'due' ? absence.dueAt : absence.reason === 'gone-on' ? 0 : Number.MAX_SAFE_INTEGER;

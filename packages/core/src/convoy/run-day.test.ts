@@ -207,6 +207,14 @@ test('a roll call counts only cars that are there, and says why each of the othe
   });
 });
 
+test('a regroup that is called where the leader stands still gives the others’ arrival times', () => {
+  const cars = [
+    { userId: 'leader', position: positionAt(10_000, 0, STANDING), visit: 'here' },
+    { userId: 'coming', position: positionAt(8000, 0) },
+  ];
+  expect(callRoll({ ...CAFE, remainingM: null, etaS: null }, cars, 0).missing).toMatchObject([{ dueAt: 100_000 }]);
+});
+
 test('a car at the start of a loop is not at its finish', () => {
   const finish = { kind: 'finish', ...pointAt(0), remainingM: 0 };
   expect(nextVisit(undefined, finish, positionAt(0, 0, STANDING), false)).toBeUndefined();
