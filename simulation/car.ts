@@ -131,7 +131,8 @@ export class Car {
       isPulledOver: this.holds.size > 0,
     });
     // Fixes that a killed app had yet to be handed are ones that it never had.
-    if (!this.driver) for (const moment of this.moments.slice(-1 - this.batch.splice(0).length)) moment.hasFix = false;
+    if (!this.driver)
+      for (const moment of this.moments.slice(-1 - this.batch.splice(0).length)) moment.hasFix = false;
     if (!hasFix) return this.handOver(1);
     const blurred = this.noise.blur({ lat, lon });
     this.batch.push({

@@ -180,7 +180,9 @@ function checkSplits(truth: Truth, listener: Car, heard: Told[]): void {
   const latestBy = (second: number): Told | undefined => news.findLast((told) => told.second <= second);
   // A gap that comes of trouble with one car is told as that, and nobody is told of their own.
   const isSimple = (second: number): boolean =>
-    !listener.moments.slice(0, second).some(({ isPulledOver, sideM, hasFix }) => isPulledOver || sideM > 0 || !hasFix) &&
+    !listener.moments
+      .slice(0, second)
+      .some(({ isPulledOver, sideM, hasFix }) => isPulledOver || sideM > 0 || !hasFix) &&
     !heard.some((told) => isTrouble(told.news) && told.second <= second) &&
     listener.launchedAt.every((each) => each < world.startS || each > second);
 

@@ -210,8 +210,7 @@ export class RunDay {
     rolls.locate(convoy, held, guidance);
     // With no plan, the first route that this car had stands in for it.
     const road = held?.plan?.route ?? guidance.course?.spare ?? undefined;
-    if (road !== channel.road?.route)
-      channel.useRoad(held?.line ?? (road ? new RouteLine(road) : null));
+    if (road !== channel.road?.route) channel.useRoad(held?.line ?? (road ? new RouteLine(road) : null));
     const own = channel.markers.getState()[userId];
     const visits = own && guidance.position && rolls.answer(convoy, own, guidance.remainingM);
     if (visits && channel.state.getState().isLive) this.answerRollCall(run, visits, now);
@@ -244,10 +243,7 @@ export class RunDay {
     const { checkpoints } = rolls;
     return {
       rollCall,
-      ...lookout.observe(
-        { convoy, markers, checkpoints, rollCall, sharedLine: channel.road, ownLine },
-        now,
-      ),
+      ...lookout.observe({ convoy, markers, checkpoints, rollCall, sharedLine: channel.road, ownLine }, now),
     };
   }
 

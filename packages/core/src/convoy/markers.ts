@@ -60,7 +60,10 @@ export function standingOf(
   destination: LatLon,
   now: number,
 ): Standing {
-  const behindM = difference(position && remainingByNowM(position, now), paceCar && remainingByNowM(paceCar, now));
+  const behindM = difference(
+    position && remainingByNowM(position, now),
+    paceCar && remainingByNowM(paceCar, now),
+  );
   const behindS = difference(position?.etaS, paceCar?.etaS);
   const isLagging = (behindM ?? 0) > LAGGING_BEYOND_M || (behindS ?? 0) > LAGGING_BEYOND_S;
   const state = stateOf(position, isLagging, destination, now);

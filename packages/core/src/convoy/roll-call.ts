@@ -97,7 +97,10 @@ export function callRoll(checkpoint: Checkpoint, answering: readonly CalledCar[]
   );
   const here = cars.filter(({ visit }) => visit === 'here');
   // A stop that was called where the leader stands was never on their route, so the cars that are there place it.
-  const place = checkpoint.remainingM === null ? (here.find(({ position }) => position)?.position ?? checkpoint) : checkpoint;
+  const place =
+    checkpoint.remainingM === null
+      ? (here.find(({ position }) => position)?.position ?? checkpoint)
+      : checkpoint;
   const missing = cars.filter(({ visit }) => visit !== 'here').map((car) => absenceOf(car, place, now));
   // The car that the wait depends on comes first.
   const waitUntil = (absence: Absence): number =>

@@ -212,7 +212,9 @@ test('a regroup that is called where the leader stands still gives the others’
     { userId: 'leader', position: positionAt(10_000, 0, STANDING), visit: 'here' },
     { userId: 'coming', position: positionAt(8000, 0) },
   ];
-  expect(callRoll({ ...CAFE, remainingM: null, etaS: null }, cars, 0).missing).toMatchObject([{ dueAt: 100_000 }]);
+  expect(callRoll({ ...CAFE, remainingM: null, etaS: null }, cars, 0).missing).toMatchObject([
+    { dueAt: 100_000 },
+  ]);
 });
 
 test('a car at the start of a loop is not at its finish', () => {

@@ -83,10 +83,13 @@ export class SharedRoad {
         sightings.set(userId, sight(line, position, before?.lastPlace ?? null));
     });
     const placed = [...sightings.values()].filter(({ onRoad }) => onRoad);
-    if (placed.length === cars.size && placed.every(({ position, onRoad }) => position === onRoad)) return cars;
+    if (placed.length === cars.size && placed.every(({ position, onRoad }) => position === onRoad))
+      return cars;
     const extra = { extraM: usualExtra(placed, 'remainingM'), extraS: usualExtra(placed, 'etaS') };
     const aligned = new Map<string, CarPosition>();
-    sightings.forEach((sighting, userId) => aligned.set(userId, sighting.onRoad ?? offRoad(line, sighting, extra)));
+    sightings.forEach((sighting, userId) =>
+      aligned.set(userId, sighting.onRoad ?? offRoad(line, sighting, extra)),
+    );
     return aligned;
   }
 }
@@ -95,8 +98,16 @@ export class SharedRoad {
  * A car that is off the road is taken to be going by way of whatever most are. But it is no further behind than
  * turning back would leave it, although its own route may go far round to avoid that.
  */
-function offRoad(line: RouteLine, { position, lastPlace }: Sighting, { extraM, extraS }: { extraM: number; extraS: number }): CarPosition {
-  const byOwnRoute = { ...position, remainingM: less(position.remainingM, extraM), etaS: less(position.etaS, extraS) };
+function offRoad(
+  line: RouteLine,
+  { position, lastPlace }: Sighting,
+  { extraM, extraS }: { extraM: number; extraS: number },
+): CarPosition {
+  const byOwnRoute = {
+    ...position,
+    remainingM: less(position.remainingM, extraM),
+    etaS: less(position.etaS, extraS),
+  };
   if (!lastPlace) return byOwnRoute;
   const backM = WAY_BACK.windingRatio * distanceM(lastPlace.position, position);
   const remainingM = line.lengthM - lastPlace.alongM + backM;
