@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { DAY_MS, HOUR_MS, toGpx } from '@convoy/core';
 import { ISLAND_PLACES } from '@convoy/sim';
 import { signUp, TEST_PASSWORD } from '../apps/server/test/accounts';
+import { NEW_CONVOY } from '../apps/server/test/convoys';
 import { fixesOf, uploadDrive } from '../apps/server/test/drives';
 import { taggedPhoto } from '../apps/server/test/media';
 import { planOf } from '../apps/server/test/plans';
@@ -317,8 +318,55 @@ test('editing: an unsent comment outlives a block, and its warning goes with its
   await expect.poll(() => held !== undefined).toBe(true);
   await button(page, 'Back').click();
   await expect(field(page, 'Comment')).toBeHidden();
+  await held.fetch();
   await held.abort();
   await expect(page.getByText(/^What you wrote was not sent/)).toBeVisible();
+
+  await page.unroute('**/comments');
+  await button(page, /^\d comments?$/).click();
+  await button(page, 'Send').click();
+  await expect(field(page, 'Comment')).toHaveValue('');
+  expect((await author.api.posts.comments({ id })).items).toMatchObject([{ body: 'Lovely' }]);
+});
+
+test('editing: a new convoy is not opened to a club that its form did not name', async ({ visit }) => {
+  const user = await signUp(serverUrl());
+  await user.api.account.update({ defaultVisibility: 'members_club' });
+  const { id: clubId } = await clubOf(user, []);
+  const { page } = await visit('', { user, path: '/healthz' });
+  await page.route('**/users/*/clubs', (route) => route.abort());
+  await page.goto(`/convoys/new?clubId=${clubId}`);
+  await field(page, 'Convoy name').fill('Quiet run');
+  await choosePlace(page, 'Destination', 'gasket b', 'Gasket Bay');
+  await expect(page.getByText(/Nobody else does/)).toBeVisible();
+  await button(page, 'Create convoy').click();
+  await expect
+    .poll(() => user.api.convoys.mine({}))
+    .toMatchObject({ items: [{ clubId, visibility: 'members' }] });
+});
+
+test('editing: Change the route shows a newer route from another device before replacing it', async ({
+  visit,
+}) => {
+  const user = await signUp(serverUrl());
+  const { id } = await user.api.convoys.create(NEW_CONVOY);
+  const { page } = await visit('', { user, path: `/convoys/${id}` });
+  await button(page, /^More/).click();
+  await button(page, 'Change the route').click();
+  await button(page, 'Change destination').click();
+  await choosePlace(page, 'Destination', 'gasket b', 'Gasket Bay');
+  const { harbour, summit, eastTown } = ISLAND_PLACES;
+  const plan = await planOf(user, harbour, [summit], eastTown);
+  await user.api.convoys.changeCourse({ id, destination: eastTown, plan });
+  await button(page, 'Send to everyone').click();
+  await expect(page.getByRole('radio', { name: /1 stop/ })).toBeChecked();
+  expect(await user.api.convoys.get({ id })).toMatchObject({ destName: eastTown.name, hasPlan: true });
+  await page.getByRole('radio', { name: /Your change/ }).click();
+  await button(page, 'Save these').click();
+  await expect(button(page, 'Send to everyone')).toBeHidden();
+  await expect
+    .poll(() => user.api.convoys.get({ id }))
+    .toMatchObject({ destName: 'Gasket Bay', hasPlan: false });
 });
 
 test('editing: Save brings the field in error into view, and an event shows its whole time and its date', async ({

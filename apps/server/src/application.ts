@@ -37,6 +37,7 @@ export async function openApplication(settings: Settings, clock: Clock = systemC
     await infrastructure.jobs.open();
     onClose(() => infrastructure.jobs.stop());
     await services.postedDrives.checkStoredTraces();
+    await services.convoyPlaces.expelTheBanned();
     const application = { infrastructure, services, close };
     lock?.onConnection((socket) => void answerOperatorCommands(socket, application));
     return application;

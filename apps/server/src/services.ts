@@ -1,4 +1,5 @@
 import { MediaAccess } from './access/media';
+import { readersOfPerson, readersOutsideClub } from './access/readers';
 import { AccessVersions } from './features/account/access-versions';
 import { Accounts } from './features/account/accounts';
 import { Auth } from './features/account/auth';
@@ -10,7 +11,7 @@ import { Messages } from './features/chat/messages';
 import { Threads } from './features/chat/threads';
 import { ClubDrives } from './features/clubs/club-drives';
 import { Clubs } from './features/clubs/clubs';
-import { tieConvoysToClubs } from './features/clubs/convoy-places';
+import { ConvoyPlaces } from './features/clubs/convoy-places';
 import { lockClubsThenConvoysOf } from './features/clubs/lock-order';
 import { clubMemberIds } from './features/clubs/member-lists';
 import { ClubMembership } from './features/clubs/membership';
@@ -91,10 +92,14 @@ export function createServices(infrastructure: Infrastructure) {
   const garage = new Garage(social);
   const clubs = new Clubs(social);
   const clubMembership = new ClubMembership({ ...social, clubs });
-  tieConvoysToClubs({ ...base, clubs, clubMembership, convoys });
+  const convoyPlaces = new ConvoyPlaces({ ...base, clubs, clubMembership, convoys });
   convoyHooks.left.add(({ userId, wasRemoved }) => wasRemoved && accessVersions.raise([userId]));
   clubMembership.changed.add(({ userId, isMember }) => isMember || accessVersions.raise([userId]));
   clubs.deleting.add(async ({ clubId }) => accessVersions.raise(await clubMemberIds(base.database, clubId)));
+  clubs.privacyChanged.add(
+    ({ club }) => club.isPrivate && accessVersions.raiseFor(readersOutsideClub(club.id)),
+  );
+  accounts.deleting.add(({ userId }) => accessVersions.raiseFor(readersOfPerson(userId)));
   const feeds = new Feeds(social);
   const postedDrives = new PostedDrives({ ...base, drives });
   const posts = new Posts({ ...social, clubs, feeds, postedDrives });
@@ -108,11 +113,11 @@ export function createServices(infrastructure: Infrastructure) {
   return {
     ...{ accounts, auth, dataExport, devices, postal, sessions },
     ...{ media, mediaAccess, mediaFiles, uploads, notifications, pushTokens, webPushes },
-    ...{ gateway, drives, leaderboards, clubMembership, postedDrives, threads },
+    ...{ gateway, drives, leaderboards, clubMembership, convoyPlaces, postedDrives, threads },
     ...reportable,
     ...createGeoServices({ ...infrastructure, postal }),
     clubDrives: new ClubDrives({ ...social, clubs, convoys }),
-    events: new Events({ ...social, clubs, eventGuests, eventLists, eventNotices }),
+    events: new Events({ ...social, clubs, convoyPlaces, eventGuests, eventLists, eventNotices }),
     moderation: new Moderation({ ...social, ...reportable, eventNotices }),
     voice,
     exportLinks: new ExportLinks(base),

@@ -14,7 +14,7 @@ export async function expectReleaseData(environment: Record<string, string>): Pr
       server.url,
       (await server.signedOut.auth.signIn({ email: 'first@example.com', password: TEST_PASSWORD })).token,
     );
-    const { id, xp } = await api.account.get();
+    const { id, xp, isOnboarded } = await api.account.get();
     const {
       items: [post],
     } = await api.posts.ofUser({ id });
@@ -22,6 +22,7 @@ export async function expectReleaseData(environment: Record<string, string>): Pr
       items: [club],
     } = await api.clubs.ofUser({ id });
     expect(xp).toBe(52);
+    expect(isOnboarded).toBe(true);
     expect(post).toMatchObject({
       caption: 'Première 🏁',
       reactionCount: 1,

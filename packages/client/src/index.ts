@@ -14,7 +14,7 @@ export type { RunOutlook } from './convoy/lookout';
 export { carsOf, type News } from './convoy/news';
 export type { Notice as RunNotice, Urgency } from './convoy/notice-queue';
 export type { FinishedDrive } from './drive/recorder';
-export { type Course, courseKeyOf } from './navigation/course';
+export { type Course, courseKeyOf, destinationOf } from './navigation/course';
 export type { GuidanceState } from './navigation/guidance';
 export * from './navigation/plan-draft';
 export { describeTurn } from './navigation/turn-words';

@@ -167,7 +167,12 @@ export type MyConvoy = z.output<typeof MyConvoy>;
 export const ConvoyInvite = ConvoyCard.extend({ code: z.string() });
 export type ConvoyInvite = z.output<typeof ConvoyInvite>;
 
-export const ConvoyPreview = ConvoyInvite.extend({ isMember: z.boolean(), needsAdmission: z.boolean() });
+export const ConvoyPreview = ConvoyInvite.extend({
+  isMember: z.boolean(),
+  needsAdmission: z.boolean(),
+  /** The destination is then the one that it had when they left. */
+  hasLeft: z.boolean(),
+});
 export type ConvoyPreview = z.output<typeof ConvoyPreview>;
 
 /** Who sees the caller's position, or will from Start. */
@@ -266,7 +271,14 @@ export const Alert = z.object({
 });
 export type Alert = z.output<typeof Alert>;
 
-export const CourseChange = z.object({ destination: NamedPoint, plan: RoutePlan.nullable() });
+export const CourseChange = z.object({
+  destination: NamedPoint,
+  plan: RoutePlan.nullable(),
+  planRevision: z
+    .int()
+    .optional()
+    .describe('The one that this replaces. An outdated one is refused with 409.'),
+});
 export type CourseChange = z.output<typeof CourseChange>;
 
 /** The planned stops, the called one and the finish. */

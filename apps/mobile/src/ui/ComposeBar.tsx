@@ -6,6 +6,7 @@ import { type ReactNode, type Ref, useRef, useState } from 'react';
 import { Platform, StyleSheet, type TextInput, type TextInputKeyPressEvent, View } from 'react-native';
 import type { z } from 'zod';
 import { toast } from '@/data/toasts';
+import { driver } from '@/driver';
 import { IconButton } from './Button';
 import { Input } from './Field';
 import { layout, SPACE, TARGET } from './layout';
@@ -19,7 +20,8 @@ interface Props {
   schema: z.ZodType<string, string>;
   leading?: ReactNode;
   inputRef?: Ref<TextInput>;
-  onSend: (text: string) => Promise<unknown>;
+  /** The same words get the same `id` until they are taken, even after a restart, so that a retry cannot double them. */
+  onSend: (text: string, id: string) => Promise<unknown>;
 }
 
 /** In a browser Enter sends, and Shift with it starts a line. A phone's Return key always starts a line. */
@@ -46,7 +48,11 @@ export function ComposeBar({ label, draftKey, schema, leading, inputRef, onSend 
     async mutationFn(sent: string) {
       const { data, error } = schema.safeParse(sent);
       if (error) throw new Error(error.issues[0]?.message);
-      await onSend(data);
+      const idsKey = [...queryKey, 'id'];
+      const id = client.getQueryData<string>([...idsKey, data]) ?? driver.ports.randomUuid();
+      client.setQueryData([...idsKey, data], id);
+      await onSend(data, id);
+      client.removeQueries({ queryKey: idsKey });
       // More may have been typed meanwhile.
       const now = client.getQueryData<string>(queryKey) ?? '';
       setText(now.startsWith(sent) ? now.slice(sent.length) : now);

@@ -1,13 +1,15 @@
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { type Action, Button } from './Button';
+import { ConflictSheet } from './ConflictSheet';
 import { confirmDiscard } from './discard-guard';
-import { type Form, FormFailure } from './form';
+import type { EditForm } from './edit-form';
+import { FormFailure } from './form';
 import { Sheet } from './Sheet';
 
 interface Props<Values extends FieldValues, Output> {
   title: string;
-  form: Form<Values, Output>;
+  form: EditForm<Values, Output>;
   /** The verb on the button that saves. */
   action: string;
   otherAction?: Action;
@@ -33,6 +35,7 @@ export function FormSheet<Values extends FieldValues, Output>({
       <FormFailure form={form} />
       <Button label={action} isBusy={form.isSaving} onPress={form.submit} />
       {otherAction && <Button kind="quiet" {...otherAction} />}
+      {form.conflict && <ConflictSheet {...form.conflict} />}
     </Sheet>
   );
 }

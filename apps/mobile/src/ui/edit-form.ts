@@ -29,7 +29,7 @@ interface Editor<Stored, Values extends FieldValues, Output> extends FormOptions
   /** Gets only the fields that its user changed, and must send `latest`'s version with them. */
   update: (changes: Partial<Output>, latest: Stored, saving: Saving) => Promise<Stored>;
   /** Reloads the screens that show it. */
-  refresh: () => Promise<unknown>;
+  refresh?: () => Promise<unknown>;
 }
 
 export interface EditForm<Values extends FieldValues, Output> extends Form<Values, Output> {
@@ -92,7 +92,7 @@ export function useEditForm<Stored, Values extends FieldValues, Output>(
     valuesOf(stored) as DefaultValues<Values>,
     async (values, saving) => {
       const result = await (stored ? saveOver(settled.current ?? stored, saving) : create(values, saving));
-      await refresh();
+      await refresh?.();
       return result;
     },
     editor,

@@ -1,3 +1,4 @@
+import type { ConvoyDetails } from '@convoy/contract';
 import { sql, type SQL } from 'drizzle-orm';
 import { type AsLeft, convoyMembers, convoys } from '../tables/convoys';
 import { memberOf, membersAboard, type Roster, type RosterMember } from './roster';
@@ -26,8 +27,14 @@ function memberAt(moment: string, member: RosterMember): RosterMember {
   };
 }
 
+/** Its code, and asking to come back, show them no newer course either. */
+export function detailsOfferedTo(roster: Roster, viewerId: string): ConvoyDetails {
+  return { ...roster.details, ...memberOf(roster, viewerId)?.asLeft?.course };
+}
+
 export function rosterSeenBy(roster: Roster, viewerId: string): Roster {
   const { status, leftAt, asLeft } = memberOf(roster, viewerId) ?? {};
+  if (status === 'waiting') return { ...roster, details: detailsOfferedTo(roster, viewerId) };
   if (status !== 'left' || !leftAt) return roster;
   const idAt = (seat: number | null): string | null =>
     roster.members.find((member) => member.seat === seat)?.userId ?? null;

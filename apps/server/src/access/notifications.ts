@@ -31,6 +31,7 @@ const TIES: Record<Tie, SQL> = {
   invitation: sql`exists (select from ${convoyInvites} invite
     where invite.convoy_id = ${subjectId} and invite.user_id = ${readerId}) and not ${isAboard}`,
   convoy: isAboard,
+  sweep: isOpenConvoy(sql`${convoys.sweepId} = ${readerId}`),
   'club drive': isOpenConvoy(isClubMember(readerId, convoys.clubId)),
   'event convoy': isOpenConvoy(
     sql`${maySeeClubContent(readerId, convoys.clubId)} and ${readerMaySeeEvent(convoys.eventId, sql`${events.cancelledAt} is null`)}`,

@@ -19,11 +19,14 @@ export function withChanges<Stored extends object>(
   };
 }
 
+export function outdated(): Error {
+  return new ORPCError(OUTDATED, {
+    status: 409,
+    message: t('This was changed elsewhere since you opened it'),
+  });
+}
+
 /** Call it with the row locked. */
 export function requireLatest({ version }: Based, latest: Based): void {
-  if (version !== undefined && version !== latest.version)
-    throw new ORPCError(OUTDATED, {
-      status: 409,
-      message: t('This was changed elsewhere since you opened it'),
-    });
+  if (version !== undefined && version !== latest.version) throw outdated();
 }

@@ -5,6 +5,7 @@ export type Tie =
   | 'thread'
   | 'invitation'
   | 'convoy'
+  | 'sweep'
   | 'club drive'
   | 'event convoy'
   | 'club'
@@ -22,6 +23,9 @@ export const NOTICE_KINDS = {
   'convoy-ended': { topic: 'convoyStatus', tie: 'convoy' },
   'convoy-called-off': { topic: 'convoyStatus', tie: 'convoy' },
   'convoy-handed-over': { topic: 'convoyStatus', tie: 'convoy' },
+  'convoy-sweep': { topic: 'convoyStatus', tie: 'sweep' },
+  'convoy-admitted': { topic: 'convoyStatus', tie: 'convoy' },
+  'convoy-turned-away': { topic: 'convoyStatus', tie: 'none' },
   'convoy-removed': { topic: 'convoyStatus', tie: 'none' },
   'club-requested': { topic: 'clubRequests', tie: 'requests' },
   'club-approved': { topic: 'clubRequests', tie: 'club' },
@@ -35,6 +39,8 @@ export const NOTICE_KINDS = {
   'event-cancelled': { topic: 'eventChanges', tie: 'none' },
   'event-closed': { topic: 'eventChanges', tie: 'none' },
   'event-reminder': { topic: 'eventReminders', tie: 'event' },
+  'post-deleted': { topic: 'moderation', tie: 'none' },
+  'message-deleted': { topic: 'moderation', tie: 'none' },
   'content-removed': { topic: 'moderation', tie: 'none' },
 } as const satisfies Record<string, { topic: NotificationTopic; tie: Tie }>;
 
@@ -48,6 +54,7 @@ interface LastName {
 /** Only what cannot be looked up when the notice is read. */
 interface Facts {
   message: { seq: number };
+  'convoy-turned-away': LastName;
   'convoy-removed': LastName;
   'club-role': { role: ClubRole };
   'club-declined': LastName;
@@ -58,6 +65,9 @@ interface Facts {
   'event-changed': { isRetimed?: true; isMoved?: true };
   'event-cancelled': LastName;
   'event-closed': LastName;
+  /** The subject of these two is the club or thread, so that clearing out many is one entry. */
+  'post-deleted': LastName;
+  'message-deleted': LastName;
   'content-removed': { target: ReportKind };
 }
 

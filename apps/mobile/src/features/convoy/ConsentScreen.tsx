@@ -36,7 +36,11 @@ function Consent({ preview }: { preview: ConvoyPreview }): ReactNode {
     <>
       <Text variant="displaySmall">{name}</Text>
       <Section>
-        <Row icon="flag-checkered" title={destName} subtitle={t('Destination')} />
+        <Row
+          icon="flag-checkered"
+          title={destName}
+          subtitle={preview.hasLeft ? t('Destination when you left') : t('Destination')}
+        />
         {leader && (
           <Row
             icon="account-star-outline"

@@ -65,7 +65,8 @@ function SetupForm({ event, clubId: givenClubId }: { event?: EventView; clubId?:
       const clubId =
         chosen.clubId === event?.clubId ? clubs.find(({ id }) => id === chosen.clubId)?.id : chosen.clubId;
       const { name: destName, lat: destLat, lon: destLon } = course.destination;
-      const visibility = clubId && isOpenToClub ? 'members_club' : 'members';
+      // The notice names the club only once it has loaded, and until then promises that nobody else sees.
+      const visibility = isOpenToClub && clubs.some(({ id }) => id === clubId) ? 'members_club' : 'members';
       const details = {
         id: saving.id,
         name,

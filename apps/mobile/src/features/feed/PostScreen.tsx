@@ -79,14 +79,8 @@ export function PostScreen(): ReactNode {
     do loaded = await comments.fetchNextPage({ cancelRefetch: false });
     while (loaded.hasNextPage && !loaded.isError);
   };
-  // The same words keep their id until they are in, so that sending them again cannot double them.
-  const unconfirmed = useRef<NewComment>(null);
-  const send = async (body: string): Promise<void> => {
-    if (unconfirmed.current?.body !== body)
-      unconfirmed.current = { commentId: driver.ports.randomUuid(), body };
-    const { commentId } = unconfirmed.current;
+  const send = async (body: string, commentId: string): Promise<void> => {
     await driver.api.posts.comment({ id, commentId, body });
-    unconfirmed.current = null;
     attempt(showComment(commentId));
   };
   return (

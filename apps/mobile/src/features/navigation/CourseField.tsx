@@ -1,5 +1,6 @@
 import type { Course } from '@convoy/client';
 import { NamedPoint, type RoutePlan } from '@convoy/contract';
+import type { Units } from '@convoy/core';
 import { t } from '@convoy/words';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
@@ -56,6 +57,17 @@ export function CourseField({
   );
 }
 
+export function describePlan(plan: RoutePlan, units: Units): string {
+  return [
+    plan.name && t('To {name}', { name: plan.destination.name }),
+    describeRoute(plan.route, units),
+    t('{count, plural, one {# stop} other {# stops}}', { count: plan.stops.length }),
+    caveatOf(plan.route, units),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
 export function PlanField({
   destination,
   plan,
@@ -74,18 +86,7 @@ export function PlanField({
         <Row
           icon="map-marker-path"
           title={plan ? nameOf(plan) : t('Plan the route')}
-          subtitle={
-            plan
-              ? [
-                  plan.name && t('To {name}', { name: plan.destination.name }),
-                  describeRoute(plan.route, units),
-                  t('{count, plural, one {# stop} other {# stops}}', { count: plan.stops.length }),
-                  caveatOf(plan.route, units),
-                ]
-                  .filter(Boolean)
-                  .join(' · ')
-              : t('Stops, a loop, a GPX file or a saved route')
-          }
+          subtitle={plan ? describePlan(plan, units) : t('Stops, a loop, a GPX file or a saved route')}
           trailing={
             plan ? (
               <IconButton icon="close" label={t('Remove the planned route')} onPress={() => onChange(null)} />

@@ -37,7 +37,7 @@ const ENDINGS = {
   },
   'leaving a convoy': {
     end: ({ former, convoy }) => former.api.convoys.leave({ id: convoy.id }),
-    keeps: [PERSONAL, CLUB_PAGES, INSIDE_THE_CLUB, BY_CODE],
+    keeps: [PERSONAL, CLUB_PAGES, INSIDE_THE_CLUB, 'next drive by code'],
   },
   'removal from a convoy': {
     end: ({ host, former, convoy }) => host.api.convoys.remove({ id: convoy.id, userId: former.id }),
@@ -45,7 +45,7 @@ const ENDINGS = {
   },
   'leaving a private club': {
     end: ({ former, clubId }) => former.api.clubs.leave({ id: clubId }),
-    keeps: [PERSONAL, BY_CODE],
+    keeps: [PERSONAL],
   },
   'removal from a private club': { end: manage('remove'), keeps: [PERSONAL] },
   'a ban from a private club': { end: manage('ban'), keeps: [PERSONAL] },

@@ -126,11 +126,19 @@ export class Messages {
 
   /** One that has gone already is no error. */
   async delete(userId: string, threadId: string, id: string): Promise<void> {
-    const { canModerate } = await this.deps.threads.get(userId, threadId);
+    const { canModerate, title: name } = await this.deps.threads.get(userId, threadId);
     const [message] = await this.find(and(eq(messages.id, id), eq(messages.threadId, threadId)), asc, 1);
     if (!message) return;
     requireMayDeleteMessage(userId, message.senderId, canModerate);
-    await this.remove(id);
+    await this.deps.database.transaction(async () => {
+      await this.remove(id);
+      if (message.senderId !== userId)
+        await this.deps.notifications.send([message.senderId], {
+          kind: 'message-deleted',
+          subjectId: threadId,
+          facts: { name },
+        });
+    });
   }
 
   /** With no checks. It also leaves open screens, and the notifications that quote it. */

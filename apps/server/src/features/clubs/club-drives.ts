@@ -89,7 +89,7 @@ export class ClubDrives {
     const { rosters, lifecycle } = this.deps.convoys;
     await rosters.change(convoyId, async (roster) => {
       await requireMayEndClubConvoy(this.deps.database, adminId, clubId, roster.details);
-      if (roster.details.state !== 'ended') await lifecycle.finish(roster);
+      if (roster.details.state !== 'ended') await lifecycle.finish(roster, adminId);
     });
   }
 

@@ -63,7 +63,7 @@ export class ClubMembership {
   /** Runs inside the transaction when someone becomes, or stops being, an active member. */
   readonly changed = new Hook<{ clubId: string; userId: string; isMember: boolean }>();
   /** Runs just before a removal or a ban. */
-  readonly expelled = new Hook<{ clubId: string; userId: string; wasApplicant: boolean }>();
+  readonly expelled = new Hook<{ clubId: string; userId: string; wasMember: boolean }>();
 
   constructor(private readonly deps: Dependencies) {
     const { database } = deps;
@@ -134,7 +134,7 @@ export class ClubMembership {
         return this.appoint(club, userId, newRole);
       }
       const isExpulsion = action === 'remove' || action === 'ban';
-      if (isExpulsion) await this.expelled.run({ clubId, userId, wasApplicant: standing === 'pending' });
+      if (isExpulsion) await this.expelled.run({ clubId, userId, wasMember: standing === 'active' });
       await this.setStanding(clubId, userId, to);
       const kind = PARTING_NEWS[action];
       // Banning a stranger must be no way to send them a notice.

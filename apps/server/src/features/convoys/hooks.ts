@@ -13,10 +13,13 @@ export class ConvoyHooks {
   readonly codeUsed = new Hook<AboutConvoy & { userId: string }>();
   /** Someone who joins after Start counts from when they are let in. */
   readonly joined = new Hook<AboutConvoy & { userId: string }>();
+  /** Someone who was waiting is let in or turned away. */
+  readonly answered = new Hook<AboutConvoy & { userId: string; isAdmitted: boolean }>();
+  readonly sweepNamed = new Hook<AboutConvoy>();
   readonly left = new Hook<AboutConvoy & { userId: string; wasRemoved: boolean }>();
   readonly started = new Hook<AboutConvoy & { memberIds: string[] }>();
   /** `startedAt` is null for a lobby that was called off or expired. */
-  readonly ended = new Hook<AboutConvoy & { memberIds: string[] }>();
+  readonly ended = new Hook<AboutConvoy & { memberIds: string[]; endedById?: string }>();
   readonly invited = new Hook<AboutConvoy & { inviterId: string; userIds: string[] }>();
   /** Declined, or taken back. */
   readonly uninvited = new Hook<{ convoyId: string; userId: string }>();

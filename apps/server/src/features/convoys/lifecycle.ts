@@ -1,7 +1,8 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { NewConvoy } from '@convoy/contract';
 import { CONVOY_LASTS_MS, DAY_MS, READY_LASTS_MS } from '@convoy/core';
 import { t } from '@convoy/words';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { requireClubAdmin, requireClubMember } from '../../access/clubs';
 import { requireLeader } from '../../access/convoys';
 import { requireMaySeeEvent } from '../../access/events';
@@ -43,7 +44,8 @@ export class ConvoyLifecycle {
   async create(leaderId: string, input: NewConvoy): Promise<Roster> {
     const { database, clock, throttle, codes, rosters, hooks } = this.deps;
     const earlier = input.id ? await rosters.find(input.id) : null;
-    if (earlier && memberOf(earlier, leaderId)?.seat === FOUNDER_SEAT) return earlier;
+    if (earlier && memberOf(earlier, leaderId)?.seat === FOUNDER_SEAT)
+      return this.requireSame(earlier, input);
     if (earlier) throw conflict(t('That id belongs to another convoy'));
     const now = clock.now();
     const scheduledAt = input.scheduledAt ? new Date(input.scheduledAt) : null;
@@ -113,7 +115,7 @@ export class ConvoyLifecycle {
   end(userId: string, convoyId: string): Promise<Roster> {
     return this.deps.rosters.change(convoyId, async (roster) => {
       requireLeader(roster, userId);
-      if (roster.details.state !== 'ended') await this.finish(roster);
+      if (roster.details.state !== 'ended') await this.finish(roster, userId);
     });
   }
 
@@ -136,7 +138,7 @@ export class ConvoyLifecycle {
   }
 
   /** Ends a convoy with no checks. For use inside `rosters.change`. */
-  async finish(before: Roster): Promise<void> {
+  async finish(before: Roster, endedById?: string): Promise<void> {
     const { database, clock, rosters, hooks } = this.deps;
     const convoyId = before.details.id;
     const endedAt = clock.now();
@@ -149,12 +151,13 @@ export class ConvoyLifecycle {
       .where(and(ofConvoy, eq(convoyMembers.status, 'sharing')));
     await database.db
       .update(convoyMembers)
-      .set({ status: 'left', leftAt: endedAt })
+      .set({ status: 'left', leftAt: sql`coalesce(${convoyMembers.leftAt}, ${endedAt})` })
       .where(and(ofConvoy, eq(convoyMembers.status, 'waiting')));
     await database.db.delete(convoyInvites).where(eq(convoyInvites.convoyId, convoyId));
     const roster = await rosters.get(convoyId);
     await hooks.ended.run({
       convoy: roster.details,
+      endedById,
       memberIds: membersAboard(roster).map((each) => each.userId),
     });
     this.tellMembers(roster);
@@ -179,6 +182,20 @@ export class ConvoyLifecycle {
       if (status !== 'removed')
         this.deps.devices.sendToUser(userId, { type: 'convoys-changed', convoyId: details.id });
     }
+  }
+
+  /** A retry may follow an edit, such as closing it to the club, that the first try lacked. */
+  private async requireSame(earlier: Roster, input: NewConvoy): Promise<Roster> {
+    const { db } = this.deps.database;
+    const [row] = await db.select().from(convoyPlans).where(eq(convoyPlans.convoyId, earlier.details.id));
+    const stored = { ...earlier.details, plan: row?.plan ?? null };
+    const { name, destName, destLat, destLon, visibility, clubId = null, plan = null } = input;
+    const scheduledAt = input.scheduledAt ? new Date(input.scheduledAt).toISOString() : null;
+    const wanted = { name, destName, destLat, destLon, visibility, clubId, plan, scheduledAt };
+    if (isDeepStrictEqual(stored, { ...stored, ...wanted })) return earlier;
+    throw conflict(
+      t('This convoy was already created, without your last changes. Find it on the Drive tab.'),
+    );
   }
 
   private async checkNew(userId: string, input: NewConvoy, scheduledAt: Date | null): Promise<void> {

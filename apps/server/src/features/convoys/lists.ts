@@ -12,7 +12,7 @@ import {
 } from '@convoy/contract';
 import { and, eq, inArray, ne, notExists, or, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
-import { holderSeen } from '../../access/as-left';
+import { detailsOfferedTo, holderSeen } from '../../access/as-left';
 import { membersOpenTo, requireAboard, requireMayJoin, watchersOf } from '../../access/convoys';
 import { pageByTime } from '../../database/paging';
 import type { Infrastructure } from '../../infrastructure';
@@ -81,13 +81,15 @@ export class ConvoyLists {
     const roster = await rosters.get(await codes.resolve(code, userId, address));
     requireMayJoin(roster, userId);
     await hooks.codeUsed.run({ convoy: roster.details, userId });
-    const isMember = isAboard(memberOf(roster, userId)?.status ?? 'left');
+    const own = memberOf(roster, userId);
+    const isMember = isAboard(own?.status ?? 'left');
     return {
-      ...roster.details,
+      ...detailsOfferedTo(roster, userId),
       code,
       leader: memberOf(roster, roster.details.leaderId ?? '')?.person ?? null,
       memberCount: membersAboard(roster).length,
       isMember,
+      hasLeft: Boolean(own?.asLeft),
       needsAdmission: !isMember && (await invites.needsAdmission(roster, userId)),
     };
   }

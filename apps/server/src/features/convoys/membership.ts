@@ -84,9 +84,8 @@ export class ConvoyMembership {
         visibility: visibility ?? defaultVisibility,
         isReady: false,
         isPaused: false,
-        asLeft: null,
         // Until they are let in again, someone who left is owed nothing newer than their leaving.
-        ...(!mustWait && { leftAt: null }),
+        ...(!mustWait && { leftAt: null, asLeft: null }),
         joinedAt: clock.now(),
       };
       if (earlier) await rosters.writeMember(convoyId, userId, columns);
@@ -113,8 +112,10 @@ export class ConvoyMembership {
         wasAdmitted: true,
         joinedAt: clock.now(),
         leftAt: null,
+        asLeft: null,
       });
       await hooks.joined.run({ convoy: roster.details, userId });
+      await hooks.answered.run({ convoy: roster.details, userId, isAdmitted: true });
       this.tell(userId, convoyId);
     });
   }
@@ -164,7 +165,7 @@ export class ConvoyMembership {
   }
 
   nameSweep(leaderId: string, convoyId: string, sweepId: string | null): Promise<Roster> {
-    const { rosters } = this.deps;
+    const { rosters, hooks } = this.deps;
     return rosters.change(convoyId, async (roster) => {
       requireLeader(roster, leaderId);
       requireNotEnded(roster);
@@ -174,6 +175,8 @@ export class ConvoyMembership {
       if (sweepId !== null && (!isDriver || sweepId === leaderId))
         throw invalid(t('The sweep must be another driver in this convoy'), 'userId');
       await rosters.writeConvoy(convoyId, { sweepId });
+      if (sweepId !== roster.details.sweepId)
+        await hooks.sweepNamed.run({ convoy: { ...roster.details, sweepId } });
     });
   }
 
@@ -211,6 +214,8 @@ export class ConvoyMembership {
     await rosters.writeConvoy(details.id, { leaderId, sweepId });
     if (isAboard(member.status))
       await hooks.left.run({ convoy: details, userId, wasRemoved: status === 'removed' });
+    if (member.status === 'waiting' && status === 'removed')
+      await hooks.answered.run({ convoy: details, userId, isAdmitted: false });
     this.tell(userId, details.id);
     if (!heir) await lifecycle.finish(roster);
   }

@@ -2,12 +2,7 @@ import type { ConvoyDetails } from '@convoy/contract';
 import type { Notifications } from '../notifications/notifications';
 import type { ConvoyServices } from './convoy-services';
 
-const byLeader = ({ id, leaderId }: ConvoyDetails): { subjectId: string; actorId?: string } => ({
-  subjectId: id,
-  actorId: leaderId ?? undefined,
-});
-
-/** Tells people of invitations, Start, End, their own removal and that they now lead. */
+/** Tells people of invitations, Start, End, and each change to their own place or role. */
 export function notifyOfConvoys({ hooks, rosters }: ConvoyServices, notifications: Notifications): void {
   hooks.invited.add(({ convoy, inviterId, userIds }) =>
     notifications.send(userIds, { kind: 'convoy-invited', subjectId: convoy.id, actorId: inviterId }),
@@ -29,13 +24,29 @@ export function notifyOfConvoys({ hooks, rosters }: ConvoyServices, notification
     if (leaderId && leaderId !== userId)
       await notifications.send([leaderId], { kind: 'convoy-handed-over', subjectId: convoy.id });
   });
-  hooks.started.add(({ convoy, memberIds }) =>
-    notifications.send(memberIds, { kind: 'convoy-started', ...byLeader(convoy) }),
+  hooks.answered.add(({ convoy: { id: subjectId, name }, userId, isAdmitted }) =>
+    notifications.send(
+      [userId],
+      isAdmitted
+        ? { kind: 'convoy-admitted', subjectId }
+        : { kind: 'convoy-turned-away', subjectId, facts: { name } },
+    ),
   );
-  hooks.ended.add(async ({ convoy, memberIds }) => {
+  hooks.sweepNamed.add(async ({ convoy: { id: subjectId, sweepId } }) => {
+    await notifications.review({ subjectId });
+    if (sweepId) await notifications.send([sweepId], { kind: 'convoy-sweep', subjectId });
+  });
+  hooks.started.add(({ convoy, memberIds }) =>
+    notifications.send(memberIds, {
+      kind: 'convoy-started',
+      subjectId: convoy.id,
+      actorId: convoy.leaderId ?? undefined,
+    }),
+  );
+  hooks.ended.add(async ({ convoy, memberIds, endedById }) => {
     await notifications.review({ subjectId: convoy.id });
-    await notifications.withdraw(['convoy-started', 'convoy-handed-over'], convoy.id);
+    await notifications.withdraw(['convoy-started', 'convoy-admitted', 'convoy-handed-over'], convoy.id);
     const kind = convoy.startedAt ? 'convoy-ended' : 'convoy-called-off';
-    await notifications.send(memberIds, { kind, ...byLeader(convoy) });
+    await notifications.send(memberIds, { kind, subjectId: convoy.id, actorId: endedById });
   });
 }

@@ -1,6 +1,8 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { CourseChange, RoutePlan } from '@convoy/contract';
 import { eq } from 'drizzle-orm';
 import { requireLeader, requireMaySeePositions } from '../../access/convoys';
+import { outdated } from '../../edits/versions';
 import type { Infrastructure } from '../../infrastructure';
 import { requireNotEnded, type Roster } from '../../access/roster';
 import type { Rosters } from './rosters';
@@ -23,14 +25,24 @@ export class ConvoyPlans {
     return row?.plan ?? null;
   }
 
-  change(leaderId: string, convoyId: string, { destination, plan }: CourseChange): Promise<Roster> {
+  change(
+    leaderId: string,
+    convoyId: string,
+    { destination, plan, planRevision: basedOn }: CourseChange,
+  ): Promise<Roster> {
     const { database, rosters } = this.deps;
     return rosters.change(convoyId, async (roster) => {
       requireLeader(roster, leaderId);
       requireNotEnded(roster);
+      const { name: destName, lat: destLat, lon: destLon } = plan?.destination ?? destination;
+      if (basedOn !== undefined && basedOn !== roster.details.planRevision) {
+        const stored = { ...roster.details, plan: await this.find(convoyId) };
+        // A repeat after a lost reply, which must not reroute every car again.
+        if (isDeepStrictEqual(stored, { ...stored, destName, destLat, destLon, plan })) return;
+        throw outdated();
+      }
       await database.db.delete(convoyPlans).where(eq(convoyPlans.convoyId, convoyId));
       if (plan) await database.db.insert(convoyPlans).values({ convoyId, plan });
-      const { name: destName, lat: destLat, lon: destLon } = plan?.destination ?? destination;
       const planRevision = roster.details.planRevision + 1;
       await rosters.writeConvoy(convoyId, {
         destName,

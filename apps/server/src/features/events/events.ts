@@ -12,6 +12,7 @@ import { conflict, invalid, notAllowed } from '../../runtime/errors';
 import type { Infrastructure } from '../../infrastructure';
 import type { Limit } from '../../throttle/throttle';
 import type { Clubs } from '../clubs/clubs';
+import type { ConvoyPlaces } from '../clubs/convoy-places';
 import { detailsOf } from './event-details';
 import type { EventLists } from './event-lists';
 import type { EventNotices } from './event-notices';
@@ -22,6 +23,7 @@ const EVENT_CHANGES_PER_ACCOUNT: Limit = { name: 'event-changes-per-account', ma
 
 interface Dependencies extends Pick<Infrastructure, 'database' | 'clock' | 'throttle'> {
   clubs: Clubs;
+  convoyPlaces: ConvoyPlaces;
   eventGuests: EventGuests;
   eventLists: EventLists;
   eventNotices: EventNotices;
@@ -53,7 +55,7 @@ export class Events {
   }
 
   async update(userId: string, id: string, changes: Partial<EventDetails> & Based): Promise<View> {
-    const { database, clock, throttle, eventGuests, eventNotices } = this.deps;
+    const { database, clock, throttle, convoyPlaces, eventGuests, eventNotices } = this.deps;
     await throttle.spend([EVENT_CHANGES_PER_ACCOUNT, userId]);
     return this.change(userId, id, async (before) => {
       requireChangeable(before);
@@ -67,6 +69,7 @@ export class Events {
           .where(eq(events.id, id))
           .returning(),
       );
+      if (await this.shutsAnyoneOut(before, event)) await convoyPlaces.closeEvent(id);
       if (event.endsAt <= clock.now()) return;
       // Under its old title, since the new one is not theirs to see.
       await eventGuests.turnAwayOutsiders(before);
@@ -112,6 +115,15 @@ export class Events {
       await work(await eventLists.get(userId, id));
       return eventLists.get(userId, id);
     });
+  }
+
+  private async shutsAnyoneOut(
+    before: EventRow,
+    { visibility, clubId, creatorId }: EventRow,
+  ): Promise<boolean> {
+    if (visibility === 'public' || !clubId) return false;
+    if (clubId !== before.clubId) return true;
+    return before.visibility === 'public' && !(await this.deps.clubs.get(creatorId, clubId)).isPrivate;
   }
 
   private requireAhead({ cancelledAt, endsAt }: EventRow): void {

@@ -19,6 +19,7 @@ import type { Limit } from '../../throttle/throttle';
 import type { Accounts } from '../account/accounts';
 import { lockUser, personColumns } from '../account/people';
 import { users } from '../../tables/account';
+import type { Notifications } from '../notifications/notifications';
 import type { Clubs } from '../clubs/clubs';
 import { requireOwnCar } from '../garage/garage';
 import { cars } from '../../tables/garage';
@@ -36,6 +37,7 @@ interface Dependencies extends Pick<Infrastructure, 'database' | 'clock' | 'thro
   clubs: Clubs;
   feeds: Feeds;
   media: MediaLibrary;
+  notifications: Notifications;
   postedDrives: PostedDrives;
 }
 
@@ -83,11 +85,20 @@ export class Posts {
   }
 
   async delete(userId: string, id: string): Promise<void> {
-    const { database } = this.deps;
+    const { database, clubs, notifications } = this.deps;
     const [post] = await database.db.select().from(posts).where(eq(posts.id, id));
     if (!post) throw notFound(t('This post was deleted'));
     await requireMayDeletePost(database, userId, post);
-    await this.removeWhere(eq(posts.id, id));
+    await database.transaction(async () => {
+      await this.removeWhere(eq(posts.id, id));
+      if (post.authorId === userId || !post.clubId) return;
+      const { name } = await clubs.get(userId, post.clubId);
+      await notifications.send([post.authorId], {
+        kind: 'post-deleted',
+        subjectId: post.clubId,
+        facts: { name },
+      });
+    });
   }
 
   /** With no checks. */

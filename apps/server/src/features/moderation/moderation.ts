@@ -5,10 +5,12 @@ import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import type { z } from 'zod';
 import type { MediaAccess } from '../../access/media';
 import { isModerator, maySeeReport, requireMayRule, requireModerator } from '../../access/moderation';
+import { readersOfPerson } from '../../access/readers';
 import { pageByTime } from '../../database/paging';
 import { notFound } from '../../runtime/errors';
 import type { Infrastructure } from '../../infrastructure';
 import type { Limit } from '../../throttle/throttle';
+import type { AccessVersions } from '../account/access-versions';
 import { personColumns } from '../account/people';
 import type { Sessions } from '../account/sessions';
 import { users } from '../../tables/account';
@@ -20,6 +22,7 @@ import { reports } from '../../tables/moderation';
 const REPORTS_PER_ACCOUNT: Limit = { name: 'reports-per-account', max: 60, windowMs: HOUR_MS };
 
 interface Dependencies extends ReportableServices, Pick<Infrastructure, 'throttle'> {
+  accessVersions: AccessVersions;
   media: MediaLibrary;
   mediaAccess: MediaAccess;
   notifications: Notifications;
@@ -98,7 +101,7 @@ export class Moderation {
   }
 
   setSuspended(userId: string, isSuspended: boolean): Promise<void> {
-    const { database, clock, accounts, convoys, sessions } = this.deps;
+    const { database, clock, accessVersions, accounts, convoys, sessions } = this.deps;
     return database.transaction(async () => {
       await accounts.write(userId, { suspendedAt: isSuspended ? clock.now() : null });
       if (!isSuspended) return;
@@ -106,6 +109,7 @@ export class Moderation {
       for (const id of await convoys.rosters.openConvoyIdsOf([userId]))
         await convoys.membership.leave(userId, id);
       await sessions.endAllOf(userId);
+      await accessVersions.raiseFor(readersOfPerson(userId));
     });
   }
 

@@ -73,6 +73,12 @@ function wordsOf({ kind, facts }: KindAndFacts, subject: Subject, reader: Reader
       return { ...convoy, body: t('The convoy was called off.') };
     case 'convoy-handed-over':
       return { ...convoy, body: t('You now lead this convoy.') };
+    case 'convoy-sweep':
+      return { ...convoy, body: t('You are now this convoy’s sweep.') };
+    case 'convoy-admitted':
+      return { ...convoy, body: t('The leader has let you in. Open the convoy to share your location.') };
+    case 'convoy-turned-away':
+      return { title: facts.name, body: t('You were not let into this convoy.'), path: '/drive' };
     case 'convoy-removed':
       return { title: facts.name, body: t('You were removed from this convoy.'), path: '/drive' };
     case 'club-requested':
@@ -106,6 +112,18 @@ function wordsOf({ kind, facts }: KindAndFacts, subject: Subject, reader: Reader
       };
     case 'event-closed':
       return { title: facts.name, body: t('This event is now for club members only.'), path: '/events' };
+    case 'post-deleted':
+      return {
+        title: facts.name,
+        body: t('One of your posts was deleted by an admin of this club.'),
+        path: '/clubs',
+      };
+    case 'message-deleted':
+      return {
+        title: facts.name,
+        body: t('One of your messages was deleted by someone who runs this chat.'),
+        path: '/threads',
+      };
     case 'content-removed':
       return {
         title: t('Removed by a moderator'),
