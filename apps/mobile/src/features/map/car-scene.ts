@@ -17,8 +17,8 @@ import { describeMarker } from './marker-look';
 /** States that the leader most needs to see keep their names when cars bunch. */
 const RANKS: Record<MarkerState, number> = {
   lagging: 1,
-  'signal-lost': 2,
-  stopped: 3,
+  stopped: 2,
+  'signal-lost': 3,
   driving: 4,
   arrived: 5,
   'not-sharing': 6,
@@ -50,7 +50,7 @@ export class CarScene {
     const markers = this.channel?.markers.getState() ?? {};
     // Neighbours in trouble take turns above and below the road, so that each keeps its name.
     const troubled = Object.values(markers)
-      .filter((marker) => rankOf(marker) < RANKS.driving)
+      .filter((marker) => marker !== markers[ownId ?? ''] && rankOf(marker) < RANKS.driving)
       .sort((a, b) => (b.behindM ?? 0) - (a.behindM ?? 0));
     const rowOf = (marker: Marker): 'above' | 'level' | 'below' =>
       !troubled.includes(marker) ? 'level' : troubled.indexOf(marker) % 2 === 0 ? 'above' : 'below';

@@ -134,7 +134,7 @@ export function overlayLayers(colors: Colors): OverlayLayer[] {
           colors.primary,
           colors.onSurface,
         ],
-        'text-opacity': ['get', 'opacity'],
+        'text-opacity': ['max', 0.75, ['get', 'opacity']],
         ...halo,
       },
     },
