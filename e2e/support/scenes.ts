@@ -3,6 +3,7 @@ import { ISLAND_PLACES } from '@convoy/sim';
 import { taggedPhoto } from '../../apps/server/test/media';
 import { planOf } from '../../apps/server/test/plans';
 import { button, expect } from './fixtures';
+import { worded } from './language';
 
 export const rowOf = (viewer, member) => viewer.page.getByTestId(`member-${member.handle}`);
 export const tab = (page, name) => page.getByRole('tab', { name }).filter({ visible: true }).first();
@@ -30,7 +31,7 @@ export async function underWay(visit, { leaderM = 4000, memberM = 3900, stops = 
   await member.api.convoys.join({ code, consent: true });
   await leader.api.convoys.start({ id });
   await Promise.all([leader, member].map(({ page }) => page.goto(`/convoys/${id}`)));
-  await expect(rowOf(member, leader)).not.toContainText('Not sharing');
+  await expect(rowOf(member, leader)).not.toContainText(worded('Not sharing'));
   return { leader, member, id, line };
 }
 

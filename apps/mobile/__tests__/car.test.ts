@@ -3,6 +3,7 @@ import { createElement } from 'react';
 import { queryClient } from '@/data';
 import { carPresenter, driver } from '@/driver';
 import { CarMap } from '@/features/car/CarMap';
+import '@/language';
 import { connectCarTemplates } from '@/platform/car/templates';
 import { onBackgroundLaunch } from '@/platform/location';
 import { FakeCar } from './fakes/car';
@@ -135,4 +136,14 @@ test('it finds the convoy under way, shows who is near, trades alerts, and lets 
   expect((await member.api.convoys.get({ id })).destName).toBe('North Tappet');
   car.listeners.get('didDisconnect')();
   await driver.session.signOut();
+});
+
+test('its buttons follow the account’s language', async () => {
+  const { car, fix } = await plugIn(await newUser());
+  await driver.session.updateUser({ language: 'es' });
+  await eventually(async () => {
+    await fix();
+    expect(car.map.headerActions.android.map(({ title }) => title)).toEqual(['Buscar', 'Conducir', 'Alerta']);
+  });
+  car.listeners.get('didDisconnect')();
 });

@@ -1,4 +1,4 @@
-import type { Convoy, NamedPoint, StopKind } from '@convoy/contract';
+import { type Convoy, type NamedPoint, type StopKind, stopName } from '@convoy/contract';
 import { t } from '@convoy/words';
 import type { Driver } from './driver';
 
@@ -38,7 +38,7 @@ export function choicesAt(driver: Driver, convoy: Convoy | null, place: NamedPoi
   const ownStop: CarChoice = {
     label: t('Stop there on the way'),
     detail: nextStop?.isUnplanned
-      ? t('Instead of {place}, for you alone', { place: nextStop.name })
+      ? t('Instead of {place}, for you alone', { place: stopName(nextStop.name) })
       : convoy
         ? t('Only your route changes')
         : t('Your route goes on from there'),
@@ -79,10 +79,22 @@ export function stopChoices(driver: Driver, convoy: Convoy | null): CarChoice[] 
   const { nextStop } = driver.guidance.state.getState();
   if (convoy?.role === 'leader' && convoy.calledStop) {
     const { id, name } = convoy.calledStop;
-    return [{ label: t('Cancel stop'), detail: name, choose: () => driver.convoy.cancelStop(convoy.id, id) }];
+    return [
+      {
+        label: t('Cancel stop'),
+        detail: stopName(name),
+        choose: () => driver.convoy.cancelStop(convoy.id, id),
+      },
+    ];
   }
   return nextStop?.isSkippable
-    ? [{ label: t('Skip the next stop'), detail: nextStop.name, choose: () => driver.guidance.skipStop() }]
+    ? [
+        {
+          label: t('Skip the next stop'),
+          detail: stopName(nextStop.name),
+          choose: () => driver.guidance.skipStop(),
+        },
+      ]
     : [];
 }
 

@@ -48,6 +48,14 @@ export function alertName(kind: AlertKind): string {
   }[kind]();
 }
 
+/** The name that a stop travels under when it was called by a press on the map. */
+// eslint-disable-next-line lingui/no-unlocalized-strings -- `stopName` words it
+export const UNNAMED_PIN = 'the pin on the map';
+
+export function stopName(name: string): string {
+  return name === UNNAMED_PIN ? t('the pin on the map') : name;
+}
+
 export function isAboard(status: MemberStatus): boolean {
   return status === 'joined' || status === 'sharing';
 }

@@ -35,6 +35,8 @@ function libraryOf(car: FakeCar): CarLibrary {
     MapTemplate: class {
       constructor(private readonly config: AutoPlay.MapTemplateConfig) {}
       setRootTemplate = async (): Promise<void> => void (car.map = this.config);
+      setHeaderActions: AutoPlay.MapTemplate['setHeaderActions'] = async (headerActions) =>
+        void (car.map = { ...this.config, headerActions });
       startNavigation = (trip: AutoPlay.TripConfig): void => void (car.trip = trip);
       stopNavigation = (): void => void (car.trip = null);
       updateManeuvers = (maneuvers: AutoPlay.AutoManeuver): void => (

@@ -1,4 +1,4 @@
-import { alertName, type Person } from '@convoy/contract';
+import { alertName, type Person, stopName } from '@convoy/contract';
 import type { Units } from '@convoy/core';
 import { formatList, t } from '@convoy/words';
 import { speakDistance } from '../navigation/turn-words';
@@ -25,7 +25,7 @@ function namesOf(people: Person[]): string {
 function describeAlert({ alertKind, sender, stop, ageS }: News & { kind: 'alert' }): Wording {
   const placed = (place: string): string =>
     alertKind === 'fuel' ? t('Fuel stop at {place}', { place }) : t('Regroup at {place}', { place });
-  const values = { alert: stop ? placed(stop.name) : alertName(alertKind), name: nameOf(sender) };
+  const values = { alert: stop ? placed(stopName(stop.name)) : alertName(alertKind), name: nameOf(sender) };
   const seconds = Math.round(ageS / 10) * 10;
   return {
     text: `${values.alert} · ${values.name}`,
@@ -65,14 +65,14 @@ function sentenceOf(news: Exclude<News, { kind: 'alert' }>, units: Units): strin
       return describeHazard(news.hazardKind, speakDistance(news.inM, units));
     case 'stop-called':
       return news.stopKind === 'fuel'
-        ? t('Fuel stop at {place}', { place: news.name })
-        : t('Regroup at {place}', { place: news.name });
+        ? t('Fuel stop at {place}', { place: stopName(news.name) })
+        : t('Regroup at {place}', { place: stopName(news.name) });
     case 'stop-moved':
       return news.stopKind === 'fuel'
-        ? t('The fuel stop has moved to {place}.', { place: news.name })
-        : t('The regroup has moved to {place}.', { place: news.name });
+        ? t('The fuel stop has moved to {place}.', { place: stopName(news.name) })
+        : t('The regroup has moved to {place}.', { place: stopName(news.name) });
     case 'stop-off':
-      return t('The convoy is no longer stopping at {place}.', { place: news.name });
+      return t('The convoy is no longer stopping at {place}.', { place: stopName(news.name) });
     case 'all-here':
       return news.unheard.length > 0
         ? t('Every car has been here. Nothing since from {names}.', { names: namesOf(news.unheard) })

@@ -1,10 +1,11 @@
 import {
   ALERT_KINDS,
-  alertName,
   type AlertKind,
+  alertName,
   type Convoy,
   type NamedPoint,
   type StopKind,
+  UNNAMED_PIN,
 } from '@convoy/contract';
 import type { LatLon } from '@convoy/core';
 import { t } from '@convoy/words';
@@ -73,7 +74,7 @@ export function AlertSheet({
             kind="secondary"
             icon={ICONS[kind]}
             label={alertName(kind)}
-            onPress={() => send(kind, { ...pin, name: 'the pin on the map' })}
+            onPress={() => send(kind, { ...pin, name: UNNAMED_PIN })}
           />
         ))}
       </Sheet>

@@ -1,4 +1,5 @@
 import { type ConvoyChannel, orderOf } from '@convoy/client';
+import { stopName } from '@convoy/contract';
 import { clamp, type RouteLine, SPLIT_S } from '@convoy/core';
 import { formatDistance } from '@convoy/words';
 import { Fragment, type ReactNode } from 'react';
@@ -26,7 +27,7 @@ function NextStop({ name, inM }: { name: string; inM: number }): ReactNode {
   return (
     <View style={[styles.nextStop, { backgroundColor: colors.secondary }]}>
       <Text variant="labelMedium" color="onPrimary" numberOfLines={1} style={layout.shrink}>
-        {name}
+        {stopName(name)}
       </Text>
       <Text variant="labelMedium" color="onPrimary" style={styles.whole}>
         {formatDistance(inM, units)}

@@ -1,4 +1,4 @@
-import type { Convoy } from '@convoy/contract';
+import { type Convoy, stopName } from '@convoy/contract';
 import type { LatLon } from '@convoy/core';
 import { t } from '@convoy/words';
 import { useQuery } from '@tanstack/react-query';
@@ -59,7 +59,7 @@ export function LiveView({ convoy }: { convoy: Convoy }): ReactNode {
   // The leader cancels a called stop for everyone, on its roll call.
   const isOwnCall = convoy.role === 'leader' && convoy.calledStop !== null;
   const unplannedStop = useStore(driver.guidance.state, ({ nextStop }) =>
-    nextStop?.isUnplanned && !isOwnCall ? nextStop.name : null,
+    nextStop?.isUnplanned && !isOwnCall ? stopName(nextStop.name) : null,
   );
   const isSimulated = convoy.members.some(({ person }) => person.isSimulated);
   const plates = (

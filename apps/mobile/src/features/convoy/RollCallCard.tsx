@@ -1,4 +1,4 @@
-import type { CalledStop, Convoy, Person } from '@convoy/contract';
+import { type CalledStop, type Convoy, type Person, stopName } from '@convoy/contract';
 import type { Absence } from '@convoy/core';
 import { formatList, t } from '@convoy/words';
 import { type ReactNode, useState } from 'react';
@@ -117,7 +117,7 @@ export function RollCallCard({ convoy }: { convoy: Convoy }): ReactNode {
             {count}
           </Text>
           <Text variant="titleMedium" muted numberOfLines={1} style={styles.place}>
-            {checkpoint.name}
+            {stopName(checkpoint.name)}
           </Text>
           <Icon name={calledStop ? 'pencil' : hasMore ? 'chevron-right' : 'check-all'} />
         </View>
@@ -130,7 +130,12 @@ export function RollCallCard({ convoy }: { convoy: Convoy }): ReactNode {
           </Text>
         )}
       </Touchable>
-      <Sheet title={`${checkpoint.name} · ${count}`} body="rows" isOpen={sheet === 'roll'} onClose={close}>
+      <Sheet
+        title={`${stopName(checkpoint.name)} · ${count}`}
+        body="rows"
+        isOpen={sheet === 'roll'}
+        onClose={close}
+      >
         {calledStop && (
           <StopControls
             convoy={convoy}

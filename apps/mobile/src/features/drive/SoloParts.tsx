@@ -1,3 +1,4 @@
+import { stopName } from '@convoy/contract';
 import { formatStopwatch, isPrecise, SECOND_MS } from '@convoy/core';
 import { measureDistance, measureSpeed, t } from '@convoy/words';
 import { router } from 'expo-router';
@@ -85,7 +86,7 @@ export function GpsNotice({ isBrief }: { isBrief?: boolean }): ReactNode {
 /** For a stop that the driver added, or one that a lone car is led to before it is on its plan. */
 export function SkipNotice({ except }: { except?: string }): ReactNode {
   const name = useStore(driver.guidance.state, ({ nextStop }) =>
-    nextStop?.isSkippable && nextStop.name !== except ? nextStop.name : null,
+    nextStop?.isSkippable && nextStop.name !== except ? stopName(nextStop.name) : null,
   );
   const action = { label: t('Skip'), onPress: () => driver.guidance.skipStop() };
   return name === null ? null : (

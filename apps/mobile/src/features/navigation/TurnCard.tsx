@@ -1,4 +1,5 @@
 import type { GuidanceState } from '@convoy/client';
+import { stopName } from '@convoy/contract';
 import type { Turn, Units } from '@convoy/core';
 import { measureApproach, measureDistance, t } from '@convoy/words';
 import type { ReactNode } from 'react';
@@ -58,6 +59,7 @@ function toCard(state: GuidanceState, units: Units): Card | null {
       note,
     };
   const isLast = turn.index === line.route.steps.length - 1;
+  const place = isLast ? course.destination : state.nextStop;
   const then =
     after && after.inM - turn.inM <= THEN_WITHIN_M
       ? { thenIcon: signOf(after), thenWords: turnWords(after.step) }
@@ -66,9 +68,7 @@ function toCard(state: GuidanceState, units: Units): Card | null {
     icon: signOf(turn),
     isLeftHand: turn.step.isLeftHand,
     ...measureApproach(turn.inM, units),
-    words:
-      (turn.step.type === 'arrive' && (isLast ? course.destination : state.nextStop)?.name) ||
-      turnWords(turn.step),
+    words: (turn.step.type === 'arrive' && place && stopName(place.name)) || turnWords(turn.step),
     ...then,
     note,
   };

@@ -11,6 +11,7 @@ export type CarLibrary = Pick<typeof AutoPlay, 'ManeuverType' | 'TurnType' | 'Tr
   ) => Pick<
     AutoPlay.MapTemplate,
     | 'setRootTemplate'
+    | 'setHeaderActions'
     | 'startNavigation'
     | 'stopNavigation'
     | 'updateManeuvers'

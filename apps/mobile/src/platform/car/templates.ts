@@ -8,7 +8,7 @@ import {
 } from '@convoy/client';
 import { formatCoordinates } from '@convoy/core';
 import type * as AutoPlay from '@iternio/react-native-auto-play';
-import { t } from '@convoy/words';
+import { currentReader, t } from '@convoy/words';
 import { setInCar } from '../location';
 import type { CarLibrary } from './library';
 import { CARD_COLOR, toEstimates, toManeuver } from './maneuvers';
@@ -26,6 +26,7 @@ class CarSession {
   private readonly stops: Unsubscribe[] = [];
   private tripId: string | null = null;
   private alertCount = 0;
+  private language = currentReader().language;
 
   constructor(
     private readonly library: CarLibrary,
@@ -33,20 +34,9 @@ class CarSession {
     component: CarMapComponent,
   ) {
     this.menus = new CarMenus(library, presenter, (action) => this.run(action));
-    const action = (title: string, open: () => Promise<void>): AutoPlay.TextButton<AutoPlay.MapTemplate> => ({
-      type: 'text',
-      title,
-      onPress: () => this.run(open()),
-    });
-    const search = action(t('Search'), () => this.menus.openSearch());
-    const drive = action(t('Drive'), () => this.openDrive());
-    const alert = action(t('Alert'), () => this.menus.openAlerts());
     this.map = new library.MapTemplate({
       component,
-      headerActions: {
-        android: [search, drive, alert],
-        ios: { leadingNavigationBarButtons: [search, drive], trailingNavigationBarButtons: [alert] },
-      },
+      headerActions: this.headerActions(),
       onStopNavigation: () => this.onStopNavigation(),
       onAutoDriveEnabled: () => this.stops.push(presenter.rehearse()),
     });
@@ -63,6 +53,28 @@ class CarSession {
 
   close(): void {
     for (const stop of this.stops.splice(0).reverse()) stop();
+  }
+
+  private headerActions(): AutoPlay.MapTemplateConfig['headerActions'] {
+    const action = (title: string, open: () => Promise<void>): AutoPlay.TextButton<AutoPlay.MapTemplate> => ({
+      type: 'text',
+      title,
+      onPress: () => this.run(open()),
+    });
+    const search = action(t('Search'), () => this.menus.openSearch());
+    const drive = action(t('Drive'), () => this.openDrive());
+    const alert = action(t('Alert'), () => this.menus.openAlerts());
+    return {
+      android: [search, drive, alert],
+      ios: { leadingNavigationBarButtons: [search, drive], trailingNavigationBarButtons: [alert] },
+    };
+  }
+
+  /** A car can start the app, and be shown its buttons before the account's language is known. */
+  private followLanguage(): void {
+    if (this.language === currentReader().language) return;
+    this.language = currentReader().language;
+    this.run(this.map.setHeaderActions(this.headerActions()));
   }
 
   private async start(): Promise<void> {
@@ -82,6 +94,7 @@ class CarSession {
   }
 
   private show({ course, turns, remainingM, etaS, units, formation, isGuiding }: CarState): void {
+    this.followLanguage();
     const tripId = isGuiding && course && remainingM !== null ? formatCoordinates(course.destination) : null;
     if (this.tripId && tripId !== this.tripId) this.map.stopNavigation();
     const isNew = tripId !== this.tripId;

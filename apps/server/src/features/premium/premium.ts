@@ -76,7 +76,7 @@ export class Premium {
     const entitlement = await this.requireStore(store).readReceipt(receipt);
     if (!entitlement) throw invalid(t('That purchase is not Premium'), 'receipt');
     if (await this.isAnothers(userId, entitlement))
-      throw notAllowed('that purchase belongs to another account');
+      throw notAllowed(t('that purchase belongs to another account'));
     // A receipt tells of one period, and nothing of a grace period after it, so only a notification shortens Premium.
     if (entitlement.expiresAt > this.deps.clock.now()) await this.grant(userId, entitlement);
     const status = await this.status(userId);
