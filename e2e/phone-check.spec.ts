@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { ISLAND_PLACES } from '@convoy/sim';
+import { devices } from '@playwright/test';
 import { signUp } from '../apps/server/test/accounts';
 import { join } from '../apps/server/test/convoys';
 import { planOf } from '../apps/server/test/plans';
@@ -29,7 +30,12 @@ test('safari: I’m ready unlocks speech, voices and the wake lock, and after a 
   visit,
 }) => {
   const leader = await signUp(serverUrl(), 'lead');
-  const member = await visit('tail', { at: harbour, path: '/healthz', permissions: ['microphone'] });
+  const member = await visit('tail', {
+    at: harbour,
+    path: '/healthz',
+    permissions: ['microphone'],
+    userAgent: devices['iPhone 15'].userAgent,
+  });
   const { page } = member;
   const id = await lobbyOf(leader, member);
   const expectAllToWork = async (kind, words) => {

@@ -21,14 +21,17 @@ void SplashScreen.preventAutoHideAsync();
 export function RootLayout(): ReactNode {
   const theme = usePreferredTheme();
   const [hasFonts, fontError] = useFonts(FONT_FILES);
-  const { isRestored, signedIn } = useStore(driver.session.state);
+  const { signedIn } = useStore(driver.session.state);
   const locale = useStore(reading, ({ reader }) => reader?.locale);
   const [startError, setStartError] = useState<unknown>(null);
-  const start = (): void => void driver.start().then(() => setStartError(null), setStartError);
+  // The session alone is not enough: a convoy opened before its account has been loaded would never load.
+  const [hasStarted, setStarted] = useState(false);
+  const start = (): void =>
+    void driver.start().then(() => (setStartError(null), setStarted(true)), setStartError);
   useEffect(start, []);
 
   const isReady =
-    locale !== undefined && (hasFonts || fontError !== null) && (isRestored || startError !== null);
+    locale !== undefined && (hasFonts || fontError !== null) && (hasStarted || startError !== null);
   useEffect(() => {
     if (isReady) SplashScreen.hide();
   }, [isReady]);
