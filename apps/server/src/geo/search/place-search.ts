@@ -55,9 +55,10 @@ function holdsAll({ name, aliases, area }: IndexedPlace, typed: string[]): boole
 export class PlaceSearch {
   constructor(private readonly deps: Dependencies) {}
 
-  /** So that the first search and the first tile do not wait for their thread to start. */
+  /** So that the first search and the first tile do not wait for their thread, and no postal table is read in mid-drive. */
   async warmUp(): Promise<void> {
     await lookUp('places', await this.deps.regions.atlasFiles(), { q: 'street' });
+    await postalAreasOf(this.deps.postal, '00000');
   }
 
   async search(query: PlaceQuery): Promise<Place[]> {
