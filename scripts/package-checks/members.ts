@@ -49,13 +49,15 @@ const [heard] = (await once(listener, 'message')) as [Buffer];
 assert.deepEqual(heard.subarray(VOICE_FIELD.audio), Buffer.from(spoken).subarray(VOICE_FIELD.audio));
 for (const socket of [front.raw, back.raw, speaker, listener]) socket.close();
 
-const frame = randomBytes((0.99 * MAX_CLIP_BYTES) / CLIP_FRAMES);
+// A VP8 frame's first bit says whether it is a key frame.
+const frame = randomBytes((0.99 * MAX_CLIP_BYTES) / CLIP_FRAMES).fill(0, 0, 1);
 const clip = await clipOf('vp8', { codec: 'vp8' }, Array<Buffer>(CLIP_FRAMES).fill(frame));
 const body = new FormData();
 body.append('file', new Blob([new Uint8Array(clip)]), 'clip.mp4');
 const headers = { authorization: `Bearer ${member.token}` };
 const upload = await fetch(`${url}/api/v1/media`, { method: 'POST', headers, body });
-assert.ok(upload.ok, `The upload got ${upload.status}`);
-const stored = await fetch(new URL(((await upload.json()) as Media).url, url), { headers });
+const media = (await upload.json()) as Media;
+assert.ok(upload.ok, JSON.stringify(media));
+const stored = await fetch(new URL(media.url, url), { headers });
 const storedBytes = Buffer.from(await stored.arrayBuffer());
 assert.ok(storedBytes.length > CLIP_FRAMES * frame.length && storedBytes.includes(frame));
