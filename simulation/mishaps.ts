@@ -152,8 +152,9 @@ export const MISHAPS: Record<string, Mishap> = {
       yield () => splitOf() !== undefined;
       const car = world.cars.find(({ account }) => account.id === splitOf());
       if (!car) return;
-      // Those behind press on, and come up to it before its stop is news.
-      for (const other of world.cars) if (other.roadM < car.roadM) other.pace = PACE.most;
+      // Some of the time those behind press on, and come up to it before its stop is news.
+      if (random.chance(0.4))
+        for (const other of world.cars) if (other.roadM < car.roadM) other.pace = PACE.most;
       yield* pullOver(world, car, random.whole(60, 200));
     },
   },
