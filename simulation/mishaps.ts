@@ -144,6 +144,16 @@ export const MISHAPS: Record<string, Mishap> = {
     },
   },
 
+  redLight: {
+    rate: 0.4,
+    *script(world, random) {
+      const [passingCount, forS] = [random.whole(1, world.cars.length - 2), random.whole(40, 110)];
+      yield someWayAlong(world, random, 0.3);
+      const order = world.aboard.sort((a, b) => b.roadM - a.roadM);
+      for (const car of order.slice(passingCount)) world.play(pullOver(world, car, forS));
+    },
+  },
+
   stopInFrontOfASplit: {
     rate: 0.5,
     *script(world, random) {
