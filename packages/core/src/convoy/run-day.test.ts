@@ -94,6 +94,14 @@ test('a split has not closed when the last car in front of it stops, and the car
   expect(drive(120, (index) => (index === 2 ? STANDING : FAST))).toEqual(['stopped car2']);
 });
 
+test('a split has not closed when the last car in front of it stops, and the rest are a minute away before that is told', () => {
+  const drive = convoyOf(4);
+  const FAST = { speedMps: 1.3 * SPEED_MPS };
+  expect(drive(190, (index) => index === 3 && { speedMps: 5 })).toEqual(['split car3']);
+  expect(drive(20, (index) => (index === 2 ? { speedMps: 1 } : FAST))).toEqual([]);
+  expect(drive(120, (index) => (index === 2 ? STANDING : FAST))).toEqual(['stopped car2']);
+});
+
 test('a car that breaks down far behind is reported to a leader who is waiting for it', () => {
   const drive = convoyOf(3);
   expect(drive(150, (index) => index === 2 && { speedMps: 5 })).toEqual(['split car2']);
