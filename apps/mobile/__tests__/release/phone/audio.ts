@@ -3,6 +3,8 @@ import { inert } from './stub';
 
 const BUFFER_SAMPLES = 320;
 
+const parameter = (): object => inert({ value: 0, checkCurveExclusion: () => ({ status: 'success' }) });
+
 /** The native half of react-native-audio-api. */
 export class Audio {
   isRecording = false;
@@ -31,7 +33,8 @@ export class Audio {
           return performance.now() / 1000;
         },
         destination: inert(),
-        createBufferSource: () => inert({ start: () => this.framesPlayed++ }),
+        createBufferSource: () =>
+          inert({ detune: parameter(), playbackRate: parameter(), start: () => this.framesPlayed++ }),
       }),
     createAudioBuffer: () => inert({ numberOfChannels: 1, length: VOICE_FRAME_SAMPLES }),
     createAudioRecorder: () =>
