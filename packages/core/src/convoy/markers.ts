@@ -3,8 +3,10 @@ import { cheapest } from '../navigation/route-line';
 import { MINUTE_MS, SECOND_MS } from '../time';
 import { ARRIVED_WITHIN_M, type CarPosition, MOVING_INTERVAL_MS } from '../navigation/position';
 
-/** Nothing older than this is shown as if it were so now. A stopped car reports every 15 s. */
+/** Nothing older than this is shown as if it were so now. */
 export const OLD_AFTER_MS = 18 * SECOND_MS;
+/** A stopped car reports every 15 s, and its fix and its frame can each be a little late. */
+const STOPPED_OLD_AFTER_MS = 20 * SECOND_MS;
 export const SIGNAL_LOST_AFTER_MS = MINUTE_MS;
 export const LAGGING_BEYOND_M = 2000;
 export const LAGGING_BEYOND_S = 5 * 60;
@@ -26,7 +28,7 @@ export function isFresh(position: CarPosition, now: number): boolean {
 }
 
 export function isOld(position: CarPosition, now: number): boolean {
-  return now - position.ts > OLD_AFTER_MS;
+  return now - position.ts > (position.isStopped ? STOPPED_OLD_AFTER_MS : OLD_AFTER_MS);
 }
 
 /** The road left counts too, so that a loop has not arrived at its start. */
