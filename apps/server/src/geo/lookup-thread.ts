@@ -2,11 +2,14 @@ import { MessageChannel, type Worker } from 'node:worker_threads';
 import { startWorker } from '../runtime/worker';
 import type { Answer, Lookups } from './lookup.worker';
 
+/** Several times what the densest tile needs. With no limit, garbage piles up for as long as the machine has room. */
+const SMALL_HEAP = { maxYoungGenerationSizeMb: 12, maxOldGenerationSizeMb: 256 };
+
 let thread: Worker | null = null;
 let crash: unknown;
 
 function startThread(): Worker {
-  const worker = startWorker(new URL('./lookup.worker.ts', import.meta.url));
+  const worker = startWorker(new URL('./lookup.worker.ts', import.meta.url), { resourceLimits: SMALL_HEAP });
   worker.unref();
   // Its open questions fail as their ports close, and the next one starts a new thread.
   return worker.on('error', (error) => (crash = error)).on('exit', () => (thread = null));
