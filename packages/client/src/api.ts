@@ -8,6 +8,10 @@ import type { Ports } from './ports';
 
 /** A connection in a dead zone hangs rather than fails, so every call has a deadline. */
 const DEFAULT_TIMEOUT_MS = 20_000;
+const HTTP_TOO_LARGE = 413;
+const HTTP_SERVER_ERROR = 500;
+const HTTP_BAD_GATEWAY = 502;
+export const NOT_THE_SERVER = 'NOT_THE_SERVER';
 
 export interface CallContext {
   timeoutMs?: number;
@@ -22,12 +26,15 @@ export interface ApiOptions {
   onTokenRefused?: (token: string) => void;
 }
 
+/** Only the server can refuse. A hotspot's or a proxy's own error page is temporary, unless it finds the request too large. */
 export function toApiError(status: number, body: unknown): ApiError {
-  const { code, message, fields } = ErrorBody.safeParse(body).data ?? {
-    code: 'SERVER_ERROR',
+  const { data: refusal } = ErrorBody.safeParse(body);
+  if (refusal) return new ORPCError(refusal.code, { status, message: refusal.message, data: refusal.fields });
+  const isStrangersRefusal = status < HTTP_SERVER_ERROR && status !== HTTP_TOO_LARGE;
+  return new ORPCError(isStrangersRefusal ? NOT_THE_SERVER : 'SERVER_ERROR', {
+    status: isStrangersRefusal ? HTTP_BAD_GATEWAY : status,
     message: t('The server is not answering properly. Try again in a moment.'),
-  };
-  return new ORPCError(code, { status, message, data: fields });
+  });
 }
 
 /** Who is asking, and in which language to answer. */
@@ -50,11 +57,12 @@ export function createApi({ fetch, serverUrl, token, onTokenRefused }: ApiOption
       const sentToken = request.headers.get('authorization')?.replace('Bearer ', '');
       try {
         const response = await fetch(new Request(request, { signal: abort.signal }));
-        if (response.status === 401 && sentToken) onTokenRefused?.(sentToken);
         // Read here, so that a reply that stalls or breaks halfway is a lost signal like any other.
         const text = await response.text();
         // A hotspot's sign-in page answers 200 too. Taking it for the server's word would drop what was queued.
         if (response.ok) JSON.parse(text);
+        if (response.status === 401 && sentToken && ErrorBody.safeParse(JSON.parse(text)).success)
+          onTokenRefused?.(sentToken);
         const headers = {
           'content-type': response.headers.get('content-type')?.includes('json')
             ? 'application/json'

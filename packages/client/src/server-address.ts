@@ -1,7 +1,7 @@
 import { t } from '@convoy/words';
 import { z } from 'zod';
-import { createApi } from './api';
-import { isTemporary } from './errors';
+import { createApi, NOT_THE_SERVER } from './api';
+import { isApiError, isTemporary } from './errors';
 import type { Ports } from './ports';
 
 /** What someone types, pastes or scans for a server, reduced to its origin. HTTPS is assumed. */
@@ -16,7 +16,7 @@ export const ServerAddress = z
 export async function checkServer(serverUrl: string, fetch: Ports['fetch']): Promise<void> {
   const api = createApi({ fetch, serverUrl: () => serverUrl, token: () => null });
   const reply = await api.postal.countries().catch((error: unknown) => {
-    if (isTemporary(error)) throw error;
+    if (isTemporary(error) && !(isApiError(error) && error.code === NOT_THE_SERVER)) throw error;
   });
   if (!reply?.items) throw new Error(t('That address is not a Car Convoy Social server.'));
 }
