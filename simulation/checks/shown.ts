@@ -1,4 +1,4 @@
-import { describeTurn, type Driver, type Marker } from '@convoy/client';
+import type { Driver, Marker } from '@convoy/client';
 import type { Car } from '../car';
 import { metresBetween } from '../road';
 import type { Truth } from './truth';
@@ -140,7 +140,7 @@ function checkTurnCard({ truth, viewer, driver, claim }: Screen): void {
   const [turn] = turns;
   if (!turn || line !== planLine || isOffRoute) return;
   const turnM = road.metresTo(plan.route.steps[turn.index]?.pointIndex ?? 0);
-  claim(`${Math.round(turn.inM)} m from “${describeTurn(turn)}”`, viewer, (then) => {
+  claim(`${Math.round(turn.inM)} m from step ${turn.index}`, viewer, (then) => {
     const { roadM, sideM, hasFix } = truth.at(viewer, then);
     return !hasFix || sideM > 0 || Math.abs(turnM - roadM - turn.inM) <= 2 * GPS_ERROR_M;
   });

@@ -113,6 +113,8 @@ const JUDGES: { [Kind in News['kind']]: Judge<Kind> } = {
         }),
     ),
 
+  'sent-late': (_news, { listener, second }, truth) =>
+    truth.ever(second - 120, second, (then) => !truth.at(listener, then).isLinked),
   request: ({ person }, { second }, truth) =>
     truth.lately(second, (then) => !truth.at(truth.car(person.id), then).isAboard),
   'new-leader': ({ person }, { second }, truth) =>

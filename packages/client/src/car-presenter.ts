@@ -228,7 +228,8 @@ export class CarPresenter {
     const convoy = channel?.convoy ?? null;
     const { course, line, turns, remainingM, etaS, isOffRoute } = driver.guidance.state.getState();
     if (!convoy && !course) this.setGuiding(true);
-    const order = orderOf(channel?.markers.getState() ?? {});
+    const markers = channel?.markers.getState() ?? {};
+    const order = orderOf(markers);
     const index = convoy ? order.findIndex(({ userId }) => userId === driver.session.user?.id) : -1;
     const describe = (
       car: PlacedCar | undefined,
@@ -236,7 +237,8 @@ export class CarPresenter {
       side: 'ahead' | 'behind',
     ): string | null => {
       const handle = convoy?.members.find(({ userId }) => userId === car?.userId)?.person.handle;
-      if (!handle || !gap) return null;
+      // A car's screen cannot grey an old gap.
+      if (!car || !handle || !gap || markers[car.userId]?.isOld) return null;
       const values = { handle, time: formatDuration(gap.gapS) };
       return side === 'ahead' ? t('@{handle} {time} ahead', values) : t('@{handle} {time} behind', values);
     };
@@ -248,12 +250,13 @@ export class CarPresenter {
             describe(order[index - 1], order[index], 'ahead'),
             describe(order[index + 1], order[index + 1], 'behind'),
           ];
+    const isCutOff = index >= 0 && !channel?.state.getState().isLive;
     this.state.setState({
       ...{ convoy, course, remainingM, etaS },
       turns: line?.route.kind === 'road' && !isOffRoute ? turns : [],
       isSolo: phase === 'solo',
       units: driver.session.user?.units ?? 'km',
-      formation: parts.filter(Boolean).join(' · '),
+      formation: isCutOff ? t('No news of the others') : parts.filter(Boolean).join(' · '),
       bulletin: driver.runDay.state.getState().notices[0] ?? null,
       farewell: lastConvoy && describeEnding(lastConvoy.ending, phase === 'alone'),
       problem:

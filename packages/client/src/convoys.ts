@@ -76,7 +76,7 @@ export class Convoys {
     // A Leave that went after this would undo it.
     await this.sendUnsent();
     if (this.account.unsent.actions.some(({ type }) => type === 'leave')) throw new UnreachableError(null);
-    const convoy = await this.api.join({ code, visibility, consent: true });
+    const convoy = await this.api.join({ code, visibility, consent: true, willShareFromHere: true });
     this.channel(convoy.id).reopen();
     await this.tap('joined', this.show(convoy).id);
     return convoy;

@@ -205,11 +205,16 @@ export const NewConvoy = z.object({
 export type NewConvoy = z.output<typeof NewConvoy>;
 export type NewConvoyInput = z.input<typeof NewConvoy>;
 
+/** An alert that waited longer than this for a signal is history only. */
+export const LATE_ALERT_MS = 120_000;
+
 export const JoinConvoy = z.object({
   code: ConvoyCode,
   consent: z.literal(true, { error: () => t('Agree to share your location with this convoy to join it') }),
   /** The account's default when absent. */
   visibility: Visibility.optional(),
+  /** After Start it counts as Ready, so that the account's other devices leave the sharing to this one. */
+  willShareFromHere: z.boolean().optional(),
 });
 export type JoinConvoy = z.output<typeof JoinConvoy>;
 

@@ -61,6 +61,10 @@ function sentenceOf(news: Exclude<News, { kind: 'alert' }>, units: Units): strin
   const people = 'people' in news ? news.people : [];
   const who = { names: namesOf(people), count: people.length };
   switch (news.kind) {
+    case 'sent-late':
+      return t('“{alert}” waited too long for a signal. Send it again if it still applies.', {
+        alert: alertName(news.alertKind),
+      });
     case 'hazard-near':
       return describeHazard(news.hazardKind, speakDistance(news.inM, units));
     case 'stop-called':

@@ -8,6 +8,7 @@ export type HazardKind = (typeof HAZARD_KINDS)[number];
 /** Something that a driver is told during a run. `news-words.ts` puts it into words. */
 export type News =
   | { kind: 'alert'; alertKind: AlertKind; sender: Person; stop: NamedPoint | null; ageS: number }
+  | { kind: 'sent-late'; alertKind: AlertKind }
   | { kind: 'hazard-near'; hazardKind: HazardKind; inM: number }
   | { kind: 'stop-called' | 'stop-moved'; stopKind: StopKind; name: string }
   | { kind: 'stop-off'; name: string }

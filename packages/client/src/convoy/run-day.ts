@@ -1,4 +1,12 @@
-import { type Alert, type CalledStop, type Convoy, STOP_KINDS, type Visits } from '@convoy/contract';
+import {
+  type Alert,
+  type AlertKind,
+  type CalledStop,
+  type Convoy,
+  LATE_ALERT_MS,
+  STOP_KINDS,
+  type Visits,
+} from '@convoy/contract';
 import {
   distanceM,
   hazardWarningM,
@@ -25,7 +33,6 @@ import { advanceQueue, enqueue, type Notice, urgencyOf } from './notice-queue';
 import { type HeldPlan, RollKeeper } from './roll-keeper';
 import { rosterNews } from './roster-news';
 
-const LATE_ALERT_MS = 2 * MINUTE_MS;
 const HAZARD_LASTS_MS = 30 * MINUTE_MS;
 /** A broken-down car that is later heard this far away is no longer in the road. */
 const DRIVEN_OFF_M = 1000;
@@ -116,6 +123,15 @@ export class RunDay {
       for (const stop of stops) stop();
       this.state.setState(QUIET);
     };
+  }
+
+  /** This driver's alert has at last been sent. If that was too late, they must not take it for heard. */
+  noteSent(channel: ConvoyChannel, alert: { alertId: string; kind: AlertKind; tappedAt: number }): void {
+    const { alerts, convoy } = channel.state.getState();
+    // An earlier try may have arrived, and only its reply been lost.
+    const hasGoneOut = [...alerts, convoy?.calledStop].some((each) => each?.id === alert.alertId);
+    if (!hasGoneOut && this.deps.ports.clock.now() - alert.tappedAt > LATE_ALERT_MS)
+      this.tell({ kind: 'sent-late', alertKind: alert.kind });
   }
 
   dismiss(noticeId: number): void {

@@ -179,7 +179,9 @@ export class ActiveDrive {
     // A Start that comes very late pauses everyone, and is not meant for those who had set off.
     const hadSetOff =
       membership?.convoyId === convoyId && membership.stage === 'lobby' && membership.setOffAt;
-    if (hadSetOff && facts.stage === 'active' && facts.isPaused && !membership.isPaused)
+    // Once another device has the drive, the pause is its driver's own.
+    const isPausedByStart = facts.isPaused && !membership?.isPaused && facts.holder === 'free';
+    if (hadSetOff && facts.stage === 'active' && isPausedByStart)
       return account.unsent.add({ type: 'pause', convoyId, isPaused: false });
     await this.send({ type, convoy: facts });
   }

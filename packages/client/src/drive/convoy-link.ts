@@ -54,6 +54,12 @@ export class ConvoyLink {
       channel.state.subscribe(
         (now, before) => now.isLive && !before.isLive && void this.publisher.publishNow(),
       ),
+      account.unsent.state.subscribe(({ actions }, before) => {
+        if (account.unsent.hasLeave(convoyId)) return;
+        for (const action of before.actions)
+          if (action.type === 'alert' && action.convoyId === convoyId && !actions.includes(action))
+            runDay.noteSent(channel, action);
+      }),
       live.on('drive-held', (frame) => frame.channel.endsWith(convoyId) && onHeld()),
       live.on('welcome', () => void this.withdrawing.run()),
     ];

@@ -27,6 +27,8 @@ export class WatchLink {
     isRevoking: false,
   }));
   private sentAt = -Infinity;
+  /** A link that has ended gets nothing more, even while storage refuses to queue its revoking. */
+  private ended: Link | null = null;
   private readonly stored;
 
   constructor(private readonly deps: Dependencies) {
@@ -46,6 +48,7 @@ export class WatchLink {
   /** Gives the path to share. */
   async create(convoyId: string | null): Promise<string> {
     const { session, guidance } = this.deps;
+    if (this.ended === this.state.getState().link) await this.revoke();
     let { link } = this.state.getState();
     if (link?.convoyId !== convoyId) {
       link = {
@@ -65,6 +68,7 @@ export class WatchLink {
   async revoke(): Promise<void> {
     const { link } = this.state.getState();
     if (!link) return;
+    this.ended = link;
     const { user } = this.deps.session;
     if (user) await this.deps.outbox.addFor(user.id, { id: link.id, kind: 'revoke-watch-link', files: [] });
     if (link !== this.state.getState().link) return;
@@ -75,7 +79,7 @@ export class WatchLink {
   /** A link dies with its drive. */
   match(convoyId: string | null, isSolo: boolean): void {
     const { link } = this.state.getState();
-    const isCurrent = link?.convoyId ? link.convoyId === convoyId : isSolo;
+    const isCurrent = link !== this.ended && (link?.convoyId ? link.convoyId === convoyId : isSolo);
     if (link && !isCurrent) this.revoke().catch(this.deps.ports.log.failure('revoke the watch link'));
   }
 
@@ -83,7 +87,8 @@ export class WatchLink {
   async report(position: CarPosition): Promise<void> {
     const { ports, session } = this.deps;
     const { link } = this.state.getState();
-    if (link?.convoyId !== null || Math.abs(ports.clock.now() - this.sentAt) < WATCH_INTERVAL_MS) return;
+    if (link?.convoyId !== null || link === this.ended) return;
+    if (Math.abs(ports.clock.now() - this.sentAt) < WATCH_INTERVAL_MS) return;
     this.sentAt = ports.clock.now();
     await session.api.watch
       .report({ ...position, id: link.id }, { context: { timeoutMs: WATCH_INTERVAL_MS } })

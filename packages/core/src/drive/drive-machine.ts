@@ -155,7 +155,9 @@ function displaces(
 
 function takeConvoy(before: DriveState, event: ConvoyEvent, now: number): DriveState {
   const { type, convoy } = event;
-  const isTap = type === 'ready' || type === 'set-off' || type === 'took-over';
+  // Someone who joins after Start has no Ready to tap.
+  const isLateJoin = type === 'joined' && convoy.stage !== 'lobby';
+  const isTap = isLateJoin || type === 'ready' || type === 'set-off' || type === 'took-over';
   const readiedIds =
     isTap && !before.readiedIds.includes(convoy.id)
       ? [...before.readiedIds, convoy.id].slice(-MAX_READIED_IDS)

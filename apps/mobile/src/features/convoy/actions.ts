@@ -3,7 +3,7 @@ import { t } from '@convoy/words';
 import { driver } from '@/driver';
 import { confirm, listHandles } from '@/ui';
 
-export async function askToEnd({ id, members, leaderId }: Convoy): Promise<void> {
+export async function askToEnd({ id, members, leaderId, state }: Convoy): Promise<void> {
   const { outUserIds } = driver.convoy.channel(id).group.getState();
   const out = members
     .filter(({ userId }) => userId !== leaderId && outUserIds.includes(userId))
@@ -11,7 +11,9 @@ export async function askToEnd({ id, members, leaderId }: Convoy): Promise<void>
   const message =
     out.length > 0
       ? t('Still on the road: {people}. Their guidance goes on, unshared.', { people: listHandles(out, 8) })
-      : t('Sharing stops for everyone.');
+      : state === 'lobby'
+        ? t('It is called off for everyone who has joined.')
+        : t('Sharing stops for everyone.');
   if (
     await confirm({
       title: t('End the convoy?'),

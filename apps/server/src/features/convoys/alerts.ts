@@ -1,4 +1,4 @@
-import { type Alert, type CalledStop, type NewAlert, STOP_KINDS } from '@convoy/contract';
+import { type Alert, type CalledStop, LATE_ALERT_MS, type NewAlert, STOP_KINDS } from '@convoy/contract';
 import { DAY_MS, type LatLon, MINUTE_MS, SECOND_MS } from '@convoy/core';
 import { t } from '@convoy/words';
 import timeZoneAt from '@photostructure/tz-lookup';
@@ -14,7 +14,6 @@ import type { Room } from './rooms/room';
 import type { ConvoyStops } from './stops';
 import { convoyAlerts } from '../../tables/convoys';
 
-const LATE_AFTER_MS = 2 * MINUTE_MS;
 const PROMPT_WITHIN_MS = 5 * SECOND_MS;
 const MAX_AGE_MS = 30 * DAY_MS;
 const ALERTS_PER_ACCOUNT: Limit = { name: 'alerts-per-account', max: 20, windowMs: MINUTE_MS };
@@ -53,7 +52,7 @@ export class ConvoyAlerts {
     const { database, throttle, rooms, stops, hooks } = this.deps;
     const room = await rooms.require(convoyId);
     const alert = this.toAlert(room, senderId, input);
-    const isLate = input.ageMs > LATE_AFTER_MS;
+    const isLate = input.ageMs > LATE_ALERT_MS;
     const calledStop = isLate ? null : stopCalledBy(alert, room.roster);
     if (isLate) await throttle.spend([ALERTS_PER_ACCOUNT, senderId]);
     else this.publish(room, alert, calledStop !== null);

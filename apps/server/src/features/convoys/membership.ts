@@ -66,7 +66,11 @@ export class ConvoyMembership {
     });
   }
 
-  async join(userId: string, { code, visibility }: JoinConvoy, address: string): Promise<Roster> {
+  async join(
+    userId: string,
+    { code, visibility, willShareFromHere = false }: JoinConvoy,
+    address: string,
+  ): Promise<Roster> {
     const { database, clock, accounts, rosters, codes, hooks, invites } = this.deps;
     const convoyId = await codes.resolve(code, userId, address);
     const { defaultVisibility } = await accounts.get(userId);
@@ -82,7 +86,7 @@ export class ConvoyMembership {
         status: mustWait ? ('waiting' as const) : ('joined' as const),
         wasAdmitted: !mustWait || (earlier?.wasAdmitted ?? false),
         visibility: visibility ?? defaultVisibility,
-        isReady: false,
+        isReady: willShareFromHere && roster.details.state === 'active',
         isPaused: false,
         // Until they are let in again, someone who left is owed nothing newer than their leaving.
         ...(!mustWait && { leftAt: null, asLeft: null }),
