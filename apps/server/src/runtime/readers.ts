@@ -49,7 +49,8 @@ export function answerInLanguage(response: ServerResponse, next: () => void): vo
   // A socket carries no words, and its response never closes.
   if (response.req.headers.upgrade?.toLowerCase() === 'websocket') return next();
   holdCount++;
-  response.once('close', release);
+  // Sending a file already takes all ten listeners that Node allows without a warning.
+  response.setMaxListeners(response.getMaxListeners() + 1).once('close', release);
   readIn(localeAskedFor(response.req), next);
 }
 
