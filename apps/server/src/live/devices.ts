@@ -1,7 +1,7 @@
 import { CLOSE_CODES, type UserEvent } from '@convoy/contract';
 import type { Caller } from '../access/caller';
-import type { Sessions } from '../features/account/sessions';
 import type { Infrastructure } from '../infrastructure';
+import type { Hook } from '../runtime/hook';
 import type { Connection } from './connection';
 
 const MAX_SOCKETS_PER_ACCOUNT = 16;
@@ -10,7 +10,7 @@ export const ENDED_SESSIONS_TOPIC = 'ended-sessions';
 const topicOf = (userId: string): string => `user:${userId}`;
 
 interface Dependencies extends Pick<Infrastructure, 'bus' | 'database'> {
-  sessions: Sessions;
+  sessions: { ended: Hook<Caller>; identify(token: string): Promise<Caller | null> };
 }
 
 /** The signed-in sockets on this node, by account. */
