@@ -11,7 +11,7 @@ const { harbour, summit, northTown, southTown, eastTown } = ISLAND_PLACES;
 
 test('acceptance 8: a solo drive of 5.2 km earns 52 XP', async ({ visit }) => {
   const line = new RouteLine(drawnRoute([southTown, travel(southTown, 10, 5200)]));
-  const visitor = await visit('solo', { at: southTown, path: '/terms' });
+  const visitor = await visit('solo', { at: southTown, path: null });
   const { page } = visitor;
   await rewind(visitor, '/drives/record');
   await button(page, 'Start recording').click();

@@ -16,7 +16,7 @@ const LONG_NAME = 'Oberwalliser Bergstraßenfahrgemeinschaft and its friends';
 const LONG_TEXT = `${'Meet at the foot of the pass with a full tank. '.repeat(8)}https://example.org/${'route'.repeat(20)}`;
 const SEEN_BY = new RegExp(worded('Seen by {audience}', { audience: '' }));
 
-test.use({ colorScheme: 'light', ...(SCREENS_IN && { locale: SCREENS_IN }) });
+test.use({ colorScheme: 'light', deviceScaleFactor: 1, ...(SCREENS_IN && { locale: SCREENS_IN }) });
 test.describe.configure({ mode: 'parallel', timeout: 12 * MINUTE_MS });
 
 /** Each screen is its address, and optionally the buttons to press there. */
@@ -59,7 +59,7 @@ async function uploadPicture({ token }) {
 
 /** Two friends with something on every screen, all of it near its longest. */
 async function busyFriends(visit) {
-  const me = await visit('WWWWWWWWWWWWW', { at: harbour, path: '/terms' });
+  const me = await visit('WWWWWWWWWWWWW', { at: harbour, path: null });
   const [friend, stranger] = await Promise.all(
     ['MMMMMMMMMMMMM', 'pest'].map((name) => signUp(serverUrl(), name)),
   );
@@ -249,7 +249,7 @@ for (const [state, answer] of Object.entries({
   offline: (route) => route.abort('internetdisconnected'),
 })) {
   test(`screens: lists that are ${state}`, async ({ visit }) => {
-    const { page } = await visit('new', { path: '/terms' });
+    const { page } = await visit('new', { path: null });
     await page.route('**/api/v1/**', answer);
     await tour(
       page,

@@ -24,7 +24,8 @@ export interface Visitor extends TestUser {
 interface VisitOptions extends BrowserContextOptions {
   /** Where their phone is; without it, location permission is denied. */
   at?: LatLon;
-  path?: string;
+  /** Null leaves the page blank, for a test that sets its scene first. */
+  path?: string | null;
   /** An existing account to open the app as. */
   user?: TestUser;
 }
@@ -75,7 +76,7 @@ export const test = base.extend<{
         context.setGeolocation({ latitude: lat, longitude: lon, accuracy });
       if (at) await moveTo(at);
       const page = await context.newPage();
-      await page.goto(path);
+      if (path) await page.goto(path);
       return { ...user, page, context, moveTo };
     });
     await Promise.all(contexts.map((context) => context.close()));

@@ -12,12 +12,12 @@ export const shown = (page, text) => page.getByText(text).filter({ visible: true
 /** A started convoy on Test Island, open in both browsers. `leaderM` and `memberM` are how far along each car is. */
 export async function underWay(visit, { leaderM = 4000, memberM = 3900, stops = [], ...options } = {}) {
   const { harbour, eastTown, summit } = ISLAND_PLACES;
-  const leader = await visit('lead', { at: harbour, path: '/terms', ...options });
+  const leader = await visit('lead', { at: harbour, path: null, ...options });
   const plan = await planOf(leader, harbour, stops.length > 0 ? stops : [summit], eastTown);
   const line = new RouteLine(plan.route);
   await leader.moveTo(line.at(leaderM));
   const member = await visit('tail', {
-    path: '/terms',
+    path: null,
     ...(memberM !== null && { at: line.at(memberM) }),
     ...options,
   });
