@@ -112,8 +112,8 @@ function checkOutlook(screen: Screen): void {
     };
     claim(`a concern: ${kind}`, car, holds[kind]);
   }
-  const heardAt = (then: number): Car[] => truth.world.cars.filter((car) => truth.isHeard(car, then));
-  const isAnyAside = (then: number): boolean => heardAt(then).some((car) => truth.at(car, then).sideM > 0);
+  const sharingAt = (then: number): Car[] => truth.world.cars.filter((car) => truth.isSharing(car, then));
+  const isAnyAside = (then: number): boolean => sharingAt(then).some((car) => truth.at(car, then).sideM > 0);
   if (gap) {
     const ahead = truth.car(gap.ahead.id);
     claim(
@@ -124,7 +124,7 @@ function checkOutlook(screen: Screen): void {
         truth.world.cars.some((car) => Math.abs(truth.gapS(ahead, car, then) - gap.gapS) <= 25),
     );
   } else if (concerns.length === 0)
-    claim('all is well', viewer, (then) => isAnyAside(then) || truth.widestGapS(heardAt(then), then) <= 75);
+    claim('all is well', viewer, (then) => isAnyAside(then) || truth.widestGapS(sharingAt(then), then) <= 75);
   if (sweep && !sweep.marker.isOld && sweep.marker.behindM !== null) {
     const [car, behindM] = [truth.car(sweep.person.id), sweep.marker.behindM];
     claim(`the sweep, ${behindM} m back`, car, (then) => isBehindBy(screen, car, behindM, then));

@@ -1,4 +1,3 @@
-import type { Convoy } from '@convoy/contract';
 import type { ConvoyEnding } from '@convoy/core';
 import { Chore } from '../chore';
 import { isTemporary } from '../errors';

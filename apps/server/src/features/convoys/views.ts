@@ -10,7 +10,7 @@ import {
   watchersOf,
 } from '../../access/convoys';
 import type { Caller } from '../../access/caller';
-import { memberOf, type Roster, type RosterMember } from '../../access/roster';
+import { memberOf, type Roster } from '../../access/roster';
 import type { ConvoyRow } from '../../tables/convoys';
 
 export function toDetails(convoy: ConvoyRow, clubName: string | null): ConvoyDetails {
