@@ -1,6 +1,6 @@
 import type { Standing } from './markers';
 import type { CarPosition } from '../navigation/position';
-import type { PlacedCar } from './road-order';
+import { type PlacedCar, roadOrder } from './road-order';
 import { SPLIT_S } from './splits';
 import { QUEUE_M } from './troubles';
 
@@ -58,11 +58,16 @@ export function outlookOf({ cars, order, viewerId, isAtStop, isOffRoute }: Scene
     );
 
   const namedIds = new Set(concerns.map(({ userId }) => userId));
+  // A phone that has been taken indoors at a stop is no concern, and must not hide the gap behind it.
+  const placed = roadOrder(
+    order.filter(({ userId }) => namedIds.has(userId) || !cars[userId]?.isOld || userId === viewerId),
+  );
   let gap: Outlook['gap'] = null;
-  for (const [index, { userId, gapS }] of order.entries()) {
-    const aheadId = order[index - 1]?.userId ?? '';
+  for (const [index, { userId, gapS }] of placed.entries()) {
+    const aheadId = placed[index - 1]?.userId ?? '';
     const isKnown = !namedIds.has(userId) && !cars[userId]?.isOld && !cars[aheadId]?.isOld;
-    if (isKnown && gapS >= (gap?.gapS ?? SPLIT_S)) gap = { aheadId, behindCount: order.length - index, gapS };
+    if (isKnown && gapS >= (gap?.gapS ?? SPLIT_S))
+      gap = { aheadId, behindCount: placed.length - index, gapS };
   }
   return { concerns, gap };
 }
