@@ -1,3 +1,4 @@
+import { distanceM } from '../geometry';
 import { cheapest } from '../navigation/route-line';
 import { SECOND_MS } from '../time';
 import type { Advice } from './advice';
@@ -7,6 +8,8 @@ import { type PlacedCar, roadOrder, type RunningCar } from './road-order';
 /** A gap of a minute is a split; one of half that has closed. Cars four seconds apart never come near either. */
 export const SPLIT_S = 60;
 const CLOSED_S = 30;
+/** Positions are of different moments, and can be this much further apart than their cars. */
+const GLIDED_M = 250;
 const HELD_MS = 30 * SECOND_MS;
 const LAST_BACK_AFTER_MS = 10 * SECOND_MS;
 
@@ -79,7 +82,11 @@ export class SplitWatch {
 
   /** Takes in the cars that have come up to the group. With no group yet, it is the largest pack. */
   private admit(order: PlacedCar[], now: number): void {
-    const packs = packsOf(order, ({ gapS }) => gapS >= CLOSED_S);
+    // Cars on different roads can have as far to go as each other, and be nowhere near.
+    const packs = packsOf(
+      order,
+      (car, ahead) => car.gapS >= CLOSED_S || distanceM(car.position, ahead.position) > car.gapM + GLIDED_M,
+    );
     const founders = this.orderIds.length === 0 ? cheapest(packs, (pack) => -pack.length) : null;
     for (const pack of packs) {
       const joinedPart = pack.map((car) => this.partOf(car)).find((part) => part !== undefined);
