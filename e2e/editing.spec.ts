@@ -141,7 +141,11 @@ test('editing: Discard keeps the avatar, and a town that was only typed erases n
 }) => {
   const user = await signUp(serverUrl());
   await user.api.people.setAvatar({ mediaId: (await uploadPhoto(user)).id });
-  await user.api.account.update({ homeCountry: 'KE', homeTown: { name: 'Nairobi', lat: -1.28, lon: 36.82 } });
+  await user.api.account.update({
+    deviceLocale: 'en-GB',
+    homeCountry: 'KE',
+    homeTown: { name: 'Nairobi', lat: -1.28, lon: 36.82 },
+  });
   const before = await user.api.account.get();
   const { page } = await visit('', { user, path: '/settings/profile' });
   await button(page, 'Remove photo').click();

@@ -100,8 +100,11 @@ export function RoutePlanner({ plan: given, destination, onDone, onClose }: Prop
   const outline = useMemo(() => outlineOf(draft), [draft]);
   const computed = useQuery(
     queries.geo.route.queryOptions({
+      // Without its name, so that naming a route does not ask for it again.
       input:
-        outline && !fixedRoute ? { ...outline, from: outline.start, to: outline.destination } : skipToken,
+        outline && !fixedRoute
+          ? { ...outline, name: undefined, from: outline.start, to: outline.destination }
+          : skipToken,
       context: { timeoutMs: ROUTE_TIMEOUT_MS },
       staleTime: MINUTE_MS,
       retry: false,
