@@ -3,6 +3,7 @@ import QRCode from 'qrcode';
 import type { Application } from '../application';
 import { PUBLIC_MAPS } from '../geo/outside/terms';
 import { HAS_VALHALLA, NO_VALHALLA } from '../geo/valhalla/valhalla';
+import { hasWorldAtlas } from '../geo/world/world-atlas';
 import { readSettings } from '../runtime/settings';
 import { closeOnSignal } from './signals';
 
@@ -31,7 +32,10 @@ async function serve({ lan, publicMaps }: { lan?: boolean; publicMaps?: boolean 
   const addresses = lan ? lanAddresses() : [];
   const server = await startServer(settings, lan ? await lanOptions(settings.DATA_DIR, addresses) : {});
   closeOnSignal(server.close);
-  await server.services.places.warmUp();
+  const warming = server.services.places.warmUp();
+  // A checkout's first start also builds the world's atlas, for which only search and the map wait.
+  if (hasWorldAtlas()) await warming;
+  else warming.catch((err: unknown) => server.infrastructure.log.error({ err }, 'preparing search failed'));
 
   console.log(`\nCar Convoy Social is running at ${settings.PUBLIC_URL ?? server.url}`);
   for (const address of addresses) {

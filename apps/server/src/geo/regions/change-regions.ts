@@ -1,4 +1,4 @@
-import { link, mkdir, readdir, rename } from 'node:fs/promises';
+import { link, mkdir, readdir } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import { requireRoom } from './disk-room';
 import { buildGroup, groupsAmong, roadBytesOf } from './groups';
@@ -6,7 +6,7 @@ import { GROUP_PREFIX, namesIn, regionsDirOf } from './layout';
 import { migrateRegions } from './migrate';
 import { Region } from './region';
 import { HAS_VALHALLA } from '../valhalla/valhalla';
-import { inWorkspace, type WorkOptions, type Workspace } from './workspace';
+import { inWorkspace, moveIntoPlace, type WorkOptions, type Workspace } from './workspace';
 
 /** Valhalla's files at their largest, for each byte of roads that it is given. */
 const DISK_PER_ROAD_BYTE = 25;
@@ -34,7 +34,7 @@ async function linkFolder(from: string, to: string): Promise<void> {
 async function installGroup(workspace: Workspace, groupDir: string, { dir }: Region): Promise<void> {
   const earlier = namesIn(dir).filter((name) => name.startsWith(GROUP_PREFIX));
   await linkFolder(groupDir, `${groupDir}.links`);
-  await rename(`${groupDir}.links`, join(dir, basename(groupDir)));
+  await moveIntoPlace(`${groupDir}.links`, join(dir, basename(groupDir)));
   for (const name of earlier) await workspace.discard(join(dir, name));
 }
 
@@ -64,7 +64,7 @@ export function changeRegions(
     for (const [members, groupDir] of built)
       for (const member of members) await installGroup(workspace, groupDir, member);
     for (const { id, dir } of wanted.filter((region) => !present.includes(region)))
-      await rename(dir, join(regionsDirOf(dataDir), id));
+      await moveIntoPlace(dir, join(regionsDirOf(dataDir), id));
     for (const { dir } of present.filter((region) => !wanted.includes(region))) await workspace.discard(dir);
     return groups;
   });

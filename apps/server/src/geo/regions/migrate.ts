@@ -1,9 +1,10 @@
 import { existsSync } from 'node:fs';
-import { cp, mkdir, readFile, rename, stat, writeFile } from 'node:fs/promises';
+import { cp, mkdir, readFile, stat, writeFile } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
 import { VectorTile } from '@mapbox/vector-tile';
 import { PbfReader } from 'pbf';
+import { OperatorError } from '../../runtime/errors';
 import { writeAtlas } from '../atlas/atlas';
 import { MAX_TILE_ZOOM } from '../atlas/cells';
 import { shapesOfGeoJson } from '../atlas/geojson';
@@ -19,7 +20,7 @@ import {
   type RegionManifest,
 } from './layout';
 import { FIRST_TILE_ZOOM, STYLES } from './map-schema';
-import type { Workspace } from './workspace';
+import { moveIntoPlace, type Workspace } from './workspace';
 import { writePlaces } from './write-places';
 
 // Format 1 held every tile as a file, its places as JSON, and a road graph, but nothing of the extract.
@@ -42,13 +43,14 @@ function drawTile(shapes: ShapeWriter, gzipped: Buffer, zoom: number, x: number,
 }
 
 /** The even zooms are the atlas's levels of detail. */
-async function drawTiles(shapes: ShapeWriter, oldDir: string): Promise<void> {
+async function drawTiles(workspace: Workspace, shapes: ShapeWriter, oldDir: string): Promise<void> {
   for (let zoom = FIRST_TILE_ZOOM; zoom <= MAX_TILE_ZOOM; zoom += 2) {
     const folder = join(oldDir, 'tiles', String(zoom));
     for (const file of namesIn(folder).filter((name) => /^\d+-\d+\.pbf\.gz$/.test(name))) {
       const [x = 0, y = 0] = file.split('-').map((part) => parseInt(part));
       drawTile(shapes, await readFile(join(folder, file)), zoom, x, y);
     }
+    await workspace.checkpoint('Migrating the map', 2 ** (zoom - MAX_TILE_ZOOM));
   }
 }
 
@@ -62,7 +64,7 @@ async function convert(
   const groupDir = join(dir, newGroupName());
   await mkdir(groupDir, { recursive: true });
   await writeAtlas(join(dir, ATLAS), async ({ shapes, places }) => {
-    await drawTiles(shapes, oldDir);
+    await drawTiles(workspace, shapes, oldDir);
     const found = JSON.parse(await readFile(join(oldDir, 'places.json'), 'utf8')) as IndexedPlace[];
     await writePlaces(workspace, places, found, old);
   });
@@ -82,8 +84,13 @@ export async function migrateRegions(workspace: Workspace): Promise<void> {
     const migrated = `${dir}-2`;
     if (!existsSync(migrated)) {
       const draft = join(workspace.folder, basename(migrated));
-      await convert(workspace, dir, manifest, draft);
-      await rename(draft, migrated);
+      await convert(workspace, dir, manifest, draft).catch((cause: Error) => {
+        throw new OperatorError(
+          `${manifest.name} could not be migrated (${cause.message}), and is unchanged. Put that right, or remove ${dir} and add the region again.`,
+          { cause },
+        );
+      });
+      await moveIntoPlace(draft, migrated);
     }
     await workspace.discard(dir);
   }

@@ -57,6 +57,11 @@ export class Region {
     return statSync(this.atlasFile, { throwIfNoEntry: false })?.size === this.manifest.atlasBytes;
   }
 
+  /** Its group too. Tiles are kept, so one that was cut before its sea had come would stay dry. */
+  canBeServed(): boolean {
+    return this.isWhole() && (this.wholeGroups.size > 0 || this.group() !== undefined);
+  }
+
   /** The newest that is whole. It holds two for a moment when a neighbour is added. */
   group(): StoredGroup | undefined {
     for (const dir of foldersHolding(GROUP_MANIFEST, this.dir).reverse()) {

@@ -4,7 +4,7 @@ import { runWorker } from '../../runtime/worker';
 import { embeddedValhalla, type ValhallaService } from '../valhalla/valhalla-service';
 import { foldersHolding, MANIFEST, namesIn, regionsDirOf, SEA_ATLAS, WORKSPACE_PREFIX } from './layout';
 import { newestFirst, Region, type StoredGroup } from './region';
-import { HAS_VALHALLA } from '../valhalla/valhalla';
+import { closeRemovedGraphs, HAS_VALHALLA } from '../valhalla/valhalla';
 
 /** The roads of one region, or of several that touch. */
 export interface RoadGraph {
@@ -23,7 +23,6 @@ function groupsOf(regions: Region[]): StoredGroup[] {
 /** The regions on disk, looked up afresh each time so that one added while the server runs is used at once. */
 export class Regions {
   private known = new Map<string, Region | null>();
-  private readonly routers = new Map<string, ValhallaService>();
   private tidying: Promise<unknown> | null = null;
   private isFirstLook = true;
 
@@ -42,7 +41,7 @@ export class Regions {
       await this.tidying;
       this.look();
     }
-    return [...this.known.values()].flatMap((region) => (region?.isWhole() ? region : []));
+    return [...this.known.values()].flatMap((region) => (region?.canBeServed() ? region : []));
   }
 
   /** Newest first. */
@@ -60,16 +59,11 @@ export class Regions {
       (a, b) => Number(!a.manifest.source) - Number(!b.manifest.source),
     );
     const groups = groupsOf(regions).filter(({ hasRoads }) => hasRoads && HAS_VALHALLA);
-    for (const dir of this.routers.keys())
-      if (!groups.some((group) => group.dir === dir)) this.routers.delete(dir);
+    closeRemovedGraphs();
     return groups.map(({ dir, regionIds }) => ({
       dir,
       contains: (point) => regions.some((region) => regionIds.includes(region.id) && region.contains(point)),
-      valhalla: () => {
-        const router = this.routers.get(dir) ?? embeddedValhalla(dir);
-        this.routers.set(dir, router);
-        return router;
-      },
+      valhalla: () => embeddedValhalla(dir),
     }));
   }
 

@@ -1,7 +1,7 @@
 import { type ChildProcess, spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { mkdir, readdir, rename, rm } from 'node:fs/promises';
+import { mkdir, open, readdir, rename, rm } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
 import { setImmediate, setTimeout } from 'node:timers/promises';
 import { OperatorError } from '../../runtime/errors';
@@ -51,6 +51,16 @@ export async function tryLockRegions(dataDir: string): Promise<FolderLock | null
 /** Two that ask at the same moment are both refused, so each waits a time of its own. */
 export const pauseBeforeRetry = (signal?: AbortSignal): Promise<void> =>
   setTimeout(200 + 600 * Math.random(), undefined, { signal });
+
+/** Its files reach the disk first, or a power cut could leave them empty once what they replace has gone. */
+export async function moveIntoPlace(draft: string, dir: string): Promise<void> {
+  for (const entry of await readdir(draft, { recursive: true, withFileTypes: true })) {
+    if (!entry.isFile()) continue;
+    const file = await open(join(entry.parentPath, entry.name), 'r+');
+    await file.sync().finally(() => file.close());
+  }
+  await rename(draft, dir);
+}
 
 /** Also takes those that a power cut left. */
 async function removeWorkspaces(regionsDir: string): Promise<void> {

@@ -5,6 +5,7 @@ import type * as Valhalla from '@valhallajs/valhallajs';
 import { packageEntryDir } from '../../runtime/paths';
 import { whyItCannotRun } from './load-fault';
 import template from './valhalla-config.json' with { type: 'json' };
+import { ValhallaProcess } from './valhalla-process';
 
 const PACKAGE = '@valhallajs/valhallajs';
 
@@ -29,12 +30,33 @@ export function configFor(groupDir: string, more: object = {}): object {
   return { ...template, mjolnir: { ...template.mjolnir, tile_dir: join(groupDir, 'roads'), ...more } };
 }
 
-/** Never let go: Valhalla knows each by its address, so a new one in a collected one's place would get its roads. */
-const actors = new Map<string, Valhalla.Actor>();
+const running = new Map<string, ValhallaProcess>();
 
-export function openValhalla(groupDir: string): Valhalla.Actor {
-  const { Actor } = createRequire(import.meta.url)(PACKAGE) as typeof Valhalla;
-  const actor = actors.get(groupDir) ?? new Actor(configFor(groupDir));
-  actors.set(groupDir, actor);
-  return actor;
+/** Gives back the memory of each graph that has been replaced or removed. */
+export function closeRemovedGraphs(): void {
+  for (const [dir, valhalla] of running) if (!existsSync(dir) && running.delete(dir)) valhalla.end('its roads are gone');
+}
+
+function processFor(groupDir: string): ValhallaProcess {
+  if (running.get(groupDir)?.hasEnded) running.delete(groupDir);
+  const valhalla =
+    running.get(groupDir) ??
+    new ValhallaProcess(createRequire(import.meta.url).resolve(PACKAGE), configFor(groupDir));
+  running.set(groupDir, valhalla);
+  return valhalla;
+}
+
+type Method = keyof Pick<Valhalla.Actor, 'route' | 'traceRoute' | 'traceAttributes' | 'locate'>;
+
+export function openValhalla(groupDir: string): Record<Method, (request: object) => Promise<unknown>> {
+  const asking =
+    (method: Method) =>
+    (request: object): Promise<unknown> =>
+      processFor(groupDir).ask(method, request);
+  return {
+    route: asking('route'),
+    traceRoute: asking('traceRoute'),
+    traceAttributes: asking('traceAttributes'),
+    locate: asking('locate'),
+  };
 }
