@@ -40,7 +40,8 @@ afterEach(async () => {
 });
 
 const bothSides = (dir = folder) => Promise.all(['west', 'east'].map((side) => borderExtract(dir, side)));
-const copyRegions = (from, to, filter) => cp(regionsDirOf(from), regionsDirOf(to), { recursive: true, filter });
+const copyRegions = (from, to, filter) =>
+  cp(regionsDirOf(from), regionsDirOf(to), { recursive: true, filter });
 const kindOfRoute = async (from, to) => (await api.geo.route({ from, to })).kind;
 const westEnd = { ...west, lon: 98.45 };
 
@@ -359,7 +360,9 @@ test('a region of format 1 is migrated, and keeps its map, routes and search', a
   await mkdir(regionsDirOf(dataDir));
   await extract({ file, cwd: regionsDirOf(dataDir) });
   const before = await readdir(regionsDirOf(dataDir), { recursive: true });
-  await expect(removeRegions(dataDir, [], { signal: AbortSignal.abort() })).rejects.toThrow(/Test Island could not be migrated.*is unchanged/);
+  await expect(removeRegions(dataDir, [], { signal: AbortSignal.abort() })).rejects.toThrow(
+    /Test Island could not be migrated.*is unchanged/,
+  );
   expect(await readdir(regionsDirOf(dataDir), { recursive: true })).toEqual(before);
 
   expect(await kindOfRoute(harbour, eastTown)).toBe('road');

@@ -11,7 +11,7 @@ export interface ValhallaService {
   limits?: Pick<Terms, 'maxLocations' | 'maxRetriesPerRoute'>;
 }
 
-/** Routes run on Node's pool of four threads, and more than two would keep file reads waiting. */
+/** Valhalla has two threads. The rest wait here, where one that is past its time is dropped. */
 const inTurn = pLimit(2);
 
 export function embeddedValhalla(graphDir: string): ValhallaService {

@@ -34,7 +34,8 @@ const running = new Map<string, ValhallaProcess>();
 
 /** Gives back the memory of each graph that has been replaced or removed. */
 export function closeRemovedGraphs(): void {
-  for (const [dir, valhalla] of running) if (!existsSync(dir) && running.delete(dir)) valhalla.end('its roads are gone');
+  for (const [dir, valhalla] of running)
+    if (!existsSync(dir) && running.delete(dir)) valhalla.end('its roads are gone');
 }
 
 function processFor(groupDir: string): ValhallaProcess {
