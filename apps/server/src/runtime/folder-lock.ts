@@ -14,6 +14,9 @@ export interface FolderLock {
   release(): Promise<void>;
 }
 
+/** A reset comes from a holder that let go while it was being asked. */
+const NOBODY_THERE = ['ECONNREFUSED', 'ECONNRESET', 'ENOENT', 'ENOTSOCK'];
+
 const lockDirOf = (dataDir: string): string => join(dataDir, 'lock');
 
 /** Socket paths are limited to about 100 bytes, so the lock folder is reached through a short link. */
@@ -39,7 +42,7 @@ async function connectToOther(lockDir: string, ownName?: string): Promise<Socket
       await once(socket, 'connect');
       return socket;
     } catch (error) {
-      if (!['ECONNREFUSED', 'ENOENT', 'ENOTSOCK'].includes((error as NodeJS.ErrnoException).code ?? ''))
+      if (!NOBODY_THERE.includes((error as NodeJS.ErrnoException).code ?? ''))
         throw error;
       if (ownName) await rm(join(lockDir, name), { force: true });
     }
