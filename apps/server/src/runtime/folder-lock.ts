@@ -42,8 +42,7 @@ async function connectToOther(lockDir: string, ownName?: string): Promise<Socket
       await once(socket, 'connect');
       return socket;
     } catch (error) {
-      if (!NOBODY_THERE.includes((error as NodeJS.ErrnoException).code ?? ''))
-        throw error;
+      if (!NOBODY_THERE.includes((error as NodeJS.ErrnoException).code ?? '')) throw error;
       if (ownName) await rm(join(lockDir, name), { force: true });
     }
   }

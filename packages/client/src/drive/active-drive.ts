@@ -206,13 +206,12 @@ export class ActiveDrive {
     recorder.takeFixes(fixes);
     if (position && this.needs.isShared) this.advance({ type: 'published' });
     const link = this.needs.isShared ? this.link : null;
-    const published = position && [
-      link?.publish(position, guidance.reading?.fix.ts ?? 0),
-      watchLink.report(position),
-    ];
+    const published =
+      position &&
+      Promise.all([link?.publish(position, guidance.reading?.fix.ts ?? 0), watchLink.report(position)]);
     if (this.state.getState().phase === 'alone' && guidance.state.getState().hasArrived)
       this.advance({ type: 'stopped' });
-    await Promise.all([this.settle(), Promise.all(published ?? []).catch(ports.log.failure('publish'))]);
+    await Promise.all([this.settle(), published?.catch(ports.log.failure('publish'))]);
   }
 
   private async end({ id: convoyId, convoy }: ConvoyChannel, ending: ConvoyEnding): Promise<void> {

@@ -11,7 +11,6 @@ import {
   type ColorRole,
   FONT,
   HAIRLINE,
-  Icon,
   type IconName,
   layout,
   RADIUS,
