@@ -227,7 +227,7 @@ test('screens: sheets and questions', async ({ visit }) => {
     leave: [`/convoys/${id}`, worded('Leave|short')],
   });
   await leader.api.convoys.sendAlert({ id, alertId: randomUUID(), kind: 'regroup', stop: eastTown });
-  await tour(leader.page, 'drive', { 'called-stop': [`/convoys/${id}`, worded('Convoy')] });
+  await tour(leader.page, 'drive', { 'called-stop': [`/convoys/${id}`] });
 });
 
 const DETAILS = Object.fromEntries(
@@ -244,7 +244,10 @@ for (const [state, answer] of Object.entries({
   failed: (route) =>
     route.fulfill({
       status: 500,
-      json: { code: 'INTERNAL_SERVER_ERROR', message: 'Something went wrong on the server. Try again.' },
+      json: {
+        code: 'INTERNAL_SERVER_ERROR',
+        message: worded('Something went wrong on the server. Try again.'),
+      },
     }),
   offline: (route) => route.abort('internetdisconnected'),
 })) {

@@ -11,5 +11,5 @@ export function listHandles(people: { handle: string }[], most = Infinity): stri
 }
 
 export function carName({ year, make, model, nickname }: CarLabel): string {
-  return `${year} ${make} ${model}${nickname ? ` “${nickname}”` : ''}`;
+  return `${year} ${make} ${model}${nickname ? ` ${t('“{nickname}”', { nickname })}` : ''}`;
 }

@@ -54,15 +54,17 @@ export function SettingsScreen(): ReactNode {
         value={user.units}
         onChange={(units) => update({ units })}
       />
-      <Picker
-        label={t('Language')}
-        icon="translate"
-        none={t('Same as this device')}
-        unlisted={t('Same as this device')}
-        options={LANGUAGES.map((id) => ({ id, name: LANGUAGE_NAMES[id] }))}
-        value={user.language}
-        onChange={(id) => update({ language: languageOf(id ?? '') ?? null })}
-      />
+      <Section>
+        <Picker
+          label={t('Language')}
+          icon="translate"
+          none={t('Same as this device')}
+          unlisted={t('Same as this device')}
+          options={LANGUAGES.map((id) => ({ id, name: LANGUAGE_NAMES[id] }))}
+          value={user.language}
+          onChange={(id) => update({ language: languageOf(id ?? '') ?? null })}
+        />
+      </Section>
       <Section title={t('Who sees you in a convoy, by default')}>
         <CheckRow
           role="radio"

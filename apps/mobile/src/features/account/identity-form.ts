@@ -17,6 +17,12 @@ import { type EditedFields, type EditForm, type FormOptions, type Saving, useEdi
 export const AVATAR_ASPECT = 1;
 const COUNTRIES_IN_MILES = ['US', 'GB', 'LR', 'MM'];
 
+/** Many browsers name only a language, such as `de`, whose likeliest country is then taken. */
+function deviceCountry(): string {
+  const [{ regionCode, languageTag }] = getLocales();
+  return CountryCode.safeParse(regionCode ?? new Intl.Locale(languageTag).maximize().region).data ?? 'US';
+}
+
 const Home = z
   .object({ country: CountryCode, postal: PostalCode, town: NamedPoint.nullable(), typedTown: z.string() })
   .refine(({ town, typedTown }) => town !== null || typedTown.trim() === '', {
@@ -55,7 +61,7 @@ function valuesOf({
     avatar: avatarUrl,
     handle: hasChosenHandle ? handle : '',
     home: {
-      country: homeCountry ?? CountryCode.safeParse(getLocales()[0].regionCode).data ?? 'US',
+      country: homeCountry ?? deviceCountry(),
       postal: homePostal ?? '',
       town: hasTown ? { name: homePlace, lat: homeLat, lon: homeLon } : null,
       typedTown: '',

@@ -25,7 +25,7 @@ export function CarSpecs({ car }: { car: Car }): ReactNode {
     <View>
       <Eyebrow>{`${car.year} · ${car.make} · ${carRoleWords()[car.role]}`}</Eyebrow>
       <Text variant="headlineLarge">{car.model}</Text>
-      {car.nickname && <Text muted>“{car.nickname}”</Text>}
+      {car.nickname && <Text muted>{t('“{nickname}”', { nickname: car.nickname })}</Text>}
       {car.tags.length > 0 && (
         <View style={[layout.wrap, styles.tags]}>
           {car.tags.map((tag) => (
