@@ -5,6 +5,7 @@ import {
   type Route,
   STEP_MODIFIERS,
   STEP_TYPES,
+  WARNING_KINDS,
 } from '@convoy/core';
 import { describeManoeuvre, t } from '@convoy/words';
 import { z } from 'zod';
@@ -71,6 +72,12 @@ export type PlaceQuery = z.output<typeof PlaceQuery>;
 
 const DirectedPoint = Point.extend({ heading: z.number().min(0).max(360).nullish() });
 
+export const RouteStyle = z.enum(['fast', 'twisty']);
+export type RouteStyle = z.output<typeof RouteStyle>;
+
+/** Roads that are closed at this time are avoided. */
+const DepartAt = z.iso.datetime({ offset: true });
+
 export const RouteRequest = z.object({
   from: DirectedPoint,
   /** With a heading, the route arrives facing that way. */
@@ -81,8 +88,21 @@ export const RouteRequest = z.object({
     .optional(),
   avoidMotorways: z.boolean().optional(),
   avoidTolls: z.boolean().optional(),
+  style: RouteStyle.optional(),
+  departAt: DepartAt.optional(),
 });
 export type RouteRequest = z.output<typeof RouteRequest>;
+
+export const LoopRequest = RouteRequest.pick({ avoidMotorways: true, avoidTolls: true, departAt: true }).extend({
+  /** The meeting point, which everyone who is given the plan will see. */
+  from: NamedPoint.partial({ name: true }),
+  durationS: z.number().min(600, { error: describeLoopLimits }).max(8 * 3600, { error: describeLoopLimits }),
+});
+export type LoopRequest = z.output<typeof LoopRequest>;
+
+function describeLoopLimits(): string {
+  return t('A loop can take from 10 minutes to 8 hours');
+}
 
 /** About 100,000 points, or 3,000 km of road. */
 const MAX_POLYLINE_CHARACTERS = 600_000;
@@ -133,6 +153,18 @@ export const RouteSchema = z.object({
   polyline: EncodedPath,
   steps: z.array(Step),
   stopPointIndices: z.array(z.int().nonnegative()),
+  warnings: z
+    .array(
+      z.object({
+        kind: z.enum(WARNING_KINDS),
+        distanceM: z.number().nonnegative(),
+        spans: z.array(z.object({ fromM: z.number().nonnegative(), toM: z.number().nonnegative() })),
+      }),
+    )
+    .max(WARNING_KINDS.length)
+    .optional(),
+  isUnchecked: z.boolean().optional(),
+  isClosed: z.boolean().optional(),
 }) satisfies z.ZodType<Route>;
 
 /** A route as the API returns it: each step gains an `instruction` in the caller's language, which is never stored. */
@@ -157,7 +189,9 @@ export const RoutePlan = z.object({
   destination: NamedPoint,
   avoidMotorways: z.boolean(),
   avoidTolls: z.boolean(),
-  /** The line came from a file, and cannot be found again from the stops. */
+  style: RouteStyle.optional(),
+  departAt: DepartAt.optional(),
+  /** The line came from a file or a search for loops, and cannot be found again from the stops. */
   isTrack: z.boolean().optional(),
   route: RouteSchema.extend({ polyline: FollowablePolyline }).refine(
     (route) => !JSON.stringify(route.steps).includes('\\u0000'),
@@ -213,4 +247,6 @@ export const geoContract = {
     .input(Point)
     .output(z.object({ place: Place.nullable() })),
   route: post('/routes').input(RouteRequest).output(WordedRoute),
+  /** Up to three round trips, best first. There are none outside the server's regions. */
+  loops: post('/routes/loops').input(LoopRequest).output(pageOf(WordedPlan)),
 };

@@ -1,3 +1,5 @@
+import type { Span } from './roads/bends';
+
 /** OSRM's words for a manoeuvre. */
 export const STEP_TYPES = [
   'depart',
@@ -58,6 +60,15 @@ export interface RouteStep {
   isFerry?: boolean;
 }
 
+export const WARNING_KINDS = ['unpaved', 'ferry', 'toll', 'seasonal'] as const;
+
+export interface RouteWarning {
+  /** A `seasonal` road is closed for part of the year. */
+  kind: (typeof WARNING_KINDS)[number];
+  distanceM: number;
+  spans: Span[];
+}
+
 export interface Route {
   /** A direct route ignores roads, so its steps are never spoken as turns. */
   kind: 'road' | 'direct';
@@ -67,4 +78,10 @@ export interface Route {
   steps: RouteStep[];
   /** Where each stop is, in order, as an index into the decoded polyline. The destination is not a stop. */
   stopPointIndices: number[];
+  /** At most one of each kind. Older plans have none recorded. */
+  warnings?: RouteWarning[];
+  /** Some of it was not checked for unpaved and seasonal roads. */
+  isUnchecked?: boolean;
+  /** It takes a road that is closed at its time, since there is no other. */
+  isClosed?: boolean;
 }

@@ -1,13 +1,16 @@
 import {
   decodePolyline,
+  drawnRoute,
   encodePolyline,
   type LatLon,
+  pathLengthM,
   type Pose,
   type Route,
   RouteLine,
   type RouteStep,
   wrapDeg,
 } from '@convoy/core';
+import { toWarnings, type WarnedSpan, warnedSpansOf } from './warnings';
 
 const REVERSED_FROM_DEG = 150;
 
@@ -20,6 +23,11 @@ export function endsOf(route: Route): [start: Pose, end: Pose] {
     heading: line.at(alongM + inwardM).heading,
   });
   return [endAt(0, 1), endAt(line.lengthM, -1)];
+}
+
+export function middleOf(path: LatLon[]): Pose {
+  const line = new RouteLine(drawnRoute(path));
+  return line.at(line.lengthM / 2);
 }
 
 export function angleBetweenDeg(first: Pick<Pose, 'heading'>, second: Pick<Pose, 'heading'>): number {
@@ -41,6 +49,7 @@ export function joinRoutes(pieces: Route[], joints: 'stops' | 'seamless'): Route
   const path: LatLon[] = [];
   const steps: RouteStep[] = [];
   const stopPointIndices: number[] = [];
+  const warned: WarnedSpan[] = [];
   pieces.forEach((piece, index) => {
     const points = decodePolyline(piece.polyline);
     if (points[0]?.lat === path.at(-1)?.lat && points[0]?.lon === path.at(-1)?.lon) path.pop();
@@ -58,6 +67,8 @@ export function joinRoutes(pieces: Route[], joints: 'stops' | 'seamless'): Route
         stopPointIndices.push(step.pointIndex);
       }
     }
+    if (piece.warnings?.length)
+      warned.push(...warnedSpansOf(piece.warnings, pathLengthM([...path, ...points.slice(0, 1)])));
     for (const point of points) path.push(point);
   });
   return {
@@ -67,5 +78,8 @@ export function joinRoutes(pieces: Route[], joints: 'stops' | 'seamless'): Route
     polyline: encodePolyline(path),
     steps,
     stopPointIndices,
+    warnings: toWarnings(warned),
+    ...(pieces.some(({ isUnchecked }) => isUnchecked) && { isUnchecked: true }),
+    ...(pieces.some(({ isClosed }) => isClosed) && { isClosed: true }),
   };
 }

@@ -1,4 +1,5 @@
 import {
+  curvesOf,
   decodePolyline,
   encodePolyline,
   type LatLon,
@@ -10,6 +11,7 @@ import {
 import { z } from 'zod';
 import { joinRoutes } from './join-routes';
 import { type Link, timedForBends } from './step-times';
+import { toWarnings } from './warnings';
 
 /** A junction, and the road from it to the next. */
 const Intersection = z.object({
@@ -17,6 +19,7 @@ const Intersection = z.object({
   /** The last of a step has none. */
   duration: z.number().optional(),
   turn_duration: z.number().default(0),
+  classes: z.array(z.string()).default([]),
 });
 
 const Leg = z.object({
@@ -54,7 +57,7 @@ const MAX_SIGNPOST_PLACES = 3;
 
 function toRoute(leg: z.output<typeof Leg>): Route {
   const path: LatLon[] = [];
-  const links: Link[][] = [];
+  const links: (Link & { classes: string[] })[][] = [];
   const untimed = leg.steps.map((step): RouteStep => {
     const { type, modifier, exit } = step.maneuver;
     const pointIndex = Math.max(0, path.length - 1);
@@ -69,6 +72,7 @@ function toRoute(leg: z.output<typeof Leg>): Route {
         pointIndex: pointIndices[junction.geometry_index - firstIndex] ?? path.length - 1,
         drivingS: (junction.duration ?? lastS) - junction.turn_duration,
         waitingS: junction.turn_duration,
+        classes: junction.classes,
       })),
     );
     return {
@@ -90,7 +94,12 @@ function toRoute(leg: z.output<typeof Leg>): Route {
   });
   // A route to where the car already stands is still a line.
   if (path.length === 1) path.push(...path);
-  const steps = timedForBends(untimed, links, path);
+  const curves = curvesOf(path);
+  const steps = timedForBends(untimed, links, curves);
+  const warned = links.flat().flatMap((link, index, all) => {
+    const [fromM = 0, toM = 0] = [link, all[index + 1] ?? link].map((end) => curves[end.pointIndex]?.alongM);
+    return (['toll', 'ferry'] as const).flatMap((kind) => (link.classes.includes(kind) ? { kind, fromM, toM } : []));
+  });
   return {
     kind: 'road',
     distanceM: leg.distance,
@@ -98,6 +107,7 @@ function toRoute(leg: z.output<typeof Leg>): Route {
     polyline: encodePolyline(path),
     steps,
     stopPointIndices: [],
+    warnings: toWarnings(warned),
   };
 }
 

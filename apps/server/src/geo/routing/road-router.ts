@@ -1,4 +1,4 @@
-import { ROUTE_TIMEOUT_MS, type RouteRequest } from '@convoy/contract';
+import { type LoopRequest, ROUTE_TIMEOUT_MS, type RouteRequest } from '@convoy/contract';
 import { decodePolyline, directRoute, drawnRoute, type LatLon, type Route, thinPath } from '@convoy/core';
 import { t } from '@convoy/words';
 import { invalid, type Refusal, unavailable } from '../../runtime/errors';
@@ -6,16 +6,18 @@ import type { Infrastructure } from '../../infrastructure';
 import { OutsideError } from '../outside/outside-service';
 import type { OutsideServices } from '../outside/outside-services';
 import type { Regions } from '../regions/regions';
+import { inspected } from './inspect-route';
 import { endsOf, joinRoutes } from './join-routes';
 import { TrackMatcher } from './match-track';
 import { RouteSearch } from './route-search';
+import { findLoops } from './touring/loops';
 import { remoteValhalla, type ValhallaService } from '../valhalla/valhalla-service';
 
 const MATCH_SPACING_M = 25;
 /** Under the phone's own 8 s, so that it hears why. */
 const DEADLINE_MS = ROUTE_TIMEOUT_MS - 500;
 
-interface Dependencies extends Pick<Infrastructure, 'log'> {
+interface Dependencies extends Pick<Infrastructure, 'log' | 'clock'> {
   regions: Regions;
   outside: OutsideServices;
 }
@@ -55,8 +57,8 @@ export class RoadRouter {
 
   async route(request: RouteRequest): Promise<Route> {
     const { from, stops = [], to } = request;
-    const stretches = await this.stretchesOf(request, AbortSignal.timeout(DEADLINE_MS)).catch(this.refuse);
-    if (stretches.every(({ road }) => !road)) return directRoute(from, stops, to);
+    const stretches = await this.stretchesOf(this.dated(request), AbortSignal.timeout(DEADLINE_MS), performance.now()).catch(this.refuse);
+    if (stretches.every(({ road }) => !road)) return { ...directRoute(from, stops, to), warnings: [] };
     const pieces = stretches.map(({ from, to, road }, index) => {
       const [before, after] = [stretches[index - 1]?.road, stretches[index + 1]?.road];
       return road ?? directRoute(before ? endsOf(before)[1] : from, [], after ? endsOf(after)[0] : to);
@@ -68,10 +70,25 @@ export class RoadRouter {
   async match(polyline: string): Promise<Route> {
     const path = thinPath(decodePolyline(polyline), MATCH_SPACING_M);
     const signal = AbortSignal.timeout(DEADLINE_MS);
-    const matched = await this.askEach(path, ({ valhalla, covers }) =>
-      new TrackMatcher(valhalla, covers, signal).match(path),
-    ).catch(this.refuse);
-    return matched ?? drawnRoute(path);
+    const matched = await this.askEach(path, async ({ valhalla, covers }) => {
+      const route = await new TrackMatcher(valhalla, covers, signal).match(path);
+      return route && inspected(route, { valhalla, signal });
+    }).catch(this.refuse);
+    return matched ?? { ...drawnRoute(path), warnings: [] };
+  }
+
+  /** Round trips, best first. They take dozens of questions, so only a region's own roads are searched. */
+  async loops({ durationS, ...request }: LoopRequest): Promise<Route[]> {
+    const [source] = await this.sourcesFor([request.from]);
+    if (!source || source.valhalla.limits) return [];
+    const roads = { valhalla: source.valhalla, signal: AbortSignal.timeout(DEADLINE_MS) };
+    return findLoops(roads, this.dated({ ...request, to: request.from }), durationS)
+      .then((loops) => Promise.all(loops.map((loop) => inspected(loop, roads))))
+      .catch(this.refuse);
+  }
+
+  private dated(request: RouteRequest): RouteRequest {
+    return { ...request, departAt: request.departAt ?? this.deps.clock.now().toISOString() };
   }
 
   private readonly refuse = (err: unknown): never => {
@@ -81,21 +98,22 @@ export class RoadRouter {
   };
 
   /** A journey that no roads carry whole, or that is too much for a server, is halved until the legs at fault stand alone. */
-  private async stretchesOf(request: RouteRequest, signal: AbortSignal): Promise<Stretch[]> {
+  private async stretchesOf(request: RouteRequest, signal: AbortSignal, startedAt: number): Promise<Stretch[]> {
     const { from, stops = [], to } = request;
     const half = stops.length >> 1;
     const middle = stops[half];
-    const road = await this.askEach([from, ...stops, to], async ({ valhalla, share }) =>
-      share === 1 ? new RouteSearch(valhalla, signal).route(request) : null,
-    ).catch((error: unknown) => {
+    const road = await this.askEach([from, ...stops, to], async ({ valhalla, share }) => {
+      const route = share === 1 ? await new RouteSearch(valhalla, signal, startedAt).route(request) : null;
+      return route && inspected(route, { valhalla, signal });
+    }).catch((error: unknown) => {
       if (middle && (failureOf(error) === 'too-far' || failureOf(error) === 'declined')) return null;
       throw error;
     });
     if (road || !middle) return [{ from, to, road }];
-    const first = await this.stretchesOf({ ...request, stops: stops.slice(0, half), to: middle }, signal);
+    const first = await this.stretchesOf({ ...request, stops: stops.slice(0, half), to: middle }, signal, startedAt);
     const arrival = first.at(-1)?.road;
     const onward = { ...request, from: arrival ? endsOf(arrival)[1] : middle, stops: stops.slice(half + 1) };
-    return [...first, ...(await this.stretchesOf(onward, signal))];
+    return [...first, ...(await this.stretchesOf(onward, signal, startedAt))];
   }
 
   private async askEach(

@@ -1,11 +1,4 @@
-import {
-  curvesOf,
-  type LatLon,
-  paceThrough,
-  type RouteStep,
-  tellingMarks,
-  type TimeMark,
-} from '@convoy/core';
+import { type Curve, paceThrough, type RouteStep, tellingMarks, type TimeMark } from '@convoy/core';
 
 const SLOWEST_MPS = 0.1;
 const FASTEST_MPS = 50;
@@ -19,12 +12,11 @@ export interface Link {
 }
 
 /** The same steps, timed for a car that slows for bends. */
-export function timedForBends(steps: RouteStep[], links: Link[][], path: LatLon[]): RouteStep[] {
-  const curves = curvesOf(path);
+export function timedForBends(steps: RouteStep[], links: Link[][], curves: Curve[]): RouteStep[] {
   const alongM = (pointIndex: number): number => curves[pointIndex]?.alongM ?? 0;
-  const cruiseMps = path.slice(1).map(() => FASTEST_MPS);
+  const cruiseMps = curves.slice(1).map(() => FASTEST_MPS);
   links.flat().forEach(({ pointIndex, drivingS }, index, all) => {
-    const end = all[index + 1]?.pointIndex ?? path.length - 1;
+    const end = all[index + 1]?.pointIndex ?? curves.length - 1;
     const speedMps = drivingS > 0 ? (alongM(end) - alongM(pointIndex)) / drivingS : FASTEST_MPS;
     cruiseMps.fill(Math.max(SLOWEST_MPS, speedMps), pointIndex, end);
   });

@@ -29,7 +29,7 @@ export function isUTurn({ type, modifier }: RouteStep): boolean {
   return modifier === 'uturn' && !/roundabout|rotary/.test(type);
 }
 
-const countUTurns = (route: Route): number => route.steps.filter(isUTurn).length;
+export const countUTurns = (route: Route): number => route.steps.filter(isUTurn).length;
 
 function uTurnsOf(route: Route, offsetM: number): Pose[] {
   const line = new RouteLine(route);

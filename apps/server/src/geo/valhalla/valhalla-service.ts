@@ -4,10 +4,17 @@ import { jsonOf, OutsideError, type OutsideService } from '../outside/outside-se
 import type { Terms } from '../outside/terms';
 import { openValhalla } from '../valhalla/valhalla';
 
+const METHODS = {
+  route: 'route',
+  trace_route: 'traceRoute',
+  trace_attributes: 'traceAttributes',
+  locate: 'locate',
+} as const;
+
 export interface ValhallaService {
-  /** Answers in OSRM's format, or with null when it knows no such route. It rejects when it is down or refuses. */
-  (action: 'route' | 'trace_route', request: object, signal: AbortSignal): Promise<unknown>;
-  /** Only an outside server has them. */
+  /** Answers with null when it knows no such route. It rejects when it is down or refuses. */
+  (action: keyof typeof METHODS, request: object, signal: AbortSignal): Promise<unknown>;
+  /** Only an outside server has them. It is asked for routes alone, in OSRM's format. */
   limits?: Pick<Terms, 'maxLocations' | 'maxRetriesPerRoute'>;
 }
 
@@ -19,7 +26,7 @@ export function embeddedValhalla(graphDir: string): ValhallaService {
   return (action, request, signal) =>
     inTurn(() => {
       signal.throwIfAborted();
-      return (action === 'route' ? actor.route(request) : actor.traceRoute(request)).catch(
+      return actor[METHODS[action]](request).catch(
         (error: Error & { httpCode?: number }) => (error.httpCode === 400 ? null : Promise.reject(error)),
       );
     });
