@@ -207,7 +207,12 @@ export type SavedRoute = z.output<typeof SavedRoute>;
 
 /** What a GPX, KML or KMZ file holds. */
 export const RouteFile = z.object({
-  lines: z.array(z.object({ name: z.string(), distanceM: z.number(), polyline: EncodedPath })),
+  lines: z.array(z.object({ name: z.string(), distanceM: z.number(), polyline: EncodedPath,
+  /** The named points of a GPX route, with its ends. */
+  stops: z.array(Point.extend({ name: z.string() })).optional(),
+  /** The file gave the stops alone, so the way between them is the router's. */
+  isOutline: z.boolean().optional(),
+ })),
   places: z.array(Point.extend({ name: z.string() })),
 });
 export type RouteFile = z.output<typeof RouteFile>;

@@ -171,6 +171,7 @@ describe('on the public servers’ terms', () => {
   const publicRouter = () =>
     new RoadRouter({
       log,
+      clock: { now: () => new Date() },
       regions: server.services.regions,
       outside: { routing: publicService('VALHALLA_URL', 'valhalla') },
     });

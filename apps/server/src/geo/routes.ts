@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '@convoy/core';
+import { t } from '@convoy/words';
 import { os } from '@orpc/server';
 import { wholeList } from '../database/paging';
 import type { Caller } from '../access/caller';
@@ -7,6 +8,8 @@ import type { Limit } from '../throttle/throttle';
 
 /** Routes wait their turn, so one account must not be able to fill the queue. */
 const ROUTES_PER_ACCOUNT: Limit = { name: 'routes-per-account', max: 240, windowMs: MINUTE_MS };
+/** A search for bends costs as much as a hundred routes. */
+const SEARCHES_PER_ACCOUNT: Limit = { name: 'road-searches-per-account', max: 20, windowMs: MINUTE_MS };
 
 const limitRouting = os
   .$context<RequestContext & { caller: Caller }>()
@@ -33,7 +36,18 @@ export const geoRoutes = {
     ),
   route: signedIn.geo.route
     .use(limitRouting)
-    .handler(({ input, context }) => context.services.router.route(input)),
+    .handler(async ({ input, context: { services, caller } }) => {
+      if (input.style === 'twisty') await services.throttle.spend([SEARCHES_PER_ACCOUNT, caller.userId]);
+      return services.router.route(input);
+    }),
+  loops: signedIn.geo.loops.handler(async ({ input, context: { services, caller } }) => {
+    await services.throttle.spend([SEARCHES_PER_ACCOUNT, caller.userId]);
+    const { from, departAt, avoidMotorways = false, avoidTolls = false } = input;
+    const start = { ...from, name: from.name ?? (await services.places.at(from))?.name ?? t('Meeting point') };
+    const outline = { start, stops: [], destination: start, avoidMotorways, avoidTolls, departAt, isTrack: true };
+    const routes = await services.router.loops(input);
+    return wholeList(routes.map((route) => ({ ...outline, style: 'twisty' as const, route })));
+  }),
   match: signedIn.geo.match
     .use(limitRouting)
     .handler(({ input, context }) => context.services.router.match(input.polyline)),

@@ -1,7 +1,7 @@
 import { MAX_STOPS, RoutePlan } from '@convoy/contract';
 import { directRoute, drawnRoute, RouteLine, travel, turnsAhead } from '@convoy/core';
 import { expect, test } from 'vitest';
-import { draftOfTrack, outlineOf, refusalOf, toDraft, withPlace, withPoints } from './plan-draft';
+import { draftOfTrack, outlineOf, refusalOf, toDraft, withoutLine, withPlace, withPoints } from './plan-draft';
 
 const at = (name, northM, eastM = 0) => ({
   name,
@@ -20,6 +20,13 @@ test('fuel on the way goes where it is passed, and a pin far from the way goes l
   const [draft, route] = [adding(toDraft(null), [a, b, c]), directRoute(a, [b], c)];
   expect(names(withPlace(draft, at('Fuel', 4000, 50), route))).toBe('A,Fuel,B,C');
   expect(names(withPlace(draft, d, route))).toBe('A,B,C,D');
+});
+
+test('one place added twice is no route yet, and nor is an imported loop without its line', () => {
+  expect(outlineOf(adding(toDraft(null), [a, a]))).toBeNull();
+  const loop = drawnRoute([a, b, c, at('Car park', 100)]);
+  expect(outlineOf(withoutLine(draftOfTrack('Sunday', loop, [])))).toBeNull();
+  expect(outlineOf(withoutLine(draftOfTrack('Sunday', loop, [a, c])))).toMatchObject({ start: { name: 'A' }, stops: [c], destination: { name: 'A' } });
 });
 
 test('the 26th stop is refused', () => {

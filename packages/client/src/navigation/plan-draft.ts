@@ -1,4 +1,4 @@
-import { MAX_STOPS, type NamedPoint, RouteName, type RoutePlan } from '@convoy/contract';
+import { MAX_STOPS, type NamedPoint, RouteName, type RoutePlan, type RouteStyle } from '@convoy/contract';
 import {
   cheapest,
   countUpTo,
@@ -13,6 +13,7 @@ import { t } from '@convoy/words';
 
 /** A place this close to a line is on it. */
 export const ON_THE_LINE_M = 250;
+const SAME_PLACE_M = 50;
 /** A pin within this share of a route's length from it is a place on the way. */
 const ON_THE_WAY_SHARE = 0.15;
 
@@ -26,9 +27,12 @@ export interface PlanDraft {
   isLoop: boolean;
   avoidMotorways: boolean;
   avoidTolls: boolean;
+  style: RouteStyle;
+  /** Without it, the route is for now. */
+  departAt?: string;
   /** A route that came whole, from a file or a saved plan. */
   fixedRoute: Route | null;
-  /** A line from a file stays as it is, and stops are marked on it. Any other route is found again at each change. */
+  /** A line from a file or a search for loops stays as it is, and stops are marked on it. Any other route is found again at each change. */
   isTrack: boolean;
 }
 
@@ -43,17 +47,20 @@ export function toDraft(plan: RoutePlan | null, destination: NamedPoint | null =
     isLoop,
     avoidMotorways: plan?.avoidMotorways ?? false,
     avoidTolls: plan?.avoidTolls ?? false,
+    style: plan?.style ?? 'fast',
+    departAt: plan?.departAt,
     fixedRoute: plan?.route ?? null,
     isTrack,
   };
 }
 
+/** Null until the draft goes somewhere. */
 export function outlineOf(draft: PlanDraft): Omit<RoutePlan, 'route'> | null {
-  const { name, points, isLoop, avoidMotorways, avoidTolls, isTrack } = draft;
+  const { name, points, isLoop, avoidMotorways, avoidTolls, style, departAt, isTrack, fixedRoute } = draft;
   const [start, ...stops] = points;
   const destination = isLoop ? start : stops.pop();
-  return start && destination && points.length >= 2
-    ? { name, start, stops, destination, avoidMotorways, avoidTolls, isTrack }
+  return start && destination && (fixedRoute || points.some((point) => distanceM(point, start) > SAME_PLACE_M))
+    ? { name, start, stops, destination, avoidMotorways, avoidTolls, style, departAt, isTrack }
     : null;
 }
 
@@ -89,6 +96,14 @@ export function withPoints(draft: PlanDraft, points: NamedPoint[]): PlanDraft {
       stops.map(({ alongM }) => alongM),
     ),
   };
+}
+
+/** Keeps a line's places, to be routed afresh. One that came back to its start becomes a loop. */
+export function withoutLine(draft: PlanDraft): PlanDraft {
+  const [start, finish] = [draft.points[0], draft.points.at(-1)];
+  const isLoop = Boolean(start && finish && distanceM(start, finish) <= ON_THE_LINE_M);
+  const points = isLoop ? draft.points.slice(0, -1) : draft.points;
+  return { ...draft, points, isLoop, hasFinish: !isLoop, isTrack: false, fixedRoute: null };
 }
 
 /** Why a place cannot be added, or null if it can. */

@@ -9,7 +9,7 @@ import { useUnits } from '@/data';
 import { driver } from '@/driver';
 import { CourseMap } from '@/features/map/CourseMap';
 import { OfflineStatus } from '@/features/navigation/OfflineStatus';
-import { describeRoute } from '@/features/navigation/RoutePlanner';
+import { describeRoute } from '@/features/navigation/route-words';
 import { useConvoyReadiness } from '@/features/navigation/offline-readiness';
 import { LobbyCheck } from '@/features/phone-check/LobbyCheck';
 import { OthersPhones } from '@/features/phone-check/OthersPhones';

@@ -2,7 +2,7 @@ import type { Course } from '@convoy/client';
 import { type Convoy, isAboard } from '@convoy/contract';
 import { formatCoordinates, RouteLine, type Units } from '@convoy/core';
 import { currentReader, describeManoeuvre, formatDistance, t } from '@convoy/words';
-import { describeRoute } from '@/features/navigation/RoutePlanner';
+import { describeRoute } from '@/features/navigation/route-words';
 import { carName, formatClock, formatDay } from '@/ui';
 import { sheetHtml } from './sheet-html';
 import { roleWordOf } from './words';

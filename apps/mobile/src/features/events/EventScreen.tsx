@@ -19,7 +19,7 @@ import {
 import { driver } from '@/driver';
 import { LinkedText } from '@/features/chat/LinkedText';
 import { CourseMap } from '@/features/map/CourseMap';
-import { describeRoute } from '@/features/navigation/RoutePlanner';
+import { describeRoute } from '@/features/navigation/route-words';
 import { KeepInTouch } from '@/features/notifications/KeepInTouch';
 import { reportAction } from '@/features/safety/report';
 import {

@@ -4,7 +4,7 @@ import { t } from '@convoy/words';
 import { z } from 'zod';
 import { driver } from '@/driver';
 import { nameOf } from '@/features/navigation/RouteKeeping';
-import { describeRoute } from '@/features/navigation/RoutePlanner';
+import { describeRoute } from '@/features/navigation/route-words';
 import {
   describeWallClock,
   deviceTimeZone,

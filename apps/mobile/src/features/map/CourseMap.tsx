@@ -1,9 +1,9 @@
 import type { NamedPoint, RoutePlan } from '@convoy/contract';
-import { boundsOf, decodePolyline } from '@convoy/core';
+import { boundsOf, RouteLine } from '@convoy/core';
 import { type ReactNode, useMemo } from 'react';
 import { RADIUS } from '@/ui';
 import { MapView } from './MapView';
-import { coursePins, lineFeature } from './features';
+import { coursePins, routeFeatures } from './features';
 
 /** A still picture of where a drive goes. */
 export function CourseMap({
@@ -17,11 +17,11 @@ export function CourseMap({
 }): ReactNode {
   const { name, lat, lon } = destination;
   const drawing = useMemo(() => {
-    const path = plan ? decodePolyline(plan.route.polyline) : [];
+    const line = plan && new RouteLine(plan.route);
     return {
-      lines: plan ? [lineFeature(path, 'route')] : [],
+      lines: line ? routeFeatures(line) : [],
       pins: coursePins({ destination: { name, lat, lon }, plan }),
-      fit: boundsOf([...path, { lat, lon }]),
+      fit: boundsOf([...(line?.path ?? []), { lat, lon }]),
     };
   }, [name, lat, lon, plan]);
   return <MapView {...drawing} isInteractive={false} style={{ height, borderRadius: RADIUS }} />;

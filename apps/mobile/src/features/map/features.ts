@@ -1,19 +1,38 @@
 import type { NamedPoint, RoutePlan } from '@convoy/contract';
 import {
+  bendsOf,
   distanceM,
   type LatLon,
   type MarkerState,
+  mergeSpans,
+  type RouteLine,
   stretchesOf,
   type TracePoint,
   wrapDeg,
 } from '@convoy/core';
 import type { Feature } from 'geojson';
 
-export function lineFeature(path: readonly LatLon[], role: 'route' | 'trace' | 'other'): Feature {
+/** Bends this close together are one winding stretch, which is at least this long. */
+const WINDING_M = 100;
+
+export function lineFeature(path: readonly LatLon[], role: 'route' | 'trace' | 'other' | 'bends' | 'warning'): Feature {
   // Longitudes run on past 180, so that a line across that meridian is not drawn round the world.
   let lastLon = path[0]?.lon ?? 0;
   const coordinates = path.map(({ lat, lon }) => [(lastLon += wrapDeg(lon - lastLon)), lat]);
   return { type: 'Feature', geometry: { type: 'LineString', coordinates }, properties: { role } };
+}
+
+/** A route's line, with the stretches that it warns of. */
+export function routeFeatures(line: RouteLine): Feature[] {
+  const warned = (line.route.warnings ?? []).flatMap(({ spans }) => spans);
+  return [lineFeature(line.path, 'route'), ...warned.map(({ fromM, toM }) => lineFeature(line.pathBetween(fromM, toM), 'warning'))];
+}
+
+/** The winding stretches: a lone bend would be only a speck. */
+export function bendFeatures(line: RouteLine): Feature[] {
+  return mergeSpans(bendsOf(line.path), WINDING_M)
+    .filter(({ fromM, toM }) => line.route.kind === 'road' && toM - fromM >= WINDING_M)
+    .map(({ fromM, toM }) => lineFeature(line.pathBetween(fromM, toM), 'bends'));
 }
 
 export function traceFeatures(trace: readonly TracePoint[]): Feature[] {

@@ -10,7 +10,8 @@ import { CourseMap } from '@/features/map/CourseMap';
 import { IconButton, layout, Row, Section } from '@/ui';
 import { PlaceSearchField } from './PlaceSearchField';
 import { nameOf } from './RouteKeeping';
-import { caveatOf, describeRoute, RoutePlanner } from './RoutePlanner';
+import { RoutePlanner } from './RoutePlanner';
+import { caveatOf, describeRoute } from './route-words';
 
 export interface CourseDraft {
   destination: NamedPoint | null;
@@ -71,8 +72,9 @@ export function describePlan(plan: RoutePlan, units: Units): string {
 export function PlanField({
   destination,
   plan,
+  departAt,
   onChange,
-}: CourseDraft & { onChange: (plan: RoutePlan | null) => void }): ReactNode {
+}: CourseDraft & { departAt?: string; onChange: (plan: RoutePlan | null) => void }): ReactNode {
   const units = useUnits();
   const [isPlanning, setPlanning] = useState(false);
   const finish = (next: RoutePlan): void => {
@@ -96,7 +98,7 @@ export function PlanField({
         />
       </Section>
       {isPlanning && (
-        <RoutePlanner {...{ plan, destination }} onDone={finish} onClose={() => setPlanning(false)} />
+        <RoutePlanner {...{ plan, destination, departAt }} onDone={finish} onClose={() => setPlanning(false)} />
       )}
     </>
   );

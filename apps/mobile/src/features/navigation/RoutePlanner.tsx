@@ -6,37 +6,35 @@ import {
   type PlanDraft,
   refusalOf,
   toDraft,
+  withoutLine,
   withPlace,
   withPoints,
 } from '@convoy/client';
 import { type NamedPoint, ROUTE_TIMEOUT_MS, type RoutePlan } from '@convoy/contract';
 import {
   boundsOf,
-  decodePolyline,
   formatCoordinates,
   type LatLon,
   MINUTE_MS,
-  type Route,
-  type Units,
+  RouteLine,
 } from '@convoy/core';
-import { formatDistance, formatDuration, t } from '@convoy/words';
+import { t } from '@convoy/words';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { type ReactNode, useMemo, useState } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { queries, useUnits } from '@/data';
 import { MapView } from '@/features/map/MapView';
-import { coursePins, lineFeature, pinFeature } from '@/features/map/features';
+import { bendFeatures, coursePins, pinFeature, routeFeatures } from '@/features/map/features';
 import { log } from '@/platform/log';
 import {
   ActionSheet,
   Button,
-  CheckRow,
   confirm,
   HAIRLINE,
   IconButton,
   layout,
   Notice,
-  Section,
+  Segments,
   Sheet,
   SPACE,
   Text,
@@ -44,26 +42,27 @@ import {
   useColors,
   useDiscardGuard,
 } from '@/ui';
+import { LoopFinder } from './LoopFinder';
 import { OnTheWay } from './OnTheWay';
 import { PlaceSearch } from './PlaceSearchField';
 import { RouteKeeping } from './RouteKeeping';
+import { RouteKey } from './RouteKey';
+import { RouteOptions } from './RouteOptions';
 import { RouteSources } from './RouteSources';
 import { StopList } from './StopList';
 import { useHomeBounds } from './near';
 import { nameOfPin } from './pin-name';
+import { caveatOf, describeRoute } from './route-words';
 
 interface Props {
   plan: RoutePlan | null;
   destination: NamedPoint | null;
+  /** When a new route is for, where the form behind knows. */
+  departAt?: string;
   onDone: (plan: RoutePlan) => void;
   onClose: () => void;
 }
 
-const optionWords = (): Record<'isLoop' | 'avoidMotorways' | 'avoidTolls', string> => ({
-  isLoop: t('Make it a loop'),
-  avoidMotorways: t('Avoid motorways'),
-  avoidTolls: t('Avoid tolls'),
-});
 const confirmReplacing = (): Promise<boolean> =>
   confirm({
     title: t('Replace your planned stops?'),
@@ -73,23 +72,16 @@ const confirmReplacing = (): Promise<boolean> =>
   });
 const CLEAR_OF_BUTTON = { top: 28, right: 72, bottom: 40, left: 56 };
 
-export function describeRoute({ distanceM, durationS }: Route, units: Units): string {
-  return `${formatDistance(distanceM, units)} · ${formatDuration(durationS)}`;
-}
-
-/** Says where a route will have no turns, or is null. */
-export function caveatOf({ kind, steps }: Route, units: Units): string | null {
-  const drawnM = steps.reduce((totalM, step) => totalM + (step.isDrawn ? step.distanceM : 0), 0);
-  if (kind === 'direct') return t('No road data here, so no turns');
-  return drawnM >= 500
-    ? t('{distance} of it has no road data', { distance: formatDistance(drawnM, units) })
-    : null;
+/** A date that has passed says nothing of the roads. A route that came whole was not found for `otherwise`. */
+function dated(draft: PlanDraft, otherwise: string | undefined): PlanDraft {
+  const dates = [draft.departAt, draft.fixedRoute ? undefined : otherwise];
+  return { ...draft, departAt: dates.find((date) => date && Date.parse(date) > Date.now()) };
 }
 
 /** Plans the way: a meeting point, stops in order, and a finish or a loop. */
-export function RoutePlanner({ plan: given, destination, onDone, onClose }: Props): ReactNode {
+export function RoutePlanner({ plan: given, destination, departAt, onDone, onClose }: Props): ReactNode {
   const [units, colors, homeBounds] = [useUnits(), useColors(), useHomeBounds()];
-  const [opened] = useState(() => toDraft(given, destination));
+  const [opened] = useState(() => dated(toDraft(given, destination), departAt));
   // A pin leaves the view where its owner put it.
   const [{ draft, keepsView }, setEdit] = useState({ draft: opened, keepsView: false });
   /** A draft that can be had again, from a file, the saved routes or the form behind. */
@@ -111,21 +103,25 @@ export function RoutePlanner({ plan: given, destination, onDone, onClose }: Prop
       meta: { isSaved: false },
     }),
   );
-  const route = fixedRoute ?? computed.data;
+  // Two places can lie by one spot of a road.
+  const goesNowhere = !outline || computed.data?.distanceM === 0;
+  const route = goesNowhere ? undefined : (fixedRoute ?? computed.data);
   const plan = outline && route ? { ...outline, route } : null;
   const drawing = useMemo(() => {
-    const path = route ? decodePolyline(route.polyline) : [];
+    const line = route && new RouteLine(route);
     return {
-      lines: route ? [lineFeature(path, 'route')] : [],
+      lines: line ? [...routeFeatures(line), ...bendFeatures(line)] : [],
       pins: outline
         ? coursePins({ destination: outline.destination, plan: outline })
         : points.map((point) => pinFeature(point)),
-      fit: points.length > 0 ? boundsOf([...points, ...path]) : null,
+      fit: points.length > 0 ? boundsOf([...points, ...(line?.path ?? [])]) : null,
     };
   }, [route, outline, points]);
 
   const setDraft = (next: PlanDraft): void => setEdit({ draft: next, keepsView: false });
-  const replace = async (next: PlanDraft): Promise<void> => {
+  const reroute = (changes: Partial<PlanDraft>): void => setDraft({ ...draft, ...changes, fixedRoute: null });
+  const replace = async (other: PlanDraft): Promise<void> => {
+    const next = dated(other, draft.departAt);
     if (draft !== replaceable && points.length > 0 && !(await confirmReplacing())) return;
     setDraft(next);
     setReplaceable(next);
@@ -199,41 +195,33 @@ export function RoutePlanner({ plan: given, destination, onDone, onClose }: Prop
             />
             {mode === 'list' && (
               <>
-                {!outline && (
+                {goesNowhere && (
                   <Text variant="bodySmall" muted>
-                    {t('Or press and hold the map to drop a pin.')}
+                    {points.length > 1 ? t('No route yet. Add a place somewhere else.') : t('Or press and hold the map to drop a pin.')}
                   </Text>
                 )}
+                {!goesNowhere && !isTrack && (
+                  <Segments
+                    label={t('Kind of road')}
+                    options={{ fast: t('Fast'), twisty: t('Twisty') }}
+                    value={draft.style}
+                    onChange={(style) => reroute({ style })}
+                  />
+                )}
+                {route && <RouteKey route={route} />}
                 <StopList {...{ draft, route }} onChange={(next) => setDraft(withPoints(draft, next))} />
-                {outline && <OnTheWay polyline={route?.polyline} onChoose={(place) => add(place, 'route')} />}
+                {goesNowhere && <LoopFinder draft={draft} onChoose={(loop) => setDraft(toDraft(loop))} />}
+                {!goesNowhere && <OnTheWay polyline={route?.polyline} onChoose={(place) => add(place, 'route')} />}
                 {isTrack && (
                   <Notice
-                    message={t('Everyone follows this line from your file. Stops can be added along it.')}
+                    message={t('Everyone follows this line as it is. Stops can be added along it.')}
                     action={{
                       label: t('Remove line'),
-                      onPress: () => setDraft({ ...draft, isTrack: false, fixedRoute: null }),
+                      onPress: () => setDraft(withoutLine(draft)),
                     }}
                   />
                 )}
-                {!isTrack && points.length > 0 && (
-                  <Section>
-                    {(['isLoop', 'avoidMotorways', 'avoidTolls'] as const).map((option) => (
-                      <CheckRow
-                        key={option}
-                        title={optionWords()[option]}
-                        isOn={draft[option]}
-                        onChange={(isOn) =>
-                          setDraft({
-                            ...draft,
-                            [option]: isOn,
-                            fixedRoute: null,
-                            ...(option === 'isLoop' && { name: undefined }),
-                          })
-                        }
-                      />
-                    ))}
-                  </Section>
-                )}
+                {!isTrack && points.length > 0 && <RouteOptions draft={draft} onChange={reroute} />}
                 {plan && (
                   <RouteKeeping
                     plan={plan}
@@ -246,7 +234,7 @@ export function RoutePlanner({ plan: given, destination, onDone, onClose }: Prop
           </ScrollView>
         )}
       </View>
-      {mode !== 'search' && outline && (
+      {mode !== 'search' && !goesNowhere && (
         <View style={[styles.footer, { borderColor: colors.outlineVariant }]}>
           {computed.error && !route ? (
             <Notice

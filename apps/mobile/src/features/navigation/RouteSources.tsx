@@ -1,5 +1,5 @@
 import { draftOfTrack, type PlanDraft, readUploadReply, toDraft } from '@convoy/client';
-import { API_PREFIX, MAX_STOPS, RouteFile } from '@convoy/contract';
+import { API_PREFIX, MAX_STOPS, RouteFile, RouteName } from '@convoy/contract';
 import { decodePolyline, encodePolyline, pathLengthM, thinPath } from '@convoy/core';
 import { formatDistance, t } from '@convoy/words';
 import { useMutation } from '@tanstack/react-query';
@@ -17,9 +17,10 @@ async function chooseRouteFile(): Promise<RouteFile | null> {
 }
 
 async function draftFromLine(
-  { name, polyline }: RouteFile['lines'][number],
+  { name, polyline, stops, isOutline }: RouteFile['lines'][number],
   places: RouteFile['places'],
 ): Promise<PlanDraft> {
+  if (stops && isOutline) return { ...toDraft(null), name: RouteName.safeParse(name).data, points: stops, hasFinish: true };
   const path = decodePolyline(polyline);
   // A dense recording is thinned to fit one request.
   const route = await driver.api.geo.match({

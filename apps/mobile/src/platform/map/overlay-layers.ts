@@ -30,7 +30,9 @@ export function overlayLayers(colors: Colors): OverlayLayer[] {
   return [
     line('other-line', colors.outline, 5, 'other'),
     line('route-casing', colors.background, 13, 'route'),
+    line('warning-casing', colors.onSurface, 18, 'warning'),
     line('route-line', colors.secondary, 8, 'route'),
+    line('bends-line', colors.primary, 8, 'bends'),
     line('trace-line', colors.primary, 6, 'trace'),
     {
       id: 'pin-discs',

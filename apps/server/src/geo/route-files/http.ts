@@ -10,8 +10,22 @@ import { requireFilePart } from '../../http/files';
 import { invalid, tooLarge } from '../../runtime/errors';
 import { runWorker } from '../../runtime/worker';
 import type { Limit } from '../../throttle/throttle';
+import type { RoadRouter } from '../routing/road-router';
 
 const IMPORTS_PER_ACCOUNT: Limit = { name: 'route-imports', max: 120, windowMs: HOUR_MS };
+const MAX_ROUTED_LINES = 10;
+
+/** A route of stops alone is as long as the roads between them. */
+async function withOutlinesRouted(file: RouteFile, router: RoadRouter): Promise<RouteFile> {
+  const lines: RouteFile['lines'] = [];
+  for (const line of file.lines) {
+    const [from, ...stops] = line.isOutline && lines.length < MAX_ROUTED_LINES ? (line.stops ?? []) : [];
+    const to = stops.pop();
+    const { distanceM, polyline } = from && to ? await router.route({ from, stops, to }) : line;
+    lines.push({ ...line, distanceM, polyline });
+  }
+  return { ...file, lines };
+}
 
 export async function serveRouteImport(
   http: FastifyInstance,
@@ -39,7 +53,7 @@ export async function serveRouteImport(
         }),
       );
       if (typeof result === 'string') throw invalid(result, 'file');
-      return result;
+      return withOutlinesRouted(result, services.router);
     });
   });
 }

@@ -1,8 +1,8 @@
-import { MAX_ROUTE_FILE_BYTES, MAX_ROUTE_FILE_POINTS, Point, type RouteFile } from '@convoy/contract';
+import { MAX_ROUTE_FILE_BYTES, MAX_ROUTE_FILE_POINTS, MAX_STOPS, Point, type RouteFile } from '@convoy/contract';
 import { encodePolyline, formatCoordinates, type LatLon, pathLengthM } from '@convoy/core';
 import { t } from '@convoy/words';
 import { gpx, kml } from '@tmcw/togeojson';
-import { DOMParser } from '@xmldom/xmldom';
+import { type Document, DOMParser } from '@xmldom/xmldom';
 import { type UnzipFileInfo, unzipSync } from 'fflate';
 import type { Feature, Geometry, Position } from 'geojson';
 
@@ -17,6 +17,8 @@ const ELEMENTS = new Map(
     .split(' ')
     .map((name) => [name.toLowerCase(), name]),
 );
+
+const toName = (text?: string | null): string => (text ?? '').trim().slice(0, MAX_NAME_LENGTH);
 
 function checkPointCount(count: number): void {
   if (count > MAX_ROUTE_FILE_POINTS)
@@ -78,7 +80,16 @@ function respelled(xml: string): string {
     .replace(/<coordinates>[^<]*/g, (list) => list.replace(/,\s+/g, ','));
 }
 
-function toFeatures(text: string): Feature<Geometry | null>[] {
+/** The reader drops the names of a route's points. These are by longitude and latitude. */
+function routePointNamesOf(document: Document): Map<string, string> {
+  const named = [...document.getElementsByTagName('rtept')].map((point): [string, string] => [
+    ['lon', 'lat'].map((name) => Number(point.getAttribute(name))).join(),
+    toName(point.getElementsByTagName('name')[0]?.textContent),
+  ]);
+  return new Map(named.filter(([, name]) => name));
+}
+
+function toFeatures(text: string): { features: Feature<Geometry | null>[]; routePointNames: Map<string, string> } {
   if (text === '') throw new RouteFileError(t('That file is empty'));
   if (!/<(\w+:)?(gpx|kml)[\s>/]/i.test(text)) throw new RouteFileError(notARoute());
   // Counted first as well, since parsing this many elements takes seconds.
@@ -92,7 +103,7 @@ function toFeatures(text: string): Feature<Geometry | null>[] {
   const { features } = document.documentElement?.localName === 'gpx' ? gpx(document) : kml(document);
   if (text.includes('<NetworkLink') && !features.some(({ geometry }) => geometry))
     throw new RouteFileError(t('That file only links to a map online. Export the map again with its data.'));
-  return features;
+  return { features, routePointNames: routePointNamesOf(document) };
 }
 
 export function readRouteFile(bytes: Uint8Array): RouteFile {
@@ -112,7 +123,25 @@ export function readRouteFile(bytes: Uint8Array): RouteFile {
       return point;
     });
   };
-  const add = (geometry: Geometry | null, name: string): void => {
+  /** A track's segments are one line, broken only by pauses. */
+  const addLine = (positions: Position[], name: string, pointNames?: Map<string, string>): void => {
+    const path = toPoints(positions);
+    if (path.length < 2) return;
+    const stops = path.flatMap((point, index) => {
+      const isRepeat = point.lat === path[index - 1]?.lat && point.lon === path[index - 1]?.lon;
+      const pointName = pointNames?.get([point.lon, point.lat].join());
+      return pointName && !isRepeat ? { name: pointName, ...point } : [];
+    });
+    // More names than a plan has stops are a device's numbering.
+    const hasStops = stops.length > 0 && stops.length <= MAX_STOPS + 2;
+    file.lines.push({
+      name: name || t('Line {number}', { number: file.lines.length + 1 }),
+      distanceM: pathLengthM(path),
+      polyline: encodePolyline(path),
+      ...(hasStops && { stops, isOutline: stops.length === path.length }),
+    });
+  };
+  const add = (geometry: Geometry | null, name: string, pointNames?: Map<string, string>): void => {
     if (geometry?.type === 'GeometryCollection') geometry.geometries.forEach((part) => add(part, name));
     if (geometry?.type === 'Point')
       file.places.push(
@@ -121,32 +150,18 @@ export function readRouteFile(bytes: Uint8Array): RouteFile {
           name: name || formatCoordinates(point),
         })),
       );
-    const lines =
-      geometry?.type === 'LineString'
-        ? [geometry.coordinates]
-        : geometry?.type === 'MultiLineString'
-          ? geometry.coordinates
-          : [];
-    for (const path of lines.map(toPoints)) {
-      if (path.length >= 2)
-        file.lines.push({
-          name: name || t('Line {number}', { number: file.lines.length + 1 }),
-          distanceM: pathLengthM(path),
-          polyline: encodePolyline(path),
-        });
-    }
+    if (geometry?.type === 'LineString') addLine(geometry.coordinates, name, pointNames);
+    if (geometry?.type === 'MultiLineString') addLine(geometry.coordinates.flat(), name);
   };
   try {
     const isZip = bytes[0] === 0x50 && bytes[1] === 0x4b;
-    for (const { geometry, properties } of toFeatures(decodeXml(isZip ? unzipKml(bytes) : bytes)))
-      add(
-        geometry,
-        String(properties?.name ?? '')
-          .trim()
-          .slice(0, MAX_NAME_LENGTH),
-      );
+    const { features, routePointNames } = toFeatures(decodeXml(isZip ? unzipKml(bytes) : bytes));
+    for (const { geometry, properties } of features)
+      add(geometry, toName(String(properties?.name ?? '')), properties?._gpxType === 'rte' ? routePointNames : undefined);
   } catch (error) {
     throw error instanceof RouteFileError ? error : new RouteFileError(t('That file is damaged or cut off'));
   }
-  return file;
+  const places = [...file.places, ...file.lines.flatMap(({ stops = [] }) => stops)];
+  const distinct = new Map(places.map((place) => [[place.name, place.lat, place.lon].join(), place]));
+  return { ...file, places: [...distinct.values()] };
 }

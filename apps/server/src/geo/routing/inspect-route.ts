@@ -5,7 +5,6 @@ import { isUTurn } from './u-turns';
 import { toWarnings, warnedSpansOf } from './warnings';
 
 const WAYS_AT_ONCE = 200;
-const BUDGET_MS = 2000;
 /** Shorter than this, a line may be too little for Valhalla to place. */
 const SHORTEST_RUN_M = 30;
 /** A question cannot be called off, so none is long. */
@@ -29,10 +28,9 @@ function runsOf({ route, stepsM, lengthM }: RouteLine): Span[] {
 }
 
 /** Adds the warnings that Valhalla's routes do not carry: of unpaved and of seasonal roads. */
-export async function inspected(route: Route, roads: Roads): Promise<Route> {
+export async function inspected(route: Route, roads: Roads, giveUpAt: number): Promise<Route> {
   // An outside server would be asked three times as often.
   if (roads.valhalla.limits) return { ...route, isUnchecked: true };
-  const giveUpAt = performance.now() + BUDGET_MS;
   const line = new RouteLine(route);
   const pieces: RoadPiece[] = [];
   let isUnchecked = false;

@@ -16,10 +16,12 @@ import { remoteValhalla, type ValhallaService } from '../valhalla/valhalla-servi
 const MATCH_SPACING_M = 25;
 /** Under the phone's own 8 s, so that it hears why. */
 const DEADLINE_MS = ROUTE_TIMEOUT_MS - 500;
+/** A route that has been found is given unchecked sooner than lost to the deadline. */
+const LAST_QUESTION_MS = DEADLINE_MS - 1000;
 
 interface Dependencies extends Pick<Infrastructure, 'log' | 'clock'> {
   regions: Regions;
-  outside: OutsideServices;
+  outside: Partial<OutsideServices>;
 }
 
 interface Source {
@@ -70,9 +72,10 @@ export class RoadRouter {
   async match(polyline: string): Promise<Route> {
     const path = thinPath(decodePolyline(polyline), MATCH_SPACING_M);
     const signal = AbortSignal.timeout(DEADLINE_MS);
+    const giveUpAt = performance.now() + LAST_QUESTION_MS;
     const matched = await this.askEach(path, async ({ valhalla, covers }) => {
       const route = await new TrackMatcher(valhalla, covers, signal).match(path);
-      return route && inspected(route, { valhalla, signal });
+      return route && inspected(route, { valhalla, signal }, giveUpAt);
     }).catch(this.refuse);
     return matched ?? { ...drawnRoute(path), warnings: [] };
   }
@@ -82,8 +85,9 @@ export class RoadRouter {
     const [source] = await this.sourcesFor([request.from]);
     if (!source || source.valhalla.limits) return [];
     const roads = { valhalla: source.valhalla, signal: AbortSignal.timeout(DEADLINE_MS) };
+    const giveUpAt = performance.now() + LAST_QUESTION_MS;
     return findLoops(roads, this.dated({ ...request, to: request.from }), durationS)
-      .then((loops) => Promise.all(loops.map((loop) => inspected(loop, roads))))
+      .then((loops) => Promise.all(loops.map((loop) => inspected(loop, roads, giveUpAt))))
       .catch(this.refuse);
   }
 
@@ -104,7 +108,7 @@ export class RoadRouter {
     const middle = stops[half];
     const road = await this.askEach([from, ...stops, to], async ({ valhalla, share }) => {
       const route = share === 1 ? await new RouteSearch(valhalla, signal, startedAt).route(request) : null;
-      return route && inspected(route, { valhalla, signal });
+      return route && inspected(route, { valhalla, signal }, startedAt + LAST_QUESTION_MS);
     }).catch((error: unknown) => {
       if (middle && (failureOf(error) === 'too-far' || failureOf(error) === 'declined')) return null;
       throw error;

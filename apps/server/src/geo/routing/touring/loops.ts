@@ -14,8 +14,9 @@ const MAX_COMMON_SHARE = 0.75;
 const SAME_ROAD_M = 30;
 /** A loop's far side is at most half its time away, at this speed as the crow flies. */
 const REACH_MPS = 7;
-const SEARCHES = 8;
-const BUDGET_MS = 2600;
+const SEARCHES = 6;
+/** Only a busy machine or a long loop meets this. */
+const BUDGET_MS = 4500;
 
 /** `commonShare` is what it has in common with other loops. */
 function scoreOf(tally: Tally, wantedS: number, commonShare = 0): number {
@@ -42,10 +43,10 @@ export async function findLoops(roads: Roads, journey: Journey, wantedS: number)
     const commonM = way.reduce((totalM, { roadId, lengthM }) => totalM + (driven.has(roadId) ? lengthM : 0), 0);
     return scoreOf(tally, wantedS, commonM / (tally.lengthM || 1));
   };
-  for (let seed = 0; seed < SEARCHES && (seed < MAX_LOOPS || performance.now() < startedAt + BUDGET_MS); seed++) {
+  for (let seed = 0; seed < SEARCHES && performance.now() < startedAt + BUDGET_MS; seed++) {
     const way = await wander(web, scoreOfWay, seed, performance.now() + BUDGET_MS / SEARCHES);
-    const drive = way.length > 0 && (await driveAlong(roads, journey, web, way));
-    if(process.env.DBG)console.log(' ',web.strands.length,JSON.stringify([tallyOf(way),drive].map(t=>t&&[t.durationS,t.lengthM,t.backStreetM,t.repeatedM,(t as any).route?countUTurns((t as any).route):0].map(Math.round))),Math.round(performance.now()-startedAt));
+    const isNew = way.some(({ roadId }) => !driven.has(roadId));
+    const drive = isNew && (await driveAlong(roads, journey, web, way));
     if (!drive || Math.abs(drive.durationS / wantedS - 1) > MAX_TIME_ERROR) continue;
     found.push({ ...drive, score: scoreOf(drive, wantedS) - countUTurns(drive.route) / 5 });
     for (const { roadId } of way) driven.add(roadId);

@@ -85,8 +85,10 @@ export async function scout(roads: Roads, journey: Journey, reachM: number, give
   const centre = interpolate(journey.from, journey.to, 0.5);
   // Two orders join each spot to different neighbours.
   const clockwise = spots.toSorted((a, b) => bearingDeg(centre, a) - bearingDeg(centre, b));
-  return [
-    await tripBy(roads, journey, nearestFirst(journey.from, spots), giveUpAt),
-    await tripBy(roads, journey, clockwise, giveUpAt),
-  ];
+  const trip = await tripBy(roads, journey, nearestFirst(journey.from, spots), giveUpAt);
+  // The second leaves and arrives the other way round, so that the web has both ways from each end.
+  const turned = (end: Journey['from'], piece: RoadPiece | undefined, side: 0 | 1): Journey['from'] =>
+    piece ? { ...end, heading: end.heading ?? (endsOf(drawnRoute(piece.path))[side].heading + 180) % 360 } : end;
+  const other = { ...journey, from: turned(journey.from, trip[0], 0), to: turned(journey.to, trip.at(-1), 1) };
+  return performance.now() > giveUpAt ? [trip] : [trip, await tripBy(roads, other, clockwise, giveUpAt)];
 }

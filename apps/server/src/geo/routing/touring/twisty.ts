@@ -42,7 +42,6 @@ export async function twistiest(roads: Roads, journey: Journey, route: Route, bu
       tally.bendsM - tally.backStreetM / 10 - tally.durationS / 10 - 2 * excessM(tally, aim * MAX_TIME_RATIO * fast.durationS);
     const way = await wander(web, (each) => scoreOf(tallyOf(each)), seed, giveUpAt);
     const drive = scoreOf(tallyOf(way)) > scoreOf(fast) && tallyOf(way).bendsM > best.bendsM + 1 && (await driveAlong(roads, journey, web, way));
-    if(process.env.DBG)console.log(' ',web.strands.length,JSON.stringify([fast,tallyOf(way),drive].map(t=>t&&[t.durationS,t.bendsM,t.backStreetM,t.repeatedM,(t as any).route?countUTurns((t as any).route):0].map(Math.round))),Math.round(performance.now()-startedAt));
     if (!drive || excessM(drive, MAX_TIME_RATIO * route.durationS) > 0) continue;
     if (drive.bendsM > best.bendsM && countUTurns(drive.route) <= countUTurns(route)) best = drive;
   }
