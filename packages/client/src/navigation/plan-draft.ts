@@ -1,4 +1,4 @@
-import { MAX_STOPS, type NamedPoint, RouteName, type RoutePlan, type RouteStyle } from '@convoy/contract';
+import { MAX_STOPS, type NamedPoint, RouteName, type RoutePlan, type RouteRequest, type RouteStyle } from '@convoy/contract';
 import {
   cheapest,
   countUpTo,
@@ -62,6 +62,13 @@ export function outlineOf(draft: PlanDraft): Omit<RoutePlan, 'route'> | null {
   return start && destination && (fixedRoute || points.some((point) => distanceM(point, start) > SAME_PLACE_M))
     ? { name, start, stops, destination, avoidMotorways, avoidTolls, style, departAt, isTrack }
     : null;
+}
+
+/** It holds no name, so that naming a place or the plan does not look for the route again. */
+export function requestOf(outline: Omit<RoutePlan, 'route'>): RouteRequest {
+  const { start, stops, destination, avoidMotorways, avoidTolls, style, departAt } = outline;
+  const bare = ({ lat, lon }: LatLon): LatLon => ({ lat, lon });
+  return { from: bare(start), stops: stops.map(bare), to: bare(destination), avoidMotorways, avoidTolls, style, departAt };
 }
 
 export function needsStart({ points, hasFinish }: PlanDraft): boolean {

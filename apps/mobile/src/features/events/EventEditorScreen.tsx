@@ -14,6 +14,7 @@ import {
   deviceTimeZone,
   Field,
   FormScreen,
+  readWallClock,
   goBack,
   Latest,
   Section,
@@ -68,6 +69,8 @@ function EventEditor({ event, original, clubId: givenClubId }: Props): ReactNode
   const zone = useQuery(
     queries.events.timeZoneAt.queryOptions({ input: place ? { lat: place.lat, lon: place.lon } : skipToken }),
   ).data?.timeZone;
+  const startTs = readWallClock(startsAt, zone ?? deviceTimeZone());
+  const departAt = typeof startTs === 'number' ? new Date(startTs).toISOString() : undefined;
   const club = clubs?.find((each) => each.id === clubId);
   // As in a calendar, the end moves with the start. The length is remembered while the start is half typed.
   const lengthMs = useRef<number>(null);
@@ -136,7 +139,7 @@ function EventEditor({ event, original, clubId: givenClubId }: Props): ReactNode
       <Controller
         control={control}
         name="plan"
-        render={({ field }) => <PlanField destination={place} plan={field.value} onChange={field.onChange} />}
+        render={({ field }) => <PlanField destination={place} departAt={departAt} plan={field.value} onChange={field.onChange} />}
       />
       <Field control={control} name="description" label={t('Description')} multiline />
       {Boolean(clubId || clubs?.length) && (

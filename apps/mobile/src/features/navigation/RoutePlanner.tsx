@@ -5,6 +5,7 @@ import {
   outlineOf,
   type PlanDraft,
   refusalOf,
+  requestOf,
   toDraft,
   withoutLine,
   withPlace,
@@ -14,8 +15,8 @@ import { type NamedPoint, ROUTE_TIMEOUT_MS, type RoutePlan } from '@convoy/contr
 import {
   boundsOf,
   formatCoordinates,
+  HOUR_MS,
   type LatLon,
-  MINUTE_MS,
   RouteLine,
 } from '@convoy/core';
 import { t } from '@convoy/words';
@@ -92,13 +93,10 @@ export function RoutePlanner({ plan: given, destination, departAt, onDone, onClo
   const outline = useMemo(() => outlineOf(draft), [draft]);
   const computed = useQuery(
     queries.geo.route.queryOptions({
-      // Without its name, so that naming a route does not ask for it again.
       input:
-        outline && !fixedRoute
-          ? { ...outline, name: undefined, from: outline.start, to: outline.destination }
-          : skipToken,
+        outline && !fixedRoute ? requestOf(outline) : skipToken,
       context: { timeoutMs: ROUTE_TIMEOUT_MS },
-      staleTime: MINUTE_MS,
+      staleTime: HOUR_MS,
       retry: false,
       meta: { isSaved: false },
     }),
