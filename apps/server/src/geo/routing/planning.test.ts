@@ -143,6 +143,7 @@ test('loops come back in about the time asked for, by different roads and with n
     expect(Math.max(...[0, line.lengthM].map((atM) => distanceM(line.at(atM), from)))).toBeLessThan(10);
     expect(Math.abs(plan.route.durationS / 1500 - 1)).toBeLessThanOrEqual(0.15);
     expect(new Set(line.path.map(({ lat, lon }) => `${lat} ${lon}`)).size / line.path.length).toBeGreaterThan(0.9);
+    expect(roadsOf(plan.route).join()).not.toMatch(/Avenue/);
     expect(countUTurns(plan.route)).toBe(0);
   }
   expect((await user.api.geo.loops({ from: { lat: 0, lon: 0 }, durationS: 3600 })).items).toEqual([]);

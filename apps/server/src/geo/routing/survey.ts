@@ -1,4 +1,4 @@
-import { bendsOf, curvesOf, decodePolyline, type LatLon, lengthOfSpans, paceThrough, type Span } from '@convoy/core';
+import { bendsOf, curvesOf, decodePolyline, distanceM, encodePolyline, interpolate, type LatLon, lengthOfSpans, paceThrough, type Span } from '@convoy/core';
 import { z } from 'zod';
 import type { ValhallaService } from '../valhalla/valhalla-service';
 
@@ -26,6 +26,8 @@ const Traced = z.object({
 });
 const ATTRIBUTES = ['shape', 'node.transition_time', ...Object.keys(Edge.shape).map((name) => `edge.${name}`)];
 
+/** Valhalla takes 2 km between two points for a break in the line. */
+const LONGEST_SEGMENT_M = 1000;
 const BACK_STREET = /^(residential|service_other|living_street|service_road|track|driveway|alley|parking_aisle)$/;
 
 /** A road from one junction to the next. */
@@ -48,10 +50,18 @@ function kindOf({ use, road_class: roadClass, roundabout }: z.output<typeof Edge
   return roadClass === 'motorway' ? 'motorway' : 'through road';
 }
 
+function withShortSegments(path: LatLon[]): LatLon[] {
+  return path.flatMap((from, index) => {
+    const to = path[index + 1] ?? from;
+    const count = Math.ceil(distanceM(from, to) / LONGEST_SEGMENT_M);
+    return count > 1 ? Array.from({ length: count }, (_, step) => interpolate(from, to, step / count)) : from;
+  });
+}
+
 /** What the map says of the roads under a line. Empty where it does not lie on them. */
 export async function survey({ valhalla, signal }: Roads, polyline: string): Promise<RoadPiece[]> {
   const request = {
-    encoded_polyline: polyline,
+    encoded_polyline: encodePolyline(withShortSegments(decodePolyline(polyline))),
     shape_match: 'walk_or_snap',
     costing: 'auto',
     filters: { action: 'include', attributes: ATTRIBUTES },

@@ -4,7 +4,7 @@ import { countUTurns } from '../u-turns';
 import type { Journey } from '../valhalla-request';
 import { RoadWeb, type Strand, type Tally, tallyOf } from './road-web';
 import { scout } from './scout';
-import { type Drive, driveAlong, wander } from './wander';
+import { type Drive, driveAlong, MAX_MORE_BACK_STREET_SHARE, wander } from './wander';
 
 const MAX_LOOPS = 3;
 const MAX_TIME_ERROR = 0.15;
@@ -22,9 +22,9 @@ const BUDGET_MS = 4500;
 function scoreOf(tally: Tally, wantedS: number, commonShare = 0): number {
   const share = (partM: number): number => partM / (tally.lengthM || 1);
   const timeError = Math.abs(tally.durationS / wantedS - 1);
-  // The web's figures are rough, so the cost rises steeply well short of each limit.
-  const nearLimits = Math.max(0, timeError - MAX_TIME_ERROR / 2) + Math.max(0, share(tally.repeatedM) - 0.8 * MAX_REPEATED_SHARE) / 2;
-  return share(tally.bendsM - tally.repeatedM / 2 - 3 * tally.backStreetM - 10 * tally.unwantedM) - timeError / 2 - 8 * nearLimits - commonShare / 2;
+  // The web's figures are rough, so the cost rises steeply short of each limit.
+  const nearLimits = Math.max(0, timeError - 0.8 * MAX_TIME_ERROR) + Math.max(0, commonShare - MAX_COMMON_SHARE) / 8 + Math.max(0, share(tally.repeatedM) - 0.8 * MAX_REPEATED_SHARE) / 2;
+  return share(tally.bendsM - tally.repeatedM / 2 - 15 * (tally.backStreetM + tally.unwantedM)) - timeError / 2 - 8 * nearLimits - commonShare / 2;
 }
 
 function shareOn(line: RouteLine, other: RouteLine): number {
@@ -52,8 +52,10 @@ export async function findLoops(roads: Roads, journey: Journey, wantedS: number)
     for (const { roadId } of way) driven.add(roadId);
   }
   const round = found.filter(({ repeatedM, lengthM }) => repeatedM < MAX_REPEATED_SHARE * lengthM);
+  const ranked = (round.length > 0 ? round : found).sort((a, b) => b.score - a.score);
   const chosen: RouteLine[] = [];
-  for (const { route } of (round.length > 0 ? round : found).sort((a, b) => b.score - a.score)) {
+  for (const { route, lengthM, backStreetM } of ranked) {
+    if (backStreetM > (ranked[0]?.backStreetM ?? 0) + MAX_MORE_BACK_STREET_SHARE * lengthM) continue;
     const line = new RouteLine(route);
     if (chosen.every((other) => shareOn(line, other) <= MAX_COMMON_SHARE)) chosen.push(line);
   }

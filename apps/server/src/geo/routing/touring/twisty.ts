@@ -4,10 +4,9 @@ import { countUTurns } from '../u-turns';
 import type { Journey } from '../valhalla-request';
 import { arcsOf, RoadWeb, type Tally, tallyOf } from './road-web';
 import { scout } from './scout';
-import { type Drive, driveAlong, wander } from './wander';
+import { type Drive, driveAlong, MAX_MORE_BACK_STREET_SHARE, wander } from './wander';
 
 const MAX_TIME_RATIO = 1.6;
-const MAX_MORE_BACK_STREET_SHARE = 0.02;
 const MAX_MORE_REPEATED_SHARE = 0.05;
 /** The web's times are rough, so each search aims at another share of the limit. */
 const AIMS = [0.98, 0.95, 1, 0.92, 0.97, 0.85];

@@ -7,6 +7,8 @@ import { withKerbSideHairpinsNamed } from '../u-turns';
 import { type Journey, toValhallaRequest } from '../valhalla-request';
 import { arcsOf, type RoadWeb, type Strand, type Tally, tallyOf } from './road-web';
 
+/** Of a drive's length, beyond what cannot be helped. */
+export const MAX_MORE_BACK_STREET_SHARE = 0.02;
 const TRIES = 600;
 /** The thread also relays positions and voice. */
 const TRIES_AT_A_STRETCH = 10;
@@ -30,7 +32,7 @@ function drawsFrom(seed: number): (below: number) => number {
   return (below) => (state = (state * 48_271) % 2_147_483_647) % below;
 }
 
-/** Climbs to a way that scores well, by adding, swapping and dropping strands that it must take. */
+/** Climbs to a way that scores well, by adding, swapping and dropping strands that it must take, or starting afresh. */
 export async function wander(web: RoadWeb, scoreOf: (way: Strand[]) => number, seed: number, giveUpAt: number): Promise<Strand[]> {
   const draw = drawsFrom(seed);
   // Long and winding strands have more tickets.
@@ -38,7 +40,8 @@ export async function wander(web: RoadWeb, scoreOf: (way: Strand[]) => number, s
   let best = { musts: [] as Strand[], way: [] as Strand[], score: -Infinity };
   for (let tries = 0; tries < TRIES; tries++) {
     const strand = tries > 0 && draw(8) > 0 ? tickets[draw(tickets.length)] : undefined;
-    const musts = best.musts.toSpliced(draw(best.musts.length + 1), strand ? draw(2) : 1, ...(strand ? [strand] : []));
+    const kept = draw(10) > 0 ? best.musts : [];
+    const musts = kept.toSpliced(draw(kept.length + 1), strand ? draw(2) : 1, ...(strand ? [strand] : []));
     const way = web.wayBy(musts, costOf);
     const score = way ? scoreOf(way) : -Infinity;
     if (way && score > best.score) best = { musts, way, score };
