@@ -133,15 +133,15 @@ describe('a twisty route', () => {
 });
 
 test('loops come back in about the time asked for, by different roads and with no U-turn', async () => {
-  const from = ISLAND_PLACES.summit;
-  const { items } = await user.api.geo.loops({ from, durationS: 1500 }, { context: { timeoutMs: 60_000 } });
+  const from = ISLAND_PLACES.harbour;
+  const { items } = await user.api.geo.loops({ from, durationS: 1800 }, { context: { timeoutMs: 60_000 } });
   expect(items.length).toBeGreaterThan(1);
   expect(new Set(items.map((plan) => Math.round(plan.route.distanceM))).size).toBe(items.length);
   for (const plan of items) {
     const line = new RouteLine(plan.route);
     expect(plan).toMatchObject({ start: from, destination: from, stops: [] });
     expect(Math.max(...[0, line.lengthM].map((atM) => distanceM(line.at(atM), from)))).toBeLessThan(10);
-    expect(Math.abs(plan.route.durationS / 1500 - 1)).toBeLessThanOrEqual(0.15);
+    expect(Math.abs(plan.route.durationS / 1800 - 1)).toBeLessThanOrEqual(0.15);
     expect(new Set(line.path.map(({ lat, lon }) => `${lat} ${lon}`)).size / line.path.length).toBeGreaterThan(0.9);
     expect(roadsOf(plan.route).join()).not.toMatch(/Avenue/);
     expect(countUTurns(plan.route)).toBe(0);
