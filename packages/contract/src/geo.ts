@@ -90,6 +90,8 @@ export const RouteRequest = z.object({
   avoidTolls: z.boolean().optional(),
   style: RouteStyle.optional(),
   departAt: DepartAt.optional(),
+  /** Answers sooner, by not listing the unpaved and seasonal roads. The way is the same. */
+  skipChecks: z.boolean().optional(),
 });
 export type RouteRequest = z.output<typeof RouteRequest>;
 

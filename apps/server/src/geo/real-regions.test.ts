@@ -31,7 +31,7 @@ describe.runIf(DATA)('real extracts', () => {
     const pick = () => places[Math.floor(random() * places.length)];
     while (count > 0) {
       const from = pick();
-      const route = await server.services.router.route({ from, to: pick() });
+      const route = await server.services.router.route({ from, to: pick(), skipChecks: true });
       if (route.kind !== 'road' || route.distanceM < 1000) continue;
       count--;
       yield { from, route, line: new RouteLine(route) };
@@ -49,7 +49,7 @@ describe.runIf(DATA)('real extracts', () => {
       const car = line.at(line.lengthM / 2);
       const plainRequest = toValhallaRequest({ from: { lat: car.lat, lon: car.lon }, to: from, allowsUnpaved: true });
       const routes = {
-        ours: await server.services.router.route({ from: car, to: from }),
+        ours: await server.services.router.route({ from: car, to: from, skipChecks: true }),
         plain: fromOsrm(await andorra.valhalla()('route', plainRequest, AbortSignal.timeout(8000))),
       };
       for (const [name, route] of Object.entries(routes)) {

@@ -95,7 +95,7 @@ export class KeptConvoys {
     const kept = this.kept.get(convoyId);
     const before = kept?.course;
     if (!kept || !before) return;
-    const spare = await this.api.geo.route({ from, to: before.course.destination });
+    const spare = await this.api.geo.route({ from, to: before.course.destination, skipChecks: true });
     if (kept.course === before) kept.course = { ...before, course: { ...before.course, spare } };
     await this.changed();
   }

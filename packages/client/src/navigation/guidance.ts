@@ -214,7 +214,7 @@ export class Guidance {
   private async fetchRoute(ask: RouteAsk): Promise<void> {
     const { session, ports } = this.deps;
     const route = await session.api.geo
-      .route(ask.request, { context: { timeoutMs: ROUTE_TIMEOUT_MS } })
+      .route({ ...ask.request, skipChecks: true }, { context: { timeoutMs: ROUTE_TIMEOUT_MS } })
       .catch(ports.log.failure('find a route'));
     const { trip, followed } = this;
     if (trip?.ask !== ask || !followed) return;

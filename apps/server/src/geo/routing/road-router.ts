@@ -108,6 +108,7 @@ export class RoadRouter {
     const middle = stops[half];
     const road = await this.askEach([from, ...stops, to], async ({ valhalla, share }) => {
       const route = share === 1 ? await new RouteSearch(valhalla, signal, startedAt).route(request) : null;
+      if (route && request.skipChecks) return { ...route, isUnchecked: true };
       return route && inspected(route, { valhalla, signal }, startedAt + LAST_QUESTION_MS);
     }).catch((error: unknown) => {
       if (middle && (failureOf(error) === 'too-far' || failureOf(error) === 'declined')) return null;
