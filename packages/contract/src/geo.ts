@@ -95,10 +95,17 @@ export const RouteRequest = z.object({
 });
 export type RouteRequest = z.output<typeof RouteRequest>;
 
-export const LoopRequest = RouteRequest.pick({ avoidMotorways: true, avoidTolls: true, departAt: true }).extend({
+export const LoopRequest = RouteRequest.pick({
+  avoidMotorways: true,
+  avoidTolls: true,
+  departAt: true,
+}).extend({
   /** The meeting point, which everyone who is given the plan will see. */
   from: NamedPoint.partial({ name: true }),
-  durationS: z.number().min(600, { error: describeLoopLimits }).max(8 * 3600, { error: describeLoopLimits }),
+  durationS: z
+    .number()
+    .min(600, { error: describeLoopLimits })
+    .max(8 * 3600, { error: describeLoopLimits }),
 });
 export type LoopRequest = z.output<typeof LoopRequest>;
 
@@ -209,12 +216,17 @@ export type SavedRoute = z.output<typeof SavedRoute>;
 
 /** What a GPX, KML or KMZ file holds. */
 export const RouteFile = z.object({
-  lines: z.array(z.object({ name: z.string(), distanceM: z.number(), polyline: EncodedPath,
-  /** The named points of a GPX route, with its ends. */
-  stops: z.array(Point.extend({ name: z.string() })).optional(),
-  /** The file gave the stops alone, so the way between them is the router's. */
-  isOutline: z.boolean().optional(),
- })),
+  lines: z.array(
+    z.object({
+      name: z.string(),
+      distanceM: z.number(),
+      polyline: EncodedPath,
+      /** The named points of a GPX route, with its ends. */
+      stops: z.array(Point.extend({ name: z.string() })).optional(),
+      /** The file gave the stops alone, so the way between them is the router's. */
+      isOutline: z.boolean().optional(),
+    }),
+  ),
   places: z.array(Point.extend({ name: z.string() })),
 });
 export type RouteFile = z.output<typeof RouteFile>;

@@ -47,7 +47,11 @@ describe.runIf(DATA)('real extracts', () => {
     const tally = { ours: { backwards: 0, uTurns: 0 }, plain: { backwards: 0, uTurns: 0 } };
     for await (const { from, line } of randomRoutes(count, 1)) {
       const car = line.at(line.lengthM / 2);
-      const plainRequest = toValhallaRequest({ from: { lat: car.lat, lon: car.lon }, to: from, allowsUnpaved: true });
+      const plainRequest = toValhallaRequest({
+        from: { lat: car.lat, lon: car.lon },
+        to: from,
+        allowsUnpaved: true,
+      });
       const routes = {
         ours: await server.services.router.route({ from: car, to: from, skipChecks: true }),
         plain: fromOsrm(await andorra.valhalla()('route', plainRequest, AbortSignal.timeout(8000))),

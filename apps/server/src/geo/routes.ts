@@ -34,17 +34,26 @@ export const geoRoutes = {
     .handler(({ input, context }) =>
       context.services.places.along(input.polyline, input.kind).then(wholeList),
     ),
-  route: signedIn.geo.route
-    .use(limitRouting)
-    .handler(async ({ input, context: { services, caller } }) => {
-      if (input.style === 'twisty') await services.throttle.spend([SEARCHES_PER_ACCOUNT, caller.userId]);
-      return services.router.route(input);
-    }),
+  route: signedIn.geo.route.use(limitRouting).handler(async ({ input, context: { services, caller } }) => {
+    if (input.style === 'twisty') await services.throttle.spend([SEARCHES_PER_ACCOUNT, caller.userId]);
+    return services.router.route(input);
+  }),
   loops: signedIn.geo.loops.handler(async ({ input, context: { services, caller } }) => {
     await services.throttle.spend([SEARCHES_PER_ACCOUNT, caller.userId]);
     const { from, departAt, avoidMotorways = false, avoidTolls = false } = input;
-    const start = { ...from, name: from.name ?? (await services.places.at(from))?.name ?? t('Meeting point') };
-    const outline = { start, stops: [], destination: start, avoidMotorways, avoidTolls, departAt, isTrack: true };
+    const start = {
+      ...from,
+      name: from.name ?? (await services.places.at(from))?.name ?? t('Meeting point'),
+    };
+    const outline = {
+      start,
+      stops: [],
+      destination: start,
+      avoidMotorways,
+      avoidTolls,
+      departAt,
+      isTrack: true,
+    };
     const routes = await services.router.loops(input);
     return wholeList(routes.map((route) => ({ ...outline, style: 'twisty' as const, route })));
   }),

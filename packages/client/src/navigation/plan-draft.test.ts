@@ -1,7 +1,15 @@
 import { MAX_STOPS, RoutePlan } from '@convoy/contract';
 import { directRoute, drawnRoute, RouteLine, travel, turnsAhead } from '@convoy/core';
 import { expect, test } from 'vitest';
-import { draftOfTrack, outlineOf, refusalOf, toDraft, withoutLine, withPlace, withPoints } from './plan-draft';
+import {
+  draftOfTrack,
+  outlineOf,
+  refusalOf,
+  toDraft,
+  withoutLine,
+  withPlace,
+  withPoints,
+} from './plan-draft';
 
 const at = (name, northM, eastM = 0) => ({
   name,
@@ -26,7 +34,11 @@ test('one place added twice is no route yet, and nor is an imported loop without
   expect(outlineOf(adding(toDraft(null), [a, a]))).toBeNull();
   const loop = drawnRoute([a, b, c, at('Car park', 100)]);
   expect(outlineOf(withoutLine(draftOfTrack('Sunday', loop, [])))).toBeNull();
-  expect(outlineOf(withoutLine(draftOfTrack('Sunday', loop, [a, c])))).toMatchObject({ start: { name: 'A' }, stops: [c], destination: { name: 'A' } });
+  expect(outlineOf(withoutLine(draftOfTrack('Sunday', loop, [a, c])))).toMatchObject({
+    start: { name: 'A' },
+    stops: [c],
+    destination: { name: 'A' },
+  });
 });
 
 test('the 26th stop is refused', () => {

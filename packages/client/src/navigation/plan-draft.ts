@@ -1,4 +1,11 @@
-import { MAX_STOPS, type NamedPoint, RouteName, type RoutePlan, type RouteRequest, type RouteStyle } from '@convoy/contract';
+import {
+  MAX_STOPS,
+  type NamedPoint,
+  RouteName,
+  type RoutePlan,
+  type RouteRequest,
+  type RouteStyle,
+} from '@convoy/contract';
 import {
   cheapest,
   countUpTo,
@@ -59,7 +66,9 @@ export function outlineOf(draft: PlanDraft): Omit<RoutePlan, 'route'> | null {
   const { name, points, isLoop, avoidMotorways, avoidTolls, style, departAt, isTrack, fixedRoute } = draft;
   const [start, ...stops] = points;
   const destination = isLoop ? start : stops.pop();
-  return start && destination && (fixedRoute || points.some((point) => distanceM(point, start) > SAME_PLACE_M))
+  return start &&
+    destination &&
+    (fixedRoute || points.some((point) => distanceM(point, start) > SAME_PLACE_M))
     ? { name, start, stops, destination, avoidMotorways, avoidTolls, style, departAt, isTrack }
     : null;
 }
@@ -68,7 +77,15 @@ export function outlineOf(draft: PlanDraft): Omit<RoutePlan, 'route'> | null {
 export function requestOf(outline: Omit<RoutePlan, 'route'>): RouteRequest {
   const { start, stops, destination, avoidMotorways, avoidTolls, style, departAt } = outline;
   const bare = ({ lat, lon }: LatLon): LatLon => ({ lat, lon });
-  return { from: bare(start), stops: stops.map(bare), to: bare(destination), avoidMotorways, avoidTolls, style, departAt };
+  return {
+    from: bare(start),
+    stops: stops.map(bare),
+    to: bare(destination),
+    avoidMotorways,
+    avoidTolls,
+    style,
+    departAt,
+  };
 }
 
 export function needsStart({ points, hasFinish }: PlanDraft): boolean {

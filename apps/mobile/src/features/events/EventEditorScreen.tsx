@@ -139,7 +139,9 @@ function EventEditor({ event, original, clubId: givenClubId }: Props): ReactNode
       <Controller
         control={control}
         name="plan"
-        render={({ field }) => <PlanField destination={place} departAt={departAt} plan={field.value} onChange={field.onChange} />}
+        render={({ field }) => (
+          <PlanField destination={place} departAt={departAt} plan={field.value} onChange={field.onChange} />
+        )}
       />
       <Field control={control} name="description" label={t('Description')} multiline />
       {Boolean(clubId || clubs?.length) && (

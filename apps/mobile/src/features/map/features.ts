@@ -15,7 +15,10 @@ import type { Feature } from 'geojson';
 /** Bends this close together are one winding stretch, which is at least this long. */
 const WINDING_M = 100;
 
-export function lineFeature(path: readonly LatLon[], role: 'route' | 'trace' | 'other' | 'bends' | 'warning'): Feature {
+export function lineFeature(
+  path: readonly LatLon[],
+  role: 'route' | 'trace' | 'other' | 'bends' | 'warning',
+): Feature {
   // Longitudes run on past 180, so that a line across that meridian is not drawn round the world.
   let lastLon = path[0]?.lon ?? 0;
   const coordinates = path.map(({ lat, lon }) => [(lastLon += wrapDeg(lon - lastLon)), lat]);
@@ -25,7 +28,10 @@ export function lineFeature(path: readonly LatLon[], role: 'route' | 'trace' | '
 /** A route's line, with the stretches that it warns of. */
 export function routeFeatures(line: RouteLine): Feature[] {
   const warned = (line.route.warnings ?? []).flatMap(({ spans }) => spans);
-  return [lineFeature(line.path, 'route'), ...warned.map(({ fromM, toM }) => lineFeature(line.pathBetween(fromM, toM), 'warning'))];
+  return [
+    lineFeature(line.path, 'route'),
+    ...warned.map(({ fromM, toM }) => lineFeature(line.pathBetween(fromM, toM), 'warning')),
+  ];
 }
 
 /** The winding stretches: a lone bend would be only a speck. */

@@ -98,7 +98,11 @@ export function PlanField({
         />
       </Section>
       {isPlanning && (
-        <RoutePlanner {...{ plan, destination, departAt }} onDone={finish} onClose={() => setPlanning(false)} />
+        <RoutePlanner
+          {...{ plan, destination, departAt }}
+          onDone={finish}
+          onClose={() => setPlanning(false)}
+        />
       )}
     </>
   );

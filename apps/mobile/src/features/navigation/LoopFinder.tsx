@@ -18,18 +18,29 @@ const SUGGESTED_PLACES = 3;
 function PlacesToMeet({ onChoose }: { onChoose: (place: NamedPoint) => void }): ReactNode {
   const near = useNearby();
   const stations = useQuery(
-    queries.geo.searchPlaces.queryOptions({ input: near ? { q: 'fuel', ...near } : skipToken, meta: { isSaved: false } }),
+    queries.geo.searchPlaces.queryOptions({
+      input: near ? { q: 'fuel', ...near } : skipToken,
+      meta: { isSaved: false },
+    }),
   );
   return (
     near && (
       <QueryView query={stations}>
-        {({ items }) => items.length > 0 && <PlaceRows places={items.slice(0, SUGGESTED_PLACES)} onChoose={onChoose} />}
+        {({ items }) =>
+          items.length > 0 && <PlaceRows places={items.slice(0, SUGGESTED_PLACES)} onChoose={onChoose} />
+        }
       </QueryView>
     )
   );
 }
 
-function Loops({ request, onChoose }: { request: LoopRequest; onChoose: (plan: RoutePlan) => void }): ReactNode {
+function Loops({
+  request,
+  onChoose,
+}: {
+  request: LoopRequest;
+  onChoose: (plan: RoutePlan) => void;
+}): ReactNode {
   const units = useUnits();
   const [picked, setPicked] = useState<RoutePlan>();
   const loops = useQuery(
@@ -54,7 +65,10 @@ function Loops({ request, onChoose }: { request: LoopRequest; onChoose: (plan: R
                   key={index}
                   role="radio"
                   title={describeRoute(plan.route, units)}
-                  subtitle={[describeBends(lengthOfSpans(bendsOf(decodePolyline(plan.route.polyline))), units), caveatOf(plan.route, units)]
+                  subtitle={[
+                    describeBends(lengthOfSpans(bendsOf(decodePolyline(plan.route.polyline))), units),
+                    caveatOf(plan.route, units),
+                  ]
                     .filter(Boolean)
                     .join(' · ')}
                   isOn={plan === shown}
@@ -65,7 +79,11 @@ function Loops({ request, onChoose }: { request: LoopRequest; onChoose: (plan: R
             <Button label={t('Choose this loop')} onPress={() => onChoose(shown)} />
           </>
         ) : (
-          <Text muted>{t('No loop of that length was found on this server’s own maps. Try another length or meeting point.')}</Text>
+          <Text muted>
+            {t(
+              'No loop of that length was found on this server’s own maps. Try another length or meeting point.',
+            )}
+          </Text>
         )
       }
     </QueryView>
@@ -89,7 +107,12 @@ function LoopSheet({ draft, onChoose, onClose }: Props & { onClose: () => void }
         value={String(durationS)}
         onChange={(chosen) => setDurationS(Number(chosen))}
       />
-      <PlaceSearchField label={t('Meeting point')} changeLabel={t('Change the meeting point')} value={from} onChange={setFrom} />
+      <PlaceSearchField
+        label={t('Meeting point')}
+        changeLabel={t('Change the meeting point')}
+        value={from}
+        onChange={setFrom}
+      />
       {from ? (
         <Loops request={{ from, durationS, avoidMotorways, avoidTolls, departAt }} onChoose={onChoose} />
       ) : (
@@ -105,7 +128,13 @@ export function LoopFinder({ draft, onChoose }: Props): ReactNode {
   return (
     <>
       <Button kind="secondary" icon="autorenew" label={t('A loop from here')} onPress={() => setOpen(true)} />
-      {isOpen && <LoopSheet draft={draft} onChoose={(plan) => (setOpen(false), onChoose(plan))} onClose={() => setOpen(false)} />}
+      {isOpen && (
+        <LoopSheet
+          draft={draft}
+          onChoose={(plan) => (setOpen(false), onChoose(plan))}
+          onClose={() => setOpen(false)}
+        />
+      )}
     </>
   );
 }

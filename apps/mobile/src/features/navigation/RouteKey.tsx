@@ -20,12 +20,17 @@ export function RouteKey({ route }: { route: Route }): ReactNode {
       </View>
       {warnings.map((warning) => (
         <View key={warning.kind} style={layout.row}>
-          <View style={[styles.warning, { backgroundColor: colors.secondary, borderColor: colors.onSurface }]} />
+          <View
+            style={[styles.warning, { backgroundColor: colors.secondary, borderColor: colors.onSurface }]}
+          />
           <Text style={layout.fill}>{describeWarning(warning, units)}</Text>
         </View>
       ))}
       {isClosed ? (
-        <Notice tone="warning" message={t('The only way is closed at that time. Change the date or the stops.')} />
+        <Notice
+          tone="warning"
+          message={t('The only way is closed at that time. Change the date or the stops.')}
+        />
       ) : (
         warnings.some(({ kind }) => kind === 'seasonal') && (
           <Text variant="bodySmall" muted>

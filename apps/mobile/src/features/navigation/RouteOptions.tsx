@@ -2,7 +2,17 @@ import type { PlanDraft } from '@convoy/client';
 import { DAY_MS, toWallClock } from '@convoy/core';
 import { t } from '@convoy/words';
 import { type ReactNode, useState } from 'react';
-import { Button, CheckRow, DateTimeField, deviceTimeZone, formatMoment, readWallClock, Row, Section, Sheet } from '@/ui';
+import {
+  Button,
+  CheckRow,
+  DateTimeField,
+  deviceTimeZone,
+  formatMoment,
+  readWallClock,
+  Row,
+  Section,
+  Sheet,
+} from '@/ui';
 
 const optionWords = (): Record<'isLoop' | 'avoidMotorways' | 'avoidTolls', string> => ({
   isLoop: t('Make it a loop'),
@@ -38,7 +48,13 @@ function DepartureSheet({ departAt, onChoose, onClose }: DepartureProps): ReactN
 }
 
 /** When a route is driven, and what it keeps off. */
-export function RouteOptions({ draft, onChange }: { draft: PlanDraft; onChange: (changes: Partial<PlanDraft>) => void }): ReactNode {
+export function RouteOptions({
+  draft,
+  onChange,
+}: {
+  draft: PlanDraft;
+  onChange: (changes: Partial<PlanDraft>) => void;
+}): ReactNode {
   const [isDating, setDating] = useState(false);
   const { departAt } = draft;
   return (
@@ -46,7 +62,9 @@ export function RouteOptions({ draft, onChange }: { draft: PlanDraft; onChange: 
       <Section>
         <Row
           icon="calendar"
-          title={departAt ? t('Setting off: {moment}', { moment: formatMoment(departAt) }) : t('Setting off now')}
+          title={
+            departAt ? t('Setting off: {moment}', { moment: formatMoment(departAt) }) : t('Setting off now')
+          }
           subtitle={t('The date decides which passes are open')}
           onPress={() => setDating(true)}
         />

@@ -12,13 +12,7 @@ import {
   withPoints,
 } from '@convoy/client';
 import { type NamedPoint, ROUTE_TIMEOUT_MS, type RoutePlan } from '@convoy/contract';
-import {
-  boundsOf,
-  formatCoordinates,
-  HOUR_MS,
-  type LatLon,
-  RouteLine,
-} from '@convoy/core';
+import { boundsOf, formatCoordinates, HOUR_MS, type LatLon, RouteLine } from '@convoy/core';
 import { t } from '@convoy/words';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { type ReactNode, useMemo, useState } from 'react';
@@ -93,8 +87,7 @@ export function RoutePlanner({ plan: given, destination, departAt, onDone, onClo
   const outline = useMemo(() => outlineOf(draft), [draft]);
   const computed = useQuery(
     queries.geo.route.queryOptions({
-      input:
-        outline && !fixedRoute ? requestOf(outline) : skipToken,
+      input: outline && !fixedRoute ? requestOf(outline) : skipToken,
       context: { timeoutMs: ROUTE_TIMEOUT_MS },
       staleTime: HOUR_MS,
       retry: false,
@@ -195,7 +188,9 @@ export function RoutePlanner({ plan: given, destination, departAt, onDone, onClo
               <>
                 {goesNowhere && (
                   <Text variant="bodySmall" muted>
-                    {points.length > 1 ? t('No route yet. Add a place somewhere else.') : t('Or press and hold the map to drop a pin.')}
+                    {points.length > 1
+                      ? t('No route yet. Add a place somewhere else.')
+                      : t('Or press and hold the map to drop a pin.')}
                   </Text>
                 )}
                 {!goesNowhere && !isTrack && (
@@ -209,7 +204,9 @@ export function RoutePlanner({ plan: given, destination, departAt, onDone, onClo
                 {route && <RouteKey route={route} />}
                 <StopList {...{ draft, route }} onChange={(next) => setDraft(withPoints(draft, next))} />
                 {goesNowhere && <LoopFinder draft={draft} onChoose={(loop) => setDraft(toDraft(loop))} />}
-                {!goesNowhere && <OnTheWay polyline={route?.polyline} onChoose={(place) => add(place, 'route')} />}
+                {!goesNowhere && (
+                  <OnTheWay polyline={route?.polyline} onChoose={(place) => add(place, 'route')} />
+                )}
                 {isTrack && (
                   <Notice
                     message={t('Everyone follows this line as it is. Stops can be added along it.')}

@@ -20,7 +20,8 @@ async function draftFromLine(
   { name, polyline, stops, isOutline }: RouteFile['lines'][number],
   places: RouteFile['places'],
 ): Promise<PlanDraft> {
-  if (stops && isOutline) return { ...toDraft(null), name: RouteName.safeParse(name).data, points: stops, hasFinish: true };
+  if (stops && isOutline)
+    return { ...toDraft(null), name: RouteName.safeParse(name).data, points: stops, hasFinish: true };
   const path = decodePolyline(polyline);
   // A dense recording is thinned to fit one request.
   const route = await driver.api.geo.match({

@@ -24,7 +24,10 @@ export default defineWalk({
       input: () => ({ q: 'https://www.google.com/maps/dir/46.1,8.1/46.2,8.2' }),
     },
     'POST /routes/match': { allowed: 'signed in', input: () => ({ polyline }) },
-    'POST /routes/loops': { allowed: 'signed in', input: () => ({ from: { lat: 46, lon: 8 }, durationS: 3600 }) },
+    'POST /routes/loops': {
+      allowed: 'signed in',
+      input: () => ({ from: { lat: 46, lon: 8 }, durationS: 3600 }),
+    },
     'POST /routes/import': {
       allowed: 'signed in',
       send(_scene, token, server) {

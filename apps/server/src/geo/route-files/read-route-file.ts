@@ -1,4 +1,10 @@
-import { MAX_ROUTE_FILE_BYTES, MAX_ROUTE_FILE_POINTS, MAX_STOPS, Point, type RouteFile } from '@convoy/contract';
+import {
+  MAX_ROUTE_FILE_BYTES,
+  MAX_ROUTE_FILE_POINTS,
+  MAX_STOPS,
+  Point,
+  type RouteFile,
+} from '@convoy/contract';
 import { encodePolyline, formatCoordinates, type LatLon, pathLengthM } from '@convoy/core';
 import { t } from '@convoy/words';
 import { gpx, kml } from '@tmcw/togeojson';
@@ -89,7 +95,10 @@ function routePointNamesOf(document: Document): Map<string, string> {
   return new Map(named.filter(([, name]) => name));
 }
 
-function toFeatures(text: string): { features: Feature<Geometry | null>[]; routePointNames: Map<string, string> } {
+function toFeatures(text: string): {
+  features: Feature<Geometry | null>[];
+  routePointNames: Map<string, string>;
+} {
   if (text === '') throw new RouteFileError(t('That file is empty'));
   if (!/<(\w+:)?(gpx|kml)[\s>/]/i.test(text)) throw new RouteFileError(notARoute());
   // Counted first as well, since parsing this many elements takes seconds.
@@ -157,7 +166,11 @@ export function readRouteFile(bytes: Uint8Array): RouteFile {
     const isZip = bytes[0] === 0x50 && bytes[1] === 0x4b;
     const { features, routePointNames } = toFeatures(decodeXml(isZip ? unzipKml(bytes) : bytes));
     for (const { geometry, properties } of features)
-      add(geometry, toName(String(properties?.name ?? '')), properties?._gpxType === 'rte' ? routePointNames : undefined);
+      add(
+        geometry,
+        toName(String(properties?.name ?? '')),
+        properties?._gpxType === 'rte' ? routePointNames : undefined,
+      );
   } catch (error) {
     throw error instanceof RouteFileError ? error : new RouteFileError(t('That file is damaged or cut off'));
   }

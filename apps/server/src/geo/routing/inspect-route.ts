@@ -35,12 +35,15 @@ export async function inspected(route: Route, roads: Roads, giveUpAt: number): P
   const pieces: RoadPiece[] = [];
   let isUnchecked = false;
   for (const { fromM, toM } of runsOf(line)) {
-    const found = performance.now() > giveUpAt ? [] : await survey(roads, encodePolyline(line.pathBetween(fromM, toM)));
+    const found =
+      performance.now() > giveUpAt ? [] : await survey(roads, encodePolyline(line.pathBetween(fromM, toM)));
     isUnchecked ||= found.length === 0;
     for (const piece of found) pieces.push({ ...piece, fromM: fromM + piece.fromM, toM: fromM + piece.toM });
   }
   // A closure belongs to a whole way, so the middle of its longest piece speaks for it.
-  const byLength = pieces.filter(({ kind }) => kind !== 'motorway').sort((a, b) => a.toM - a.fromM - (b.toM - b.fromM));
+  const byLength = pieces
+    .filter(({ kind }) => kind !== 'motorway')
+    .sort((a, b) => a.toM - a.fromM - (b.toM - b.fromM));
   const ways = [...new Map(byLength.map((piece) => [piece.wayId, piece])).values()];
   const seasonalIds = new Set<number>();
   while (ways.length > 0 && performance.now() < giveUpAt) {
@@ -50,12 +53,15 @@ export async function inspected(route: Route, roads: Roads, giveUpAt: number): P
       return { lat, lon, minimum_reachability: 0, node_snap_tolerance: 0 };
     });
     const spots = await locate(roads, middles);
-    for (const [index, { wayId }] of batch.entries()) if (spots[index]?.closes === 'seasonally') seasonalIds.add(wayId);
+    for (const [index, { wayId }] of batch.entries())
+      if (spots[index]?.closes === 'seasonally') seasonalIds.add(wayId);
   }
   const warnings = toWarnings([
     ...warnedSpansOf(route.warnings),
     ...pieces.flatMap((piece) => (piece.isUnpaved ? { ...piece, kind: 'unpaved' as const } : [])),
-    ...pieces.flatMap((piece) => (seasonalIds.has(piece.wayId) ? { ...piece, kind: 'seasonal' as const } : [])),
+    ...pieces.flatMap((piece) =>
+      seasonalIds.has(piece.wayId) ? { ...piece, kind: 'seasonal' as const } : [],
+    ),
   ]);
   return { ...route, warnings, ...((isUnchecked || ways.length > 0) && { isUnchecked: true }) };
 }

@@ -46,7 +46,9 @@ export async function locate({ valhalla, signal }: Roads, locations: LatLon[]): 
       wayId: nearest.edge_info.way_id,
       polyline: nearest.edge_info.shape,
       leadsThrough:
-        use === 'road' && surface.startsWith('paved') && directions.every(({ edge }) => !edge.destination_only && !edge.not_thru),
+        use === 'road' &&
+        surface.startsWith('paved') &&
+        directions.every(({ edge }) => !edge.destination_only && !edge.not_thru),
       closes: firstMonths.some(Boolean) ? 'seasonally' : firstMonths.length > 0 ? 'at times' : 'never',
     };
   });

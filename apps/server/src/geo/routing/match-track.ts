@@ -113,7 +113,10 @@ export class TrackMatcher {
     const isSparse = lengthM / (gap.length - 1) >= SPARSE_FROM_M;
     const legs =
       from && to && isSparse && points.every(this.covers)
-        ? await new RouteSearch(this.valhalla, this.signal).legs({ from, stops, to, allowsUnpaved: true }, 'break')
+        ? await new RouteSearch(this.valhalla, this.signal).legs(
+            { from, stops, to, allowsUnpaved: true },
+            'break',
+          )
         : null;
     if (!legs) return [drawnRoute(gap)];
     return legs.map((leg, index) => {

@@ -98,7 +98,9 @@ function toRoute(leg: z.output<typeof Leg>): Route {
   const steps = timedForBends(untimed, links, curves);
   const warned = links.flat().flatMap((link, index, all) => {
     const [fromM = 0, toM = 0] = [link, all[index + 1] ?? link].map((end) => curves[end.pointIndex]?.alongM);
-    return (['toll', 'ferry'] as const).flatMap((kind) => (link.classes.includes(kind) ? { kind, fromM, toM } : []));
+    return (['toll', 'ferry'] as const).flatMap((kind) =>
+      link.classes.includes(kind) ? { kind, fromM, toM } : [],
+    );
   });
   return {
     kind: 'road',

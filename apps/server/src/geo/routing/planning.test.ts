@@ -13,7 +13,8 @@ const spot = (north, east) => [Number((46.5 + north / 100).toFixed(4)), Number((
 const at = (east, north = 0) => ({ lat: spot(north, east)[0], lon: spot(north, east)[1] });
 const road = (name, tags, ...spots) => [{ highway: 'primary', name, ...tags }, ...spots];
 const straight = (name, from, to, tags = {}) => road(name, tags, spot(0, from), spot(0, to));
-const round = (name, from, to, north) => road(name, {}, spot(0, from), spot(north, from), spot(north, to), spot(0, to));
+const round = (name, from, to, north) =>
+  road(name, {}, spot(0, from), spot(north, from), spot(north, to), spot(0, to));
 const winding = (name, highway, north, sway) =>
   road(
     name,
@@ -64,7 +65,8 @@ beforeAll(async () => {
 });
 afterAll(() => vi.restoreAllMocks());
 
-const route = (from, to, more = {}) => user.api.geo.route({ from: at(from), to: at(to), departAt: JULY, ...more });
+const route = (from, to, more = {}) =>
+  user.api.geo.route({ from: at(from), to: at(to), departAt: JULY, ...more });
 const roadsOf = ({ steps }) => steps.map(({ name }) => name);
 const warning = (kind, from, to) => ({ kind, distanceM: expect.closeTo(distanceM(at(from), at(to)), -1) });
 const bendsM = ({ polyline }) => lengthOfSpans(bendsOf(decodePolyline(polyline)));
@@ -83,7 +85,9 @@ describe('a route is for its date', () => {
   });
 
   test('and its hour, by the road’s own clock', async () => {
-    const [before, after] = await Promise.all(['19:30', '20:30'].map((time) => route(20, 26, { departAt: `2040-07-10T${time}:00Z` })));
+    const [before, after] = await Promise.all(
+      ['19:30', '20:30'].map((time) => route(20, 26, { departAt: `2040-07-10T${time}:00Z` })),
+    );
     expect(roadsOf(before)).not.toContain('Night Road');
     expect(before.warnings).toEqual([]);
     expect(roadsOf(after)).toContain('Night Road');
@@ -108,15 +112,35 @@ test('warnings lie where their roads do, across stops, on an imported line and i
     ...warning(kind, from, to),
     spans: [{ fromM: expect.closeTo(distanceM(at(15), at(from)), -1) }],
   });
-  expect(found.warnings).toMatchObject([spanned('unpaved', 28, 30), spanned('ferry', 17, 18), spanned('toll', 15, 17), spanned('seasonal', 28, 30)]);
-  expect((await user.api.geo.match(await route(27, 31))).warnings).toMatchObject([warning('unpaved', 28, 30), warning('seasonal', 28, 30)]);
+  expect(found.warnings).toMatchObject([
+    spanned('unpaved', 28, 30),
+    spanned('ferry', 17, 18),
+    spanned('toll', 15, 17),
+    spanned('seasonal', 28, 30),
+  ]);
+  expect((await user.api.geo.match(await route(27, 31))).warnings).toMatchObject([
+    warning('unpaved', 28, 30),
+    warning('seasonal', 28, 30),
+  ]);
   const [start, destination] = [15, 32].map((east) => ({ name: 'Inn', ...at(east) }));
-  const plan = { start, stops: [], destination, avoidMotorways: false, avoidTolls: false, style: 'twisty', departAt: JULY, route: found };
-  expect(await user.api.savedRoutes.get(await user.api.savedRoutes.save({ name: 'Tour', plan }))).toMatchObject(plan);
+  const plan = {
+    start,
+    stops: [],
+    destination,
+    avoidMotorways: false,
+    avoidTolls: false,
+    style: 'twisty',
+    departAt: JULY,
+    route: found,
+  };
+  expect(
+    await user.api.savedRoutes.get(await user.api.savedRoutes.save({ name: 'Tour', plan })),
+  ).toMatchObject(plan);
 });
 
 describe('a twisty route', () => {
-  const twisty = (from, to, more) => server.services.router.route({ from: at(from), to: at(to), style: 'twisty', ...more });
+  const twisty = (from, to, more) =>
+    server.services.router.route({ from: at(from), to: at(to), style: 'twisty', ...more });
 
   test('takes the hill road and not the housing estate, and keeps its stops', async () => {
     const [fast, found] = [await route(31, 55), await twisty(31, 55, { stops: [at(33)] })];
@@ -142,7 +166,9 @@ test('loops come back in about the time asked for, by different roads and with n
     expect(plan).toMatchObject({ start: from, destination: from, stops: [] });
     expect(Math.max(...[0, line.lengthM].map((atM) => distanceM(line.at(atM), from)))).toBeLessThan(10);
     expect(Math.abs(plan.route.durationS / 1800 - 1)).toBeLessThanOrEqual(0.15);
-    expect(new Set(line.path.map(({ lat, lon }) => `${lat} ${lon}`)).size / line.path.length).toBeGreaterThan(0.9);
+    expect(new Set(line.path.map(({ lat, lon }) => `${lat} ${lon}`)).size / line.path.length).toBeGreaterThan(
+      0.9,
+    );
     expect(roadsOf(plan.route).join()).not.toMatch(/Avenue/);
     expect(countUTurns(plan.route)).toBe(0);
   }
@@ -156,19 +182,30 @@ describe('a GPX file', () => {
     body.append('file', new Blob([`<gpx>${gpx}</gpx>`]));
     return (await server.request('POST', '/routes/import', { token: user.token, body })).json();
   };
-  const point = (tag, east, name = '') => `<${tag} lat="46.50" lon="${at(east).lon}"><name>${name}</name></${tag}>`;
+  const point = (tag, east, name = '') =>
+    `<${tag} lat="46.50" lon="${at(east).lon}"><name>${name}</name></${tag}>`;
 
   test('with a track of three segments has one line', async () => {
-    const segments = [0, 2, 4].map((east) => `<trkseg>${point('trkpt', east)}${point('trkpt', east + 1)}</trkseg>`);
+    const segments = [0, 2, 4].map(
+      (east) => `<trkseg>${point('trkpt', east)}${point('trkpt', east + 1)}</trkseg>`,
+    );
     expect((await send(`<trk><name>Sunday</name>${segments.join('')}</trk>`)).lines).toMatchObject([
       { name: 'Sunday', distanceM: expect.closeTo(distanceM(at(0), at(5)), 0) },
     ]);
   });
 
   test('with a route of named points has those stops, and the length of the roads between them', async () => {
-    const stops = [['Garage', 7], ['Café', 10.5], ['Inn', 11]];
-    const { lines, places } = await send(`<rte><name>Run</name>${stops.map(([name, east]) => point('rtept', east, name)).join('')}</rte>`);
+    const stops = [
+      ['Garage', 7],
+      ['Café', 10.5],
+      ['Inn', 11],
+    ];
+    const { lines, places } = await send(
+      `<rte><name>Run</name>${stops.map(([name, east]) => point('rtept', east, name)).join('')}</rte>`,
+    );
     expect(places).toEqual(stops.map(([name, east]) => ({ name, ...at(east) })));
-    expect(lines).toMatchObject([{ name: 'Run', stops: places, distanceM: expect.closeTo((await route(7, 11)).distanceM, -1) }]);
+    expect(lines).toMatchObject([
+      { name: 'Run', stops: places, distanceM: expect.closeTo((await route(7, 11)).distanceM, -1) },
+    ]);
   });
 });

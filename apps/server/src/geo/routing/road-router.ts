@@ -59,7 +59,11 @@ export class RoadRouter {
 
   async route(request: RouteRequest): Promise<Route> {
     const { from, stops = [], to } = request;
-    const stretches = await this.stretchesOf(this.dated(request), AbortSignal.timeout(DEADLINE_MS), performance.now()).catch(this.refuse);
+    const stretches = await this.stretchesOf(
+      this.dated(request),
+      AbortSignal.timeout(DEADLINE_MS),
+      performance.now(),
+    ).catch(this.refuse);
     if (stretches.every(({ road }) => !road)) return { ...directRoute(from, stops, to), warnings: [] };
     const pieces = stretches.map(({ from, to, road }, index) => {
       const [before, after] = [stretches[index - 1]?.road, stretches[index + 1]?.road];
@@ -102,7 +106,11 @@ export class RoadRouter {
   };
 
   /** A journey that no roads carry whole, or that is too much for a server, is halved until the legs at fault stand alone. */
-  private async stretchesOf(request: RouteRequest, signal: AbortSignal, startedAt: number): Promise<Stretch[]> {
+  private async stretchesOf(
+    request: RouteRequest,
+    signal: AbortSignal,
+    startedAt: number,
+  ): Promise<Stretch[]> {
     const { from, stops = [], to } = request;
     const half = stops.length >> 1;
     const middle = stops[half];
@@ -115,7 +123,11 @@ export class RoadRouter {
       throw error;
     });
     if (road || !middle) return [{ from, to, road }];
-    const first = await this.stretchesOf({ ...request, stops: stops.slice(0, half), to: middle }, signal, startedAt);
+    const first = await this.stretchesOf(
+      { ...request, stops: stops.slice(0, half), to: middle },
+      signal,
+      startedAt,
+    );
     const arrival = first.at(-1)?.road;
     const onward = { ...request, from: arrival ? endsOf(arrival)[1] : middle, stops: stops.slice(half + 1) };
     return [...first, ...(await this.stretchesOf(onward, signal, startedAt))];

@@ -95,7 +95,12 @@ export class RouteSearch {
         leg.route = await this.twist(leg.route, leg.journey, share);
       }
     }
-    return withKerbSideHairpinsNamed(joinRoutes(legs.map(({ route }) => route), 'stops'));
+    return withKerbSideHairpinsNamed(
+      joinRoutes(
+        legs.map(({ route }) => route),
+        'stops',
+      ),
+    );
   }
 
   /** An unpaved way, where the paved way round is out of all proportion to it. */

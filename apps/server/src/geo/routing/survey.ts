@@ -1,4 +1,15 @@
-import { bendsOf, curvesOf, decodePolyline, distanceM, encodePolyline, interpolate, type LatLon, lengthOfSpans, paceThrough, type Span } from '@convoy/core';
+import {
+  bendsOf,
+  curvesOf,
+  decodePolyline,
+  distanceM,
+  encodePolyline,
+  interpolate,
+  type LatLon,
+  lengthOfSpans,
+  paceThrough,
+  type Span,
+} from '@convoy/core';
 import { z } from 'zod';
 import type { ValhallaService } from '../valhalla/valhalla-service';
 
@@ -24,11 +35,16 @@ const Traced = z.object({
   shape: z.string(),
   edges: z.array(Edge.extend({ end_node: z.object({ transition_time: z.number().optional() }).optional() })),
 });
-const ATTRIBUTES = ['shape', 'node.transition_time', ...Object.keys(Edge.shape).map((name) => `edge.${name}`)];
+const ATTRIBUTES = [
+  'shape',
+  'node.transition_time',
+  ...Object.keys(Edge.shape).map((name) => `edge.${name}`),
+];
 
 /** Valhalla takes 2 km between two points for a break in the line. */
 const LONGEST_SEGMENT_M = 1000;
-const BACK_STREET = /^(residential|service_other|living_street|service_road|track|driveway|alley|parking_aisle)$/;
+const BACK_STREET =
+  /^(residential|service_other|living_street|service_road|track|driveway|alley|parking_aisle)$/;
 
 /** A road from one junction to the next. */
 export interface RoadPiece extends Span {
@@ -72,7 +88,8 @@ export async function survey({ valhalla, signal }: Roads, polyline: string): Pro
   const whole = decodePolyline(shape);
   const curves = curvesOf(whole);
   const cruiseMps = whole.map(() => 1);
-  for (const edge of edges) cruiseMps.fill(Math.max(1, edge.speed / 3.6), edge.begin_shape_index, edge.end_shape_index + 1);
+  for (const edge of edges)
+    cruiseMps.fill(Math.max(1, edge.speed / 3.6), edge.begin_shape_index, edge.end_shape_index + 1);
   const passedS = paceThrough(curves, cruiseMps);
   return edges.map((edge) => {
     const { begin_shape_index: first, end_shape_index: last } = edge;

@@ -45,7 +45,11 @@ export function toValhallaRequest(
     exclude_locations: blocked,
     costing: 'auto',
     costing_options: {
-      auto: { exclude_unpaved: !allowsUnpaved, ...(avoidMotorways && { use_highways: 0 }), ...(avoidTolls && { use_tolls: 0 }) },
+      auto: {
+        exclude_unpaved: !allowsUnpaved,
+        ...(avoidMotorways && { use_highways: 0 }),
+        ...(avoidTolls && { use_tolls: 0 }),
+      },
     },
     ...(local && { date_time: { type: INVARIANT_TIME, value: `${local.day}T${local.time}` } }),
     format: 'osrm',

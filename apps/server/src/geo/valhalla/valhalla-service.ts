@@ -26,8 +26,8 @@ export function embeddedValhalla(graphDir: string): ValhallaService {
   return (action, request, signal) =>
     inTurn(() => {
       signal.throwIfAborted();
-      return actor[METHODS[action]](request).catch(
-        (error: Error & { httpCode?: number }) => (error.httpCode === 400 ? null : Promise.reject(error)),
+      return actor[METHODS[action]](request).catch((error: Error & { httpCode?: number }) =>
+        error.httpCode === 400 ? null : Promise.reject(error),
       );
     });
 }

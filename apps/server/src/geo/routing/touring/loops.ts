@@ -23,8 +23,16 @@ function scoreOf(tally: Tally, wantedS: number, commonShare = 0): number {
   const share = (partM: number): number => partM / (tally.lengthM || 1);
   const timeError = Math.abs(tally.durationS / wantedS - 1);
   // The web's figures are rough, so the cost rises steeply short of each limit.
-  const nearLimits = Math.max(0, timeError - 0.8 * MAX_TIME_ERROR) + Math.max(0, commonShare - MAX_COMMON_SHARE) / 8 + Math.max(0, share(tally.repeatedM) - 0.8 * MAX_REPEATED_SHARE) / 2;
-  return share(tally.bendsM - tally.repeatedM / 2 - 15 * (tally.backStreetM + tally.unwantedM)) - timeError / 2 - 8 * nearLimits - commonShare / 2;
+  const nearLimits =
+    Math.max(0, timeError - 0.8 * MAX_TIME_ERROR) +
+    Math.max(0, commonShare - MAX_COMMON_SHARE) / 8 +
+    Math.max(0, share(tally.repeatedM) - 0.8 * MAX_REPEATED_SHARE) / 2;
+  return (
+    share(tally.bendsM - tally.repeatedM / 2 - 15 * (tally.backStreetM + tally.unwantedM)) -
+    timeError / 2 -
+    8 * nearLimits -
+    commonShare / 2
+  );
 }
 
 function shareOn(line: RouteLine, other: RouteLine): number {
@@ -35,12 +43,18 @@ function shareOn(line: RouteLine, other: RouteLine): number {
 /** Up to three different round trips of about this long, best first. */
 export async function findLoops(roads: Roads, journey: Journey, wantedS: number): Promise<Route[]> {
   const startedAt = performance.now();
-  const web = new RoadWeb(await scout(roads, journey, REACH_MPS * wantedS, startedAt + BUDGET_MS / 2), journey);
+  const web = new RoadWeb(
+    await scout(roads, journey, REACH_MPS * wantedS, startedAt + BUDGET_MS / 2),
+    journey,
+  );
   const found: (Drive & { score: number })[] = [];
   const driven = new Set<string>();
   const scoreOfWay = (way: Strand[]): number => {
     const tally = tallyOf(way);
-    const commonM = way.reduce((totalM, { roadId, lengthM }) => totalM + (driven.has(roadId) ? lengthM : 0), 0);
+    const commonM = way.reduce(
+      (totalM, { roadId, lengthM }) => totalM + (driven.has(roadId) ? lengthM : 0),
+      0,
+    );
     return scoreOf(tally, wantedS, commonM / (tally.lengthM || 1));
   };
   for (let seed = 0; seed < SEARCHES && performance.now() < startedAt + BUDGET_MS; seed++) {

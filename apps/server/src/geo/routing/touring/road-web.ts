@@ -46,7 +46,12 @@ const nodeAt = (point?: LatLon): string => `${point?.lat},${point?.lon}`;
 export function arcsOf(trip: RoadPiece[], { avoidMotorways, avoidTolls }: Journey): Arc[] {
   return trip.map(({ path, wayId, kind, fromM, toM, durationS, bendsM, isUnpaved, isTolled }, index) => {
     const [from, to, lengthM] = [nodeAt(path[0]), nodeAt(path.at(-1)), toM - fromM];
-    const isUnwanted = [isUnpaved, kind === 'ferry', avoidTolls && isTolled, avoidMotorways && kind === 'motorway'].some(Boolean);
+    const isUnwanted = [
+      isUnpaved,
+      kind === 'ferry',
+      avoidTolls && isTolled,
+      avoidMotorways && kind === 'motorway',
+    ].some(Boolean);
     return {
       from: index === 0 ? START : from,
       to: index === trip.length - 1 ? FINISH : to,
@@ -90,7 +95,8 @@ export class RoadWeb {
     for (const trip of trips) {
       arcsOf(trip, journey).forEach((arc, index) => {
         const { from, to, roadId, path } = arc;
-        for (const node of [from, to]) roadsAt.set(node, (roadsAt.get(node) ?? new Set<string>()).add(roadId));
+        for (const node of [from, to])
+          roadsAt.set(node, (roadsAt.get(node) ?? new Set<string>()).add(roadId));
         arcs.set(`${from} ${to} ${roadId}`, arc);
         if (trip[index]?.isTwoWay && from !== START && to !== FINISH)
           arcs.set(`${to} ${from} ${roadId}`, { ...arc, from: to, to: from, path: path.toReversed() });
@@ -102,14 +108,27 @@ export class RoadWeb {
     for (const head of arcs.values()) {
       if (!isFork(head.from)) continue;
       const run = [head];
-      for (const arc of run) if (!isFork(arc.to)) run.push(...arcsAfter(arc).filter((next) => !run.includes(next)).slice(0, 1));
+      for (const arc of run)
+        if (!isFork(arc.to))
+          run.push(
+            ...arcsAfter(arc)
+              .filter((next) => !run.includes(next))
+              .slice(0, 1),
+          );
       const tail = run.at(-1) ?? head;
       const [index, roadId] = [this.strands.length, head.roadId < tail.roadId ? head.roadId : tail.roadId];
       const roadIndex = roadIndices.get(roadId) ?? index;
       roadIndices.set(roadId, roadIndex);
       const { lengthM, durationS, bendsM, backStreetM, unwantedM } = tallyOf(run);
       this.strands.push({
-        index, roadIndex, roadId, lengthM, durationS, bendsM, backStreetM, unwantedM,
+        index,
+        roadIndex,
+        roadId,
+        lengthM,
+        durationS,
+        bendsM,
+        backStreetM,
+        unwantedM,
         from: head.from,
         to: tail.to,
         firstRoadId: head.roadId,
@@ -149,7 +168,11 @@ export class RoadWeb {
   }
 
   /** Dijkstra's search. A strand costs the same however it is entered, so the first way to it is the best. */
-  private cheapestWay(first: Strand[], goal: Strand | null, costOf: (strand: Strand) => number): Strand[] | null {
+  private cheapestWay(
+    first: Strand[],
+    goal: Strand | null,
+    costOf: (strand: Strand) => number,
+  ): Strand[] | null {
     const isSeen = new Uint8Array(this.strands.length);
     const dearestFirst: Reached[] = [];
     const reach = (strand: Strand, by?: Reached): void => {
@@ -157,7 +180,8 @@ export class RoadWeb {
       isSeen[strand.index] = 1;
       const cost = (by?.cost ?? 0) + costOf(strand);
       let at = dearestFirst.length;
-      for (let other; at > 0 && (other = dearestFirst[at - 1]) && other.cost < cost; at--) dearestFirst[at] = other;
+      for (let other; at > 0 && (other = dearestFirst[at - 1]) && other.cost < cost; at--)
+        dearestFirst[at] = other;
       dearestFirst[at] = { strand, cost, by };
     };
     for (const strand of first) reach(strand);

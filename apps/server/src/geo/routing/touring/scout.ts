@@ -1,4 +1,16 @@
-import { bendsOf, bearingDeg, cheapest, decodePolyline, distanceM, drawnRoute, interpolate, type LatLon, lengthOfSpans, pathLengthM, travel } from '@convoy/core';
+import {
+  bendsOf,
+  bearingDeg,
+  cheapest,
+  decodePolyline,
+  distanceM,
+  drawnRoute,
+  interpolate,
+  type LatLon,
+  lengthOfSpans,
+  pathLengthM,
+  travel,
+} from '@convoy/core';
 import { z } from 'zod';
 import { endsOf, middleOf } from '../join-routes';
 import { locate } from '../locate';
@@ -31,7 +43,9 @@ async function spotsWithin(roads: Roads, { from, to }: Journey, reachM: number):
     if (!road?.leadsThrough || road.closes !== 'never') return [];
     const path = decodePolyline(road.polyline);
     const { lat, lon } = middleOf(path);
-    return pathLengthM(path) < SHORTEST_ROAD_M ? [] : { lat, lon, wayId: road.wayId, bendsM: lengthOfSpans(bendsOf(path)) };
+    return pathLengthM(path) < SHORTEST_ROAD_M
+      ? []
+      : { lat, lon, wayId: road.wayId, bendsM: lengthOfSpans(bendsOf(path)) };
   });
   const spots: Spot[] = [];
   for (const spot of found.sort((a, b) => b.bendsM - a.bendsM))
@@ -41,7 +55,15 @@ async function spotsWithin(roads: Roads, { from, to }: Journey, reachM: number):
 
 function nearestFirst(from: LatLon, spots: Spot[]): Spot[] {
   const next = cheapest(spots, (spot) => distanceM(from, spot));
-  return next ? [next, ...nearestFirst(next, spots.filter((spot) => spot !== next))] : [];
+  return next
+    ? [
+        next,
+        ...nearestFirst(
+          next,
+          spots.filter((spot) => spot !== next),
+        ),
+      ]
+    : [];
 }
 
 async function roadsOf(roads: Roads, journey: Journey): Promise<RoadPiece[]> {
@@ -69,7 +91,8 @@ async function tripBy(roads: Roads, journey: Journey, spots: Spot[], giveUpAt: n
     const from = last ? endsOf(drawnRoute(last.path))[1] : journey.from;
     const [first, ...rest] = await roadsOf(roads, { ...journey, from, to, avoidMotorways: true });
     if (!first) return false;
-    const isSameRoad = last?.wayId === first.wayId && distanceM(last.path[0] ?? from, first.path.at(-1) ?? from) > 0;
+    const isSameRoad =
+      last?.wayId === first.wayId && distanceM(last.path[0] ?? from, first.path.at(-1) ?? from) > 0;
     if (isSameRoad) trip.pop();
     trip.push(isSameRoad ? rejoined(last, first) : first, ...rest);
     return true;
@@ -80,7 +103,12 @@ async function tripBy(roads: Roads, journey: Journey, spots: Spot[], giveUpAt: n
 }
 
 /** Learns the roads around a journey by having Valhalla drive them. */
-export async function scout(roads: Roads, journey: Journey, reachM: number, giveUpAt: number): Promise<RoadPiece[][]> {
+export async function scout(
+  roads: Roads,
+  journey: Journey,
+  reachM: number,
+  giveUpAt: number,
+): Promise<RoadPiece[][]> {
   const spots = await spotsWithin(roads, journey, reachM);
   const centre = interpolate(journey.from, journey.to, 0.5);
   // Two orders join each spot to different neighbours.
@@ -88,7 +116,13 @@ export async function scout(roads: Roads, journey: Journey, reachM: number, give
   const trip = await tripBy(roads, journey, nearestFirst(journey.from, spots), giveUpAt);
   // The second leaves and arrives the other way round, so that the web has both ways from each end.
   const turned = (end: Journey['from'], piece: RoadPiece | undefined, side: 0 | 1): Journey['from'] =>
-    piece ? { ...end, heading: end.heading ?? (endsOf(drawnRoute(piece.path))[side].heading + 180) % 360 } : end;
-  const other = { ...journey, from: turned(journey.from, trip[0], 0), to: turned(journey.to, trip.at(-1), 1) };
+    piece
+      ? { ...end, heading: end.heading ?? (endsOf(drawnRoute(piece.path))[side].heading + 180) % 360 }
+      : end;
+  const other = {
+    ...journey,
+    from: turned(journey.from, trip[0], 0),
+    to: turned(journey.to, trip.at(-1), 1),
+  };
   return performance.now() > giveUpAt ? [trip] : [trip, await tripBy(roads, other, clockwise, giveUpAt)];
 }

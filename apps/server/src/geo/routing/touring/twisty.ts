@@ -14,12 +14,18 @@ const AIMS = [0.98, 0.95, 1, 0.92, 0.97, 0.85];
 /** For an outside server, which cannot be asked often enough to explore its roads. */
 export function twistierOf(fast: Route, other: Route | null): Route {
   const bendsM = ({ polyline }: Route): number => lengthOfSpans(bendsOf(decodePolyline(polyline)));
-  const isFit = other && other.durationS <= MAX_TIME_RATIO * fast.durationS && countUTurns(other) <= countUTurns(fast);
+  const isFit =
+    other && other.durationS <= MAX_TIME_RATIO * fast.durationS && countUTurns(other) <= countUTurns(fast);
   return isFit && bendsM(other) > bendsM(fast) ? other : fast;
 }
 
 /** The way with most bends that a convoy can take in place of a fast one, which is kept where there is no better. */
-export async function twistiest(roads: Roads, journey: Journey, route: Route, budgetMs: number): Promise<Route> {
+export async function twistiest(
+  roads: Roads,
+  journey: Journey,
+  route: Route,
+  budgetMs: number,
+): Promise<Route> {
   const startedAt = performance.now();
   const giveUpAt = startedAt + budgetMs;
   const pieces = await survey(roads, route.polyline);
@@ -33,14 +39,23 @@ export async function twistiest(roads: Roads, journey: Journey, route: Route, bu
       Math.floor(tally.unwantedM - fast.unwantedM),
     ].reduce((totalM, overM) => totalM + Math.max(0, overM), 0);
   const reachM = (MAX_TIME_RATIO * (route.distanceM + distanceM(journey.from, journey.to))) / 2;
-  const web = new RoadWeb([pieces, ...(await scout(roads, journey, reachM, startedAt + budgetMs / 2))], journey);
+  const web = new RoadWeb(
+    [pieces, ...(await scout(roads, journey, reachM, startedAt + budgetMs / 2))],
+    journey,
+  );
   let best = fast;
   for (const [seed, aim] of AIMS.entries()) {
     if (performance.now() > giveUpAt) break;
     const scoreOf = (tally: Tally): number =>
-      tally.bendsM - tally.backStreetM / 10 - tally.durationS / 10 - 2 * excessM(tally, aim * MAX_TIME_RATIO * fast.durationS);
+      tally.bendsM -
+      tally.backStreetM / 10 -
+      tally.durationS / 10 -
+      2 * excessM(tally, aim * MAX_TIME_RATIO * fast.durationS);
     const way = await wander(web, (each) => scoreOf(tallyOf(each)), seed, giveUpAt);
-    const drive = scoreOf(tallyOf(way)) > scoreOf(fast) && tallyOf(way).bendsM > best.bendsM + 1 && (await driveAlong(roads, journey, web, way));
+    const drive =
+      scoreOf(tallyOf(way)) > scoreOf(fast) &&
+      tallyOf(way).bendsM > best.bendsM + 1 &&
+      (await driveAlong(roads, journey, web, way));
     if (!drive || excessM(drive, MAX_TIME_RATIO * route.durationS) > 0) continue;
     if (drive.bendsM > best.bendsM && countUTurns(drive.route) <= countUTurns(route)) best = drive;
   }

@@ -33,10 +33,17 @@ function drawsFrom(seed: number): (below: number) => number {
 }
 
 /** Climbs to a way that scores well, by adding, swapping and dropping strands that it must take, or starting afresh. */
-export async function wander(web: RoadWeb, scoreOf: (way: Strand[]) => number, seed: number, giveUpAt: number): Promise<Strand[]> {
+export async function wander(
+  web: RoadWeb,
+  scoreOf: (way: Strand[]) => number,
+  seed: number,
+  giveUpAt: number,
+): Promise<Strand[]> {
   const draw = drawsFrom(seed);
   // Long and winding strands have more tickets.
-  const tickets = web.strands.flatMap((strand) => Array<Strand>(Math.round(Math.sqrt(strand.lengthM + 10 * strand.bendsM) / 30)).fill(strand));
+  const tickets = web.strands.flatMap((strand) =>
+    Array<Strand>(Math.round(Math.sqrt(strand.lengthM + 10 * strand.bendsM) / 30)).fill(strand),
+  );
   let best = { musts: [] as Strand[], way: [] as Strand[], score: -Infinity };
   for (let tries = 0; tries < TRIES; tries++) {
     const strand = tries > 0 && draw(8) > 0 ? tickets[draw(tickets.length)] : undefined;
@@ -53,7 +60,12 @@ export async function wander(web: RoadWeb, scoreOf: (way: Strand[]) => number, s
 }
 
 /** The web starts with no banned turns, so Valhalla drives the way as a car may, and that is what gets measured. */
-export async function driveAlong(roads: Roads, journey: Journey, web: RoadWeb, way: Strand[]): Promise<Drive | null> {
+export async function driveAlong(
+  roads: Roads,
+  journey: Journey,
+  web: RoadWeb,
+  way: Strand[],
+): Promise<Drive | null> {
   const inner = way.slice(1, -1).map((strand, order) => ({ strand, order }));
   const through = inner
     .sort((a, b) => b.strand.lengthM - a.strand.lengthM)
@@ -61,7 +73,9 @@ export async function driveAlong(roads: Roads, journey: Journey, web: RoadWeb, w
     .filter(({ strand }) => strand.lengthM > SHORTEST_SHAPED_M)
     .sort((a, b) => a.order - b.order)
     .map(({ strand }) => middleOf(strand.path));
-  const [route] = legsOf(await roads.valhalla('route', toValhallaRequest(journey, { through }), roads.signal));
+  const [route] = legsOf(
+    await roads.valhalla('route', toValhallaRequest(journey, { through }), roads.signal),
+  );
   const pieces = route ? await survey(roads, route.polyline) : [];
   if (!route || pieces.length === 0) return null;
   const driven = arcsOf(pieces, journey);
