@@ -25,7 +25,7 @@ export interface RoadSpot extends LatLon {
   polyline: string;
   /** Paved, public, and no dead end. */
   leadsThrough: boolean;
-  closes: 'seasonally' | 'at times' | 'never';
+  closes: 'seasonally' | 'at-times' | 'never';
 }
 
 /** The nearest road to each of Valhalla's locations, or null where there is none. */
@@ -49,7 +49,7 @@ export async function locate({ valhalla, signal }: Roads, locations: LatLon[]): 
         use === 'road' &&
         surface.startsWith('paved') &&
         directions.every(({ edge }) => !edge.destination_only && !edge.not_thru),
-      closes: firstMonths.some(Boolean) ? 'seasonally' : firstMonths.length > 0 ? 'at times' : 'never',
+      closes: firstMonths.some(Boolean) ? 'seasonally' : firstMonths.length > 0 ? 'at-times' : 'never',
     };
   });
 }

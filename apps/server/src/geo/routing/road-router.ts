@@ -10,7 +10,7 @@ import { inspected } from './inspect-route';
 import { endsOf, joinRoutes } from './join-routes';
 import { TrackMatcher } from './match-track';
 import { RouteSearch } from './route-search';
-import { findLoops } from './touring/loops';
+import { findLoops } from './loops';
 import { remoteValhalla, type ValhallaService } from '../valhalla/valhalla-service';
 
 const MATCH_SPACING_M = 25;

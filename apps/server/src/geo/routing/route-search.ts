@@ -2,7 +2,7 @@ import type { RouteRequest } from '@convoy/contract';
 import { cheapest, distanceM, type Pose, type Route, RouteLine, travel } from '@convoy/core';
 import { angleBetweenDeg, endsOf, joinRoutes } from './join-routes';
 import { legsOf } from './osrm';
-import { twistierOf, twistiest } from './touring/twisty';
+import { twistierOf, twistiest } from './twisty';
 import { type Detour, isUTurn, MAX_DETOUR_S, withKerbSideHairpinsNamed, withoutUTurns } from './u-turns';
 import { type Constraints, type Journey, toValhallaRequest } from './valhalla-request';
 import type { ValhallaService } from '../valhalla/valhalla-service';

@@ -50,8 +50,8 @@ const BACK_STREET =
 export interface RoadPiece extends Span {
   path: LatLon[];
   wayId: number;
-  /** A `junction` is a slip road or a roundabout, and a `back street` is no place for a convoy. */
-  kind: 'through road' | 'motorway' | 'junction' | 'back street' | 'ferry';
+  /** A `junction` is a slip road or a roundabout, and a `back-street` is no place for a convoy. */
+  kind: 'through-road' | 'motorway' | 'junction' | 'back-street' | 'ferry';
   durationS: number;
   bendsM: number;
   isTwoWay: boolean;
@@ -61,9 +61,9 @@ export interface RoadPiece extends Span {
 
 function kindOf({ use, road_class: roadClass, roundabout }: z.output<typeof Edge>): RoadPiece['kind'] {
   if (use.endsWith('ferry')) return 'ferry';
-  if (BACK_STREET.test(roadClass) || BACK_STREET.test(use)) return 'back street';
+  if (BACK_STREET.test(roadClass) || BACK_STREET.test(use)) return 'back-street';
   if (roundabout || use === 'ramp' || use === 'turn_channel') return 'junction';
-  return roadClass === 'motorway' ? 'motorway' : 'through road';
+  return roadClass === 'motorway' ? 'motorway' : 'through-road';
 }
 
 function withShortSegments(path: LatLon[]): LatLon[] {
@@ -101,7 +101,7 @@ export async function survey({ valhalla, signal }: Roads, polyline: string): Pro
       toM: curves[last]?.alongM ?? 0,
       wayId: edge.way_id,
       durationS: (passedS[last] ?? 0) - (passedS[first] ?? 0) + (edge.end_node?.transition_time ?? 0),
-      bendsM: kind === 'through road' ? lengthOfSpans(bendsOf(path)) : 0,
+      bendsM: kind === 'through-road' ? lengthOfSpans(bendsOf(path)) : 0,
       isTwoWay: edge.traversability === 'both',
       isUnpaved: edge.unpaved && kind !== 'ferry',
       isTolled: edge.toll,

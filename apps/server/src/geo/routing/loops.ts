@@ -1,7 +1,7 @@
 import { type Route, RouteLine } from '@convoy/core';
-import type { Roads } from '../survey';
-import { countUTurns } from '../u-turns';
-import type { Journey } from '../valhalla-request';
+import type { Roads } from './survey';
+import { countUTurns } from './u-turns';
+import type { Journey } from './valhalla-request';
 import { RoadWeb, type Strand, type Tally, tallyOf } from './road-web';
 import { scout } from './scout';
 import { type Drive, driveAlong, MAX_MORE_BACK_STREET_SHARE, wander } from './wander';

@@ -1,10 +1,10 @@
 import { setImmediate } from 'node:timers/promises';
 import type { Route } from '@convoy/core';
-import { middleOf } from '../join-routes';
-import { legsOf } from '../osrm';
-import { type Roads, survey } from '../survey';
-import { withKerbSideHairpinsNamed } from '../u-turns';
-import { type Journey, toValhallaRequest } from '../valhalla-request';
+import { middleOf } from './join-routes';
+import { legsOf } from './osrm';
+import { type Roads, survey } from './survey';
+import { withKerbSideHairpinsNamed } from './u-turns';
+import { type Journey, toValhallaRequest } from './valhalla-request';
 import { arcsOf, type RoadWeb, type Strand, type Tally, tallyOf } from './road-web';
 
 /** Of a drive's length, beyond what cannot be helped. */

@@ -12,10 +12,10 @@ import {
   travel,
 } from '@convoy/core';
 import { z } from 'zod';
-import { endsOf, middleOf } from '../join-routes';
-import { locate } from '../locate';
-import { type RoadPiece, type Roads, survey } from '../survey';
-import { type Journey, toValhallaRequest } from '../valhalla-request';
+import { endsOf, middleOf } from './join-routes';
+import { locate } from './locate';
+import { type RoadPiece, type Roads, survey } from './survey';
+import { type Journey, toValhallaRequest } from './valhalla-request';
 
 const SAMPLE_COUNT = 240;
 const SPOT_COUNT = 40;

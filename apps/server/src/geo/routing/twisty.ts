@@ -1,7 +1,7 @@
 import { bendsOf, decodePolyline, distanceM, lengthOfSpans, type Route } from '@convoy/core';
-import { type Roads, survey } from '../survey';
-import { countUTurns } from '../u-turns';
-import type { Journey } from '../valhalla-request';
+import { type Roads, survey } from './survey';
+import { countUTurns } from './u-turns';
+import type { Journey } from './valhalla-request';
 import { arcsOf, RoadWeb, type Tally, tallyOf } from './road-web';
 import { scout } from './scout';
 import { type Drive, driveAlong, MAX_MORE_BACK_STREET_SHARE, wander } from './wander';

@@ -1,6 +1,6 @@
 import type { LatLon } from '@convoy/core';
-import type { RoadPiece } from '../survey';
-import type { Journey } from '../valhalla-request';
+import type { RoadPiece } from './survey';
+import type { Journey } from './valhalla-request';
 
 const [START, FINISH] = ['start', 'finish'];
 
@@ -56,7 +56,7 @@ export function arcsOf(trip: RoadPiece[], { avoidMotorways, avoidTolls }: Journe
       from: index === 0 ? START : from,
       to: index === trip.length - 1 ? FINISH : to,
       roadId: [wayId, ...[from, to].sort()].join(' '),
-      backStreetM: kind === 'back street' ? lengthM : 0,
+      backStreetM: kind === 'back-street' ? lengthM : 0,
       unwantedM: isUnwanted ? lengthM : 0,
       ...{ path, lengthM, durationS, bendsM },
     };
