@@ -17,11 +17,9 @@ test('navigation: the planner finds a loop from a meeting point, and routes for 
   await button(page, 'A loop from here').click();
   await page.getByRole('radio', { name: '30 min' }).click();
   await expect(button(page, /^Pinion Fuel/)).toBeVisible();
-  await page.screenshot({ path: '/tmp/team/scratch/roads/1.png' });
   await button(page, /^Pinion Fuel/).click();
   await expect(button(page, 'Choose this loop')).toBeVisible();
   await page.waitForTimeout(2500);
-  await page.screenshot({ path: '/tmp/team/scratch/roads/2.png' });
   await button(page, 'Choose this loop').click();
   await expect(shown(page, /^[\d.]+ km · (2[5-9]|3[0-5]) min$/)).toBeVisible();
   await button(page, 'Remove line').click();
@@ -37,11 +35,9 @@ test('navigation: the planner finds a loop from a meeting point, and routes for 
   await expect(shown(page, /km of toll road/)).toBeVisible();
   await expect.poll(async () => (await drawn(page, 'warning-casing')).length).toBeGreaterThan(0);
   await page.getByRole('radio', { name: 'Twisty' }).scrollIntoViewIfNeeded();
-  await page.screenshot({ path: '/tmp/team/scratch/roads/3.png' });
 
   await button(page, /^Setting off now/).click();
   await page.waitForTimeout(700);
-  await page.screenshot({ path: '/tmp/team/scratch/roads/4.png' });
   const { departAt } = await nextRequest(button(page, 'Plan for this date'));
   expect(Date.parse(departAt)).toBeGreaterThan(Date.now());
   expect(await nextRequest(page.getByRole('radio', { name: 'Twisty' }))).toMatchObject({
@@ -50,7 +46,6 @@ test('navigation: the planner finds a loop from a meeting point, and routes for 
   });
   await expect(shown(page, /m of bends$/)).toBeVisible();
   await page.waitForTimeout(1500);
-  await page.screenshot({ path: '/tmp/team/scratch/roads/5.png' });
   await button(page, 'Use this route').click();
   await button(page, /^Across/).click();
   await expect(page.getByRole('radio', { name: 'Twisty' })).toBeChecked();

@@ -21,13 +21,18 @@ export interface ValhallaService {
 /** Valhalla has two threads. The rest wait here, where one that is past its time is dropped. */
 const inTurn = pLimit(2);
 
+/** The second is how Valhalla fails on some points that a route is told to pass through. */
+function meansNoRoute({ httpCode, message }: Error & { httpCode?: number }): boolean {
+  return httpCode === 400 || message.includes('leg_shape_index');
+}
+
 export function embeddedValhalla(graphDir: string): ValhallaService {
   const actor = openValhalla(graphDir);
   return (action, request, signal) =>
     inTurn(() => {
       signal.throwIfAborted();
-      return actor[METHODS[action]](request).catch((error: Error & { httpCode?: number }) =>
-        error.httpCode === 400 ? null : Promise.reject(error),
+      return actor[METHODS[action]](request).catch((error: Error) =>
+        meansNoRoute(error) ? null : Promise.reject(error),
       );
     });
 }
