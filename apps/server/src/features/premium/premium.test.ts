@@ -286,6 +286,27 @@ test('a resubscription in the Play Store is granted and acknowledged with the ap
   expect(await redeem(buyer, 'again', 'google')).toMatchObject({ isPremium: true });
 });
 
+test('a Play subscription that follows another serves one account, and ends the one before', async () => {
+  const { payer, friend } = await signUpAll(server, 'payer', 'friend');
+  const buy = (token, user, more) =>
+    playPurchases.set(token, {
+      subscriptionState: 'SUBSCRIPTION_STATE_ACTIVE',
+      lineItems: [{ productId: 'premium', expiryTime: new Date(now() + DAY_MS).toISOString() }],
+      externalAccountIdentifiers: user && { obfuscatedExternalAccountId: user.id },
+      ...more,
+    });
+  buy('paid', payer);
+  await redeem(payer, 'paid', 'google');
+  // Signing up again before the period is over costs nothing until it is.
+  buy('replacement', friend, { linkedPurchaseToken: 'paid' });
+  await redeem(friend, 'replacement', 'google');
+  expect([await isPremium(payer), await isPremium(friend)]).toEqual([false, true]);
+
+  buy('fromStore', undefined, { outOfAppPurchaseContext: { expiredPurchaseToken: 'replacement' } });
+  await expect(redeem(payer, 'fromStore', 'google')).rejects.toThrow(/another account/);
+  expect(await redeem(friend, 'fromStore', 'google')).toMatchObject({ isPremium: true });
+});
+
 test('a renewal carries Premium on, once however often it is sent, and it lapses by itself', async () => {
   const { renewer, lapser } = await signUpAll(server, 'renewer', 'lapser');
   for (const user of [renewer, lapser]) await redeem(user, apple.signJws(transactionOf(user)));

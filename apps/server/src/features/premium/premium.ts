@@ -18,6 +18,8 @@ import { subscriptions } from '../../tables/premium';
 const CHECKS_PER_ACCOUNT: Limit = { name: 'purchase-checks', max: 30, windowMs: HOUR_MS };
 const UNKNOWN_PURCHASES: Limit = { name: 'unknown-purchases', max: 600, windowMs: HOUR_MS };
 
+type Subscription = typeof subscriptions.$inferSelect;
+
 /** What a store says of one subscription. */
 export interface Entitlement {
   store: Store;
@@ -116,24 +118,27 @@ export class Premium {
 
   private async hear(entitlement: Entitlement | null): Promise<void> {
     if (!entitlement) return;
-    const { store, key, formerKey = key, accountId } = entitlement;
-    const known = (await this.subscriptionOf(store, key)) ?? (await this.subscriptionOf(store, formerKey));
+    const { store, key, accountId } = entitlement;
+    const known = (await this.subscriptionOf(store, key)) ?? (await this.formerOf(entitlement));
     const userId = Id.safeParse(accountId ?? known?.userId).data;
     if (userId && (await this.deps.database.db.$count(users, eq(users.id, userId))) > 0)
       await this.grant(userId, entitlement);
   }
 
-  /** One that names no account, as when it was bought in the store itself, is for the first who brings it. */
-  private async isAnothers(userId: string, { store, key, accountId }: Entitlement): Promise<boolean> {
-    if (accountId) return accountId !== userId;
+  /** One that names no account and follows no other, such as an offer code, is for the first who brings it. */
+  private async isAnothers(userId: string, entitlement: Entitlement): Promise<boolean> {
+    const { store, key, accountId } = entitlement;
+    const ownerId = accountId ?? (await this.formerOf(entitlement))?.userId;
+    if (ownerId) return ownerId !== userId;
     const known = await this.subscriptionOf(store, key);
     return known?.expiresAt != null && known.userId !== userId && known.expiresAt > this.deps.clock.now();
   }
 
-  private async subscriptionOf(
-    store: Store,
-    key: string,
-  ): Promise<typeof subscriptions.$inferSelect | undefined> {
+  private async formerOf({ store, formerKey }: Entitlement): Promise<Subscription | undefined> {
+    return formerKey ? this.subscriptionOf(store, formerKey) : undefined;
+  }
+
+  private async subscriptionOf(store: Store, key: string): Promise<Subscription | undefined> {
     const [subscription] = await this.deps.database.db
       .select()
       .from(subscriptions)
@@ -143,7 +148,11 @@ export class Premium {
 
   private async grant(userId: string, entitlement: Entitlement): Promise<void> {
     await this.record(userId, entitlement);
-    if (entitlement.expiresAt > this.deps.clock.now()) await entitlement.acknowledge?.(userId);
+    if (entitlement.expiresAt <= this.deps.clock.now()) return;
+    // Or one payment could be signed up again for account after account, and each would keep it.
+    const former = await this.formerOf(entitlement);
+    if (former) await this.record(former.userId, { ...entitlement, key: former.key, expiresAt: new Date(0) });
+    await entitlement.acknowledge?.(userId);
   }
 
   private record(userId: string, { store, key, expiresAt, statedAt }: Entitlement): Promise<void> {
