@@ -1,8 +1,10 @@
 import { travel } from '@convoy/core';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Speech from 'expo-speech';
+import { Platform } from 'react-native';
 import { driver } from '@/driver';
 import { ConvoyScreen } from '@/features/convoy/ConvoyScreen';
+import { findLocation } from '@/features/phone-check/location-findings';
 import { deliverFixes, device } from './fakes/location';
 import { mapContents } from './fakes/map';
 import { showScreen } from './support/app';
@@ -56,4 +58,12 @@ test('Convoy Live draws the route and the other car on the native map, speaks al
   expect(await screen.findByText(/You have left/)).toBeTruthy();
   expect(device.watcher).toBeNull();
   screen.unmount();
+});
+
+test('the phone check does not tick precise location in a browser, which does not say', () => {
+  expect(findLocation('foreground', false).result).toBe('passed');
+  const system = jest.replaceProperty(Platform, 'OS', 'web');
+  const { result } = findLocation('foreground', false);
+  system.restore();
+  expect(result).toBe('noted');
 });

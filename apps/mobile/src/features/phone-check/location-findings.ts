@@ -7,6 +7,12 @@ import { unlockForDrive } from '@/platform/unlock';
 import { askForBackground, askForLocation } from './ask-location';
 import { action, blocked, type Finding, toSettings } from './finding';
 
+function findAllowed(): Finding {
+  return Platform.OS === 'web'
+    ? { result: 'noted', message: t('Allowed. Check in your phone’s settings that the browser gets precise location.') }
+    : { result: 'passed', message: t('Allowed.') };
+}
+
 export function findLocation(access: LocationAccess, hasGpsFailed: boolean): Finding {
   switch (access) {
     case 'undetermined':
@@ -36,7 +42,7 @@ export function findLocation(access: LocationAccess, hasGpsFailed: boolean): Fin
             message: t('The GPS did not start.'),
             action: action(t('Try again'), askForLocation),
           }
-        : { result: 'passed', message: t('Allowed.') };
+        : findAllowed();
   }
 }
 
