@@ -5,6 +5,12 @@ import { ServerView } from '@/features/account/ServerView';
 import { WelcomeView } from '@/features/account/WelcomeView';
 import { showScreen } from './support/app';
 
+jest.mock('expo-router', () => ({
+  router: {},
+  useIsFocused: () => true,
+  Link: require('react-native').Text,
+}));
+
 const press = (label) => fireEvent.press(screen.getByLabelText(label));
 const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
 

@@ -1,3 +1,4 @@
+import { travel } from '@convoy/core';
 import { render } from '@testing-library/react-native';
 import { createElement } from 'react';
 import { queryClient } from '@/data';
@@ -84,13 +85,12 @@ test('it finds the convoy under way, shows who is near, trades alerts, and lets 
   await leader.api.convoys.start({ id });
   const { car, press, pick, fix } = await plugIn(leader);
   await fix();
-  await member.api.convoys.sendPosition({ id, ...fixAt(HARBOUR), remainingM: 13_000, etaS: 3000 });
-  await eventually(
-    async () => (
-      await fix(),
-      expect(car.estimates.tripText.text).toMatch(new RegExp(`^1 of 2 · @${member.handle} .* behind`))
-    ),
-  );
+  const behind = travel(HARBOUR, 270, 500);
+  await eventually(async () => {
+    await member.api.convoys.sendPosition({ id, ...fixAt(behind), remainingM: 13_000, etaS: 3000 });
+    await fix();
+    expect(car.estimates.tripText.text).toMatch(new RegExp(`^1 of 2 · @${member.handle} .* behind`));
+  });
 
   // The car's map is a React root of its own, with none of the phone's providers above it.
   const map = render(createElement(car.map.component, { window: { width: 800 } }));

@@ -2,6 +2,7 @@
 import { randomUUID as mockRandomUUID } from 'node:crypto';
 import { runInThisContext } from 'node:vm';
 import type * as Crypto from 'expo-crypto';
+import type * as Notifications from 'expo-notifications';
 import type * as SecureStore from 'expo-secure-store';
 import type * as Speech from 'expo-speech';
 import type * as Compressor from 'react-native-compressor';
@@ -60,6 +61,10 @@ jest.mock('expo-speech', (): Partial<typeof Speech> => ({
 jest.mock('@maplibre/maplibre-react-native', () => require('../fakes/map').maplibre);
 jest.mock('react-native-compressor', (): { Video: Pick<typeof Compressor.Video, 'compress'> } => ({
   Video: { compress: async (uri) => uri },
+}));
+// A build with no Expo project has no pushes, and needs only this at sign-out. The push test brings its own.
+jest.mock('expo-notifications', (): Partial<typeof Notifications> => ({
+  dismissAllNotificationsAsync: async () => {},
 }));
 jest.mock('expo-video', () => require('../fakes/video').video);
 jest.mock('react-native/Libraries/AppState/AppState', () => ({

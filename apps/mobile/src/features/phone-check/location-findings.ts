@@ -9,7 +9,10 @@ import { action, blocked, type Finding, toSettings } from './finding';
 
 function findAllowed(): Finding {
   return Platform.OS === 'web'
-    ? { result: 'noted', message: t('Allowed. Check in your phone’s settings that the browser gets precise location.') }
+    ? {
+        result: 'noted',
+        message: t('Allowed. Check in your phone’s settings that the browser gets precise location.'),
+      }
     : { result: 'passed', message: t('Allowed.') };
 }
 
