@@ -104,6 +104,11 @@ test('the leader’s outlook names who is lagging, stopped or silent, and places
     .toMatchObject({ concerns: [], gap: null, sweep: { marker: { behindM: 100 } } });
   expect(runOf(second).outlook).toBeNull();
 
+  // Gaps are rounded to 100 m, so these two need more between them to have an order.
+  await moveTo(second, 500);
+  await expect.poll(() => front.marker(second.user).behindM).toBe(-300);
+  // A position’s age goes by the server’s clock.
+  await server.advanceClock(33_000);
   await front.driveAlong(line, 2700, 3300);
   await expect.poll(concerns).toEqual([`${third.user.handle} silent`, `${second.user.handle} silent`]);
   for (let count = 0; count < 3; count++) await moveTo(second, 2500, 0);

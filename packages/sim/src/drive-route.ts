@@ -33,15 +33,16 @@ export async function driveRoute(
     line.path,
     options,
   );
-  const unseen = new Map<number, Turn>();
+  // By step, since a roundabout is one turn from its entry to its exit.
+  const unseen = new Map<Turn['step'], Turn>();
   for (const stepM of [0, ...line.stepsM])
-    for (const turn of turnsAhead(line, stepM)) unseen.set(turn.index, turn);
+    for (const turn of turnsAhead(line, stepM)) unseen.set(turn.step, turn);
   let navigation = startNavigation();
   const outcome = { hasArrived: false, wasOffRoute: false, worstErrorM: 0 };
   for (let parkedS = 0; parkedS < 5; parkedS += Number(car.hasArrived)) {
     const [next, after] = turnsAhead(line, navigation.alongM);
-    if (next) unseen.delete(next.index);
-    if (next && after && after.inM - next.inM < 50) unseen.delete(after.index);
+    if (next) unseen.delete(next.step);
+    if (next && after && after.inM - next.inM < 50) unseen.delete(after.step);
     ts += SECOND_MS;
     car.hasGps = options.hasGpsAt?.(car.alongM) ?? true;
     const fix = await car.tick();

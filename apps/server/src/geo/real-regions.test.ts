@@ -40,7 +40,7 @@ describe.runIf(DATA)('real extracts', () => {
 
   test('a reroute to a place behind never starts backwards, and rarely holds a U-turn', async () => {
     const [andorra] = await server.services.regions.graphs();
-    const count = 500;
+    const count = IS_LONG ? 500 : 150;
     // The search for a way round has a time limit, which would make the tally depend on the machine.
     const stopwatch = vi.spyOn(performance, 'now').mockReturnValue(0);
     onTestFinished(() => stopwatch.mockRestore());
