@@ -61,6 +61,17 @@ test('a car 3 km behind is lagging, is the group’s last, and redraws only its 
   expect(a.marker(b.user).state).toBe('signal-lost');
 });
 
+test('a position that follows the first at once is not lost while the drive is claimed', async () => {
+  const { b, seenLat } = await twoCars();
+  await server.infrastructure.database.transaction(async () => {
+    await server.infrastructure.database.pool.query('lock table convoys');
+    await b.moveTo(46);
+    await b.moveTo(46.001);
+    await new Promise((resolve) => (b.driver.live.on('pong', resolve), b.driver.live.send({ type: 'ping' })));
+  });
+  await expect.poll(seenLat).toBe(46.001);
+});
+
 test('positions go every 3 s while moving and every 15 s when stopped', async () => {
   const { a, b } = await twoCars();
   await b.moveTo(46);

@@ -22,7 +22,8 @@ export class Listener implements Subscription {
   readonly tag: number;
   readonly channel: string;
   isAboard = false;
-  isClaiming = false;
+  /** The newest position to have come while the drive is being claimed for this device. */
+  unclaimedReport: Buffer | null = null;
   private seat: Seat | null = null;
   /** What this socket was last sent. Both are shared with the room's other listeners. */
   private sentRoster: Roster;

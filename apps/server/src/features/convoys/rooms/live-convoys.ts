@@ -45,7 +45,7 @@ export class LiveConvoys implements ChannelKind, ListenerHandlers {
   async report(caller: Caller, convoyId: string, report: PositionReport): Promise<void> {
     const room = await this.deps.rooms.require(convoyId);
     requireMaySendPosition(room.roster, caller.userId);
-    if (!(await this.claimAndPublish(room, caller, Buffer.from(encodeReport(convoyId, report))))) {
+    if (!(await this.claimAndPublish(room, caller, () => Buffer.from(encodeReport(convoyId, report))))) {
       throw conflict(
         t('Another of your devices is sharing your location. Take over to share from this one.'),
       );
@@ -76,12 +76,14 @@ export class LiveConvoys implements ChannelKind, ListenerHandlers {
 
   onFirstReport(listener: Listener, report: Buffer): void {
     const { room, caller, connection, channel } = listener;
-    if (listener.isClaiming || !maySendPosition(room.roster, caller.userId)) return;
-    listener.isClaiming = true;
-    this.claimAndPublish(room, caller, report)
+    if (!maySendPosition(room.roster, caller.userId)) return;
+    const isClaiming = listener.unclaimedReport !== null;
+    listener.unclaimedReport = report;
+    if (isClaiming) return;
+    this.claimAndPublish(room, caller, () => listener.unclaimedReport ?? report)
       .then((isHolder) => isHolder || connection.send({ type: 'drive-held', channel }))
       .catch((err: unknown) => this.deps.log.warn({ err }, 'claiming a drive failed'))
-      .finally(() => (listener.isClaiming = false));
+      .finally(() => (listener.unclaimedReport = null));
   }
 
   /** A stalled socket can hold a frame for half a minute, which its alert's age must include. */
@@ -90,14 +92,14 @@ export class LiveConvoys implements ChannelKind, ListenerHandlers {
   }
 
   /** False when another device holds the account's drive. */
-  private async claimAndPublish(room: Room, caller: Caller, report: Buffer): Promise<boolean> {
+  private async claimAndPublish(room: Room, caller: Caller, newestReport: () => Buffer): Promise<boolean> {
     if (!room.seats.heldBy(caller.sessionId)) {
       const roster = await this.deps.holds.claim(caller, room.convoyId);
       if (!roster) return false;
       room.apply(roster);
     }
     const seat = room.seats.heldBy(caller.sessionId);
-    if (seat) room.publishReport(seat, report);
+    if (seat) room.publishReport(seat, newestReport());
     return true;
   }
 }
