@@ -7,7 +7,7 @@ import type {
   NamedPoint,
   NewConvoyInput,
 } from '@convoy/contract';
-import type { ConvoyEvent } from '@convoy/core';
+import { type ConvoyEvent, placeOfReport } from '@convoy/core';
 import { ConvoyAccount } from './convoy/convoy-account';
 import type { ConvoyChannel } from './convoy/convoy-channel';
 import type { UnsentAction } from './convoy/unsent-actions';
@@ -172,7 +172,7 @@ export class Convoys {
       alertId: randomUuid(),
       kind,
       stop,
-      place: own ? { lat: own.lat, lon: own.lon } : undefined,
+      place: placeOfReport(own, clock.now()) ?? undefined,
       tappedAt: clock.now(),
     });
   }

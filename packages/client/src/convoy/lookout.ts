@@ -27,6 +27,7 @@ export interface Surroundings {
   rollCall: RollCall | null;
   sharedLine: RouteLine | null;
   ownLine: RouteLine | null;
+  isLocated: boolean;
 }
 
 /** Reads one convoy's positions for its leader or its sweep: what has just gone wrong, and how things stand. */
@@ -104,7 +105,7 @@ export class Lookout {
     ];
   }
 
-  private outlook({ convoy, markers, rollCall }: Surroundings): RunOutlook {
+  private outlook({ convoy, markers, rollCall, isLocated }: Surroundings): RunOutlook {
     const members = new Map(convoy.members.map((member) => [member.userId, member]));
     const isHere = (userId: string): boolean =>
       members.get(userId)?.visits[rollCall?.checkpoint.id ?? ''] === 'here';
@@ -112,6 +113,7 @@ export class Lookout {
       cars: markers,
       order: orderOf(markers),
       viewerId: this.userId,
+      isLocated,
       isAtStop: (userId) => isHere(userId) && markers[userId]?.state !== 'lagging',
       isOffRoute: (userId) => this.formation.isOffRoute(userId),
     });

@@ -257,10 +257,8 @@ export class RunDay {
     const rollCall = rolls.call(convoy, markers, viewer ?? null, now);
     if (userId !== convoy.leaderId && userId !== convoy.sweepId) return { rollCall };
     const { checkpoints } = rolls;
-    return {
-      rollCall,
-      ...lookout.observe({ convoy, markers, checkpoints, rollCall, sharedLine: channel.road, ownLine }, now),
-    };
+    const own = { sharedLine: channel.road, ownLine, isLocated: position !== null };
+    return { rollCall, ...lookout.observe({ convoy, markers, checkpoints, rollCall, ...own }, now) };
   }
 
   /** Null while this phone has yet to fetch the convoy's present plan. */

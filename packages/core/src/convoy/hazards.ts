@@ -1,12 +1,21 @@
 import { bearingDeg, distanceM, type LatLon, wrapDeg } from '../geometry';
 import { cheapest, type RouteLine } from '../navigation/route-line';
-import type { CarPosition } from '../navigation/position';
+import { type CarPosition, isDriving, isOverdue } from '../navigation/position';
+import { SECOND_MS } from '../time';
 
 /** A hazard is spoken this long before a car reaches it, or at this distance for a slow car. */
 const WARNING = { leadS: 25, leastM: 250 };
 const ON_ROAD_WITHIN_M = 25;
 const SAME_ROAD_M = 2;
 const AHEAD_WITHIN_DEG = 60;
+const DRIVEN_ON_AFTER_MS = 5 * SECOND_MS;
+
+/** Where to pin what a driver reports now. Null when the car may be far from its last position, as in a tunnel. */
+export function placeOfReport(position: CarPosition | null | undefined, now: number): LatLon | null {
+  if (!position) return null;
+  const hasLeft = isDriving(position) ? now - position.ts > DRIVEN_ON_AFTER_MS : isOverdue(position, now);
+  return hasLeft ? null : { lat: position.lat, lon: position.lon };
+}
 
 /** How far ahead a hazard is once it is time to warn of it, and otherwise null. `road` is where the car is on its route. */
 export function hazardWarningM(

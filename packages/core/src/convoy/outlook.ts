@@ -29,16 +29,19 @@ interface Scene {
   cars: Readonly<Record<string, WatchedCar>>;
   order: readonly PlacedCar[];
   viewerId: string;
+  /** False until this phone's first fix, when it knows its own car only from the server. */
+  isLocated: boolean;
   isAtStop: (userId: string) => boolean;
   isOffRoute: (userId: string) => boolean;
 }
 
-export function outlookOf({ cars, order, viewerId, isAtStop, isOffRoute }: Scene): Outlook {
+export function outlookOf({ cars, order, viewerId, isLocated, isAtStop, isOffRoute }: Scene): Outlook {
   // Cars that stand in line with the foremost are at a red light, or waiting with it.
   const queueEnd = order.findIndex(({ gapM }) => gapM > QUEUE_M);
   const apartIds = new Set(queueEnd < 0 ? [] : order.slice(queueEnd).map(({ userId }) => userId));
   const kindOf = (userId: string, { state, isOld, position }: WatchedCar): Concern['kind'] | null => {
-    if (userId === viewerId || isAtStop(userId)) return null;
+    if (isAtStop(userId)) return null;
+    if (userId === viewerId) return isOld && !isLocated ? 'silent' : null;
     if (!position) return 'not-sharing';
     if (isOld) return 'silent';
     if (state === 'arrived') return null;
@@ -58,9 +61,9 @@ export function outlookOf({ cars, order, viewerId, isAtStop, isOffRoute }: Scene
     );
 
   const namedIds = new Set(concerns.map(({ userId }) => userId));
-  // A phone that has been taken indoors at a stop is no concern, and must not hide the gap behind it.
+  // An old position that is no concern, as of a phone indoors at a stop, must not hide the gap behind it.
   const placed = roadOrder(
-    order.filter(({ userId }) => namedIds.has(userId) || !cars[userId]?.isOld || userId === viewerId),
+    order.filter(({ userId }) => namedIds.has(userId) || !cars[userId]?.isOld),
   );
   let gap: Outlook['gap'] = null;
   for (const [index, { userId, gapS }] of placed.entries()) {

@@ -6,9 +6,15 @@ import type { CarPosition } from '../navigation/position';
 /** A router times a farm track or a toll booth at less than walking pace, which would make a car's length a minute. */
 const SLOWEST_MPS = 5;
 
+/** A position whose distance and time left can be compared with the other cars'. */
+export interface AlignedPosition extends CarPosition {
+  /** It is off the shared road. */
+  isAside?: true;
+}
+
 export interface RunningCar {
   userId: string;
-  position: CarPosition;
+  position: AlignedPosition;
 }
 
 /** As it stands at the moment of the newest position of all. */

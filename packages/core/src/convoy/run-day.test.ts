@@ -5,6 +5,8 @@ import {
   FormationWatch,
   hazardWarningM,
   nextVisit,
+  outlookOf,
+  placeOfReport,
   roadOrder,
   RouteLine,
   SharedRoad,
@@ -228,4 +230,43 @@ test('a regroup that is called where the leader stands still gives the others’
 test('a car at the start of a loop is not at its finish', () => {
   const finish = { kind: 'finish', ...pointAt(0), remainingM: 0 };
   expect(nextVisit(undefined, finish, positionAt(0, 0, STANDING), false)).toBeUndefined();
+});
+
+test('a report is pinned where its car is, and nowhere once it has driven on with no fix', () => {
+  expect(placeOfReport(positionAt(1000, 0), 3000)).toEqual(pointAt(1000));
+  expect(placeOfReport(positionAt(1000, 0, STANDING), 15_000)).toEqual(pointAt(1000));
+  expect(placeOfReport(positionAt(1000, 0), 15_000)).toBeNull();
+  expect(placeOfReport(positionAt(1000, 0, STANDING), 60_000)).toBeNull();
+});
+
+test('a car on the route is not back with a convoy that has as far to go from down a side road', () => {
+  const [watch, road] = [new FormationWatch(), new SharedRoad()];
+  road.use(line);
+  const way = { lines: [line], stops: [pointAt(5000, 400)], destination: pointAt(LENGTH_M), leaderId: '0' };
+  let now = 0;
+  const hear = (durationS, ...places) =>
+    Array.from({ length: durationS }, () => {
+      now += 1000;
+      const cars = new Map(places.map(([alongM, how], index) => [`${index}`, positionAt(alongM, now, how)]));
+      const aligned = [...road.align(cars)].map(([userId, position]) => ({ userId, position }));
+      return watch.observe(aligned, way, now).map(({ kind }) => kind);
+    }).flat();
+  hear(5, [2000], [1950], [1900]);
+  expect(hear(40, [2500], [2450], [1900, STANDING])).toEqual(['stopped']);
+  expect(hear(40, [5000, { asideM: 200 }], [4990, { asideM: 200 }], [4900])).toEqual([]);
+  expect(hear(15, [5200], [5150], [5100])).toEqual(['back']);
+});
+
+test('the viewer’s own old position hides no gap, and all is not well until their phone has a fix', () => {
+  const positions = { front: positionAt(4000, 40_000), own: positionAt(3000, 0), back: positionAt(2000, 40_000) };
+  const running = Object.entries(positions).map(([userId, position]) => ({ userId, position }));
+  const scene = {
+    cars: Object.fromEntries(running.map((car) => [car.userId, { ...car, isOld: car.position.ts === 0 }])),
+    order: roadOrder(running),
+    viewerId: 'own',
+    isAtStop: () => false,
+    isOffRoute: () => false,
+  };
+  expect(outlookOf({ ...scene, isLocated: true })).toMatchObject({ concerns: [], gap: { gapS: 100 } });
+  expect(outlookOf({ ...scene, isLocated: false }).concerns).toMatchObject([{ kind: 'silent', userId: 'own' }]);
 });

@@ -2,6 +2,7 @@ import { distanceM } from '../geometry';
 import { disagreement, OFF_ROUTE_M } from '../navigation/navigator';
 import { cheapest, type RouteLine } from '../navigation/route-line';
 import { ARRIVED_WITHIN_M, type CarPosition } from '../navigation/position';
+import type { AlignedPosition } from './road-order';
 
 /** A car whose own distance left puts it this close to where it is, is going by the shared road. */
 const AGREES_WITHIN_M = 30;
@@ -73,7 +74,7 @@ export class SharedRoad {
   }
 
   /** By user id, positions whose distance and time left differ from each other's by the cars' real gaps. */
-  align(cars: ReadonlyMap<string, CarPosition>): ReadonlyMap<string, CarPosition> {
+  align(cars: ReadonlyMap<string, CarPosition>): ReadonlyMap<string, AlignedPosition> {
     const { line, sightings } = this;
     if (line?.route.kind !== 'road') return cars;
     for (const userId of sightings.keys()) if (!cars.has(userId)) sightings.delete(userId);
@@ -86,7 +87,7 @@ export class SharedRoad {
     if (placed.length === cars.size && placed.every(({ position, onRoad }) => position === onRoad))
       return cars;
     const extra = { extraM: usualExtra(placed, 'remainingM'), extraS: usualExtra(placed, 'etaS') };
-    const aligned = new Map<string, CarPosition>();
+    const aligned = new Map<string, AlignedPosition>();
     sightings.forEach((sighting, userId) =>
       aligned.set(userId, sighting.onRoad ?? offRoad(line, sighting, extra)),
     );
@@ -102,9 +103,10 @@ function offRoad(
   line: RouteLine,
   { position, lastPlace }: Sighting,
   { extraM, extraS }: { extraM: number; extraS: number },
-): CarPosition {
-  const byOwnRoute = {
+): AlignedPosition {
+  const byOwnRoute: AlignedPosition = {
     ...position,
+    isAside: true,
     remainingM: less(position.remainingM, extraM),
     etaS: less(position.etaS, extraS),
   };
@@ -112,7 +114,7 @@ function offRoad(
   const backM = WAY_BACK.windingRatio * distanceM(lastPlace.position, position);
   const remainingM = line.lengthM - lastPlace.alongM + backM;
   if (remainingM >= (byOwnRoute.remainingM ?? 0)) return byOwnRoute;
-  return { ...position, remainingM, etaS: line.secondsLeftAt(lastPlace.alongM) + backM / WAY_BACK.speedMps };
+  return { ...byOwnRoute, remainingM, etaS: line.secondsLeftAt(lastPlace.alongM) + backM / WAY_BACK.speedMps };
 }
 
 function sight(line: RouteLine, position: CarPosition, lastPlace: Place | null): Sighting {

@@ -29,6 +29,11 @@ function packsOf(
   return packs;
 }
 
+/** Such cars can have as far to go as each other, and be nowhere near. */
+function areOnDifferentRoads({ position, gapM }: PlacedCar, ahead: PlacedCar): boolean {
+  return position.isAside !== ahead.position.isAside || distanceM(position, ahead.position) > gapM + GLIDED_M;
+}
+
 /** Keeps track of who is driving with the group, and finds the gaps that break it. */
 export class SplitWatch {
   /**
@@ -82,11 +87,7 @@ export class SplitWatch {
 
   /** Takes in the cars that have come up to the group. With no group yet, it is the largest pack. */
   private admit(order: PlacedCar[], now: number): void {
-    // Cars on different roads can have as far to go as each other, and be nowhere near.
-    const packs = packsOf(
-      order,
-      (car, ahead) => car.gapS >= CLOSED_S || distanceM(car.position, ahead.position) > car.gapM + GLIDED_M,
-    );
+    const packs = packsOf(order, (car, ahead) => car.gapS >= CLOSED_S || areOnDifferentRoads(car, ahead));
     const founders = this.orderIds.length === 0 ? cheapest(packs, (pack) => -pack.length) : null;
     for (const pack of packs) {
       const joinedPart = pack.map((car) => this.partOf(car)).find((part) => part !== undefined);

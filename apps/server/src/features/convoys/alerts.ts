@@ -1,5 +1,5 @@
 import { type Alert, type CalledStop, LATE_ALERT_MS, type NewAlert, STOP_KINDS } from '@convoy/contract';
-import { DAY_MS, type LatLon, MINUTE_MS, SECOND_MS } from '@convoy/core';
+import { DAY_MS, type LatLon, MINUTE_MS, placeOfReport, SECOND_MS } from '@convoy/core';
 import { t } from '@convoy/words';
 import timeZoneAt from '@photostructure/tz-lookup';
 import { isSharing, requireAboard } from '../../access/convoys';
@@ -91,8 +91,9 @@ export class ConvoyAlerts {
     const { roster } = room;
     const member = requireAboard(roster, senderId);
     const [position] = room.positionsOf(new Set([senderId]));
+    const now = this.deps.clock.now().getTime();
     // A car has moved on from where an alert that waited for a signal was tapped.
-    const lastPlace = position && ageMs <= PROMPT_WITHIN_MS ? { lat: position.lat, lon: position.lon } : null;
+    const lastPlace = ageMs <= PROMPT_WITHIN_MS ? placeOfReport(position, now) : null;
     const place = isSharing(roster, member) ? (tappedPlace ?? lastPlace) : null;
     const { destLat, destLon } = roster.details;
     const isBanned =
@@ -101,7 +102,7 @@ export class ConvoyAlerts {
       id: alertId,
       kind: isBanned ? 'hazard' : kind,
       sender: member.person,
-      sentAt: new Date(this.deps.clock.now().getTime() - Math.min(ageMs, MAX_AGE_MS)).toISOString(),
+      sentAt: new Date(now - Math.min(ageMs, MAX_AGE_MS)).toISOString(),
       place,
       stop: (STOP_KINDS.some((each) => each === kind) && stop) || null,
     };
