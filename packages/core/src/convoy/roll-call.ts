@@ -87,14 +87,16 @@ function absenceOf({ userId, position, visit }: CalledCar, checkpoint: RoutePlac
   return { userId, reason: 'due', dueAt: Math.max(now, arrivalAt - checkpoint.etaS * SECOND_MS) };
 }
 
+/** A position comes a moment before the answer of a car that left with no signal, or was parked where a stop is called. */
+function comingAnswerOf({ position, visit }: CalledCar, checkpoint: Checkpoint, now: number): Visit | undefined {
+  if (!position || isOld(position, now)) return visit;
+  const mayHaveChanged = visit === 'here' || (visit === undefined && position.isStopped);
+  return mayHaveChanged ? nextVisit(visit, checkpoint, position, false) : visit;
+}
+
 /** The count comes from the cars' own answers, so every phone has the same one. */
 export function callRoll(checkpoint: Checkpoint, answering: readonly CalledCar[], now: number): RollCall {
-  // A car that left with no signal is seen far away a moment before it can say so.
-  const cars = answering.map((car): CalledCar =>
-    car.visit === 'here' && car.position && !isOld(car.position, now)
-      ? { ...car, visit: nextVisit('here', checkpoint, car.position, false) }
-      : car,
-  );
+  const cars = answering.map((car) => ({ ...car, visit: comingAnswerOf(car, checkpoint, now) }));
   const here = cars.filter(({ visit }) => visit === 'here');
   // A stop that was called where the leader stands was never on their route, so the cars that are there place it.
   const place =

@@ -33,9 +33,9 @@ function positionAt(alongM, ts, { asideM = 0, speedMps = SPEED_MPS } = {}) {
 }
 
 /** Cars four seconds apart on a straight road. Each call of the result drives on, and gives the advice in brief. */
-function convoyOf(count) {
+function convoyOf(count, stops = []) {
   const watch = new FormationWatch();
-  const way = { lines: [line], stops: [], destination: pointAt(LENGTH_M), leaderId: 'car0' };
+  const way = { lines: [line], stops, destination: pointAt(LENGTH_M), leaderId: 'car0' };
   const placesM = Array.from({ length: count }, (_, index) => 2000 - 80 * index);
   let now = 0;
   const drive = (durationS, behaviourOf = () => null) =>
@@ -171,6 +171,13 @@ test('a hazard that a car has passed is not ahead on the next hairpin', () => {
   expect(hazardWarningM(pointAt(100, 20), positionAt(150, 0), road)).toBeCloseTo(170, 0);
 });
 
+test('a hazard behind is not warned of when a new route begins by turning round', () => {
+  const back = new RouteLine({ ...line.route, polyline: encodePolyline([pointAt(1000), pointAt(0)]) });
+  const [car, road] = [positionAt(1000, 0), { line: back, alongM: 0 }];
+  expect(hazardWarningM(pointAt(700), car, road)).toBeNull();
+  expect(hazardWarningM(pointAt(700), { ...car, heading: 180 }, road)).toBeCloseTo(300, 0);
+});
+
 const CAFE = { kind: 'planned', ...pointAt(10_000), remainingM: 40_000, etaS: 2000 };
 
 test.each([
@@ -269,4 +276,26 @@ test('the viewer’s own old position hides no gap, and all is not well until th
   };
   expect(outlookOf({ ...scene, isLocated: true })).toMatchObject({ concerns: [], gap: { gapS: 100 } });
   expect(outlookOf({ ...scene, isLocated: false }).concerns).toMatchObject([{ kind: 'silent', userId: 'own' }]);
+});
+
+test('cars that are parked where a stop is called are counted before their answers come', () => {
+  const cars = [
+    { userId: 'parked', position: positionAt(9900, 0, STANDING) },
+    { userId: 'passing', position: positionAt(9950, 0) },
+  ];
+  expect(callRoll(CAFE, cars, 0)).toMatchObject({ hereCount: 1, missing: [{ userId: 'passing' }] });
+});
+
+test('a wrong turn stays one incident when its road passes near a stop', () => {
+  const drive = convoyOf(3, [pointAt(3200, 200)]);
+  expect(drive(150, (index) => index === 2 && { asideM: 200 })).toEqual(['off-route car2']);
+});
+
+test('a car on a side road is not put at the finish because the others’ routes go far round', () => {
+  const road = new SharedRoad();
+  road.use(line);
+  const align = (other, own) => road.align(new Map(Object.entries({ other, own }))).get('own');
+  align(positionAt(45_000, 0), positionAt(44_900, 0));
+  const turningBack = { ...positionAt(45_100, 5000), remainingM: 12_000 };
+  expect(align(turningBack, positionAt(44_900, 5000, { asideM: 100 })).remainingM).toBeCloseTo(5100);
 });

@@ -96,12 +96,12 @@ export class SharedRoad {
 }
 
 /**
- * A car that is off the road is taken to be going by way of whatever most are. But it is no further behind than
- * turning back would leave it, although its own route may go far round to avoid that.
+ * A car that is off the road is taken to be going by way of whatever most are, unless its route is too short for that.
+ * It is no further behind than turning back would leave it, although its own route may go far round to avoid that.
  */
 function offRoad(
   line: RouteLine,
-  { position, lastPlace }: Sighting,
+  { position, lastPlace }: Omit<Sighting, 'onRoad'>,
   { extraM, extraS }: { extraM: number; extraS: number },
 ): AlignedPosition {
   const byOwnRoute: AlignedPosition = {
@@ -113,6 +113,8 @@ function offRoad(
   if (!lastPlace) return byOwnRoute;
   const backM = WAY_BACK.windingRatio * distanceM(lastPlace.position, position);
   const remainingM = line.lengthM - lastPlace.alongM + backM;
+  if (remainingM - 2 * backM - SLACK_M > (byOwnRoute.remainingM ?? 0) && extraM > 0)
+    return offRoad(line, { position, lastPlace }, { extraM: 0, extraS: 0 });
   if (remainingM >= (byOwnRoute.remainingM ?? 0)) return byOwnRoute;
   return { ...byOwnRoute, remainingM, etaS: line.secondsLeftAt(lastPlace.alongM) + backM / WAY_BACK.speedMps };
 }

@@ -81,8 +81,9 @@ export class TroubleWatch {
     return this.offRouteIds.has(userId) && this.reported.has(userId);
   }
 
-  forgetSuspicions(): void {
+  forgetSuspicions(now: number): void {
     this.suspected.clear();
+    for (const userId of this.reported.keys()) this.reported.set(userId, now);
     this.deadZones.observe([]);
   }
 
@@ -105,7 +106,7 @@ export class TroubleWatch {
           this.formation.hasIncluded(userId) || (kind !== 'off-route' && this.wasDrivingOnWay.has(userId));
         if (kind && isWatched)
           this.suspected.set(userId, earlier?.kind === kind ? earlier : { kind, since: now });
-      } else if (kind || position.isStopped || !isFresh(position, now)) this.reported.set(userId, now);
+      } else if (kind || position.isStopped || !isFresh(position, now) || this.besideStopIds.has(userId)) this.reported.set(userId, now);
       else if (now - troubledAt >= OVER_AFTER_MS) this.reported.delete(userId);
     }
     // A car may have driven on, or found the route again, since it was last heard.

@@ -48,7 +48,7 @@ export function isAtEnd(line: RouteLine, { alongM, strayFixes }: Navigation): bo
 }
 
 /** From 0, when the car faces along the line or its heading is unknown, to 1 when it faces against it. */
-export function disagreement({ speedMps, heading }: Motion, match: LineMatch): number {
+export function disagreement({ speedMps, heading }: Motion, match: Pick<LineMatch, 'heading'>): number {
   if (heading === null || (speedMps ?? 0) < HEADING_FROM_MPS) return 0;
   return (Math.abs(wrapDeg(heading - match.heading)) / 180) ** 2;
 }
