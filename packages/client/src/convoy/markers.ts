@@ -1,5 +1,6 @@
 import type { Convoy } from '@convoy/contract';
 import {
+  type AlignedPosition,
   arrivalTimeOf,
   type CarPosition,
   hasArrived,
@@ -24,7 +25,7 @@ export interface Marker extends Standing {
   /** Its `ts` is on this phone's clock. Null while not sharing. */
   position: CarPosition | null;
   /** The same with the distance and time left along the shared road, which is what cars are compared by. */
-  aligned: CarPosition | null;
+  aligned: AlignedPosition | null;
 }
 
 export interface Group {

@@ -7,6 +7,7 @@ import {
   type Checkpoint,
   distanceM,
   isNear,
+  isNearBySharedRoad,
   nextVisit,
   placeAlong,
   type RollCall,
@@ -82,7 +83,7 @@ export class RollKeeper {
   }
 
   /** All of this car's answers, or null when the convoy's state already has them. `remainingM` is by its present route. */
-  answer(convoy: Convoy, { position, aligned }: Marker, remainingM: number | null): Visits | null {
+  answer(convoy: Convoy, { position, aligned }: Marker, remainingM: number | null, road: RouteLine | null): Visits | null {
     if (!position || !aligned) return null;
     const stored = convoy.members.find(({ userId }) => userId === this.userId)?.visits ?? {};
     const visits: Visits = {};
@@ -91,7 +92,10 @@ export class RollKeeper {
       const hasPassed = (remainingM ?? Infinity) < (this.onRoute.get(id)?.remainingM ?? 0);
       // A car can be at the finish while its own route still leads back to a stop.
       const car = checkpoint.kind === 'finish' ? aligned : position;
-      const visit = nextVisit(this.answers[id] ?? stored[id], checkpoint, car, hasPassed);
+      const anyWayRound = { ...checkpoint, remainingM: null };
+      const shared = this.planned?.checkpoints.find((each) => each.id === id) ?? anyWayRound;
+      const place = road && isNearBySharedRoad(shared, aligned, road) ? anyWayRound : checkpoint;
+      const visit = nextVisit(this.answers[id] ?? stored[id], place, car, hasPassed);
       if (visit) visits[id] = this.answers[id] = visit;
     }
     return this.checkpoints.every(({ id }) => visits[id] === stored[id]) ? null : visits;

@@ -71,6 +71,7 @@ interface Run {
   userId: string;
   rolls: RollKeeper;
   lookout: Lookout;
+  heard: HeardAlerts;
   held: (HeldPlan & { key: string }) | null;
   warnedIds: Set<string>;
   answeredAt: number;
@@ -79,19 +80,16 @@ interface Run {
 /** What a driver is told during a run: alerts, stops, hazards as they come up, and for the leader and sweep, splits. */
 export class RunDay {
   readonly state = createStore<RunDayState>(() => QUIET);
-  private readonly heard: HeardAlerts;
   private toldCount = 0;
 
-  constructor(private readonly deps: Dependencies) {
-    this.heard = new HeardAlerts(deps.ports);
-  }
+  constructor(private readonly deps: Dependencies) {}
 
   attach(channel: ConvoyChannel): Unsubscribe {
     const { live, guidance, ports, session } = this.deps;
     const userId = session.user?.id ?? '';
     const run: Run = {
       ...{ channel, userId, rolls: new RollKeeper(userId), lookout: new Lookout(userId) },
-      ...{ held: null, warnedIds: new Set(), answeredAt: -Infinity },
+      ...{ heard: new HeardAlerts(ports), held: null, warnedIds: new Set(), answeredAt: -Infinity },
     };
     let observedAt = -Infinity;
     let cancelTimer: Unsubscribe | null = null;
@@ -104,6 +102,7 @@ export class RunDay {
     };
     const stops = [
       () => cancelTimer?.(),
+      () => run.heard.dispose(),
       channel.state.subscribe(({ alerts, convoy, isLive }, before) => {
         for (const alert of alerts) if (!before.alerts.includes(alert)) this.takeAlert(run, alert);
         if (convoy && convoy !== before.convoy) this.takeConvoy(run, before.convoy, convoy);
@@ -228,7 +227,7 @@ export class RunDay {
     const road = held?.plan?.route ?? guidance.course?.spare ?? undefined;
     if (road !== channel.road?.route) channel.useRoad(held?.line ?? (road ? new RouteLine(road) : null));
     const own = channel.markers.getState()[userId];
-    const visits = own && guidance.position && rolls.answer(convoy, own, guidance.remainingM);
+    const visits = own && guidance.position && rolls.answer(convoy, own, guidance.remainingM, channel.road);
     if (visits && channel.state.getState().isLive) this.answerRollCall(run, visits, now);
   }
 
@@ -281,8 +280,8 @@ export class RunDay {
     return this.deps.ports.clock.now() + this.deps.live.clockOffsetMs - Date.parse(sentAt);
   }
 
-  private async tellOnce({ channel }: Run, alertId: string, news: News): Promise<void> {
-    if (!(await this.heard.isNew(alertId))) return;
+  private async tellOnce({ channel, heard }: Run, alertId: string, news: News): Promise<void> {
+    if (!(await heard.isNew(alertId))) return;
     this.tell(news);
     channel.confirmHeard(alertId);
   }

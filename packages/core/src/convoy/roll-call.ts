@@ -3,6 +3,7 @@ import type { RouteLine } from '../navigation/route-line';
 import { SECOND_MS } from '../time';
 import { arrivalTimeOf, isFresh, isOld } from './markers';
 import { ARRIVED_WITHIN_M, type CarPosition, isDriving, STOPPED_BELOW_MPS } from '../navigation/position';
+import type { AlignedPosition } from './road-order';
 
 /** A car is `here` once it has stopped at a stop, and has `gone-on` once it has driven away or past. */
 export const VISITS = ['here', 'gone-on'] as const;
@@ -15,6 +16,7 @@ const LEAVING_MARGIN_M = 50;
 const WALKED_AT_MOST_M = 1000;
 /** The way out of a car park can be this much longer than the route from the stop. */
 const PARKED_DETOUR_M = 3000;
+const ON_ROAD_WITHIN_M = 25;
 
 /** Where something lies on a route, by what is left from there, which tells it from the road that passes below it. */
 export interface RoutePlace extends LatLon {
@@ -61,6 +63,20 @@ export function isNear(checkpoint: Checkpoint, position: CarPosition): boolean {
     checkpoint.remainingM === null ? 0 : (position.remainingM ?? Infinity) - checkpoint.remainingM;
   const isParked = position.isStopped && checkpoint.kind !== 'finish';
   return byRoadM <= (isParked ? PARKED_DETOUR_M : withinM) && distanceM(checkpoint, position) <= withinM;
+}
+
+/**
+ * Whether the shared road puts a car at a stop, although its own route may lead far round to it. `car` is measured
+ * along that road, and so is `stop` where the plan has it.
+ */
+export function isNearBySharedRoad(stop: RoutePlace, car: AlignedPosition, road: RouteLine): boolean {
+  const { remainingM, isAside } = car;
+  if (remainingM === null || isAside || distanceM(stop, car) > AT_STOP_WITHIN_M) return false;
+  const stopsLeftM =
+    stop.remainingM === null
+      ? road.matchesNear(stop, ON_ROAD_WITHIN_M).map(({ alongM }) => road.lengthM - alongM)
+      : [stop.remainingM];
+  return stopsLeftM.some((leftM) => Math.abs(leftM - remainingM) <= AT_STOP_WITHIN_M);
 }
 
 /** A car's own answer to a roll call. `hasPassed` says that its route, which went by way of the stop, no longer does. */

@@ -140,7 +140,7 @@ test.each([
 });
 
 test('a car that waits in front for the rest has not broken down', () => {
-  const drive = convoyOf(5, 'car4');
+  const drive = convoyOf(5);
   drive(40, (index) => index > 0 && STANDING);
   expect(drive(40, (index) => index === 0 && STANDING)).toEqual([]);
 });
@@ -298,4 +298,11 @@ test('a car on a side road is not put at the finish because the others’ routes
   align(positionAt(45_000, 0), positionAt(44_900, 0));
   const turningBack = { ...positionAt(45_100, 5000), remainingM: 12_000 };
   expect(align(turningBack, positionAt(44_900, 5000, { asideM: 100 })).remainingM).toBeCloseTo(5100);
+});
+
+test('a car that is parked just short of the road’s start is close behind, however far round its own route goes', () => {
+  const road = new SharedRoad();
+  road.use(line);
+  const parked = { ...positionAt(-60, 0, STANDING), remainingM: LENGTH_M + 1500 };
+  expect(road.align(new Map([['parked', parked]])).get('parked').remainingM).toBeLessThan(LENGTH_M + 100);
 });

@@ -110,13 +110,16 @@ function offRoad(
     remainingM: less(position.remainingM, extraM),
     etaS: less(position.etaS, extraS),
   };
-  if (!lastPlace) return byOwnRoute;
-  const backM = WAY_BACK.windingRatio * distanceM(lastPlace.position, position);
-  const remainingM = line.lengthM - lastPlace.alongM + backM;
+  // A car that has yet to join the road, and stands near its start, joins it there.
+  const { position: joint, alongM } = lastPlace ?? { position: line.at(0), alongM: 0 };
+  const awayM = distanceM(joint, position);
+  if (!lastPlace && awayM > ARRIVED_WITHIN_M) return byOwnRoute;
+  const backM = WAY_BACK.windingRatio * awayM;
+  const remainingM = line.lengthM - alongM + backM;
   if (remainingM - 2 * backM - SLACK_M > (byOwnRoute.remainingM ?? 0) && extraM > 0)
     return offRoad(line, { position, lastPlace }, { extraM: 0, extraS: 0 });
   if (remainingM >= (byOwnRoute.remainingM ?? 0)) return byOwnRoute;
-  return { ...byOwnRoute, remainingM, etaS: line.secondsLeftAt(lastPlace.alongM) + backM / WAY_BACK.speedMps };
+  return { ...byOwnRoute, remainingM, etaS: line.secondsLeftAt(alongM) + backM / WAY_BACK.speedMps };
 }
 
 function sight(line: RouteLine, position: CarPosition, lastPlace: Place | null): Sighting {

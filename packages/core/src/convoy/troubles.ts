@@ -63,7 +63,7 @@ export class TroubleWatch {
   private readonly besideStopIds = new Set<string>();
   private readonly deadZones = new DeadZones();
   private readonly suspected = new Map<string, { kind: Trouble; since: number }>();
-  /** When each was last seen to be in trouble. Whatever else befalls it until then is the same incident. */
+  /** Since when each has been seen to be well, or Infinity. Whatever else befalls it meanwhile is the same incident. */
   private readonly reported = new Map<string, number>();
 
   constructor(private readonly formation: Pick<SplitWatch, 'includes' | 'hasIncluded'>) {}
@@ -81,9 +81,9 @@ export class TroubleWatch {
     return this.offRouteIds.has(userId) && this.reported.has(userId);
   }
 
-  forgetSuspicions(now: number): void {
+  forgetSuspicions(): void {
     this.suspected.clear();
-    for (const userId of this.reported.keys()) this.reported.set(userId, now);
+    for (const userId of this.reported.keys()) this.reported.set(userId, Infinity);
     this.deadZones.observe([]);
   }
 
@@ -100,14 +100,15 @@ export class TroubleWatch {
       const { userId, position } = car;
       const kind = this.troubleOf(car, cars, way, now);
       if (kind === 'off-route') this.offRouteIds.add(userId);
-      const [earlier, troubledAt] = [before.get(userId), this.reported.get(userId)];
-      if (troubledAt === undefined) {
+      const [earlier, wellSince] = [before.get(userId), this.reported.get(userId)];
+      if (wellSince === undefined) {
         const isWatched =
           this.formation.hasIncluded(userId) || (kind !== 'off-route' && this.wasDrivingOnWay.has(userId));
         if (kind && isWatched)
           this.suspected.set(userId, earlier?.kind === kind ? earlier : { kind, since: now });
-      } else if (kind || position.isStopped || !isFresh(position, now) || this.besideStopIds.has(userId)) this.reported.set(userId, now);
-      else if (now - troubledAt >= OVER_AFTER_MS) this.reported.delete(userId);
+      } else if (kind || position.isStopped || !isFresh(position, now) || this.besideStopIds.has(userId)) this.reported.set(userId, Infinity);
+      else if (now - wellSince >= OVER_AFTER_MS) this.reported.delete(userId);
+      else this.reported.set(userId, Math.min(wellSince, now));
     }
     // A car may have driven on, or found the route again, since it was last heard.
     const unheardIds = new Set(
@@ -129,7 +130,7 @@ export class TroubleWatch {
       due.length < suspects.length && due.every(([, { since }]) => now - since < GATHERED_WITHIN_MS);
     if (due.length === 0 || mayWait) return [];
     const userIds = due.map(([userId]) => userId);
-    for (const userId of userIds) this.reported.set(userId, now);
+    for (const userId of userIds) this.reported.set(userId, Infinity);
     return [{ kind, userIds }];
   }
 
