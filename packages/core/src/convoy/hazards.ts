@@ -1,5 +1,5 @@
 import { bearingDeg, distanceM, type LatLon, wrapDeg } from '../geometry';
-import { disagreement } from '../navigation/navigator';
+import { isFacingAgainst } from '../navigation/navigator';
 import { cheapest, type RouteLine } from '../navigation/route-line';
 import { type CarPosition, isDriving, isOverdue } from '../navigation/position';
 import { SECOND_MS } from '../time';
@@ -9,7 +9,6 @@ const WARNING = { leadS: 25, leastM: 250 };
 const ON_ROAD_WITHIN_M = 25;
 const SAME_ROAD_M = 2;
 const AHEAD_WITHIN_DEG = 60;
-const FACING_AWAY = 0.75;
 const DRIVEN_ON_AFTER_MS = 5 * SECOND_MS;
 
 /** Where to pin what a driver reports now. Null when the car may be far from its last position, as in a tunnel. */
@@ -29,7 +28,7 @@ export function hazardWarningM(
   const straightM = distanceM(car, hazard);
   if (straightM > warnAtM) return null;
   // A route that begins by turning round says nothing of what is ahead.
-  if (road?.line.route.kind !== 'road' || disagreement(car, road.line.at(road.alongM)) > FACING_AWAY) {
+  if (road?.line.route.kind !== 'road' || isFacingAgainst(car, road.line, road.alongM)) {
     const isAhead =
       car.heading !== null && Math.abs(wrapDeg(bearingDeg(car, hazard) - car.heading)) <= AHEAD_WITHIN_DEG;
     return isAhead ? straightM : null;

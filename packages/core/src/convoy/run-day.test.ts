@@ -306,3 +306,11 @@ test('a car that is parked just short of the road’s start is close behind, how
   const parked = { ...positionAt(-60, 0, STANDING), remainingM: LENGTH_M + 1500 };
   expect(road.align(new Map([['parked', parked]])).get('parked').remainingM).toBeLessThan(LENGTH_M + 100);
 });
+
+test('a car that sets off the other way than its route, which comes back past it, is level with its neighbour', () => {
+  const outAndBack = encodePolyline([pointAt(0), pointAt(-600), pointAt(-600, 5), pointAt(4000, 5)]);
+  const road = new SharedRoad();
+  road.use(new RouteLine({ ...line.route, polyline: outAndBack }));
+  const car = { ...positionAt(20, 0), remainingM: road.line.lengthM };
+  expect(road.align(new Map([['car', car]])).get('car').remainingM).toBeCloseTo(3980, 0);
+});

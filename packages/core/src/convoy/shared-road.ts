@@ -1,5 +1,5 @@
 import { distanceM } from '../geometry';
-import { disagreement, OFF_ROUTE_M } from '../navigation/navigator';
+import { disagreement, furthestRejoinM, isFacingAgainst, OFF_ROUTE_M } from '../navigation/navigator';
 import { cheapest, type RouteLine } from '../navigation/route-line';
 import { ARRIVED_WITHIN_M, type CarPosition } from '../navigation/position';
 import type { AlignedPosition } from './road-order';
@@ -122,9 +122,17 @@ function offRoad(
   return { ...byOwnRoute, remainingM, etaS: line.secondsLeftAt(alongM) + backM / WAY_BACK.speedMps };
 }
 
+/** A car that faces back along the road has skipped a stretch, if the road soon comes by again in its direction. */
+function pastAnySkippedM(line: RouteLine, position: CarPosition, alongM: number): number {
+  const laterM = isFacingAgainst(position, line, alongM) ? onlyPlaceOn(line, position) : null;
+  const furthestM = furthestRejoinM({ furthestM: alongM, strayM: 0 });
+  return laterM !== null && laterM > alongM && laterM <= furthestM ? laterM : alongM;
+}
+
 function sight(line: RouteLine, position: CarPosition, lastPlace: Place | null): Sighting {
-  const alongM = placeOn(line, position, lastPlace);
-  if (alongM === null) return { position, onRoad: null, lastPlace };
+  const placeM = placeOn(line, position, lastPlace);
+  if (placeM === null) return { position, onRoad: null, lastPlace };
+  const alongM = pastAnySkippedM(line, position, placeM);
   const remainingM = line.lengthM - alongM;
   const agrees = Math.abs(remainingM - (position.remainingM ?? 0)) <= AGREES_WITHIN_M;
   const onRoad = agrees ? position : { ...position, remainingM, etaS: line.secondsLeftAt(alongM) };

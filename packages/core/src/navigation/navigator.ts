@@ -53,6 +53,10 @@ export function disagreement({ speedMps, heading }: Motion, match: Pick<LineMatc
   return (Math.abs(wrapDeg(heading - match.heading)) / 180) ** 2;
 }
 
+export function isFacingAgainst(motion: Motion, line: RouteLine, alongM: number): boolean {
+  return disagreement(motion, line.at(alongM)) > 0.75;
+}
+
 /** The furthest along that a car which left the line may come back to it. */
 export function furthestRejoinM({ furthestM, strayM }: Pick<Navigation, 'furthestM' | 'strayM'>): number {
   return furthestM + SHORT_CUT_M + SHORT_CUT_RATIO * strayM;
