@@ -22,7 +22,8 @@ async function drivingMember(user, id) {
   return {
     phone,
     driver,
-    driveTo: (point) => phone.location.deliver({ ...point, ts: (ts += 9000), accuracyM: 5, speedMps: 15 }),
+    driveTo: (point, fixTs = ts + 9000) =>
+      phone.location.deliver({ ...point, ts: (ts = fixTs), accuracyM: 5, speedMps: 15 }),
   };
 }
 
@@ -44,6 +45,7 @@ test('a hazard is spoken once as a following car nears it, even one that had no 
   await front.driveTo(line.at(900));
   await expect.poll(async () => (await leader.api.convoys.positions({ id })).items).toHaveLength(1);
   back.phone.network.setOnline(false);
+  await front.driveTo(line.at(900), Date.now());
   await front.driver.convoy.sendAlert(id, 'hazard');
   const heardCount = () => front.driver.runDay.state.getState().receipt?.heardByIds.length;
   await expect.poll(heardCount).toBe(1);
@@ -65,7 +67,7 @@ test('a hazard tapped with no signal is pinned where it was tapped, is not store
   await front.driveTo(travel(spot, 270, 1000));
   await expect.poll(async () => (await leader.api.convoys.positions({ id })).items).toHaveLength(1);
   front.phone.network.setOnline(false);
-  await front.driveTo(spot);
+  await front.driveTo(spot, Date.now());
   await front.driver.convoy.sendAlert(id, 'hazard');
   expect(front.phone.storage.values.get(`convoy-actions:${leader.id}`)).toMatch(/^(?!.*46\.123).*hazard/);
   await front.driveTo(travel(spot, 90, 1000));

@@ -83,7 +83,12 @@ export class RollKeeper {
   }
 
   /** All of this car's answers, or null when the convoy's state already has them. `remainingM` is by its present route. */
-  answer(convoy: Convoy, { position, aligned }: Marker, remainingM: number | null, road: RouteLine | null): Visits | null {
+  answer(
+    convoy: Convoy,
+    { position, aligned }: Marker,
+    remainingM: number | null,
+    road: RouteLine | null,
+  ): Visits | null {
     if (!position || !aligned) return null;
     const stored = convoy.members.find(({ userId }) => userId === this.userId)?.visits ?? {};
     const visits: Visits = {};

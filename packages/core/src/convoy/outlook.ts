@@ -62,9 +62,7 @@ export function outlookOf({ cars, order, viewerId, isLocated, isAtStop, isOffRou
 
   const namedIds = new Set(concerns.map(({ userId }) => userId));
   // An old position that is no concern, as of a phone indoors at a stop, must not hide the gap behind it.
-  const placed = roadOrder(
-    order.filter(({ userId }) => namedIds.has(userId) || !cars[userId]?.isOld),
-  );
+  const placed = roadOrder(order.filter(({ userId }) => namedIds.has(userId) || !cars[userId]?.isOld));
   let gap: Outlook['gap'] = null;
   for (const [index, { userId, gapS }] of placed.entries()) {
     const aheadId = placed[index - 1]?.userId ?? '';

@@ -104,7 +104,11 @@ function absenceOf({ userId, position, visit }: CalledCar, checkpoint: RoutePlac
 }
 
 /** A position comes a moment before the answer of a car that left with no signal, or was parked where a stop is called. */
-function comingAnswerOf({ position, visit }: CalledCar, checkpoint: Checkpoint, now: number): Visit | undefined {
+function comingAnswerOf(
+  { position, visit }: CalledCar,
+  checkpoint: Checkpoint,
+  now: number,
+): Visit | undefined {
   if (!position || isOld(position, now)) return visit;
   const mayHaveChanged = visit === 'here' || (visit === undefined && position.isStopped);
   return mayHaveChanged ? nextVisit(visit, checkpoint, position, false) : visit;

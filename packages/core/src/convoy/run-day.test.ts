@@ -265,7 +265,11 @@ test('a car on the route is not back with a convoy that has as far to go from do
 });
 
 test('the viewer’s own old position hides no gap, and all is not well until their phone has a fix', () => {
-  const positions = { front: positionAt(4000, 40_000), own: positionAt(3000, 0), back: positionAt(2000, 40_000) };
+  const positions = {
+    front: positionAt(4000, 40_000),
+    own: positionAt(3000, 0),
+    back: positionAt(2000, 40_000),
+  };
   const running = Object.entries(positions).map(([userId, position]) => ({ userId, position }));
   const scene = {
     cars: Object.fromEntries(running.map((car) => [car.userId, { ...car, isOld: car.position.ts === 0 }])),
@@ -275,7 +279,9 @@ test('the viewer’s own old position hides no gap, and all is not well until th
     isOffRoute: () => false,
   };
   expect(outlookOf({ ...scene, isLocated: true })).toMatchObject({ concerns: [], gap: { gapS: 100 } });
-  expect(outlookOf({ ...scene, isLocated: false }).concerns).toMatchObject([{ kind: 'silent', userId: 'own' }]);
+  expect(outlookOf({ ...scene, isLocated: false }).concerns).toMatchObject([
+    { kind: 'silent', userId: 'own' },
+  ]);
 });
 
 test('cars that are parked where a stop is called are counted before their answers come', () => {

@@ -106,7 +106,8 @@ export class TroubleWatch {
           this.formation.hasIncluded(userId) || (kind !== 'off-route' && this.wasDrivingOnWay.has(userId));
         if (kind && isWatched)
           this.suspected.set(userId, earlier?.kind === kind ? earlier : { kind, since: now });
-      } else if (kind || position.isStopped || !isFresh(position, now) || this.besideStopIds.has(userId)) this.reported.set(userId, Infinity);
+      } else if (kind || position.isStopped || !isFresh(position, now) || this.besideStopIds.has(userId))
+        this.reported.set(userId, Infinity);
       else if (now - wellSince >= OVER_AFTER_MS) this.reported.delete(userId);
       else this.reported.set(userId, Math.min(wellSince, now));
     }
