@@ -44,20 +44,27 @@ test('convoy: after Start the leader turns a stranger away, and an invitation ou
   await expect(button(page, 'Alert')).toBeVisible();
 });
 
-test('acceptance 4: a member’s marker moves on the leader’s map within 5 s', async ({ visit }) => {
-  const { leader, member, line } = await underWay(visit, { memberM: 4050, reducedMotion: 'no-preference' });
-  await expect.poll(() => markerOf(leader, member)).toBeDefined();
-  await expect(leader.page.getByTestId('turn-card')).toContainText(/km|m/);
-  const before = await markerOf(leader, member);
-  await member.moveTo(line.at(4110));
-  await expect
-    .poll(async () => distanceM((await markerOf(leader, member)) ?? before, before), {
-      timeout: 5000,
-      intervals: [100],
-    })
-    .toBeGreaterThan(40);
-  await expect.poll(async () => (await drawn(leader.page, 'main-roads')).length).toBeGreaterThan(0);
-});
+test(
+  'acceptance 4: a member’s marker moves on the leader’s map within 5 s',
+  { tag: '@deadline' },
+  async ({ visit }) => {
+    const { leader, member, line } = await underWay(visit, {
+      memberM: 4050,
+      leaderOptions: { reducedMotion: 'no-preference' },
+    });
+    await expect.poll(() => markerOf(leader, member)).toBeDefined();
+    await expect(leader.page.getByTestId('turn-card')).toContainText(/km|m/);
+    const before = await markerOf(leader, member);
+    await member.moveTo(line.at(4110));
+    await expect
+      .poll(async () => distanceM((await markerOf(leader, member)) ?? before, before), {
+        timeout: 5000,
+        intervals: [100],
+      })
+      .toBeGreaterThan(40);
+    await expect.poll(async () => (await drawn(leader.page, 'main-roads')).length).toBeGreaterThan(0);
+  },
+);
 
 test('acceptance 5: a member 3 km behind the leader is lagging until they catch up', async ({ visit }) => {
   const { leader, member, line } = await underWay(visit, { memberM: 1000 });

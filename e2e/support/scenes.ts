@@ -10,9 +10,12 @@ export const tab = (page, name) => page.getByRole('tab', { name }).filter({ visi
 export const shown = (page, text) => page.getByText(text).filter({ visible: true }).first();
 
 /** A started convoy on Test Island, open in both browsers. `leaderM` and `memberM` are how far along each car is. */
-export async function underWay(visit, { leaderM = 4000, memberM = 3900, stops = [], ...options } = {}) {
+export async function underWay(
+  visit,
+  { leaderM = 4000, memberM = 3900, stops = [], leaderOptions = {}, ...options } = {},
+) {
   const { harbour, eastTown, summit } = ISLAND_PLACES;
-  const leader = await visit('lead', { at: harbour, path: null, ...options });
+  const leader = await visit('lead', { at: harbour, path: null, ...options, ...leaderOptions });
   const plan = await planOf(leader, harbour, stops.length > 0 ? stops : [summit], eastTown);
   const line = new RouteLine(plan.route);
   await leader.moveTo(line.at(leaderM));

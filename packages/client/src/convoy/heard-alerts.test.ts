@@ -5,7 +5,7 @@ import { HeardAlerts } from './heard-alerts';
 
 test('an alert that was heard while storage refused is not new after a later kill', async () => {
   const storage = new MemoryStorage();
-  const clock = { now: () => 0, after: vi.fn((_delayMs, _callback) => () => {}) };
+  const clock = { now: () => 0, after: vi.fn(() => () => {}) };
   const ports = { storage, clock, log: new PhoneLog(new MemoryStorage(), clock) };
   storage.refusesWrite = () => true;
   expect(await new HeardAlerts(ports).isNew('hazard')).toBe(true);
