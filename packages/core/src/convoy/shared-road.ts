@@ -116,7 +116,7 @@ function offRoad(
   if (!lastPlace && awayM > ARRIVED_WITHIN_M) return byOwnRoute;
   const backM = WAY_BACK.windingRatio * awayM;
   const remainingM = line.lengthM - alongM + backM;
-  if (remainingM - 2 * backM - SLACK_M > (byOwnRoute.remainingM ?? 0) && extraM > 0)
+  if (extraM > 0 && (byOwnRoute.remainingM ?? 0) < distanceM(position, line.at(line.lengthM)))
     return offRoad(line, { position, lastPlace }, { extraM: 0, extraS: 0 });
   if (remainingM >= (byOwnRoute.remainingM ?? 0)) return byOwnRoute;
   return { ...byOwnRoute, remainingM, etaS: line.secondsLeftAt(alongM) + backM / WAY_BACK.speedMps };
