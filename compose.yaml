@@ -3,7 +3,7 @@
 services:
   proxy:
     image: caddy:2
-    command: caddy reverse-proxy --from ${DOMAIN:?} --to convoy:3000
+    configs: [{ source: caddyfile, target: /etc/caddy/Caddyfile }]
     ports: ['80:80', '443:443']
     volumes: ['certificates:/data']
     restart: unless-stopped
@@ -38,6 +38,24 @@ services:
     image: valkey/valkey:8
     command: ['valkey-server', '--save', '']
     restart: unless-stopped
+
+configs:
+  caddyfile:
+    content: |
+      {
+        # An error's line would otherwise hold the whole request, with any place or private link in it.
+        log default {
+          format filter {
+            wrap json
+            fields {
+              request delete
+            }
+          }
+        }
+      }
+      ${DOMAIN:?} {
+        reverse_proxy convoy:3000
+      }
 
 volumes:
   certificates:

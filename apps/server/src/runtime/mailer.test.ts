@@ -53,3 +53,8 @@ test('Compose does not start a public server that would log its sign-in codes', 
   const compose = await readFile(new URL('../../../../compose.yaml', import.meta.url), 'utf8');
   expect(compose).toMatch(/SMTP_URL: \$\{SMTP_URL:\?/);
 });
+
+test('compose.yaml keeps requests, which can hold a place, out of its proxy’s log', async () => {
+  const compose = await readFile(new URL('../../../../compose.yaml', import.meta.url), 'utf8');
+  expect(compose).toMatch(/target: \/etc\/caddy\/Caddyfile.*request delete/s);
+});
